@@ -1,0 +1,46 @@
+import js from '@eslint/js';
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+
+// Each layer of the app may import only those after it.
+const APP_LAYERS = ['navigation', 'screens', 'components', 'context', 'services', 'stores', 'api'];
+const APP_BASICS = ['theme', 'i18n', 'platform', 'utils'];
+const inApp = (folder) => `app/src/${folder}`;
+const TOOLING = ['dev', 'test', 'bench'];
+
+const importZones = [
+  { target: 'domain/src', from: ['app', 'server', ...TOOLING] },
+  { target: ['server/src', 'server/main.js'], from: ['app', ...TOOLING] },
+  { target: 'app', from: ['server', ...TOOLING] },
+  { target: 'dev', from: ['test', 'bench'] },
+  ...APP_LAYERS.slice(1).map((layer, index) => ({
+    target: inApp(layer),
+    from: APP_LAYERS.slice(0, index + 1).map(inApp),
+  })),
+  { target: APP_BASICS.map(inApp), from: APP_LAYERS.map(inApp) },
+];
+
+export default defineConfig([
+  globalIgnores(['app/dist', 'app/dist-phone', 'app/.expo', 'data', 'test-results']),
+  js.configs.recommended,
+  expo,
+  {
+    languageOptions: { ecmaVersion: 'latest', parserOptions: { ecmaVersion: 'latest' } },
+    rules: {
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-named-as-default-member': 'off',
+      'import/no-restricted-paths': ['error', { zones: importZones }],
+      'max-lines': ['error', { max: 250, skipBlankLines: true, skipComments: true }],
+      'no-nested-ternary': 'error',
+      'prefer-const': 'error',
+    },
+  },
+  {
+    files: ['server/**', 'dev/**', 'test/**', 'bench/**', '*.js', 'app/*.js', 'app/scripts/**'],
+    languageOptions: { globals: globals.node },
+    rules: { 'expo/no-dynamic-env-var': 'off', 'expo/no-env-var-destructuring': 'off' },
+  },
+  { files: ['test/screens/**'], languageOptions: { globals: globals.jest } },
+  { files: ['**/*.test.js', '**/*.spec.js'], rules: { 'max-lines': ['error', 450] } },
+]);
