@@ -1,0 +1,30 @@
+import { PERMISSIONS } from '../businesses/roles.js';
+
+const ACCESS_LEVELS = ['public', 'user', ...Object.keys(PERMISSIONS)];
+
+/**
+ * Declares one route of the HTTP API. The server serves it and the app calls it, so both read the
+ * same path, schemas and permission.
+ *
+ * @param {string} signature method and path under /api, such as 'GET /shops/:shopId/products'
+ * @param {object} contract
+ * @param {string} contract.access 'public', 'user', or the permission that a shop's member needs
+ * @param {object} [contract.query] zod schema of the query string
+ * @param {object} [contract.body] zod schema of the JSON body
+ * @param {object} [contract.reply] zod schema of the JSON reply
+ * @param {number} [contract.status] status of a success that has a body; 200 unless given
+ */
+export function endpoint(signature, contract) {
+  if (!ACCESS_LEVELS.includes(contract.access)) {
+    throw new Error(`${signature} must declare its access: one of ${ACCESS_LEVELS.join(', ')}`);
+  }
+  const [method, path] = signature.split(' ');
+  return { signature, method, path, status: 200, ...contract };
+}
+
+/** The endpoint's path with its parameters filled in. */
+export const pathOf = ({ path }, params) =>
+  path.replace(/:(\w+)/g, (_, name) => encodeURIComponent(params[name]));
+
+/** Every reply carries the server's clock, which decides deals and expiry. */
+export const SERVER_TIME_HEADER = 'x-server-time';

@@ -1,0 +1,9 @@
+export const MAX_PICTURE_BYTES = 10 * 1024 * 1024;
+
+/** The longest side, in pixels, of each size in which a picture is stored. */
+export const PICTURE_SIZES = { thumb: 160, card: 400, screen: 800, full: 1600 };
+
+/** Stored addresses are relative, so that they outlive a change of the server's own address. */
+export const PICTURE_URL_PATTERN = /^\/media\/[0-9a-f]{32}\/full\.webp$/;
+
+export const pictureUrlAt = (url, size) => url.replace(/full\.webp$/, `${size}.webp`);

@@ -1,0 +1,34 @@
+// All time-zone arithmetic starts here. What these return are Luxon DateTimes in the shop's zone.
+import { DateTime, IANAZone } from 'luxon';
+
+export const DEFAULT_TIMEZONE = 'Pacific/Efate';
+
+export const isTimezone = (name) => IANAZone.isValidZone(name);
+
+/** An instant (a Date, ISO text or milliseconds) as the shop's wall clock shows it. */
+export const inShopTime = (instant, timezone) =>
+  DateTime.fromJSDate(new Date(instant), { zone: timezone });
+
+/** What the shop's wall clock means by "2027-01-11" or "2027-01-11T08:30". */
+export const fromShopTime = (wallClock, timezone) =>
+  DateTime.fromISO(wallClock, { zone: timezone });
+
+/** The shop's calendar date at an instant, as "2027-01-11". */
+export const shopDate = (instant, timezone) => inShopTime(instant, timezone).toISODate();
+
+/** The first instant after a calendar date of the shop's. */
+export const endOfShopDay = (date, timezone) =>
+  fromShopTime(date, timezone).plus({ days: 1 }).startOf('day').toJSDate();
+
+const FORMATS = {
+  time: 'HH:mm',
+  weekday: 'cccc',
+  day: 'd LLL',
+  weekdayAndDay: 'ccc d LLL',
+  dayAndTime: 'd LLL, HH:mm',
+  date: 'd LLLL yyyy',
+};
+
+/** Writes a time from this file in one of FORMATS: "14 Jan", "dim. 10 janv.". */
+export const formatShopTime = (dateTime, format, language) =>
+  dateTime.setLocale(language).toFormat(FORMATS[format]);

@@ -1,0 +1,28 @@
+const SPELLINGS = [
+  // "1,250" is a thousand and more, as Vanuatu's English price lists write it.
+  /^([1-9]\d{0,2}(?:,\d{3})+)(?:\.(\d+))?$/,
+  /^([1-9]\d{0,2}(?:\.\d{3})+)(?:,(\d+))?$/,
+  /^([1-9]\d{0,2}(?:[\s'’]\d{3})+|\d+)(?:[.,](\d+))?$/,
+];
+const THOUSANDS_OR_DECIMALS = /^[1-9]\d{0,2}\.\d{3}$/;
+const CURRENCY = /^(?:vt|vuv|vatu)\s*|\s*(?:vt|vuv|vatus?)$/gi;
+
+/**
+ * Reads a whole number as people type it and spreadsheets save it.
+ * Returns `{ value }`, or `{ fault }` with the code of what is wrong.
+ */
+export function readWholeNumber(typed) {
+  const trimmed = typed.trim();
+  if (trimmed === '') return { fault: 'required' };
+  if (/^[-−]/.test(trimmed)) return { fault: 'negative' };
+  if (THOUSANDS_OR_DECIMALS.test(trimmed)) return { fault: 'ambiguous_number' };
+
+  const match = SPELLINGS.map((spelling) => spelling.exec(trimmed)).find(Boolean);
+  if (!match) return { fault: 'not_a_number' };
+  const [, whole, decimals = '0'] = match;
+  return Number(decimals) > 0
+    ? { fault: 'not_whole' }
+    : { value: Number(whole.replace(/\D/g, '')) };
+}
+
+export const readAmount = (typed) => readWholeNumber(typed.trim().replace(CURRENCY, ''));
