@@ -1,0 +1,15 @@
+create table users (
+  id bigint generated always as identity primary key,
+  email text not null unique,
+  name text not null default '',
+  phone text not null default '',
+  language text not null default 'en' check (language in ('en', 'fr')),
+  created_at timestamptz not null default now()
+);
+
+create table sessions (
+  token_hash bytea primary key,
+  user_id bigint not null references users on delete cascade,
+  expires_at timestamptz not null
+);
+create index on sessions (user_id);

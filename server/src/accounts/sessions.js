@@ -1,0 +1,22 @@
+import { hash, randomBytes } from 'node:crypto';
+import sql from 'sql-template-tag';
+
+const SESSION_MS = 90 * 24 * 60 * 60 * 1000;
+
+const digest = (token) => hash('sha256', token, 'buffer');
+
+export async function createSession(db, userId, now) {
+  const token = randomBytes(32).toString('base64url');
+  const expiresAt = new Date(now.getTime() + SESSION_MS);
+  await db.rows(sql`insert into sessions values (${digest(token)}, ${userId}, ${expiresAt})`);
+  return token;
+}
+
+export const findSessionUser = (db, token, now) =>
+  db.row(
+    sql`
+      select u.id, u.email, u.name, u.phone, u.language
+      from sessions s join users u on u.id = s.user_id
+      where s.token_hash = ${digest(token)} and s.expires_at > ${now}`,
+    { prepared: true },
+  );

@@ -1,0 +1,21 @@
+import { badRequest } from '@lukluk/domain/api/problem';
+
+/** The position that a cursor holds, checked against `schema`; undefined for the first page. */
+export function readCursor(cursor, schema) {
+  if (!cursor) return undefined;
+  try {
+    return schema.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
+  } catch {
+    throw badRequest('bad_cursor', 'The cursor is not one that this list gave out.');
+  }
+}
+
+/** A page from up to `limit + 1` rows: the extra one only shows that another page follows. */
+export function toPage(rows, limit, positionOf) {
+  const items = rows.slice(0, limit);
+  if (rows.length <= limit) return wholeList(items);
+  const position = JSON.stringify(positionOf(items.at(-1)));
+  return { items, nextCursor: Buffer.from(position).toString('base64url') };
+}
+
+export const wholeList = (items) => ({ items, nextCursor: null });

@@ -1,0 +1,49 @@
+import { once } from 'node:events';
+import { mkdir } from 'node:fs/promises';
+import { createDatabase } from './db/database.js';
+import { migrate } from './db/migrate.js';
+import { apiRoutes, jobLanes } from './features.js';
+import { createApp } from './http/app.js';
+import { createRateLimits } from './http/rateLimits.js';
+import { startJobRunner } from './jobs/runner.js';
+
+const IDLE_SWEEP_MS = 50;
+
+const systemClock = { now: () => new Date() };
+
+async function finishRequests(httpServer, graceMs) {
+  httpServer.close();
+  // A kept-alive connection would outlast the request that it was serving.
+  const sweep = setInterval(() => httpServer.closeIdleConnections(), IDLE_SWEEP_MS);
+  const deadline = setTimeout(() => httpServer.closeAllConnections(), graceMs);
+  await once(httpServer, 'close');
+  clearInterval(sweep);
+  clearTimeout(deadline);
+}
+
+/**
+ * Migrates, then serves the API, the web app and the background jobs. Whatever reaches outside is
+ * handed in: `mailer`, `sms` (left out where there is no gateway), `translator` and `clock`.
+ */
+export async function startServer({ settings, logger, clock = systemClock, ...outside }) {
+  const db = createDatabase(settings.databaseUrl, logger);
+  await migrate(db, logger);
+  await mkdir(settings.mediaDir, { recursive: true });
+
+  const services = { settings, logger, clock, db, rateLimits: createRateLimits(db), ...outside };
+  const httpServer = createApp(services, apiRoutes(services)).listen(settings.port);
+  await once(httpServer, 'listening');
+  const runners = await Promise.all(
+    jobLanes(services).map((lane) => startJobRunner(services, lane)),
+  );
+
+  return {
+    services,
+    port: httpServer.address().port,
+    async stop({ graceMs = 25_000 } = {}) {
+      await finishRequests(httpServer, graceMs);
+      await Promise.all(runners.map((runner) => runner.stop()));
+      await db.close();
+    },
+  };
+}

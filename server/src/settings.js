@@ -1,0 +1,59 @@
+import { resolve } from 'node:path';
+import { z } from 'zod';
+
+const PROJECT_DIR = resolve(import.meta.dirname, '../..');
+
+export class SettingsError extends Error {}
+
+const address = (protocol, example) =>
+  z.url({ protocol, error: `must be an address such as ${example}` });
+
+const folder = (fallback) =>
+  z
+    .string()
+    .default(fallback)
+    .transform((path) => resolve(PROJECT_DIR, path));
+
+const count = (max, fallback) =>
+  z.coerce
+    .number(`must be a whole number from 0 to ${max}`)
+    .int()
+    .min(0)
+    .max(max)
+    .default(fallback);
+
+const SETTINGS = {
+  databaseUrl: ['DATABASE_URL', address(/^postgres(ql)?$/, 'postgres://user:secret@host/lukluk')],
+  port: ['PORT', count(65535, 3000)],
+  publicUrl: [
+    'PUBLIC_URL',
+    address(/^https?$/, 'https://lukluk.example').transform((url) => new URL(url).origin),
+  ],
+  smtpUrl: ['SMTP_URL', address(/^smtps?$/, 'smtps://user:secret@mail.example')],
+  mailFrom: [
+    'MAIL_FROM',
+    z.string('must be a sender such as Lukluk <hello@lukluk.example>').includes('@'),
+  ],
+  mediaDir: ['MEDIA_DIR', folder('data/media')],
+  modelsDir: ['MODELS_DIR', folder('data/models')],
+  kannelUrl: [
+    'KANNEL_URL',
+    address(/^https?$/, 'http://gateway:13013/cgi-bin/sendsms?username=u&password=p').optional(),
+  ],
+  sentryDsn: ['SENTRY_DSN', address(/^https?$/, 'https://key@sentry.example/1').optional()],
+  trustedProxies: ['TRUSTED_PROXIES', count(10, 0)],
+  logLevel: ['LOG_LEVEL', z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info')],
+};
+
+/** Reads the settings from environment variables, and names every one that is wrong. */
+export function readSettings(env) {
+  const settings = { webDir: resolve(PROJECT_DIR, 'app/dist') };
+  const faults = [];
+  for (const [name, [variable, schema]] of Object.entries(SETTINGS)) {
+    const { data, error } = schema.safeParse(env[variable] || undefined);
+    if (error) faults.push(`  ${variable} ${error.issues[0].message}`);
+    settings[name] = data;
+  }
+  if (faults.length > 0) throw new SettingsError(['Check these settings:', ...faults].join('\n'));
+  return settings;
+}

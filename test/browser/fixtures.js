@@ -1,0 +1,48 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { test as base, expect } from '@playwright/test';
+import { startTestServer } from '../support/testServer.js';
+
+export { expect };
+
+export const test = base.extend({
+  /** Options for `startTestServer`; set them with `test.use`. */
+  serverOptions: [{}, { option: true }],
+
+  /** Each test has a server and a database of its own. */
+  async server({ serverOptions }, provide) {
+    const server = await startTestServer(serverOptions);
+    await provide(server);
+    await server.stop();
+  },
+
+  baseURL: ({ server }, provide) => provide(server.url),
+
+  async page({ page }, provide) {
+    await provide(page);
+    expect(await page.pageErrors()).toEqual([]);
+  },
+
+  /** `pageFor(client)` opens a browser of its own, signed in as that client's user. */
+  async pageFor({ browser, server }, provide) {
+    const pages = [];
+    await provide(async ({ token }, contextOptions) => {
+      const localStorage = [{ name: 'lukluk.token', value: token }];
+      const storageState = { cookies: [], origins: [{ origin: server.url, localStorage }] };
+      const page = await browser.newPage({ storageState, ...contextOptions });
+      pages.push(page);
+      return page;
+    });
+    for (const page of pages) {
+      expect.soft(await page.pageErrors()).toEqual([]);
+      await page.close();
+    }
+  },
+});
+
+export async function expectAccessible(page) {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  const serious = violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => ({ id, nodes: nodes.map(({ html }) => html) }));
+  expect(serious).toEqual([]);
+}
