@@ -3,9 +3,13 @@ create table users (
   email text not null unique,
   name text not null default '',
   phone text not null default '',
+  phone_confirmed boolean not null default false,
+  password_hash text,
   language text not null default 'en' check (language in ('en', 'fr')),
   created_at timestamptz not null default now()
 );
+-- A family may share a number as its contact, but the number signs in to one account only.
+create unique index on users (phone) where phone_confirmed;
 
 create table sessions (
   token_hash bytea primary key,

@@ -23,7 +23,7 @@ create table businesses (
     {"method": "business_delivery", "enabled": false, "feeVt": 0, "note": ""},
     {"method": "subcontractor", "enabled": false, "feeVt": 0, "note": ""}
   ]',
-  owner_id bigint references users on delete set null,
+  owner_id bigint not null references users,
   version integer not null default 1,
   created_at timestamptz not null default now()
 );
@@ -40,3 +40,4 @@ create table memberships (
   unique (business_id, invite_email),
   unique (user_id, business_id)
 );
+create index on memberships (invite_email) where user_id is null;

@@ -1,5 +1,6 @@
 import { hash, randomBytes } from 'node:crypto';
 import sql from 'sql-template-tag';
+import { USER_COLUMNS } from './users.js';
 
 const SESSION_MS = 90 * 24 * 60 * 60 * 1000;
 
@@ -15,7 +16,7 @@ export async function createSession(db, userId, now) {
 export const findSessionUser = (db, token, now) =>
   db.row(
     sql`
-      select u.id, u.email, u.name, u.phone, u.language
+      select ${USER_COLUMNS}
       from sessions s join users u on u.id = s.user_id
       where s.token_hash = ${digest(token)} and s.expires_at > ${now}`,
     { prepared: true },

@@ -13,3 +13,13 @@ export async function requirePermission(db, { userId, businessId, permission }) 
   if (!can(membership?.role, permission)) throw accessDenied();
   return membership;
 }
+
+/** Makes changes to one shop's settings and members take turns, until the transaction ends. */
+export const lockBusiness = (tx, businessId) =>
+  tx.rows(sql`select from businesses where id = ${businessId} for no key update`);
+
+/** Locks the shop, then checks the caller again: they may have lost their role while they waited. */
+export async function lockBusinessAs(tx, { userId, businessId }, permission) {
+  await lockBusiness(tx, businessId);
+  return requirePermission(tx, { userId, businessId, permission });
+}

@@ -1,1 +1,21 @@
-export const businessRoutes = () => [];
+import * as endpoints from '@lukluk/domain/businesses/endpoints';
+import { route } from '../http/route.js';
+import {
+  createBusiness,
+  findBusiness,
+  listBusinesses,
+  setDeliveryOptions,
+  updateBusiness,
+} from './businesses.js';
+
+export const businessRoutes = ({ db, rateLimits }) => [
+  route(endpoints.listMyBusinesses, ({ user, query }) => listBusinesses(db, user.id, query)),
+  route(endpoints.createBusiness, ({ user, body }) =>
+    createBusiness({ db, rateLimits }, user.id, body),
+  ),
+  route(endpoints.getBusiness, ({ membership }) => findBusiness(db, membership)),
+  route(endpoints.updateBusiness, ({ membership, body }) => updateBusiness(db, membership, body)),
+  route(endpoints.setDeliveryOptions, ({ membership, body }) =>
+    setDeliveryOptions(db, membership, body),
+  ),
+];

@@ -1,0 +1,34 @@
+import { endpoint } from '../api/endpoint.js';
+import { pageOf, pageQuery } from '../api/paging.js';
+import { deliveryOptionShape } from '../catalog/shapes.js';
+import { businessChanges, businessShape, deliveryChanges, newBusiness } from './schemas.js';
+
+export const listMyBusinesses = endpoint('GET /me/businesses', {
+  access: 'user',
+  query: pageQuery(),
+  reply: pageOf(businessShape),
+});
+
+export const createBusiness = endpoint('POST /businesses', {
+  access: 'user',
+  body: newBusiness,
+  reply: businessShape,
+  status: 201,
+});
+
+export const getBusiness = endpoint('GET /businesses/:businessId', {
+  access: 'viewBusiness',
+  reply: businessShape,
+});
+
+export const updateBusiness = endpoint('PATCH /businesses/:businessId', {
+  access: 'editSettings',
+  body: businessChanges,
+  reply: businessShape,
+});
+
+export const setDeliveryOptions = endpoint('PUT /businesses/:businessId/delivery-options', {
+  access: 'editSettings',
+  body: deliveryChanges,
+  reply: pageOf(deliveryOptionShape),
+});

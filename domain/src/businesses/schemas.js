@@ -1,0 +1,80 @@
+import { z } from 'zod';
+import { typedPhone } from '../accounts/schemas.js';
+import { shopShape } from '../catalog/shapes.js';
+import { isTimezone } from '../time/shopTime.js';
+import { amount, changesTo, fault, pictureUrl, requiredText, text } from '../validation/fields.js';
+import { DELIVERY_METHODS } from './delivery.js';
+import { ROLES } from './roles.js';
+import { weeklyHours } from './weeklyHours.js';
+
+const hexColor = z
+  .string()
+  .trim()
+  .refine(
+    (color) => /^#?([0-9a-f]{3}){1,2}$/i.test(color),
+    fault('bad_color', 'must be a colour such as #0b7570'),
+  )
+  .transform((color) => `#${color.replace('#', '').replace(/^(.)(.)(.)$/, '$1$1$2$2$3$3')}`);
+
+const TYPED_RATE = /^\s*\d{1,3}([.,]\d{1,2})?\s*%?\s*$/;
+const readRate = (typed) => parseFloat(String(typed).replace(',', '.'));
+
+/** 12.5, or as people type it: "12,5", "15%". */
+const vatRate = z
+  .union([z.number(), text(12)])
+  .refine(
+    (typed) => TYPED_RATE.test(typed) && readRate(typed) <= 100,
+    fault('bad_rate', 'must be from 0 to 100, with two decimals at most'),
+  )
+  .transform(readRate);
+
+export const businessFields = {
+  name: requiredText(120),
+  tagline: text(160),
+  town: text(60),
+  address: text(300),
+  phone: typedPhone,
+  logoUrl: pictureUrl.nullable(),
+  coverUrl: pictureUrl.nullable(),
+  themeColor: hexColor,
+  accentColor: hexColor.nullable(),
+  layout: shopShape.shape.layout,
+  bilingual: z.boolean(),
+  vatRegistered: z.boolean(),
+  vatRate,
+  pricesIncludeVat: z.boolean(),
+  timezone: requiredText(60).refine(
+    isTimezone,
+    fault('bad_timezone', 'must be a time zone such as Pacific/Efate'),
+  ),
+  hours: weeklyHours,
+};
+
+export const newBusiness = z.object(businessFields).partial().required({ name: true });
+
+export const businessChanges = changesTo(businessFields);
+
+const deliveryOption = z.object({
+  method: z.enum(DELIVERY_METHODS),
+  enabled: z.boolean().default(true),
+  feeVt: amount.default(0),
+  note: text(300).default(''),
+});
+
+export const deliveryChanges = changesTo({
+  items: z
+    .array(deliveryOption)
+    .max(DELIVERY_METHODS.length)
+    .refine(
+      (items) => new Set(items.map(({ method }) => method)).size === items.length,
+      fault('invalid', 'names a method twice'),
+    ),
+}).required({ items: true });
+
+/** A shop as its members get it. `role` is the caller's. */
+export const businessShape = shopShape.extend({
+  role: z.enum(ROLES),
+  ownerId: z.string(),
+  version: z.number(),
+  createdAt: z.string(),
+});

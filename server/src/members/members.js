@@ -1,0 +1,54 @@
+import { accessDenied, notFound } from '@lukluk/domain/api/problem';
+import { rolesManagedBy } from '@lukluk/domain/businesses/roles';
+import { id } from '@lukluk/domain/validation/fields';
+import sql from 'sql-template-tag';
+import { lockBusinessAs } from '../businesses/access.js';
+import { readCursor, toPage } from '../db/paging.js';
+import { versionedChanges } from '../db/versions.js';
+import { keepAnOwner } from './owners.js';
+
+const membersOf = (businessId) => sql`
+  select m.id, m.business_id, m.user_id, u.name, m.invite_email, m.role, m.enabled, m.status,
+    m.version
+  from memberships m left join users u on u.id = m.user_id
+  where m.business_id = ${businessId}`;
+
+export async function listMembers(db, businessId, { cursor, limit }) {
+  const after = readCursor(cursor, id) ?? 0;
+  const rows = await db.rows(
+    sql`${membersOf(businessId)} and m.id > ${after} order by m.id limit ${limit + 1}`,
+  );
+  return toPage(rows, limit, (member) => member.id);
+}
+
+export async function findMember(db, businessId, membershipId) {
+  const member = await db.row(sql`${membersOf(businessId)} and m.id = ${membershipId}`);
+  if (!member) throw notFound('member');
+  return member;
+}
+
+export function requireAuthorityOver(manager, role) {
+  if (!rolesManagedBy(manager.role).includes(role)) throw accessDenied();
+}
+
+export const updateMember = (db, caller, membershipId, changes) =>
+  db.transaction(async (tx) => {
+    const manager = await lockBusinessAs(tx, caller, 'manageStaff');
+    const member = await findMember(tx, caller.businessId, membershipId);
+    requireAuthorityOver(manager, member.role);
+    if (changes.role) requireAuthorityOver(manager, changes.role);
+    await tx.rows(
+      sql`update memberships set ${versionedChanges(member, changes)} where id = ${membershipId}`,
+    );
+    await keepAnOwner(tx, caller.businessId);
+    return findMember(tx, caller.businessId, membershipId);
+  });
+
+export const removeMember = (db, caller, membershipId) =>
+  db.transaction(async (tx) => {
+    const manager = await lockBusinessAs(tx, caller, 'manageStaff');
+    const member = await findMember(tx, caller.businessId, membershipId);
+    requireAuthorityOver(manager, member.role);
+    await tx.rows(sql`delete from memberships where id = ${membershipId}`);
+    await keepAnOwner(tx, caller.businessId);
+  });
