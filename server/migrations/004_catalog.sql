@@ -1,3 +1,28 @@
+-- These two repeat domain/src/text/fold.js. Neither depends on the database's locale.
+create function fold_text(original text) returns text
+language sql immutable parallel safe
+return replace(replace(replace(
+  lower(translate(
+    regexp_replace(normalize(replace(original, '™', ''), nfkd), '[\u0300-\u036f]', '', 'g'),
+    'ŒÆØø', 'œæoo'
+  ) collate "C"),
+  'œ', 'oe'), 'æ', 'ae'), 'ß', 'ss');
+
+create function words_of(original text) returns text[]
+language sql immutable parallel safe
+return array(
+  select found[1] from regexp_matches(
+    replace(fold_text(original), ',', '.'),
+    '[0-9]+(?:\.[0-9]+)?|[a-z\u0100-\u02af\u0370-\u1fff\u3040-\ud7ff]+',
+    'g'
+  ) found
+);
+
+-- What two spellings of one SKU share. Split from its accent, a capital is lowered in any locale.
+create function sku_key(sku text) returns text
+language sql immutable parallel safe
+return lower(normalize(sku, nfd) collate "C");
+
 create table categories (
   id bigint generated always as identity primary key,
   business_id bigint not null references businesses on delete cascade,
@@ -7,10 +32,45 @@ create table categories (
   sort_order integer not null default 0,
   visible boolean not null default true,
   version integer not null default 1,
-  check (coalesce(name_en, name_fr) is not null),
+  -- Kept by the triggers below: the ids from the top level down to this one, and whether all of
+  -- those are visible.
+  path bigint[] not null,
+  listed boolean not null,
+  constraint categories_named check (coalesce(name_en, name_fr) is not null),
+  constraint categories_acyclic check (id <> all (trim_array(path, 1))),
+  constraint categories_depth check (cardinality(path) <= 8),
   unique (business_id, id),
-  foreign key (business_id, parent_id) references categories (business_id, id)
+  constraint categories_parent foreign key (business_id, parent_id)
+    references categories (business_id, id)
 );
+create index on categories (parent_id);
+create index on categories using gin (path) with (fastupdate = off);
+create index categories_unlisted on categories (id) where not listed;
+
+create function inherit_from_parent() returns trigger language plpgsql as $$
+declare
+  parent categories;
+begin
+  -- The lock makes a concurrent change of the parent wait, and then reach this child too.
+  select * into parent from categories
+  where id = new.parent_id and business_id = new.business_id for share;
+  new.path := parent.path || new.id;
+  new.listed := new.visible and coalesce(parent.listed, true);
+  return new;
+end $$;
+
+create trigger inherit_from_parent before insert or update of parent_id, visible on categories
+for each row execute function inherit_from_parent();
+
+create function pass_on_to_children() returns trigger language plpgsql as $$
+begin
+  update categories set parent_id = parent_id where parent_id = new.id;
+  return null;
+end $$;
+
+create trigger pass_on_to_children after update on categories
+for each row when (old.path <> new.path or old.listed <> new.listed)
+execute function pass_on_to_children();
 
 create table products (
   id bigint generated always as identity primary key,
@@ -29,7 +89,10 @@ create table products (
     check (translation_status in ('none', 'done', 'failed')),
   version integer not null default 1,
   updated_at timestamptz not null default now(),
-  check (coalesce(name_en, name_fr) is not null),
-  foreign key (business_id, category_id) references categories (business_id, id)
+  constraint products_named check (coalesce(name_en, name_fr) is not null),
+  constraint products_category foreign key (business_id, category_id)
+    references categories (business_id, id)
 );
-create unique index products_sku_key on products (lower(sku), business_id);
+create unique index products_sku_key on products (sku_key(sku), business_id);
+-- Counts are read from this index alone.
+create index on products (business_id, category_id, visible);

@@ -42,6 +42,8 @@ export const shopShape = shopSummaryShape.extend({
   deliveryOptions: z.array(deliveryOptionShape),
 });
 
+export const listedShopShape = shopShape.extend({ activeDeals: z.number() });
+
 export const categoryShape = z.object({
   id: z.string(),
   businessId: z.string(),
@@ -50,6 +52,9 @@ export const categoryShape = z.object({
   nameFr: optionalText,
   sortOrder: z.number(),
 });
+
+/** `productCount` includes the products of its subcategories. */
+export const countedCategoryShape = categoryShape.extend({ productCount: z.number() });
 
 /** A product in a list. Screens price it with `priceAt`, which follows the clock. */
 export const productShape = z.object({

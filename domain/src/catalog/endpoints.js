@@ -1,0 +1,48 @@
+import { z } from 'zod';
+import { endpoint } from '../api/endpoint.js';
+import { pageOf, pageQuery } from '../api/paging.js';
+import { catalogQuery, idList, searchText } from './filters.js';
+import {
+  countedCategoryShape,
+  listedShopShape,
+  productDetailShape,
+  productShape,
+} from './shapes.js';
+
+export const listShops = endpoint('GET /shops', {
+  access: 'public',
+  query: pageQuery({ q: searchText, town: searchText }),
+  reply: pageOf(listedShopShape),
+});
+
+export const listTowns = endpoint('GET /towns', {
+  access: 'public',
+  reply: pageOf(z.object({ name: z.string() })),
+});
+
+export const getShop = endpoint('GET /shops/:idOrSlug', {
+  access: 'public',
+  reply: listedShopShape,
+});
+
+export const listShopCategories = endpoint('GET /shops/:shopId/categories', {
+  access: 'public',
+  reply: pageOf(countedCategoryShape),
+});
+
+export const listShopProducts = endpoint('GET /shops/:shopId/products', {
+  access: 'public',
+  query: catalogQuery,
+  reply: pageOf(productShape),
+});
+
+export const listProductsById = endpoint('GET /products', {
+  access: 'public',
+  query: z.object({ ids: idList }),
+  reply: pageOf(productShape),
+});
+
+export const getProduct = endpoint('GET /products/:productId', {
+  access: 'public',
+  reply: productDetailShape,
+});
