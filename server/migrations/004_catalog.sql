@@ -32,9 +32,10 @@ create table categories (
   sort_order integer not null default 0,
   visible boolean not null default true,
   version integer not null default 1,
-  -- Kept by the triggers below: the ids from the top level down to this one, and whether all of
-  -- those are visible.
+  -- Kept by the triggers below: the ids from the top level down to this one, their folded names
+  -- in both languages, and whether all of them are visible.
   path bigint[] not null,
+  path_names text[] not null,
   listed boolean not null,
   constraint categories_named check (coalesce(name_en, name_fr) is not null),
   constraint categories_acyclic check (id <> all (trim_array(path, 1))),
@@ -55,11 +56,14 @@ begin
   select * into parent from categories
   where id = new.parent_id and business_id = new.business_id for share;
   new.path := parent.path || new.id;
+  new.path_names := parent.path_names
+    || array_remove(array[fold_text(new.name_en), fold_text(new.name_fr)], null);
   new.listed := new.visible and coalesce(parent.listed, true);
   return new;
 end $$;
 
-create trigger inherit_from_parent before insert or update of parent_id, visible on categories
+create trigger inherit_from_parent
+before insert or update of parent_id, name_en, name_fr, visible on categories
 for each row execute function inherit_from_parent();
 
 create function pass_on_to_children() returns trigger language plpgsql as $$
@@ -69,7 +73,7 @@ begin
 end $$;
 
 create trigger pass_on_to_children after update on categories
-for each row when (old.path <> new.path or old.listed <> new.listed)
+for each row when ((old.path, old.path_names, old.listed) <> (new.path, new.path_names, new.listed))
 execute function pass_on_to_children();
 
 create table products (

@@ -20,8 +20,9 @@ export const productIsListed = (product) => sql`(
 export const dealIsLive = (deal, now) =>
   sql`(${raw(deal)}.starts_at <= ${now} and ${now} < ${raw(deal)}.ends_at)`;
 
+export const categoryAndDescendants = (categoryId) =>
+  sql`select id from categories where path @> array[${categoryId}::bigint]`;
+
 /** A category includes the products of its descendants. */
-export const productIsInCategory = (product, categoryId) => sql`
-  ${raw(product)}.category_id in (
-    select id from categories where path @> array[${categoryId}::bigint]
-  )`;
+export const productIsInCategory = (product, categoryId) =>
+  sql`${raw(product)}.category_id in (${categoryAndDescendants(categoryId)})`;

@@ -1,30 +1,32 @@
-import sql, { empty } from 'sql-template-tag';
-import { z } from 'zod';
-import { readCursor, toPage } from '../db/paging.js';
-import { dealIsLive, productIsInCategory, productIsListed } from './listing.js';
+import sql from 'sql-template-tag';
+import { dealIsLive, productIsListed } from './listing.js';
+import { every, opaque } from './lists/fragments.js';
+import { byName, byPrice, inShop } from './lists/orders.js';
+import { readProductPage } from './lists/page.js';
 import { productColumns, toProduct } from './products.js';
 
+const isOnDeal = ({ deal, shopId }, instant) => sql`exists (
+  select from deal_products dp join deals d on d.id = dp.deal_id
+  where dp.product_id = i.product_id and ${every([
+    dealIsLive('d', instant),
+    inShop(shopId),
+    deal !== 'any' && sql`d.id = ${opaque(deal, 'bigint')}`,
+  ])})`;
+
+/** A page of products as shoppers get them. It adds `deal` and `inStock` to `readProductPage`. */
+export async function readListedPage(db, { lookups = [], ...list }, now) {
+  const instant = opaque(now, 'timestamptz');
+  const { items, nextCursor } = await readProductPage(db, {
+    ...list,
+    columns: productColumns(instant),
+    lookups: [...lookups, list.deal && isOnDeal(list, instant)],
+    checks: [list.inStock && sql`i.in_stock`, productIsListed('i')],
+  });
+  return { items: items.map((row) => toProduct(row, now)), nextCursor };
+}
+
 /** A page of a shop's catalog as of `now`. `query` is what `catalogQuery` gives. */
-export async function readShopProducts(db, shopId, query, now) {
-  const { category, deal, inStock, sort, cursor, limit, words = [] } = query;
-  const skipped = readCursor(cursor, z.int32().min(0)) ?? 0;
-  const rows = await db.rows(sql`
-    select ${productColumns(now)} from products p join businesses b on b.id = p.business_id
-    where ${productIsListed('p')} ${shopId ? sql`and b.id = ${shopId}` : empty}
-    and fold_text(concat_ws(' ', p.name_en, p.name_fr, p.sku, b.name)) like all (${words})
-    ${category ? sql`and ${productIsInCategory('p', category)}` : empty}
-    ${inStock ? sql`and p.stock > 0` : empty}
-    ${
-      deal
-        ? sql`and p.id in (
-            select product_id from deal_products join deals d on d.id = deal_id
-            where ${dealIsLive('d', now)} and ${deal} in ('any', d.id::text))`
-        : empty
-    }
-    order by fold_text(coalesce(p.name_en, p.name_fr)), p.id`);
-  const direction = { price: 1, '-price': -1 }[sort] ?? 0;
-  const products = rows
-    .map((row) => toProduct(row, now))
-    .sort((a, b) => direction * (a.payableVt - b.payableVt));
-  return toPage(products.slice(skipped), limit, () => skipped + limit);
+export function readShopProducts(db, shopId, { category, sort, language, ...query }, now) {
+  const order = sort === 'name' ? byName(language) : byPrice(sort, now);
+  return readListedPage(db, { ...query, shopId, categoryId: category, order }, now);
 }

@@ -1,21 +1,26 @@
-import { wordsOf } from '@lukluk/domain/text/fold';
-import sql, { empty } from 'sql-template-tag';
-import { z } from 'zod';
-import { productIsInCategory, productIsListed } from '../catalog/listing.js';
-import { readCursor, toPage } from '../db/paging.js';
+import sql from 'sql-template-tag';
+import { productIsListed } from '../catalog/listing.js';
+import { byName, inShop } from '../catalog/lists/orders.js';
+import { readProductPage } from '../catalog/lists/page.js';
+import { byRelevance } from '../search/relevance.js';
+import { readMatches } from '../search/slips.js';
 import { ownProductColumns } from './products.js';
 
-export async function readOwnProducts(db, businessId, query) {
-  const { q, category, hidden, outOfStock, ids, cursor, limit } = query;
-  const skipped = readCursor(cursor, z.int32().min(0)) ?? 0;
-  const words = wordsOf(q).map((word) => `%${word}%`);
-  const rows = await db.rows(sql`
-    select ${ownProductColumns} from products p where p.business_id = ${businessId}
-    and fold_text(concat_ws(' ', p.name_en, p.name_fr, p.sku)) like all (${words})
-    ${category ? sql`and ${productIsInCategory('p', category)}` : empty}
-    ${hidden ? sql`and not ${productIsListed('p')}` : empty}
-    ${outOfStock ? sql`and p.stock = 0` : empty}
-    ${ids ? sql`and p.id = any(${ids})` : empty}
-    order by fold_text(coalesce(p.name_en, p.name_fr)), p.id offset ${skipped} limit ${limit + 1}`);
-  return toPage(rows, limit, () => skipped + limit);
+/** A page of all the shop's products, hidden ones too: by name, or by relevance to `q`. */
+export function readOwnProducts(db, shopId, query) {
+  const { q, category, hidden, outOfStock, ids, language, cursor, limit } = query;
+  return readMatches(db, q, {
+    searched: [inShop(shopId)],
+    read: (match) =>
+      readProductPage(db, {
+        columns: ownProductColumns,
+        order: match ? byRelevance(match.ranks) : byName(language),
+        shopId,
+        categoryId: category,
+        lookups: [match?.condition, ids && sql`i.product_id = any (${ids})`],
+        checks: [outOfStock && sql`not i.in_stock`, hidden && sql`not ${productIsListed('i')}`],
+        cursor,
+        limit,
+      }),
+  });
 }

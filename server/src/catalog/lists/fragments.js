@@ -1,0 +1,18 @@
+import sql, { join, raw } from 'sql-template-tag';
+
+/**
+ * A value that the planner may not look at. Planning a product list costs more than running it,
+ * and PostgreSQL keeps a prepared plan only if knowing the values would give no better one.
+ */
+export const opaque = (value, type) => sql`(select ${value}::${raw(type)})`;
+
+/** All of the conditions. Those that are falsy are left out. */
+export const every = (conditions) =>
+  sql`(${join([sql`true`, ...conditions.filter(Boolean)], ' and ')})`;
+
+/** The same, but tested row by row in the order given, and never turned into a join or a scan. */
+export const checkedInTurn = (conditions) => sql`${every(conditions)} is true`;
+
+/** Whether any row `i` meets a look-up. A bare `exists` would scan the table, hoping for luck. */
+export const anyProduct = (lookup) => sql`exists (
+  with found as materialized (select from product_index i where ${lookup}) select from found)`;
