@@ -1,0 +1,52 @@
+const { version } = require('./package.json');
+const english = require('./assets/locales/en.json');
+
+const { PUBLIC_URL, SERVER_PORT, SENTRY_DSN } = process.env;
+
+const APP_ID = 'vu.lukluk.app';
+const LINKED_PATHS = ['/shops', '/products', '/deals', '/quotes', '/comparisons', '/business'];
+
+// Phones hand a web address to an app only over HTTPS.
+const linkedHost = PUBLIC_URL?.startsWith('https:') ? new URL(PUBLIC_URL).hostname : undefined;
+
+module.exports = {
+  name: 'Lukluk',
+  slug: 'lukluk',
+  scheme: 'lukluk',
+  version,
+  userInterfaceStyle: 'automatic',
+  locales: { en: './assets/locales/en.json', fr: './assets/locales/fr.json' },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    associatedDomains: linkedHost && [`applinks:${linkedHost}`],
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { CFBundleAllowMixedLocalizations: true },
+  },
+  android: {
+    package: APP_ID,
+    intentFilters: linkedHost && [
+      {
+        action: 'VIEW',
+        autoVerify: true,
+        category: ['BROWSABLE', 'DEFAULT'],
+        data: LINKED_PATHS.map((pathPrefix) => ({ scheme: 'https', host: linkedHost, pathPrefix })),
+      },
+    ],
+  },
+  web: { output: 'single' },
+  plugins: [
+    '@react-native-community/datetimepicker',
+    'expo-secure-store',
+    ['expo-localization', { supportedLocales: ['en', 'fr'] }],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: english.ios.NSPhotoLibraryUsageDescription,
+        cameraPermission: english.ios.NSCameraUsageDescription,
+        microphonePermission: false,
+      },
+    ],
+  ],
+  extra: { serverUrl: PUBLIC_URL, serverPort: SERVER_PORT, sentryDsn: SENTRY_DSN },
+};

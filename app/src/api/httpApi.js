@@ -1,0 +1,104 @@
+import { pathOf, SERVER_TIME_HEADER } from '@lukluk/domain/api/endpoint';
+import { Problem, unavailable } from '@lukluk/domain/api/problem';
+import axios from 'axios';
+import { timedOut, unreachable, unreadableReply } from './failures';
+
+const TIMEOUT_MS = 20_000;
+// A photo or a price list takes minutes on a slow connection.
+const FILE_TIMEOUT_MS = 300_000;
+
+function problemOf({ status, data }) {
+  // Only a proxy in front of a stopped server answers without our error body.
+  if (!data?.error?.code) return unavailable();
+  const { code, message, ...details } = data.error;
+  return new Problem(status, code, message, details);
+}
+
+function readJson(buffer) {
+  try {
+    return JSON.parse(new TextDecoder().decode(buffer));
+  } catch {
+    return null;
+  }
+}
+
+const withoutBlanks = (query = {}) =>
+  Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
+
+const fileNameOf = (headers) => /filename="([^"]+)"/.exec(headers['content-disposition'])?.[1];
+
+/** The app's only way to the server. Every failure is thrown as a Problem. */
+export function createHttpApi({ serverUrl, getToken, onTokenRefused, onServerTime, onNoReply }) {
+  const client = axios.create({
+    baseURL: `${serverUrl}/api`,
+    validateStatus: null,
+    paramsSerializer: { indexes: null },
+    transitional: { clarifyTimeoutError: true },
+  });
+
+  async function exchange(request) {
+    const startedAt = performance.now();
+    try {
+      const response = await client.request(request);
+      const serverTime = response.headers[SERVER_TIME_HEADER];
+      if (serverTime) onServerTime(Date.parse(serverTime), performance.now() - startedAt);
+      return response;
+    } catch (error) {
+      if (axios.isCancel(error)) throw error;
+      onNoReply();
+      throw error.code === 'ETIMEDOUT' ? timedOut() : unreachable();
+    }
+  }
+
+  async function send(endpoint, options = {}, responseType = 'json') {
+    const { params, query, body, headers, signal, onProgress } = options;
+    const token = endpoint.access === 'public' ? null : getToken();
+    const isUpload = body instanceof FormData;
+    const isDownload = responseType !== 'json';
+    const response = await exchange({
+      method: endpoint.method,
+      url: pathOf(endpoint, params),
+      params: withoutBlanks(query),
+      data: body,
+      headers: {
+        ...(token && { authorization: `Bearer ${token}` }),
+        ...(isUpload && { 'content-type': 'multipart/form-data' }),
+        ...headers,
+      },
+      signal,
+      responseType,
+      timeout: isUpload || isDownload ? FILE_TIMEOUT_MS : TIMEOUT_MS,
+      onUploadProgress: onProgress && (({ progress = 0 }) => onProgress(progress)),
+    });
+    const { status, data } = response;
+    if (status < 400) return response;
+
+    const problem = problemOf({ status, data: isDownload ? readJson(data) : data });
+    if (token && problem.code === 'sign_in_required') onTokenRefused(token);
+    throw problem;
+  }
+
+  return {
+    /**
+     * Calls an endpoint with `{ params, query, body, headers, signal, onProgress }`, and returns
+     * its parsed reply. A FormData body is an upload, whose progress runs from 0 to 1.
+     */
+    async call(endpoint, options) {
+      const response = await send(endpoint, options);
+      if (!endpoint.reply) return undefined;
+      const { data, error } = endpoint.reply.safeParse(response.data);
+      if (error) throw unreadableReply();
+      return data;
+    },
+
+    /** Calls an endpoint that replies with a file, and returns `{ name, type, bytes }`. */
+    async download(endpoint, options) {
+      const { data, headers } = await send(endpoint, options, 'arraybuffer');
+      const [type] = headers['content-type'].split(';');
+      return { name: fileNameOf(headers), type, bytes: new Uint8Array(data) };
+    },
+
+    /** The full address of a path on the server. An address that is full already is kept. */
+    urlOf: (path) => (path.startsWith('/') ? `${serverUrl}${path}` : path),
+  };
+}

@@ -1,0 +1,25 @@
+import { FormikProvider } from 'formik';
+import { useTranslation } from 'react-i18next';
+import { Button, Notice, Stack } from '../kit';
+
+function DraftOffer({ draft }) {
+  const { t } = useTranslation();
+  return (
+    <Notice icon="document-text-outline" title={t('draft.title')} message={t('draft.message')}>
+      <Button small label={t('draft.restore')} onPress={draft.restore} />
+      <Button small variant="secondary" label={t('draft.discard')} onPress={draft.discard} />
+    </Notice>
+  );
+}
+
+/** A column of fields that belong to `form`, under the offer of an earlier draft if there is one. */
+export function Form({ form, children, ...layout }) {
+  return (
+    <FormikProvider value={form}>
+      <Stack gap="lg" {...layout}>
+        {form.draft.isOffered && <DraftOffer draft={form.draft} />}
+        {children}
+      </Stack>
+    </FormikProvider>
+  );
+}

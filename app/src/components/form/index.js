@@ -1,0 +1,17 @@
+export {
+  AmountField,
+  CheckboxField,
+  DateField,
+  NumberField,
+  RadioField,
+  SegmentedField,
+  SelectField,
+  SwitchField,
+  TextField,
+  TimeField,
+} from './fields';
+export { Form } from './Form';
+export { MomentInput } from './MomentInput';
+export { SubmitButton } from './SubmitButton';
+export { useForm } from './useForm';
+export { useFormField } from './useFormField';

@@ -1,0 +1,36 @@
+import { View } from 'react-native';
+import { makeStyles, useTheme } from '../../context/ThemeContext';
+import { TONES } from '../../theme/tones';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+export function Badge({ label, icon, tone = 'neutral', style, ...props }) {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const { ground, text } = TONES[tone];
+  // The outer row keeps the pill from stretching in a column.
+  return (
+    <View style={[styles.row, style]} {...props}>
+      <View style={[styles.pill, { backgroundColor: colors[ground] }]}>
+        {icon && <Icon name={icon} size={13} color={text} />}
+        <Text variant="caption" color={text} style={styles.label}>
+          {label}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ radius, space }) => ({
+  row: { flexDirection: 'row', maxWidth: '100%' },
+  pill: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: 10,
+    paddingVertical: 3,
+    borderRadius: radius.md,
+  },
+  label: { flexShrink: 1 },
+}));

@@ -1,0 +1,61 @@
+import { ScrollView } from 'react-native';
+import { makeStyles } from '../../context/ThemeContext';
+import { pressedState } from '../../platform/ariaStates';
+import { TOUCH_SIZE } from '../../theme/tokens';
+import { Icon } from './Icon';
+import { Row, useLayout } from './layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export function Chip({ label, icon, trailingIcon, selected, style, ...props }) {
+  const styles = useStyles();
+  const color = selected ? 'onBrand' : 'ink';
+  return (
+    <Touchable
+      {...(!props.to && pressedState(selected))}
+      style={[styles.chip, selected && styles.selected, style]}
+      {...props}
+    >
+      {icon && <Icon name={icon} size={16} color={color} />}
+      <Text variant="label" color={color} numberOfLines={1} style={styles.label}>
+        {label}
+      </Text>
+      {trailingIcon && <Icon name={trailingIcon} size={14} color={color} />}
+    </Touchable>
+  );
+}
+
+/** Chips in one line that scrolls to the screen's edges. A wide window wraps them instead. */
+export function ChipRow({ children }) {
+  const styles = useStyles();
+  const { isWide, gutter } = useLayout();
+  if (isWide) return <Row wrap>{children}</Row>;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={[styles.scroller, { marginHorizontal: -gutter }]}
+    >
+      <Row style={{ paddingHorizontal: gutter }}>{children}</Row>
+    </ScrollView>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, space }) => ({
+  chip: {
+    minHeight: TOUCH_SIZE,
+    maxWidth: 280,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: space.lg,
+    backgroundColor: colors.card,
+    borderWidth: 1,
+    borderColor: colors.line,
+    borderRadius: radius.pill,
+  },
+  selected: { backgroundColor: colors.brand, borderColor: colors.brand },
+  label: { flexShrink: 1 },
+  scroller: { flexGrow: 0, flexShrink: 0 },
+}));

@@ -1,0 +1,88 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, FlatList } from 'react-native';
+import { makeStyles, useTheme } from '../../context/ThemeContext';
+import { ErrorNotice } from './ErrorState';
+import { Content } from './layout';
+import { Notice } from './Notice';
+import { hasContent, QueryPlaceholder, RefreshFailure } from './QueryState';
+import { useRefresh } from './useRefresh';
+
+function NextPageState({ query }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  if (!query.hasNextPage || !hasContent(query)) return null;
+  if (query.isPaused) {
+    return <Notice tone="neutral" icon="cloud-offline-outline" message={t('offline.moreLater')} />;
+  }
+  if (query.isFetchNextPageError && !query.isFetching) {
+    return <ErrorNotice error={query.error} onRetry={query.fetchNextPage} />;
+  }
+  return <ActivityIndicator aria-label={t('loading')} color={colors.brandText} />;
+}
+
+/**
+ * The virtualised list of a query, with all of its states. It fetches the next page near the end.
+ *
+ * `items` replaces the query's own, to group or filter them. `header` scrolls with the list, in the
+ * screen's column; `banner` goes above it, from edge to edge. Other props go to FlatList.
+ */
+export function PagedList({
+  query,
+  items = query.data,
+  renderItem,
+  banner,
+  header,
+  footer,
+  empty,
+  skeleton,
+  onRefresh = query.refetch,
+  ...props
+}) {
+  const styles = useStyles();
+  const { pullControl } = useRefresh(onRefresh);
+  const isLoaded = hasContent(query);
+
+  function fetchMore() {
+    const isIdle = !query.isFetchingNextPage && !query.isFetchNextPageError;
+    if (query.hasNextPage && isIdle) query.fetchNextPage();
+  }
+
+  return (
+    <FlatList
+      data={isLoaded ? items : []}
+      renderItem={(row) => <Content style={styles.row}>{renderItem(row)}</Content>}
+      ListHeaderComponent={
+        <>
+          {banner}
+          <Content style={[styles.header, header && styles.row]}>
+            {header}
+            <RefreshFailure query={query} />
+          </Content>
+        </>
+      }
+      ListEmptyComponent={
+        <Content>
+          {isLoaded ? empty : <QueryPlaceholder query={query} skeleton={skeleton} />}
+        </Content>
+      }
+      ListFooterComponent={
+        <Content style={styles.footer}>
+          <NextPageState query={query} />
+          {footer}
+        </Content>
+      }
+      onEndReached={fetchMore}
+      onEndReachedThreshold={1}
+      windowSize={7}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={pullControl}
+      {...props}
+    />
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  header: { gap: space.md, paddingTop: space.xs },
+  row: { paddingBottom: space.md },
+  footer: { gap: space.md, paddingBottom: space.lg },
+}));

@@ -1,0 +1,43 @@
+import { Text as NativeText } from 'react-native';
+import { makeStyles } from '../../context/ThemeContext';
+
+const HEADING_LEVELS = { title: 1, heading: 2 };
+const LARGEST_FONT_SCALE = 1.8;
+
+/** `variant` names a type style and `color` a colour of the palette. `level` makes it a heading. */
+export function Text({
+  variant = 'body',
+  color = 'ink',
+  level = HEADING_LEVELS[variant],
+  align,
+  grow,
+  style,
+  ...props
+}) {
+  const styles = useStyles();
+  const colors = useColors();
+  return (
+    <NativeText
+      role={level ? 'heading' : undefined}
+      aria-level={level || undefined}
+      maxFontSizeMultiplier={LARGEST_FONT_SCALE}
+      style={[styles[variant], colors[color], styles[align], grow && styles.grow, style]}
+      {...props}
+    />
+  );
+}
+
+const useStyles = makeStyles(({ type }) => ({
+  ...type,
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+  grow: { flex: 1 },
+}));
+
+const useColors = makeStyles(({ colors }) =>
+  Object.fromEntries(
+    Object.entries(colors)
+      .filter(([, color]) => typeof color === 'string')
+      .map(([name, color]) => [name, { color }]),
+  ),
+);

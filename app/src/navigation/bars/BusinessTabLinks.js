@@ -1,0 +1,12 @@
+import { can } from '@lukluk/domain/businesses/roles';
+import { useBusiness } from '../../services/businesses';
+import { TabLink } from './TabLink';
+
+export function BusinessTabLinks({ tabs, activeTab, businessId }) {
+  const role = useBusiness(businessId).data?.role;
+  return tabs
+    .filter(({ access }) => can(role, access))
+    .map((tab) => (
+      <TabLink key={tab.name} tab={tab} params={{ businessId }} isActive={tab.name === activeTab} />
+    ));
+}

@@ -1,0 +1,76 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Content, makeStyles, Row, Touchable, useLayout, Wordmark } from '../../components/kit';
+import { useKeyboardShown } from '../../platform/keyboard';
+import { useSignedIn } from '../../stores/session';
+import { TOUCH_SIZE } from '../../theme/tokens';
+import { deferred } from '../deferred/load';
+import { routeNamed } from '../routes';
+import { TAB_SETS, tabAbove, tabSetOf } from '../tabs';
+import { ShoppingTabLinks } from './ShoppingTabLinks';
+
+const BusinessTabLinks = deferred('BusinessTabLinks', () => null);
+
+/** The tabs that go with a screen: a shop's own while running it, and otherwise the shopper's. */
+function TabLinks({ screen, paramsOf }) {
+  const activeTab = tabAbove(screen.name);
+  const tabSet = useSignedIn() ? tabSetOf(activeTab) : 'Shopping';
+  const tabs = TAB_SETS[tabSet].map((tab) => ({ ...tab, access: routeNamed(tab.name).access }));
+  return tabSet === 'Business' ? (
+    <BusinessTabLinks tabs={tabs} activeTab={activeTab} businessId={screen.params.businessId} />
+  ) : (
+    <ShoppingTabLinks tabs={tabs} activeTab={activeTab} paramsOf={paramsOf} />
+  );
+}
+
+/** The tabs of a phone. They make way for the keyboard. */
+export function BottomBar(props) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  const { isWide } = useLayout();
+  if (useKeyboardShown() || isWide) return null;
+  return (
+    <View
+      role="navigation"
+      aria-label={t('menu')}
+      style={[styles.bottom, { paddingBottom: bottom }]}
+    >
+      <View style={styles.bottomLinks}>
+        <TabLinks {...props} />
+      </View>
+    </View>
+  );
+}
+
+export function TopBar({ screen }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  return (
+    <View role="navigation" aria-label={t('menu')} style={[styles.top, { paddingTop: top }]}>
+      <Content style={styles.topLinks}>
+        <Touchable to={{ screen: 'Home' }} label="Lukluk" style={styles.home}>
+          <Wordmark />
+        </Touchable>
+        <Row gap="xs">
+          <TabLinks screen={screen} />
+        </Row>
+      </Content>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  bottom: { backgroundColor: colors.card, borderTopWidth: 1, borderColor: colors.line },
+  bottomLinks: { height: 60, flexDirection: 'row' },
+  top: { backgroundColor: colors.card, borderBottomWidth: 1, borderColor: colors.line },
+  topLinks: {
+    height: 60,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  home: { minHeight: TOUCH_SIZE, justifyContent: 'center' },
+}));

@@ -1,0 +1,10 @@
+export { NotFoundScreen as AccountScreen } from '../../screens/app/NotFoundScreen';
+export { NotFoundScreen as SignInScreen } from '../../screens/app/NotFoundScreen';
+export { NotFoundScreen as ProfileScreen } from '../../screens/app/NotFoundScreen';
+export { NotFoundScreen as BusinessesScreen } from '../../screens/app/NotFoundScreen';
+export { NotFoundScreen as CreateShopScreen } from '../../screens/app/NotFoundScreen';
+export { NotFoundScreen as DashboardScreen } from '../../screens/app/NotFoundScreen';
+export { NotFoundScreen as MoreScreen } from '../../screens/app/NotFoundScreen';
+export { NotFoundScreen as SettingsScreen } from '../../screens/app/NotFoundScreen';
+export { NotFoundScreen as DeliveryScreen } from '../../screens/app/NotFoundScreen';
+export { NotFoundScreen as StaffScreen } from '../../screens/app/NotFoundScreen';

@@ -1,0 +1,1 @@
+export { NotFoundScreen as TranslateScreen } from '../../screens/app/NotFoundScreen';

@@ -1,0 +1,34 @@
+import { StackActions } from '@react-navigation/native';
+import { pathParams, routeNamed } from './routes';
+import { tabSetOf } from './tabs';
+
+/** A screen as the root stack knows it: a tab is reached through the navigator of its set. */
+function inRootStack({ name, params }) {
+  const tabSet = tabSetOf(name);
+  return tabSet ? { name: tabSet, params: { screen: name, params } } : { name, params };
+}
+
+/** With nothing to go back to, as after a link or a reload, Back leads to the screen's parent. */
+function backToParent({ index, routes }, action) {
+  const { name, params } = routes[0];
+  const parent = routeNamed(name)?.parent;
+  if (action.type !== 'GO_BACK' || index > 0 || !parent) return action;
+  return StackActions.replace(parent, pathParams(parent, params));
+}
+
+/** The stack's router, taught that every screen has a flat name and somewhere to go back to. */
+export const flatRouter = (stack) => ({
+  getStateForAction(state, asked, options) {
+    const { payload, ...action } = backToParent(state, asked);
+    const target = payload?.name ? { ...payload, ...inRootStack(payload) } : payload;
+    return stack.getStateForAction(state, { ...action, payload: target }, options);
+  },
+});
+
+/** The screen in view, as `{ name, params }`, whether or not its tabs have a state yet. */
+export function screenInView({ routes, index = routes.length - 1 }) {
+  const { name, params, state, path } = routes[index];
+  if (state) return screenInView(state);
+  if (routeNamed(name)) return { name, params, path };
+  return { name: params?.screen ?? 'Home', params: params?.params };
+}

@@ -1,0 +1,46 @@
+import { deferred } from '../deferred/load';
+
+export const dealsRoutes = [
+  { name: 'Deals', path: '/deals', screen: deferred('DealsScreen') },
+  {
+    name: 'Deal',
+    path: '/deals/:dealId',
+    screen: deferred('DealScreen'),
+    parent: 'Deals',
+    tabBar: true,
+  },
+  {
+    name: 'DealPlanner',
+    path: '/business/:businessId/deals',
+    screen: deferred('DealPlannerScreen'),
+    access: 'manageDeals',
+  },
+  {
+    name: 'DealEditor',
+    path: '/business/:businessId/deals/:dealId',
+    screen: deferred('DealEditorScreen'),
+    parent: 'DealPlanner',
+    access: 'manageDeals',
+  },
+  {
+    name: 'CatalogPreview',
+    path: '/business/:businessId/preview',
+    screen: deferred('CatalogPreviewScreen'),
+    parent: 'DealPlanner',
+    access: 'manageDeals',
+  },
+  {
+    name: 'Appearance',
+    path: '/business/:businessId/appearance',
+    screen: deferred('AppearanceScreen'),
+    parent: 'More',
+    access: 'editSettings',
+  },
+  {
+    name: 'ShareShop',
+    path: '/business/:businessId/share',
+    screen: deferred('ShareShopScreen'),
+    parent: 'More',
+    access: 'viewBusiness',
+  },
+];

@@ -1,0 +1,34 @@
+// Every screen of the app, listed by its feature. An entry has:
+//   name     what `navigation.navigate` takes, from anywhere
+//   path     its address; other params go in the query string
+//   screen   the component, or `deferred('ItsName')` to keep it out of the first script
+//   parent   where Back leads when the screen was opened by a link; a tab has none
+//   access   'user', or the permission needed in the shop `params.businessId`; public if left out
+//   tabBar   whether a phone keeps the tabs at the foot of this screen
+import { NotFoundScreen } from '../../screens/app/NotFoundScreen';
+import { accountsRoutes } from './accounts';
+import { comparisonsRoutes } from './comparisons';
+import { dealsRoutes } from './deals';
+import { inventoryRoutes } from './inventory';
+import { quotesRoutes } from './quotes';
+import { storefrontRoutes } from './storefront';
+import { translationRoutes } from './translation';
+
+export const ROUTES = [
+  ...storefrontRoutes,
+  ...dealsRoutes,
+  ...quotesRoutes,
+  ...comparisonsRoutes,
+  ...accountsRoutes,
+  ...inventoryRoutes,
+  ...translationRoutes,
+  { name: 'NotFound', path: '*', screen: NotFoundScreen, parent: 'Home', tabBar: true },
+];
+
+export const routeNamed = (name) => ROUTES.find((route) => route.name === name);
+
+/** Those of `params` that a screen's path names. They tell one shop or product from another. */
+export function pathParams(name, params = {}) {
+  const names = routeNamed(name).path.match(/:\w+/g) ?? [];
+  return Object.fromEntries(names.map((param) => [param.slice(1), params[param.slice(1)]]));
+}

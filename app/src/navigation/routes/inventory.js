@@ -1,0 +1,31 @@
+import { deferred } from '../deferred/load';
+
+export const inventoryRoutes = [
+  {
+    name: 'Products',
+    path: '/business/:businessId/products',
+    screen: deferred('ProductsScreen'),
+    access: 'editCatalog',
+  },
+  {
+    name: 'ProductEditor',
+    path: '/business/:businessId/products/:productId',
+    screen: deferred('ProductEditorScreen'),
+    parent: 'Products',
+    access: 'editCatalog',
+  },
+  {
+    name: 'Categories',
+    path: '/business/:businessId/categories',
+    screen: deferred('CategoriesScreen'),
+    parent: 'More',
+    access: 'editCatalog',
+  },
+  {
+    name: 'Import',
+    path: '/business/:businessId/import',
+    screen: deferred('ImportScreen'),
+    parent: 'Products',
+    access: 'importProducts',
+  },
+];

@@ -1,0 +1,11 @@
+import { notFound } from '@lukluk/domain/api/problem';
+
+export const onePage = (items) => ({ items, nextCursor: null });
+
+export function byId(items, id) {
+  const found = items.find((item) => item.id === id);
+  if (!found) throw notFound();
+  return found;
+}
+
+export const nextId = (items) => String(Math.max(0, ...items.map(({ id }) => Number(id))) + 1);

@@ -1,0 +1,19 @@
+import { onlineManager } from '@tanstack/query-core';
+import { act, renderAsync, userEvent } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { App } from '../../../app/src/App';
+import { writeToken } from '../../../app/src/platform/tokenStorage';
+import { createMemoryApi } from '../../memoryApi';
+
+/**
+ * Starts the whole app as a link to `path` would. With `signedIn`, the user is `api.data.user`.
+ * Returns the `api`, and a `user` who presses and types.
+ */
+export async function renderApp(path = '/', { api = createMemoryApi(), signedIn = false } = {}) {
+  await writeToken(signedIn ? 'token' : null);
+  Linking.getInitialURL.mockResolvedValue(api.urlOf(path));
+  await renderAsync(<App api={api} />);
+  return { api, user: userEvent.setup() };
+}
+
+export const setOnline = (isOnline) => act(async () => onlineManager.setOnline(isOnline));
