@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
+import { systemFont } from '../../theme/font';
 import { Field, useTheme } from '../kit';
 import { useControlStyles } from '../kit/Field';
 
@@ -38,5 +39,6 @@ const BARE_INPUT = {
   border: 0,
   outline: 0,
   background: 'none',
-  font: '16px -apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
+  fontSize: 16,
+  ...systemFont,
 };

@@ -1,4 +1,5 @@
 import { makeStyles } from '../../context/ThemeContext';
+import { systemFont } from '../../theme/font';
 import { Stack } from './layout';
 import { Text } from './Text';
 
@@ -39,6 +40,7 @@ export const useControlStyles = makeStyles(({ colors, radius, space }) => ({
   disabled: { backgroundColor: colors.well, borderColor: colors.line },
   // Below 16 px, Safari on a phone zooms in on the field.
   text: {
+    ...systemFont,
     flex: 1,
     minWidth: 0,
     alignSelf: 'stretch',

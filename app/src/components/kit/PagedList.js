@@ -7,7 +7,13 @@ import { Notice } from './Notice';
 import { hasContent, QueryPlaceholder, RefreshFailure } from './QueryState';
 import { useRefresh } from './useRefresh';
 
-function NextPageState({ query }) {
+/** Asks for the next page, unless it is on its way or waits for the user's retry. */
+export function fetchMore(query) {
+  const isIdle = !query.isFetchingNextPage && !query.isFetchNextPageError;
+  if (query.hasNextPage && isIdle) query.fetchNextPage();
+}
+
+export function NextPageState({ query }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   if (!query.hasNextPage || !hasContent(query)) return null;
@@ -42,11 +48,6 @@ export function PagedList({
   const { pullControl } = useRefresh(onRefresh);
   const isLoaded = hasContent(query);
 
-  function fetchMore() {
-    const isIdle = !query.isFetchingNextPage && !query.isFetchNextPageError;
-    if (query.hasNextPage && isIdle) query.fetchNextPage();
-  }
-
   return (
     <FlatList
       data={isLoaded ? items : []}
@@ -71,7 +72,7 @@ export function PagedList({
           {footer}
         </Content>
       }
-      onEndReached={fetchMore}
+      onEndReached={() => fetchMore(query)}
       onEndReachedThreshold={1}
       windowSize={7}
       keyboardShouldPersistTaps="handled"

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { makeStyles } from '../../context/ThemeContext';
+import { systemFont } from '../../theme/font';
 import { TOUCH_SIZE } from '../../theme/tokens';
 import { IconButton } from './IconButton';
 
@@ -63,6 +64,7 @@ const useStyles = makeStyles(({ colors, radius }) => ({
     borderRadius: radius.md,
   },
   number: {
+    ...systemFont,
     height: TOUCH_SIZE,
     padding: 0,
     fontSize: 16,

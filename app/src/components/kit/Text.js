@@ -1,8 +1,9 @@
 import { Text as NativeText } from 'react-native';
 import { makeStyles } from '../../context/ThemeContext';
+import { systemFont } from '../../theme/font';
+import { LARGEST_FONT_SCALE } from '../../theme/tokens';
 
 const HEADING_LEVELS = { title: 1, heading: 2 };
-const LARGEST_FONT_SCALE = 1.8;
 
 /** `variant` names a type style and `color` a colour of the palette. `level` makes it a heading. */
 export function Text({
@@ -21,7 +22,14 @@ export function Text({
       role={level ? 'heading' : undefined}
       aria-level={level || undefined}
       maxFontSizeMultiplier={LARGEST_FONT_SCALE}
-      style={[styles[variant], colors[color], styles[align], grow && styles.grow, style]}
+      style={[
+        styles.font,
+        styles[variant],
+        colors[color],
+        styles[align],
+        grow && styles.grow,
+        style,
+      ]}
       {...props}
     />
   );
@@ -29,6 +37,7 @@ export function Text({
 
 const useStyles = makeStyles(({ type }) => ({
   ...type,
+  font: systemFont,
   center: { textAlign: 'center' },
   right: { textAlign: 'right' },
   grow: { flex: 1 },

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Content, makeStyles, Row, Touchable, useLayout, Wordmark } from '../../components/kit';
 import { useKeyboardShown } from '../../platform/keyboard';
 import { useSignedIn } from '../../stores/session';
-import { TOUCH_SIZE } from '../../theme/tokens';
+import { BAR_HEIGHT, TOUCH_SIZE } from '../../theme/tokens';
 import { deferred } from '../deferred/load';
 import { routeNamed } from '../routes';
 import { TAB_SETS, tabAbove, tabSetOf } from '../tabs';
@@ -64,10 +64,10 @@ export function TopBar({ screen }) {
 
 const useStyles = makeStyles(({ colors }) => ({
   bottom: { backgroundColor: colors.card, borderTopWidth: 1, borderColor: colors.line },
-  bottomLinks: { height: 60, flexDirection: 'row' },
+  bottomLinks: { height: BAR_HEIGHT, flexDirection: 'row' },
   top: { backgroundColor: colors.card, borderBottomWidth: 1, borderColor: colors.line },
   topLinks: {
-    height: 60,
+    height: BAR_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
