@@ -1,0 +1,31 @@
+// A draft is the cart group on the device, so the server first sees a request as submitted.
+export const REQUEST_STATES = [
+  'submitted',
+  'quoted',
+  'accepted',
+  'declined',
+  'expired',
+  'cancelled',
+];
+
+export const TRANSITIONS = {
+  quote: { from: ['submitted', 'quoted'], to: 'quoted' },
+  accept: { from: ['quoted'], to: 'accepted' },
+  decline: { from: ['quoted'], to: 'declined' },
+  cancel: { from: ['submitted'], to: 'cancelled' },
+};
+
+/** Expiry follows from the clock, so a request that was read earlier expires on time too. */
+export const stateAt = ({ state, expiresAt }, now) =>
+  state === 'quoted' && now >= new Date(expiresAt) ? 'expired' : state;
+
+export const cannotSupply = (quotation) => !quotation.lines.some(({ available }) => available);
+
+/** Whether one of TRANSITIONS can be made at `now`. */
+export const allows = (request, action, now) =>
+  TRANSITIONS[action].from.includes(stateAt(request, now)) &&
+  !(action === 'accept' && cannotSupply(request.quotation));
+
+/** How a shopper turns a request down: 'decline', 'cancel', or undefined once it is closed. */
+export const closingAction = (request, now) =>
+  ['decline', 'cancel'].find((action) => allows(request, action, now));
