@@ -1,0 +1,29 @@
+// The filters in the address of a catalog or a search. Links get cut and retyped, so a filter that
+// cannot be read is dropped, and the page still opens.
+import { z } from 'zod';
+import { id } from '../validation/fields.js';
+import { CATALOG_SORTS, dealFilter, SEARCH_SORTS, searchText } from './filters.js';
+
+const ifReadable = (schema) =>
+  schema
+    .optional()
+    .catch(undefined)
+    .transform((value) => value || undefined);
+
+const catalogFilters = z.object({
+  q: ifReadable(searchText),
+  category: ifReadable(id),
+  deal: ifReadable(dealFilter),
+  inStock: ifReadable(z.union([z.boolean(), z.stringbool()])),
+  sort: ifReadable(z.enum(CATALOG_SORTS.filter((sort) => SEARCH_SORTS.includes(sort)))),
+});
+
+const searchFilters = catalogFilters.extend({
+  shop: ifReadable(searchText),
+  category: ifReadable(searchText),
+});
+
+/** `{ q, category, deal, inStock, sort }`. With no `sort`, the order is by name or by relevance. */
+export const readCatalogFilters = (params = {}) => catalogFilters.parse(params);
+
+export const readSearchFilters = (params = {}) => searchFilters.parse(params);
