@@ -17,3 +17,11 @@ create table sessions (
   expires_at timestamptz not null
 );
 create index on sessions (user_id);
+
+-- One live code a subject: an address that signs in, or a user's number that is being confirmed.
+create table one_time_codes (
+  subject text primary key,
+  code_hash text not null,
+  tries_left integer not null,
+  expires_at timestamptz not null
+);

@@ -1,5 +1,68 @@
-import { getBusiness } from '@lukluk/domain/businesses/endpoints';
-import { useApiQuery } from './queries';
+import * as endpoints from '@lukluk/domain/businesses/endpoints';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useApi } from '../api/ApiContext';
+import { useApiQuery, usePagedQuery } from './queries';
+import { isPublicQuery } from './queryClient';
+
+/** The user's shops and invitations are both under this key. */
+export const MEMBERSHIPS = ['memberships'];
+
+/** Every private query of a shop begins with this key. */
+export const businessKey = (businessId) => ['business', businessId];
+
+export const useBusinesses = () =>
+  usePagedQuery(endpoints.listMyBusinesses, { queryKey: [...MEMBERSHIPS, 'businesses'] });
 
 export const useBusiness = (businessId) =>
-  useApiQuery(getBusiness, { queryKey: ['business', businessId], params: { businessId } });
+  useApiQuery(endpoints.getBusiness, { queryKey: businessKey(businessId), params: { businessId } });
+
+export const useDashboard = (businessId) =>
+  useApiQuery(endpoints.getDashboard, {
+    queryKey: [...businessKey(businessId), 'dashboard'],
+    params: { businessId },
+  });
+
+/** A shop's name, colours, VAT and members show on many screens, the shoppers' included. */
+export function refreshBusiness(client, businessId) {
+  client.invalidateQueries({ queryKey: MEMBERSHIPS });
+  client.invalidateQueries({ predicate: isPublicQuery });
+  return client.invalidateQueries({ queryKey: businessKey(businessId) });
+}
+
+function useSaveBusiness(endpoint, params) {
+  const api = useApi();
+  const client = useQueryClient();
+  return useMutation({
+    mutationFn: (body) => api.call(endpoint, { params, body }),
+    onSuccess(business) {
+      client.setQueryData(businessKey(business.id), business);
+      refreshBusiness(client, business.id);
+    },
+  });
+}
+
+export const useCreateBusiness = () => useSaveBusiness(endpoints.createBusiness);
+
+export const useUpdateBusiness = (businessId) =>
+  useSaveBusiness(endpoints.updateBusiness, { businessId });
+
+export function useSetDeliveryOptions(businessId) {
+  const api = useApi();
+  const client = useQueryClient();
+  return useMutation({
+    mutationFn: (body) => api.call(endpoints.setDeliveryOptions, { params: { businessId }, body }),
+    onSuccess: () => refreshBusiness(client, businessId),
+  });
+}
+
+export function useDeleteBusiness(businessId) {
+  const api = useApi();
+  const client = useQueryClient();
+  return useMutation({
+    mutationFn: () => api.call(endpoints.deleteBusiness, { params: { businessId } }),
+    onSuccess() {
+      client.removeQueries({ queryKey: businessKey(businessId) });
+      refreshBusiness(client, businessId);
+    },
+  });
+}

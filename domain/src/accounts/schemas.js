@@ -1,13 +1,59 @@
 import { z } from 'zod';
 import { LANGUAGES } from '../text/languages.js';
-import { text } from '../validation/fields.js';
+import { email, fault, text } from '../validation/fields.js';
 
-export const personName = text(100);
+export const CODE_DIGITS = 6;
+export const CODE_MINUTES = 10;
+export const MIN_PASSWORD_LENGTH = 8;
+
+const personName = text(100);
 
 /** The server reads it with `normalizePhone`, and reports a fault like any other field's. */
 export const typedPhone = text(40);
 
-export const language = z.enum(LANGUAGES);
+const language = z.enum(LANGUAGES);
+
+const code = text(20)
+  .min(1)
+  .transform((typed) => typed.replace(/[\s-]/g, ''))
+  .refine(
+    (digits) => digits.length === CODE_DIGITS && /^\d+$/.test(digits),
+    fault('bad_code', `must be ${CODE_DIGITS} digits`),
+  );
+
+// Keyboards differ in how they encode an accent, which must not make it another password.
+const password = z.string().normalize('NFKC').min(1).max(200);
+
+export const newPassword = password.min(MIN_PASSWORD_LENGTH);
+
+export const profileChanges = z.object({ name: personName, phone: typedPhone, language }).partial();
+
+/** What a shop needs to know of whoever asks it for a quote. */
+export const contactDetails = z.object({ name: personName.min(1), phone: typedPhone.min(1) });
+
+const addressed = (fields) =>
+  z
+    .object({ email, phone: typedPhone.min(1), language })
+    .partial()
+    .extend(fields)
+    .refine(
+      (input) => (input.email === undefined) !== (input.phone === undefined),
+      fault('invalid', 'needs either `email` or `phone`'),
+    );
+
+export const codeRequest = addressed({});
+
+export const codeEntry = z.object({ code });
+
+/** With a `password`, signing in also sets it. That is how a forgotten one is replaced. */
+export const codeSignIn = addressed({ code, password: newPassword.optional() });
+
+export const passwordSignIn = z.object({ email, password, language: language.optional() });
+
+export const passwordChange = z.object({
+  password: newPassword,
+  currentPassword: password.optional(),
+});
 
 export const userShape = z.object({
   id: z.string(),
@@ -19,3 +65,7 @@ export const userShape = z.object({
   language,
   createdAt: z.string(),
 });
+
+export const sessionShape = z.object({ token: z.string(), user: userShape });
+
+export const sentCodeShape = z.object({ expiresInSeconds: z.number() });

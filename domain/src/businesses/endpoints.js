@@ -1,7 +1,13 @@
 import { endpoint } from '../api/endpoint.js';
 import { pageOf, pageQuery } from '../api/paging.js';
 import { deliveryOptionShape } from '../catalog/shapes.js';
-import { businessChanges, businessShape, deliveryChanges, newBusiness } from './schemas.js';
+import {
+  businessChanges,
+  businessShape,
+  dashboardShape,
+  deliveryChanges,
+  newBusiness,
+} from './schemas.js';
 
 export const listMyBusinesses = endpoint('GET /me/businesses', {
   access: 'user',
@@ -31,4 +37,13 @@ export const setDeliveryOptions = endpoint('PUT /businesses/:businessId/delivery
   access: 'editSettings',
   body: deliveryChanges,
   reply: pageOf(deliveryOptionShape),
+});
+
+export const deleteBusiness = endpoint('DELETE /businesses/:businessId', {
+  access: 'deleteBusiness',
+});
+
+export const getDashboard = endpoint('GET /businesses/:businessId/dashboard', {
+  access: 'viewBusiness',
+  reply: dashboardShape,
 });

@@ -50,7 +50,7 @@ export const businessFields = {
   hours: weeklyHours,
 };
 
-export const newBusiness = z.object(businessFields).partial().required({ name: true });
+export const newBusiness = z.object(businessFields).partial().extend({ name: businessFields.name });
 
 export const businessChanges = changesTo(businessFields);
 
@@ -77,4 +77,16 @@ export const businessShape = shopShape.extend({
   ownerId: z.string(),
   version: z.number(),
   createdAt: z.string(),
+});
+
+export const SETUP_STEPS = ['logo', 'hours', 'delivery', 'product'];
+
+export const dashboardShape = z.object({
+  totalProducts: z.number(),
+  activeListings: z.number(),
+  categories: z.number(),
+  staff: z.number(),
+  activeDeals: z.number(),
+  newQuotes: z.number(),
+  stepsLeft: z.array(z.enum(SETUP_STEPS)),
 });

@@ -1,8 +1,24 @@
 import * as endpoints from '@lukluk/domain/accounts/endpoints';
 import { route } from '../http/route.js';
+import { changePassword } from './passwords.js';
+import { confirmPhone, sendConfirmationCode } from './phones.js';
+import { endSession } from './sessions.js';
+import { sendSignInCode, signInWithCode, signInWithPassword } from './signIn.js';
 import { updateProfile } from './users.js';
 
-export const accountRoutes = ({ db }) => [
-  route(endpoints.getMe, ({ user }) => user),
-  route(endpoints.updateMe, ({ user, body }) => updateProfile(db, user.id, body)),
-];
+export function accountRoutes(services) {
+  const { db, sms } = services;
+  const withIp = (act) => (call) => act(services, { ...call, ip: call.request.ip });
+  return [
+    route(endpoints.getSignInMethods, () => ({ sms: Boolean(sms) })),
+    route(endpoints.requestCode, withIp(sendSignInCode)),
+    route(endpoints.signInWithCode, withIp(signInWithCode)),
+    route(endpoints.signInWithPassword, withIp(signInWithPassword)),
+    route(endpoints.endSession, ({ token }) => endSession(db, token)),
+    route(endpoints.getMe, ({ user }) => user),
+    route(endpoints.updateMe, ({ user, body }) => updateProfile(db, user.id, body)),
+    route(endpoints.setPassword, withIp(changePassword)),
+    route(endpoints.requestPhoneCode, withIp(sendConfirmationCode)),
+    route(endpoints.confirmPhone, withIp(confirmPhone)),
+  ];
+}

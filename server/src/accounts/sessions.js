@@ -21,3 +21,9 @@ export const findSessionUser = (db, token, now) =>
       where s.token_hash = ${digest(token)} and s.expires_at > ${now}`,
     { prepared: true },
   );
+
+export const endSession = (db, token) =>
+  db.rows(sql`delete from sessions where token_hash = ${digest(token)}`);
+
+export const endOtherSessions = (db, userId, token) =>
+  db.rows(sql`delete from sessions where user_id = ${userId} and token_hash <> ${digest(token)}`);

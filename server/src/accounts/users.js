@@ -17,12 +17,15 @@ export async function lockUser(tx, userId) {
   return user;
 }
 
+export const updateUser = (tx, userId, fields) =>
+  tx.row(
+    sql`update users u set ${assignments(fields)} where id = ${userId} returning ${USER_COLUMNS}`,
+  );
+
 export const updateProfile = (db, userId, changes) =>
   db.transaction(async (tx) => {
     const current = await lockUser(tx, userId);
     const phone = normalizePhone(changes.phone) ?? current.phone;
     const phoneConfirmed = current.phoneConfirmed && phone === current.phone;
-    return tx.row(sql`
-      update users u set ${assignments({ ...changes, phone, phoneConfirmed })}
-      where id = ${userId} returning ${USER_COLUMNS}`);
+    return updateUser(tx, userId, { ...changes, phone, phoneConfirmed });
   });

@@ -1,0 +1,39 @@
+import * as endpoints from '@lukluk/domain/members/endpoints';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useApi } from '../api/ApiContext';
+import { businessKey, MEMBERSHIPS, refreshBusiness } from './businesses';
+import { usePagedQuery } from './queries';
+
+export const useMembers = (businessId) =>
+  usePagedQuery(endpoints.listMembers, {
+    queryKey: [...businessKey(businessId), 'members'],
+    params: { businessId },
+  });
+
+export const useInvitations = () =>
+  usePagedQuery(endpoints.listInvitations, { queryKey: [...MEMBERSHIPS, 'invitations'] });
+
+function useMembershipChange(endpoint, params) {
+  const api = useApi();
+  const client = useQueryClient();
+  return useMutation({
+    mutationFn: (body) => api.call(endpoint, { params, body }),
+    // A refusal too, since it most often means that someone else has changed the members.
+    onSettled: () => refreshBusiness(client, params.businessId),
+  });
+}
+
+export const useInviteMember = (businessId) =>
+  useMembershipChange(endpoints.inviteMember, { businessId });
+
+export const useUpdateMember = ({ businessId, id }) =>
+  useMembershipChange(endpoints.updateMember, { businessId, membershipId: id });
+
+export const useRemoveMember = ({ businessId, id }) =>
+  useMembershipChange(endpoints.removeMember, { businessId, membershipId: id });
+
+export const useAcceptInvitation = ({ shop, id }) =>
+  useMembershipChange(endpoints.acceptInvitation, { businessId: shop.id, membershipId: id });
+
+export const useDeclineInvitation = ({ shop, id }) =>
+  useMembershipChange(endpoints.declineInvitation, { businessId: shop.id, membershipId: id });
