@@ -8,15 +8,16 @@ return replace(replace(replace(
   ) collate "C"),
   'œ', 'oe'), 'æ', 'ae'), 'ß', 'ss');
 
+-- In PL/pgSQL, since an SQL function that another one calls is planned again for every row.
 create function words_of(original text) returns text[]
-language sql immutable parallel safe
-return array(
-  select found[1] from regexp_matches(
-    replace(fold_text(original), ',', '.'),
-    '[0-9]+(?:\.[0-9]+)?|[a-z\u0100-\u02af\u0370-\u1fff\u3040-\ud7ff]+',
-    'g'
-  ) found
-);
+language plpgsql immutable strict parallel safe as $$
+declare
+  folded text := replace(fold_text(original), ',', '.');
+begin
+  return array(select (regexp_matches(
+    folded, '[0-9]+(?:\.[0-9]+)?|[a-z\u0100-\u02af\u0370-\u1fff\u3040-\ud7ff]+', 'g'
+  ))[1]);
+end $$;
 
 -- What two spellings of one SKU share. Split from its accent, a capital is lowered in any locale.
 create function sku_key(sku text) returns text
@@ -33,9 +34,10 @@ create table categories (
   visible boolean not null default true,
   version integer not null default 1,
   -- Kept by the triggers below: the ids from the top level down to this one, their folded names
-  -- in both languages, and whether all of them are visible.
+  -- in both languages, the words of those, and whether all of them are visible.
   path bigint[] not null,
   path_names text[] not null,
+  path_words text[] not null,
   listed boolean not null,
   constraint categories_named check (coalesce(name_en, name_fr) is not null),
   constraint categories_acyclic check (id <> all (trim_array(path, 1))),
@@ -58,6 +60,7 @@ begin
   new.path := parent.path || new.id;
   new.path_names := parent.path_names
     || array_remove(array[fold_text(new.name_en), fold_text(new.name_fr)], null);
+  new.path_words := words_of(array_to_string(new.path_names, ' '));
   new.listed := new.visible and coalesce(parent.listed, true);
   return new;
 end $$;
