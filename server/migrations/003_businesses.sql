@@ -23,6 +23,8 @@ create table businesses (
     {"method": "business_delivery", "enabled": false, "feeVt": 0, "note": ""},
     {"method": "subcontractor", "enabled": false, "feeVt": 0, "note": ""}
   ]',
+  -- False until a manager has looked at the options above and saved them.
+  delivery_chosen boolean not null default false,
   owner_id bigint not null references users,
   version integer not null default 1,
   created_at timestamptz not null default now()

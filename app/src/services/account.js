@@ -7,7 +7,7 @@ import { signOut, useSignedIn } from '../stores/session';
 import { useOnline } from './connection';
 import { useApiQuery } from './queries';
 
-const ME = ['me'];
+export const ME = ['me'];
 
 export const useMe = () => useApiQuery(endpoints.getMe, { queryKey: ME, enabled: useSignedIn() });
 
@@ -34,9 +34,12 @@ export function useRequestPhoneCode() {
   return useMutation({ mutationFn: () => api.call(endpoints.requestPhoneCode) });
 }
 
-export function useDeleteAccount() {
+export function useDeleteAccount(onDeleted) {
   const api = useApi();
-  return useMutation({ mutationFn: () => api.call(endpoints.deleteMe), onSuccess: signOut });
+  return useMutation({
+    mutationFn: () => api.call(endpoints.deleteMe),
+    onSuccess: () => signOut().then(onDeleted),
+  });
 }
 
 /** Keeps the user's e-mails in the app's language. A choice made offline is saved on reconnecting. */

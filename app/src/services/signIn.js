@@ -1,8 +1,9 @@
 import * as endpoints from '@lukluk/domain/accounts/endpoints';
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useApi } from '../api/ApiContext';
 import { useLanguage } from '../stores/preferences';
 import { signIn, signOut } from '../stores/session';
+import { ME } from './account';
 import { useApiQuery } from './queries';
 
 export function useSmsOffered() {
@@ -19,11 +20,19 @@ function useSignInCall(endpoint, onSuccess) {
   });
 }
 
+function useOpenSession(endpoint) {
+  const client = useQueryClient();
+  return useSignInCall(endpoint, async (session) => {
+    await signIn(session);
+    client.setQueryData(ME, session.user);
+  });
+}
+
 export const useRequestCode = () => useSignInCall(endpoints.requestCode);
 
-export const useSignInWithCode = () => useSignInCall(endpoints.signInWithCode, signIn);
+export const useSignInWithCode = () => useOpenSession(endpoints.signInWithCode);
 
-export const useSignInWithPassword = () => useSignInCall(endpoints.signInWithPassword, signIn);
+export const useSignInWithPassword = () => useOpenSession(endpoints.signInWithPassword);
 
 /** The device forgets the session even if the server cannot be told: phones are often shared. */
 export function useSignOut() {

@@ -1,5 +1,6 @@
 import * as endpoints from '@lukluk/domain/accounts/endpoints';
 import { route } from '../http/route.js';
+import { deleteAccount } from './deletion.js';
 import { changePassword } from './passwords.js';
 import { confirmPhone, sendConfirmationCode } from './phones.js';
 import { endSession } from './sessions.js';
@@ -17,6 +18,7 @@ export function accountRoutes(services) {
     route(endpoints.endSession, ({ token }) => endSession(db, token)),
     route(endpoints.getMe, ({ user }) => user),
     route(endpoints.updateMe, ({ user, body }) => updateProfile(db, user.id, body)),
+    route(endpoints.deleteMe, ({ user, now }) => deleteAccount(services, user.id, now)),
     route(endpoints.setPassword, withIp(changePassword)),
     route(endpoints.requestPhoneCode, withIp(sendConfirmationCode)),
     route(endpoints.confirmPhone, withIp(confirmPhone)),

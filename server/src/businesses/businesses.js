@@ -8,7 +8,8 @@ import { lockUser } from '../accounts/users.js';
 import { insertion, jsonb } from '../db/fragments.js';
 import { readCursor, toPage, wholeList } from '../db/paging.js';
 import { versionedChanges } from '../db/versions.js';
-import { lockBusiness } from './access.js';
+import { closeRequestsOfShop } from '../quotes/decisions.js';
+import { lockBusiness, lockBusinessAs } from './access.js';
 import { reserveSlug } from './slugs.js';
 
 const NEW_SHOPS_PER_USER = { name: 'new-shops', times: 200, perSeconds: 24 * 3600 };
@@ -87,6 +88,13 @@ export async function setDeliveryOptions(db, membership, { items, version }) {
         note: '',
       },
   );
-  await updateBusiness(db, membership, { deliveryOptions, version });
+  await updateBusiness(db, membership, { deliveryOptions, deliveryChosen: true, version });
   return wholeList(deliveryOptions);
 }
+
+export const deleteBusiness = (db, membership, now) =>
+  db.transaction(async (tx) => {
+    await lockBusinessAs(tx, membership, 'deleteBusiness');
+    await closeRequestsOfShop(tx, membership.businessId, now);
+    await tx.rows(sql`delete from businesses where id = ${membership.businessId}`);
+  });

@@ -2,11 +2,13 @@ import * as endpoints from '@lukluk/domain/businesses/endpoints';
 import { route } from '../http/route.js';
 import {
   createBusiness,
+  deleteBusiness,
   findBusiness,
   listBusinesses,
   setDeliveryOptions,
   updateBusiness,
 } from './businesses.js';
+import { readDashboard } from './dashboard.js';
 
 export const businessRoutes = ({ db, rateLimits }) => [
   route(endpoints.listMyBusinesses, ({ user, query }) => listBusinesses(db, user.id, query)),
@@ -18,4 +20,6 @@ export const businessRoutes = ({ db, rateLimits }) => [
   route(endpoints.setDeliveryOptions, ({ membership, body }) =>
     setDeliveryOptions(db, membership, body),
   ),
+  route(endpoints.deleteBusiness, ({ membership, now }) => deleteBusiness(db, membership, now)),
+  route(endpoints.getDashboard, ({ params, now }) => readDashboard(db, params.businessId, now)),
 ];

@@ -1,12 +1,19 @@
 import { can } from '@lukluk/domain/businesses/roles';
-import { useBusiness } from '../../services/businesses';
+import { useBusiness, useDashboard } from '../../services/businesses';
 import { TabLink } from './TabLink';
 
 export function BusinessTabLinks({ tabs, activeTab, businessId }) {
   const role = useBusiness(businessId).data?.role;
+  const counts = { Inbox: useDashboard(businessId).data?.newQuotes };
   return tabs
     .filter(({ access }) => can(role, access))
     .map((tab) => (
-      <TabLink key={tab.name} tab={tab} params={{ businessId }} isActive={tab.name === activeTab} />
+      <TabLink
+        key={tab.name}
+        tab={tab}
+        params={{ businessId }}
+        isActive={tab.name === activeTab}
+        count={counts[tab.name]}
+      />
     ));
 }

@@ -1,6 +1,6 @@
 export { NotFoundScreen as AccountScreen } from '../../screens/app/NotFoundScreen';
-export { NotFoundScreen as SignInScreen } from '../../screens/app/NotFoundScreen';
-export { NotFoundScreen as ProfileScreen } from '../../screens/app/NotFoundScreen';
+export { SignInScreen } from '../../screens/account/signIn/SignInScreen';
+export { ProfileScreen } from '../../screens/account/profile/ProfileScreen';
 export { NotFoundScreen as BusinessesScreen } from '../../screens/app/NotFoundScreen';
 export { NotFoundScreen as CreateShopScreen } from '../../screens/app/NotFoundScreen';
 export { NotFoundScreen as DashboardScreen } from '../../screens/app/NotFoundScreen';

@@ -1,0 +1,22 @@
+import sql from 'sql-template-tag';
+import { lockBusiness } from '../businesses/access.js';
+import { keepAnOwner } from '../members/owners.js';
+import { closeRequestsOfShopper } from '../quotes/decisions.js';
+import { lockUser } from './users.js';
+
+/** Nothing is deleted if a shop would be left without an owner. */
+export const deleteAccount = ({ db, settings }, userId, now) =>
+  db.transaction(async (tx) => {
+    await lockUser(tx, userId);
+    const memberships = await tx.rows(
+      sql`select id, business_id from memberships where user_id = ${userId} order by business_id`,
+    );
+    for (const { id, businessId } of memberships) {
+      await lockBusiness(tx, businessId);
+      // The shop may have been deleted, and the membership with it, before the lock was free.
+      const left = await tx.row(sql`delete from memberships where id = ${id} returning id`);
+      if (left) await keepAnOwner(tx, businessId);
+    }
+    await closeRequestsOfShopper(tx, userId, { now, publicUrl: settings.publicUrl });
+    await tx.rows(sql`delete from users where id = ${userId}`);
+  });

@@ -1,0 +1,32 @@
+import { accessDenied } from '@lukluk/domain/api/problem';
+import { SETUP_STEPS } from '@lukluk/domain/businesses/schemas';
+import sql from 'sql-template-tag';
+import { dealIsLive, productIsListed } from '../catalog/listing.js';
+
+const count = (rows) => sql`(select count(*)::int from ${rows})`;
+
+export async function readDashboard(db, businessId, now) {
+  const ofShop = sql`business_id = ${businessId}`;
+  const figures = await db.row(sql`
+    select p.total_products, p.active_listings,
+      ${count(sql`categories where ${ofShop}`)} as categories,
+      ${count(sql`memberships where ${ofShop} and enabled and status = 'active'`)} as staff,
+      ${count(sql`deals d where ${ofShop} and ${dealIsLive('d', now)}`)} as active_deals,
+      ${count(sql`quote_requests where ${ofShop} and state = 'submitted'`)} as new_quotes,
+      b.logo_url is not null as has_logo, b.hours <> '[]' as has_hours, b.delivery_chosen
+    from businesses b, (
+      select count(*)::int as total_products,
+        count(*) filter (where ${productIsListed('products')})::int as active_listings
+      from products where ${ofShop}
+    ) p
+    where b.id = ${businessId}`);
+  if (!figures) throw accessDenied();
+
+  const done = {
+    logo: figures.hasLogo,
+    hours: figures.hasHours,
+    delivery: figures.deliveryChosen,
+    product: figures.totalProducts > 0,
+  };
+  return { ...figures, stepsLeft: SETUP_STEPS.filter((step) => !done[step]) };
+}
