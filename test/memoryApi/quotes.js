@@ -1,1 +1,3 @@
-export const quotesHandlers = () => [];
+import * as api from '@lukluk/domain/quotes/endpoints';
+
+export const quotesHandlers = () => [[api.countUnreadQuotes, () => ({ count: 0 })]];

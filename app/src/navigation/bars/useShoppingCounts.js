@@ -1,2 +1,5 @@
+import { useUnreadQuotes } from '../../services/quotes';
+import { useCartCount } from '../../stores/cart';
+
 /** The numbers on the shopper's tabs: lines in the cart, and quotations not yet read. */
-export const useShoppingCounts = () => ({ Cart: 0, Account: 0 });
+export const useShoppingCounts = () => ({ Cart: useCartCount(), Account: useUnreadQuotes() });

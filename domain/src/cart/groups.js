@@ -1,0 +1,78 @@
+// A cart is one group for each shop: the draft of a request. It holds its own copy of the shop and
+// of each product, so that it can be read offline whatever else the device has forgotten.
+import { priceAt } from '../deals/prices.js';
+import { MAX_QUANTITY } from '../quotes/limits.js';
+
+/** What only its author should see. `attempt` is a sending whose outcome is not known yet. */
+export const NO_PRIVATE_DETAILS = { deliveryAddress: '', note: '', attempt: null };
+
+export const emptyGroup = (shop) => ({
+  shop,
+  lines: [],
+  deliveryMethod: null,
+  ...NO_PRIVATE_DETAILS,
+});
+
+const copyOf = ({ id, nameEn, nameFr, stock, imageUrls, priceVt, deals, shop }) => ({
+  id,
+  nameEn,
+  nameFr,
+  stock,
+  imageUrls: imageUrls.slice(0, 1),
+  priceVt,
+  deals,
+  shop,
+});
+
+export const findLine = (group, productId) =>
+  group.lines.find((line) => line.productId === productId);
+
+/** Puts a line in the place of its product's, or at the end. */
+export function withLine(group, line) {
+  const earlier = findLine(group, line.productId);
+  const lines = earlier
+    ? group.lines.map((other) => (other === earlier ? line : other))
+    : [...group.lines, line];
+  return { ...group, lines };
+}
+
+export const withoutLine = (group, productId) => ({
+  ...group,
+  lines: group.lines.filter((line) => line.productId !== productId),
+});
+
+/** Adds to the product's line, and notes the price that the shopper is looking at. */
+export function withProduct(group, product, qty, now) {
+  const { unitPriceVt, dealPriceVt } = priceAt(product, product.shop, now);
+  return withLine(
+    { ...group, shop: { ...group.shop, ...product.shop } },
+    {
+      productId: product.id,
+      qty: Math.min(MAX_QUANTITY, qty + (findLine(group, product.id)?.qty ?? 0)),
+      priceVtSnapshot: unitPriceVt,
+      wasOnDeal: dealPriceVt !== null,
+      product: copyOf(product),
+      listed: true,
+    },
+  );
+}
+
+/** Takes in what the catalog now says of `productIds`. Those it left out are no longer listed. */
+export function withCatalog(group, { shop, productIds, products }) {
+  const byId = new Map(products.map((product) => [product.id, product]));
+  const refreshed = (line) => {
+    const product = byId.get(line.productId);
+    if (product) return { ...line, product: copyOf(product), listed: true };
+    return productIds.includes(line.productId) ? { ...line, listed: false } : line;
+  };
+  return { ...group, shop: shop ?? group.shop, lines: group.lines.map(refreshed) };
+}
+
+/** What is left once a request is confirmed: only what was added while it was on its way. */
+export function withoutSent(group, sentLines) {
+  const sent = new Map(sentLines.map(({ productId, qty }) => [productId, qty]));
+  const lines = group.lines
+    .map((line) => ({ ...line, qty: line.qty - (sent.get(line.productId) ?? 0) }))
+    .filter(({ qty }) => qty > 0);
+  return { ...group, lines, note: '', attempt: null };
+}

@@ -1,0 +1,65 @@
+import { needsAddress, offeredDelivery } from '../businesses/delivery.js';
+import { priceAt } from '../deals/prices.js';
+import { documentTotals } from '../money/vat.js';
+import { MAX_REQUEST_LINES } from '../quotes/limits.js';
+import { recheckLine } from '../quotes/lines.js';
+
+const BLOCKING_FLAGS = ['unlisted', 'out_of_stock'];
+
+/** What has changed about a line since it was added: a reason of `recheckLine`, or 'deal_ended'. */
+export function flagOf({ product, listed, priceVtSnapshot, wasOnDeal }, now) {
+  const change = recheckLine(priceVtSnapshot, listed ? product : undefined, now);
+  const isBackToRegular = wasOnDeal && change?.unitPriceVt === product.priceVt;
+  if (change?.reason === 'price_changed' && isBackToRegular) return 'deal_ended';
+  return change?.reason ?? null;
+}
+
+export const blocksSending = (flag) => BLOCKING_FLAGS.includes(flag);
+
+/** The option for `method` while the shop offers it. A shop's only method needs no choosing. */
+export function chosenDelivery(shop, method) {
+  const offered = shop.deliveryOptions ? offeredDelivery(shop) : [];
+  if (!method && offered.length === 1) return offered[0];
+  return offered.find((option) => option.method === method);
+}
+
+function blockOf({ lines, deliveryAddress }, delivery, now) {
+  if (lines.some((line) => blocksSending(flagOf(line, now)))) return 'unavailable_lines';
+  if (lines.length > MAX_REQUEST_LINES) return 'too_many_lines';
+  if (!delivery) return 'no_delivery';
+  return needsAddress(delivery.method) && !deliveryAddress.trim() ? 'no_address' : null;
+}
+
+/** A group at the prices of `now`: its totals, what blocks it, and the request that it would send. */
+export function reviewGroup(group, now) {
+  const { shop } = group;
+  const delivery = chosenDelivery(shop, group.deliveryMethod);
+  const linesAt = (priceOf) =>
+    group.lines.map(({ productId, qty, product }) => ({
+      productId,
+      qty,
+      unitPriceVt: priceOf(product),
+    }));
+  const totalsOf = (lines) => documentTotals({ lines, deliveryFeeVt: delivery?.feeVt }, shop);
+
+  const lines = linesAt((product) => priceAt(product, shop, now).unitPriceVt);
+  const totals = totalsOf(lines);
+  return {
+    delivery,
+    totals,
+    savingVt: totalsOf(linesAt(({ priceVt }) => priceVt)).totalVt - totals.totalVt,
+    block: blockOf(group, delivery, now),
+    request: {
+      businessId: shop.id,
+      deliveryMethod: delivery?.method,
+      deliveryAddress: group.deliveryAddress,
+      note: group.note,
+      lines,
+      requestedTotalVt: totals.totalVt,
+    },
+  };
+}
+
+/** The instants at which a group's prices change by themselves. */
+export const dealEnds = (group) =>
+  group.lines.flatMap(({ product }) => product.deals.map(({ endsAt }) => endsAt));
