@@ -1,6 +1,7 @@
 // Which categories a shopper is offered from the one that they are in.
 import { childrenOf, inTreeOrder, pathTo } from './categoryTree.js';
 
+export const MOST_CATEGORY_CHIPS = 20;
 const LARGEST_UNFOLDED_TREE = 14;
 
 /**

@@ -1,19 +1,23 @@
+import { HomeScreen } from '../../screens/shopper/home/HomeScreen';
+import { ProductScreen } from '../../screens/shopper/product/ProductScreen';
+import { SearchScreen } from '../../screens/shopper/search/SearchScreen';
+import { ShopScreen } from '../../screens/shopper/shop/ShopScreen';
 import { deferred } from '../deferred/load';
 
 export const storefrontRoutes = [
-  { name: 'Home', path: '/', screen: deferred('HomeScreen') },
-  { name: 'Search', path: '/search', screen: deferred('SearchScreen') },
+  { name: 'Home', path: '/', screen: HomeScreen },
+  { name: 'Search', path: '/search', screen: SearchScreen },
   {
     name: 'Shop',
     path: '/shops/:slug',
-    screen: deferred('ShopScreen'),
+    screen: ShopScreen,
     parent: 'Home',
     tabBar: true,
   },
   {
     name: 'Product',
     path: '/products/:productId',
-    screen: deferred('ProductScreen'),
+    screen: ProductScreen,
     parent: 'Home',
     tabBar: true,
   },

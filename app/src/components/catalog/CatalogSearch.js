@@ -1,0 +1,61 @@
+// The part of a catalog that stays in view while its products scroll.
+import { SIDEBAR_WIDTH } from '@lukluk/domain/catalog/layout';
+import { StyleSheet, View } from 'react-native';
+import { BAR_HEIGHT } from '../../theme/tokens';
+import { BackButton, Content, makeStyles, Row, SearchBar, Stack, useLayout } from '../kit';
+import { BrandBand } from './BrandBand';
+import { CategoryTree } from './CategoryTree';
+import { useCatalogWords } from './hooks';
+import { ShopLogo } from './ShopLogo';
+
+function ShopSearchBar({ filters, onFilter, style }) {
+  return (
+    <SearchBar
+      value={filters.q}
+      placeholder={useCatalogWords().searchShop}
+      onSearch={(q) => onFilter({ q, category: undefined })}
+      style={style}
+    />
+  );
+}
+
+/** Once the header has scrolled away, this takes over its colour, its logo and its Back button. */
+export function PinnedSearch({ shop, isPinned, hasBack, ...search }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.ground}>
+      {isPinned && <BrandBand style={StyleSheet.absoluteFill} />}
+      <Row style={styles.bar}>
+        {isPinned && hasBack && <BackButton variant="onBrand" />}
+        <ShopSearchBar {...search} style={styles.search} />
+        {isPinned && <ShopLogo shop={shop} size={44} onBrand />}
+      </Row>
+    </View>
+  );
+}
+
+/** It takes no height of its own, and hangs beside the products. */
+export function Sidebar({ categories, ...search }) {
+  const styles = useStyles();
+  const { height, gutter } = useLayout();
+  const { filters, onFilter } = search;
+  return (
+    <Content>
+      <Stack style={[styles.sidebar, { left: gutter, maxHeight: height - BAR_HEIGHT }]}>
+        <ShopSearchBar {...search} />
+        <CategoryTree
+          categories={categories}
+          categoryId={filters.category}
+          onChoose={(category) => onFilter({ category })}
+        />
+      </Stack>
+    </Content>
+  );
+}
+
+const useStyles = makeStyles(({ colors, space }) => ({
+  ground: { backgroundColor: colors.ground },
+  bar: { paddingHorizontal: space.lg, paddingVertical: space.md },
+  search: { flex: 1 },
+  sidebar: { position: 'absolute', top: 0, width: SIDEBAR_WIDTH, paddingVertical: space.lg },
+}));

@@ -1,0 +1,79 @@
+import { unfoldedTree } from '@lukluk/domain/catalog/browsing';
+import { formatNumber } from '@lukluk/domain/money/format';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+import { currentPageState } from '../../platform/ariaStates';
+import { TOUCH_SIZE } from '../../theme/tokens';
+import { Card, makeStyles, Text, Touchable, useTheme } from '../kit';
+import { useCatalogWords, useNameOf } from './hooks';
+
+function Branch({ name, count, depth = 0, isCurrent, onPress }) {
+  const { space } = useTheme();
+  const styles = useStyles();
+  return (
+    <Touchable
+      {...currentPageState(isCurrent)}
+      onPress={onPress}
+      style={[styles.branch, isCurrent && styles.current, { paddingLeft: (depth + 1) * space.md }]}
+    >
+      <Text
+        variant={depth === 0 || isCurrent ? 'strong' : 'body'}
+        color={isCurrent ? 'brandText' : 'ink'}
+        numberOfLines={2}
+        grow
+      >
+        {name}
+      </Text>
+      {count !== undefined && (
+        <Text variant="small" color={isCurrent ? 'brandText' : 'muted'}>
+          {formatNumber(count)}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+/** A wide window's list of a shop's categories, with how many products each holds. */
+export function CategoryTree({ categories, categoryId, onChoose }) {
+  const { t } = useTranslation('storefront');
+  const styles = useStyles();
+  const words = useCatalogWords();
+  const nameOf = useNameOf();
+  const branches = useMemo(() => unfoldedTree(categories, categoryId), [categories, categoryId]);
+  return (
+    <Card flush role="navigation" aria-label={t('categories.title')} style={styles.card}>
+      <FlatList
+        data={branches}
+        initialNumToRender={16}
+        contentContainerStyle={styles.branches}
+        ListHeaderComponent={
+          <Branch name={words.allProducts} isCurrent={!categoryId} onPress={() => onChoose()} />
+        }
+        renderItem={({ item }) => (
+          <Branch
+            name={nameOf(item)}
+            count={item.productCount}
+            depth={item.depth}
+            isCurrent={item.id === categoryId}
+            onPress={() => onChoose(item.id)}
+          />
+        )}
+      />
+    </Card>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, space }) => ({
+  card: { flexShrink: 1 },
+  branches: { padding: space.sm },
+  branch: {
+    minHeight: TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingRight: space.md,
+    borderRadius: radius.md,
+  },
+  current: { backgroundColor: colors.brandSoft },
+}));

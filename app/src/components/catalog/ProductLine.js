@@ -1,0 +1,53 @@
+import { PRODUCT_LINE } from '@lukluk/domain/catalog/layout';
+import { memo } from 'react';
+import { TOUCH_SIZE } from '../../theme/tokens';
+import { makeStyles, Row, Stack, Text } from '../kit';
+import { DealTag } from './DealTag';
+import { useNameOf, usePrice } from './hooks';
+import { Price } from './Price';
+import { ProductPicture } from './ProductPicture';
+import { ProductTile } from './ProductTile';
+import { StockBadge } from './StockBadge';
+
+/** A product in a compact list. A photo comes last, so that names line up with or without one. */
+export const ProductLine = memo(function ProductLine({ product }) {
+  const styles = useStyles();
+  const nameOf = useNameOf();
+  const price = usePrice(product);
+  return (
+    <ProductTile
+      product={product}
+      isOnDeal={Boolean(price.deal)}
+      style={styles.line}
+      addStyle={styles.add}
+    >
+      <Stack gap="none" grow>
+        <Row>
+          <Text variant="label" numberOfLines={2} style={styles.name}>
+            {nameOf(product)}
+          </Text>
+          {product.stock === 0 ? <StockBadge stock={0} /> : <DealTag price={price} />}
+        </Row>
+        <Price price={price} shop={product.shop} inline />
+      </Stack>
+      {product.imageUrls.length > 0 && (
+        <ProductPicture product={product} size="thumb" style={styles.picture} />
+      )}
+    </ProductTile>
+  );
+});
+
+const useStyles = makeStyles(({ radius, space }) => ({
+  line: {
+    minHeight: PRODUCT_LINE.height,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingLeft: space.lg,
+    paddingRight: TOUCH_SIZE + space.md + space.sm,
+    borderRadius: radius.md,
+  },
+  name: { flexShrink: 1 },
+  picture: { width: PRODUCT_LINE.picture, height: PRODUCT_LINE.picture, borderRadius: radius.sm },
+  add: { top: '50%', right: space.md, marginTop: -TOUCH_SIZE / 2 },
+}));

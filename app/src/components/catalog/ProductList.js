@@ -1,0 +1,134 @@
+import { TILE_GAP } from '@lukluk/domain/catalog/layout';
+import { useMemo, useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import {
+  Content,
+  fetchMore,
+  hasContent,
+  NextPageState,
+  QueryPlaceholder,
+  RefreshFailure,
+  useLayout,
+  useRefresh,
+} from '../kit';
+import { inRowsOf, TileRow, TileSkeletons } from './TileRow';
+import { useListPlace } from './useListPlace';
+import { useTiles } from './useTiles';
+
+const LEADING_PARTS = ['banner', 'pinned', 'header'];
+const STICKY_INDICES = [LEADING_PARTS.indexOf('pinned')];
+
+function usePartHeights() {
+  const [heights, setHeights] = useState(LEADING_PARTS.map(() => 0));
+  const measure = (index) => (event) => {
+    const { width, height } = event.nativeEvent.layout;
+    // On the web, a screen that is out of view measures nothing.
+    if (width > 0) setHeights((known) => known.map((old, at) => (at === index ? height : old)));
+  };
+  return [heights, measure];
+}
+
+const layoutOf = (partHeights, rowHeight) => (_, index) => ({
+  index,
+  length: partHeights[index] ?? rowHeight,
+  offset:
+    partHeights.slice(0, index).reduce((sum, height) => sum + height, 0) +
+    Math.max(0, index - partHeights.length) * rowHeight,
+});
+
+/**
+ * An endless, virtualised list of a query's products, in the layout of `shop` if they are one
+ * shop's. Above them scroll `banner`, then `renderPinned(isPinned)`, which stays at the top once the
+ * banner has gone, then `header`. `indent` leaves room on the left. `subject` names what is listed.
+ */
+export function ProductList({
+  query,
+  shop,
+  subject,
+  banner,
+  renderPinned,
+  header,
+  empty,
+  indent = 0,
+  onRefresh = query.refetch,
+}) {
+  const { contentWidth, gutter, height } = useLayout();
+  const tiles = useTiles(shop, contentWidth - indent);
+  const [partHeights, measurePart] = usePartHeights();
+  const [bannerHeight] = partHeights;
+  const [isPinned, setPinned] = useState(false);
+  const { listRef, rememberOffset } = useListPlace(subject, bannerHeight);
+  const { pullControl } = useRefresh(onRefresh);
+
+  const products = hasContent(query) ? query.data : undefined;
+  const items = useMemo(
+    () => [...LEADING_PARTS, ...inRowsOf(tiles.count, products ?? [])],
+    [products, tiles.count],
+  );
+
+  const column = { paddingLeft: gutter + indent };
+  const parts = {
+    banner,
+    pinned: renderPinned?.(isPinned),
+    header: (
+      <Content style={[styles.header, column]}>
+        {header}
+        <RefreshFailure query={query} />
+      </Content>
+    ),
+  };
+
+  const renderItem = ({ item, index }) =>
+    Array.isArray(item) ? (
+      <Content style={[column, query.isPlaceholderData && styles.outgoing]}>
+        <TileRow products={item} tiles={tiles} />
+      </Content>
+    ) : (
+      <View onLayout={measurePart(index)}>{parts[item]}</View>
+    );
+
+  function followScroll({ nativeEvent: { contentOffset, layoutMeasurement } }) {
+    if (layoutMeasurement.height === 0) return;
+    rememberOffset(contentOffset.y);
+    setPinned(bannerHeight > 0 && contentOffset.y > bannerHeight - 1);
+  }
+
+  return (
+    <FlatList
+      ref={listRef}
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={(_, index) => String(index)}
+      getItemLayout={layoutOf(partHeights, tiles.height + TILE_GAP)}
+      stickyHeaderIndices={STICKY_INDICES}
+      initialNumToRender={LEADING_PARTS.length + Math.ceil(height / tiles.height / 2)}
+      maxToRenderPerBatch={4}
+      windowSize={5}
+      // Android crashes when it clips the children of a list that has a sticky one.
+      removeClippedSubviews={false}
+      // Few results must not pull the banner back down while the shopper types.
+      contentContainerStyle={isPinned && { minHeight: bannerHeight + height }}
+      ListFooterComponent={
+        <Content style={[styles.footer, column]}>
+          {!products && (
+            <QueryPlaceholder query={query} skeleton={<TileSkeletons tiles={tiles} />} />
+          )}
+          {products?.length === 0 && empty}
+          <NextPageState query={query} />
+        </Content>
+      }
+      onScroll={followScroll}
+      scrollEventThrottle={32}
+      onEndReached={() => fetchMore(query)}
+      onEndReachedThreshold={2}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={pullControl}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingBottom: TILE_GAP / 3 },
+  outgoing: { opacity: 0.6 },
+  footer: { paddingBottom: TILE_GAP },
+});

@@ -1,0 +1,58 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import { TOUCH_SIZE } from '../../theme/tokens';
+import { makeStyles, Row, Stack, Text } from '../kit';
+import { DealTag } from './DealTag';
+import { useNameOf, usePrice } from './hooks';
+import { Price } from './Price';
+import { ProductPicture } from './ProductPicture';
+import { ProductTile } from './ProductTile';
+import { StockBadge } from './StockBadge';
+
+export const PRODUCT_ROW = { minWidth: 340, height: 124 };
+
+/** A product among those of other shops: with its shop's name and its stock. */
+export const ProductRow = memo(function ProductRow({ product }) {
+  const styles = useStyles();
+  const nameOf = useNameOf();
+  const price = usePrice(product);
+  return (
+    <ProductTile
+      product={product}
+      isOnDeal={Boolean(price.deal)}
+      style={styles.row}
+      addStyle={styles.add}
+    >
+      <ProductPicture product={product} style={styles.picture} />
+      <Stack gap="xxs" justify="center" grow>
+        <Text variant="label" numberOfLines={2}>
+          {nameOf(product)}
+        </Text>
+        <Row>
+          <Text variant="small" color="muted" numberOfLines={1} style={styles.shop}>
+            {product.shop.name}
+          </Text>
+          <StockBadge stock={product.stock} />
+        </Row>
+        <View style={styles.price}>
+          <Price price={price} shop={product.shop} inline />
+        </View>
+      </Stack>
+      <DealTag price={price} style={styles.tag} />
+    </ProductTile>
+  );
+});
+
+const useStyles = makeStyles(({ space }) => ({
+  row: {
+    minHeight: PRODUCT_ROW.height,
+    flexDirection: 'row',
+    gap: space.md,
+    paddingRight: space.sm,
+  },
+  picture: { width: '30%', maxWidth: PRODUCT_ROW.height },
+  shop: { flexShrink: 1 },
+  price: { minHeight: TOUCH_SIZE, justifyContent: 'center', marginRight: TOUCH_SIZE },
+  tag: { position: 'absolute', top: space.sm, left: space.sm },
+  add: { right: space.sm, bottom: space.sm },
+}));

@@ -1,0 +1,39 @@
+import { useContext } from 'react';
+import { View } from 'react-native';
+import { AsOfContext } from '../../context/AsOfContext';
+import { makeStyles, Touchable } from '../kit';
+import { QuickAdd } from './QuickAdd';
+
+/** The frame of a card, line or row: a link to the product, with quick add laid over it. */
+export function ProductTile({ product, isOnDeal, style, addStyle, children }) {
+  const styles = useStyles();
+  const isPreview = Boolean(useContext(AsOfContext));
+  const look = [styles.surface, style, isOnDeal && styles.onDeal];
+  return (
+    <View style={styles.tile}>
+      {isPreview ? (
+        <View style={look}>{children}</View>
+      ) : (
+        <Touchable to={{ screen: 'Product', params: { productId: product.id } }} style={look}>
+          {children}
+        </Touchable>
+      )}
+      <QuickAdd product={product} disabled={isPreview} style={[styles.add, addStyle]} />
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius }) => ({
+  tile: { flexGrow: 1, flexShrink: 1 },
+  surface: {
+    flexGrow: 1,
+    flexShrink: 1,
+    overflow: 'hidden',
+    backgroundColor: colors.card,
+    borderWidth: 1,
+    borderColor: colors.line,
+    borderRadius: radius.lg,
+  },
+  onDeal: { borderColor: colors.deal, boxShadow: `0 0 0 1px ${colors.deal}` },
+  add: { position: 'absolute' },
+}));

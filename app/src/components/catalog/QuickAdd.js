@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { addToCart, useCartQuantity } from '../../stores/cart';
+import { TOUCH_SIZE } from '../../theme/tokens';
+import { Icon, makeStyles, Text, Touchable } from '../kit';
+import { useNameOf } from './hooks';
+
+const LARGEST_SHOWN = 999;
+
+/** Adds one to the cart, and shows how many are there already. */
+export function QuickAdd({ product, disabled, style }) {
+  const { t } = useTranslation('storefront');
+  const styles = useStyles();
+  const name = useNameOf()(product);
+  const count = useCartQuantity(product.id);
+  return (
+    <Touchable
+      label={count > 0 ? t('quickAdd.another', { name, count }) : t('quickAdd.first', { name })}
+      disabled={disabled || product.stock === 0}
+      onPress={() => addToCart(product)}
+      style={[styles.button, style]}
+    >
+      <Icon name="add" size={24} color="onBrand" />
+      {count > 0 && (
+        <View style={styles.count}>
+          <Text variant="caption" color="card" allowFontScaling={false}>
+            {count > LARGEST_SHOWN ? `${LARGEST_SHOWN}+` : count}
+          </Text>
+        </View>
+      )}
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, space }) => ({
+  button: {
+    width: TOUCH_SIZE,
+    height: TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.brand,
+    borderRadius: radius.md,
+  },
+  count: {
+    position: 'absolute',
+    top: -10,
+    right: -6,
+    minWidth: 24,
+    height: 24,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.xs,
+    backgroundColor: colors.ink,
+    borderWidth: 2,
+    borderColor: colors.card,
+    borderRadius: radius.pill,
+  },
+}));

@@ -1,0 +1,52 @@
+import { LANGUAGES } from '@lukluk/domain/text/languages';
+import { useTranslation } from 'react-i18next';
+import { callPhone } from '../../platform/otherApps';
+import { setCatalogLanguage, useCatalogLanguage } from '../../stores/preferences';
+import { IconButton, Row, Segmented, useShareLink } from '../kit';
+
+export function LanguageSwitch(props) {
+  const { t } = useTranslation('storefront');
+  return (
+    <Segmented
+      label={t('language.label')}
+      options={LANGUAGES.map((value) => ({ value, label: value.toUpperCase() }))}
+      value={useCatalogLanguage()}
+      onChange={setCatalogLanguage}
+      {...props}
+    />
+  );
+}
+
+export function ShareButton({ title, path, style }) {
+  const { t } = useTranslation();
+  const share = useShareLink();
+  return (
+    <IconButton
+      icon="share-social-outline"
+      variant="onBrand"
+      label={t('actions.share')}
+      onPress={() => share({ title, path })}
+      style={style}
+    />
+  );
+}
+
+/** The buttons of a shop's header. */
+export function ShopActions({ shop, buttonStyle }) {
+  const { t } = useTranslation('storefront');
+  return (
+    <Row>
+      {shop.bilingual && <LanguageSwitch variant="onBrand" style={buttonStyle} />}
+      {shop.phone ? (
+        <IconButton
+          icon="call-outline"
+          variant="onBrand"
+          label={t('shop.call', { name: shop.name })}
+          onPress={() => callPhone(shop.phone)}
+          style={buttonStyle}
+        />
+      ) : null}
+      <ShareButton title={shop.name} path={`/shops/${shop.slug}`} style={buttonStyle} />
+    </Row>
+  );
+}

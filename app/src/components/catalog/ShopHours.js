@@ -1,0 +1,56 @@
+import { hoursLines } from '@lukluk/domain/catalog/wording';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useLanguage } from '../../stores/preferences';
+import { TOUCH_SIZE } from '../../theme/tokens';
+import { Icon, makeStyles, Sheet, Text, Touchable } from '../kit';
+import { useCatalogWords, useOpeningStatus } from './hooks';
+import { OpenBadge } from './OpenBadge';
+import { ShopDetails } from './ShopDetails';
+
+/** A header's live status and today's hours. It opens the week's hours and the shop's details. */
+export function ShopHours({ shop }) {
+  const styles = useStyles();
+  const words = useCatalogWords();
+  const status = useOpeningStatus(shop);
+  const [headline, detail] = hoursLines(useLanguage(), status);
+  const [isOpen, setOpen] = useState(false);
+  return (
+    <>
+      <Touchable
+        aria-haspopup="dialog"
+        accessibilityHint={words.aboutShop}
+        onPress={() => setOpen(true)}
+        style={styles.hours}
+      >
+        <OpenBadge status={status} />
+        <View style={styles.lines}>
+          <Text variant="label" color="onBrand">
+            {headline}
+          </Text>
+          {detail && (
+            <Text variant="small" color="onBrand">
+              {detail}
+            </Text>
+          )}
+        </View>
+        <Icon name="chevron-down" size={16} color="onBrand" />
+      </Touchable>
+      <Sheet visible={isOpen} title={shop.name} onClose={() => setOpen(false)}>
+        <ShopDetails shop={shop} />
+      </Sheet>
+    </>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  hours: {
+    minHeight: TOUCH_SIZE,
+    maxWidth: '100%',
+    alignSelf: 'flex-start',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+  },
+  lines: { flexShrink: 1 },
+}));

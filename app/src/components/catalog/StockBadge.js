@@ -1,0 +1,7 @@
+import { stockBadge } from '@lukluk/domain/catalog/wording';
+import { useLanguage } from '../../stores/preferences';
+import { Badge } from '../kit';
+
+export function StockBadge({ stock, ...props }) {
+  return <Badge {...stockBadge(useLanguage(), stock)} {...props} />;
+}

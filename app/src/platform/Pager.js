@@ -1,0 +1,32 @@
+import { Children, useEffect, useRef, useState } from 'react';
+import { View } from 'react-native';
+import PagerView from 'react-native-pager-view';
+
+/** Its children side by side, one in view at a time, turned by a swipe or by changing `index`. */
+export function Pager({ index, onIndexChange, width, height, children }) {
+  const pager = useRef(null);
+  const [initialPage] = useState(index);
+  const inView = useRef(index);
+
+  useEffect(() => {
+    if (index !== inView.current) pager.current.setPage(index);
+  }, [index]);
+
+  function settle({ nativeEvent: { position } }) {
+    inView.current = position;
+    onIndexChange(position);
+  }
+
+  return (
+    <PagerView
+      ref={pager}
+      initialPage={initialPage}
+      onPageSelected={settle}
+      style={{ width, height }}
+    >
+      {Children.map(children, (page) => (
+        <View collapsable={false}>{page}</View>
+      ))}
+    </PagerView>
+  );
+}

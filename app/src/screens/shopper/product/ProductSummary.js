@@ -1,0 +1,69 @@
+import { inLanguage } from '@lukluk/domain/text/languages';
+import { useTranslation } from 'react-i18next';
+import { DealTag } from '../../../components/catalog/DealTag';
+import { useCatalogWords, useNameOf, usePrice } from '../../../components/catalog/hooks';
+import { Price } from '../../../components/catalog/Price';
+import { StockBadge } from '../../../components/catalog/StockBadge';
+import { Icon, makeStyles, Row, Stack, Text, Touchable } from '../../../components/kit';
+import { useCatalogLanguage } from '../../../stores/preferences';
+import { TOUCH_SIZE } from '../../../theme/tokens';
+
+function DealLink({ price: { deal, payableVt, regularPayableVt } }) {
+  const { t } = useTranslation('storefront');
+  const styles = useStyles();
+  const saving = regularPayableVt - payableVt;
+  return (
+    <Touchable to={{ screen: 'Deal', params: { dealId: deal.id } }} style={styles.deal}>
+      <Icon name="pricetag" size={16} color="dealText" />
+      <Text variant="strong" color="dealText" grow>
+        {saving > 0 ? t('product.saving', { saving }) : t('product.inDeal')}
+      </Text>
+      <Text variant="label" color="dealText">
+        {t('product.seeDeal')}
+      </Text>
+      <Icon name="chevron-forward" size={16} color="dealText" />
+    </Touchable>
+  );
+}
+
+export function ProductSummary({ product }) {
+  const words = useCatalogWords();
+  const nameOf = useNameOf();
+  const price = usePrice(product);
+  return (
+    <Stack gap="sm">
+      <Text variant="title" selectable>
+        {nameOf(product)}
+      </Text>
+      <Price price={price} shop={product.shop} variant="display" />
+      <Row wrap>
+        <DealTag price={price} />
+        <StockBadge stock={product.stock} />
+        {product.sku ? (
+          <Text variant="small" color="muted" selectable>
+            {words.sku(product.sku)}
+          </Text>
+        ) : null}
+      </Row>
+      {price.deal && <DealLink price={price} />}
+    </Stack>
+  );
+}
+
+export function Description({ product }) {
+  const description = inLanguage(useCatalogLanguage(), product.descEn, product.descFr);
+  return description ? <Text selectable>{description}</Text> : null;
+}
+
+const useStyles = makeStyles(({ colors, radius, space }) => ({
+  deal: {
+    minHeight: TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    marginTop: space.xs,
+    paddingHorizontal: space.md,
+    backgroundColor: colors.dealSoft,
+    borderRadius: radius.md,
+  },
+}));

@@ -1,0 +1,45 @@
+import { readCatalogFilters } from '@lukluk/domain/catalog/addresses';
+import { BrandStatusBar } from '../../../components/catalog/BrandBand';
+import { Catalog } from '../../../components/catalog/Catalog';
+import { useAddressFilters } from '../../../components/catalog/useAddressFilters';
+import { hasContent, QueryPlaceholder, Screen, ShopTheme } from '../../../components/kit';
+import {
+  useRefreshCatalog,
+  useShop,
+  useShopCategories,
+  useShopProducts,
+} from '../../../services/catalog';
+import { useTakeOverFirstScreen } from '../../../services/firstScreen';
+
+function LiveCatalog({ shop }) {
+  const [filters, changeFilters] = useAddressFilters(readCatalogFilters);
+  return (
+    <Catalog
+      shop={shop}
+      categories={useShopCategories(shop.id).data}
+      products={useShopProducts(shop.id, filters)}
+      filters={filters}
+      onFilter={changeFilters}
+      onRefresh={useRefreshCatalog()}
+    />
+  );
+}
+
+export function ShopScreen({ route }) {
+  const query = useShop(route.params.slug);
+  useTakeOverFirstScreen();
+  if (!hasContent(query)) {
+    return (
+      <Screen>
+        <QueryPlaceholder query={query} />
+      </Screen>
+    );
+  }
+  return (
+    <ShopTheme shop={query.data}>
+      <Screen title={query.data.name} header={<BrandStatusBar />} width="wide" scroll={false}>
+        <LiveCatalog shop={query.data} />
+      </Screen>
+    </ShopTheme>
+  );
+}

@@ -1,0 +1,114 @@
+import { MAX_PAGE_SIZE } from '@lukluk/domain/api/paging';
+import * as endpoints from '@lukluk/domain/catalog/endpoints';
+import { listCategoryNames, searchProducts } from '@lukluk/domain/search/endpoints';
+import { keepPreviousData, useQueryClient } from '@tanstack/react-query';
+import { useCatalogLanguage } from '../stores/preferences';
+import { useOnline } from './connection';
+import { useApiQuery, usePagedQuery } from './queries';
+import { isPublicQuery } from './queryClient';
+
+export const catalogKeys = {
+  shop: (idOrSlug) => ['catalog', 'shop', idOrSlug],
+  categories: (shopId) => ['catalog', 'categories', shopId],
+  shopProducts: (shopId, query) => ['catalog', 'shopProducts', shopId, query],
+  product: (productId) => ['catalog', 'product', productId],
+};
+
+const PRODUCT_LISTS = ['shopProducts', 'search'];
+
+const itemsOf = ({ items }) => items;
+
+/** The last results stay while the next load. Offline they would pass for the answer, so they go. */
+const useResultsMeanwhile = () => (useOnline() ? keepPreviousData : undefined);
+
+export const useShops = (filters = {}) =>
+  usePagedQuery(endpoints.listShops, {
+    queryKey: ['catalog', 'shops', filters],
+    query: { ...filters, limit: MAX_PAGE_SIZE },
+    placeholderData: useResultsMeanwhile(),
+  });
+
+export const useTowns = () =>
+  useApiQuery(endpoints.listTowns, { queryKey: ['catalog', 'towns'], select: itemsOf });
+
+export const useShop = (idOrSlug) =>
+  useApiQuery(endpoints.getShop, {
+    queryKey: catalogKeys.shop(idOrSlug),
+    params: { idOrSlug },
+    enabled: Boolean(idOrSlug),
+  });
+
+/** Returns a function that hands a listed shop on to its own screen, which then opens at once. */
+export function useRememberShop() {
+  const client = useQueryClient();
+  return (shop) => client.setQueryData(catalogKeys.shop(shop.slug), shop);
+}
+
+export const useShopCategories = (shopId) =>
+  useApiQuery(endpoints.listShopCategories, {
+    queryKey: catalogKeys.categories(shopId),
+    params: { shopId },
+    select: itemsOf,
+    enabled: Boolean(shopId),
+  });
+
+/** A shop's catalog or, with `filters.q`, a search of it. */
+export function useShopProducts(shopId, filters) {
+  const query = { ...filters, language: useCatalogLanguage() };
+  return usePagedQuery(filters.q ? searchProducts : endpoints.listShopProducts, {
+    queryKey: catalogKeys.shopProducts(shopId, query),
+    params: { shopId },
+    query: filters.q ? { ...filters, shop: shopId } : query,
+    placeholderData: useResultsMeanwhile(),
+  });
+}
+
+export const useSearch = (filters) =>
+  usePagedQuery(searchProducts, {
+    queryKey: ['catalog', 'search', filters],
+    query: filters,
+    placeholderData: useResultsMeanwhile(),
+  });
+
+export const useCategoryNames = (q = '') =>
+  useApiQuery(listCategoryNames, {
+    queryKey: ['catalog', 'categoryNames', q],
+    query: { q },
+    select: itemsOf,
+    placeholderData: useResultsMeanwhile(),
+  });
+
+function findInLists(client, productId) {
+  const newestFirst = PRODUCT_LISTS.flatMap((list) =>
+    client.getQueryCache().findAll({ queryKey: ['catalog', list] }),
+  ).sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt);
+  return newestFirst
+    .flatMap(({ state }) => state.data?.pages ?? [])
+    .flatMap(itemsOf)
+    .find(({ id }) => id === productId);
+}
+
+/** A product that was in a list opens at once, and offline too. Its description follows. */
+export function useProduct(productId) {
+  const client = useQueryClient();
+  return useApiQuery(endpoints.getProduct, {
+    queryKey: catalogKeys.product(productId),
+    params: { productId },
+    initialData: () => findInLists(client, productId),
+  });
+}
+
+/** Those of `ids` that are still listed, in the same order. */
+export const useProductsById = (ids) =>
+  useApiQuery(endpoints.listProductsById, {
+    queryKey: ['catalog', 'productsById', ids],
+    query: { ids: ids.join() },
+    select: itemsOf,
+    enabled: ids.length > 0,
+  });
+
+/** Returns a function that refreshes the shops, products and deals on show. */
+export function useRefreshCatalog() {
+  const client = useQueryClient();
+  return () => client.refetchQueries({ type: 'active', predicate: isPublicQuery });
+}

@@ -1,0 +1,26 @@
+import { useEffect } from 'react';
+import { firstScreenData, removeFirstScreen } from '../platform/firstScreen';
+import { syncServerClock } from '../stores/serverClock';
+import { catalogKeys } from './catalog';
+
+const asFirstPage = (page) => ({ pages: [page], pageParams: [null] });
+
+/** Starts the app from what the server drew, so that it takes over with nothing left to load. */
+export function seedFirstScreen(client) {
+  const data = firstScreenData();
+  if (!data) return;
+  const { now, shop, categories, product, catalog } = data;
+  syncServerClock(Date.parse(now), performance.now());
+  client.setQueryData(catalogKeys.shop(shop.slug), shop);
+  if (product) client.setQueryData(catalogKeys.product(product.id), product);
+  if (catalog) {
+    client.setQueryData(catalogKeys.categories(shop.id), categories);
+    client.setQueryData(
+      catalogKeys.shopProducts(shop.id, catalog.query),
+      asFirstPage(catalog.products),
+    );
+  }
+}
+
+/** For the screens that the server draws too. */
+export const useTakeOverFirstScreen = () => useEffect(removeFirstScreen, []);
