@@ -1,23 +1,24 @@
 -- These two repeat domain/src/text/fold.js. Neither depends on the database's locale.
 create function fold_text(original text) returns text
 language sql immutable parallel safe
-return replace(replace(replace(
-  lower(translate(
-    regexp_replace(normalize(replace(original, '™', ''), nfkd), '[\u0300-\u036f]', '', 'g'),
-    'ŒÆØø', 'œæoo'
-  ) collate "C"),
-  'œ', 'oe'), 'æ', 'ae'), 'ß', 'ss');
+return lower(
+  case when octet_length(original) = length(original) then original
+  else replace(replace(replace(
+    translate(
+      regexp_replace(normalize(replace(original, '™', ''), nfkd), '[\u0300-\u036f]', '', 'g'),
+      'ŒÆØø', 'œæoo'
+    ),
+    'œ', 'oe'), 'æ', 'ae'), 'ß', 'ss')
+  end collate "C"
+);
 
--- In PL/pgSQL, since an SQL function that another one calls is planned again for every row.
+-- Numbers get a space on each side, and whatever is neither number nor letter becomes spaces.
 create function words_of(original text) returns text[]
-language plpgsql immutable strict parallel safe as $$
-declare
-  folded text := replace(fold_text(original), ',', '.');
-begin
-  return array(select (regexp_matches(
-    folded, '[0-9]+(?:\.[0-9]+)?|[a-z\u0100-\u02af\u0370-\u1fff\u3040-\ud7ff]+', 'g'
-  ))[1]);
-end $$;
+language sql immutable parallel safe
+return array_remove(string_to_array(regexp_replace(
+  replace(fold_text(original), ',', '.'),
+  '([0-9]+(?:\.[0-9]+)?)|[^ 0-9a-z\u0100-\u02af\u0370-\u1fff\u3040-\ud7ff]', ' \1 ', 'g'
+), ' '), '');
 
 -- What two spellings of one SKU share. Split from its accent, a capital is lowered in any locale.
 create function sku_key(sku text) returns text

@@ -15,6 +15,8 @@ create table product_index (
   sort_name_fr text collate "C" not null
 );
 create index product_index_words on product_index using gin (words);
+-- One product in 64, to tell quickly whether a search has few matches or many.
+create index on product_index using gin (words) with (fastupdate = off) where shuffle < 67108864;
 create index on product_index (business_id, sort_name_en, product_id);
 create index on product_index (business_id, sort_name_fr, product_id);
 create index on product_index (category_id, sort_name_en, product_id);
@@ -31,10 +33,13 @@ create table deal_prices (
   business_id bigint not null,
   starts_at timestamptz not null,
   ends_at timestamptz not null,
+  percent_off integer,
+  set_price_vt integer,
   payable_vt integer not null,
-  primary key (product_id, deal_id) include (starts_at, ends_at, payable_vt),
+  primary key (product_id, deal_id),
   foreign key (deal_id, product_id) references deal_products (deal_id, product_id) on delete cascade
 );
+create index on deal_prices (deal_id);
 create index on deal_prices (business_id, payable_vt, product_id, ends_at, starts_at);
 create index on deal_prices (payable_vt, product_id, ends_at, starts_at);
 
@@ -52,7 +57,7 @@ return round(
       then 1 + shop.vat_rate * 0.01 else 1 end
 );
 
--- A lexeme's first character tells where it is from. server/src/search/tsquery.js asks for them.
+-- Marks tell where a lexeme is from. server/src/search/tsquery.js asks for them.
 create function search_lexemes(name_en text, name_fr text, sku text, surroundings text[])
 returns tsvector language sql immutable parallel safe
 return array_to_tsvector(array(
@@ -65,7 +70,8 @@ return array_to_tsvector(array(
     -- "L'Oréal" and "T-shirt" are typed as one word too.
     union all select '', unnest(words_of(translate(name, '''’-', '')))
       from (values (name_en), (name_fr)) names (name) where name ~ '[''’-]'
-    union all select '#', unnest(sku_parts || surroundings)
+    union all select '#', word from unnest(sku_parts || surroundings) word
+      where word <> all (english || french)
     union all select '!', fold_text(sku)
     union all select '=', unnest(
       array[bare_sku, array_to_string(english, ''), array_to_string(french, '')]
@@ -89,8 +95,8 @@ join businesses b on b.id = p.business_id
 left join categories c on c.id = p.category_id;
 
 create view fresh_deal_prices as
-select dp.product_id, dp.deal_id, d.business_id, d.starts_at, d.ends_at,
-  payable_vt(p.price_vt, d.percent_off, dp.set_price_vt, b) as payable_vt
+select dp.product_id, dp.deal_id, d.business_id, d.starts_at, d.ends_at, d.percent_off,
+  dp.set_price_vt, payable_vt(p.price_vt, d.percent_off, dp.set_price_vt, b) as payable_vt
 from deal_products dp
 join deals d on d.id = dp.deal_id
 join products p on p.id = dp.product_id
@@ -197,7 +203,8 @@ begin
   perform from deal_products where deal_id = any (ids) for key share;
   insert into deal_prices select * from fresh_deal_prices where deal_id = any (ids)
   on conflict (product_id, deal_id) do update
-  set starts_at = excluded.starts_at, ends_at = excluded.ends_at, payable_vt = excluded.payable_vt;
+  set starts_at = excluded.starts_at, ends_at = excluded.ends_at, percent_off = excluded.percent_off,
+    set_price_vt = excluded.set_price_vt, payable_vt = excluded.payable_vt;
 end $$;
 
 create function price_deal_products() returns trigger language plpgsql as $$

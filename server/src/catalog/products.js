@@ -8,10 +8,9 @@ export const productColumns = (now) => sql`
   b.slug, b.name, b.theme_color, b.vat_registered, b.vat_rate, b.prices_include_vat,
   (
     select json_agg(json_build_object(
-      'id', d.id::text, 'percentOff', d.percent_off, 'setPriceVt', dp.set_price_vt, 'endsAt', d.ends_at
+      'id', deal_id::text, 'percentOff', percent_off, 'setPriceVt', set_price_vt, 'endsAt', ends_at
     ))
-    from deal_products dp join deals d on d.id = dp.deal_id
-    where dp.product_id = p.id and ${dealIsLive('d', now)}
+    from deal_prices dp where dp.product_id = p.id and ${dealIsLive('dp', now)}
   ) as deals`;
 
 export function toProduct(row, now) {

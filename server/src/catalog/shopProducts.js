@@ -6,11 +6,11 @@ import { readProductPage } from './lists/page.js';
 import { productColumns, toProduct } from './products.js';
 
 const isOnDeal = ({ deal, shopId }, instant) => sql`exists (
-  select from deal_products dp join deals d on d.id = dp.deal_id
+  select from deal_prices dp
   where dp.product_id = i.product_id and ${every([
-    dealIsLive('d', instant),
+    dealIsLive('dp', instant),
     inShop(shopId),
-    deal !== 'any' && sql`d.id = ${opaque(deal, 'bigint')}`,
+    deal !== 'any' && sql`dp.deal_id = ${opaque(deal, 'bigint')}`,
   ])})`;
 
 /** A page of products as shoppers get them. It adds `deal` and `inStock` to `readProductPage`. */

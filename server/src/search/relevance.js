@@ -1,12 +1,13 @@
+import { id } from '@lukluk/domain/validation/fields';
 import sql, { join, raw } from 'sql-template-tag';
 import { z } from 'zod';
-import { anyProduct, every, opaque } from '../catalog/lists/fragments.js';
+import { anyProduct, every, IS_SAMPLED, opaque } from '../catalog/lists/fragments.js';
 import { ordering } from '../catalog/lists/orders.js';
 
 // A key is the number of a product's rank times this, plus its shuffle.
 const RANK_WIDTH = 2 ** 32;
 
-const keySchema = z.string().regex(/^\d{1,11}$/);
+const positionSchema = z.object({ key: z.string().regex(/^\d{1,11}$/), id });
 
 /** The order of the first of `ranks` that each product matches. Those that match none go last. */
 export function byRelevance(ranks = []) {
@@ -25,13 +26,13 @@ export function byRelevance(ranks = []) {
   return {
     ...order,
     key: sql`(${startOfFirstRank((match) => match)} + i.shuffle)`,
-    keySchema,
+    positionSchema,
     // A walk covers one rank: the best that has any products and that the cursor has not passed.
     walk({ shopId, position }) {
       const start = startOfFirstRank((match, rank) =>
         every([
           position && sql`${opaque(position.key, 'bigint')} < ${startOf(rank + 1)}`,
-          anyProduct(match),
+          sql`(${anyProduct(every([IS_SAMPLED, match]))} or ${anyProduct(match)})`,
         ]),
       );
       const inRank = position && {

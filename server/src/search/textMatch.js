@@ -9,8 +9,8 @@ import {
   inName,
   inSku,
   inSurroundings,
-  isAllOf,
   isSku,
+  isWholeNameOrSku,
 } from './tsquery.js';
 
 const MAX_TERMS = 12;
@@ -27,19 +27,21 @@ export const termsOf = (text) =>
     .filter((word, index, words) => index === words.length - 1 || !SMALL_WORDS.has(word))
     .slice(0, MAX_TERMS);
 
-/** `meanings` are lists of words, any of which may stand for the term. */
+/** Queries for one term, from strict to loose. `meanings` are lists of words that it may stand for. */
 function termQueries(term, { isLast, meanings }) {
-  const meant = (place) => anyOf([[term], ...meanings].map((words) => allOf(words.map(place))));
   // The 5 of "5 kg" is not the beginning of 50.
   const mayGoOn = isLast || !/^\d/.test(term);
-  const begun = mayGoOn && beginsInName(term);
+  const isFragment = mayGoOn && term.length >= SHORTEST_FRAGMENT;
+  const named = mayGoOn ? beginsInName(term) : inName(term);
+  const around = isFragment ? beginsInSurroundings(term) : inSurroundings(term);
+  const meant = (place) => meanings.map((words) => allOf(words.map(place)));
   return {
-    wholeInName: meant(inName),
-    begunInName: anyOf([meant(inName), begun]),
+    wholeInName: anyOf([inName(term), ...meant(inName)]),
+    begunInName: anyOf([named, ...meant(inName)]),
     anywhere: anyOf([
-      begun,
-      mayGoOn && term.length >= SHORTEST_FRAGMENT && beginsInSurroundings(term),
-      meant((word) => anyOf([inName(word), inSurroundings(word)])),
+      named,
+      around,
+      ...meant((word) => anyOf([inName(word), inSurroundings(word)])),
     ]),
   };
 }
@@ -50,23 +52,17 @@ function termQueries(term, { isLast, meanings }) {
  */
 export function textMatch(text, corrections = new Map()) {
   const words = wordsOf(text);
+  const joined = words.join('');
   const terms = termsOf(text).map((term, index, { length }) =>
     termQueries(term, { isLast: index === length - 1, meanings: corrections.get(term) ?? [] }),
   );
   // "tooth brush", "wi-fi"
-  const mayBeOneWord = words.length > 1 && !/\d/.test(text);
+  const asOneWord = words.length > 1 && !/\d/.test(joined) && inName(joined);
   const allTerms = (how) =>
-    anyOf([
-      terms.length > 0 && allOf(terms.map((term) => term[how])),
-      mayBeOneWord && inName(words.join('')),
-      isAllOf(words),
-    ]);
-  const wanted = anyOf([
-    allTerms('anywhere'),
-    words.join('').length >= SHORTEST_FRAGMENT ? inSku(words) : isSku(text),
-  ]);
+    terms.length > 0 ? anyOf([allOf(terms.map((term) => term[how])), asOneWord]) : isSku(text);
+  const wanted = anyOf([allTerms('anywhere'), joined.length >= SHORTEST_FRAGMENT && inSku(words)]);
   return {
     condition: sql`i.words @@ ${opaque(wanted, 'tsquery')}`,
-    ranks: [isSku(text), isAllOf(words), allTerms('wholeInName'), allTerms('begunInName')],
+    ranks: [isSku(text), isWholeNameOrSku(words), allTerms('wholeInName'), allTerms('begunInName')],
   };
 }

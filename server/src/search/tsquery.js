@@ -2,30 +2,42 @@
 import { fold } from '@lukluk/domain/text/fold';
 import { wordForms } from './wordForms.js';
 
-const LONGEST_LEXEME = 40;
+const LONGEST_WORD = 40;
+
+// A lexeme's mark tells where it is from. The surroundings are the SKU, categories and shop name.
+const NAME = '';
+const SURROUNDINGS = '#';
+const EXACT_SKU = '!';
+const SKU_ENDING = '~';
+const WHOLE_NAME_OR_SKU = '=';
 
 function lexeme(mark, word) {
-  const kept = [...word].slice(0, LONGEST_LEXEME).join('');
+  const kept = word.length > LONGEST_WORD ? [...word].slice(0, LONGEST_WORD).join('') : word;
   return `'${mark}${kept.replace(/['\\]/g, '\\$&')}'`;
 }
-
-const beginning = (mark, word) => `${lexeme(mark, word)}:*`;
 
 const combine = (operator) => (queries) => `(${queries.filter(Boolean).join(operator)})`;
 
 export const anyOf = combine('|');
 export const allOf = combine('&');
 
-/** A folded word, singular or plural, in the name in either language. */
-export const inName = (word) => anyOf(wordForms(word).map((form) => lexeme('', form)));
-export const beginsInName = (word) => beginning('', word);
+const whole = (mark) => (word) => anyOf(wordForms(word).map((form) => lexeme(mark, form)));
 
-/** The same in the product's SKU, its categories or its shop's name. */
-export const inSurroundings = (word) => anyOf(wordForms(word).map((form) => lexeme('#', form)));
-export const beginsInSurroundings = (word) => beginning('#', word);
+// Each lexeme costs time for every match, so forms that the beginning covers are left out.
+const begun = (mark) => (word) =>
+  anyOf([
+    `${lexeme(mark, word)}:*`,
+    ...wordForms(word).map((form) => !form.startsWith(word) && lexeme(mark, form)),
+  ]);
 
-export const isSku = (typed) => lexeme('!', fold(typed));
-export const inSku = (words) => beginning('~', words.join(''));
+/** A folded word, singular or plural, in either language. */
+export const inName = whole(NAME);
+export const inSurroundings = whole(SURROUNDINGS);
 
-/** These words are the whole of a name or of the SKU. */
-export const isAllOf = (words) => lexeme('=', words.join(''));
+/** The same, or any word that begins so. */
+export const beginsInName = begun(NAME);
+export const beginsInSurroundings = begun(SURROUNDINGS);
+
+export const isSku = (typed) => lexeme(EXACT_SKU, fold(typed));
+export const inSku = (words) => `${lexeme(SKU_ENDING, words.join(''))}:*`;
+export const isWholeNameOrSku = (words) => lexeme(WHOLE_NAME_OR_SKU, words.join(''));

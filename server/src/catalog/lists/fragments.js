@@ -16,3 +16,7 @@ export const checkedInTurn = (conditions) => sql`${every(conditions)} is true`;
 /** Whether any row `i` meets a look-up. A bare `exists` would scan the table, hoping for luck. */
 export const anyProduct = (lookup) => sql`exists (
   with found as materialized (select from product_index i where ${lookup}) select from found)`;
+
+/** Written into the statement, where the planner can match it with the sample's own index. */
+export const SAMPLE_RATE = sql`64`;
+export const IS_SAMPLED = sql`i.shuffle < 4294967296 / ${SAMPLE_RATE}`;

@@ -1,15 +1,21 @@
 // An order of the rows `i` of product_index. Ties go by product id. Each order has:
-//   key       a row's sort key, and `keySchema` to check one that comes back in a cursor
+//   key       a row's sort key, with `positionSchema` to check the `{ key, id }` of a cursor
 //   isAfter   whether a key and an id come after a cursor's position
 //   walk      a shop's or all rows after a position, in order and with `sort_key`, off an index.
 //             It may give a row under a key that is not its own: the reader skips those.
-import { isStorable } from '@lukluk/domain/validation/fields';
+import { id, isStorable } from '@lukluk/domain/validation/fields';
 import sql, { raw } from 'sql-template-tag';
 import { z } from 'zod';
 import { dealIsLive } from '../listing.js';
 import { every, opaque } from './fragments.js';
 
+const namePosition = z.object({ key: z.string().refine(isStorable), id });
+const pricePosition = z.object({ key: z.int32(), id });
+
 const FILTERED_COLUMNS = sql`business_id, category_id, regular_payable_vt, visible, in_stock, words`;
+
+// No limit at all, but the planner takes it to mean that an index will beat a sort.
+const READ_IN_PART = sql`limit (select null::integer)`;
 
 export function ordering({ keyType, descending = false }) {
   const direction = raw(descending ? 'desc' : 'asc');
@@ -20,7 +26,7 @@ export function ordering({ keyType, descending = false }) {
   const scan = (table, key, { shopId, position, where }) => sql`
     from ${raw(table)}
     where ${every([inShop(shopId), isAfter(key, position), where])}
-    order by ${key} ${direction}, product_id ${direction}`;
+    order by ${key} ${direction}, product_id ${direction} ${READ_IN_PART}`;
   return { direction, isAfter, scan };
 }
 
@@ -32,7 +38,7 @@ export function byName(language) {
   return {
     ...order,
     key,
-    keySchema: z.string().refine(isStorable),
+    positionSchema: namePosition,
     isIndexedByCategory: true,
     walk: (range) => sql`select i.*, ${key} as sort_key ${scan('product_index i', key, range)}`,
   };
@@ -47,7 +53,7 @@ export function byPrice(sort, now) {
     key: sql`coalesce(
       (select min(payable_vt) from deal_prices dp where dp.product_id = i.product_id and ${isLive}),
       i.regular_payable_vt)`,
-    keySchema: z.int32(),
+    positionSchema: pricePosition,
     // Regular prices and deal prices have an index each, and are merged as they are read.
     walk: (range) => sql`
       select distinct on (sort_key, product_id) * from (
@@ -61,7 +67,7 @@ export function byPrice(sort, now) {
             ${scan('deal_prices dp', sql`payable_vt`, { ...range, where: isLive })}
           ) dp,
           lateral (select * from product_index where product_id = dp.product_id limit 1) i
-          order by dp.payable_vt ${order.direction}, dp.product_id ${order.direction}
+          order by dp.payable_vt ${order.direction}, dp.product_id ${order.direction} ${READ_IN_PART}
         )
       ) prices
       order by sort_key ${order.direction}, product_id ${order.direction}`,
