@@ -3,11 +3,19 @@ import { createLogger } from './src/logger.js';
 import { createSmtpMailer } from './src/mail/smtpMailer.js';
 import { startServer } from './src/server.js';
 import { readSettings, SettingsError } from './src/settings.js';
+import { createKannelSender } from './src/sms/kannelSender.js';
+import { createModelTranslator } from './src/translation/engine/modelTranslator.js';
 
 try {
   const settings = readSettings(process.env);
   const logger = createLogger(settings.logLevel);
-  const server = await startServer({ settings, logger, mailer: createSmtpMailer(settings) });
+  const server = await startServer({
+    settings,
+    logger,
+    mailer: createSmtpMailer(settings),
+    sms: settings.kannelUrl && createKannelSender(settings),
+    translator: createModelTranslator(settings),
+  });
   logger.info({ port: server.port }, 'Lukluk is listening');
 
   let stopping;

@@ -15,6 +15,7 @@ import { memberRoutes } from './members/routes.js';
 import { quoteRoutes } from './quotes/routes.js';
 import { searchRoutes } from './search/routes.js';
 import { sharingRoutes } from './sharing/routes.js';
+import { translationLane } from './translation/batches.js';
 import { translationRoutes } from './translation/routes.js';
 
 export const apiRoutes = (services) =>
@@ -37,4 +38,5 @@ export const apiRoutes = (services) =>
     documentRoutes,
   ].flatMap((routesOf) => routesOf(services));
 
-export const jobLanes = (services) => [mailLane, housekeepingLane].map((lane) => lane(services));
+export const jobLanes = (services) =>
+  [mailLane, translationLane, housekeepingLane].map((lane) => lane(services));

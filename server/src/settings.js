@@ -46,10 +46,11 @@ const SETTINGS = {
 };
 
 /** Reads the settings from environment variables, and names every one that is wrong. */
-export function readSettings(env) {
+export function readSettings(env, names = Object.keys(SETTINGS)) {
   const settings = { webDir: resolve(PROJECT_DIR, 'app/dist') };
   const faults = [];
-  for (const [name, [variable, schema]] of Object.entries(SETTINGS)) {
+  for (const name of names) {
+    const [variable, schema] = SETTINGS[name];
     const { data, error } = schema.safeParse(env[variable] || undefined);
     if (error) faults.push(`  ${variable} ${error.issues[0].message}`);
     settings[name] = data;

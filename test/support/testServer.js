@@ -8,6 +8,7 @@ import { readSettings } from '@lukluk/server/settings';
 import { apiClient } from '../../dev/apiClient.js';
 import { createDatabaseIfMissing, databaseUrlFor, dropDatabase } from '../../dev/postgres.js';
 import { createOutbox } from '../../dev/standIns/outbox.js';
+import { wordListTranslator } from '../../dev/standIns/wordList.js';
 import { createTestClock } from './clock.js';
 
 /** An empty database and media folder, as the environment variables that a server takes. */
@@ -40,6 +41,7 @@ export async function startTestServer({ env, ...replacements } = {}) {
     clock: createTestClock(),
     mailer: createOutbox(),
     sms: createOutbox(),
+    translator: wordListTranslator,
     ...replacements,
   });
   const url = `http://127.0.0.1:${port}`;

@@ -7,6 +7,7 @@ export const housekeepingLane = ({ db, clock }) => ({
   tasks: {
     async deleteExpired() {
       await db.rows(sql`delete from sessions where expires_at < ${clock.now()}`);
+      await db.rows(sql`delete from one_time_codes where expires_at < ${clock.now()}`);
       await db.rows(sql`delete from rate_limits where expire < ${Date.now()}`);
     },
   },

@@ -1,0 +1,40 @@
+import { endpoint } from '../api/endpoint.js';
+import { pageOf, pageQuery } from '../api/paging.js';
+import { failedProductShape, translationJobInput, translationJobShape } from './shapes.js';
+
+const access = 'translateCatalog';
+
+export const startTranslationJob = endpoint('POST /translation-jobs', {
+  access,
+  body: translationJobInput,
+  reply: translationJobShape,
+  status: 201,
+});
+
+export const listTranslationJobs = endpoint('GET /businesses/:businessId/translation-jobs', {
+  access,
+  query: pageQuery(),
+  reply: pageOf(translationJobShape),
+});
+
+export const getTranslationJob = endpoint('GET /translation-jobs/:jobId', {
+  access,
+  reply: translationJobShape,
+});
+
+export const cancelTranslationJob = endpoint('POST /translation-jobs/:jobId/cancel', {
+  access,
+  reply: translationJobShape,
+});
+
+export const listFailedProducts = endpoint('GET /translation-jobs/:jobId/failed-products', {
+  access,
+  query: pageQuery(),
+  reply: pageOf(failedProductShape),
+});
+
+export const retryFailedProducts = endpoint('POST /translation-jobs/:jobId/retry', {
+  access,
+  reply: translationJobShape,
+  status: 201,
+});

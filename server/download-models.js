@@ -1,0 +1,15 @@
+import { readSettings } from './src/settings.js';
+import { loadModel } from './src/translation/engine/loadModel.js';
+import { OPUS_MODELS } from './src/translation/engine/models.js';
+
+const { modelsDir } = readSettings(process.env, ['modelsDir']);
+
+for (const [direction, model] of Object.entries(OPUS_MODELS)) {
+  console.log(`Fetching ${model} from huggingface.co into ${modelsDir}`);
+  try {
+    await loadModel({ modelsDir, model, direction, download: true });
+  } catch (error) {
+    console.error(`${model} could not be fetched: ${error.message}`);
+    process.exitCode = 1;
+  }
+}

@@ -1,0 +1,35 @@
+import { availableParallelism } from 'node:os';
+import { env, pipeline } from '@huggingface/transformers';
+import { languagesOf } from '@lukluk/domain/translation/jobs';
+import chunk from 'lodash/chunk.js';
+import clamp from 'lodash/clamp.js';
+import sortBy from 'lodash/sortBy.js';
+
+const PHRASES_AT_ONCE = 16;
+// One core is left to the API. Models this small gain little from more than four.
+const THREADS = clamp(availableParallelism() - 1, 1, 4);
+
+/** Loads a model from the folder, and returns a function that translates a list of phrases. */
+export async function loadModel({ modelsDir, model, direction, download = false }) {
+  Object.assign(env, {
+    localModelPath: modelsDir,
+    cacheDir: modelsDir,
+    allowRemoteModels: download,
+  });
+  const { source, target } = languagesOf(direction);
+  const run = await pipeline(`translation_${source}_to_${target}`, model, {
+    dtype: 'q8',
+    session_options: { intraOpNumThreads: THREADS, interOpNumThreads: 1 },
+  });
+
+  return async (phrases) => {
+    const translations = new Map();
+    // A group runs as long as its longest phrase, so phrases of a like length go together.
+    for (const group of chunk(sortBy(phrases, 'length'), PHRASES_AT_ONCE)) {
+      // A token for each character is more than any translation needs: only a loop reaches it.
+      const outputs = await run(group, { max_new_tokens: group.at(-1).length + 12, num_beams: 1 });
+      group.forEach((phrase, index) => translations.set(phrase, outputs[index].translation_text));
+    }
+    return phrases.map((phrase) => translations.get(phrase));
+  };
+}

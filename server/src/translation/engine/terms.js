@@ -1,0 +1,52 @@
+// Tells the words of shop text from the terms that must not change: brands, codes and measures.
+import { isOrdinaryWord } from './dictionary.js';
+
+const UNITS = 'mm|cm|km|m[²³23]?|mg|kg|g|ml|cl|l|oz|lbs?|ft|kva|kw|w|v|mah|ah|hp|cc|gb|tb|gsm|vt|%';
+const MEASURE = String.raw`\d+(?:[.,/]\d+)*\s?(?:${UNITS})(?![\p{L}\d'’])`;
+const TOKEN = new RegExp(
+  String.raw`${MEASURE}|[\p{L}\d]+(?:(?:[-'’]|(?<=\d)[.,/](?=\d))[\p{L}\d]+)*`,
+  'giu',
+);
+
+const isCapitals = (text) => text === text.toUpperCase();
+
+function isTerm(token, language) {
+  if (/^x$/i.test(token)) return true;
+  const hasOnlyWords = token
+    .split(/[-'’]/)
+    .every((part) => /^(\p{L}|\d+|qu)$/iu.test(part) || isOrdinaryWord(part, language));
+  // "12-pack" has a word to translate; "M12", "18V" and "40 kg" have none.
+  if (/\d/.test(token)) return !(hasOnlyWords && /^\d+-\p{L}{3}/u.test(token));
+  return !hasOnlyWords && token !== token.toLowerCase();
+}
+
+/**
+ * Prepares one name or sentence for a model: `{ before, phrase, after, terms }`. Only `phrase` is
+ * translated, and `terms` must come out of it. Text with no words has no phrase.
+ */
+export function splitTerms(text, language) {
+  const tokens = [...text.matchAll(TOKEN)].map(({ 0: token, index }) => ({
+    token,
+    start: index,
+    end: index + token.length,
+    isWord: !isTerm(token, language),
+  }));
+  const words = tokens.filter(({ isWord }) => isWord);
+  if (!words.some(({ token }) => token.length > 1)) return { before: text, after: '' };
+
+  // A sentence needs all of itself for its grammar. A name is safer without the terms at its ends.
+  const isSentence = /[.!?]\s*$/.test(text);
+  const start = isSentence ? text.search(/\S/) : words[0].start;
+  const end = isSentence ? text.trimEnd().length : words.at(-1).end;
+  const terms = tokens
+    .filter((token) => !token.isWord && token.start >= start && token.end <= end)
+    .map(({ token }) => token);
+
+  // Models copy capitals in place of translating them.
+  const original = text.slice(start, end);
+  const inCapitals = words.every(({ token }) => isCapitals(token));
+  const phrase = inCapitals
+    ? original.replace(TOKEN, (token) => (terms.includes(token) ? token : token.toLowerCase()))
+    : original;
+  return { before: text.slice(0, start), phrase, after: text.slice(end), terms };
+}

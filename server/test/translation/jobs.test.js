@@ -1,0 +1,179 @@
+import assert from 'node:assert/strict';
+import { EventEmitter, once } from 'node:events';
+import { after, describe, it } from 'node:test';
+import { isActive } from '@lukluk/domain/translation/jobs';
+import { translationLane } from '@lukluk/server/translation/batches';
+import { createModelTranslator } from '@lukluk/server/translation/engine/modelTranslator';
+import sql from 'sql-template-tag';
+import { wordListTranslator } from '../../../dev/standIns/wordList.js';
+import { addHammers } from '../../../test/support/bulkProducts.js';
+import { eventually } from '../../../test/support/eventually.js';
+import { addCategory, addProduct, createShop } from '../../../test/support/factories.js';
+import { startTestServer } from '../../../test/support/testServer.js';
+
+describe('translation jobs', async () => {
+  const translator = { ...wordListTranslator };
+  const server = await startTestServer({ translator });
+  after(server.stop);
+
+  const start = (shop, fields) =>
+    shop.owner.post('/translation-jobs', { businessId: shop.id, direction: 'en-fr', ...fields });
+  const ended = (shop, { id }) =>
+    eventually(async () => {
+      const job = await shop.owner.get(`/translation-jobs/${id}`);
+      return !isActive(job) && job;
+    });
+  const run = async (shop, fields) => ended(shop, await start(shop, fields));
+  const reread = (shop, { id }) => shop.owner.get(`${shop.path}/products/${id}`);
+  const countFrench = async ({ id }) =>
+    (await server.db.row(sql`select count(name_fr)::int from products where business_id = ${id}`))
+      .count;
+
+  async function shopOfHammers(count) {
+    const shop = await createShop(server);
+    await addHammers(server.db, shop, count);
+    return shop;
+  }
+
+  /** Holds the translator inside one of its calls until the test lets it go. */
+  function holdCall(test, callIndex) {
+    const gate = new EventEmitter();
+    const { mock } = test.mock.method(translator, 'translate');
+    mock.mockImplementationOnce(async (...call) => {
+      gate.emit('reached');
+      await once(gate, 'released');
+      return wordListTranslator.translate(...call);
+    }, callIndex);
+    return { mock, reached: once(gate, 'reached'), release: () => gate.emit('released') };
+  }
+
+  it('translates 250 products in three batches, with category names, searchable at once', async () => {
+    const shop = await shopOfHammers(250);
+    await addCategory(shop, { nameEn: 'Tools' });
+    const job = await run(shop);
+    assert.deepEqual([job.status, job.doneBatches, job.totalBatches], ['done', 3, 3]);
+    assert.equal(await countFrench(shop), 250);
+    assert.equal((await shop.owner.get(`${shop.path}/categories`)).items[0].nameFr, 'Outils');
+    const found = await server.guest.get(`/search?shop=${shop.id}&q=marteau+250`);
+    assert.equal(found.items[0].nameFr, 'Marteau 250');
+  });
+
+  it('fills only missing fields, unless the scope is "all"', async () => {
+    const shop = await createShop(server);
+    const product = await addProduct(shop, { nameEn: 'Rope', nameFr: 'Cordage', descEn: 'Blue' });
+    await run(shop, { scope: 'missing' });
+    const { nameFr, descFr } = await reread(shop, product);
+    assert.deepEqual([nameFr, descFr], ['Cordage', 'Bleu']);
+    assert.equal((await start(shop)).totalBatches, 0);
+    await run(shop, { scope: 'all' });
+    assert.equal((await reread(shop, product)).nameFr, 'Corde');
+  });
+
+  it('translates from French to English', async () => {
+    const shop = await createShop(server);
+    const product = await addProduct(shop, { nameEn: null, nameFr: 'Riz 10 kg' });
+    await run(shop, { direction: 'fr-en' });
+    assert.equal((await reread(shop, product)).nameEn, 'Rice 10 kg');
+  });
+
+  it('retries a batch twice, lists its products as failed, and retries only those', async (test) => {
+    const shop = await shopOfHammers(150);
+    const { mock } = test.mock.method(translator, 'translate', () => assert.fail('out of order'), {
+      times: 3,
+    });
+    const job = await run(shop, { scope: 'all' });
+    assert.deepEqual([job.status, job.failedProductIds.length, mock.callCount()], ['done', 100, 3]);
+    assert.equal(await countFrench(shop), 50);
+    const failed = await shop.owner.get(`/translation-jobs/${job.id}/failed-products`);
+    assert.equal(failed.items[0].nameEn, 'Hammer 100');
+
+    const retry = await ended(shop, await shop.owner.post(`/translation-jobs/${job.id}/retry`));
+    assert.deepEqual([retry.totalBatches, retry.failedProductIds], [1, []]);
+    assert.equal(await countFrench(shop), 150);
+  });
+
+  it('saves nothing of a product that has one text refused', async (test) => {
+    const shop = await createShop(server);
+    const product = await addProduct(shop, { nameEn: 'Rope', descEn: 'Blue' });
+    test.mock.method(translator, 'translate', async (texts) =>
+      texts.map((text) => (text === 'Blue' ? null : 'Corde')),
+    );
+    assert.deepEqual((await run(shop)).failedProductIds, [product.id]);
+    assert.equal((await reread(shop, product)).nameFr, null);
+  });
+
+  it('runs one job a shop, and keeps finished batches when it is cancelled', async (test) => {
+    const shop = await shopOfHammers(250);
+    const secondBatch = holdCall(test, 1);
+    const job = await start(shop);
+    await secondBatch.reached;
+    await assert.rejects(start(shop), { status: 409, code: 'translation_running' });
+    await shop.owner.post(`/translation-jobs/${job.id}/cancel`);
+    secondBatch.release();
+    await run(await shopOfHammers(1));
+
+    const { status, doneBatches } = await ended(shop, job);
+    assert.deepEqual([status, doneBatches, await countFrench(shop)], ['cancelled', 1, 100]);
+  });
+
+  it('never overwrites an edit made while its batch runs', async (test) => {
+    const shop = await createShop(server);
+    const edits = [{ nameFr: 'Cordage' }, { nameEn: 'Chain' }, { priceVt: 5 }];
+    const products = await Promise.all(edits.map(() => addProduct(shop, { nameEn: 'Rope' })));
+    const batch = holdCall(test, 0);
+    const job = await start(shop, { scope: 'all' });
+    await batch.reached;
+    await Promise.all(
+      products.map(({ id }, index) =>
+        shop.owner.patch(`${shop.path}/products/${id}`, edits[index]),
+      ),
+    );
+    batch.release();
+
+    assert.deepEqual((await ended(shop, job)).failedProductIds, [products[1].id]);
+    const saved = await Promise.all(products.map((product) => reread(shop, product)));
+    assert.deepEqual(
+      saved.map(({ nameEn, nameFr, priceVt }) => [nameEn, nameFr, priceVt]),
+      [
+        ['Rope', 'Cordage', 1000],
+        ['Chain', null, 1000],
+        ['Rope', 'Corde', 5],
+      ],
+    );
+  });
+
+  it("lets a small shop in between a large shop's batches", async (test) => {
+    const [large, small] = [await shopOfHammers(300), await shopOfHammers(1)];
+    const firstBatch = holdCall(test, 0);
+    const job = await start(large);
+    await firstBatch.reached;
+    await start(small);
+    firstBatch.release();
+    await ended(large, job);
+    assert.deepEqual(
+      firstBatch.mock.calls.map((call) => call.arguments[0].length),
+      [100, 1, 100, 100],
+    );
+  });
+
+  it('counts a batch once when two servers run it', async (test) => {
+    const shop = await shopOfHammers(150);
+    const firstBatch = holdCall(test, 0);
+    const job = await start(shop);
+    await firstBatch.reached;
+    await translationLane(server.services).tasks.translateBatch({ jobId: job.id, number: 0 });
+    firstBatch.release();
+    assert.deepEqual([(await ended(shop, job)).doneBatches, await countFrench(shop)], [2, 150]);
+  });
+
+  it('fails with the reason, and writes nothing, when the model is not in its folder', async (test) => {
+    const { hasModel } = createModelTranslator({ modelsDir: server.settings.mediaDir });
+    test.mock.method(translator, 'hasModel', hasModel);
+    const shop = await shopOfHammers(3);
+    const { status, failure } = await run(shop);
+    assert.deepEqual(
+      [status, failure.code, await countFrench(shop)],
+      ['failed', 'model_missing', 0],
+    );
+  });
+});
