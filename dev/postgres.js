@@ -15,7 +15,12 @@ export function databaseUrlFor(name) {
 
 async function administer(work) {
   const client = new pg.Client(databaseUrlFor('postgres'));
-  await client.connect();
+  await client.connect().catch((cause) => {
+    throw new Error(
+      `PostgreSQL at ${client.host}:${client.port} cannot be reached (${cause.message || cause.code}).\n` +
+        'Start it, or set DATABASE_URL in .env to a role that may create databases. See the README.',
+    );
+  });
   try {
     await work(client);
   } finally {

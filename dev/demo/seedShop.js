@@ -1,0 +1,75 @@
+import { readFile } from 'node:fs/promises';
+import { inShopTime } from '@lukluk/domain/time/shopTime';
+import Papa from 'papaparse';
+import { drawCover, drawIcon, uploadPicture } from './pictures.js';
+
+const WHOLE_PRODUCT = 28;
+const CLOSE_UP = -12;
+
+const readCatalogFile = (name) => readFile(new URL(`catalogs/${name}`, import.meta.url), 'utf8');
+
+const FRENCH_CATEGORIES = JSON.parse(await readCatalogFile('categories.fr.json'));
+
+async function seedCategories({ owner, path, bilingual }, rows) {
+  const ids = new Map();
+  async function ensure(names) {
+    const key = names.join(' > ');
+    if (names.length > 0 && !ids.has(key)) {
+      const nameEn = names.at(-1);
+      const nameFr = bilingual ? FRENCH_CATEGORIES[nameEn] : null;
+      const parentId = await ensure(names.slice(0, -1));
+      const fields = { nameEn, nameFr, parentId, sortOrder: ids.size };
+      ids.set(key, (await owner.post(`${path}/categories`, fields)).id);
+    }
+    return ids.get(key);
+  }
+  for (const { category } of rows) await ensure(category.split(' > '));
+  return ids;
+}
+
+async function seedProducts(shop) {
+  const { owner, path, slug } = shop;
+  const file = await readCatalogFile(`${slug}.csv`);
+  const rows = Papa.parse(file, { header: true, delimiter: ';', skipEmptyLines: true }).data;
+  const categoryIds = await seedCategories(shop, rows);
+
+  return Promise.all(
+    rows.map(async ({ category, picture, ...fields }, index) => {
+      const margins = fields.descEn ? [WHOLE_PRODUCT, CLOSE_UP] : [WHOLE_PRODUCT];
+      const drawings = picture ? margins.map((margin) => drawIcon(picture, margin)) : [];
+      const product = await owner.post(`${path}/products`, {
+        ...fields,
+        sku: `${slug.slice(0, 3).toUpperCase()}-${1001 + index}`,
+        categoryId: categoryIds.get(category),
+        imageUrls: await Promise.all(drawings.map((drawing) => uploadPicture(owner, drawing))),
+      });
+      return { ...product, category };
+    }),
+  );
+}
+
+async function seedDeal(shop, { picture, days, category, ...fields }, now) {
+  const today = inShopTime(now, shop.timezone).startOf('day');
+  const [startsAt, endsAt] = days.map((offset) => today.plus({ days: offset }).toISO());
+  const products = category ? shop.products.filter((one) => one.category.startsWith(category)) : [];
+  return shop.owner.post(`${shop.path}/deals`, {
+    ...fields,
+    startsAt,
+    endsAt,
+    productIds: products.map(({ id }) => id),
+    imageUrl: picture && (await uploadPicture(shop.owner, drawIcon(picture))),
+  });
+}
+
+export async function seedShop(owner, { business, logo, cover, delivery, deals = [] }, now) {
+  const created = await owner.post('/businesses', business);
+  const shop = { ...created, owner, path: `/businesses/${created.id}` };
+  await owner.put(`${shop.path}/delivery-options`, { items: delivery });
+  await owner.patch(shop.path, {
+    logoUrl: logo && (await uploadPicture(owner, drawIcon(logo, 16))),
+    coverUrl: cover && (await uploadPicture(owner, drawCover(cover, business.themeColor))),
+  });
+  shop.products = await seedProducts(shop);
+  shop.deals = await Promise.all(deals.map((deal) => seedDeal(shop, deal, now)));
+  return shop;
+}

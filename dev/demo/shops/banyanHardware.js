@@ -1,0 +1,67 @@
+import { offer, saturday, weekdays } from './common.js';
+
+export const banyanHardware = {
+  owner: 'owner',
+  logo: 'deciduous-tree',
+  business: {
+    name: 'Banyan Hardware',
+    tagline: 'Tools, roofing, paint',
+    town: 'Port Vila',
+    address: 'Tebakor Road',
+    phone: '+6785550110',
+    themeColor: '#1d4db5',
+    bilingual: true,
+    vatRegistered: true,
+    pricesIncludeVat: false,
+    hours: [...weekdays('07:30', '17:00'), ...saturday('07:30', '12:00')],
+  },
+  delivery: [
+    offer('collection', 0, 'Ready in two hours at the timber yard gate.'),
+    offer('business_delivery', 3000, 'Our truck, anywhere on Efate.'),
+    offer('subcontractor', 6500, 'To the wharf, for outer-island ships.'),
+  ],
+  deals: [
+    {
+      title: 'Cyclone season: 20% off tools',
+      titleFr: 'Saison cyclonique : −20 % sur l’outillage',
+      description: 'Get the house ready before the wind comes.',
+      descriptionFr: 'Préparez la maison avant l’arrivée du vent.',
+      picture: 'toolbox',
+      days: [-3, 3],
+      percentOff: 20,
+      category: 'Tools',
+    },
+    {
+      title: 'Free timber cutting in store',
+      titleFr: 'Découpe du bois offerte en magasin',
+      description: 'Bring your measurements and we cut while you wait.',
+      descriptionFr: 'Apportez vos mesures, nous coupons sur place.',
+      picture: 'wood',
+      days: [-6, 24],
+    },
+    {
+      title: 'Paint week',
+      titleFr: 'Semaine de la peinture',
+      picture: 'paintbrush',
+      days: [3, 10],
+      percentOff: 15,
+      category: 'Paint',
+    },
+    {
+      title: 'Lighting fortnight',
+      titleFr: 'Quinzaine de l’éclairage',
+      picture: 'light-bulb',
+      days: [10, 24],
+      percentOff: 10,
+      category: 'Electrical',
+    },
+    {
+      title: 'Plumbing clearance',
+      titleFr: 'Déstockage plomberie',
+      picture: 'shower',
+      days: [-14, -7],
+      percentOff: 30,
+      category: 'Plumbing',
+    },
+  ],
+};
