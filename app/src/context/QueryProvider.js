@@ -1,12 +1,19 @@
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useEffect, useState } from 'react';
+import { seedFirstScreen } from '../services/firstScreen';
 import { watchForeground } from '../services/foreground';
 import { createQueryClient, forgetPrivateQueries } from '../services/queryClient';
 import { persistOptions } from '../services/storedQueries';
 import { useSession } from '../stores/session';
 
+function createSeededClient() {
+  const client = createQueryClient();
+  seedFirstScreen(client);
+  return client;
+}
+
 export function QueryProvider({ children }) {
-  const [client] = useState(createQueryClient);
+  const [client] = useState(createSeededClient);
 
   useEffect(() => watchForeground(), []);
 

@@ -9,14 +9,14 @@ const asFirstPage = (page) => ({ pages: [page], pageParams: [null] });
 export function seedFirstScreen(client) {
   const data = firstScreenData();
   if (!data) return;
-  const { now, shop, categories, product, catalog } = data;
+  const { now, shop, product, catalog } = data;
   syncServerClock(Date.parse(now), performance.now());
   client.setQueryData(catalogKeys.shop(shop.slug), shop);
   if (product) client.setQueryData(catalogKeys.product(product.id), product);
   if (catalog) {
-    client.setQueryData(catalogKeys.categories(shop.id), categories);
+    client.setQueryData(catalogKeys.categories(shop.id), catalog.categories);
     client.setQueryData(
-      catalogKeys.shopProducts(shop.id, catalog.query),
+      catalogKeys.shopProducts(shop.id, catalog.filters),
       asFirstPage(catalog.products),
     );
   }

@@ -3,10 +3,11 @@
 
 export const SHOP_HEADER = {
   narrow: { logo: 64, cover: 124 },
-  wide: { logo: 84, height: 136, heightWithCover: 176, coverShare: 0.5 },
+  wide: { logo: 84, height: 136, heightWithCover: 176, coverShare: 0.5, fadeShare: 0.45 },
 };
 
-export const SEARCH_HEIGHT = 48;
+export const logoMeasures = (size) => ({ borderRadius: size / 4, fontSize: size * 0.38 });
+
 export const SIDEBAR_WIDTH = 240;
 export const TILE_GAP = 12;
 

@@ -100,6 +100,12 @@ export function dealTagText(language, { deal, dealPriceVt, payableVt, regularPay
   return percent > 0 ? words.percentOff(percent) : words.deal;
 }
 
+/** An `openingStatus` as a badge: `{ label, tone }`. */
+export const openBadge = (language, { state }) => ({
+  label: CATALOG_WORDS[language].states[state],
+  tone: state === 'open' ? 'success' : 'neutral',
+});
+
 /** A stock level as a badge: `{ label, tone }`. */
 export function stockBadge(language, stock) {
   const words = CATALOG_WORDS[language];

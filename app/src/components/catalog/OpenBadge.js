@@ -1,8 +1,8 @@
+import { openBadge } from '@lukluk/domain/catalog/wording';
+import { useLanguage } from '../../stores/preferences';
 import { Badge } from '../kit';
-import { useCatalogWords } from './hooks';
 
 /** `status` comes from `useOpeningStatus`. */
-export function OpenBadge({ status: { state } }) {
-  const words = useCatalogWords();
-  return <Badge label={words.states[state]} tone={state === 'open' ? 'success' : 'neutral'} />;
+export function OpenBadge({ status }) {
+  return <Badge {...openBadge(useLanguage(), status)} />;
 }

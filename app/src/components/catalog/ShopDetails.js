@@ -1,3 +1,4 @@
+import { formatPhone } from '@lukluk/domain/accounts/contact';
 import { offeredDelivery } from '@lukluk/domain/businesses/delivery';
 import { formatVatu } from '@lukluk/domain/money/format';
 import { withVat } from '@lukluk/domain/money/vat';
@@ -23,11 +24,11 @@ export function DeliveryMethods({ shop }) {
           <ListRow
             key={method}
             icon={DELIVERY_ICONS[method]}
-            title={t(`delivery.${method}`)}
+            title={t(`delivery.${method}`, { ns: 'quotes' })}
             subtitle={note}
             trailing={
               <Text variant="label">
-                {feeVt > 0 ? formatVatu(withVat(feeVt, shop)) : t('delivery.free')}
+                {feeVt > 0 ? formatVatu(withVat(feeVt, shop)) : t('shop.free')}
               </Text>
             }
           />
@@ -48,7 +49,7 @@ function Contact({ shop: { address, town, phone } }) {
       {phone ? (
         <ListRow
           icon="call-outline"
-          title={phone}
+          title={formatPhone(phone)}
           subtitle={t('shop.callHint')}
           onPress={() => callPhone(phone)}
         />

@@ -117,7 +117,7 @@ const useStyles = makeStyles(({ colors, space }) => ({
     bottom: 0,
     width: `${wide.coverShare * 100}%`,
   },
-  fade: { width: '45%', height: '100%' },
+  fade: { width: `${wide.fadeShare * 100}%`, height: '100%' },
   wide: {
     minHeight: wide.height,
     flexDirection: 'row',

@@ -1,15 +1,17 @@
+import { logoMeasures } from '@lukluk/domain/catalog/layout';
 import { initialsOf } from '@lukluk/domain/catalog/wording';
 import { makeStyles, Picture, ShopTheme, Text } from '../kit';
 
 function Tile({ shop, size, onBrand }) {
   const styles = useStyles();
+  const { borderRadius, fontSize } = logoMeasures(size);
   const isFilled = !shop.logoUrl && !onBrand;
   const initials = (
     <Text
       variant="price"
       color={isFilled ? 'onBrand' : 'brandText'}
       allowFontScaling={false}
-      style={{ fontSize: size * 0.38, lineHeight: size / 2 }}
+      style={{ fontSize, lineHeight: size / 2 }}
     >
       {initialsOf(shop.name)}
     </Text>
@@ -20,10 +22,7 @@ function Tile({ shop, size, onBrand }) {
       size="thumb"
       fit="contain"
       fallback={initials}
-      style={[
-        isFilled ? styles.filled : styles.white,
-        { width: size, height: size, borderRadius: size / 4 },
-      ]}
+      style={[isFilled ? styles.filled : styles.white, { width: size, height: size, borderRadius }]}
     />
   );
 }

@@ -6,14 +6,12 @@ import {
   IconButton,
   makeStyles,
   Row,
-  SelectChip,
   Stack,
   Text,
   Touchable,
   Wordmark,
 } from '../../../components/kit';
 import { useControlStyles } from '../../../components/kit/Field';
-import { useTowns } from '../../../services/catalog';
 import { useViewHistory } from '../../../stores/viewHistory';
 
 export function HomeBar({ children }) {
@@ -26,26 +24,6 @@ export function HomeBar({ children }) {
         {children}
       </Row>
     </Content>
-  );
-}
-
-export function TownChip({ town, onChange }) {
-  const { t } = useTranslation('storefront');
-  const styles = useStyles();
-  const towns = useTowns().data ?? [];
-  return (
-    <SelectChip
-      label={t('home.town')}
-      icon="location-outline"
-      options={[
-        { value: undefined, label: t('home.allTowns') },
-        ...towns.map(({ name }) => ({ value: name, label: name })),
-      ]}
-      value={town}
-      selected={Boolean(town)}
-      onChange={onChange}
-      style={styles.town}
-    />
   );
 }
 
@@ -93,7 +71,6 @@ export function Welcome() {
 
 const useStyles = makeStyles(({ colors, space }) => ({
   bar: { paddingTop: space.md, paddingBottom: space.sm },
-  town: { flexShrink: 1 },
   search: { flex: 1, borderColor: colors.line },
   welcome: { paddingTop: space.xl, paddingBottom: space.md },
   wideSearch: { width: 392 },

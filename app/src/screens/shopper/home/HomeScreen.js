@@ -2,6 +2,7 @@ import { columnsIn } from '@lukluk/domain/catalog/layout';
 import { useTranslation } from 'react-i18next';
 import { ShopCard } from '../../../components/catalog/ShopCard';
 import { inRowsOf } from '../../../components/catalog/TileRow';
+import { TownChip } from '../../../components/catalog/TownChip';
 import {
   Button,
   Chip,
@@ -13,7 +14,7 @@ import {
   useLayout,
 } from '../../../components/kit';
 import { useRefreshCatalog } from '../../../services/catalog';
-import { HomeBar, SearchLink, TownChip, Welcome } from './HomeParts';
+import { HomeBar, SearchLink, Welcome } from './HomeParts';
 import { useShopList } from './useShopList';
 
 const SHOP_CARD = { minWidth: 320 };

@@ -1,0 +1,50 @@
+import { FIRST_SCREEN_IDS } from '@lukluk/domain/catalog/layout';
+import { dotted } from '@lukluk/domain/catalog/wording';
+import { pictureUrlAt } from '@lukluk/domain/media/pictures';
+import truncate from 'lodash/truncate.js';
+import { html, jsonBlock } from './html.js';
+
+const SITE_NAME = 'Lukluk';
+const LONGEST_DESCRIPTION = 200;
+
+const SITE_DESCRIPTIONS = {
+  en: 'Browse the catalogs of Vanuatu’s shops, ask for quotes and compare the offers.',
+  fr: 'Parcourez les catalogues des boutiques du Vanuatu, demandez des devis et comparez les offres.',
+};
+
+function previewTags({ title, description, path, pictureUrl }, { language, publicUrl }) {
+  const summary = truncate((description || SITE_DESCRIPTIONS[language]).replace(/[ \r\n]+/g, ' '), {
+    length: LONGEST_DESCRIPTION,
+    omission: '…',
+  });
+  const openGraph = {
+    type: 'website',
+    site_name: SITE_NAME,
+    title: title ?? SITE_NAME,
+    description: summary,
+    url: path && publicUrl + path,
+    image: pictureUrl && publicUrl + pictureUrlAt(pictureUrl, 'screen'),
+  };
+  return html`
+    <title>${dotted(title, SITE_NAME)}</title>
+    <meta name="description" content="${summary}" />
+    <meta name="twitter:card" content="${pictureUrl ? 'summary_large_image' : 'summary'}" />
+    ${path && html`<link rel="canonical" href="${openGraph.url}" />`}
+    ${Object.entries(openGraph).map(
+      ([name, value]) => value && html`<meta property="og:${name}" content="${value}" />`,
+    )}
+  `;
+}
+
+/**
+ * The app's page with one address's title and link preview and, if it has one, its first screen:
+ * a `drawing`, and the `data` that it was drawn from.
+ */
+export function fillPage(appPage, { drawing, data, ...preview }, site) {
+  const firstScreen = html`${drawing}${data && jsonBlock(FIRST_SCREEN_IDS.data, data)}`;
+  // Functions, since a "$" in a replacement string is a pattern.
+  return appPage
+    .replace('<html lang="en"', () => `<html lang="${site.language}"`)
+    .replace(/<title>.*?<\/title>/, () => previewTags(preview, site))
+    .replace('<div id="root">', (root) => firstScreen + root);
+}
