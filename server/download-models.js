@@ -4,10 +4,10 @@ import { OPUS_MODELS } from './src/translation/engine/models.js';
 
 const { modelsDir } = readSettings(process.env, ['modelsDir']);
 
-for (const [direction, model] of Object.entries(OPUS_MODELS)) {
+for (const model of Object.values(OPUS_MODELS)) {
   console.log(`Fetching ${model} from huggingface.co into ${modelsDir}`);
   try {
-    await loadModel({ modelsDir, model, direction, download: true });
+    await loadModel({ modelsDir, model, download: true });
   } catch (error) {
     console.error(`${model} could not be fetched: ${error.message}`);
     process.exitCode = 1;

@@ -1,1 +1,1 @@
-export { NotFoundScreen as TranslateScreen } from '../../screens/app/NotFoundScreen';
+export { TranslateScreen } from '../../screens/business/translate/TranslateScreen';

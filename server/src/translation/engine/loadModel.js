@@ -1,6 +1,5 @@
 import { availableParallelism } from 'node:os';
 import { env, pipeline } from '@huggingface/transformers';
-import { languagesOf } from '@lukluk/domain/translation/jobs';
 import chunk from 'lodash/chunk.js';
 import clamp from 'lodash/clamp.js';
 import sortBy from 'lodash/sortBy.js';
@@ -10,14 +9,13 @@ const PHRASES_AT_ONCE = 16;
 const THREADS = clamp(availableParallelism() - 1, 1, 4);
 
 /** Loads a model from the folder, and returns a function that translates a list of phrases. */
-export async function loadModel({ modelsDir, model, direction, download = false }) {
+export async function loadModel({ modelsDir, model, download = false }) {
   Object.assign(env, {
     localModelPath: modelsDir,
     cacheDir: modelsDir,
     allowRemoteModels: download,
   });
-  const { source, target } = languagesOf(direction);
-  const run = await pipeline(`translation_${source}_to_${target}`, model, {
+  const run = await pipeline('translation', model, {
     dtype: 'q8',
     session_options: { intraOpNumThreads: THREADS, interOpNumThreads: 1 },
   });
