@@ -55,13 +55,13 @@ export function useSetDeliveryOptions(businessId) {
   });
 }
 
-export function useDeleteBusiness(businessId) {
+export function useDeleteBusiness(businessId, onDeleted) {
   const api = useApi();
   const client = useQueryClient();
   return useMutation({
     mutationFn: () => api.call(endpoints.deleteBusiness, { params: { businessId } }),
     onSuccess() {
-      client.removeQueries({ queryKey: businessKey(businessId) });
+      onDeleted();
       refreshBusiness(client, businessId);
     },
   });

@@ -13,11 +13,12 @@ export const useMembers = (businessId) =>
 export const useInvitations = () =>
   usePagedQuery(endpoints.listInvitations, { queryKey: [...MEMBERSHIPS, 'invitations'] });
 
-function useMembershipChange(endpoint, params) {
+function useMembershipChange(endpoint, params, onSuccess) {
   const api = useApi();
   const client = useQueryClient();
   return useMutation({
     mutationFn: (body) => api.call(endpoint, { params, body }),
+    onSuccess,
     // A refusal too, since it most often means that someone else has changed the members.
     onSettled: () => refreshBusiness(client, params.businessId),
   });
@@ -32,8 +33,12 @@ export const useUpdateMember = ({ businessId, id }) =>
 export const useRemoveMember = ({ businessId, id }) =>
   useMembershipChange(endpoints.removeMember, { businessId, membershipId: id });
 
-export const useAcceptInvitation = ({ shop, id }) =>
-  useMembershipChange(endpoints.acceptInvitation, { businessId: shop.id, membershipId: id });
+export const useAcceptInvitation = ({ shop, id }, onAccepted) =>
+  useMembershipChange(
+    endpoints.acceptInvitation,
+    { businessId: shop.id, membershipId: id },
+    onAccepted,
+  );
 
 export const useDeclineInvitation = ({ shop, id }) =>
   useMembershipChange(endpoints.declineInvitation, { businessId: shop.id, membershipId: id });

@@ -50,6 +50,10 @@ export const businessFields = {
   hours: weeklyHours,
 };
 
+export const vatSetup = z
+  .object(businessFields)
+  .pick({ vatRegistered: true, vatRate: true, pricesIncludeVat: true });
+
 export const newBusiness = z.object(businessFields).partial().extend({ name: businessFields.name });
 
 export const businessChanges = changesTo(businessFields);

@@ -1,4 +1,6 @@
-export const TOWNS = [
+import { wordsOf } from '../text/fold.js';
+
+const TOWNS = [
   'Port Vila',
   'Luganville',
   'Lenakel',
@@ -11,11 +13,7 @@ export const TOWNS = [
   'Mele',
 ];
 
-const lettersOf = (town) =>
-  town
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[^\p{L}\p{N}]/gu, '');
+const lettersOf = (town) => wordsOf(town).join('');
 
 /**
  * A typed town in the spelling that is already known, so that "port-vila" and "Port Vila" are one

@@ -28,7 +28,7 @@ const period = z
   .transform((day) => ({ ...day, opens: day.opens || MIDNIGHT, closes: day.closes || MIDNIGHT }));
 
 /** Whether a day's two periods run into each other. Only the later may pass midnight. */
-export function periodsOverlap(periods) {
+function periodsOverlap(periods) {
   const [first, second] = [...periods].sort((a, b) => a.opens.localeCompare(b.opens));
   return Boolean(second) && (first.closes <= first.opens || first.closes > second.opens);
 }
@@ -36,7 +36,8 @@ export function periodsOverlap(periods) {
 const everyDay = (holds) => (hours) =>
   hours.every(({ weekday }) => holds(hours.filter((other) => other.weekday === weekday)));
 
-const whole = z
+// Piped, so that it only sees periods that are sound.
+const consistentDays = z
   .array(z.any())
   .refine(
     everyDay((periods) => periods.length <= (periods.some((p) => p.closed) ? 1 : PERIODS_A_DAY)),
@@ -44,11 +45,11 @@ const whole = z
   )
   .refine(
     everyDay((periods) => !periodsOverlap(periods)),
-    fault('periods_overlap', 'the two periods of a day cannot overlap'),
+    fault('invalid', 'the two periods of a day cannot overlap'),
   );
 
 /** A shop's week as `{ weekday, opens, closes, closed }`, Sunday being 0. Empty means not set. */
 export const weeklyHours = z
   .array(period)
   .max(7 * PERIODS_A_DAY)
-  .pipe(whole);
+  .pipe(consistentDays);

@@ -1,0 +1,45 @@
+import { can } from '@lukluk/domain/businesses/roles';
+import { useTranslation } from 'react-i18next';
+import { BusinessMenu } from '../../../components/businesses/BusinessMenu';
+import { ShopSwitcher } from '../../../components/businesses/ShopSwitcher';
+import { ShopLogo } from '../../../components/catalog/ShopLogo';
+import { QueryState, Screen, Section } from '../../../components/kit';
+import { useBusiness, useDashboard } from '../../../services/businesses';
+import { useRefreshOnFocus } from '../../../services/queries';
+import { CountCards } from './CountCards';
+import { NewQuotesCard } from './NewQuotesCard';
+import { SetupSteps } from './SetupSteps';
+
+const SHORTCUTS = ['ProductEditor', 'Import', 'Shop', 'ShareShop'];
+
+export function DashboardScreen({ route }) {
+  const { t } = useTranslation('businesses');
+  const { businessId } = route.params;
+  const business = useBusiness(businessId).data;
+  const dashboard = useDashboard(businessId);
+  useRefreshOnFocus(dashboard);
+
+  return (
+    <Screen
+      title={t('dashboard.title')}
+      eyebrow={<ShopSwitcher businessId={businessId} />}
+      actions={<ShopLogo shop={business} size={44} />}
+      onRefresh={dashboard.refetch}
+    >
+      <QueryState query={dashboard}>
+        {({ stepsLeft, newQuotes, ...counts }) => (
+          <>
+            <NewQuotesCard businessId={businessId} count={newQuotes} />
+            {stepsLeft.length > 0 && can(business.role, 'editSettings') && (
+              <SetupSteps businessId={businessId} stepsLeft={stepsLeft} />
+            )}
+            <CountCards business={business} counts={counts} />
+          </>
+        )}
+      </QueryState>
+      <Section title={t('dashboard.shortcuts')}>
+        <BusinessMenu business={business} screens={SHORTCUTS} />
+      </Section>
+    </Screen>
+  );
+}

@@ -1,0 +1,85 @@
+import { deliveryChanges } from '@lukluk/domain/businesses/schemas';
+import { addsVat } from '@lukluk/domain/money/vat';
+import { useTranslation } from 'react-i18next';
+import {
+  AmountField,
+  Form,
+  SubmitButton,
+  SwitchField,
+  TextField,
+  useForm,
+} from '../../../components/form';
+import { Card, Divider, Notice, Screen, Text, toast } from '../../../components/kit';
+import { useBusiness, useSetDeliveryOptions } from '../../../services/businesses';
+
+function OptionCard({ name, option: { method, enabled }, business }) {
+  const { t } = useTranslation('businesses');
+  const title = t(`delivery.${method}`, { ns: 'storefront' });
+  return (
+    <Card role="group" aria-label={title}>
+      <SwitchField name={`${name}.enabled`} label={title} hint={t(`delivery.hints.${method}`)} />
+      {enabled && (
+        <>
+          <Divider />
+          <AmountField
+            name={`${name}.feeVt`}
+            label={t('delivery.fee')}
+            hint={t(addsVat(business) ? 'delivery.feeHintPlusVat' : 'delivery.feeHint')}
+            selectTextOnFocus
+          />
+          <TextField
+            name={`${name}.note`}
+            label={t('delivery.note')}
+            placeholder={t(`delivery.examples.${method}`)}
+          />
+        </>
+      )}
+    </Card>
+  );
+}
+
+export function DeliveryScreen({ route, navigation }) {
+  const { t } = useTranslation('businesses');
+  const { businessId } = route.params;
+  const business = useBusiness(businessId).data;
+  const save = useSetDeliveryOptions(businessId);
+  // An option that is off keeps its saved fee and note, so that no hidden field can be at fault.
+  const unlessHidden = (option, index) =>
+    option.enabled ? option : { ...business.deliveryOptions[index], enabled: false };
+  const form = useForm({
+    schema: deliveryChanges,
+    initialValues: { items: business.deliveryOptions },
+    toInput: ({ items }) => ({ items: items.map(unlessHidden) }),
+    version: business.version,
+    draftKey: `delivery/${businessId}`,
+    async onSubmit(input) {
+      await save.mutateAsync(input);
+      toast(t('saved'));
+      navigation.goBack();
+    },
+  });
+  const { items } = form.values;
+
+  return (
+    <Screen
+      title={t('delivery.title')}
+      subtitle={business.name}
+      footer={<SubmitButton form={form} />}
+    >
+      <Form form={form}>
+        <Text color="muted">{t('delivery.intro')}</Text>
+        {items.map((option, index) => (
+          <OptionCard
+            key={option.method}
+            name={`items.${index}`}
+            option={option}
+            business={business}
+          />
+        ))}
+        {!items.some(({ enabled }) => enabled) && (
+          <Notice tone="warning" message={t('delivery.noneOffered')} />
+        )}
+      </Form>
+    </Screen>
+  );
+}

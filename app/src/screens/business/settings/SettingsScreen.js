@@ -1,0 +1,102 @@
+import { formatPhone } from '@lukluk/domain/accounts/contact';
+import { can } from '@lukluk/domain/businesses/roles';
+import { businessChanges } from '@lukluk/domain/businesses/schemas';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Form, SubmitButton, SwitchField, TextField, useForm } from '../../../components/form';
+import { Card, Screen, Section, toast } from '../../../components/kit';
+import { useBusiness, useUpdateBusiness } from '../../../services/businesses';
+import { DeleteShop } from './DeleteShop';
+import { DetailFields } from './DetailFields';
+import { HoursField } from './HoursField';
+import { TimezoneField } from './TimezoneField';
+import { confirmVatChange, VatFields, withoutHiddenRate } from './VatFields';
+
+const valuesOf = (business) => ({
+  logoUrl: business.logoUrl,
+  name: business.name,
+  town: business.town,
+  address: business.address,
+  phone: formatPhone(business.phone),
+  hours: business.hours,
+  timezone: business.timezone,
+  vatRegistered: business.vatRegistered,
+  vatRate: String(business.vatRate),
+  pricesIncludeVat: business.pricesIncludeVat,
+  themeColor: business.themeColor,
+  bilingual: business.bilingual,
+});
+
+/** Scrolls to a section once, as soon as it has been laid out. */
+function useJumpToSection(isWanted) {
+  const scrollRef = useRef(null);
+  const hasJumped = useRef(false);
+  function onLayout({ nativeEvent }) {
+    if (!isWanted || hasJumped.current) return;
+    hasJumped.current = true;
+    scrollRef.current.scrollTo({ y: nativeEvent.layout.y, animated: false });
+  }
+  return [scrollRef, onLayout];
+}
+
+export function SettingsScreen({ route }) {
+  const { t } = useTranslation('businesses');
+  const { businessId, section } = route.params;
+  const business = useBusiness(businessId).data;
+  const update = useUpdateBusiness(businessId);
+  const [scrollRef, jumpToHours] = useJumpToSection(section === 'hours');
+  const form = useForm({
+    schema: businessChanges,
+    initialValues: valuesOf(business),
+    toInput: withoutHiddenRate,
+    version: business.version,
+    draftKey: `settings/${businessId}`,
+    async onSubmit(changes) {
+      const saved = await update.mutateAsync(changes);
+      toast(t('saved'));
+      return saved;
+    },
+  });
+
+  async function save() {
+    const { data: changes } = businessChanges.safeParse(withoutHiddenRate(form.values));
+    if (!changes || (await confirmVatChange(t, business, changes))) form.submitForm();
+  }
+
+  return (
+    <Screen
+      title={t('settings.title')}
+      subtitle={business.name}
+      scrollRef={scrollRef}
+      footer={<SubmitButton form={form} onPress={save} />}
+    >
+      <Form form={form} gap="xl">
+        <Section title={t('details.title')}>
+          <Card gap="lg">
+            <DetailFields />
+          </Card>
+        </Section>
+        <Section title={t('hours.title')} onLayout={jumpToHours}>
+          <HoursField />
+          <TimezoneField saved={business.timezone} />
+        </Section>
+        <Section title={t('vat.title')}>
+          <Card gap="lg">
+            <VatFields />
+          </Card>
+        </Section>
+        <Section title={t('settings.catalog')}>
+          <Card gap="lg">
+            <TextField name="themeColor" label={t('settings.themeColor')} />
+            <SwitchField
+              name="bilingual"
+              label={t('settings.bilingual')}
+              hint={t('settings.bilingualHint')}
+            />
+          </Card>
+        </Section>
+        {can(business.role, 'deleteBusiness') && <DeleteShop business={business} />}
+      </Form>
+    </Screen>
+  );
+}

@@ -1,0 +1,69 @@
+import { rolesManagedBy } from '@lukluk/domain/businesses/roles';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, EmptyState, OfflineReason, PagedList, Screen } from '../../../components/kit';
+import { useMe } from '../../../services/account';
+import { useBusiness } from '../../../services/businesses';
+import { useMembers } from '../../../services/members';
+import { InviteSheet } from './InviteSheet';
+import { MemberCard } from './MemberCard';
+
+const holdsShop = ({ role, enabled, status }) => role === 'owner' && enabled && status === 'active';
+
+/** The server would refuse any change to this member, so their card offers none. */
+const isLastOwner = (member, { data, hasNextPage }) =>
+  !hasNextPage && holdsShop(member) && data.filter(holdsShop).length === 1;
+
+export function StaffScreen({ route }) {
+  const { t } = useTranslation('businesses');
+  const { businessId } = route.params;
+  const business = useBusiness(businessId).data;
+  const members = useMembers(businessId);
+  const me = useMe().data;
+  const [isInviting, setInviting] = useState(false);
+  const isEditable = (member) =>
+    rolesManagedBy(business.role).includes(member.role) && !isLastOwner(member, members);
+
+  return (
+    <Screen
+      title={t('staff.title')}
+      subtitle={business.name}
+      scroll={false}
+      onRefresh={members.refetch}
+      actions={
+        <Button
+          small
+          needsNetwork
+          icon="person-add-outline"
+          label={t('staff.invite')}
+          onPress={() => setInviting(true)}
+        />
+      }
+    >
+      <PagedList
+        query={members}
+        renderItem={({ item }) => (
+          <MemberCard
+            member={item}
+            myRole={business.role}
+            isMe={item.userId === me?.id}
+            isEditable={isEditable(item)}
+          />
+        )}
+        footer={
+          <>
+            <OfflineReason />
+            {members.data?.length === 1 && (
+              <EmptyState
+                icon="people-outline"
+                title={t('staff.aloneTitle')}
+                message={t('staff.aloneMessage')}
+              />
+            )}
+          </>
+        }
+      />
+      {isInviting && <InviteSheet business={business} onClose={() => setInviting(false)} />}
+    </Screen>
+  );
+}

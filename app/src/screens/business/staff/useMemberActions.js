@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { confirm, toast } from '../../../components/kit';
+import { useErrorText } from '../../../i18n/errorText';
+import { useRemoveMember, useUpdateMember } from '../../../services/members';
+
+/** Changes to a member. Those that the user cannot take back alone are asked about first. */
+export function useMemberActions(member, { name, isMe }) {
+  const { t } = useTranslation('businesses');
+  const errorText = useErrorText();
+  const update = useUpdateMember(member);
+  const removal = useRemoveMember(member);
+
+  const ask = (topic, confirmLabel) =>
+    confirm({
+      title: t(`staff.${topic}Title`, { name }),
+      message: t(`staff.${topic}Message`),
+      confirmLabel,
+      destructive: true,
+    });
+
+  const report = (saving) =>
+    saving.then(
+      () => toast(t('saved')),
+      (error) => toast(errorText(error), { failed: true }),
+    );
+
+  return {
+    isBusy: update.isPending || removal.isPending,
+    /** The member as they are about to be, so that a switch moves at once on a slow connection. */
+    shown: update.isPending ? { ...member, ...update.variables } : member,
+    async change(changes) {
+      if (changes.role === member.role) return;
+      if (isMe && !(await ask('self'))) return;
+      if (changes.role === 'owner' && !(await ask('owner'))) return;
+      await report(update.mutateAsync({ ...changes, version: member.version }));
+    },
+    async remove() {
+      if (await ask(isMe ? 'self' : 'remove', t('actions.remove')))
+        await report(removal.mutateAsync());
+    },
+  };
+}
