@@ -1,3 +1,4 @@
+const { BRAND_COLOR } = require('@lukluk/domain/branding/colors');
 const { version } = require('./package.json');
 const english = require('./assets/locales/en.json');
 
@@ -14,6 +15,7 @@ module.exports = {
   slug: 'lukluk',
   scheme: 'lukluk',
   version,
+  icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
   locales: { en: './assets/locales/en.json', fr: './assets/locales/fr.json' },
   ios: {
@@ -25,6 +27,7 @@ module.exports = {
   },
   android: {
     package: APP_ID,
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BRAND_COLOR },
     intentFilters: linkedHost && [
       {
         action: 'VIEW',
@@ -34,10 +37,14 @@ module.exports = {
       },
     ],
   },
-  web: { output: 'single' },
+  web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
     '@react-native-community/datetimepicker',
-    'expo-secure-store',
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-splash-screen',
+      { image: './assets/splash.png', imageWidth: 140, backgroundColor: BRAND_COLOR },
+    ],
     ['expo-localization', { supportedLocales: ['en', 'fr'] }],
     [
       'expo-image-picker',

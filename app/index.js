@@ -1,8 +1,11 @@
 import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
 import { createHttpApi } from './src/api/httpApi';
 import { App } from './src/App';
+import { keepOfflineCopy } from './src/platform/offlineCopy';
 import { serverUrl } from './src/platform/serverUrl';
 import { recheckConnection, watchConnection } from './src/services/connection';
+import { startCrashReports } from './src/services/crashReports';
 import { syncServerClock } from './src/stores/serverClock';
 import { currentToken, expireSession } from './src/stores/session';
 
@@ -14,6 +17,8 @@ const api = createHttpApi({
   onNoReply: recheckConnection,
 });
 
+startCrashReports(Constants.expoConfig.extra.sentryDsn);
 watchConnection(api);
+keepOfflineCopy();
 
 registerRootComponent(() => <App api={api} />);

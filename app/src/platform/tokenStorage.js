@@ -1,8 +1,8 @@
 import * as SecureStore from 'expo-secure-store';
 
-const KEY = 'lukluk.token';
+export const TOKEN_KEY = 'lukluk.token';
 
-export const readToken = () => SecureStore.getItemAsync(KEY);
+export const readToken = () => SecureStore.getItemAsync(TOKEN_KEY);
 
 export const writeToken = (token) =>
-  token ? SecureStore.setItemAsync(KEY, token) : SecureStore.deleteItemAsync(KEY);
+  token ? SecureStore.setItemAsync(TOKEN_KEY, token) : SecureStore.deleteItemAsync(TOKEN_KEY);

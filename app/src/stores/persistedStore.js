@@ -37,3 +37,7 @@ export const hydrateStores = () =>
       .filter((store) => !store.persist.hasHydrated())
       .map(({ persist }) => persist.rehydrate()),
   );
+
+/** Reads one row again, after another of the browser's tabs has written it. */
+export const rehydrateStore = (key) =>
+  stores.find((store) => store.persist.getOptions().name === key)?.persist.rehydrate();

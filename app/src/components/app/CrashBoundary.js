@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { Component } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { reportCrash } from '../../services/crashReports';
 import { Button, EmptyState, makeStyles } from '../kit';
 
 function RecoveryScreen({ onRestart }) {
@@ -29,6 +30,10 @@ export class CrashBoundary extends Component {
 
   static getDerivedStateFromError() {
     return { hasCrashed: true };
+  }
+
+  componentDidCatch(error) {
+    reportCrash(error);
   }
 
   render() {

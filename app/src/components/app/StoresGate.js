@@ -1,12 +1,19 @@
 import { useEffect, useState } from 'react';
+import { Platform } from 'react-native';
 import { i18n } from '../../i18n';
-import { hydrateStores } from '../../stores/persistedStore';
+import { onStoredElsewhere } from '../../platform/otherWindows';
+import { TOKEN_KEY } from '../../platform/tokenStorage';
+import { hydrateStores, rehydrateStore } from '../../stores/persistedStore';
 import { usePreferences } from '../../stores/preferences';
 import { restoreSession } from '../../stores/session';
 
 function followLanguage({ language }) {
   if (language !== i18n.language) i18n.changeLanguage(language);
+  if (Platform.OS === 'web') document.documentElement.lang = language;
 }
+
+/** Two tabs share one cart and one session, instead of writing over each other's. */
+const followOtherTab = (key) => (key === TOKEN_KEY ? restoreSession() : rehydrateStore(key));
 
 async function restoreDevice() {
   await hydrateStores();
@@ -22,6 +29,8 @@ export function StoresGate({ children }) {
     restoreDevice().then(() => setRestored(true));
     return usePreferences.subscribe(followLanguage);
   }, []);
+
+  useEffect(() => onStoredElsewhere(followOtherTab), []);
 
   return isRestored ? children : null;
 }

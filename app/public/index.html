@@ -1,0 +1,33 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="color-scheme" content="light dark" />
+    <title>Lukluk</title>
+    <style>
+      /* The app fills the window and does its own scrolling. */
+      html,
+      body,
+      #root {
+        height: 100%;
+        margin: 0;
+      }
+      body {
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript
+      >Lukluk needs JavaScript. <span lang="fr">Lukluk a besoin de JavaScript.</span></noscript
+    >
+    <div id="root"></div>
+  </body>
+</html>
