@@ -15,6 +15,8 @@ test('a crash is reported with the user’s id and nothing else personal', async
   const sink = createServer().listen(0, '127.0.0.1');
   await once(sink, 'listening');
   globalThis.fetch = fetchThroughNode;
+  // Sentry's housekeeping would keep Jest from ending.
+  jest.spyOn(globalThis, 'setInterval').mockImplementation();
 
   startCrashReports(`http://key@127.0.0.1:${sink.address().port}/1`);
   await signIn({ token: 'secret-token', user: { id: '42', name: 'Mere Kalo' } });

@@ -26,6 +26,14 @@ function standOut(color, grounds, least) {
 
 const textOn = (fill) => (contrast(fill, WHITE) >= contrast(fill, DARK_INK) ? WHITE : DARK_INK);
 
+/** Part of the way to black or white. Mixing them in would turn the colour grey. */
+function towards(shade, color) {
+  const distance = (colord(shade).toHsl().l - colord(color).toHsl().l) / 100;
+  return colord(color)
+    .lighten(distance * GRADIENT_SHARE)
+    .toHex();
+}
+
 /** One colour in its four uses: a fill, text on that fill, a soft ground, and text on any ground. */
 function usesOf(color, scheme) {
   const { card, ground, well } = BASE_COLORS[scheme];
@@ -48,7 +56,7 @@ export function paletteFor(shop, scheme = 'light') {
   return {
     ...BASE_COLORS[scheme],
     brand: brand.fill,
-    brandGradient: [brand.fill, colord(brand.fill).mix(shade, GRADIENT_SHARE).toHex()],
+    brandGradient: [brand.fill, towards(shade, brand.fill)],
     brandVeil: colord(shade).alpha(0.24).toRgbString(),
     onBrand: brand.onFill,
     brandSoft: brand.soft,

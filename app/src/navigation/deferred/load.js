@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { reloadAppAsync } from 'expo';
 import { unreachable } from '../../api/failures';
 import { QueryState, Screen } from '../../components/kit';
 import { hydrateStores } from '../../stores/persistedStore';
@@ -22,9 +23,11 @@ const PARTS_QUERY = {
 };
 
 function LoadingScreen({ query }) {
+  // A new release may have replaced the script, so trying again starts from the page.
+  const refetch = () => reloadAppAsync();
   return (
     <Screen>
-      <QueryState query={query} />
+      <QueryState query={{ ...query, refetch }} />
     </Screen>
   );
 }
