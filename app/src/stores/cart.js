@@ -48,8 +48,15 @@ export const addToCart = (product, qty = 1) =>
 export const setCartLine = (line) =>
   changeCartGroup(line.product.shop, (group) => withLine(group, line));
 
-export const removeCartLine = ({ product }) =>
-  changeCartGroup(product.shop, (group) => withoutLine(group, product.id));
+/** Returns a function that undoes it, with the group's details if this was its last line. */
+export function removeCartLine(line) {
+  const before = findCartGroup(line.product.shop.id);
+  changeCartGroup(before.shop, (group) => withoutLine(group, line.productId));
+  return () =>
+    changeCartGroup(before.shop, (group) =>
+      withLine(group.lines.length > 0 ? group : { ...before, lines: [] }, line),
+    );
+}
 
 /** Sets any of `deliveryMethod`, `deliveryAddress`, `note` and `attempt`. */
 export const setCartDetails = (shop, details) =>

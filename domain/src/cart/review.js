@@ -23,11 +23,15 @@ export function chosenDelivery(shop, method) {
   return offered.find((option) => option.method === method);
 }
 
+export function deliveryBlock(delivery, address) {
+  if (!delivery) return 'no_delivery';
+  return needsAddress(delivery.method) && !address.trim() ? 'no_address' : null;
+}
+
 function blockOf({ lines, deliveryAddress }, delivery, now) {
   if (lines.some((line) => blocksSending(flagOf(line, now)))) return 'unavailable_lines';
   if (lines.length > MAX_REQUEST_LINES) return 'too_many_lines';
-  if (!delivery) return 'no_delivery';
-  return needsAddress(delivery.method) && !deliveryAddress.trim() ? 'no_address' : null;
+  return deliveryBlock(delivery, deliveryAddress);
 }
 
 /** A group at the prices of `now`: its totals, what blocks it, and the request that it would send. */

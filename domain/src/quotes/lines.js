@@ -1,4 +1,5 @@
 import { priceAt } from '../deals/prices.js';
+import { cannotSupply } from './states.js';
 
 /** The request's lines, each with the shop's answer as `quoted`, or null before there is one. */
 export const answeredLines = ({ lines, quotation }) =>
@@ -14,3 +15,13 @@ export function recheckLine(seenPriceVt, product, now) {
   if (product.stock === 0) return { reason: 'out_of_stock', unitPriceVt };
   return unitPriceVt === seenPriceVt ? null : { reason: 'price_changed', unitPriceVt };
 }
+
+/** The one figure that stands for a request, or null where nothing in it has a price. */
+export function headlineTotal({ lines, quotation, requestedTotalVt }) {
+  if (quotation) return cannotSupply(quotation) ? null : quotation.totalVt;
+  return lines.some(({ productId }) => productId) ? requestedTotalVt : null;
+}
+
+/** The lines of a quoted request that the shop supplies in part, or not at all. */
+export const shortLines = (request) =>
+  answeredLines(request).filter(({ qty, quoted }) => !quoted.available || quoted.qty < qty);

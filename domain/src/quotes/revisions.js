@@ -1,4 +1,4 @@
-const TERMS = ['deliveryFeeVt', 'validUntil', 'message'];
+const TERMS = ['deliveryFeeVt', 'totalVt', 'validUntil', 'message'];
 
 const differences = (fields, before, after) =>
   fields

@@ -1,6 +1,6 @@
-export { NotFoundScreen as CartScreen } from '../../screens/app/NotFoundScreen';
-export { NotFoundScreen as MyQuotesScreen } from '../../screens/app/NotFoundScreen';
-export { NotFoundScreen as QuoteScreen } from '../../screens/app/NotFoundScreen';
-export { NotFoundScreen as InboxScreen } from '../../screens/app/NotFoundScreen';
-export { NotFoundScreen as InboxRequestScreen } from '../../screens/app/NotFoundScreen';
-export { NotFoundScreen as ReplyScreen } from '../../screens/app/NotFoundScreen';
+export { InboxRequestScreen } from '../../screens/business/quotes/InboxRequestScreen';
+export { InboxScreen } from '../../screens/business/quotes/InboxScreen';
+export { ReplyScreen } from '../../screens/business/quotes/ReplyScreen';
+export { CartScreen } from '../../screens/shopper/cart/CartScreen';
+export { MyQuotesScreen } from '../../screens/shopper/quotes/MyQuotesScreen';
+export { QuoteScreen } from '../../screens/shopper/quotes/QuoteScreen';

@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import { useOpeningStatus } from '../catalog/hooks';
+import { OpenBadge } from '../catalog/OpenBadge';
+import { ShopContact } from '../catalog/ShopDetails';
+import { WeekHours } from '../catalog/WeekHours';
+import { Card, makeStyles, Row, Section, Stack, Text } from '../kit';
+
+function Hours({ shop }) {
+  const { t } = useTranslation('storefront');
+  const status = useOpeningStatus(shop);
+  if (status.state === 'unset') return null;
+  return (
+    <Card gap="sm">
+      <Row>
+        <Text variant="strong" grow>
+          {t('shop.hours')}
+        </Text>
+        <OpenBadge status={status} />
+      </Row>
+      <WeekHours shop={shop} />
+    </Card>
+  );
+}
+
+/** What a shopper needs once they have accepted: payment and handover happen outside the app. */
+export function NextSteps({ request: { reference, shop, deliveryAddress } }) {
+  const { t } = useTranslation('quotes');
+  const styles = useStyles();
+  return (
+    <Section title={t('next.title')}>
+      <Card>
+        <Stack gap="none" align="center" style={styles.reference}>
+          <Text variant="overline" color="brandText">
+            {t('next.reference')}
+          </Text>
+          <Text variant="display" color="brandText" selectable>
+            {reference}
+          </Text>
+        </Stack>
+        <Text>
+          {t(deliveryAddress ? 'next.delivery' : 'next.collection', {
+            shop: shop.name,
+            address: deliveryAddress,
+          })}
+        </Text>
+        <Text variant="small" color="muted">
+          {t('next.payment')}
+        </Text>
+      </Card>
+      <ShopContact shop={shop} />
+      <Hours shop={shop} />
+    </Section>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, space }) => ({
+  reference: { padding: space.md, backgroundColor: colors.brandSoft, borderRadius: radius.md },
+}));

@@ -1,0 +1,47 @@
+import { dotted } from '@lukluk/domain/catalog/wording';
+import { formatVatu } from '@lukluk/domain/money/format';
+import { headlineTotal } from '@lukluk/domain/quotes/lines';
+import { useTranslation } from 'react-i18next';
+import { useNameOf } from '../catalog/hooks';
+import { ShopLogo } from '../catalog/ShopLogo';
+import { Badge, Card, Row, Stack, Text } from '../kit';
+import { useShopTimeText } from './hooks';
+import { StateBadge } from './StateBadge';
+
+const MOST_ITEMS_NAMED = 6;
+
+/** A request in the list of its 'shopper' or its 'shop'. Other props go to the card. */
+export function RequestCard({ request, side, trailing, ...props }) {
+  const { t } = useTranslation('quotes');
+  const nameOf = useNameOf();
+  const { reference, shop, shopper, lines, createdAt, unread } = request;
+  const timeText = useShopTimeText(shop);
+  const totalVt = headlineTotal(request);
+  const itemNames = lines.slice(0, MOST_ITEMS_NAMED).map(nameOf).join(', ');
+  return (
+    <Card gap="sm" {...props}>
+      <Row gap="md">
+        {side === 'shopper' && <ShopLogo shop={shop} />}
+        <Stack gap="none" grow>
+          <Text variant="subheading" numberOfLines={2}>
+            {side === 'shop' ? shopper.name : shop.name}
+          </Text>
+          <Text variant="small" color="muted">
+            {dotted(reference, timeText(createdAt, 'dayAndTime'))}
+          </Text>
+          <Text variant="small" color="muted" numberOfLines={1}>
+            {dotted(t('items.count', { count: lines.length }), itemNames)}
+          </Text>
+        </Stack>
+        {trailing}
+      </Row>
+      <Row wrap justify="space-between">
+        <Row gap="xs">
+          <StateBadge request={request} side={side} />
+          {unread && <Badge tone="brand" label={t('myQuotes.unread')} />}
+        </Row>
+        {totalVt !== null && <Text variant="price">{formatVatu(totalVt)}</Text>}
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,19 @@
+import { dotted } from '@lukluk/domain/catalog/wording';
+import { RefreshFailure, Screen } from '../kit';
+import { useShopTimeText } from './hooks';
+
+/** The frame around one loaded request, for either side. Other props go to <Screen>. */
+export function RequestScreen({ query, children, ...props }) {
+  const { shop, reference, createdAt } = query.data;
+  const timeText = useShopTimeText(shop);
+  return (
+    <Screen
+      subtitle={dotted(reference, timeText(createdAt, 'dayAndTime'))}
+      onRefresh={query.refetch}
+      {...props}
+    >
+      <RefreshFailure query={query} />
+      {children}
+    </Screen>
+  );
+}

@@ -1,0 +1,60 @@
+import { formatVatu } from '@lukluk/domain/money/format';
+import { headlineTotal } from '@lukluk/domain/quotes/lines';
+import { useTranslation } from 'react-i18next';
+import { ShopLogo } from '../catalog/ShopLogo';
+import { Card, makeStyles, Row, Stack, Text } from '../kit';
+import { useRequestStatus, useShopTimeText } from './hooks';
+import { StateBadge } from './StateBadge';
+
+/** Where a request stands, for its 'shopper' or its 'shop': state, total and the shop's message. */
+export function RequestSummary({ request, side }) {
+  const { t } = useTranslation('quotes');
+  const styles = useStyles();
+  const { shop, shopper, quotation, closedAt } = request;
+  const { status, can } = useRequestStatus(request);
+  const timeText = useShopTimeText(shop);
+  const totalVt = headlineTotal(request);
+  const facts = {
+    shop: shop.name,
+    shopper: shopper.name,
+    lastDay: quotation && timeText(quotation.validUntil, 'date'),
+    closedOn: closedAt && timeText(closedAt, 'date'),
+  };
+  const wasClosedByShop = !request.businessId && ['cancelled', 'expired'].includes(status);
+  return (
+    <Card highlighted={side === 'shop' ? status === 'submitted' : can('accept')}>
+      <Row wrap justify="space-between">
+        <StateBadge request={request} side={side} />
+        {quotation?.revision > 1 && (
+          <Text variant="small" color="muted">
+            {t('quote.revision', { revision: quotation.revision })}
+          </Text>
+        )}
+      </Row>
+      {totalVt !== null && (
+        <Row gap="md">
+          {side === 'shopper' && <ShopLogo shop={shop} />}
+          <Stack gap="none" grow>
+            <Text variant="label" color="muted">
+              {t(quotation ? 'quote.quotedTotal' : 'quote.estimate')}
+            </Text>
+            <Text variant="display">{formatVatu(totalVt)}</Text>
+          </Stack>
+        </Row>
+      )}
+      <Text>{wasClosedByShop ? t('quote.shopGone') : t(`standing.${side}.${status}`, facts)}</Text>
+      {quotation?.message ? (
+        <Stack gap="xxs" style={styles.message}>
+          <Text variant="caption" color="muted">
+            {t('quote.message', { context: side })}
+          </Text>
+          <Text selectable>{quotation.message}</Text>
+        </Stack>
+      ) : null}
+    </Card>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, space }) => ({
+  message: { padding: space.md, backgroundColor: colors.well, borderRadius: radius.md },
+}));

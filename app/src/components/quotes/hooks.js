@@ -1,0 +1,31 @@
+import { allows, cannotSupply, stateAt } from '@lukluk/domain/quotes/states';
+import { formatShopTime, fromShopTime } from '@lukluk/domain/time/shopTime';
+import { useTranslation } from 'react-i18next';
+import { useServerNow } from '../../services/clock';
+import { useLanguage } from '../../stores/preferences';
+
+/**
+ * Where a request stands, kept current as its quotation expires. `status` is its state, except that
+ * a quotation with nothing available is 'cannotSupply'.
+ */
+export function useRequestStatus(request) {
+  const now = useServerNow([request.expiresAt]);
+  const state = stateAt(request, now);
+  return {
+    status: state === 'quoted' && cannotSupply(request.quotation) ? 'cannotSupply' : state,
+    can: (action) => allows(request, action, now),
+  };
+}
+
+/** Returns a function that writes a date or an instant, both ISO text, in the shop's time. */
+export function useShopTimeText({ timezone }) {
+  const language = useLanguage();
+  return (time, format) => formatShopTime(fromShopTime(time, timezone), format, language);
+}
+
+/** Says whether a document's prices hold their VAT. For a shop that charges none it is null. */
+export function useVatModeText({ vatRegistered, pricesIncludeVat }) {
+  const { t } = useTranslation('quotes');
+  if (!vatRegistered) return null;
+  return t(pricesIncludeVat ? 'items.withVat' : 'items.beforeVat');
+}

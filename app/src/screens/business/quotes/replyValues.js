@@ -1,0 +1,53 @@
+// Between a request, the reply form's fields and the quotation that they describe.
+import { quotedLine } from '@lukluk/domain/quotes/inputs';
+import { answeredLines } from '@lukluk/domain/quotes/lines';
+import { inShopTime } from '@lukluk/domain/time/shopTime';
+import { amount } from '@lukluk/domain/validation/fields';
+
+const USUAL_VALIDITY_DAYS = 7;
+
+export const dateInDays = (days, { timezone }, now) =>
+  inShopTime(now, timezone).plus({ days }).toISODate();
+
+function lineValues({ quoted, ...requested }) {
+  const { id, qty, unitPriceVt } = quoted?.available ? quoted : requested;
+  const available = quoted?.available ?? true;
+  return { id, qty: String(qty), unitPriceVt: String(unitPriceVt ?? ''), available };
+}
+
+/** A reply starts from the request, and a correction from the quotation that it replaces. */
+export function startingValues(request, now) {
+  const { quotation, shop } = request;
+  return {
+    lines: answeredLines(request).map(lineValues),
+    deliveryFeeVt: String((quotation ?? request).deliveryFeeVt),
+    validUntil: quotation?.validUntil ?? dateInDays(USUAL_VALIDITY_DAYS, shop, now),
+    message: quotation?.message ?? '',
+  };
+}
+
+// An unavailable line's fields are hidden, so what they hold must not stand in the way.
+const lineInput = (line) => (line.available ? line : { id: line.id, available: false });
+
+const feeInput = (typed) => typed.trim() || 0;
+
+export const toInput = (values) => ({
+  ...values,
+  lines: values.lines.map(lineInput),
+  deliveryFeeVt: feeInput(values.deliveryFeeVt),
+});
+
+/** An available line's figures, or undefined while they cannot be read. */
+export const readLine = (line) => quotedLine.safeParse(line).data;
+
+/** The quotation as far as it can be read while it is typed, for its running totals. */
+export function readSoFar(values) {
+  const offered = values.lines.filter(({ available }) => available);
+  const lines = offered.map(readLine).filter(Boolean);
+  const fee = amount.safeParse(feeInput(values.deliveryFeeVt));
+  return {
+    lines,
+    deliveryFeeVt: offered.length > 0 ? fee.data : 0,
+    isWhole: fee.success && lines.length === offered.length,
+  };
+}

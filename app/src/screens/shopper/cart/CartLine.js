@@ -1,0 +1,101 @@
+import { blocksSending, flagOf } from '@lukluk/domain/cart/review';
+import { formatVatu } from '@lukluk/domain/money/format';
+import { addsVat, lineAmount, withVat } from '@lukluk/domain/money/vat';
+import { MAX_QUANTITY } from '@lukluk/domain/quotes/limits';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DealTag } from '../../../components/catalog/DealTag';
+import { useNameOf, usePrice } from '../../../components/catalog/hooks';
+import { Price } from '../../../components/catalog/Price';
+import { ProductPicture } from '../../../components/catalog/ProductPicture';
+import {
+  IconButton,
+  makeStyles,
+  Notice,
+  Row,
+  Stack,
+  Stepper,
+  Text,
+  toast,
+  Touchable,
+} from '../../../components/kit';
+import { removeCartLine, setCartLine } from '../../../stores/cart';
+import { serverNow } from '../../../stores/serverClock';
+
+function Warnings({ line, price }) {
+  const { t } = useTranslation('quotes');
+  const { stock, shop } = line.product;
+  const flag = flagOf(line, serverNow());
+  const prices = { before: withVat(line.priceVtSnapshot, shop), after: price.payableVt };
+  if (blocksSending(flag)) return <Notice tone="danger" message={t(`cart.flags.${flag}`)} />;
+  return (
+    <>
+      {flag && <Notice tone="warning" message={t(`cart.flags.${flag}`, prices)} />}
+      {line.qty > stock && <Notice tone="warning" message={t('cart.overStock', { stock })} />}
+    </>
+  );
+}
+
+/** Memoised, so that typing in a long cart draws one line again and not all. */
+export const CartLine = memo(function CartLine({ line, isLocked }) {
+  const { t } = useTranslation('quotes');
+  const styles = useStyles();
+  const { product, productId, qty } = line;
+  const item = useNameOf()(product);
+  const price = usePrice(product);
+
+  function remove() {
+    const undo = removeCartLine(line);
+    toast(t('cart.removed', { item }), { action: { label: t('actions.undo'), onPress: undo } });
+  }
+
+  return (
+    <Stack role="listitem" style={styles.line}>
+      <Row align="flex-start" gap="none">
+        <Touchable to={{ screen: 'Product', params: { productId } }} style={styles.product}>
+          <ProductPicture product={product} size="thumb" style={styles.picture} />
+          <Stack gap="xxs" grow>
+            <Text variant="strong" numberOfLines={3}>
+              {item}
+            </Text>
+            <Price inline price={price} shop={product.shop} variant="label" />
+            <DealTag price={price} />
+          </Stack>
+        </Touchable>
+        <IconButton
+          icon="trash-outline"
+          color="muted"
+          label={t('cart.remove', { item })}
+          disabled={isLocked}
+          onPress={remove}
+          style={styles.remove}
+        />
+      </Row>
+      <Row wrap justify="space-between">
+        <Stepper
+          label={t('cart.quantityOf', { item })}
+          value={qty}
+          max={MAX_QUANTITY}
+          disabled={isLocked}
+          onChange={(next) => setCartLine({ ...line, qty: next })}
+        />
+        <Stack gap="none" align="flex-end">
+          <Text variant="subheading">{formatVatu(lineAmount({ qty, ...price }))}</Text>
+          {addsVat(product.shop) && (
+            <Text variant="small" color="muted">
+              {t('cart.beforeVat')}
+            </Text>
+          )}
+        </Stack>
+      </Row>
+      {!isLocked && <Warnings line={line} price={price} />}
+    </Stack>
+  );
+});
+
+const useStyles = makeStyles(({ colors, radius, space }) => ({
+  line: { padding: space.lg, borderBottomWidth: 1, borderColor: colors.line },
+  product: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md },
+  picture: { width: 56, height: 56, alignSelf: 'flex-start', borderRadius: radius.md },
+  remove: { marginRight: -space.sm },
+}));

@@ -1,0 +1,82 @@
+import { dealEnds } from '@lukluk/domain/cart/review';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, EmptyState, Screen, ShopTheme, toast } from '../../../components/kit';
+import { useSender } from '../../../components/quotes/useSender';
+import { useRefreshCart } from '../../../services/cart';
+import { useServerNow } from '../../../services/clock';
+import { useCartGroups } from '../../../stores/cart';
+import { useSignedIn } from '../../../stores/session';
+import { CartGroup } from './CartGroup';
+import { SendAll } from './SendAll';
+import { SentRequests } from './SentRequests';
+import { useCartSending } from './useCartSending';
+
+function EmptyCart() {
+  const { t } = useTranslation('quotes');
+  return (
+    <EmptyState icon="cart-outline" title={t('cart.emptyTitle')} message={t('cart.emptyMessage')}>
+      <Button label={t('cart.browse')} to={{ screen: 'Home' }} />
+    </EmptyState>
+  );
+}
+
+function MyQuotesLink() {
+  const { t } = useTranslation('quotes');
+  if (!useSignedIn()) return null;
+  return <Button small variant="soft" label={t('myQuotes.title')} to={{ screen: 'MyQuotes' }} />;
+}
+
+export function CartScreen() {
+  const { t } = useTranslation('quotes');
+  const groups = useCartGroups();
+  const now = useServerNow(groups.flatMap(dealEnds));
+  const refreshCart = useRefreshCart();
+  const { whenReady, contactSheet } = useSender();
+  const { sent, send, showBlock, progressOf } = useCartSending();
+  const scrollRef = useRef(null);
+
+  async function sendEach(chosen) {
+    const outcomes = await Promise.all(chosen.map((group) => send(group, now)));
+    if (outcomes.includes(true)) scrollRef.current?.scrollTo({ y: 0 });
+    // A group says in place why it stayed, but it may be out of sight.
+    const stayed = chosen.filter((_, index) => !outcomes[index]).map(({ shop }) => shop.name);
+    if (chosen.length > 1 && stayed.length > 0) {
+      toast(t('cart.notSent', { shops: stayed.join(', ') }), { failed: true });
+    }
+  }
+
+  const sendAll = groups.length > 1 && (
+    <SendAll
+      groups={groups}
+      now={now}
+      busy={groups.some((group) => progressOf(group).isSending)}
+      onPress={() => whenReady(() => sendEach(groups))}
+    />
+  );
+
+  return (
+    <Screen
+      title={t('cart.title')}
+      actions={<MyQuotesLink />}
+      footer={sendAll}
+      scrollRef={scrollRef}
+      onRefresh={groups.length > 0 ? refreshCart : undefined}
+    >
+      {sent.length > 0 && <SentRequests requests={sent} />}
+      {sent.length === 0 && groups.length === 0 && <EmptyCart />}
+      {groups.map((group) => (
+        <ShopTheme key={group.shop.id} shop={group.shop}>
+          <CartGroup
+            group={group}
+            now={now}
+            progress={progressOf(group)}
+            onSend={() => whenReady(() => sendEach([group]))}
+            onBlocked={() => showBlock(group)}
+          />
+        </ShopTheme>
+      ))}
+      {contactSheet}
+    </Screen>
+  );
+}

@@ -1,0 +1,30 @@
+import { reviewGroup } from '@lukluk/domain/cart/review';
+import { sumOf } from '@lukluk/domain/money/amounts';
+import { formatVatu } from '@lukluk/domain/money/format';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button, Row, Text } from '../../../components/kit';
+
+/** The footer of a cart with several shops. Other props go to its button. */
+export function SendAll({ groups, now, ...props }) {
+  const { t } = useTranslation('quotes');
+  const totalVt = sumOf(groups.map((group) => reviewGroup(group, now).totals.totalVt));
+  return (
+    <Row gap="lg" justify="space-between">
+      <View accessible>
+        <Text variant="small" color="muted">
+          {t('cart.allShops')}
+        </Text>
+        <Text variant="price">{formatVatu(totalVt)}</Text>
+      </View>
+      <Button
+        needsNetwork
+        label={t('cart.requestAll', { count: groups.length })}
+        style={styles.button}
+        {...props}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ button: { flex: 1, maxWidth: 340 } });

@@ -1,0 +1,41 @@
+import { reviewGroup } from '@lukluk/domain/cart/review';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { useSendCartGroup } from '../../../services/cart';
+
+const IDLE = { isSending: false, showsBlock: false, error: null };
+
+/** Sends groups, each on its own, and remembers how each fared for as long as the cart is in view. */
+export function useCartSending() {
+  const sendGroup = useSendCartGroup();
+  const [progress, setProgress] = useState({});
+  const [sent, setSent] = useState([]);
+
+  useFocusEffect(useCallback(() => () => setSent([]), []));
+
+  const report = ({ shop }, news) =>
+    setProgress((others) => ({ ...others, [shop.id]: { ...IDLE, ...news } }));
+
+  const showBlock = (group) => report(group, { showsBlock: true });
+
+  /** Resolves to whether the shop now has the request. `now` is the time that priced the screen. */
+  async function send(group, now) {
+    const { block, request } = reviewGroup(group, now);
+    if (block && !group.attempt) {
+      showBlock(group);
+      return false;
+    }
+    report(group, { isSending: true });
+    try {
+      const confirmed = await sendGroup(group, request);
+      setSent((earlier) => [...earlier, confirmed]);
+      report(group, IDLE);
+      return true;
+    } catch (error) {
+      report(group, { error });
+      return false;
+    }
+  }
+
+  return { sent, send, showBlock, progressOf: ({ shop }) => progress[shop.id] ?? IDLE };
+}

@@ -1,0 +1,23 @@
+import { getShop, listProductsById } from '@lukluk/domain/catalog/endpoints';
+import { linesToAskAgain } from '@lukluk/domain/quotes/askAgain';
+import { useQuery } from '@tanstack/react-query';
+import { useApi } from '../api/ApiContext';
+import { serverNow } from '../stores/serverClock';
+
+/** An old request's shop and lines as they are today: `{ shop, lines }`. */
+export function useRequestToday(request) {
+  const api = useApi();
+  const ids = request.lines.flatMap(({ productId }) => productId ?? []).join();
+  return useQuery({
+    queryKey: ['catalog', 'askAgain', request.id],
+    meta: { stored: false },
+    gcTime: 0,
+    async queryFn({ signal }) {
+      const [shop, { items }] = await Promise.all([
+        api.call(getShop, { params: { idOrSlug: request.shop.id }, signal }),
+        ids ? api.call(listProductsById, { query: { ids }, signal }) : { items: [] },
+      ]);
+      return { shop, lines: linesToAskAgain(request, items, serverNow()) };
+    },
+  });
+}

@@ -1,0 +1,55 @@
+import { staleVersion } from '@lukluk/domain/api/problem';
+import * as endpoints from '@lukluk/domain/quotes/endpoints';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useApi } from '../api/ApiContext';
+import { businessKey } from './businesses';
+import { useApiQuery, usePagedQuery } from './queries';
+import { findListedRequest } from './quotes';
+
+const inboxKey = (businessId) => [...businessKey(businessId), 'inbox'];
+
+const requestKey = (businessId, requestId) => [...businessKey(businessId), 'request', requestId];
+
+export const useInbox = (businessId, state) =>
+  usePagedQuery(endpoints.listInbox, {
+    queryKey: [...inboxKey(businessId), state],
+    params: { businessId },
+    query: { state },
+  });
+
+/** Returns a function that refreshes the inbox, and its count on the tab. */
+export function useRefreshInbox(businessId) {
+  const client = useQueryClient();
+  return () => client.invalidateQueries({ queryKey: businessKey(businessId) });
+}
+
+export function useInboxRequest({ businessId, requestId }) {
+  const client = useQueryClient();
+  return useApiQuery(endpoints.getRequest, {
+    queryKey: requestKey(businessId, requestId),
+    params: { requestId },
+    initialData: () => findListedRequest(client, inboxKey(businessId), requestId),
+  });
+}
+
+/** To the reply form, the revision that it started from is the version of what it edits. */
+export function useSendQuotation({ businessId, id: requestId }) {
+  const api = useApi();
+  const client = useQueryClient();
+  const refreshInbox = useRefreshInbox(businessId);
+  return useMutation({
+    async mutationFn({ version, ...reply }) {
+      const body = { ...reply, replacesRevision: version };
+      try {
+        return await api.call(endpoints.sendQuotation, { params: { requestId }, body });
+      } catch (error) {
+        if (error.code !== 'stale_revision') throw error;
+        throw staleVersion({ version: error.details.revision });
+      }
+    },
+    onSuccess: (request) => client.setQueryData(requestKey(businessId, requestId), request),
+    onSettled() {
+      refreshInbox();
+    },
+  });
+}
