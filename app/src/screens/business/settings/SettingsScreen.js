@@ -39,7 +39,7 @@ function useJumpToSection(isWanted) {
   return [scrollRef, onLayout];
 }
 
-export function SettingsScreen({ route }) {
+export function SettingsScreen({ route, navigation }) {
   const { t } = useTranslation('businesses');
   const { businessId, section } = route.params;
   const business = useBusiness(businessId).data;
@@ -52,9 +52,9 @@ export function SettingsScreen({ route }) {
     version: business.version,
     draftKey: `settings/${businessId}`,
     async onSubmit(changes) {
-      const saved = await update.mutateAsync(changes);
+      await update.mutateAsync(changes);
       toast(t('saved'));
-      return saved;
+      navigation.goBack();
     },
   });
 
