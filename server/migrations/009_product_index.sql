@@ -58,26 +58,31 @@ return round(
 );
 
 -- Marks tell where a lexeme is from. server/src/search/tsquery.js asks for them.
-create function search_lexemes(name_en text, name_fr text, sku text, surroundings text[])
+create function search_lexemes(p products, c categories, shop_name text)
 returns tsvector language sql immutable parallel safe
 return array_to_tsvector(array(
   with split as materialized (
-    select words_of(name_en) as english, words_of(name_fr) as french, words_of(sku) as sku_parts
+    select words_of(p.name_en) as english, words_of(p.name_fr) as french,
+      words_of(p.sku) as sku_parts
   )
   select mark || left(word, 40)
   from split, array_to_string(sku_parts, '') bare_sku, lateral (
     select '', unnest(english || french)
     -- "L'Oréal" and "T-shirt" are typed as one word too.
     union all select '', unnest(words_of(translate(name, '''’-', '')))
-      from (values (name_en), (name_fr)) names (name) where name ~ '[''’-]'
-    union all select '#', word from unnest(sku_parts || surroundings) word
+      from (values (p.name_en), (p.name_fr)) names (name) where name ~ '[''’-]'
+    union all select '#', word from unnest(sku_parts || c.path_words || words_of(shop_name)) word
       where word <> all (english || french)
-    union all select '!', fold_text(sku)
+    union all select '!', fold_text(p.sku)
     union all select '=', unnest(
       array[bare_sku, array_to_string(english, ''), array_to_string(french, '')]
     )
     -- Any part of a SKU is the beginning of one of its endings.
     union all select '~', substr(bare_sku, generate_series(1, length(bare_sku) - 2))
+    -- With the filters here too, one scan of one index answers a whole search.
+    union all select '@', p.business_id::text
+    union all select '/', unnest(c.path)::text
+    union all select '%', unnest(c.path_names)
   ) lexemes (mark, word)
   where word <> ''
 ));
@@ -87,7 +92,7 @@ select p.id as product_id, p.business_id, p.category_id,
   hashint8(p.id) + 2147483648 as shuffle,
   payable_vt(p.price_vt, null, null, b) as regular_payable_vt,
   p.visible, p.stock > 0 as in_stock,
-  search_lexemes(p.name_en, p.name_fr, p.sku, c.path_words || words_of(b.name)) as words,
+  search_lexemes(p, c, b.name) as words,
   left(fold_text(coalesce(p.name_en, p.name_fr)), 120) as sort_name_en,
   left(fold_text(coalesce(p.name_fr, p.name_en)), 120) as sort_name_fr
 from products p
@@ -180,7 +185,8 @@ begin
 end $$;
 
 create trigger index_changed_category after update on categories
-for each row when (old.path_names <> new.path_names) execute function index_changed_category();
+for each row when ((old.path, old.path_names) <> (new.path, new.path_names))
+execute function index_changed_category();
 
 create function index_changed_shop() returns trigger language plpgsql as $$
 begin

@@ -2,26 +2,28 @@ import { priceAt } from '@lukluk/domain/deals/prices';
 import sql from 'sql-template-tag';
 import { dealIsLive, productIsListed } from './listing.js';
 
-/** What `toProduct` needs of a product `p` and its shop `b`. */
+/** What `toProduct` needs of a product `p` and its shop `b`. pg reads JSON faster than arrays. */
 export const productColumns = (now) => sql`
-  p.id, p.business_id, p.category_id, p.name_en, p.name_fr, p.sku, p.stock, p.image_urls, p.price_vt,
+  p.id, p.business_id, p.category_id, p.name_en, p.name_fr, p.sku, p.stock, p.price_vt,
+  to_json(p.image_urls) as image_urls,
   b.slug, b.name, b.theme_color, b.vat_registered, b.vat_rate, b.prices_include_vat,
   (
     select json_agg(json_build_object(
-      'id', deal_id::text, 'percentOff', percent_off, 'setPriceVt', set_price_vt, 'endsAt', ends_at
+      'id', deal_id::text, 'percentOff', percent_off, 'setPriceVt', set_price_vt,
+      'endsAt', to_char(ends_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
     ))
     from deal_prices dp where dp.product_id = p.id and ${dealIsLive('dp', now)}
   ) as deals`;
 
+/** Completes the row in place, since copying a page of rows took a tenth of a request's time. */
 export function toProduct(row, now) {
   const { businessId, slug, name, themeColor, vatRegistered, vatRate, pricesIncludeVat } = row;
-  const shop = { id: businessId, slug, name, themeColor, vatRegistered, vatRate, pricesIncludeVat };
-  const deals = (row.deals ?? []).map((deal) => ({
-    ...deal,
-    endsAt: new Date(deal.endsAt).toISOString(),
-  }));
-  const { dealPriceVt, payableVt } = priceAt({ priceVt: row.priceVt, deals }, shop, now);
-  return { ...row, shop, deals, dealPriceVt, payableVt };
+  row.shop = { id: businessId, slug, name, themeColor, vatRegistered, vatRate, pricesIncludeVat };
+  row.deals ??= [];
+  const { dealPriceVt, payableVt } = priceAt(row, row.shop, now);
+  row.dealPriceVt = dealPriceVt;
+  row.payableVt = payableVt;
+  return row;
 }
 
 const selectListedProducts = (now) => sql`

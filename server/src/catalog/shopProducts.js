@@ -14,12 +14,12 @@ const isOnDeal = ({ deal, shopId }, instant) => sql`exists (
   ])})`;
 
 /** A page of products as shoppers get them. It adds `deal` and `inStock` to `readProductPage`. */
-export async function readListedPage(db, { lookups = [], ...list }, now) {
+export async function readListedPage(db, list, now) {
   const instant = opaque(now, 'timestamptz');
   const { items, nextCursor } = await readProductPage(db, {
     ...list,
     columns: productColumns(instant),
-    lookups: [...lookups, list.deal && isOnDeal(list, instant)],
+    lookups: [list.deal && isOnDeal(list, instant)],
     checks: [list.inStock && sql`i.in_stock`, productIsListed('i')],
   });
   return { items: items.map((row) => toProduct(row, now)), nextCursor };
@@ -28,5 +28,5 @@ export async function readListedPage(db, { lookups = [], ...list }, now) {
 /** A page of a shop's catalog as of `now`. `query` is what `catalogQuery` gives. */
 export function readShopProducts(db, shopId, { category, sort, language, ...query }, now) {
   const order = sort === 'name' ? byName(language) : byPrice(sort, now);
-  return readListedPage(db, { ...query, shopId, categoryId: category, order }, now);
+  return readListedPage(db, { ...query, shopId, categoryId: category, order, wanted: [] }, now);
 }

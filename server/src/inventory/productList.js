@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag';
 import { productIsListed } from '../catalog/listing.js';
-import { byName, inShop } from '../catalog/lists/orders.js';
+import { byName } from '../catalog/lists/orders.js';
 import { readProductPage } from '../catalog/lists/page.js';
 import { byRelevance } from '../search/relevance.js';
 import { readMatches } from '../search/slips.js';
@@ -10,14 +10,15 @@ import { ownProductColumns } from './products.js';
 export function readOwnProducts(db, shopId, query) {
   const { q, category, hidden, outOfStock, ids, language, cursor, limit } = query;
   return readMatches(db, q, {
-    searched: [inShop(shopId)],
+    shopId,
     read: (match) =>
       readProductPage(db, {
         columns: ownProductColumns,
         order: match ? byRelevance(match.ranks) : byName(language),
         shopId,
         categoryId: category,
-        lookups: [match?.condition, ids && sql`i.product_id = any (${ids})`],
+        wanted: [match?.wanted],
+        lookups: [ids && sql`i.product_id = any (${ids})`],
         checks: [outOfStock && sql`not i.in_stock`, hidden && sql`not ${productIsListed('i')}`],
         cursor,
         limit,

@@ -1,7 +1,7 @@
 import { id } from '@lukluk/domain/validation/fields';
 import sql, { join, raw } from 'sql-template-tag';
 import { z } from 'zod';
-import { anyProduct, every, IS_SAMPLED, opaque } from '../catalog/lists/fragments.js';
+import { anyProduct, every, hasWords, IS_SAMPLED, opaque } from '../catalog/lists/fragments.js';
 import { ordering } from '../catalog/lists/orders.js';
 
 // A key is the number of a product's rank times this, plus its shuffle.
@@ -13,7 +13,7 @@ const positionSchema = z.object({ key: z.string().regex(/^\d{1,11}$/), id });
 export function byRelevance(ranks = []) {
   const { scan, ...order } = ordering({ keyType: 'bigint' });
   const startOf = (rank) => raw(`${rank * RANK_WIDTH}::bigint`);
-  const matches = ranks.map((query) => sql`i.words @@ ${opaque(query, 'tsquery')}`);
+  const matches = ranks.map(hasWords);
 
   function startOfFirstRank(holds) {
     if (ranks.length === 0) return startOf(0);

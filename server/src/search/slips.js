@@ -1,6 +1,7 @@
 import sql from 'sql-template-tag';
-import { anyProduct, every, opaque } from '../catalog/lists/fragments.js';
+import { anyProduct, checkedInTurn, every, hasWords, opaque } from '../catalog/lists/fragments.js';
 import { termsOf, textMatch } from './textMatch.js';
+import { allOf, ofShop } from './tsquery.js';
 
 const LETTERS = [...'abcdefghijklmnopqrstuvwxyz'];
 const CORRECTABLE = /^[a-z]{3,24}$/;
@@ -50,16 +51,17 @@ async function findCorrections(db, text, isSpeltRight) {
 
 /**
  * The page that `read(match)` gives for typed text, or `read()` for none. A slip in each word is
- * forgiven if the text finds nothing among the products that meet all of `searched`. Filters are
+ * forgiven if the text finds nothing that `mayBeSeen`, in the shop or in any. Other filters are
  * no part of that: rice that is sold out must not turn into dice.
  */
-export async function readMatches(db, text, { searched, read }) {
+export async function readMatches(db, text, { shopId, mayBeSeen, read }) {
   if (!text) return read();
   const asTyped = textMatch(text);
   const page = await read(asTyped);
   if (page.items.length > 0) return page;
 
-  const isSpeltRight = anyProduct(every([asTyped.condition, ...searched]));
+  const isMatch = hasWords(allOf([asTyped.wanted, shopId && ofShop(shopId)]));
+  const isSpeltRight = anyProduct(every([isMatch, checkedInTurn([mayBeSeen])]));
   const corrections = await findCorrections(db, text, isSpeltRight);
   return corrections.size > 0 ? read(textMatch(text, corrections)) : page;
 }

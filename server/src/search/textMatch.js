@@ -1,6 +1,4 @@
 import { fold, wordsOf } from '@lukluk/domain/text/fold';
-import sql from 'sql-template-tag';
-import { opaque } from '../catalog/lists/fragments.js';
 import {
   allOf,
   anyOf,
@@ -29,11 +27,11 @@ export const termsOf = (text) =>
 
 /** Queries for one term, from strict to loose. `meanings` are lists of words that it may stand for. */
 function termQueries(term, { isLast, meanings }) {
-  // The 5 of "5 kg" is not the beginning of 50.
-  const mayGoOn = isLast || !/^\d/.test(term);
-  const isFragment = mayGoOn && term.length >= SHORTEST_FRAGMENT;
+  // The 5 of "5 kg" is not the beginning of 50, nor the t of "t-shirt" that of "tall".
+  const isLong = term.length >= SHORTEST_FRAGMENT;
+  const mayGoOn = isLast || (isLong && !/^\d/.test(term));
   const named = mayGoOn ? beginsInName(term) : inName(term);
-  const around = isFragment ? beginsInSurroundings(term) : inSurroundings(term);
+  const around = mayGoOn && isLong ? beginsInSurroundings(term) : inSurroundings(term);
   const meant = (place) => meanings.map((words) => allOf(words.map(place)));
   return {
     wholeInName: anyOf([inName(term), ...meant(inName)]),
@@ -47,7 +45,7 @@ function termQueries(term, { isLast, meanings }) {
 }
 
 /**
- * What typed text asks for: the `condition` that a row `i` of product_index must meet, and the
+ * What typed text asks for: the query that is `wanted` of every result, and the
  * `ranks` of better matches, best first. `corrections` maps a term to what it may be a slip for.
  */
 export function textMatch(text, corrections = new Map()) {
@@ -62,7 +60,7 @@ export function textMatch(text, corrections = new Map()) {
     terms.length > 0 ? anyOf([allOf(terms.map((term) => term[how])), asOneWord]) : isSku(text);
   const wanted = anyOf([allTerms('anywhere'), joined.length >= SHORTEST_FRAGMENT && inSku(words)]);
   return {
-    condition: sql`i.words @@ ${opaque(wanted, 'tsquery')}`,
+    wanted,
     ranks: [isSku(text), isWholeNameOrSku(words), allTerms('wholeInName'), allTerms('begunInName')],
   };
 }

@@ -10,6 +10,9 @@ const SURROUNDINGS = '#';
 const EXACT_SKU = '!';
 const SKU_ENDING = '~';
 const WHOLE_NAME_OR_SKU = '=';
+const SHOP_ID = '@';
+const CATEGORY_ID = '/';
+const CATEGORY_NAME = '%';
 
 function lexeme(mark, word) {
   const kept = word.length > LONGEST_WORD ? [...word].slice(0, LONGEST_WORD).join('') : word;
@@ -41,3 +44,7 @@ export const beginsInSurroundings = begun(SURROUNDINGS);
 export const isSku = (typed) => lexeme(EXACT_SKU, fold(typed));
 export const inSku = (words) => `${lexeme(SKU_ENDING, words.join(''))}:*`;
 export const isWholeNameOrSku = (words) => lexeme(WHOLE_NAME_OR_SKU, words.join(''));
+
+export const ofShop = (shopId) => lexeme(SHOP_ID, shopId);
+export const underCategory = (categoryId) => lexeme(CATEGORY_ID, categoryId);
+export const underCategoryNamed = (name) => lexeme(CATEGORY_NAME, fold(name));

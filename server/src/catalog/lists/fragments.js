@@ -13,6 +13,9 @@ export const every = (conditions) =>
 /** The same, but tested row by row in the order given, and never turned into a join or a scan. */
 export const checkedInTurn = (conditions) => sql`${every(conditions)} is true`;
 
+/** The row `i` of product_index answers a query from search/tsquery.js. */
+export const hasWords = (tsquery) => sql`i.words @@ ${opaque(tsquery, 'tsquery')}`;
+
 /** Whether any row `i` meets a look-up. A bare `exists` would scan the table, hoping for luck. */
 export const anyProduct = (lookup) => sql`exists (
   with found as materialized (select from product_index i where ${lookup}) select from found)`;

@@ -1,7 +1,7 @@
 import sql from 'sql-template-tag';
 import { readCursor, toPage } from '../../db/paging.js';
-import { productIsInCategory } from '../listing.js';
-import { opaque } from './fragments.js';
+import { allOf, ofShop, underCategory } from '../../search/tsquery.js';
+import { hasWords, opaque } from './fragments.js';
 import {
   mergeCategories,
   selectHasManyMatches,
@@ -12,30 +12,39 @@ import {
 
 const PREPARED = { prepared: true };
 
-const readWith = (db, strategy, list) =>
-  db.rows(
+const selectPage = (strategy, list) => sql`
+  select product.*, sort_key from (${strategy(list)}) page, lateral (
+    select ${list.columns} from products p join businesses b on b.id = p.business_id
+    where p.id = page.product_id limit 1
+  ) product
+  order by sort_key ${list.order.direction}, product_id ${list.order.direction}`;
+
+const readWith = (db, strategy, list) => db.rows(selectPage(strategy, list), PREPARED);
+
+async function sortOrWalk(db, list) {
+  // Most lists have few matches, and for those one statement both judges and sorts.
+  const rows = await db.rows(
     sql`
-      select product.*, sort_key from (${strategy(list)}) page, lateral (
-        select ${list.columns} from products p join businesses b on b.id = p.business_id
-        where p.id = page.product_id limit 1
-      ) product
-      order by sort_key ${list.order.direction}, product_id ${list.order.direction}`,
+      select * from (${selectHasManyMatches(list)}) sample left join lateral (
+        select * from (${selectPage(sortMatches, list)}) sorted where not has_many_matches offset 0
+      ) page on true`,
     PREPARED,
   );
-
-async function walkOrSort(db, list) {
-  const { hasManyMatches } = await db.row(selectHasManyMatches(list), PREPARED);
-  const walked = hasManyMatches ? await readWith(db, walkBriefly, list) : [];
+  if (!rows[0].hasManyMatches) return rows.filter(({ id }) => id !== null);
+  const walked = await readWith(db, walkBriefly, list);
   return walked.length > list.limit ? walked : readWith(db, sortMatches, list);
 }
 
 /** Every way gives the same rows. The choice only decides how many others are read. */
 function readRows(db, list) {
-  const { lookups, categoryId, order } = list;
-  if (!categoryId) return lookups.length > 0 ? walkOrSort(db, list) : readWith(db, walk, list);
-  if (lookups.length === 0 && order.isIndexedByCategory) return readWith(db, mergeCategories, list);
-  const inCategory = productIsInCategory('i', opaque(categoryId, 'bigint'));
-  return walkOrSort(db, { ...list, lookups: [inCategory, ...lookups] });
+  const { shopId, categoryId, order } = list;
+  const isNarrowed = [...list.wanted, ...list.lookups].some(Boolean);
+  if (!isNarrowed && !categoryId) return readWith(db, walk, list);
+  if (!isNarrowed && order.isIndexedByCategory) return readWith(db, mergeCategories, list);
+
+  const wanted = [...list.wanted, categoryId && underCategory(categoryId)];
+  const byWords = wanted.some(Boolean) && hasWords(allOf([...wanted, shopId && ofShop(shopId)]));
+  return sortOrWalk(db, { ...list, lookups: [byWords, ...list.lookups] });
 }
 
 /**
@@ -46,13 +55,13 @@ function readRows(db, list) {
  * @param {object} list.order see orders.js
  * @param {string} [list.shopId]
  * @param {string} [list.categoryId]
- * @param {object[]} list.lookups conditions whose matches an index can find
+ * @param {string[]} list.wanted queries from search/tsquery.js
+ * @param {object[]} list.lookups other conditions whose matches an index can find
  * @param {object[]} list.checks conditions that are tested on each row
  */
 export async function readProductPage(db, list) {
   const rows = await readRows(db, {
     ...list,
-    lookups: list.lookups.filter(Boolean),
     position: readCursor(list.cursor, list.order.positionSchema),
     size: opaque(list.limit + 1, 'integer'),
   });

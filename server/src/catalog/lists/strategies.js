@@ -9,7 +9,7 @@ const BREAK_EVEN = sql`(
   select 5 * sqrt(greatest(reltuples, 100)) from pg_class where oid = 'product_index'::regclass)`;
 
 const matches = ({ shopId, lookups, checks }) =>
-  every([inShop(shopId), ...lookups, checkedInTurn(checks)]);
+  every([...lookups, checkedInTurn([inShop(shopId), ...checks])]);
 
 const firstOf = (rows, { order, lookups, checks, size }) => sql`
   select product_id, sort_key from (${rows}) i
