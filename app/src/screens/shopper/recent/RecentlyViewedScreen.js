@@ -9,7 +9,7 @@ export function RecentlyViewedScreen() {
   const hasHistory = useViewHistory().length > 0;
 
   async function clear() {
-    const question = { title: t('recent.clearQuestion'), confirmLabel: t('recent.clear') };
+    const question = { title: t('recent.clearQuestion'), confirmLabel: t('recent.clearList') };
     if (await confirm({ ...question, destructive: true })) clearViewHistory();
   }
 
