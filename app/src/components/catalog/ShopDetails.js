@@ -7,7 +7,7 @@ import { callPhone } from '../../platform/otherApps';
 import { ListGroup, ListRow, Section, Text } from '../kit';
 import { WeekHours } from './WeekHours';
 
-const DELIVERY_ICONS = {
+export const DELIVERY_ICONS = {
   collection: 'storefront-outline',
   business_delivery: 'car-outline',
   subcontractor: 'boat-outline',
@@ -38,7 +38,7 @@ export function DeliveryMethods({ shop }) {
   );
 }
 
-function Contact({ shop: { address, town, phone } }) {
+export function ShopContact({ shop: { address, town, phone } }) {
   const { t } = useTranslation('storefront');
   if (!address && !town && !phone) return null;
   return (
@@ -65,7 +65,7 @@ export function ShopDetails({ shop }) {
       <Section title={t('shop.hours')} gap="xs">
         <WeekHours shop={shop} />
       </Section>
-      <Contact shop={shop} />
+      <ShopContact shop={shop} />
       <DeliveryMethods shop={shop} />
     </>
   );
