@@ -4,6 +4,7 @@ import { useApi } from '../api/ApiContext';
 import { useLanguage } from '../stores/preferences';
 import { signIn, signOut } from '../stores/session';
 import { ME } from './account';
+import { useOnline } from './connection';
 import { useApiQuery } from './queries';
 
 export function useSmsOffered() {
@@ -37,5 +38,9 @@ export const useSignInWithPassword = () => useOpenSession(endpoints.signInWithPa
 /** The device forgets the session even if the server cannot be told: phones are often shared. */
 export function useSignOut() {
   const api = useApi();
-  return useMutation({ mutationFn: () => api.call(endpoints.endSession), onSettled: signOut });
+  const isOnline = useOnline();
+  return useMutation({
+    mutationFn: async () => isOnline && api.call(endpoints.endSession),
+    onSettled: signOut,
+  });
 }

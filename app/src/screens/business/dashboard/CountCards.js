@@ -1,8 +1,7 @@
 import { can } from '@lukluk/domain/businesses/roles';
 import { formatNumber } from '@lukluk/domain/money/format';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Card, Icon, IconTile, Row, Stack, Text } from '../../../components/kit';
+import { Card, Icon, IconTile, makeStyles, Row, Text } from '../../../components/kit';
 
 const CARDS = [
   { name: 'totalProducts', icon: 'cube-outline', screen: 'Products', permission: 'editCatalog' },
@@ -32,6 +31,7 @@ const CARDS = [
 /** Every member sees every count. It is a link for those whose role may open its screen. */
 function CountCard({ card: { name, icon, tone, screen, permission }, value, business }) {
   const { t } = useTranslation('businesses');
+  const styles = useStyles();
   const label = t(`dashboard.counts.${name}`);
   const link = can(business.role, permission) && {
     to: { screen, params: { businessId: business.id } },
@@ -39,18 +39,18 @@ function CountCard({ card: { name, icon, tone, screen, permission }, value, busi
   };
   return (
     <Card gap="sm" style={styles.card} {...link}>
-      <Row justify="space-between">
-        <IconTile name={icon} tone={tone} size={36} />
-        {link && <Icon name="chevron-forward" size={16} color="muted" />}
-      </Row>
-      <Stack gap="none">
+      <Row wrap>
+        <IconTile name={icon} tone={tone} size={32} />
         <Text variant="title" level={0}>
           {formatNumber(value)}
         </Text>
-        <Text variant="small" color="muted">
+      </Row>
+      <Row gap="xxs">
+        <Text variant="small" color="muted" grow>
           {label}
         </Text>
-      </Stack>
+        {link && <Icon name="chevron-forward" size={14} color="muted" />}
+      </Row>
     </Card>
   );
 }
@@ -65,6 +65,6 @@ export function CountCards({ business, counts }) {
   );
 }
 
-const styles = StyleSheet.create({
-  card: { flexGrow: 1, flexBasis: 132 },
-});
+const useStyles = makeStyles(({ space }) => ({
+  card: { flexGrow: 1, flexBasis: 132, paddingLeft: space.md, paddingRight: space.sm },
+}));

@@ -30,14 +30,16 @@ export function StaffScreen({ route }) {
       subtitle={business.name}
       scroll={false}
       onRefresh={members.refetch}
-      actions={
-        <Button
-          small
-          needsNetwork
-          icon="person-add-outline"
-          label={t('staff.invite')}
-          onPress={() => setInviting(true)}
-        />
+      footer={
+        <>
+          <OfflineReason />
+          <Button
+            needsNetwork
+            icon="person-add-outline"
+            label={t('staff.invite')}
+            onPress={() => setInviting(true)}
+          />
+        </>
       }
     >
       <PagedList
@@ -51,16 +53,13 @@ export function StaffScreen({ route }) {
           />
         )}
         footer={
-          <>
-            <OfflineReason />
-            {members.data?.length === 1 && (
-              <EmptyState
-                icon="people-outline"
-                title={t('staff.aloneTitle')}
-                message={t('staff.aloneMessage')}
-              />
-            )}
-          </>
+          members.data?.length === 1 && (
+            <EmptyState
+              icon="people-outline"
+              title={t('staff.aloneTitle')}
+              message={t('staff.aloneMessage')}
+            />
+          )
         }
       />
       {isInviting && <InviteSheet business={business} onClose={() => setInviting(false)} />}
