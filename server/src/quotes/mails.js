@@ -1,3 +1,4 @@
+import { formatPhone } from '@lukluk/domain/accounts/contact';
 import { formatNumber, formatVatu } from '@lukluk/domain/money/format';
 import { cannotSupply } from '@lukluk/domain/quotes/states';
 import { nameIn } from '@lukluk/domain/text/languages';
@@ -21,7 +22,7 @@ function factsOf({ reference, shop, shopper, lines, quotation }, language) {
     reference,
     shop: oneLine(shop.name),
     shopper: oneLine(shopper.name),
-    phone: shopper.phone,
+    phone: formatPhone(shopper.phone),
     items: listItems(lines, language),
     ...(quotation && {
       total: formatVatu(quotation.totalVt),

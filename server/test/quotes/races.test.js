@@ -1,0 +1,98 @@
+import assert from 'node:assert/strict';
+import { after, beforeEach, describe, it } from 'node:test';
+import sql from 'sql-template-tag';
+import { eventually } from '../../../test/support/eventually.js';
+import { addProduct, createShop, createUser } from '../../../test/support/factories.js';
+import { decideOn, lineFor, requestQuote, sendQuotation } from '../../../test/support/quotes.js';
+import { startTestServer } from '../../../test/support/testServer.js';
+
+describe('changes to a request that race', async () => {
+  const server = await startTestServer();
+  after(server.stop);
+
+  let shop, hammer, shopper, request;
+  beforeEach(async () => {
+    server.clock.stopAt('2027-01-08T00:00:00Z');
+    shop = await createShop(server);
+    hammer = await addProduct(shop);
+    shopper = await createUser(server);
+    request = await requestQuote(shopper, shop, [lineFor(hammer)]);
+  });
+
+  async function countWaiting() {
+    const { count } = await server.db.row(sql`
+      select count(*)::int from pg_stat_activity
+      where datname = current_database() and wait_event_type = 'Lock'`);
+    return count;
+  }
+
+  /** Holds the request's lock until every call waits for it, in order, then lets them all go. */
+  async function race(...calls) {
+    const outcomes = [];
+    await server.db.transaction(async (tx) => {
+      await tx.rows(sql`select from quote_requests where id = ${request.id} for update`);
+      for (const call of calls) {
+        outcomes.push(call().catch((problem) => problem));
+        await eventually(async () => (await countWaiting()) === outcomes.length);
+      }
+    });
+    return Promise.all(outcomes);
+  }
+
+  const decide = (action) => () => decideOn(shopper, request, action);
+  const quote = (fields) => sendQuotation(shop, request, fields);
+  const correct = () => quote({ deliveryFeeVt: 900 });
+
+  it('lets one of two decisions win, and tells the other the state', async () => {
+    request = await quote();
+    const [won, lost] = await race(decide('accept'), decide('decline'));
+    assert.equal(won.state, 'accepted');
+    assert.deepEqual([lost.status, lost.details.state], [409, 'accepted']);
+  });
+
+  it('never accepts a correction that the shopper has not seen', async () => {
+    request = await quote();
+    const [won, lost] = await race(correct, decide('accept'));
+    assert.equal(won.quotation.revision, 2);
+    assert.deepEqual(lost.details, { state: 'quoted', revision: 2 });
+  });
+
+  it('never corrects what was accepted', async () => {
+    request = await quote();
+    const [, lost] = await race(decide('accept'), correct);
+    assert.deepEqual(lost.details, { state: 'accepted', revision: 1 });
+  });
+
+  it('never quotes what was cancelled', async () => {
+    const [, lost] = await race(decide('cancel'), quote);
+    assert.equal(lost.details.state, 'cancelled');
+  });
+
+  it('numbers two quotations one after the other', async () => {
+    const [first, second] = await race(quote, correct);
+    assert.deepEqual([first.quotation.revision, second.quotation.revision], [1, 2]);
+  });
+
+  it('honours an accept that arrived in the last second, however long it waited', async () => {
+    request = await quote({ validUntil: '2027-01-10' });
+    const acceptAt = (instant) => () => {
+      server.clock.stopAt(instant);
+      return decideOn(shopper, request, 'accept');
+    };
+    const [late, inTime] = await race(
+      acceptAt('2027-01-10T13:00:00Z'),
+      acceptAt('2027-01-10T12:59:59Z'),
+    );
+    assert.equal(late.details.state, 'expired');
+    assert.equal(inTime.state, 'accepted');
+  });
+
+  it('lets no request into a shop that is being deleted', async () => {
+    const [, late] = await race(
+      () => shop.owner.delete(shop.path),
+      () => requestQuote(shopper, shop, [lineFor(hammer)]),
+    );
+    assert.equal(late.status, 404);
+    assert.deepEqual((await shopper.get('/quote-requests?state=submitted')).items, []);
+  });
+});
