@@ -1,0 +1,116 @@
+// Enough products that every way of finding a page is used, with many ties of name and of price.
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { fold } from '@lukluk/domain/text/fold';
+import { nameIn } from '@lukluk/domain/text/languages';
+import orderBy from 'lodash/orderBy.js';
+import sql from 'sql-template-tag';
+import { addCategory, addDeal, createShop } from '../../../test/support/factories.js';
+import { readAllPages } from '../../../test/support/lists.js';
+import { startTestServer } from '../../../test/support/testServer.js';
+import { findListedProducts } from '../../src/catalog/products.js';
+
+const server = await startTestServer();
+after(() => server.stop());
+const { guest, db, clock } = server;
+
+async function stockShop(fields) {
+  const shop = await createShop(server, fields);
+  const top = await addCategory(shop, { nameEn: 'Building' });
+  const fixings = await addCategory(shop, { nameEn: 'Screws and bolts', parentId: top.id });
+  const rows = await db.rows(sql`
+    insert into products (business_id, category_id, name_en, name_fr, price_vt, stock, visible)
+    select ${shop.id}, (${[top.id, fixings.id]}::bigint[])[n % 3],
+      (array['Screw', 'screwdriver', 'Étau', 'Generator'])[n % 4 + 1] || ' ' || n % 9,
+      case when n % 5 = 0 then 'Vis' end,
+      100 + n % 17 * 10 + n % 4 / 3 * 90000, n % 7, n % 11 > 0
+    from generate_series(1, 400) n returning id`);
+  const ids = rows.map(({ id }) => id);
+  const everyNth = (step) => ids.filter((_, at) => at % step === 0);
+  await addDeal(shop, { productIds: everyNth(5), percentOff: 20 });
+  await addDeal(shop, { productIds: everyNth(10), percentOff: 20 });
+  await addDeal(shop, { productIds: everyNth(7) });
+  await addDeal(shop, {
+    productIds: everyNth(2),
+    percentOff: 90,
+    startsAt: '2098-01-01T00:00:00Z',
+  });
+  await addDeal(shop, { prices: Object.fromEntries(everyNth(6).map((id) => [id, 150])) });
+  return { ...shop, top, ids };
+}
+
+const shop = await stockShop();
+const other = await stockShop({ pricesIncludeVat: true });
+await db.rows(sql`analyze`);
+const products = await findListedProducts(db, [...shop.ids, ...other.ids], clock.now());
+
+const idsOf = (list) => list.map(({ id }) => Number(id));
+const inShop = ({ businessId }) => businessId === shop.id;
+const named =
+  (pattern) =>
+  ({ nameEn }) =>
+    pattern.test(nameEn);
+
+const PRICE_ORDERS = { 'sort=price': ['payableVt', 'asc'], 'sort=-price': ['payableVt', 'desc'] };
+const NAME_ORDERS = {
+  'language=en': [(product) => fold(nameIn('en', product)), 'asc'],
+  'language=fr': [(product) => fold(nameIn('fr', product)), 'asc'],
+};
+
+async function assertPaged(path, expected, orders) {
+  assert.ok(expected.length > 0);
+  for (const [order, [key, direction]] of Object.entries(orders)) {
+    const sorted = orderBy(expected, [key, ({ id }) => Number(id)], [direction, direction]);
+    assert.deepEqual(idsOf(await readAllPages(guest, `${path}&${order}`)), idsOf(sorted), order);
+  }
+}
+
+const CATALOG_FILTERS = {
+  'limit=50': () => true,
+  'inStock=true': ({ stock }) => stock > 0,
+  [`category=${shop.top.id}`]: ({ categoryId }) => categoryId !== null,
+  'deal=any': ({ deals }) => deals.length > 0,
+  'deal=2': ({ deals }) => deals.some(({ id }) => id === '2'),
+};
+
+for (const [query, isWanted] of Object.entries(CATALOG_FILTERS)) {
+  test(`a catalog with ${query} gives each product once, in order`, () =>
+    assertPaged(`/shops/${shop.id}/products?${query}`, products.filter(inShop).filter(isWanted), {
+      ...NAME_ORDERS,
+      ...PRICE_ORDERS,
+    }));
+}
+
+const SEARCHES = {
+  'limit=100': () => true,
+  'q=etau+8': named(/Étau 8/),
+  'q=generator': named(/Generator/),
+  'q=screwdirver': named(/screwdriver/),
+  [`q=hardware&shop=${shop.slug}`]: inShop,
+  'category=BUILDING&inStock=true': ({ categoryId, stock }) => categoryId && stock > 0,
+};
+
+for (const [query, isWanted] of Object.entries(SEARCHES)) {
+  test(`a search with ${query} gives each product once, by payable price`, () =>
+    assertPaged(`/search?${query}`, products.filter(isWanted), PRICE_ORDERS));
+}
+
+test('relevance goes through its ranks in the same order whatever the size of a page', async () => {
+  const found = await readAllPages(guest, '/search?q=screw&limit=7');
+  assert.deepEqual(idsOf(found), idsOf(await readAllPages(guest, '/search?q=screw&limit=100')));
+
+  const isFixing = ({ categoryId }) => ![null, shop.top.id, other.top.id].includes(categoryId);
+  const ranks = [named(/Screw /), named(/screwdriver/), isFixing];
+  const rankOf = (product) => ranks.findIndex((holds) => holds(product));
+  assert.deepEqual(found.map(rankOf), found.map(rankOf).sort());
+  assert.deepEqual(idsOf(found).sort(), idsOf(products.filter((each) => rankOf(each) >= 0)).sort());
+});
+
+test('a cursor of another order is refused', async () => {
+  const { nextCursor } = await guest.get(`/shops/${shop.id}/products`);
+  for (const sort of ['relevance', 'price']) {
+    await assert.rejects(guest.get(`/search?sort=${sort}&cursor=${nextCursor}`), {
+      code: 'bad_cursor',
+    });
+  }
+});

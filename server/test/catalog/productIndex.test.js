@@ -1,0 +1,88 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import sql from 'sql-template-tag';
+import { addHammers } from '../../../test/support/bulkProducts.js';
+import { addCategory, addDeal, addProduct, createShop } from '../../../test/support/factories.js';
+import { namesAt } from '../../../test/support/lists.js';
+import { startTestServer } from '../../../test/support/testServer.js';
+
+const server = await startTestServer();
+after(() => server.stop());
+const { guest, db, clock } = server;
+
+test('prices sort with their VAT: 1 100 incl. comes before 1 000 excl.', async () => {
+  const excluding = await createShop(server);
+  await addProduct(excluding, { nameEn: 'Rope excl.', priceVt: 1000 });
+  await addProduct(await createShop(server, { pricesIncludeVat: true }), {
+    nameEn: 'Rope incl.',
+    priceVt: 1100,
+  });
+  const byPrice = () => namesAt(guest, '/search?q=rope&sort=price');
+  assert.deepEqual(await byPrice(), ['Rope incl.', 'Rope excl.']);
+
+  await excluding.owner.patch(excluding.path, { vatRegistered: false });
+  assert.deepEqual(await byPrice(), ['Rope excl.', 'Rope incl.']);
+});
+
+test('a deal prices and sorts its products from its start to its end, and shows nothing before', async (t) => {
+  t.after(() => clock.runFrom(new Date()));
+  const shop = await createShop(server);
+  await addProduct(shop, { nameEn: 'Bucket', priceVt: 600 });
+  const { id } = await addProduct(shop, { nameEn: 'Ladder', priceVt: 1000 });
+  const deal = await addDeal(shop, {
+    productIds: [id],
+    percentOff: 50,
+    startsAt: '2027-01-11T00:00:00+11:00',
+    endsAt: '2027-01-12T00:00:00+11:00',
+  });
+
+  async function catalogAt(instant) {
+    clock.stopAt(instant);
+    const { dealPriceVt, payableVt, deals } = await guest.get(`/products/${id}`);
+    const list = (query) => namesAt(guest, `/shops/${shop.id}/products?${query}`);
+    return [dealPriceVt, payableVt, deals, await list('sort=price'), await list(`deal=${deal.id}`)];
+  }
+  const regular = [null, 1150, [], ['Bucket', 'Ladder'], []];
+  const shown = { id: deal.id, percentOff: 50, setPriceVt: null, endsAt: deal.endsAt };
+  assert.deepEqual(await catalogAt('2027-01-10T12:59:59Z'), regular);
+  assert.deepEqual(await catalogAt('2027-01-10T13:00:00Z'), [
+    500,
+    575,
+    [shown],
+    ['Ladder', 'Bucket'],
+    ['Ladder'],
+  ]);
+  assert.deepEqual(await catalogAt('2027-01-11T13:00:00Z'), regular);
+});
+
+test('the index stays true when a product, its category, its deal and its shop change at once', async () => {
+  const shop = await createShop(server);
+  const category = await addCategory(shop);
+  const product = await addProduct(shop, { categoryId: category.id });
+  const deal = await addDeal(shop, { productIds: [product.id], percentOff: 50 });
+  const edit = (path, changes) => shop.owner.patch(shop.path + path, changes);
+
+  for (let round = 1; round <= 10; round++) {
+    await Promise.all([
+      addProduct(shop, { categoryId: category.id }),
+      addDeal(shop, { productIds: [product.id], percentOff: round }),
+      edit('', { name: `Shop ${round}`, vatRate: round }),
+      edit(`/products/${product.id}`, { priceVt: round * 1000 }),
+      edit(`/categories/${category.id}`, { nameEn: `Aisle ${round * 100}` }),
+      edit(`/deals/${deal.id}`, { percentOff: round }),
+    ]);
+    assert.deepEqual(await db.rows(sql`table fresh_product_index except table product_index`), []);
+    assert.deepEqual(await db.rows(sql`table fresh_deal_prices except table deal_prices`), []);
+  }
+});
+
+test("a shop's long transaction holds up neither another shop nor its own product edits", async () => {
+  const [importing, other] = [await createShop(server), await createShop(server)];
+  await db.transaction(async (tx) => {
+    await addHammers(tx, importing, 10);
+    await addHammers(db, other, 10);
+    await other.owner.patch(other.path, { name: 'Reef Supplies' });
+    await addProduct(importing);
+  });
+  assert.equal((await namesAt(guest, '/search?q=reef+hammer')).length, 10);
+});
