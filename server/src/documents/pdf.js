@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { buffer } from 'node:stream/consumers';
 import { BASE_COLORS } from '@lukluk/domain/branding/colors';
 import memoize from 'lodash/memoize.js';
-import PDFDocument from 'pdfkit';
+import { PDFDocument } from 'pdfkit';
 
 export const MARGIN = 44;
 

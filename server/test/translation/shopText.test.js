@@ -34,6 +34,15 @@ describe('translating shop text', () => {
     assert.deepEqual(await translate(['White 2.5L Dulux paint']), ['Peinture Dulux 2.5L blanche']);
   });
 
+  it('keeps an acronym that also spells a word', async () => {
+    const { translate } = translatorAnswering({ bulb: 'ampoule' });
+    assert.deepEqual(await translate(['LED bulb 9 W']), ['LED ampoule 9 W']);
+  });
+
+  it('refuses output that has no words', async () => {
+    assert.deepEqual(await translatorAnswering({ Rope: '- - - -' }).translate(['Rope']), [null]);
+  });
+
   it('copies text that has no words', async () => {
     const { asked, translate } = translatorAnswering({});
     const texts = ['M12 x 100', 'AB-0042', '40 kg', '***', 'MAKITA DHP482Z'];

@@ -16,7 +16,7 @@ function respellingOf(term) {
 
 /** A model's output with its terms spelled as in the phrase, or null if it cannot be trusted. */
 export function checkedOutput({ phrase, terms }, output) {
-  if (!output.trim() || loops(phrase, output)) return null;
+  if (!/\p{L}/u.test(output) || loops(phrase, output)) return null;
   const restored = terms.reduce((text, term) => text.replace(respellingOf(term), term), output);
   const isFaithful =
     terms.every((term) => restored.includes(term)) && numbersIn(restored) === numbersIn(phrase);

@@ -2,7 +2,9 @@ import { availableParallelism } from 'node:os';
 import { env, pipeline } from '@huggingface/transformers';
 import chunk from 'lodash/chunk.js';
 import clamp from 'lodash/clamp.js';
+import lowerFirst from 'lodash/lowerFirst.js';
 import sortBy from 'lodash/sortBy.js';
+import upperFirst from 'lodash/upperFirst.js';
 
 const PHRASES_AT_ONCE = 16;
 // One core is left to the API. Models this small gain little from more than four.
@@ -25,8 +27,13 @@ export async function loadModel({ modelsDir, model, download = false }) {
     // A group runs as long as its longest phrase, so phrases of a like length go together.
     for (const group of chunk(sortBy(phrases, 'length'), PHRASES_AT_ONCE)) {
       // A token for each character is more than any translation needs: only a loop reaches it.
-      const outputs = await run(group, { max_new_tokens: group.at(-1).length + 12, num_beams: 1 });
-      group.forEach((phrase, index) => translations.set(phrase, outputs[index].translation_text));
+      const options = { max_new_tokens: group.at(-1).length + 12, num_beams: 1 };
+      // Models learned from sentences, and take a phrase without its capital for a fragment.
+      const outputs = await run(group.map(upperFirst), options);
+      group.forEach((phrase, index) => {
+        const text = outputs[index].translation_text;
+        translations.set(phrase, phrase === upperFirst(phrase) ? text : lowerFirst(text));
+      });
     }
     return phrases.map((phrase) => translations.get(phrase));
   };

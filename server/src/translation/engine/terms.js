@@ -20,17 +20,26 @@ function isTerm(token, language) {
   return !hasOnlyWords && token !== token.toLowerCase();
 }
 
+function tokensOf(text, language) {
+  const matches = [...text.matchAll(TOKEN)];
+  const words = matches.map(([token]) => token).filter((token) => !isTerm(token, language));
+  // The only word in capitals is a brand or an acronym, even if it spells a word: "LED", "SHELL".
+  const inCapitals = words.filter((word) => word.length > 1 && isCapitals(word));
+  const acronyms = inCapitals.length === 1 && !words.every(isCapitals) ? inCapitals : [];
+  return matches.map(({ 0: token, index }) => ({
+    token,
+    start: index,
+    end: index + token.length,
+    isWord: words.includes(token) && !acronyms.includes(token),
+  }));
+}
+
 /**
  * Prepares one name or sentence for a model: `{ before, phrase, after, terms }`. Only `phrase` is
  * translated, and `terms` must come out of it. Text with no words has no phrase.
  */
 export function splitTerms(text, language) {
-  const tokens = [...text.matchAll(TOKEN)].map(({ 0: token, index }) => ({
-    token,
-    start: index,
-    end: index + token.length,
-    isWord: !isTerm(token, language),
-  }));
+  const tokens = tokensOf(text, language);
   const words = tokens.filter(({ isWord }) => isWord);
   if (!words.some(({ token }) => token.length > 1)) return { before: text, after: '' };
 
