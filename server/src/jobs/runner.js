@@ -1,4 +1,4 @@
-import { EventEmitter, once } from 'node:events';
+import { EventEmitter } from 'node:events';
 import { run } from 'graphile-worker';
 import sql from 'sql-template-tag';
 import { queueLogger } from './queueLogger.js';
@@ -18,14 +18,15 @@ const beat = (db, runnerId) =>
     )
     select graphile_worker.force_unlock_workers(array_agg(id)) from silent having count(*) > 0`);
 
-/** Runs one lane of tasks. Each lane has workers of its own, so that none starves another. */
-export async function startJobRunner({ db, logger }, { tasks, concurrency, crontab }) {
+async function startWorkers({ db, logger }, { tasks, concurrency, crontab }) {
   const events = new EventEmitter();
   events.on('job:error', ({ job, error }) =>
     logger.warn({ task: job.task_identifier, attempt: job.attempts, err: error }, 'job failed'),
   );
-  const created = once(events, 'pool:create');
-  const runner = await run({
+  const workers = { stopped: false };
+  events.once('pool:create', ({ workerPool }) => (workers.id = workerPool.id));
+  events.once('stop', () => (workers.stopped = true));
+  workers.runner = await run({
     pgPool: db.pool,
     taskList: tasks,
     concurrency,
@@ -34,18 +35,30 @@ export async function startJobRunner({ db, logger }, { tasks, concurrency, cront
     logger: queueLogger(logger),
     noHandleSignals: true,
   });
-  const [{ workerPool }] = await created;
+  return workers;
+}
 
-  await beat(db, workerPool.id);
-  const heartbeat = setInterval(
-    () => beat(db, workerPool.id).catch((err) => logger.warn({ err }, 'heartbeat failed')),
-    HEARTBEAT_MS,
-  );
+/** Runs one lane of tasks. Each lane has workers of its own, so that none starves another. */
+export async function startJobRunner(services, lane) {
+  let workers = await startWorkers(services, lane);
+  let checks = Promise.resolve();
+
+  async function keepAlive() {
+    // The queue's workers give up for good if their connection drops while they finish a job.
+    if (workers.stopped) workers = await startWorkers(services, lane);
+    await beat(services.db, workers.id);
+  }
+  function check() {
+    checks = checks.then(keepAlive).catch((err) => services.logger.warn({ err }, 'no heartbeat'));
+  }
+  await keepAlive();
+  const heartbeat = setInterval(check, HEARTBEAT_MS);
 
   return {
     async stop() {
-      await runner.stop();
       clearInterval(heartbeat);
+      await checks;
+      if (!workers.stopped) await workers.runner.stop();
     },
   };
 }
