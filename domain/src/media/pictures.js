@@ -1,5 +1,7 @@
 export const MAX_PICTURE_BYTES = 10 * 1024 * 1024;
 
+export const MAX_PICTURE_MEGAPIXELS = 64;
+
 /** The longest side, in pixels, of each size in which a picture is stored. */
 export const PICTURE_SIZES = { thumb: 160, card: 400, screen: 800, full: 1600 };
 
@@ -7,3 +9,8 @@ export const PICTURE_SIZES = { thumb: 160, card: 400, screen: 800, full: 1600 };
 export const PICTURE_URL_PATTERN = /^\/media\/[0-9a-f]{32}\/full\.webp$/;
 
 export const pictureUrlAt = (url, size) => url.replace(/full\.webp$/, `${size}.webp`);
+
+export const PREVIEW_FILE = 'preview.jpg';
+
+/** The picture as a JPEG on white, for link previews and PDFs, which cannot show WebP. */
+export const previewUrlOf = (url) => url.replace(/full\.webp$/, PREVIEW_FILE);

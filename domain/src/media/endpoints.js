@@ -1,0 +1,9 @@
+import { z } from 'zod';
+import { endpoint } from '../api/endpoint.js';
+
+/** Multipart `file`. A picture belongs to no one shop, so a member of any may send it. */
+export const uploadPicture = endpoint('POST /media', {
+  access: 'editCatalog',
+  reply: z.object({ url: z.string() }),
+  status: 201,
+});

@@ -1,0 +1,51 @@
+import { badRequest, tooLarge } from '@lukluk/domain/api/problem';
+import { MAX_PICTURE_MEGAPIXELS, PICTURE_SIZES, PREVIEW_FILE } from '@lukluk/domain/media/pictures';
+import sharp from 'sharp';
+
+const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
+
+// Holds a detailed photo to about 20 KB in a grid.
+const WEBP = { quality: 70, alphaQuality: 85 };
+
+// Each upload is read once, so libvips' cache would only hold on to memory.
+sharp.cache(false);
+
+function refuseAsUnreadable() {
+  throw badRequest('unsupported_picture', 'The file is not a whole JPEG, PNG or WebP picture.');
+}
+
+const within = (side) => ({ width: side, height: side, fit: 'inside', withoutEnlargement: true });
+
+/** The upright pixels at full size. Raw pixels carry no metadata, such as where a photo was taken. */
+async function decode(bytes) {
+  if (bytes.length === 0) refuseAsUnreadable();
+  // Some phones write JPEGs that draw a warning and show perfectly well.
+  const picture = sharp(bytes, { autoOrient: true, failOn: 'error', limitInputPixels: false });
+  const { format, width, height } = await picture.metadata().catch(refuseAsUnreadable);
+  if (!ACCEPTED_FORMATS.includes(format)) refuseAsUnreadable();
+  if (width * height > MAX_PICTURE_MEGAPIXELS * 1e6) {
+    throw tooLarge('too_many_pixels', `The picture is over ${MAX_PICTURE_MEGAPIXELS} megapixels.`, {
+      maxMegapixels: MAX_PICTURE_MEGAPIXELS,
+    });
+  }
+  return picture
+    .resize(within(PICTURE_SIZES.full))
+    .raw()
+    .toBuffer({ resolveWithObject: true })
+    .catch(refuseAsUnreadable);
+}
+
+/** Every file that is kept of an uploaded picture, as `[name, bytes]`. */
+export async function renderPicture(bytes) {
+  const { data, info } = await decode(bytes);
+  const { width, height, channels } = info;
+  const resized = (side) => sharp(data, { raw: { width, height, channels } }).resize(within(side));
+  const files = [
+    ...Object.entries(PICTURE_SIZES).map(([size, side]) => [
+      `${size}.webp`,
+      resized(side).webp(WEBP),
+    ]),
+    [PREVIEW_FILE, resized(PICTURE_SIZES.screen).flatten({ background: 'white' }).jpeg()],
+  ];
+  return Promise.all(files.map(async ([name, picture]) => [name, await picture.toBuffer()]));
+}
