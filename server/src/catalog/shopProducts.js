@@ -5,13 +5,13 @@ import { byName, byPrice, inShop } from './lists/orders.js';
 import { readProductPage } from './lists/page.js';
 import { productColumns, toProduct } from './products.js';
 
-const isOnDeal = ({ deal, shopId }, instant) => sql`exists (
-  select from deal_prices dp
-  where dp.product_id = i.product_id and ${every([
+const selectOnDeal = ({ deal, shopId }, instant) => sql`
+  select product_id from deal_prices dp
+  where ${every([
     dealIsLive('dp', instant),
     inShop(shopId),
     deal !== 'any' && sql`dp.deal_id = ${opaque(deal, 'bigint')}`,
-  ])})`;
+  ])}`;
 
 /** A page of products as shoppers get them. It adds `deal` and `inStock` to `readProductPage`. */
 export async function readListedPage(db, list, now) {
@@ -19,7 +19,7 @@ export async function readListedPage(db, list, now) {
   const { items, nextCursor } = await readProductPage(db, {
     ...list,
     columns: productColumns(instant),
-    lookups: [list.deal && isOnDeal(list, instant)],
+    among: list.deal && selectOnDeal(list, instant),
     checks: [list.inStock && sql`i.in_stock`, productIsListed('i')],
   });
   return { items: items.map((row) => toProduct(row, now)), nextCursor };
@@ -28,5 +28,5 @@ export async function readListedPage(db, list, now) {
 /** A page of a shop's catalog as of `now`. `query` is what `catalogQuery` gives. */
 export function readShopProducts(db, shopId, { category, sort, language, ...query }, now) {
   const order = sort === 'name' ? byName(language) : byPrice(sort, now);
-  return readListedPage(db, { ...query, shopId, categoryId: category, order, wanted: [] }, now);
+  return readListedPage(db, { ...query, shopId, categoryId: category, order }, now);
 }

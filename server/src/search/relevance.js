@@ -1,7 +1,7 @@
 import { id } from '@lukluk/domain/validation/fields';
 import sql, { join, raw } from 'sql-template-tag';
 import { z } from 'zod';
-import { anyProduct, every, hasWords, IS_SAMPLED, opaque } from '../catalog/lists/fragments.js';
+import { anyProduct, every, hasWords, isSampled, opaque } from '../catalog/lists/fragments.js';
 import { ordering } from '../catalog/lists/orders.js';
 
 // A key is the number of a product's rank times this, plus its shuffle.
@@ -32,7 +32,7 @@ export function byRelevance(ranks = []) {
       const start = startOfFirstRank((match, rank) =>
         every([
           position && sql`${opaque(position.key, 'bigint')} < ${startOf(rank + 1)}`,
-          sql`(${anyProduct(every([IS_SAMPLED, match]))} or ${anyProduct(match)})`,
+          sql`(${anyProduct(every([isSampled(), match]))} or ${anyProduct(match)})`,
         ]),
       );
       const inRank = position && {

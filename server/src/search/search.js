@@ -6,7 +6,7 @@ import { findListedShop } from '../catalog/shops.js';
 import { wholeList } from '../db/paging.js';
 import { byRelevance } from './relevance.js';
 import { readMatches } from './slips.js';
-import { underCategoryNamed } from './tsquery.js';
+import { allOf, underCategoryNamed } from './tsquery.js';
 
 export async function searchProducts(db, { q, shop, category, sort, ...query }, now) {
   const shopId = !shop || isId(shop) ? shop : (await findListedShop(db, shop, now))?.id;
@@ -19,7 +19,7 @@ export async function searchProducts(db, { q, shop, category, sort, ...query }, 
     mayBeSeen: productIsListed('i'),
     read(match) {
       const order = sort === 'relevance' ? byRelevance(match?.ranks) : byPrice(sort, now);
-      const wanted = [match?.wanted, inNamedCategory];
+      const wanted = allOf([match?.wanted, inNamedCategory]);
       return readListedPage(db, { ...query, shopId, categoryId, order, wanted }, now);
     },
   });

@@ -19,7 +19,11 @@ function lexeme(mark, word) {
   return `'${mark}${kept.replace(/['\\]/g, '\\$&')}'`;
 }
 
-const combine = (operator) => (queries) => `(${queries.filter(Boolean).join(operator)})`;
+/** Falsy queries are left out. With none left, the result is falsy too. */
+const combine = (operator) => (queries) => {
+  const combined = queries.filter(Boolean).join(operator);
+  return combined && `(${combined})`;
+};
 
 export const anyOf = combine('|');
 export const allOf = combine('&');

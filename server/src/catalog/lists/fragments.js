@@ -20,6 +20,8 @@ export const hasWords = (tsquery) => sql`i.words @@ ${opaque(tsquery, 'tsquery')
 export const anyProduct = (lookup) => sql`exists (
   with found as materialized (select from product_index i where ${lookup}) select from found)`;
 
-/** Written into the statement, where the planner can match it with the sample's own index. */
+// Written into the statement, where the planner can match it with the sample's own index.
 export const SAMPLE_RATE = sql`64`;
-export const IS_SAMPLED = sql`i.shuffle < 4294967296 / ${SAMPLE_RATE}`;
+
+export const isSampled = (shuffle = sql`i.shuffle`) =>
+  sql`${shuffle} < 4294967296 / ${SAMPLE_RATE}`;

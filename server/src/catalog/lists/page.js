@@ -1,7 +1,7 @@
 import sql from 'sql-template-tag';
 import { readCursor, toPage } from '../../db/paging.js';
 import { allOf, ofShop, underCategory } from '../../search/tsquery.js';
-import { hasWords, opaque } from './fragments.js';
+import { opaque } from './fragments.js';
 import {
   mergeCategories,
   selectHasManyMatches,
@@ -37,27 +37,26 @@ async function sortOrWalk(db, list) {
 
 /** Every way gives the same rows. The choice only decides how many others are read. */
 function readRows(db, list) {
-  const { shopId, categoryId, order } = list;
-  const isNarrowed = [...list.wanted, ...list.lookups].some(Boolean);
-  if (!isNarrowed && !categoryId) return readWith(db, walk, list);
-  if (!isNarrowed && order.isIndexedByCategory) return readWith(db, mergeCategories, list);
-
-  const wanted = [...list.wanted, categoryId && underCategory(categoryId)];
-  const byWords = wanted.some(Boolean) && hasWords(allOf([...wanted, shopId && ofShop(shopId)]));
-  return sortOrWalk(db, { ...list, lookups: [byWords, ...list.lookups] });
+  const { shopId, categoryId, wanted, among, order } = list;
+  if (!wanted && !among) {
+    if (!categoryId) return readWith(db, walk, list);
+    if (order.isIndexedByCategory) return readWith(db, mergeCategories, list);
+  }
+  const place = categoryId ? underCategory(categoryId) : wanted && shopId && ofShop(shopId);
+  return sortOrWalk(db, place ? { ...list, wanted: allOf([wanted, place]) } : list);
 }
 
 /**
- * A page of products. Conditions are on the row `i` of product_index, and falsy ones are left out.
+ * A page of products, found without reading many more.
  *
  * @param {object} list
  * @param {object} list.columns what to select of the product `p` and its shop `b`
  * @param {object} list.order see orders.js
  * @param {string} [list.shopId]
  * @param {string} [list.categoryId]
- * @param {string[]} list.wanted queries from search/tsquery.js
- * @param {object[]} list.lookups other conditions whose matches an index can find
- * @param {object[]} list.checks conditions that are tested on each row
+ * @param {string} [list.wanted] a query from search/tsquery.js
+ * @param {object} [list.among] a statement that selects each `product_id` that may be on the page
+ * @param {object[]} list.checks conditions on the row `i` of product_index; falsy ones are skipped
  */
 export async function readProductPage(db, list) {
   const rows = await readRows(db, {

@@ -1,27 +1,40 @@
 // Ways to find the ids and sort keys of one page. Each takes a list as page.js prepares it.
 import sql from 'sql-template-tag';
 import { categoryAndDescendants } from '../listing.js';
-import { checkedInTurn, every, IS_SAMPLED, opaque, SAMPLE_RATE } from './fragments.js';
+import { checkedInTurn, every, hasWords, isSampled, opaque, SAMPLE_RATE } from './fragments.js';
 import { inShop } from './orders.js';
 
 // Of n products with m matches, sorting reads m rows and walking about 25n/m. They meet at 5√n.
 const BREAK_EVEN = sql`(
   select 5 * sqrt(greatest(reltuples, 100)) from pg_class where oid = 'product_index'::regclass)`;
 
-const matches = ({ shopId, lookups, checks }) =>
-  every([...lookups, checkedInTurn([inShop(shopId), ...checks])]);
+const isAmong = (ids) =>
+  ids && sql`exists (select from (${ids}) among where among.product_id = i.product_id)`;
 
-const firstOf = (rows, { order, lookups, checks, size }) => sql`
-  select product_id, sort_key from (${rows}) i
-  where ${checkedInTurn([...lookups, ...checks, sql`sort_key = ${order.key}`])} limit ${size}`;
+// The shop is only checked: its own indexes would tempt the planner to read all of its products.
+const matches = ({ wanted, among, shopId, checks }) =>
+  every([wanted && hasWords(wanted), isAmong(among), checkedInTurn([inShop(shopId), ...checks])]);
+
+function firstOf(rows, { order, wanted, among, checks, size }) {
+  const isOwnKey = sql`sort_key = ${order.key}`;
+  return sql`
+    select product_id, sort_key from (${rows}) i
+    where ${checkedInTurn([wanted && hasWords(wanted), ...checks, isAmong(among), isOwnKey])}
+    limit ${size}`;
+}
 
 const firstSorted = ({ order, size }) =>
   sql`order by sort_key ${order.direction}, product_id ${order.direction} limit ${size}`;
 
 /** Judged by a sample, whether walking is likely to be quicker than sorting. */
-export const selectHasManyMatches = (list) => sql`
-  select count(*) * ${SAMPLE_RATE} > ${BREAK_EVEN} as has_many_matches
-  from product_index i where ${IS_SAMPLED} and ${matches(list)}`;
+export function selectHasManyMatches(list) {
+  const among =
+    list.among &&
+    sql`select * from (${list.among}) ids where ${isSampled(sql`shuffle_of(product_id)`)}`;
+  return sql`
+    select count(*) * ${SAMPLE_RATE} > ${BREAK_EVEN} as has_many_matches
+    from product_index i where ${isSampled()} and ${matches({ ...list, among })}`;
+}
 
 export const sortMatches = (list) => sql`
   select * from (
