@@ -1,0 +1,152 @@
+import * as quotes from '@lukluk/domain/quotes/endpoints';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { timedOut } from '../../app/src/api/failures';
+import { addToCart } from '../../app/src/stores/cart';
+import { signOut } from '../../app/src/stores/session';
+import { createMemoryApi } from '../memoryApi';
+import { addRequest } from '../memoryApi/quotes';
+import { renderApp, setOnline } from './support/renderApp';
+
+const button = (name) => screen.findByRole('button', { name });
+const link = (name) => screen.findByRole('link', { name });
+const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+
+/** Opens the cart with two hammers in it, for collection. */
+async function renderCart() {
+  const { api, user } = await renderApp('/cart', { signedIn: true });
+  await screen.findByText('Your cart is empty');
+  await act(() => addToCart(api.data.products[0], 2));
+  await user.press(await screen.findByRole('radio', { name: /In-store collection/ }));
+  return { api, user };
+}
+
+async function apiWithRequest() {
+  const api = createMemoryApi();
+  const lines = [{ productId: '1', qty: 2, unitPriceVt: 1000 }];
+  await api.call(quotes.sendRequest, {
+    body: { businessId: '1', deliveryMethod: 'collection', lines },
+  });
+  const [request] = api.data.requests;
+  const quote = (line) =>
+    api.call(quotes.sendQuotation, {
+      params: { requestId: request.id },
+      body: { lines: [{ id: request.lines[0].id, ...line }], validUntil: '2099-01-01' },
+    });
+  return { api, request, quote };
+}
+
+describe('Cart', () => {
+  it('asks for an address before it sends a delivery', async () => {
+    const { api, user } = await renderCart();
+    await user.press(screen.getByRole('radio', { name: /Delivery by the shop/ }));
+    await user.press(await button('Request quote'));
+    expect(screen.getByText('Say where the shop should deliver.')).toBeVisible();
+
+    await type('Delivery address', 'Freswota 4');
+    await user.press(await button('Request quote'));
+    expect(await screen.findByText('Request sent')).toBeVisible();
+    expect(api.data.requests).toMatchObject([{ requestedTotalVt: 2875 }]);
+  });
+
+  it('sends the same request again after a lost reply', async () => {
+    const { api, user } = await renderCart();
+    api.handle(quotes.sendRequest, ({ body, headers }) => {
+      const isFirstTry = api.data.requests.length === 0;
+      const request = addRequest(api.data, body, headers['idempotency-key']);
+      if (isFirstTry) throw timedOut();
+      return request;
+    });
+    await user.press(await button('Request quote'));
+    await user.press(await button('Send again'));
+    expect(await screen.findByText('Request sent')).toBeVisible();
+    expect(api.data.requests).toHaveLength(1);
+  });
+
+  it('stays readable offline, and says why it cannot send', async () => {
+    await renderCart();
+    await setOnline(false);
+    await type('Quantity of Claw hammer', '3');
+    expect(screen.getByText('3 450 VT')).toBeVisible();
+    expect(await button('Request quote')).toBeDisabled();
+    expect(screen.getByText('You need a connection to do this.')).toBeVisible();
+  });
+
+  it('undoes a removal with its note, and forgets the note on signing out', async () => {
+    const { user } = await renderCart();
+    await type('Note to the shop (optional)', 'By Friday');
+    await user.press(await button('Remove Claw hammer'));
+    await user.press(await button('Undo'));
+    expect(await screen.findByDisplayValue('By Friday')).toBeVisible();
+
+    await act(signOut);
+    expect(screen.queryByDisplayValue('By Friday')).toBeNull();
+    expect(screen.getByText('Claw hammer')).toBeVisible();
+  });
+});
+
+describe("the shop's side", () => {
+  it('takes a new request from the inbox to a quotation', async () => {
+    const { api, request } = await apiWithRequest();
+    const { user } = await renderApp('/business/1/quotes', { api, signedIn: true });
+    await user.press(await link(/Mere Kalo/));
+    await user.press(await link('Write quotation'));
+    await type('Unit price: Claw hammer', '900');
+    expect(await screen.findByRole('status', { name: /Total to pay/ })).toHaveTextContent(/2\s070/);
+
+    await user.press(await button('Send quotation'));
+    expect(await link('Correct quotation')).toBeVisible();
+    expect(request.quotation.totalVt).toBe(2070);
+  });
+
+  it('keeps what was typed when a colleague replied first', async () => {
+    const { api, request, quote } = await apiWithRequest();
+    const { user } = await renderApp('/business/1/quotes/1/reply', { api, signedIn: true });
+    await type('Unit price: Claw hammer', '900');
+    await quote({ unitPriceVt: 950 });
+    await user.press(await button('Send quotation'));
+    await user.press(await button('Save my version'));
+    await screen.findByText('Revision 2');
+    expect(request.quotation.lines[0].unitPriceVt).toBe(900);
+  });
+});
+
+describe("the shopper's side", () => {
+  it('reads a quotation, and accepts only the revision on the screen', async () => {
+    const { api, request, quote } = await apiWithRequest();
+    await quote();
+    const { user } = await renderApp('/quotes', { api, signedIn: true });
+    await user.press(await link(/Banyan Hardware/));
+    await user.press(await button('Accept'));
+    expect(request.unread).toBe(false);
+
+    await quote({ qty: 1 });
+    await user.press(await button('Accept quotation'));
+    expect(await screen.findByText(/Claw hammer: quantity from 2 to 1/)).toBeVisible();
+    expect(request.state).toBe('quoted');
+
+    await user.press(await button('Accept'));
+    expect(screen.getByText(/One item is missing or short/)).toBeVisible();
+    await user.press(await button('Accept quotation'));
+    expect(await screen.findByText('What happens next')).toBeVisible();
+    expect(request.state).toBe('accepted');
+  });
+
+  it('cancels a request that is still waiting', async () => {
+    const { api } = await apiWithRequest();
+    const { user } = await renderApp('/quotes/1', { api, signedIn: true });
+    await user.press(await button('Cancel request'));
+    await user.press(await button('Yes, cancel it'));
+    expect(await screen.findByText('Cancelled')).toBeVisible();
+  });
+
+  it('can only decline a shop that cannot supply', async () => {
+    const { api, quote } = await apiWithRequest();
+    await quote({ available: false });
+    const { user } = await renderApp('/quotes/1', { api, signedIn: true });
+    expect(await screen.findByText('Cannot supply')).toBeVisible();
+    expect(screen.queryByRole('button', { name: 'Accept' })).toBeNull();
+    await user.press(await button('Decline'));
+    await user.press(await button('Decline quotation'));
+    expect(await screen.findByText('Declined')).toBeVisible();
+  });
+});
