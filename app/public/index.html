@@ -22,6 +22,16 @@
       #root {
         display: flex;
       }
+      /* The splash while the script loads, unless the server has drawn a first screen. */
+      #root:empty:not(#first-screen ~ *)::before {
+        content: 'lukluk';
+        margin: auto;
+        font:
+          900 40px system-ui,
+          sans-serif;
+        letter-spacing: -1px;
+        color: #0b7570;
+      }
     </style>
   </head>
   <body>

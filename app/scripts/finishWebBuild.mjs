@@ -9,6 +9,17 @@ const FOLDER = 'dist';
 const COMPRESSIBLE = /\.(js|css|ttf|ico)$/;
 const COMPRESSORS = { br: promisify(brotliCompress), gz: promisify(gzip) };
 
+const filesLike = async (pattern) =>
+  (await readdir(FOLDER, { recursive: true })).filter((file) => pattern.test(file));
+
+/** The font would otherwise be asked for only once the app has drawn its first icon. */
+async function preloadIconFont() {
+  const [font] = await filesLike(/\.ttf$/);
+  const link = `<link rel="preload" href="/${font}" as="font" fetchpriority="low" crossorigin>`;
+  const page = join(FOLDER, 'index.html');
+  await writeFile(page, (await readFile(page, 'utf8')).replace('</head>', `${link}</head>`));
+}
+
 async function precompress(file) {
   const bytes = await readFile(file);
   for (const [ending, compress] of Object.entries(COMPRESSORS)) {
@@ -16,9 +27,6 @@ async function precompress(file) {
   }
 }
 
+await preloadIconFont();
 await writeServiceWorker(FOLDER);
-
-const files = await readdir(FOLDER, { recursive: true });
-await Promise.all(
-  files.filter((file) => COMPRESSIBLE.test(file)).map((file) => precompress(join(FOLDER, file))),
-);
+await Promise.all((await filesLike(COMPRESSIBLE)).map((file) => precompress(join(FOLDER, file))));

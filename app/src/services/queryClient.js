@@ -1,7 +1,7 @@
 import { QueryClient } from '@tanstack/react-query';
 
 /** Queries whose keys begin with these are the same for everyone. All others are the user's own. */
-const PUBLIC_KEYS = ['catalog', 'deals'];
+const PUBLIC_KEYS = ['catalog', 'deals', 'script'];
 
 // A refusal would only be repeated, and after a timeout the user has waited long enough.
 const PASSING_FAILURES = ['unreachable', 'unavailable'];

@@ -1,7 +1,7 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
+import { TONES } from '@lukluk/domain/branding/tones';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
-import { TONES } from '../../theme/tones';
+import { Ionicons } from '../../theme/Ionicons';
 
 /** An Ionicon in a colour of the palette. It keeps its place while the font loads. */
 export function Icon({ name, size = 20, color = 'ink', style }) {

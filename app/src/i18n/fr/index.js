@@ -1,12 +1,3 @@
-export { default as accounts } from './accounts.json';
-export { default as appearance } from './appearance.json';
-export { default as businesses } from './businesses.json';
 export { default as common } from './common.json';
-export { default as comparisons } from './comparisons.json';
 export { default as deals } from './deals.json';
-export { default as documents } from './documents.json';
-export { default as imports } from './imports.json';
-export { default as inventory } from './inventory.json';
-export { default as quotes } from './quotes.json';
 export { default as storefront } from './storefront.json';
-export { default as translation } from './translation.json';

@@ -8,6 +8,7 @@ async function loadParts() {
   const parts = await import('./parts').catch((error) => {
     throw error.name === 'AsyncRequireError' ? unreachable() : error;
   });
+  parts.addDeferredStrings();
   await hydrateStores();
   return parts;
 }

@@ -1,5 +1,6 @@
 // All that the first script leaves out. It is one script because Metro moves whatever two lazy
 // scripts share back into the first load.
+export { addDeferredStrings } from '../../i18n/deferredStrings';
 export { PermissionGate } from '../../screens/app/PermissionGate';
 export { BusinessTabLinks } from '../bars/BusinessTabLinks';
 export * from './accounts';

@@ -1,0 +1,9 @@
+export { default as accounts } from './accounts.json';
+export { default as appearance } from './appearance.json';
+export { default as businesses } from './businesses.json';
+export { default as comparisons } from './comparisons.json';
+export { default as documents } from './documents.json';
+export { default as imports } from './imports.json';
+export { default as inventory } from './inventory.json';
+export { default as quotes } from './quotes.json';
+export { default as translation } from './translation.json';
