@@ -141,7 +141,6 @@ test('a long catalog keeps few cards mounted, its search in view, and its place 
   await open(page, `/shops/${shop.slug}`);
 
   const deepBolt = link(page, 'Bolt 200');
-  await page.mouse.move(180, 400);
   await expect(async () => {
     await products(page).last().scrollIntoViewIfNeeded();
     await expect(deepBolt).toBeAttached({ timeout: 100 });
@@ -171,7 +170,7 @@ test('a deal price shows on its card, and ends on time offline', async ({
   await expectAccessible(page);
 
   await page.getByRole('checkbox', { name: 'On deal' }).click();
-  await expect(products(page)).toHaveText([/Claw hammer.*−20%\s*920\sVT\s*1\s150\sVT/]);
+  await expect(products(page)).toHaveText([/Claw hammer\s*920\sVT\s*1\s150\sVT.*−20%/]);
   await context.setOffline(true);
   await page.clock.fastForward('01:00:00');
   await expect(products(page)).toHaveText([/Claw hammer\s*1\s150\sVT/]);

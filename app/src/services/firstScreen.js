@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useLayoutEffect } from 'react';
 import { firstScreenData, removeFirstScreen } from '../platform/firstScreen';
 import { syncServerClock } from '../stores/serverClock';
 import { catalogKeys } from './catalog';
@@ -23,4 +23,4 @@ export function seedFirstScreen(client) {
 }
 
 /** For the screens that the server draws too. */
-export const useTakeOverFirstScreen = () => useEffect(removeFirstScreen, []);
+export const useTakeOverFirstScreen = () => useLayoutEffect(removeFirstScreen, []);

@@ -11,8 +11,8 @@ export const logoMeasures = (size) => ({ borderRadius: size / 4, fontSize: size 
 export const SIDEBAR_WIDTH = 240;
 export const TILE_GAP = 12;
 
-export const PRODUCT_CARD = { minWidth: 156, minColumns: 2, pictureRatio: 0.86, nameLines: 2 };
-export const PRODUCT_LINE = { minWidth: 340, minColumns: 1, height: 84, picture: 56 };
+export const PRODUCT_CARD = { minWidth: 156, minColumns: 2, pictureRatio: 0.86 };
+export const PRODUCT_LINE = { minWidth: 340, minColumns: 1, height: 80, picture: 56 };
 
 /** The height of a card's words. A shop that adds VAT needs a line for its entered price. */
 export const cardTextHeight = (addsVat) => (addsVat ? 102 : 84);

@@ -27,7 +27,7 @@ export const ProductCard = memo(function ProductCard({ product, width }) {
     >
       <ProductPicture product={product} style={[styles.picture, { height: pictureHeight }]} />
       <View style={[styles.words, { minHeight: cardTextHeight(addsVat(product.shop)) }]}>
-        <Text variant="label" numberOfLines={PRODUCT_CARD.nameLines}>
+        <Text variant="label" numberOfLines={2}>
           {nameOf(product)}
         </Text>
         <Price price={price} shop={product.shop} />

@@ -22,17 +22,18 @@ export const ProductLine = memo(function ProductLine({ product }) {
       addStyle={styles.add}
     >
       <Stack gap="none" grow>
-        <Row>
-          <Text variant="label" numberOfLines={2} style={styles.name}>
-            {nameOf(product)}
-          </Text>
-          {product.stock === 0 ? <StockBadge stock={0} /> : <DealTag price={price} />}
-        </Row>
+        <Text variant="label" numberOfLines={2}>
+          {nameOf(product)}
+        </Text>
         <Price price={price} shop={product.shop} inline />
       </Stack>
       {product.imageUrls.length > 0 && (
         <ProductPicture product={product} size="thumb" style={styles.picture} />
       )}
+      <Row gap="xs" style={styles.tags}>
+        <DealTag price={price} />
+        {product.stock === 0 && <StockBadge stock={0} />}
+      </Row>
     </ProductTile>
   );
 });
@@ -45,9 +46,11 @@ const useStyles = makeStyles(({ radius, space }) => ({
     gap: space.sm,
     paddingLeft: space.lg,
     paddingRight: TOUCH_SIZE + space.md + space.sm,
+    overflow: 'visible',
     borderRadius: radius.md,
   },
-  name: { flexShrink: 1 },
+  // They straddle the top edge, which leaves the whole line to the name and the price.
+  tags: { position: 'absolute', top: -10, right: space.md },
   picture: { width: PRODUCT_LINE.picture, height: PRODUCT_LINE.picture, borderRadius: radius.sm },
   add: { top: '50%', right: space.md, marginTop: -TOUCH_SIZE / 2 },
 }));

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import { TOUCH_SIZE } from '../../theme/tokens';
-import { makeStyles, Row, Stack, Text } from '../kit';
+import { makeStyles, Row, ShopTheme, Stack, Text } from '../kit';
 import { DealTag } from './DealTag';
 import { useNameOf, usePrice } from './hooks';
 import { Price } from './Price';
@@ -23,7 +23,9 @@ export const ProductRow = memo(function ProductRow({ product }) {
       style={styles.row}
       addStyle={styles.add}
     >
-      <ProductPicture product={product} style={styles.picture} />
+      <ShopTheme shop={product.shop}>
+        <ProductPicture product={product} style={styles.picture} />
+      </ShopTheme>
       <Stack gap="xxs" justify="center" grow>
         <Text variant="label" numberOfLines={2}>
           {nameOf(product)}

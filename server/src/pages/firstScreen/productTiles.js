@@ -26,13 +26,13 @@ function card({ product, name, price, language }) {
 
 const line = ({ product, name, price, language }) => html`
   <div class="words">
-    <div class="row">
-      <p class="label two-lines">${name}</p>
-      ${product.stock === 0 ? badge(stockBadge(language, 0)) : dealTag(price, language)}
-    </div>
+    <p class="label two-lines">${name}</p>
     ${prices(price, { shop: product.shop, language })}
   </div>
   ${product.imageUrls.length > 0 && productPicture(product, name, 'thumb')}
+  <div class="tags">
+    ${dealTag(price, language)} ${product.stock === 0 && badge(stockBadge(language, 0))}
+  </div>
 `;
 
 // Enough to fill a wide window. More pictures would only slow the script down.
@@ -68,7 +68,6 @@ export const productTileStyles = css`
   .tile {
     position: relative;
     display: flex;
-    overflow: hidden;
     background: var(--card);
     border: 1px solid var(--line);
   }
@@ -92,6 +91,7 @@ export const productTileStyles = css`
   .grid .tile {
     position: absolute;
     inset: 0;
+    overflow: hidden;
     flex-direction: column;
     border-radius: ${radius.lg}px;
   }
@@ -111,11 +111,18 @@ export const productTileStyles = css`
   }
   .tags {
     position: absolute;
+    display: flex;
+    align-items: start;
+    gap: ${space.xs}px;
+  }
+  .grid .tags {
     top: 10px;
     left: 10px;
-    display: grid;
-    justify-items: start;
-    gap: ${space.xs}px;
+    flex-direction: column;
+  }
+  .list .tags {
+    top: -10px;
+    right: ${space.md}px;
   }
   .list {
     grid-template-columns: ${columns(PRODUCT_LINE)};
