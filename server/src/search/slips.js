@@ -5,9 +5,9 @@ import { allOf, ofShop } from './tsquery.js';
 
 const LETTERS = [...'abcdefghijklmnopqrstuvwxyz'];
 const CORRECTABLE = /^[a-z]{3,24}$/;
-// Nearly every shorter word is one slip away from several others.
-const SHORTEST_CORRECTION = 4;
-const SHORTEST_HALF = 3;
+const SHORTEST_WORD = 3;
+
+const isLongEnough = (word) => word.length >= SHORTEST_WORD;
 
 const cutsOf = (word) =>
   Array.from({ length: word.length + 1 }, (_, at) => [word.slice(0, at), word.slice(at)]);
@@ -18,9 +18,13 @@ function oneSlipFrom(word) {
   for (const [head, tail] of cutsOf(word)) {
     const rest = tail.slice(1);
     spellings.push(head + rest, head + rest.charAt(0) + tail.charAt(0) + rest.slice(1));
-    for (const letter of LETTERS) spellings.push(head + letter + tail, head + letter + rest);
+    for (const letter of LETTERS) {
+      spellings.push(head + letter + tail);
+      // Among the shortest words, another letter makes another word: cat, car, mat.
+      if (word.length > SHORTEST_WORD) spellings.push(head + letter + rest);
+    }
   }
-  return spellings.filter(({ length }) => length >= SHORTEST_CORRECTION);
+  return spellings.filter(isLongEnough);
 }
 
 /** What a term may be a slip for, each as a list of words: the slip may be a missed space. */
@@ -29,7 +33,7 @@ function guessesAt(term) {
   spellings.delete(term);
   return [
     ...Array.from(spellings, (word) => [word]),
-    ...cutsOf(term).filter((halves) => halves.every(({ length }) => length >= SHORTEST_HALF)),
+    ...cutsOf(term).filter((halves) => halves.every(isLongEnough)),
   ];
 }
 

@@ -70,6 +70,7 @@ const SPELLINGS = {
   },
   'one slip of a finger': {
     'Claw hammer': ['claw hamer', 'claw hammmer', 'claw hanmer', 'calw hammer', 'narteau'],
+    'Nail gun': ['nail gnu', 'nail gunn'],
     Mallet: ['malets', 'outilage'],
   },
   'category and shop': { Mallet: ['outillage', 'banyan tools'], 'Bush knife': ['epicerie knife'] },

@@ -1,3 +1,4 @@
+// The pieces of SQL that product lists are built from. Several keep the planner to one plan.
 import sql, { join, raw } from 'sql-template-tag';
 
 /**
@@ -5,6 +6,12 @@ import sql, { join, raw } from 'sql-template-tag';
  * and PostgreSQL keeps a prepared plan only if knowing the values would give no better one.
  */
 export const opaque = (value, type) => sql`(select ${value}::${raw(type)})`;
+
+/** Ends a subquery that the planner must not merge into the query around it. */
+export const AS_WRITTEN = sql`offset 0`;
+
+/** No limit at all, but the planner takes it to mean that an index will beat a sort. */
+export const READ_IN_PART = sql`limit (select null::integer)`;
 
 /** All of the conditions. Those that are falsy are left out. */
 export const every = (conditions) =>

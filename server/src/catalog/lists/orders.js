@@ -7,16 +7,14 @@ import { id, isStorable } from '@lukluk/domain/validation/fields';
 import sql, { raw } from 'sql-template-tag';
 import { z } from 'zod';
 import { dealIsLive } from '../listing.js';
-import { every, opaque } from './fragments.js';
+import { AS_WRITTEN, every, opaque, READ_IN_PART } from './fragments.js';
 
 const namePosition = z.object({ key: z.string().refine(isStorable), id });
 const pricePosition = z.object({ key: z.int32(), id });
 
 const FILTERED_COLUMNS = sql`business_id, category_id, regular_payable_vt, visible, in_stock, words`;
 
-// No limit at all, but the planner takes it to mean that an index will beat a sort.
-const READ_IN_PART = sql`limit (select null::integer)`;
-
+/** What all orders share. `scan` is the tail of a select that reads an index from a position. */
 export function ordering({ keyType, descending = false }) {
   const direction = raw(descending ? 'desc' : 'asc');
   const isAfter = (key, position) =>
@@ -66,7 +64,7 @@ export function byPrice(sort, now) {
             select product_id, payable_vt
             ${scan('deal_prices dp', sql`payable_vt`, { ...range, where: isLive })}
           ) dp,
-          lateral (select * from product_index where product_id = dp.product_id limit 1) i
+          lateral (select * from product_index where product_id = dp.product_id ${AS_WRITTEN}) i
           order by dp.payable_vt ${order.direction}, dp.product_id ${order.direction} ${READ_IN_PART}
         )
       ) prices

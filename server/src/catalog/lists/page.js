@@ -1,7 +1,7 @@
 import sql from 'sql-template-tag';
 import { readCursor, toPage } from '../../db/paging.js';
 import { allOf, ofShop, underCategory } from '../../search/tsquery.js';
-import { opaque } from './fragments.js';
+import { AS_WRITTEN, opaque } from './fragments.js';
 import {
   mergeCategories,
   selectHasManyMatches,
@@ -10,26 +10,24 @@ import {
   walkBriefly,
 } from './strategies.js';
 
-const PREPARED = { prepared: true };
-
 const selectPage = (strategy, list) => sql`
   select product.*, sort_key from (${strategy(list)}) page, lateral (
     select ${list.columns} from products p join businesses b on b.id = p.business_id
-    where p.id = page.product_id limit 1
-  ) product
-  order by sort_key ${list.order.direction}, product_id ${list.order.direction}`;
+    where p.id = page.product_id ${AS_WRITTEN}
+  ) product`;
 
-const readWith = (db, strategy, list) => db.rows(selectPage(strategy, list), PREPARED);
+const readInOrder = (db, page, { direction }) =>
+  db.rows(sql`${page} order by sort_key ${direction}, id ${direction}`, { prepared: true });
+
+const readWith = (db, strategy, list) => readInOrder(db, selectPage(strategy, list), list.order);
 
 async function sortOrWalk(db, list) {
   // Most lists have few matches, and for those one statement both judges and sorts.
-  const rows = await db.rows(
-    sql`
-      select * from (${selectHasManyMatches(list)}) sample left join lateral (
-        select * from (${selectPage(sortMatches, list)}) sorted where not has_many_matches offset 0
-      ) page on true`,
-    PREPARED,
-  );
+  const sortedIfFew = sql`
+    select * from (${selectHasManyMatches(list)}) sample
+    left join lateral (${selectPage(sortMatches, list)} where not has_many_matches ${AS_WRITTEN}) page
+      on true`;
+  const rows = await readInOrder(db, sortedIfFew, list.order);
   if (!rows[0].hasManyMatches) return rows.filter(({ id }) => id !== null);
   const walked = await readWith(db, walkBriefly, list);
   return walked.length > list.limit ? walked : readWith(db, sortMatches, list);

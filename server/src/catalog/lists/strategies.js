@@ -1,7 +1,15 @@
 // Ways to find the ids and sort keys of one page. Each takes a list as page.js prepares it.
 import sql from 'sql-template-tag';
 import { categoryAndDescendants } from '../listing.js';
-import { checkedInTurn, every, hasWords, isSampled, opaque, SAMPLE_RATE } from './fragments.js';
+import {
+  AS_WRITTEN,
+  checkedInTurn,
+  every,
+  hasWords,
+  isSampled,
+  opaque,
+  SAMPLE_RATE,
+} from './fragments.js';
 import { inShop } from './orders.js';
 
 // Of n products with m matches, sorting reads m rows and walking about 25n/m. They meet at 5√n.
@@ -39,7 +47,7 @@ export function selectHasManyMatches(list) {
 export const sortMatches = (list) => sql`
   select * from (
     select product_id, ${list.order.key} as sort_key from product_index i
-    where ${matches(list)} offset 0
+    where ${matches(list)} ${AS_WRITTEN}
   ) matches
   where ${every([list.order.isAfter(sql`sort_key`, list.position)])} ${firstSorted(list)}`;
 
