@@ -34,6 +34,8 @@ async function startWorkers({ db, logger }, { tasks, concurrency, crontab }) {
     events,
     logger: queueLogger(logger),
     noHandleSignals: true,
+    // Only in batches is a job's outcome written with retries. Otherwise a failure ends the process.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
   });
   return workers;
 }
@@ -44,7 +46,7 @@ export async function startJobRunner(services, lane) {
   let checks = Promise.resolve();
 
   async function keepAlive() {
-    // The queue's workers give up for good if their connection drops while they finish a job.
+    // The queue's workers give up for good when an outage outlasts their retries.
     if (workers.stopped) workers = await startWorkers(services, lane);
     await beat(services.db, workers.id);
   }
