@@ -4,6 +4,7 @@ import { createDatabase } from './db/database.js';
 import { migrate } from './db/migrate.js';
 import { apiRoutes, jobLanes } from './features.js';
 import { createApp } from './http/app.js';
+import { createHttpServer } from './http/httpServer.js';
 import { createRateLimits } from './http/rateLimits.js';
 import { startJobRunner } from './jobs/runner.js';
 
@@ -31,7 +32,9 @@ export async function startServer({ settings, logger, clock = systemClock, ...ou
   await mkdir(settings.mediaDir, { recursive: true });
 
   const services = { settings, logger, clock, db, rateLimits: createRateLimits(db), ...outside };
-  const httpServer = createApp(services, apiRoutes(services)).listen(settings.port);
+  const httpServer = createHttpServer(createApp(services, apiRoutes(services))).listen(
+    settings.port,
+  );
   await once(httpServer, 'listening');
   const runners = await Promise.all(
     jobLanes(services).map((lane) => startJobRunner(services, lane)),

@@ -76,6 +76,8 @@ export function createDatabase(connectionString, logger) {
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     keepAlive: true,
+    // On a large catalog PostgreSQL would spend far longer compiling a query than running it.
+    options: '-c jit=off',
   });
   // Without listeners, a connection that drops between two statements would end the process.
   const noteLoss = (error) => logger.warn({ reason: error.message }, 'database connection lost');
