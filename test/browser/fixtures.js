@@ -28,13 +28,14 @@ export const test = base.extend({
     await provide(async ({ token }, contextOptions) => {
       const localStorage = [{ name: 'lukluk.token', value: token }];
       const storageState = { cookies: [], origins: [{ origin: server.url, localStorage }] };
-      const page = await browser.newPage({ storageState, ...contextOptions });
+      const context = await browser.newContext({ storageState, ...contextOptions });
+      const page = await context.newPage();
       pages.push(page);
       return page;
     });
     for (const page of pages) {
       expect.soft(await page.pageErrors()).toEqual([]);
-      await page.close();
+      await page.context().close();
     }
   },
 });
