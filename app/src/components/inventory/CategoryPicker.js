@@ -1,0 +1,29 @@
+import { inTreeOrder } from '@lukluk/domain/catalog/categoryTree';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useOwnCategories } from '../../services/inventory';
+import { SelectChip } from '../kit';
+import { useCategoryOptions } from './useCategoryOptions';
+
+/** All of a shop's categories in tree order; none until they have loaded. */
+export function useOwnTree(businessId) {
+  const { data: categories } = useOwnCategories(businessId);
+  return useMemo(() => inTreeOrder(categories ?? []), [categories]);
+}
+
+/** The chip that filters a shop's own products by category. `value` is an id, or null for all. */
+export function CategoryPicker({ businessId, value, onChange }) {
+  const { t } = useTranslation('inventory');
+  const tree = useOwnTree(businessId);
+  const options = useCategoryOptions(tree, t('filters.allCategories'));
+  if (tree.length === 0) return null;
+  return (
+    <SelectChip
+      label={t('fields.category')}
+      options={options}
+      value={value ?? null}
+      selected={Boolean(value)}
+      onChange={onChange}
+    />
+  );
+}

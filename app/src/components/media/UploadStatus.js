@@ -1,0 +1,78 @@
+import { useTranslation } from 'react-i18next';
+import { useErrorText } from '../../i18n/errorText';
+import { canOpenSettings, openSettings } from '../../platform/otherApps';
+import {
+  Button,
+  IconButton,
+  makeStyles,
+  Notice,
+  Picture,
+  ProgressBar,
+  Row,
+  Stack,
+  Text,
+} from '../kit';
+
+function Upload({ upload: { picture, progress, error }, onRetry, onDismiss }) {
+  const { t } = useTranslation('inventory');
+  const errorText = useErrorText();
+  const styles = useStyles();
+  return (
+    <Row>
+      <Picture url={picture.uri} style={styles.thumb} />
+      {error ? (
+        <>
+          <Text variant="small" color="danger" role="alert" grow>
+            {errorText(error)}
+          </Text>
+          <IconButton icon="refresh" label={t('actions.retry')} onPress={onRetry} />
+        </>
+      ) : (
+        <Stack gap="xs" grow>
+          <Text variant="small" color="muted">
+            {t('pictures.uploading')}
+          </Text>
+          <ProgressBar label={t('pictures.uploading')} value={progress} />
+        </Stack>
+      )}
+      <IconButton icon="close" label={t('pictures.cancel')} onPress={onDismiss} />
+    </Row>
+  );
+}
+
+/** What `usePictureUploads` has to say: each upload's progress or failure, or a denied permission. */
+export function UploadStatus({ uploader: { uploads, deniedSource, retry, dismiss } }) {
+  const { t } = useTranslation('inventory');
+  return (
+    <>
+      {uploads.map((upload) => (
+        <Upload
+          key={upload.picture.uri}
+          upload={upload}
+          onRetry={() => retry(upload)}
+          onDismiss={() => dismiss(upload)}
+        />
+      ))}
+      {deniedSource && (
+        <Notice
+          tone="warning"
+          title={t(`pictures.denied.${deniedSource}`)}
+          message={t('pictures.denied.hint')}
+        >
+          {canOpenSettings && (
+            <Button
+              small
+              variant="secondary"
+              label={t('pictures.openSettings')}
+              onPress={openSettings}
+            />
+          )}
+        </Notice>
+      )}
+    </>
+  );
+}
+
+const useStyles = makeStyles(({ radius }) => ({
+  thumb: { width: 44, height: 44, borderRadius: radius.sm },
+}));

@@ -1,0 +1,58 @@
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { pickPictures } from '../../platform/pictures';
+import { useUploadPicture } from '../../services/media';
+import { toast } from '../kit';
+
+const newUpload = (picture) => ({ picture, stopper: new AbortController(), progress: 0 });
+
+/**
+ * Picks pictures and sends them one by one, which keeps their order and suits a slow connection.
+ * `uploads` are those not stored yet, each with its `progress` or `error`.
+ */
+export function usePictureUploads(onStored) {
+  const { t } = useTranslation('inventory');
+  const { mutateAsync: uploadPicture } = useUploadPicture();
+  const [uploads, setUploads] = useState([]);
+  const [deniedSource, setDeniedSource] = useState(null);
+
+  const latest = useRef(null);
+  useEffect(() => {
+    latest.current = { uploads, onStored };
+  });
+  useEffect(() => () => latest.current.uploads.forEach(({ stopper }) => stopper.abort()), []);
+
+  function dismiss({ picture, stopper }) {
+    stopper.abort();
+    setUploads((all) => all.filter((upload) => upload.picture !== picture));
+  }
+
+  async function send({ picture, stopper }) {
+    const report = (news) =>
+      setUploads((all) => all.map((one) => (one.picture === picture ? { ...one, ...news } : one)));
+    const onProgress = (progress) => report({ progress });
+    report({ progress: 0, error: null });
+    try {
+      const { url } = await uploadPicture({ picture, signal: stopper.signal, onProgress });
+      latest.current.onStored(url);
+      dismiss({ picture, stopper });
+    } catch (error) {
+      report({ error });
+    }
+  }
+
+  async function pick(source, limit) {
+    const { isDenied, pictures } = await pickPictures(source, limit).catch(() => {
+      toast(t('errors.unsupported_picture'), { failed: true });
+      return { pictures: [] };
+    });
+    setDeniedSource(isDenied ? source : null);
+    // A browser's file chooser knows no limit.
+    if (pictures.length > limit) toast(t('pictures.noRoom', { count: limit }), { failed: true });
+    const added = pictures.slice(0, limit).map(newUpload);
+    setUploads((all) => [...all, ...added]);
+    for (const upload of added) await send(upload);
+  }
+
+  return { uploads, deniedSource, pick, retry: send, dismiss };
+}

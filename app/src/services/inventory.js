@@ -1,0 +1,106 @@
+import * as endpoints from '@lukluk/domain/inventory/endpoints';
+import { keepPreviousData, useMutation, useQueryClient } from '@tanstack/react-query';
+import { useApi } from '../api/ApiContext';
+import { businessKey, refreshBusiness } from './businesses';
+import { useOnline } from './connection';
+import { useApiQuery, usePagedQuery } from './queries';
+import { isPublicQuery } from './queryClient';
+
+const PRODUCT_LISTS = 'productLists';
+
+const productListsKey = (businessId) => [...businessKey(businessId), PRODUCT_LISTS];
+const productKey = (businessId, productId) => [...businessKey(businessId), 'product', productId];
+const categoriesKey = (businessId) => [...businessKey(businessId), 'categories'];
+
+const itemsOf = ({ items }) => items;
+
+export const useOwnProducts = (businessId, filters, options) =>
+  usePagedQuery(endpoints.listOwnProducts, {
+    queryKey: [...productListsKey(businessId), filters],
+    params: { businessId },
+    query: filters,
+    placeholderData: useOnline() ? keepPreviousData : undefined,
+    ...options,
+  });
+
+/** Starts from a list's copy, so that the form opens at once, and offline too. */
+export function useOwnProduct(businessId, productId) {
+  const client = useQueryClient();
+  return useApiQuery(endpoints.getOwnProduct, {
+    queryKey: productKey(businessId, productId),
+    params: { businessId, productId },
+    initialData: () =>
+      client
+        .getQueriesData({ queryKey: productListsKey(businessId), type: 'active' })
+        .flatMap(([, list]) => list?.pages.flatMap(itemsOf) ?? [])
+        .find(({ id }) => id === productId),
+  });
+}
+
+export const useOwnCategories = (businessId) =>
+  useApiQuery(endpoints.listOwnCategories, {
+    queryKey: categoriesKey(businessId),
+    params: { businessId },
+    select: itemsOf,
+  });
+
+/**
+ * Puts a changed product (or none) in its place in the loaded lists and refreshes all else.
+ * Refreshing the lists would fetch every page that has been scrolled through again.
+ */
+function replaceInLists(client, { businessId, productId }, product) {
+  const replaceIn = (page) => ({
+    ...page,
+    items: page.items.flatMap((item) => (item.id === productId ? (product ?? []) : item)),
+  });
+  client.setQueriesData(
+    { queryKey: productListsKey(businessId) },
+    (list) => list && { ...list, pages: list.pages.map(replaceIn) },
+  );
+  client.setQueryData(productKey(businessId, productId), product);
+  client.invalidateQueries({ predicate: isPublicQuery });
+  client.invalidateQueries({
+    queryKey: businessKey(businessId),
+    predicate: ({ queryKey }) => !queryKey.includes(PRODUCT_LISTS) && !queryKey.includes('product'),
+  });
+}
+
+function refreshAll(client, { businessId }) {
+  refreshBusiness(client, businessId);
+}
+
+/** The edit stays pending until the tree shows it. */
+function refreshTree(client, { businessId }) {
+  refreshBusiness(client, businessId);
+  return client.refetchQueries({ queryKey: categoriesKey(businessId) }, { cancelRefetch: false });
+}
+
+function useEdit(endpoint, params, updateCache) {
+  const api = useApi();
+  const client = useQueryClient();
+  return useMutation({
+    mutationFn: (body) => api.call(endpoint, { params, body }),
+    onSuccess: (saved) => updateCache(client, params, saved),
+  });
+}
+
+export const useCreateProduct = (businessId) =>
+  useEdit(endpoints.createProduct, { businessId }, refreshAll);
+
+export const useUpdateProduct = (businessId, productId) =>
+  useEdit(endpoints.updateProduct, { businessId, productId }, replaceInLists);
+
+export const useDeleteProduct = (businessId, productId) =>
+  useEdit(endpoints.deleteProduct, { businessId, productId }, replaceInLists);
+
+export const useCreateCategory = (businessId) =>
+  useEdit(endpoints.createCategory, { businessId }, refreshTree);
+
+export const useUpdateCategory = (businessId, categoryId) =>
+  useEdit(endpoints.updateCategory, { businessId, categoryId }, refreshTree);
+
+export const useDeleteCategory = (businessId, categoryId) =>
+  useEdit(endpoints.deleteCategory, { businessId, categoryId }, refreshTree);
+
+export const useOrderCategories = (businessId) =>
+  useEdit(endpoints.orderCategories, { businessId }, refreshTree);
