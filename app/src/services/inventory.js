@@ -1,3 +1,4 @@
+import { pathOf } from '@lukluk/domain/api/endpoint';
 import * as endpoints from '@lukluk/domain/inventory/endpoints';
 import { keepPreviousData, useMutation, useQueryClient } from '@tanstack/react-query';
 import { useApi } from '../api/ApiContext';
@@ -6,10 +7,10 @@ import { useOnline } from './connection';
 import { useApiQuery, usePagedQuery } from './queries';
 import { isPublicQuery } from './queryClient';
 
-const PRODUCT_LISTS = 'productLists';
+const PRODUCTS = 'products';
 
-const productListsKey = (businessId) => [...businessKey(businessId), PRODUCT_LISTS];
-const productKey = (businessId, productId) => [...businessKey(businessId), 'product', productId];
+const productListsKey = (businessId) => [...businessKey(businessId), PRODUCTS, 'lists'];
+const productKey = (businessId, productId) => [...businessKey(businessId), PRODUCTS, productId];
 const categoriesKey = (businessId) => [...businessKey(businessId), 'categories'];
 
 const itemsOf = ({ items }) => items;
@@ -61,7 +62,7 @@ function replaceInLists(client, { businessId, productId }, product) {
   client.invalidateQueries({ predicate: isPublicQuery });
   client.invalidateQueries({
     queryKey: businessKey(businessId),
-    predicate: ({ queryKey }) => !queryKey.includes(PRODUCT_LISTS) && !queryKey.includes('product'),
+    predicate: ({ queryKey }) => !queryKey.includes(PRODUCTS),
   });
 }
 
@@ -75,12 +76,15 @@ function refreshTree(client, { businessId }) {
   return client.refetchQueries({ queryKey: categoriesKey(businessId) }, { cancelRefetch: false });
 }
 
-function useEdit(endpoint, params, updateCache) {
+function useEdit(endpoint, params, updateCache, options) {
   const api = useApi();
   const client = useQueryClient();
   return useMutation({
     mutationFn: (body) => api.call(endpoint, { params, body }),
-    onSuccess: (saved) => updateCache(client, params, saved),
+    // Two quick edits of one thing reach the server in the order that they were made.
+    scope: { id: pathOf(endpoint, params) },
+    onSuccess: (saved) => updateCache?.(client, params, saved),
+    ...options,
   });
 }
 
@@ -100,7 +104,24 @@ export const useUpdateCategory = (businessId, categoryId) =>
   useEdit(endpoints.updateCategory, { businessId, categoryId }, refreshTree);
 
 export const useDeleteCategory = (businessId, categoryId) =>
-  useEdit(endpoints.deleteCategory, { businessId, categoryId }, refreshTree);
+  useEdit(endpoints.deleteCategory, { businessId, categoryId }, refreshAll);
 
-export const useOrderCategories = (businessId) =>
-  useEdit(endpoints.orderCategories, { businessId }, refreshTree);
+/** Shows the new order of siblings at once, so that a category can be moved several places. */
+export function useOrderCategories(businessId) {
+  const client = useQueryClient();
+  const queryKey = categoriesKey(businessId);
+  return useEdit(endpoints.orderCategories, { businessId }, null, {
+    mutationKey: queryKey,
+    async onMutate({ ids }) {
+      await client.cancelQueries({ queryKey });
+      client.setQueryData(queryKey, (list) => ({
+        ...list,
+        items: [...list.items].sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id)),
+      }));
+    },
+    onSettled() {
+      const isLastMove = client.isMutating({ mutationKey: queryKey }) === 1;
+      if (isLastMove) refreshBusiness(client, businessId);
+    },
+  });
+}

@@ -1,15 +1,6 @@
-import { inTreeOrder } from '@lukluk/domain/catalog/categoryTree';
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useOwnCategories } from '../../services/inventory';
 import { SelectChip } from '../kit';
-import { useCategoryOptions } from './useCategoryOptions';
-
-/** All of a shop's categories in tree order; none until they have loaded. */
-export function useOwnTree(businessId) {
-  const { data: categories } = useOwnCategories(businessId);
-  return useMemo(() => inTreeOrder(categories ?? []), [categories]);
-}
+import { useCategoryOptions, useOwnTree } from './hooks';
 
 /** The chip that filters a shop's own products by category. `value` is an id, or null for all. */
 export function CategoryPicker({ businessId, value, onChange }) {

@@ -1,4 +1,4 @@
-export { NotFoundScreen as ProductsScreen } from '../../screens/app/NotFoundScreen';
-export { NotFoundScreen as ProductEditorScreen } from '../../screens/app/NotFoundScreen';
-export { NotFoundScreen as CategoriesScreen } from '../../screens/app/NotFoundScreen';
+export { CategoriesScreen } from '../../screens/business/categories/CategoriesScreen';
 export { NotFoundScreen as ImportScreen } from '../../screens/app/NotFoundScreen';
+export { ProductEditorScreen } from '../../screens/business/products/ProductEditorScreen';
+export { ProductsScreen } from '../../screens/business/products/ProductsScreen';

@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import { useErrorText } from '../../i18n/errorText';
+import { useOnline } from '../../services/connection';
+import { Badge, toast, Toggle } from '../kit';
+
+/** Says that shoppers do not see a product or category, and why. */
+export function HiddenBadge({ item: { visible, listed } }) {
+  const { t } = useTranslation('inventory');
+  if (listed) return null;
+  const label = t(visible ? 'visibility.hiddenAbove' : 'visibility.hidden');
+  return <Badge icon="eye-off-outline" label={label} />;
+}
+
+/** Shows or hides an item through its `update` mutation. The switch moves before the reply. */
+export function VisibilityToggle({ item, name, update }) {
+  const { t } = useTranslation('inventory');
+  const errorText = useErrorText();
+  const onError = (error) => toast(errorText(error), { failed: true });
+  return (
+    <Toggle
+      hideLabel
+      label={t('visibility.of', { name })}
+      value={update.isPending ? update.variables.visible : item.visible}
+      disabled={!useOnline()}
+      onChange={(visible) => update.mutateAsync({ visible }).catch(onError)}
+    />
+  );
+}
