@@ -1,12 +1,14 @@
 import { unfoldedTree } from '@lukluk/domain/catalog/browsing';
 import { formatNumber } from '@lukluk/domain/money/format';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
+import { ScrollView } from 'react-native';
 import { currentPageState } from '../../platform/ariaStates';
 import { TOUCH_SIZE } from '../../theme/tokens';
-import { Card, makeStyles, Text, Touchable, useTheme } from '../kit';
+import { Button, Card, makeStyles, Text, Touchable, useTheme } from '../kit';
 import { useCatalogWords, useNameOf } from './hooks';
+
+const BRANCHES_AT_ONCE = 80;
 
 function Branch({ name, count, depth = 0, isCurrent, onPress }) {
   const { space } = useTheme();
@@ -40,26 +42,31 @@ export function CategoryTree({ categories, categoryId, onChoose }) {
   const styles = useStyles();
   const words = useCatalogWords();
   const nameOf = useNameOf();
+  const [shown, setShown] = useState(BRANCHES_AT_ONCE);
   const branches = useMemo(() => unfoldedTree(categories, categoryId), [categories, categoryId]);
   return (
     <Card flush role="navigation" aria-label={t('categories.title')} style={styles.card}>
-      <FlatList
-        data={branches}
-        initialNumToRender={16}
-        contentContainerStyle={styles.branches}
-        ListHeaderComponent={
-          <Branch name={words.allProducts} isCurrent={!categoryId} onPress={() => onChoose()} />
-        }
-        renderItem={({ item }) => (
+      <ScrollView nestedScrollEnabled contentContainerStyle={styles.branches}>
+        <Branch name={words.allProducts} isCurrent={!categoryId} onPress={() => onChoose()} />
+        {branches.slice(0, shown).map((category) => (
           <Branch
-            name={nameOf(item)}
-            count={item.productCount}
-            depth={item.depth}
-            isCurrent={item.id === categoryId}
-            onPress={() => onChoose(item.id)}
+            key={category.id}
+            name={nameOf(category)}
+            count={category.productCount}
+            depth={category.depth}
+            isCurrent={category.id === categoryId}
+            onPress={() => onChoose(category.id)}
+          />
+        ))}
+        {branches.length > shown && (
+          <Button
+            small
+            variant="ghost"
+            label={t('categories.more')}
+            onPress={() => setShown(shown + BRANCHES_AT_ONCE)}
           />
         )}
-      />
+      </ScrollView>
     </Card>
   );
 }

@@ -1,71 +1,100 @@
 import { dotted, nextChangeText } from '@lukluk/domain/catalog/wording';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useRememberShop } from '../../services/catalog';
 import { useLanguage } from '../../stores/preferences';
-import { Badge, Card, makeStyles, Picture, Row, ShopTheme, Stack, Text } from '../kit';
-import { BrandBand } from './BrandBand';
+import { Badge, Card, makeStyles, Row, ShopTheme, Stack, Text } from '../kit';
 import { useOpeningStatus } from './hooks';
 import { OpenBadge } from './OpenBadge';
 import { ShopLogo } from './ShopLogo';
+import { Signboard } from './Signboard';
 
-function Cover({ shop }) {
-  const styles = useStyles();
+const COVER_SHARE = 0.36;
+
+function ShopLink({ shop, ...card }) {
+  const rememberShop = useRememberShop();
+  const to = { screen: 'Shop', params: { slug: shop.slug } };
+  return <Card flush to={to} onPress={() => rememberShop(shop)} {...card} />;
+}
+
+function About({ shop: { town, tagline } }) {
+  if (!town && !tagline) return null;
   return (
-    <ShopTheme shop={shop}>
-      <BrandBand style={styles.cover}>
-        {shop.coverUrl && <Picture url={shop.coverUrl} style={StyleSheet.absoluteFill} />}
-      </BrandBand>
-    </ShopTheme>
+    <Text variant="small" color="muted" numberOfLines={1}>
+      {dotted(town, tagline)}
+    </Text>
+  );
+}
+
+function DealCount({ shop: { activeDeals: count } }) {
+  const { t } = useTranslation('storefront');
+  return count > 0 && <Badge tone="dealSoft" icon="pricetag" label={t('shop.deals', { count })} />;
+}
+
+function Status({ shop, children }) {
+  const styles = useStyles();
+  const status = useOpeningStatus(shop);
+  return (
+    <Row style={styles.status}>
+      <OpenBadge status={status} />
+      <Text variant="small" color="muted" grow>
+        {nextChangeText(useLanguage(), status)}
+      </Text>
+      {children}
+    </Row>
   );
 }
 
 /** A link to a shop, with its live status. */
-export function ShopCard({ shop, showsCover, style }) {
-  const { t } = useTranslation('storefront');
+export function ShopCard({ shop, style }) {
   const styles = useStyles();
-  const rememberShop = useRememberShop();
-  const status = useOpeningStatus(shop);
-  const nextChange = nextChangeText(useLanguage(), status);
-  const about = dotted(shop.town, shop.tagline);
   return (
-    <Card
-      flush
-      to={{ screen: 'Shop', params: { slug: shop.slug } }}
-      onPress={() => rememberShop(shop)}
-      style={style}
-    >
-      {showsCover && <Cover shop={shop} />}
-      <Row gap="md" style={styles.body}>
+    <ShopLink shop={shop} style={style}>
+      <Row gap="md" style={styles.compact}>
         <ShopLogo shop={shop} size={60} />
         <Stack gap="xxs" grow>
           <Row>
             <Text variant="subheading" numberOfLines={2} grow>
               {shop.name}
             </Text>
-            {shop.activeDeals > 0 && (
-              <Badge tone="dealSoft" label={t('shop.deals', { count: shop.activeDeals })} />
-            )}
+            <DealCount shop={shop} />
           </Row>
-          {about ? (
-            <Text variant="small" color="muted" numberOfLines={1}>
-              {about}
-            </Text>
-          ) : null}
-          <Row style={styles.status}>
-            <OpenBadge status={status} />
-            <Text variant="small" color="muted" grow>
-              {nextChange}
-            </Text>
-          </Row>
+          <About shop={shop} />
+          <Status shop={shop} />
         </Stack>
       </Row>
-    </Card>
+    </ShopLink>
+  );
+}
+
+/** The same under the shop's own signboard, for a wide window. */
+export function LargeShopCard({ shop, style }) {
+  const styles = useStyles();
+  return (
+    <ShopLink shop={shop} style={style}>
+      <ShopTheme shop={shop}>
+        <Signboard shop={shop} coverShare={COVER_SHARE} coverSize="card">
+          <Row gap="md" style={[styles.sign, shop.coverUrl && styles.clearOfCover]}>
+            <ShopLogo shop={shop} size={60} onBrand />
+            <Text variant="price" color="onBrand" numberOfLines={2} grow>
+              {shop.name}
+            </Text>
+          </Row>
+        </Signboard>
+      </ShopTheme>
+      <Stack gap="xs" justify="center" style={styles.facts}>
+        <About shop={shop} />
+        <Status shop={shop}>
+          <DealCount shop={shop} />
+        </Status>
+      </Stack>
+    </ShopLink>
   );
 }
 
 const useStyles = makeStyles(({ space }) => ({
-  cover: { height: 96 },
-  body: { padding: space.md },
+  compact: { padding: space.md },
   status: { marginTop: space.xxs },
+  sign: { padding: space.lg },
+  clearOfCover: { width: `${(1 - COVER_SHARE) * 100}%`, paddingRight: 0 },
+  facts: { flexGrow: 1, paddingHorizontal: space.lg, paddingVertical: space.md },
 }));

@@ -24,7 +24,7 @@ export function DeliveryMethods({ shop }) {
           <ListRow
             key={method}
             icon={DELIVERY_ICONS[method]}
-            title={t(`delivery.${method}`, { ns: 'quotes' })}
+            title={t(`delivery.${method}`)}
             subtitle={note}
             trailing={
               <Text variant="label">

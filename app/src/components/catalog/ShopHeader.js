@@ -1,22 +1,12 @@
 import { SHOP_HEADER } from '@lukluk/domain/catalog/layout';
 import { dotted } from '@lukluk/domain/catalog/wording';
-import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
-import {
-  BackButton,
-  Content,
-  makeStyles,
-  Picture,
-  Row,
-  Stack,
-  Text,
-  useLayout,
-  useTheme,
-} from '../kit';
-import { BrandBand, LEFT_TO_RIGHT } from './BrandBand';
+import { BackButton, Content, makeStyles, Picture, Row, Stack, Text, useLayout } from '../kit';
+import { BrandBand } from './BrandBand';
 import { ShopActions } from './ShopActions';
 import { ShopHours } from './ShopHours';
 import { ShopLogo } from './ShopLogo';
+import { Signboard } from './Signboard';
 
 const { narrow, wide } = SHOP_HEADER;
 
@@ -64,23 +54,11 @@ function NarrowHeader({ shop, hasButtons }) {
 }
 
 function WideHeader({ shop, hasButtons }) {
-  const { colors } = useTheme();
   const styles = useStyles();
   const { contentWidth } = useLayout();
-  const Ground = shop.coverUrl ? View : BrandBand;
   const clearOfCover = shop.coverUrl && { maxWidth: contentWidth * (1 - wide.coverShare) };
   return (
-    <Ground style={styles.solid}>
-      {shop.coverUrl && (
-        <View style={styles.coverBeside}>
-          <Picture url={shop.coverUrl} size="screen" style={StyleSheet.absoluteFill} />
-          <LinearGradient
-            colors={[colors.brand, `${colors.brand}00`]}
-            {...LEFT_TO_RIGHT}
-            style={styles.fade}
-          />
-        </View>
-      )}
+    <Signboard shop={shop} coverShare={wide.coverShare} coverSize="screen">
       <Content style={[styles.wide, shop.coverUrl && styles.wideWithCover]}>
         <Row gap="lg" grow style={clearOfCover}>
           <ShopLogo shop={shop} size={wide.logo} onBrand />
@@ -91,7 +69,7 @@ function WideHeader({ shop, hasButtons }) {
         </Row>
         {hasButtons && <ShopActions shop={shop} buttonStyle={shop.coverUrl && styles.overCover} />}
       </Content>
-    </Ground>
+    </Signboard>
   );
 }
 
@@ -105,19 +83,13 @@ export function ShopHeader({ shop, compact, hasButtons = true }) {
 }
 
 const useStyles = makeStyles(({ colors, space }) => ({
-  solid: { backgroundColor: colors.brand },
-  overCover: { backgroundColor: colors.brand },
+  overCover: {
+    backgroundColor: colors.brandGradient[1],
+    boxShadow: `0 0 0 1.5px ${colors.onBrand}`,
+  },
   coverAbove: { height: narrow.cover, marginBottom: space.sm },
   buttons: { paddingTop: space.sm, paddingHorizontal: space.lg },
   identity: { gap: space.xxs, padding: space.lg, paddingTop: space.sm, paddingBottom: space.xs },
-  coverBeside: {
-    position: 'absolute',
-    top: 0,
-    right: 0,
-    bottom: 0,
-    width: `${wide.coverShare * 100}%`,
-  },
-  fade: { width: `${wide.fadeShare * 100}%`, height: '100%' },
   wide: {
     minHeight: wide.height,
     flexDirection: 'row',

@@ -1,6 +1,6 @@
 import { columnsIn } from '@lukluk/domain/catalog/layout';
 import { useTranslation } from 'react-i18next';
-import { ShopCard } from '../../../components/catalog/ShopCard';
+import { LargeShopCard, ShopCard } from '../../../components/catalog/ShopCard';
 import { inRowsOf } from '../../../components/catalog/TileRow';
 import { TownChip } from '../../../components/catalog/TownChip';
 import {
@@ -38,6 +38,7 @@ export function HomeScreen({ navigation: { setParams }, route }) {
   const { town, open } = route.params ?? {};
   const { query, shops } = useShopList({ town, openOnly: Boolean(open) });
   const columns = columnsIn(contentWidth, SHOP_CARD);
+  const Card = isWide ? LargeShopCard : ShopCard;
   const townChip = <TownChip town={town} onChange={(chosen) => setParams({ town: chosen })} />;
 
   const header = (
@@ -67,12 +68,7 @@ export function HomeScreen({ navigation: { setParams }, route }) {
         renderItem={({ item }) => (
           <Row gap="md" align="stretch">
             {item.map((shop) => (
-              <ShopCard
-                key={shop.id}
-                shop={shop}
-                showsCover={isWide}
-                style={{ width: columns.width }}
-              />
+              <Card key={shop.id} shop={shop} style={{ width: columns.width }} />
             ))}
           </Row>
         )}
