@@ -1,0 +1,71 @@
+// Each takes a scene, makes something for a route to act on, and returns its path parameter or body.
+import { randomUUID } from 'node:crypto';
+import sharp from 'sharp';
+import sql from 'sql-template-tag';
+import { codeSentTo } from '../../../test/support/codes.js';
+import { addCategory, addProduct } from '../../../test/support/factories.js';
+import { lineFor, requestQuote, sendQuotation } from '../../../test/support/quotes.js';
+
+export const product = async ({ shop }) => ({ productId: (await addProduct(shop)).id });
+
+export const category = async ({ shop }) => ({ categoryId: (await addCategory(shop)).id });
+
+export const categoryOrder = async ({ shop }) => ({
+  body: { ids: [(await addCategory(shop)).id] },
+});
+
+export const invitee = () => ({ body: { inviteEmail: `${randomUUID()}@example.com` } });
+
+const invite = async (shop, body) => ({
+  membershipId: (await shop.owner.post(`${shop.path}/members`, body)).id,
+});
+
+export const member = ({ shop }) => invite(shop, invitee().body);
+
+export const invitation = ({ shop, shopper }) => invite(shop, { inviteEmail: shopper.user.email });
+
+export async function phoneCode({ server }, client) {
+  await client.post('/me/phone/code');
+  return { body: { code: codeSentTo(server.sms, client.user.phone) } };
+}
+
+export async function noShopOwned({ shop, otherShop }, client) {
+  const owned = [shop, otherShop].find(({ owner }) => owner === client);
+  if (owned) await client.delete(owned.path);
+}
+
+function upload(name, content) {
+  const body = new FormData();
+  body.set('file', new Blob([content]), name);
+  return { body };
+}
+
+export async function picture() {
+  const create = { width: 8, height: 8, channels: 3, background: 'teal' };
+  return upload('logo.png', await sharp({ create }).png().toBuffer());
+}
+
+export const jobSettings = ({ shop }) => ({ body: { businessId: shop.id, direction: 'en-fr' } });
+
+export const job = ({ server, shop }) =>
+  server.db.row(sql`
+    insert into translation_jobs (business_id, direction, scope, status)
+    values (${shop.id}, 'en-fr', 'missing', 'done') returning id as job_id`);
+
+export async function cart({ shop }) {
+  const lines = [lineFor(await addProduct(shop))];
+  return { body: { businessId: shop.id, deliveryMethod: 'collection', lines } };
+}
+
+const sendRequest = async ({ shop, shopper }) =>
+  requestQuote(shopper, shop, [lineFor(await addProduct(shop))]);
+
+export async function waitingRequest(scene) {
+  const { id, lines } = await sendRequest(scene);
+  return { requestId: id, body: { lines, validUntil: '2099-01-01' } };
+}
+
+export async function quotedRequest(scene) {
+  const { id, quotation } = await sendQuotation(scene.shop, await sendRequest(scene));
+  return { requestId: id, body: { revision: quotation.revision } };
+}

@@ -1,0 +1,70 @@
+// Who may call each route that is not public. It is written out from the rules: taking it
+// from the endpoints' own `access`, or from PERMISSIONS, would only prove them equal to themselves.
+import * as given from './subjects.js';
+
+const OWNER = ['owner'];
+const MANAGERS = ['manager', ...OWNER];
+const MEMBERS = ['staff', ...MANAGERS];
+/** The one user whose request, comparison or invitation it is. */
+const SHOPPER = ['shopper'];
+const SIGNED_IN = ['stranger', 'otherOwner', 'disabled', ...SHOPPER, ...MEMBERS];
+
+const body = (fields) => () => ({ body: fields });
+
+/** Each row is who is let in, then what makes a call that succeeds for them. */
+export const PERMISSION_TABLE = {
+  'POST /auth/sign-out': [SIGNED_IN],
+  'GET /me': [SIGNED_IN],
+  'PATCH /me': [SIGNED_IN],
+  'DELETE /me': [SIGNED_IN, given.noShopOwned],
+  'PUT /me/password': [SIGNED_IN, body({ password: 'kava at sunset' })],
+  'POST /me/phone/code': [SIGNED_IN],
+  'POST /me/phone/confirm': [SIGNED_IN, given.phoneCode],
+
+  'GET /me/businesses': [SIGNED_IN],
+  'POST /businesses': [SIGNED_IN, body({ name: 'Coral Builders' })],
+  'GET /businesses/:businessId': [MEMBERS],
+  'PATCH /businesses/:businessId': [MANAGERS],
+  'DELETE /businesses/:businessId': [OWNER],
+  'PUT /businesses/:businessId/delivery-options': [MANAGERS, body({ items: [] })],
+  'GET /businesses/:businessId/dashboard': [MEMBERS],
+
+  'GET /businesses/:businessId/members': [MANAGERS],
+  'POST /businesses/:businessId/members': [MANAGERS, given.invitee],
+  'PATCH /businesses/:businessId/members/:membershipId': [MANAGERS, given.member],
+  'DELETE /businesses/:businessId/members/:membershipId': [MANAGERS, given.member],
+  'GET /me/invitations': [SIGNED_IN],
+  'POST /invitations/:membershipId/accept': [SHOPPER, given.invitation],
+  'POST /invitations/:membershipId/decline': [SHOPPER, given.invitation],
+
+  'GET /businesses/:businessId/products': [MEMBERS],
+  'POST /businesses/:businessId/products': [MEMBERS, body({ nameEn: 'Saw', priceVt: 900 })],
+  'GET /businesses/:businessId/products/:productId': [MEMBERS, given.product],
+  'PATCH /businesses/:businessId/products/:productId': [MEMBERS, given.product],
+  'DELETE /businesses/:businessId/products/:productId': [MEMBERS, given.product],
+  'GET /businesses/:businessId/categories': [MEMBERS],
+  'POST /businesses/:businessId/categories': [MEMBERS, body({ nameEn: 'Tools' })],
+  'PATCH /businesses/:businessId/categories/:categoryId': [MEMBERS, given.category],
+  'DELETE /businesses/:businessId/categories/:categoryId': [MEMBERS, given.category],
+  'PUT /businesses/:businessId/category-order': [MEMBERS, given.categoryOrder],
+  'POST /media': [['otherOwner', ...MEMBERS], given.picture],
+
+  'POST /translation-jobs': [MANAGERS, given.jobSettings],
+  'GET /businesses/:businessId/translation-jobs': [MANAGERS],
+  'GET /translation-jobs/:jobId': [MANAGERS, given.job],
+  'POST /translation-jobs/:jobId/cancel': [MANAGERS, given.job],
+  'GET /translation-jobs/:jobId/failed-products': [MANAGERS, given.job],
+  'POST /translation-jobs/:jobId/retry': [MANAGERS, given.job],
+
+  'POST /quote-requests': [SIGNED_IN, given.cart],
+  'GET /quote-requests': [SIGNED_IN],
+  'GET /me/unread-quotes': [SIGNED_IN],
+  'GET /businesses/:businessId/quote-requests': [MEMBERS],
+  'GET /quote-requests/:requestId': [[...SHOPPER, ...MEMBERS], given.quotedRequest],
+  'GET /quote-requests/:requestId/pdf': [[...SHOPPER, ...MEMBERS], given.quotedRequest],
+  'POST /quote-requests/:requestId/quotation': [MANAGERS, given.waitingRequest],
+  'POST /quote-requests/:requestId/read': [SHOPPER, given.quotedRequest],
+  'POST /quote-requests/:requestId/accept': [SHOPPER, given.quotedRequest],
+  'POST /quote-requests/:requestId/decline': [SHOPPER, given.quotedRequest],
+  'POST /quote-requests/:requestId/cancel': [SHOPPER, given.waitingRequest],
+};
