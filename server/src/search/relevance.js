@@ -9,40 +9,45 @@ const RANK_WIDTH = 2 ** 32;
 
 const positionSchema = z.object({ key: z.string().regex(/^\d{1,11}$/), id });
 
+const startOf = (rank) => raw(`${rank * RANK_WIDTH}::bigint`);
+
+const firstCase = (cases) =>
+  cases.length === 0 ? startOf(0) : sql`case ${join(cases, ' ')} else ${startOf(cases.length)} end`;
+
+/**
+ * A walk covers one rank: the best that has any products and that the cursor has not passed. This
+ * is its first key, or null if it has so few that the sample has none and a walk would be wasted.
+ */
+const startOfWalk = (matches, position) =>
+  firstCase(
+    matches.map((match, rank) => {
+      const isAhead = position && sql`${opaque(position.key, 'bigint')} < ${startOf(rank + 1)}`;
+      return sql`
+        when ${every([isAhead, anyProduct(every([isSampled(), match]))])} then ${startOf(rank)}
+        when ${every([isAhead, anyProduct(match)])} then null`;
+    }),
+  );
+
 /** The order of the first of `ranks` that each product matches. Those that match none go last. */
 export function byRelevance(ranks = []) {
-  const { scan, ...order } = ordering({ keyType: 'bigint' });
-  const startOf = (rank) => raw(`${rank * RANK_WIDTH}::bigint`);
+  const { scan, direction, isAfter } = ordering({ keyType: 'bigint' });
   const matches = ranks.map(hasWords);
-
-  function startOfFirstRank(holds) {
-    if (ranks.length === 0) return startOf(0);
-    const cases = matches.map(
-      (match, rank) => sql`when ${holds(match, rank)} then ${startOf(rank)}`,
-    );
-    return sql`case ${join(cases, ' ')} else ${startOf(ranks.length)} end`;
-  }
-
+  const cases = matches.map((match, rank) => sql`when ${match} then ${startOf(rank)}`);
   return {
-    ...order,
-    key: sql`(${startOfFirstRank((match) => match)} + i.shuffle)`,
+    direction,
+    isAfter,
+    key: sql`(${firstCase(cases)} + i.shuffle)`,
     positionSchema,
-    // A walk covers one rank: the best that has any products and that the cursor has not passed.
     walk({ shopId, position }) {
-      const start = startOfFirstRank((match, rank) =>
-        every([
-          position && sql`${opaque(position.key, 'bigint')} < ${startOf(rank + 1)}`,
-          sql`(${anyProduct(every([isSampled(), match]))} or ${anyProduct(match)})`,
-        ]),
-      );
-      const inRank = position && {
-        ...position,
-        key: sql`(${position.key}::bigint - (select start from walked_rank))`,
+      const start = sql`(select start from walked_rank)`;
+      const range = {
+        shopId,
+        position: position && { key: sql`(${position.key}::bigint - ${start})`, id: position.id },
+        where: sql`${start} is not null`,
       };
       return sql`
-        with walked_rank as materialized (select ${start} as start)
-        select i.*, (select start from walked_rank) + shuffle as sort_key
-        ${scan('product_index i', sql`shuffle`, { shopId, position: inRank })}`;
+        with walked_rank as materialized (select ${startOfWalk(matches, position)} as start)
+        select i.*, ${start} + shuffle as sort_key ${scan('product_index i', sql`shuffle`, range)}`;
     },
   };
 }

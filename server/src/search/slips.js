@@ -27,29 +27,35 @@ function oneSlipFrom(word) {
   return spellings.filter(isLongEnough);
 }
 
-/** What a term may be a slip for, each as a list of words: the slip may be a missed space. */
+/** What a term may be a slip for: other `spellings`, or two `halves` if a space was missed. */
 function guessesAt(term) {
-  const spellings = new Set([...new Set([term, term.replace(/s$/, '')])].flatMap(oneSlipFrom));
+  const spellings = new Set(
+    oneSlipFrom(term).concat(term.endsWith('s') ? oneSlipFrom(term.slice(0, -1)) : []),
+  );
   spellings.delete(term);
-  return [
-    ...Array.from(spellings, (word) => [word]),
-    ...cutsOf(term).filter((halves) => halves.every(isLongEnough)),
-  ];
+  return { term, spellings, halves: cutsOf(term).filter((pair) => pair.every(isLongEnough)) };
 }
 
-/** Maps the terms of `text` to the known words that they may mean, unless `isSpeltRight`. */
+/** Maps the terms of `text` to lists of known words that they may mean, unless `isSpeltRight`. */
 async function findCorrections(db, text, isSpeltRight) {
-  const terms = termsOf(text).filter((term) => CORRECTABLE.test(term));
-  const guesses = terms.map(guessesAt);
+  const guesses = termsOf(text)
+    .filter((term) => CORRECTABLE.test(term))
+    .map(guessesAt);
+  if (guesses.length === 0) return new Map();
+
+  const guessed = guesses.map(({ spellings, halves }) => [...spellings, ...halves]).join();
   const rows = await db.rows(
     sql`
-      select word from known_words
-      where word = any (string_to_array(${opaque(guesses.join(), 'text')}, ',')) and not ${isSpeltRight}`,
+      select distinct word from known_words
+      where word = any (string_to_array(${opaque(guessed, 'text')}, ',')) and not ${isSpeltRight}`,
     { prepared: true },
   );
-  const known = new Set(rows.map(({ word }) => word));
-  const isKnown = (words) => words.every((word) => known.has(word));
-  const corrections = terms.map((term, at) => [term, guesses[at].filter(isKnown)]);
+  const known = rows.map(({ word }) => word);
+  const meaningsOf = ({ spellings, halves }) => [
+    ...known.filter((word) => spellings.has(word)).map((word) => [word]),
+    ...halves.filter((pair) => pair.every((word) => known.includes(word))),
+  ];
+  const corrections = guesses.map((guess) => [guess.term, meaningsOf(guess)]);
   return new Map(corrections.filter(([, meanings]) => meanings.length > 0));
 }
 
