@@ -4,8 +4,8 @@ import { pathOf } from '@lukluk/domain/api/endpoint';
 import { apiRoutes } from '@lukluk/server/features';
 import { wordListTranslator } from '../../../dev/standIns/wordList.js';
 import { startTestServer } from '../../../test/support/testServer.js';
-import { createScene } from './scene.js';
-import { PERMISSION_TABLE } from './table.js';
+import { createScene } from '../../../test/support/permissions/scene.js';
+import { PERMISSION_TABLE } from '../../../test/support/permissions/table.js';
 
 const server = await startTestServer({ translator: wordListTranslator });
 after(() => server.stop());
@@ -23,7 +23,7 @@ async function statusOf(client, signature, { body, ...params }) {
   return String(response.status);
 }
 
-test('every route that is not public has a row in table.js, and no other has', () => {
+test('every route that is not public has a row in PERMISSION_TABLE, and no other has', () => {
   const guarded = apiRoutes(server.services)
     .filter(({ endpoint }) => endpoint.access !== 'public')
     .map(({ endpoint }) => endpoint.signature);

@@ -3,5 +3,3 @@ export { NotFoundScreen as DealScreen } from '../../screens/app/NotFoundScreen';
 export { NotFoundScreen as DealPlannerScreen } from '../../screens/app/NotFoundScreen';
 export { NotFoundScreen as DealEditorScreen } from '../../screens/app/NotFoundScreen';
 export { NotFoundScreen as CatalogPreviewScreen } from '../../screens/app/NotFoundScreen';
-export { NotFoundScreen as AppearanceScreen } from '../../screens/app/NotFoundScreen';
-export { NotFoundScreen as ShareShopScreen } from '../../screens/app/NotFoundScreen';

@@ -58,4 +58,18 @@ export const accountsRoutes = [
     parent: 'More',
     access: 'manageStaff',
   },
+  {
+    name: 'Appearance',
+    path: '/business/:businessId/appearance',
+    screen: deferred('AppearanceScreen'),
+    parent: 'More',
+    access: 'editSettings',
+  },
+  {
+    name: 'ShareShop',
+    path: '/business/:businessId/share',
+    screen: deferred('ShareShopScreen'),
+    parent: 'More',
+    access: 'viewBusiness',
+  },
 ];

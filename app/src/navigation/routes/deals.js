@@ -29,18 +29,4 @@ export const dealsRoutes = [
     parent: 'DealPlanner',
     access: 'manageDeals',
   },
-  {
-    name: 'Appearance',
-    path: '/business/:businessId/appearance',
-    screen: deferred('AppearanceScreen'),
-    parent: 'More',
-    access: 'editSettings',
-  },
-  {
-    name: 'ShareShop',
-    path: '/business/:businessId/share',
-    screen: deferred('ShareShopScreen'),
-    parent: 'More',
-    access: 'viewBusiness',
-  },
 ];

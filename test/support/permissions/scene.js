@@ -1,4 +1,4 @@
-import { addMember, createShop, createUser } from '../../../test/support/factories.js';
+import { addMember, createShop, createUser } from '../factories.js';
 
 /** A shop, and a client for each kind of person who might call about it. */
 export async function createScene(server) {

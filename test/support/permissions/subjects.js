@@ -2,9 +2,9 @@
 import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import sql from 'sql-template-tag';
-import { codeSentTo } from '../../../test/support/codes.js';
-import { addCategory, addProduct } from '../../../test/support/factories.js';
-import { lineFor, requestQuote, sendQuotation } from '../../../test/support/quotes.js';
+import { codeSentTo } from '../codes.js';
+import { addCategory, addProduct } from '../factories.js';
+import { lineFor, requestQuote, sendQuotation } from '../quotes.js';
 
 export const product = async ({ shop }) => ({ productId: (await addProduct(shop)).id });
 
