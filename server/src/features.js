@@ -12,6 +12,7 @@ import { mailLane } from './mail/mailQueue.js';
 import { matchingRoutes } from './matching/routes.js';
 import { mediaRoutes } from './media/routes.js';
 import { memberRoutes } from './members/routes.js';
+import { plannerRoutes } from './planner/routes.js';
 import { quoteRoutes } from './quotes/routes.js';
 import { searchRoutes } from './search/routes.js';
 import { sharingRoutes } from './sharing/routes.js';
@@ -29,6 +30,7 @@ export const apiRoutes = (services) =>
     businessRoutes,
     memberRoutes,
     inventoryRoutes,
+    plannerRoutes,
     mediaRoutes,
     importRoutes,
     translationRoutes,

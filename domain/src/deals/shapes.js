@@ -1,0 +1,39 @@
+import { z } from 'zod';
+import { shopShape } from '../catalog/shapes.js';
+
+const optionalText = z.string().nullable();
+
+export const dealContentShape = z.object({
+  id: z.string(),
+  businessId: z.string(),
+  title: z.string(),
+  titleFr: optionalText,
+  description: z.string(),
+  descriptionFr: optionalText,
+  imageUrl: optionalText,
+  startsAt: z.string(),
+  endsAt: z.string(),
+  percentOff: z.number().nullable(),
+});
+
+/** A live deal as shoppers get it. `productCount` counts its listed products. */
+export const dealShape = dealContentShape.extend({
+  productCount: z.number(),
+  shop: shopShape.pick({
+    id: true,
+    slug: true,
+    name: true,
+    town: true,
+    logoUrl: true,
+    themeColor: true,
+    timezone: true,
+  }),
+});
+
+/** What a deal's address gives. Of an ended deal, only enough to say so and lead to its shop. */
+export const sharedDealShape = z.discriminatedUnion('phase', [
+  dealShape.extend({ phase: z.literal('live') }),
+  dealShape
+    .pick({ id: true, title: true, titleFr: true, endsAt: true, shop: true })
+    .extend({ phase: z.literal('ended') }),
+]);
