@@ -1,0 +1,74 @@
+// Which lines of a comparison's requests share a row. A row holds at most one line of each request.
+import { fold } from '../text/fold.js';
+
+/** Orders ids, which are decimal text, from the oldest. */
+export const byAge = (a, b) => a.length - b.length || Number(a > b) - Number(a < b);
+
+export const newRow = (lineIds) => ({
+  lineIds,
+  sameAmountLineIds: [],
+  unlikeLineIds: [],
+  dropped: false,
+});
+
+/** The row with only the lines that `isKept`. */
+export const keepLines = (row, isKept) => ({
+  lineIds: row.lineIds.filter(isKept),
+  sameAmountLineIds: row.sameAmountLineIds.filter(isKept),
+  unlikeLineIds: row.unlikeLineIds,
+  dropped: row.dropped,
+});
+
+export const requestIdsByLine = (requests) =>
+  new Map(requests.flatMap(({ id, lines }) => lines.map((line) => [line.id, id])));
+
+// A space between digits stays, since "1 1/2" is not "11/2".
+const plainName = (name) =>
+  fold(name)
+    .toLowerCase()
+    .replace(/\s+/g, ' ')
+    .replace(/(?<!\d) | (?!\d)/g, '');
+
+const namesOf = ({ nameEn, nameFr }) => [nameEn, nameFr].filter(Boolean);
+
+function placeByName(rows, lines, requestIdOf) {
+  const rowOfLine = new Map(rows.flatMap((row) => row.lineIds.map((lineId) => [lineId, row])));
+  const rowsByName = new Map();
+
+  function place(line, names) {
+    const hasRoom = ({ lineIds }) =>
+      lineIds.every((lineId) => requestIdOf.get(lineId) !== requestIdOf.get(line.id));
+    const row = names.flatMap((name) => rowsByName.get(name) ?? []).find(hasRoom) ?? newRow([]);
+    if (row.lineIds.length === 0) rows.push(row);
+    row.lineIds.push(line.id);
+    return row;
+  }
+
+  // Placed lines go first, then those in two languages, which join an English name to a French one.
+  const turn = (line) => (rowOfLine.has(line.id) ? 0 : 3 - namesOf(line).length);
+  for (const line of lines.sort((a, b) => turn(a) - turn(b) || byAge(a.id, b.id))) {
+    const names = namesOf(line).map(plainName);
+    const row = rowOfLine.get(line.id) ?? place(line, names);
+    for (const name of names) {
+      const namesakes = rowsByName.get(name) ?? [];
+      if (!namesakes.includes(row)) rowsByName.set(name, [...namesakes, row]);
+    }
+  }
+}
+
+/**
+ * Rows that hold each line of `requests` once. Lines stay where `rows` put them; any other joins a
+ * line whose name is equal but for case, accents and spacing, or starts a row.
+ */
+export function arrangeRows({ requests, rows: stored }) {
+  const requestIdOf = requestIdsByLine(requests);
+  const rows = stored.map((row) => keepLines(row, (lineId) => requestIdOf.has(lineId)));
+  if (rows.flatMap(({ lineIds }) => lineIds).length < requestIdOf.size) {
+    const lines = requests.flatMap((request) => request.lines);
+    placeByName(rows, lines, requestIdOf);
+  }
+  for (const { lineIds } of rows) lineIds.sort(byAge);
+  return rows
+    .filter(({ lineIds }) => lineIds.length > 0)
+    .sort((a, b) => byAge(a.lineIds[0], b.lineIds[0]));
+}

@@ -1,0 +1,47 @@
+import { z } from 'zod';
+import { endpoint } from '../api/endpoint.js';
+import { pageOf, pageQuery } from '../api/paging.js';
+import { requestShape } from '../quotes/shapes.js';
+import { askedShops, choice, comparisonChanges, newComparison, rowEdits } from './inputs.js';
+import { comparisonShape, comparisonSummaryShape } from './shapes.js';
+
+const ownComparison = { access: 'user', reply: comparisonShape };
+
+export const listComparisons = endpoint('GET /comparisons', {
+  access: 'user',
+  query: pageQuery(),
+  reply: pageOf(comparisonSummaryShape),
+});
+
+export const createComparison = endpoint('POST /comparisons', {
+  ...ownComparison,
+  body: newComparison,
+  status: 201,
+});
+
+/** Sends a request to each of several shops. One request alone makes no comparison. */
+export const askShops = endpoint('POST /comparisons/ask', {
+  access: 'user',
+  body: askedShops,
+  reply: z.object({ comparisonId: z.string().nullable(), requests: z.array(requestShape) }),
+  status: 201,
+});
+
+export const getComparison = endpoint('GET /comparisons/:comparisonId', ownComparison);
+
+export const updateComparison = endpoint('PATCH /comparisons/:comparisonId', {
+  ...ownComparison,
+  body: comparisonChanges,
+});
+
+export const rearrangeComparison = endpoint('POST /comparisons/:comparisonId/row-edits', {
+  ...ownComparison,
+  body: rowEdits,
+});
+
+export const acceptOffer = endpoint('POST /comparisons/:comparisonId/accept', {
+  ...ownComparison,
+  body: choice,
+});
+
+export const deleteComparison = endpoint('DELETE /comparisons/:comparisonId', { access: 'user' });

@@ -1,0 +1,64 @@
+import { z } from 'zod';
+import { newRequest, revision } from '../quotes/inputs.js';
+import { MAX_REQUEST_LINES } from '../quotes/limits.js';
+import { changesTo, fault, id, requiredText, text } from '../validation/fields.js';
+import { MAX_COMPARISON_NAME_LENGTH, MAX_OFFERS, MIN_OFFERS } from './limits.js';
+
+const areDistinct = (values) => new Set(values).size === values.length;
+const repeated = fault('invalid', 'must not name the same one twice');
+
+const someRequestIds = z.array(id).max(MAX_OFFERS).refine(areDistinct, repeated);
+const requestIds = someRequestIds.min(MIN_OFFERS);
+const optionalName = text(MAX_COMPARISON_NAME_LENGTH).optional();
+
+export const comparisonName = z.object({ name: requiredText(MAX_COMPARISON_NAME_LENGTH) });
+
+export const newComparison = z.object({ name: optionalName, requestIds });
+
+export const comparisonChanges = changesTo({ ...comparisonName.shape, requestIds });
+
+const edit = (type, fields) => z.object({ type: z.literal(type), lineId: id, ...fields });
+
+const rowEdit = z.discriminatedUnion('type', [
+  edit('pair', { otherLineId: id }),
+  edit('unpair'),
+  edit('keepApart', { otherLineId: id }),
+  edit('setDropped', { dropped: z.boolean() }),
+  edit('setSameAmount', { sameAmount: z.boolean() }),
+]);
+
+export const rowEdits = z.object({ edits: z.array(rowEdit).min(1).max(MAX_REQUEST_LINES) });
+
+export const choice = z.object({ requestId: id, revision, closeOthers: z.boolean().default(true) });
+
+/** A request, and for each of its lines the position of the item that it stands for. */
+const ask = z
+  .object({
+    request: newRequest,
+    matches: z
+      .array(z.object({ item: z.int().nonnegative(), sameAmount: z.boolean().default(false) }))
+      .refine((matches) => areDistinct(matches.map(({ item }) => item)), repeated),
+  })
+  .refine(
+    ({ request, matches }) => matches.length === request.lines.length,
+    fault('invalid', 'must have one match for each line'),
+  );
+
+export const askedShops = z
+  .object({
+    asks: z
+      .array(ask)
+      .min(1)
+      .max(MAX_OFFERS)
+      .refine((asks) => areDistinct(asks.map(({ request }) => request.businessId)), repeated),
+    itemLineIds: z.array(id.nullable()).max(MAX_REQUEST_LINES),
+    // The new requests join a comparison, or start one with `requestIds`.
+    comparisonId: id.optional(),
+    requestIds: someRequestIds.default([]),
+    name: optionalName,
+  })
+  .refine(
+    ({ asks, itemLineIds }) =>
+      asks.every(({ matches }) => matches.every(({ item }) => item < itemLineIds.length)),
+    { path: ['itemLineIds'], ...fault('invalid', 'must have an entry for each item') },
+  );

@@ -1,0 +1,73 @@
+import { withVat } from '../money/vat.js';
+
+function supplyOf(quoted, wantedQty) {
+  if (!quoted) return 'unanswered';
+  if (!quoted.available) return 'unavailable';
+  return quoted.qty < wantedQty ? 'short' : 'full';
+}
+
+/**
+ * What one offer makes of one row. `supply` is 'full', 'short', 'unavailable', 'unanswered' or
+ * 'not_asked'. Quantities count the shop's own packs.
+ */
+function toCell({ request, line, quoted, sameAmount }, rowQty) {
+  const wantedQty = sameAmount ? line.qty : rowQty;
+  const isPriced = Boolean(quoted?.available);
+  return {
+    requestId: request.id,
+    line: line ?? null,
+    supply: line ? supplyOf(quoted, wantedQty) : 'not_asked',
+    sameAmount,
+    wantedQty,
+    suppliedQty: isPriced ? quoted.qty : 0,
+    unitPriceVt: isPriced ? quoted.unitPriceVt : null,
+    payableVt: isPriced ? withVat(quoted.unitPriceVt, request.shop) : null,
+    lowest: false,
+  };
+}
+
+// Priced for the whole amount, so that packs of different sizes compare fairly.
+const costOf = ({ payableVt, wantedQty }) => payableVt * wantedQty;
+
+function priceRow(row, entries, isOpen) {
+  const asked = entries.filter(({ line }) => line);
+  const inOwnUnits = asked.filter(({ sameAmount }) => !sameAmount);
+  const measured = inOwnUnits.length > 0 ? inOwnUnits : asked.slice(0, 1);
+  const wantedQty = Math.max(...measured.map(({ line }) => line.qty));
+  const cells = entries.map((entry) => toCell(entry, wantedQty));
+
+  const contending = cells.filter(({ requestId }) => isOpen(requestId));
+  const priced = contending.filter(({ suppliedQty }) => suppliedQty > 0);
+  const lowestCost = Math.min(...priced.map(costOf));
+  const pricesDiffer = priced.some((cell) => costOf(cell) > lowestCost);
+  for (const cell of priced) cell.lowest = pricesDiffer && costOf(cell) === lowestCost;
+
+  const { name, nameEn, nameFr } = measured[0].line;
+  const differs = pricesDiffer || contending.some((cell) => cell.suppliedQty !== cell.wantedQty);
+  return { id: row.lineIds[0], name, nameEn, nameFr, wantedQty, differs, cells, ...row };
+}
+
+/** Arranged rows with their names, wanted quantities and a cell for each of `requests`, in turn. */
+export function priceRows(rows, requests, isOpen) {
+  const places = new Map();
+  requests.forEach(({ lines }, column) => {
+    lines.forEach(({ id }, position) => places.set(id, { column, position }));
+  });
+
+  return rows.map((row) => {
+    const entries = requests.map((request) => ({ request, sameAmount: false }));
+    for (const lineId of row.lineIds) {
+      const { column, position } = places.get(lineId);
+      const request = requests[column];
+      entries[column] = {
+        request,
+        sameAmount: row.sameAmountLineIds.includes(lineId),
+        line: request.lines[position],
+        quoted: request.quotation?.lines[position],
+      };
+    }
+    return priceRow(row, entries, isOpen);
+  });
+}
+
+export const cellOf = (row, requestId) => row.cells.find((cell) => cell.requestId === requestId);
