@@ -1,4 +1,4 @@
-export const MAX_PICTURE_BYTES = 10 * 1024 * 1024;
+export const MAX_PICTURE_MEGABYTES = 10;
 
 export const MAX_PICTURE_MEGAPIXELS = 64;
 

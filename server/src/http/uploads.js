@@ -1,22 +1,17 @@
 import { promisify } from 'node:util';
-import { badRequest, tooLarge } from '@lukluk/domain/api/problem';
+import { badRequest } from '@lukluk/domain/api/problem';
+import { fileTooLarge, MEGABYTE } from '@lukluk/domain/api/uploads';
 import multer from 'multer';
 
-const FIELD_LIMITS = { fields: 10, fieldSize: 10_000, fieldNestingDepth: 0 };
+const PART_LIMITS = { files: 1, fields: 10, fieldSize: 10_000, fieldNestingDepth: 0 };
 
 /** The bytes of a multipart request's `file`. */
-export async function receiveFile({ request, response }, maxBytes) {
-  const upload = multer({ limits: { ...FIELD_LIMITS, files: 1, fileSize: maxBytes } });
-  try {
-    await promisify(upload.single('file'))(request, response);
-  } catch (error) {
-    if (error.code !== 'LIMIT_FILE_SIZE') {
-      throw badRequest('unreadable_request', `The upload cannot be read: ${error.message}`);
-    }
-    const maxMegabytes = maxBytes / 2 ** 20;
-    throw tooLarge('file_too_large', `The file is over ${maxMegabytes} MB.`, { maxMegabytes });
-  }
-  if (!request.file)
-    throw badRequest('file_required', 'Send the file as the multipart part "file".');
+export async function receiveFile({ request, response }, maxMegabytes) {
+  const upload = multer({ limits: { ...PART_LIMITS, fileSize: maxMegabytes * MEGABYTE } });
+  await promisify(upload.single('file'))(request, response).catch((error) => {
+    if (error.code === 'LIMIT_FILE_SIZE') throw fileTooLarge(maxMegabytes);
+    throw badRequest('unreadable_request', `The upload cannot be read: ${error.message}`);
+  });
+  if (!request.file) throw badRequest('file_required', 'Send a multipart form with a "file".');
   return request.file.buffer;
 }

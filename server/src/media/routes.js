@@ -1,5 +1,5 @@
 import { uploadPicture } from '@lukluk/domain/media/endpoints';
-import { MAX_PICTURE_BYTES } from '@lukluk/domain/media/pictures';
+import { MAX_PICTURE_MEGABYTES } from '@lukluk/domain/media/pictures';
 import sql from 'sql-template-tag';
 import { route } from '../http/route.js';
 import { receiveFile } from '../http/uploads.js';
@@ -17,7 +17,7 @@ export function mediaRoutes({ db, rateLimits, settings }) {
 
   async function upload(call) {
     await rateLimits.spend(UPLOADS_PER_USER, call.user.id);
-    const bytes = await receiveFile(call, MAX_PICTURE_BYTES);
+    const bytes = await receiveFile(call, MAX_PICTURE_MEGABYTES);
     return { url: await storePicture(settings.mediaDir, bytes) };
   }
 

@@ -1,0 +1,24 @@
+// A price list names a category by its path: "Tools > Saws".
+import { inTreeOrder } from '@lukluk/domain/catalog/categoryTree';
+import { nameIn } from '@lukluk/domain/text/languages';
+
+export const namesInPath = (path) =>
+  (path ?? '')
+    .split(/[>›]/)
+    .map((name) => name.trim())
+    .filter(Boolean);
+
+export const joinPath = (names) => names.filter(Boolean).join(' > ');
+
+/** Each category's `{ categoryEn, categoryFr }` paths, by its id. */
+export function pathsById(categories) {
+  const paths = new Map();
+  for (const category of inTreeOrder(categories)) {
+    const above = paths.get(category.parentId);
+    paths.set(category.id, {
+      categoryEn: joinPath([above?.categoryEn, nameIn('en', category)]),
+      categoryFr: joinPath([above?.categoryFr, nameIn('fr', category)]),
+    });
+  }
+  return paths;
+}
