@@ -1,0 +1,41 @@
+import { z } from 'zod';
+import { endpoint } from '../api/endpoint.js';
+import { pageOf } from '../api/paging.js';
+import { shopShape, shopSummaryShape } from '../catalog/shapes.js';
+import { MAX_OFFERS } from '../comparisons/limits.js';
+import { MAX_ITEM_NAME_LENGTH, MAX_REQUEST_LINES } from '../quotes/limits.js';
+import { id, text } from '../validation/fields.js';
+import { FITS } from './fits.js';
+
+const itemName = text(MAX_ITEM_NAME_LENGTH).nullish();
+const shopIds = z.array(id).max(MAX_OFFERS).default([]);
+
+const matchShape = z.object({
+  productId: z.string(),
+  nameEn: z.string().nullable(),
+  nameFr: z.string().nullable(),
+  unitPriceVt: z.number(),
+  fit: z.enum(FITS),
+});
+
+const stockistShape = z.object({
+  shop: shopSummaryShape.extend(
+    shopShape.pick({ town: true, logoUrl: true, deliveryOptions: true }).shape,
+  ),
+  // For each item, the shop's likeliest products in stock, the best first.
+  matches: z.array(z.array(matchShape)),
+});
+
+/** The shops that seem to stock the most of `items`. A POST, since a list outgrows an address. */
+export const findStockists = endpoint('POST /stockists', {
+  access: 'user',
+  body: z.object({
+    items: z
+      .array(z.object({ nameEn: itemName, nameFr: itemName }))
+      .min(1)
+      .max(MAX_REQUEST_LINES),
+    exceptShopIds: shopIds,
+    includeShopIds: shopIds,
+  }),
+  reply: pageOf(stockistShape),
+});

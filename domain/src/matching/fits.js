@@ -1,0 +1,10 @@
+/**
+ * How well a product fits an item, from the best. Sizes and numbers agree in the first two, but a
+ * likely one has a word that may make it another thing. Only a sure one is ever preselected.
+ */
+export const FITS = ['sure', 'likely', 'possible', 'other_size'];
+
+export const isCloseFit = (match) => match?.fit === 'sure' || match?.fit === 'likely';
+
+/** How many of the items a stockist seems to have. */
+export const countStocked = ({ matches }) => matches.filter(([best]) => isCloseFit(best)).length;
