@@ -1,0 +1,42 @@
+import { fileTooLarge, MEGABYTE } from '@lukluk/domain/api/uploads';
+import { exportProducts, importProducts } from '@lukluk/domain/imports/endpoints';
+import { MAX_IMPORT_MEGABYTES } from '@lukluk/domain/imports/priceLists';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useApi } from '../api/ApiContext';
+import { fileForm } from '../platform/fileForm';
+import { saveFile } from '../platform/saveFile';
+import { refreshBusiness } from './businesses';
+
+/** Sends `{ file, fields, defaultStock }`. The mutation also has the upload's `progress`. */
+export function useImport(businessId, { dryRun }) {
+  const api = useApi();
+  const client = useQueryClient();
+  const [progress, setProgress] = useState(0);
+  const mutation = useMutation({
+    async mutationFn({ file, fields, defaultStock }) {
+      if (file.size > MAX_IMPORT_MEGABYTES * MEGABYTE) throw fileTooLarge(MAX_IMPORT_MEGABYTES);
+      setProgress(0);
+      return api.call(importProducts, {
+        params: { businessId },
+        query: { dryRun, defaultStock, columns: fields?.join() },
+        body: await fileForm(file),
+        onProgress: setProgress,
+      });
+    },
+    // An import whose reply was lost may still have gone through.
+    onSettled() {
+      if (!dryRun) refreshBusiness(client, businessId);
+    },
+  });
+  return { ...mutation, progress };
+}
+
+/** Saves the shop's products as a file, in the language given to `mutate`. */
+export function useExport(businessId) {
+  const api = useApi();
+  return useMutation({
+    mutationFn: async (language) =>
+      saveFile(await api.download(exportProducts, { params: { businessId }, query: { language } })),
+  });
+}
