@@ -16,6 +16,9 @@ const hexColor = z
   )
   .transform((color) => `#${color.replace('#', '').replace(/^(.)(.)(.)$/, '$1$1$2$2$3$3')}`);
 
+/** A typed colour as it is stored, or undefined if it is not one. */
+export const readColor = (typed) => hexColor.safeParse(typed).data;
+
 const TYPED_RATE = /^\s*\d{1,3}([.,]\d{1,2})?\s*%?\s*$/;
 const readRate = (typed) => parseFloat(String(typed).replace(',', '.'));
 

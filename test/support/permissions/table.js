@@ -28,6 +28,7 @@ export const PERMISSION_TABLE = {
   'DELETE /businesses/:businessId': [OWNER],
   'PUT /businesses/:businessId/delivery-options': [MANAGERS, body({ items: [] })],
   'GET /businesses/:businessId/dashboard': [MEMBERS],
+  'GET /businesses/:businessId/poster': [MEMBERS],
 
   'GET /businesses/:businessId/members': [MANAGERS],
   'POST /businesses/:businessId/members': [MANAGERS, given.invitee],

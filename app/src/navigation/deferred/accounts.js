@@ -8,5 +8,5 @@ export { CreateShopScreen } from '../../screens/business/settings/CreateShopScre
 export { SettingsScreen } from '../../screens/business/settings/SettingsScreen';
 export { StaffScreen } from '../../screens/business/staff/StaffScreen';
 export { BusinessesScreen } from '../../screens/business/switcher/BusinessesScreen';
-export { NotFoundScreen as AppearanceScreen } from '../../screens/app/NotFoundScreen';
-export { NotFoundScreen as ShareShopScreen } from '../../screens/app/NotFoundScreen';
+export { AppearanceScreen } from '../../screens/business/appearance/AppearanceScreen';
+export { ShareShopScreen } from '../../screens/business/share/ShareShopScreen';

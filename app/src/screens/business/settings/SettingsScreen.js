@@ -3,8 +3,10 @@ import { can } from '@lukluk/domain/businesses/roles';
 import { businessChanges } from '@lukluk/domain/businesses/schemas';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Form, SubmitButton, SwitchField, TextField, useForm } from '../../../components/form';
+import { ColorField } from '../../../components/businesses/ColorField';
+import { Form, SubmitButton, SwitchField, useForm } from '../../../components/form';
 import { Card, Screen, Section, toast } from '../../../components/kit';
+import { PictureField } from '../../../components/media/PictureField';
 import { useBusiness, useUpdateBusiness } from '../../../services/businesses';
 import { DeleteShop } from './DeleteShop';
 import { DetailFields } from './DetailFields';
@@ -73,6 +75,7 @@ export function SettingsScreen({ route, navigation }) {
       <Form form={form} gap="xl">
         <Section title={t('details.title')}>
           <Card gap="lg">
+            <PictureField name="logoUrl" label={t('details.logo')} />
             <DetailFields />
           </Card>
         </Section>
@@ -87,7 +90,7 @@ export function SettingsScreen({ route, navigation }) {
         </Section>
         <Section title={t('settings.catalog')}>
           <Card gap="lg">
-            <TextField name="themeColor" label={t('settings.themeColor')} />
+            <ColorField name="themeColor" label={t('color.theme', { ns: 'appearance' })} />
             <SwitchField
               name="bilingual"
               label={t('settings.bilingual')}
