@@ -1,0 +1,65 @@
+import assert from 'node:assert/strict';
+import { after, describe, it } from 'node:test';
+import fc from 'fast-check';
+import Papa from 'papaparse';
+import { addCategory, addProduct, createShop } from '../../../test/support/factories.js';
+import { importFile, productTable } from '../../../test/support/priceLists.js';
+import { startTestServer } from '../../../test/support/testServer.js';
+
+const FIELDS = ['sku', 'nameEn', 'nameFr', 'descEn', 'priceVt', 'stock', 'visible'];
+
+const awkwardText = fc
+  .string({ unit: fc.constantFrom(...`=+-@'",;|\t\n aé0>`), minLength: 1 })
+  .filter((text) => text.trim() !== '');
+
+describe('an export', async () => {
+  const server = await startTestServer();
+  after(server.stop);
+  const shop = await createShop(server);
+
+  const tools = await addCategory(shop, { nameEn: '=Tools', nameFr: 'Outils' });
+  const wide = await addCategory(shop, { nameEn: 'Pipes > 50 mm', parentId: tools.id });
+  const products = [
+    { sku: '0042', nameEn: '=HYPERLINK("x")', nameFr: 'Thé', categoryId: wide.id, visible: false },
+    ...fc
+      .sample(awkwardText, { seed: 6, numRuns: 60 })
+      .map((text, index) => ({ sku: `-${index}`, nameEn: text, descEn: text })),
+  ];
+  for (const fields of products) await addProduct(shop, fields);
+
+  async function exported({ owner, path }, language) {
+    const response = await owner.send('GET', `${path}/export?language=${language}`);
+    assert.match(
+      response.headers.get('content-disposition'),
+      /^attachment; .*banyan-hardware.*\.csv/,
+    );
+    return Buffer.from(await response.arrayBuffer());
+  }
+
+  for (const language of ['en', 'fr']) {
+    it(`imports back unchanged, and rebuilds the products in another shop (${language})`, async () => {
+      const file = await exported(shop, language);
+      assert.equal((await importFile(shop, file)).unchanged, products.length);
+      const copy = await createShop(server);
+      await importFile(copy, file);
+      assert.deepEqual(await productTable(copy, ...FIELDS), await productTable(shop, ...FIELDS));
+    });
+
+    it(`has no cell that runs as a formula (${language})`, async () => {
+      const { data } = Papa.parse(String(await exported(shop, language)), { skipEmptyLines: true });
+      assert.equal(data.length, products.length + 1);
+      assert.deepEqual(
+        data.flat().filter((cell) => /^\s*[=+\-@]/.test(cell)),
+        [],
+      );
+    });
+  }
+
+  it('imports back unchanged when products share a name and have no SKU', async () => {
+    const untidy = await createShop(server);
+    await addProduct(untidy, { priceVt: 1, descEn: 'One\r\nTwo' });
+    await addProduct(untidy, { priceVt: 2 });
+    await addProduct(untidy, { priceVt: 3, sku: 'H' });
+    assert.equal((await importFile(untidy, await exported(untidy, 'en'))).unchanged, 3);
+  });
+});
