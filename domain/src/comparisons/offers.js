@@ -1,8 +1,11 @@
 import { sumOf } from '../money/amounts.js';
 import { withVat } from '../money/vat.js';
 import { cannotSupply } from '../quotes/states.js';
+import { shopDate } from '../time/shopTime.js';
 import { byAge } from './arrangement.js';
 import { cellOf } from './pricedRows.js';
+
+const DAY_MS = 86_400_000;
 
 /** Offers are listed in this order. The first two can still be accepted. */
 export const STANDINGS = ['complete', 'incomplete', 'waiting', 'closed'];
@@ -60,3 +63,7 @@ export const inOfferOrder = (a, b) =>
   STANDINGS.indexOf(a.standing) - STANDINGS.indexOf(b.standing) ||
   (a.totalVt ?? Number.MAX_VALUE) - (b.totalVt ?? Number.MAX_VALUE) ||
   byAge(a.requestId, b.requestId);
+
+/** The days after today on which an offer can be accepted, by its shop's calendar. */
+export const daysLeft = ({ quotation, shop }, now) =>
+  (Date.parse(quotation.validUntil) - Date.parse(shopDate(now, shop.timezone))) / DAY_MS;

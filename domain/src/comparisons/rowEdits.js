@@ -85,3 +85,31 @@ export function addMatchedLines(comparison, sent, itemLineIds) {
   }
   return union(rows, itemRows);
 }
+
+const repeats = (request, earlier) =>
+  request.businessId === earlier.businessId &&
+  request.lines.length === earlier.lines.length &&
+  request.lines.every(({ productId, name, qty }, position) => {
+    const before = earlier.lines[position];
+    return (
+      qty === before.qty && (productId ? productId === before.productId : name === before.name)
+    );
+  });
+
+/** The rows for other `requests`. One that repeats a request taken out inherits its places. */
+export function rowsAfterSwap(comparison, requests) {
+  const missingFrom = (list) => (request) => !list.some(({ id }) => id === request.id);
+  const removed = comparison.requests.filter(missingFrom(requests));
+  const heirs = new Map();
+  for (const added of requests.filter(missingFrom(comparison.requests))) {
+    const earlier = removed.find((request) => repeats(added, request));
+    earlier?.lines.forEach(({ id }, position) => heirs.set(id, added.lines[position].id));
+  }
+  const inherit = (lineIds) => lineIds.map((lineId) => heirs.get(lineId) ?? lineId);
+  return comparison.rows.map((row) => ({
+    ...row,
+    lineIds: inherit(row.lineIds),
+    sameAmountLineIds: inherit(row.sameAmountLineIds),
+    unlikeLineIds: inherit(row.unlikeLineIds),
+  }));
+}

@@ -1,4 +1,5 @@
 import { Problem } from '@lukluk/domain/api/problem';
+import { keyForShop } from '@lukluk/domain/comparisons/askPlans';
 import { MIN_OFFERS } from '@lukluk/domain/comparisons/limits';
 import { addMatchedLines } from '@lukluk/domain/comparisons/rowEdits';
 import sql from 'sql-template-tag';
@@ -21,7 +22,7 @@ async function findStart(tx, { shopperId, requestIds, idempotencyKey, ...named }
 async function sendEach(tx, { shopperId, asks, idempotencyKey: sharedKey }, context) {
   const sent = [];
   for (const { request: asked, matches } of asks) {
-    const idempotencyKey = sharedKey && `${sharedKey}/${asked.businessId}`;
+    const idempotencyKey = sharedKey && keyForShop(sharedKey, asked.businessId);
     try {
       const request = await createRequest(tx, { shopperId, asked, idempotencyKey }, context);
       sent.push({ request, matches });
@@ -43,12 +44,7 @@ export async function askShops(tx, input, context) {
 
   const added = sent.filter(({ request }) => !start.requests.some(({ id }) => id === request.id));
   const rows = addMatchedLines(start, added, itemLineIds);
-  const isAskedAgain = ({ state, businessId }) =>
-    state === 'expired' && added.some(({ request }) => request.businessId === businessId);
-  const requests = [
-    ...start.requests.filter((request) => !isAskedAgain(request)),
-    ...added.map(({ request }) => request),
-  ];
+  const requests = [...start.requests, ...added.map(({ request }) => request)];
 
   let comparisonId = start.id ?? null;
   if (comparisonId) await saveComparison(tx, start, { requests, rows });

@@ -1,7 +1,7 @@
 import { conflict, notFound } from '@lukluk/domain/api/problem';
 import { arrangeRows } from '@lukluk/domain/comparisons/arrangement';
 import { MAX_OFFERS } from '@lukluk/domain/comparisons/limits';
-import { editRows } from '@lukluk/domain/comparisons/rowEdits';
+import { editRows, rowsAfterSwap } from '@lukluk/domain/comparisons/rowEdits';
 import { nameIn } from '@lukluk/domain/text/languages';
 import pick from 'lodash/pick.js';
 import truncate from 'lodash/truncate.js';
@@ -79,7 +79,8 @@ export async function createComparison(tx, { shopperId, name, requestIds }, { no
 export async function updateComparison(tx, { name, version, ...which }, { now }) {
   const current = await lockComparison(tx, which, now);
   const requests = which.requestIds && (await requireOwnRequests(tx, which, now));
-  await saveComparison(tx, current, { name, version, requests });
+  const rows = requests && rowsAfterSwap(current, requests);
+  await saveComparison(tx, current, { name, version, requests, rows });
 }
 
 export async function rearrangeComparison(tx, { edits, ...which }, { now }) {

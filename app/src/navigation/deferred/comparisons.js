@@ -1,2 +1,2 @@
-export { NotFoundScreen as ComparisonScreen } from '../../screens/app/NotFoundScreen';
-export { NotFoundScreen as AskOtherShopsScreen } from '../../screens/app/NotFoundScreen';
+export { AskOtherShopsScreen } from '../../screens/shopper/ask/AskOtherShopsScreen';
+export { ComparisonScreen } from '../../screens/shopper/comparison/ComparisonScreen';

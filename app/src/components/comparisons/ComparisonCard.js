@@ -1,0 +1,51 @@
+import { stateAt } from '@lukluk/domain/quotes/states';
+import { useTranslation } from 'react-i18next';
+import { useServerNow } from '../../services/clock';
+import { ShopLogo } from '../catalog/ShopLogo';
+import { Badge, Card, Icon, Row, Stack, Text } from '../kit';
+
+function Progress({ requests }) {
+  const { t } = useTranslation('comparisons');
+  const now = useServerNow(requests.map(({ expiresAt }) => expiresAt));
+  const inState = (state) => requests.find((request) => stateAt(request, now) === state);
+  const chosen = inState('accepted');
+  if (chosen) return <Badge tone="success" icon="checkmark" label={t('youChose', chosen)} />;
+  if (!inState('quoted') && !inState('submitted')) return <Badge label={t('list.closed')} />;
+
+  const count = requests.filter(({ expiresAt }) => expiresAt).length;
+  return (
+    <Badge
+      tone={inState('submitted') ? 'warning' : 'info'}
+      label={t('replied', { count, total: requests.length })}
+    />
+  );
+}
+
+export function ComparisonCard({ comparison: { id, name, requests } }) {
+  const { t } = useTranslation('comparisons');
+  const unreadCount = requests.filter(({ unread }) => unread).length;
+  return (
+    <Card to={{ screen: 'Comparison', params: { comparisonId: id } }}>
+      <Row>
+        <Stack gap="none" grow>
+          <Text variant="subheading" numberOfLines={2}>
+            {name}
+          </Text>
+          <Text variant="small" color="muted" numberOfLines={1}>
+            {requests.map(({ shop }) => shop.name).join(', ')}
+          </Text>
+        </Stack>
+        {unreadCount > 0 && <Badge tone="brand" label={t('list.unread', { count: unreadCount })} />}
+        <Icon name="chevron-forward" size={18} color="muted" />
+      </Row>
+      <Row wrap justify="space-between">
+        <Row gap="xs" aria-hidden>
+          {requests.map((request) => (
+            <ShopLogo key={request.id} shop={request.shop} size={28} />
+          ))}
+        </Row>
+        <Progress requests={requests} />
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { useComparisons } from '../../services/comparisons';
+import { useRefreshOnFocus } from '../../services/queries';
+import { Button, ErrorNotice, Section } from '../kit';
+import { ComparisonCard } from './ComparisonCard';
+
+/** The shopper's latest comparisons, under a heading. With none, it draws nothing. */
+export function ComparisonList() {
+  const { t } = useTranslation('comparisons');
+  const query = useComparisons();
+  useRefreshOnFocus(query);
+  if (!query.data?.length) return null;
+  return (
+    <Section title={t('list.title')}>
+      {query.data.map((comparison) => (
+        <ComparisonCard key={comparison.id} comparison={comparison} />
+      ))}
+      {query.isFetchNextPageError && <ErrorNotice error={query.error} />}
+      {query.hasNextPage && (
+        <Button
+          small
+          needsNetwork
+          variant="ghost"
+          label={t('list.older')}
+          busy={query.isFetchingNextPage}
+          onPress={() => query.fetchNextPage()}
+        />
+      )}
+    </Section>
+  );
+}

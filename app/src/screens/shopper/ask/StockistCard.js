@@ -1,0 +1,39 @@
+import { dotted } from '@lukluk/domain/catalog/wording';
+import { estimateAt } from '@lukluk/domain/comparisons/askPlans';
+import { countStocked } from '@lukluk/domain/matching/fits';
+import { useTranslation } from 'react-i18next';
+import { ShopLogo } from '../../../components/catalog/ShopLogo';
+import { Badge, Card, Icon, Row, Stack, Text } from '../../../components/kit';
+
+export function StockistCard({ stockist, list, isTicked, ...props }) {
+  const { t } = useTranslation('comparisons');
+  const { shop } = stockist;
+  const [stocked, count] = [countStocked(stockist), list.items.length];
+  const estimate = stocked > 0 && t('ask.about', { total: estimateAt(stockist, list) });
+  return (
+    <Card role="checkbox" aria-checked={isTicked} highlighted={isTicked} {...props}>
+      <Row gap="md">
+        <ShopLogo shop={shop} />
+        <Stack gap="xxs" grow>
+          <Text variant="subheading">{shop.name}</Text>
+          <Text variant="small" color="muted">
+            {dotted(shop.town, estimate)}
+          </Text>
+          {stocked > 0 ? (
+            <Badge
+              tone={stocked === count ? 'success' : 'warning'}
+              label={t('ask.stocks', { stocked, count })}
+            />
+          ) : (
+            <Badge label={t('ask.stocksNone')} />
+          )}
+        </Stack>
+        <Icon
+          name={isTicked ? 'checkbox' : 'square-outline'}
+          size={24}
+          color={isTicked ? 'brandText' : 'muted'}
+        />
+      </Row>
+    </Card>
+  );
+}

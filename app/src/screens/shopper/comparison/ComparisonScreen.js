@@ -1,0 +1,79 @@
+import { dotted } from '@lukluk/domain/catalog/wording';
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PdfButton } from '../../../components/documents/PdfButton';
+import { hasContent, IconButton, QueryPlaceholder, Screen } from '../../../components/kit';
+import { useComparison, useMarkAllRead } from '../../../services/comparisons';
+import { useOnline } from '../../../services/connection';
+import { useRefreshOnFocus } from '../../../services/queries';
+import { AskAnotherButton } from './actions';
+import { CardsLayout } from './cards/CardsLayout';
+import { ComparisonContext, useJudged } from './ComparisonContext';
+import { useMatrixFits } from './matrix/grid';
+import { MatrixLayout } from './matrix/MatrixLayout';
+import { OpenSheet } from './sheets/OpenSheet';
+
+function useReadReceipts(requests) {
+  const { mutate: markAllRead } = useMarkAllRead();
+  const isOnline = useOnline();
+  const isReading = useIsFocused() && isOnline;
+  useEffect(() => {
+    const unread = requests.filter((request) => request.unread);
+    if (isReading && unread.length > 0) markAllRead(unread);
+  }, [isReading, markAllRead, requests]);
+}
+
+function Comparison({ query }) {
+  const { t } = useTranslation('comparisons');
+  const [sheet, setSheet] = useState(null);
+  const open = useCallback((name, props) => setSheet({ name, ...props }), []);
+  const comparison = useJudged(query.data, open);
+  const { id, name, itemCount, offers, requests, chosenRequestId } = comparison;
+  const isMatrix = useMatrixFits(offers.length);
+  const Layout = isMatrix ? MatrixLayout : CardsLayout;
+  useReadReceipts(requests);
+
+  const replyCount = offers.filter(({ quotation }) => quotation).length;
+  return (
+    <ComparisonContext value={comparison}>
+      <Screen
+        title={name}
+        subtitle={dotted(
+          t('items.count', { ns: 'quotes', count: itemCount }),
+          t('replied', { count: replyCount, total: offers.length }),
+        )}
+        width={isMatrix ? 'wide' : 'regular'}
+        scroll={false}
+        onRefresh={isMatrix ? query.refetch : undefined}
+        actions={
+          <>
+            {isMatrix && <AskAnotherButton />}
+            <PdfButton comparisonId={id} iconOnly={!isMatrix} />
+            <IconButton
+              icon="ellipsis-horizontal"
+              label={t('menu.title')}
+              onPress={() => open('menu')}
+            />
+          </>
+        }
+      >
+        {/* A choice starts the page afresh, at the top, where its outcome is. */}
+        <Layout key={chosenRequestId} query={query} />
+      </Screen>
+      {sheet && <OpenSheet {...sheet} onClose={() => setSheet(null)} />}
+    </ComparisonContext>
+  );
+}
+
+export function ComparisonScreen({ route }) {
+  const { t } = useTranslation('comparisons');
+  const query = useComparison(route.params.comparisonId);
+  useRefreshOnFocus(query);
+  if (hasContent(query)) return <Comparison query={query} />;
+  return (
+    <Screen title={t('title')}>
+      <QueryPlaceholder query={query} />
+    </Screen>
+  );
+}

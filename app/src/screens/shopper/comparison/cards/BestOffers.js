@@ -1,0 +1,67 @@
+import { useTranslation } from 'react-i18next';
+import { Card, IconButton, IconTile, OfflineReason, Row, Stack } from '../../../../components/kit';
+import { OfferButton } from '../actions';
+import { OfferBadges, Validity } from '../badges';
+import { useShownComparison } from '../ComparisonContext';
+import { OfferHeadline, OfferTerms } from '../offerParts';
+import { Verdict } from '../Verdict';
+
+const VERDICT_TILES = {
+  tie: { name: 'git-compare-outline', tone: 'info' },
+  none_complete: { name: 'alert-circle-outline', tone: 'warning' },
+  waiting: { name: 'hourglass-outline', tone: 'info' },
+  none_open: { name: 'time-outline', tone: 'neutral' },
+};
+
+function BestOffer({ offer, children }) {
+  const { t } = useTranslation('comparisons');
+  const { chosenRequestId, open } = useShownComparison();
+  const details = (
+    <IconButton
+      icon="chevron-forward"
+      color="muted"
+      label={t('offer.details', offer)}
+      onPress={() => open('offer', { requestId: offer.requestId })}
+    />
+  );
+  return (
+    <Card highlighted={!chosenRequestId}>
+      <Row wrap justify="space-between">
+        <OfferBadges offer={offer} />
+        <Validity offer={offer} />
+      </Row>
+      <OfferHeadline offer={offer} trailing={details} />
+      <Stack gap="xs">
+        {children}
+        <OfferTerms offer={offer} numberOfLines={3} />
+      </Stack>
+      <OfferButton offer={offer} />
+      {!chosenRequestId && <OfflineReason />}
+    </Card>
+  );
+}
+
+/** The verdict: on the best offer's card, or on one of its own where there is no single best. */
+export function BestOffers() {
+  const { verdict, offers, isBest } = useShownComparison();
+  const tile = VERDICT_TILES[verdict.code];
+  return (
+    <>
+      {tile && (
+        <Card>
+          <Row gap="md">
+            <IconTile size={44} {...tile} />
+            <Stack grow>
+              <Verdict />
+            </Stack>
+          </Row>
+        </Card>
+      )}
+      {offers.filter(isBest).map((offer) => (
+        <BestOffer key={offer.requestId} offer={offer}>
+          {!tile && <Verdict onCard />}
+        </BestOffer>
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import {
+  Content,
+  makeStyles,
+  OfflineReason,
+  RefreshFailure,
+  Text,
+  useRefresh,
+} from '../../../../components/kit';
+import { Choice } from '../Choice';
+import { useShownComparison } from '../ComparisonContext';
+import { useShownRows } from '../rowParts';
+import { SameItemPrompt } from '../SameItemPrompt';
+import { Caveats, Verdict } from '../Verdict';
+import { ShopsRow, SpokenShopsRow } from './headerRows';
+import { ItemRow } from './ItemRow';
+import { SummaryRows } from './SummaryRows';
+
+// With more rows than these, the totals under them are out of sight.
+const MOST_ROWS_ABOVE_TOTALS = 5;
+
+/** The comparison as a table, under a header that stays in view. */
+export function MatrixLayout({ query }) {
+  const { t } = useTranslation('comparisons');
+  const styles = useStyles();
+  const { chosenRequestId, itemCount } = useShownComparison();
+  const { rows, filter } = useShownRows();
+  const { pullControl } = useRefresh(query.refetch);
+  return (
+    <ScrollView stickyHeaderIndices={[1]} refreshControl={pullControl}>
+      <Content style={styles.above}>
+        <RefreshFailure query={query} />
+        {chosenRequestId && <Choice />}
+        <SameItemPrompt />
+        <Verdict />
+        <Caveats />
+      </Content>
+      <View>
+        <Content style={styles.header}>
+          <ShopsRow filter={filter} showsTotals={itemCount > MOST_ROWS_ABOVE_TOTALS} />
+        </Content>
+      </View>
+      <Content style={styles.body}>
+        <View role="table" aria-label={t('rows.title')}>
+          <SpokenShopsRow />
+          {rows.map((row) => (
+            <ItemRow key={row.id} row={row} />
+          ))}
+          <SummaryRows />
+        </View>
+        {rows.length === 0 && <Text color="muted">{t('rows.noDifferences')}</Text>}
+        <OfflineReason />
+      </Content>
+    </ScrollView>
+  );
+}
+
+const useStyles = makeStyles(({ colors, space }) => ({
+  above: { gap: space.md, paddingTop: space.xs, paddingBottom: space.md },
+  header: { backgroundColor: colors.ground },
+  body: { gap: space.md, paddingBottom: space.xl },
+}));

@@ -1,0 +1,72 @@
+import * as endpoints from '@lukluk/domain/comparisons/endpoints';
+import { markQuotationRead } from '@lukluk/domain/quotes/endpoints';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useApi } from '../api/ApiContext';
+import { useApiQuery, usePagedQuery } from './queries';
+import { QUOTES, useRefreshQuotes } from './quotes';
+
+const COMPARISONS = [...QUOTES, 'comparisons'];
+const COMPARISONS_PER_PAGE = 4;
+
+const comparisonKey = (comparisonId) => [...QUOTES, 'comparison', comparisonId];
+
+export const useComparisons = () =>
+  usePagedQuery(endpoints.listComparisons, {
+    queryKey: COMPARISONS,
+    query: { limit: COMPARISONS_PER_PAGE },
+  });
+
+export const useComparison = (comparisonId) =>
+  useApiQuery(endpoints.getComparison, {
+    queryKey: comparisonKey(comparisonId),
+    params: { comparisonId },
+  });
+
+/** A mutation that takes an endpoint's body, and stores the comparison that it answers with. */
+function useComparisonChange(endpoint, comparisonId, options) {
+  const api = useApi();
+  const client = useQueryClient();
+  return useMutation({
+    mutationFn: (body) => api.call(endpoint, { params: { comparisonId }, body }),
+    async onSuccess(comparison) {
+      await client.cancelQueries({ queryKey: comparisonKey(comparison.id) });
+      client.setQueryData(comparisonKey(comparison.id), comparison);
+      client.invalidateQueries({ queryKey: COMPARISONS });
+    },
+    ...options,
+  });
+}
+
+export const useCreateComparison = () => useComparisonChange(endpoints.createComparison);
+
+export const useUpdateComparison = (comparisonId) =>
+  useComparisonChange(endpoints.updateComparison, comparisonId);
+
+export const useRearrange = (comparisonId) =>
+  useComparisonChange(endpoints.rearrangeComparison, comparisonId);
+
+/** What the server found changed is on the screen by the time that its refusal is. */
+export function useAcceptOffer(comparisonId) {
+  const refreshQuotes = useRefreshQuotes();
+  return useComparisonChange(endpoints.acceptOffer, comparisonId, { onSettled: refreshQuotes });
+}
+
+export function useDeleteComparison(comparisonId) {
+  const api = useApi();
+  const client = useQueryClient();
+  return useMutation({
+    mutationFn: () => api.call(endpoints.deleteComparison, { params: { comparisonId } }),
+    onSuccess: () => client.invalidateQueries({ queryKey: COMPARISONS }),
+  });
+}
+
+/** Takes requests. The lists are refreshed once, however many there are. */
+export function useMarkAllRead() {
+  const api = useApi();
+  const markRead = ({ id: requestId, quotation: { revision } }) =>
+    api.call(markQuotationRead, { params: { requestId }, body: { revision } });
+  return useMutation({
+    mutationFn: (requests) => Promise.all(requests.map(markRead)),
+    onSuccess: useRefreshQuotes(),
+  });
+}
