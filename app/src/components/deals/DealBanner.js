@@ -1,0 +1,54 @@
+import { DEAL_BANNER } from '@lukluk/domain/deals/banner';
+import { kindText } from '@lukluk/domain/deals/wording';
+import { View } from 'react-native';
+import { makeStyles } from '../../context/ThemeContext';
+import { useLanguage } from '../../stores/preferences';
+import { Icon, Row, Stack, Text, Touchable } from '../kit';
+import { DealArt } from './DealArt';
+import { DealSurface } from './DealSurface';
+import { EndsBadge } from './EndsBadge';
+import { useTitleOf } from './hooks';
+
+export const linkToDeal = ({ id }) => ({ screen: 'Deal', params: { dealId: id } });
+
+/** Among other shops' deals, `namesShop` says whose it is. `to` or `onPress` makes it pressable. */
+export function DealBanner({ deal, namesShop, width, ...press }) {
+  const styles = useStyles();
+  const language = useLanguage();
+  const titleOf = useTitleOf();
+  const Frame = press.to || press.onPress ? Touchable : View;
+  return (
+    <Frame style={[styles.frame, { width }]} {...press}>
+      <DealSurface style={styles.banner}>
+        <Stack gap="xs" justify="space-between" grow style={styles.words}>
+          <Row gap="xs">
+            <Icon name="pricetag" size={12} color="onDeal" />
+            <Text variant="caption" color="onDeal" numberOfLines={1} grow>
+              {namesShop ? deal.shop.name : kindText(language, deal)}
+            </Text>
+          </Row>
+          <Text variant="price" color="onDeal" numberOfLines={2} style={styles.title}>
+            {titleOf(deal)}
+          </Text>
+          <EndsBadge deal={deal} timezone={deal.shop.timezone} />
+        </Stack>
+        <DealArt deal={deal} size={DEAL_BANNER.art} />
+      </DealSurface>
+    </Frame>
+  );
+}
+
+const useStyles = makeStyles(({ radius, space }) => ({
+  frame: { borderRadius: radius.lg, overflow: 'hidden' },
+  banner: {
+    flexGrow: 1,
+    minHeight: DEAL_BANNER.height,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingLeft: space.lg,
+    paddingRight: space.md,
+  },
+  words: { alignSelf: 'stretch', paddingVertical: space.lg },
+  title: { fontSize: DEAL_BANNER.titleSize, lineHeight: DEAL_BANNER.titleLine },
+}));

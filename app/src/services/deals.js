@@ -1,0 +1,72 @@
+import * as endpoints from '@lukluk/domain/deals/endpoints';
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
+import { useServerNow } from './clock';
+import { useApiQuery, usePagedQuery } from './queries';
+
+// Starts and ends are known ahead. Only a manager's edit has to be discovered by asking.
+const SCHEDULE_CHECK_MS = 60_000;
+const OVERDUE_CHECK_MS = 2000;
+
+export const dealKeys = { list: (filters) => ['catalog', 'deals', filters] };
+
+/** `deals` is the query's data less those that have ended since, which works offline too. */
+export function useLiveDeals(filters) {
+  const query = usePagedQuery(endpoints.listDeals, {
+    queryKey: dealKeys.list(filters),
+    query: filters,
+  });
+  const loaded = query.data ?? [];
+  const now = useServerNow(loaded.map(({ endsAt }) => endsAt));
+  return { query, deals: loaded.filter(({ endsAt }) => now < new Date(endsAt)) };
+}
+
+function findInLists(client, dealId) {
+  const listed = client
+    .getQueriesData({ queryKey: dealKeys.list({}) })
+    .flatMap(([, data]) => data?.pages ?? [])
+    .flatMap(({ items }) => items)
+    .find(({ id }) => id === dealId);
+  return listed && { ...listed, phase: 'live' };
+}
+
+/** A deal whose banner was on show opens at once, and offline too. */
+export function useDeal(dealId) {
+  const client = useQueryClient();
+  const query = useApiQuery(endpoints.getDeal, {
+    queryKey: ['catalog', 'deal', dealId],
+    params: { dealId },
+    initialData: () => findInLists(client, dealId),
+  });
+  const { phase, endsAt } = query.data ?? {};
+  const now = useServerNow([endsAt]);
+  return { query, hasEnded: phase === 'ended' || now >= new Date(endsAt) };
+}
+
+/** Refreshes the deals and prices on show, the cart's too, whenever the live deals change. */
+export function useDealWatcher() {
+  const client = useQueryClient();
+  const { data, refetch } = useApiQuery(endpoints.getDealSchedule, {
+    queryKey: ['deals', 'schedule'],
+    refetchInterval: SCHEDULE_CHECK_MS,
+    meta: { stored: false },
+  });
+  const { nextChangeAt, fingerprint } = data ?? {};
+  const now = useServerNow([nextChangeAt]);
+  const isDue = Boolean(nextChangeAt) && now >= new Date(nextChangeAt);
+
+  useEffect(() => {
+    if (!isDue) return undefined;
+    refetch();
+    const retry = setInterval(() => refetch({ cancelRefetch: false }), OVERDUE_CHECK_MS);
+    return () => clearInterval(retry);
+  }, [isDue, nextChangeAt, refetch]);
+
+  const lastSeen = useRef(fingerprint);
+  useEffect(() => {
+    if (lastSeen.current && lastSeen.current !== fingerprint) {
+      client.invalidateQueries({ queryKey: ['catalog'] });
+    }
+    lastSeen.current = fingerprint;
+  }, [client, fingerprint]);
+}
