@@ -5,6 +5,7 @@ import { OfflineBanner } from '../components/app/OfflineBanner';
 import { makeStyles, useLayout, useTheme } from '../components/kit';
 import { MessageLayer } from '../components/kit/Sheet';
 import { useOnline } from '../services/connection';
+import { useDealWatcher } from '../services/deals';
 import { TopBar } from './bars/bars';
 import { screenInView } from './router';
 import { useSignInOnExpiry } from './useSignInOnExpiry';
@@ -30,6 +31,7 @@ export function AppFrame({ state, navigation, children }) {
   const { isWide } = useLayout();
   const isOnline = useOnline();
   useSignInOnExpiry(navigation);
+  useDealWatcher();
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.frame}>

@@ -2,6 +2,7 @@ import { useLayoutEffect } from 'react';
 import { firstScreenData, removeFirstScreen } from '../platform/firstScreen';
 import { syncServerClock } from '../stores/serverClock';
 import { catalogKeys } from './catalog';
+import { dealKeys } from './deals';
 
 const asFirstPage = (page) => ({ pages: [page], pageParams: [null] });
 
@@ -15,6 +16,7 @@ export function seedFirstScreen(client) {
   if (product) client.setQueryData(catalogKeys.product(product.id), product);
   if (catalog) {
     client.setQueryData(catalogKeys.categories(shop.id), catalog.categories);
+    client.setQueryData(dealKeys.list({ shop: shop.id }), asFirstPage(catalog.deals));
     client.setQueryData(
       catalogKeys.shopProducts(shop.id, catalog.filters),
       asFirstPage(catalog.products),

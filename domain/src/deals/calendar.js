@@ -9,7 +9,9 @@ export const lastDayOf = ({ endsAt }, timezone) =>
 
 /** How many of the shop's midnights lie between `now` and a time of the shop's. */
 export const daysUntil = (shopTime, now) =>
-  Math.round(shopTime.startOf('day').diff(inShopTime(now, shopTime.zone).startOf('day'), 'days').days);
+  Math.round(
+    shopTime.startOf('day').diff(inShopTime(now, shopTime.zone).startOf('day'), 'days').days,
+  );
 
 /** "03:07:09". A second that has begun counts, so that 00:00:00 is the end itself. */
 export function countdownTo(endsAt, now) {
@@ -26,3 +28,7 @@ export function nextTickOf(deal, timezone, now) {
   if (now >= lastDayOf(deal, timezone)) return new Date(+now + (msLeft % 1000 || 1000));
   return inShopTime(now, timezone).plus({ days: 1 }).startOf('day').toJSDate();
 }
+
+/** Whether this device's wall clock differs from the shop's. */
+export const isAwayFrom = (timezone, now) =>
+  inShopTime(now, timezone).offset !== -now.getTimezoneOffset();

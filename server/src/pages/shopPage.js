@@ -2,11 +2,13 @@ import { PAGE_SIZE } from '@lukluk/domain/api/paging';
 import { readCatalogFilters } from '@lukluk/domain/catalog/addresses';
 import { getShop, listShopCategories, listShopProducts } from '@lukluk/domain/catalog/endpoints';
 import { dotted } from '@lukluk/domain/catalog/wording';
+import { listDeals } from '@lukluk/domain/deals/endpoints';
 import { isStorable } from '@lukluk/domain/validation/fields';
 import { findListedCategories } from '../catalog/categories.js';
 import { readShopProducts } from '../catalog/shopProducts.js';
 import { findListedShop } from '../catalog/shops.js';
 import { wholeList } from '../db/paging.js';
+import { readLiveDeals } from '../deals/liveDeals.js';
 import { searchProducts } from '../search/search.js';
 import { drawCatalog } from './firstScreen/catalog.js';
 
@@ -22,9 +24,10 @@ export async function readShopPage(db, { params: { slug }, query, language, now 
   if (!shop) return undefined;
 
   const filters = { ...readCatalogFilters(query), language };
-  const [categories, products] = await Promise.all([
+  const [categories, products, deals] = await Promise.all([
     findListedCategories(db, shop.id),
     readFirstProducts(db, shop.id, filters, now),
+    readLiveDeals(db, { shop: shop.id, limit: PAGE_SIZE }, now),
   ]);
   // Each part passes through its endpoint's reply, so the page tells no more than the API does.
   const data = {
@@ -34,6 +37,7 @@ export async function readShopPage(db, { params: { slug }, query, language, now 
       filters,
       categories: listShopCategories.reply.parse(wholeList(categories)),
       products: listShopProducts.reply.parse(products),
+      deals: listDeals.reply.parse(deals),
     },
   };
   return {

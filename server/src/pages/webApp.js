@@ -3,6 +3,7 @@ import { LANGUAGES } from '@lukluk/domain/text/languages';
 import express from 'express';
 import { DatabaseUnavailable } from '../db/database.js';
 import { buildFiles, readAppPage } from './build.js';
+import { readDealPage } from './dealPage.js';
 import { fillPage } from './fillPage.js';
 import { readProductPage } from './productPage.js';
 import { readShopPage } from './shopPage.js';
@@ -41,6 +42,7 @@ export function webApp({ settings: { webDir, publicUrl }, db, clock }) {
     .use(buildFiles(webDir), skipFiles)
     .get('/shops/:slug', servePage(readShopPage))
     .get('/products/:productId', servePage(readProductPage))
+    .get('/deals/:dealId', servePage(readDealPage))
     .get(
       '/{*path}',
       servePage(async () => PLAIN_PAGE),

@@ -44,7 +44,7 @@ export function BannerRow({ query, deals, width, namesShop, onChoose }) {
         renderItem={({ item }) => (
           <DealBanner
             deal={item}
-            width={bannerWidth}
+            style={{ width: bannerWidth }}
             namesShop={namesShop}
             {...(onChoose ? { onPress: () => onChoose(item) } : { to: linkToDeal(item) })}
           />

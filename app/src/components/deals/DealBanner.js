@@ -12,13 +12,13 @@ import { useTitleOf } from './hooks';
 export const linkToDeal = ({ id }) => ({ screen: 'Deal', params: { dealId: id } });
 
 /** Among other shops' deals, `namesShop` says whose it is. `to` or `onPress` makes it pressable. */
-export function DealBanner({ deal, namesShop, width, ...press }) {
+export function DealBanner({ deal, namesShop, style, ...press }) {
   const styles = useStyles();
   const language = useLanguage();
   const titleOf = useTitleOf();
   const Frame = press.to || press.onPress ? Touchable : View;
   return (
-    <Frame style={[styles.frame, { width }]} {...press}>
+    <Frame style={[styles.frame, style]} {...press}>
       <DealSurface style={styles.banner}>
         <Stack gap="xs" justify="space-between" grow style={styles.words}>
           <Row gap="xs">

@@ -5,6 +5,11 @@ import { useTheme } from '../../context/ThemeContext';
 export function DealSurface(props) {
   const { colors } = useTheme();
   return (
-    <LinearGradient colors={colors.dealGradient} start={{ x: 0, y: 0 }} end={{ x: 1, y: 1 }} {...props} />
+    <LinearGradient
+      colors={colors.dealGradient}
+      start={{ x: 0, y: 0 }}
+      end={{ x: 1, y: 1 }}
+      {...props}
+    />
   );
 }

@@ -1,11 +1,32 @@
-import { titleIn } from '@lukluk/domain/deals/wording';
-import { useCatalogLanguage } from '../../stores/preferences';
+import { isAwayFrom } from '@lukluk/domain/deals/calendar';
+import { periodText, titleIn } from '@lukluk/domain/deals/wording';
+import { DEFAULT_TIMEZONE } from '@lukluk/domain/time/shopTime';
+import { useTranslation } from 'react-i18next';
+import { useCatalogLanguage, useLanguage } from '../../stores/preferences';
+import { serverNow } from '../../stores/serverClock';
 import { useShareLink } from '../kit';
 
 /** Returns a function that gives a deal's title in the language chosen for catalogs. */
 export function useTitleOf() {
   const language = useCatalogLanguage();
   return (deal) => titleIn(language, deal);
+}
+
+/** "Vanuatu time", or nothing on a device that keeps the shop's time itself. */
+export function useForeignZoneName(timezone) {
+  const { t } = useTranslation('deals');
+  if (!isAwayFrom(timezone, serverNow())) return undefined;
+  return t(timezone === DEFAULT_TIMEZONE ? 'vanuatuTime' : 'shopTime');
+}
+
+/** Returns a function that writes when a deal runs. */
+export function usePeriodOf(timezone) {
+  const language = useLanguage();
+  const zoneName = useForeignZoneName(timezone);
+  return (deal) => {
+    const period = periodText(deal, { language, timezone, now: serverNow() });
+    return zoneName ? `${period} (${zoneName})` : period;
+  };
 }
 
 export function useShareDeal() {

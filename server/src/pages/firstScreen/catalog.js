@@ -3,11 +3,13 @@ import { SIDEBAR_WIDTH } from '@lukluk/domain/catalog/layout';
 import { CATALOG_WORDS } from '@lukluk/domain/catalog/wording';
 import { css, html } from '../html.js';
 import { breadcrumb, categoryChips, categoryStyles, categoryTree } from './categories.js';
+import { dealBanners, dealBannerStyles } from './dealBanners.js';
 import { drawFrame, WIDE } from './frame.js';
 import { productTiles, productTileStyles } from './productTiles.js';
 import { shopHeader, shopHeaderStyles } from './shopHeader.js';
 
-export function drawCatalog({ now, shop, catalog: { filters, categories, products } }, language) {
+export function drawCatalog({ now, shop, catalog }, language) {
+  const { filters, categories, products, deals } = catalog;
   const reader = { language, now };
   const browsing = { categories: categories.items, categoryId: filters.category, language };
   // The search box is only a picture of one: what was typed into it would be lost on taking over.
@@ -19,13 +21,18 @@ export function drawCatalog({ now, shop, catalog: { filters, categories, product
         <div class="wide-only">${categoryTree(browsing)}</div>
       </div>
       <div>
-        ${breadcrumb(browsing)} ${categoryChips(browsing)}
+        ${!filters.q && dealBanners(deals.items, reader)} ${breadcrumb(browsing)}
+        ${categoryChips(browsing)}
         <div class="room-for-filters"></div>
         ${productTiles(shop, products.items, reader)}
       </div>
     </div>
   `;
-  return drawFrame(shop, [styles, shopHeaderStyles, categoryStyles, productTileStyles], content);
+  return drawFrame(
+    shop,
+    [styles, shopHeaderStyles, dealBannerStyles, categoryStyles, productTileStyles],
+    content,
+  );
 }
 
 const styles = css`

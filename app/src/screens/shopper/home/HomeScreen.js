@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { LargeShopCard, ShopCard } from '../../../components/catalog/ShopCard';
 import { inRowsOf } from '../../../components/catalog/TileRow';
 import { TownChip } from '../../../components/catalog/TownChip';
+import { DealStrip } from '../../../components/deals/DealStrip';
 import {
   Button,
   Chip,
@@ -39,11 +40,13 @@ export function HomeScreen({ navigation: { setParams }, route }) {
   const { query, shops } = useShopList({ town, openOnly: Boolean(open) });
   const columns = columnsIn(contentWidth, SHOP_CARD);
   const Card = isWide ? LargeShopCard : ShopCard;
+  const hasDeals = query.data?.some(({ activeDeals }) => activeDeals > 0);
   const townChip = <TownChip town={town} onChange={(chosen) => setParams({ town: chosen })} />;
 
   const header = (
     <>
       {isWide ? <Welcome /> : <SearchLink />}
+      <DealStrip town={town} width={contentWidth} isExpected={hasDeals} />
       <Row>
         <Text variant="heading" grow>
           {t('tabs.Home')}

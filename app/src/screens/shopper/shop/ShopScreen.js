@@ -2,6 +2,7 @@ import { readCatalogFilters } from '@lukluk/domain/catalog/addresses';
 import { BrandStatusBar } from '../../../components/catalog/BrandBand';
 import { Catalog } from '../../../components/catalog/Catalog';
 import { useAddressFilters } from '../../../components/catalog/useAddressFilters';
+import { DealStrip } from '../../../components/deals/DealStrip';
 import { hasContent, QueryPlaceholder, Screen, ShopTheme } from '../../../components/kit';
 import {
   useRefreshCatalog,
@@ -13,6 +14,7 @@ import { useTakeOverFirstScreen } from '../../../services/firstScreen';
 
 function LiveCatalog({ shop }) {
   const [filters, changeFilters] = useAddressFilters(readCatalogFilters);
+  const showsDeals = shop.activeDeals > 0 && !filters.q;
   return (
     <Catalog
       shop={shop}
@@ -20,6 +22,7 @@ function LiveCatalog({ shop }) {
       products={useShopProducts(shop.id, filters)}
       filters={filters}
       onFilter={changeFilters}
+      top={(width) => showsDeals && <DealStrip shopId={shop.id} width={width} isExpected />}
       onRefresh={useRefreshCatalog()}
     />
   );

@@ -1,0 +1,57 @@
+import { columnsIn } from '@lukluk/domain/catalog/layout';
+import { useTranslation } from 'react-i18next';
+import { inRowsOf } from '../../../components/catalog/TileRow';
+import { TownChip } from '../../../components/catalog/TownChip';
+import { Button, EmptyState, PagedList, Row, Screen, useLayout } from '../../../components/kit';
+import { useLiveDeals } from '../../../services/deals';
+import { useRefreshOnFocus } from '../../../services/queries';
+import { DealCard } from './DealCard';
+
+const DEAL_CARD = { minWidth: 340 };
+
+function NoDeals({ town, onClear }) {
+  const { t } = useTranslation('deals');
+  const title = town ? t('noneIn', { town }) : t('none');
+  return (
+    <EmptyState icon="pricetags-outline" tone="dealSoft" title={title} message={t('noneHint')}>
+      {town ? (
+        <Button label={t('allTowns')} onPress={onClear} />
+      ) : (
+        <Button label={t('browseShops')} to={{ screen: 'Home' }} />
+      )}
+    </EmptyState>
+  );
+}
+
+export function DealsScreen({ navigation, route }) {
+  const { t } = useTranslation('deals');
+  const { town } = route.params ?? {};
+  const { query, deals } = useLiveDeals({ town });
+  const columns = columnsIn(useLayout('wide').contentWidth, DEAL_CARD);
+  const chooseTown = (chosen) => navigation.setParams({ town: chosen });
+  useRefreshOnFocus(query);
+
+  return (
+    <Screen
+      title={t('tabs.Deals')}
+      subtitle={t('endingSoonest')}
+      actions={<TownChip town={town} onChange={chooseTown} />}
+      width="wide"
+      scroll={false}
+    >
+      <PagedList
+        query={query}
+        items={inRowsOf(columns.count, deals)}
+        keyExtractor={([first]) => first.id}
+        renderItem={({ item }) => (
+          <Row gap="md" align="stretch">
+            {item.map((deal) => (
+              <DealCard key={deal.id} deal={deal} width={columns.width} />
+            ))}
+          </Row>
+        )}
+        empty={<NoDeals town={town} onClear={() => chooseTown(undefined)} />}
+      />
+    </Screen>
+  );
+}
