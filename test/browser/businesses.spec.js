@@ -18,7 +18,7 @@ test('a user opens a shop, and takes its first steps', async ({ server, pageFor 
   await expectAccessible(page);
 
   await link(page, 'Choose how you deliver').click();
-  const delivery = page.getByRole('group', { name: 'Business delivery' });
+  const delivery = page.getByRole('group', { name: 'Delivery by the shop' });
   await delivery.getByRole('switch').check();
   await delivery.getByLabel('Fee').fill('1 500');
   await expectAccessible(page);

@@ -9,7 +9,7 @@ export const PRESETS = {
   sunshine: { themeColor: '#ffc928', accentColor: '#1f3a5f' },
   papaya: { themeColor: '#c8500f', accentColor: '#2f7d4f' },
   hibiscus: { themeColor: '#a81762', accentColor: '#f7b733' },
-  orchid: { themeColor: '#6234b8', accentColor: '#18b7a6' },
+  taro: { themeColor: '#6234b8', accentColor: '#18b7a6' },
   kava: { themeColor: '#6b4423', accentColor: '#7d9a3b' },
   sand: { themeColor: '#ead7b0', accentColor: '#0e7490' },
   volcano: { themeColor: '#23272b', accentColor: '#ff7a29' },
