@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { endpoint } from '../api/endpoint.js';
 import { pageOf, pageQuery } from '../api/paging.js';
-import { catalogQuery, optionalId } from '../catalog/filters.js';
+import { catalogQuery, optionalId, searchText } from '../catalog/filters.js';
 import { productShape } from '../catalog/shapes.js';
 import { DEAL_PHASES } from '../deals/phases.js';
 import { dealShape } from '../deals/shapes.js';
@@ -56,7 +56,7 @@ export const checkDeal = endpoint('POST /businesses/:businessId/planner/check', 
   reply: dealWarningsShape,
 });
 
-/** As many of a category's products, or the whole shop's, as one deal can take. */
+/** All of a category's products, or the whole shop's, if one deal can take that many. */
 export const listPickableIds = endpoint('GET /businesses/:businessId/planner/product-ids', {
   access,
   query: z.object({ category: optionalId }),
@@ -64,13 +64,13 @@ export const listPickableIds = endpoint('GET /businesses/:businessId/planner/pro
 });
 
 export const previewDeals = endpoint('GET /businesses/:businessId/preview/deals', {
-  access: 'viewBusiness',
+  access,
   query: pageQuery({ at: instant }),
   reply: pageOf(dealShape),
 });
 
 export const previewProducts = endpoint('GET /businesses/:businessId/preview/products', {
-  access: 'viewBusiness',
-  query: catalogQuery.extend({ at: instant }),
+  access,
+  query: catalogQuery.extend({ at: instant, q: searchText }),
   reply: pageOf(productShape),
 });

@@ -1,4 +1,4 @@
-import { invalidFields } from '@lukluk/domain/api/problem';
+import { conflict, invalidFields } from '@lukluk/domain/api/problem';
 import { MAX_DEAL_PRODUCTS } from '@lukluk/domain/planner/inputs';
 import sql, { empty } from 'sql-template-tag';
 import { productIsInCategory } from '../catalog/listing.js';
@@ -31,10 +31,15 @@ export async function linkProducts(tx, { businessId, dealId }, { productIds, pri
     where link.set_price_vt is distinct from excluded.set_price_vt`);
 }
 
-export const readPickableIds = (db, businessId, { category }) =>
-  db.row(sql`
+export async function readPickableIds(db, businessId, { category }) {
+  const { productIds } = await db.row(sql`
     select array(
       select p.id from products p where p.business_id = ${businessId}
       ${category ? sql`and ${productIsInCategory('p', category)}` : empty}
-      order by p.id limit ${MAX_DEAL_PRODUCTS}
+      order by p.id limit ${MAX_DEAL_PRODUCTS + 1}
     ) as product_ids`);
+  if (productIds.length <= MAX_DEAL_PRODUCTS) return { productIds };
+  throw conflict('too_many_for_deal', 'These are more products than one deal can take.', {
+    max: MAX_DEAL_PRODUCTS,
+  });
+}

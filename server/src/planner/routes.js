@@ -1,6 +1,4 @@
 import * as endpoints from '@lukluk/domain/planner/endpoints';
-import { readShopProducts } from '../catalog/shopProducts.js';
-import { readLiveDeals } from '../deals/liveDeals.js';
 import { route } from '../http/route.js';
 import { readPickableIds } from './dealProducts.js';
 import {
@@ -11,6 +9,8 @@ import {
   requireOwnDeal,
   updateDeal,
 } from './ownDeals.js';
+import { checkDeal, readPlannedDeals } from './plan.js';
+import { previewDeals, previewProducts } from './preview.js';
 
 export const plannerRoutes = ({ db }) => [
   route(endpoints.listOwnDeals, ({ params, query }) => readOwnDeals(db, params.businessId, query)),
@@ -21,13 +21,17 @@ export const plannerRoutes = ({ db }) => [
   route(endpoints.updateDeal, ({ params, body }) => updateDeal(db, params, body)),
   route(endpoints.deleteDeal, ({ params }) => deleteDeal(db, params)),
   route(endpoints.endDeal, ({ params, now }) => endDeal(db, params, now)),
+  route(endpoints.listPlannedDeals, ({ params, query, now }) =>
+    readPlannedDeals(db, params.businessId, query, now),
+  ),
+  route(endpoints.checkDeal, ({ params, body, now }) =>
+    checkDeal(db, params.businessId, body, now),
+  ),
   route(endpoints.listPickableIds, ({ params, query }) =>
     readPickableIds(db, params.businessId, query),
   ),
-  route(endpoints.previewDeals, ({ params, query }) =>
-    readLiveDeals(db, { ...query, shop: params.businessId }, new Date(query.at)),
-  ),
+  route(endpoints.previewDeals, ({ params, query }) => previewDeals(db, params.businessId, query)),
   route(endpoints.previewProducts, ({ params, query }) =>
-    readShopProducts(db, params.businessId, query, new Date(query.at)),
+    previewProducts(db, params.businessId, query),
   ),
 ];

@@ -3,13 +3,15 @@ import { kindText } from '@lukluk/domain/deals/wording';
 import { View } from 'react-native';
 import { makeStyles } from '../../context/ThemeContext';
 import { useLanguage } from '../../stores/preferences';
-import { Icon, Row, Stack, Text, Touchable } from '../kit';
+import { Icon, Row, Skeleton, Stack, Text, Touchable } from '../kit';
 import { DealArt } from './DealArt';
 import { DealSurface } from './DealSurface';
 import { EndsBadge } from './EndsBadge';
 import { useTitleOf } from './hooks';
 
 export const linkToDeal = ({ id }) => ({ screen: 'Deal', params: { dealId: id } });
+
+export const BannerSkeleton = () => <Skeleton height={DEAL_BANNER.height} radius="lg" />;
 
 /** Among other shops' deals, `namesShop` says whose it is. `to` or `onPress` makes it pressable. */
 export function DealBanner({ deal, namesShop, style, ...press }) {

@@ -1,7 +1,7 @@
-import { DEAL_BANNER } from '@lukluk/domain/deals/banner';
 import { useLiveDeals } from '../../services/deals';
-import { ErrorNotice, Skeleton } from '../kit';
+import { ErrorNotice } from '../kit';
 import { BannerRow } from './BannerRow';
+import { BannerSkeleton } from './DealBanner';
 
 /**
  * The live deals of one shop, or of all in a town. `isExpected` says that there are some, and keeps
@@ -9,7 +9,7 @@ import { BannerRow } from './BannerRow';
  */
 export function DealStrip({ shopId, town, width, isExpected }) {
   const { query, deals } = useLiveDeals({ shop: shopId, town });
-  if (isExpected && query.isLoading) return <Skeleton height={DEAL_BANNER.height} radius="lg" />;
+  if (isExpected && query.isLoading) return <BannerSkeleton />;
   if (isExpected && query.isLoadingError) {
     return <ErrorNotice error={query.error} onRetry={query.refetch} />;
   }

@@ -5,5 +5,6 @@ export { default as comparisons } from './comparisons.json';
 export { default as documents } from './documents.json';
 export { default as imports } from './imports.json';
 export { default as inventory } from './inventory.json';
+export { default as planner } from './planner.json';
 export { default as quotes } from './quotes.json';
 export { default as translation } from './translation.json';

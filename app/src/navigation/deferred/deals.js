@@ -1,5 +1,5 @@
-export { DealsScreen } from '../../screens/shopper/deals/DealsScreen';
+export { DealEditorScreen } from '../../screens/business/dealEditor/DealEditorScreen';
+export { DealPlannerScreen } from '../../screens/business/planner/DealPlannerScreen';
+export { CatalogPreviewScreen } from '../../screens/business/preview/CatalogPreviewScreen';
 export { DealScreen } from '../../screens/shopper/deals/DealScreen';
-export { NotFoundScreen as DealPlannerScreen } from '../../screens/app/NotFoundScreen';
-export { NotFoundScreen as DealEditorScreen } from '../../screens/app/NotFoundScreen';
-export { NotFoundScreen as CatalogPreviewScreen } from '../../screens/app/NotFoundScreen';
+export { DealsScreen } from '../../screens/shopper/deals/DealsScreen';

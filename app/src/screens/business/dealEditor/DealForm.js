@@ -1,0 +1,109 @@
+import { phaseAt } from '@lukluk/domain/deals/phases';
+import { newDeal } from '@lukluk/domain/planner/inputs';
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { Form, SubmitButton, useForm } from '../../../components/form';
+import { Button, Content, makeStyles, Screen, toast, useLayout } from '../../../components/kit';
+import { useSaveDeal } from '../../../services/planner';
+import { serverNow } from '../../../stores/serverClock';
+import { useDealActions } from '../planner/useDealActions';
+import { DealPreview } from './DealPreview';
+import { inputOf, newValues, valuesOf } from './dealValues';
+import { ProductFields } from './ProductFields';
+import { ScheduleFields } from './ScheduleFields';
+import { WordingFields } from './WordingFields';
+
+const PREVIEW_WIDTH = 375;
+
+function DeleteDeal({ deal, timezone }) {
+  const { t } = useTranslation('planner');
+  const { goBack } = useNavigation();
+  const { remove } = useDealActions(deal, timezone, { onRemoved: goBack });
+  return (
+    <Button
+      small
+      needsNetwork
+      variant="danger"
+      icon="trash-outline"
+      label={t('remove.label')}
+      {...remove}
+    />
+  );
+}
+
+function useDealForm({ id: businessId, timezone }, deal) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const save = useSaveDeal({ businessId, id: deal?.id });
+  return useForm({
+    schema: newDeal,
+    initialValues: useMemo(
+      () => (deal ? valuesOf(deal, timezone) : newValues(timezone, serverNow())),
+      [deal, timezone],
+    ),
+    toInput: (values) => inputOf(values, timezone),
+    version: deal?.version,
+    draftKey: `deal/${businessId}/${deal?.id ?? 'new'}`,
+    namespace: 'planner',
+    async onSubmit(input) {
+      const saved = await save.mutateAsync(input);
+      toast(t('saved'));
+      navigation.goBack();
+      return saved;
+    },
+  });
+}
+
+export function DealForm({ business, deal }) {
+  const { t } = useTranslation('planner');
+  const styles = useStyles();
+  const { isWide, contentWidth } = useLayout('wide');
+  const form = useDealForm(business, deal);
+  const input = inputOf(form.values, business.timezone);
+  const phase = phaseAt(input, serverNow());
+  const preview = (
+    <DealPreview business={business} input={input} width={isWide ? PREVIEW_WIDTH : contentWidth} />
+  );
+
+  return (
+    <Screen
+      title={t(deal ? 'editDeal' : 'newDeal')}
+      subtitle={business.name}
+      width="wide"
+      scroll={false}
+      footer={
+        <SubmitButton
+          form={form}
+          label={deal ? undefined : t(`create.${phase}`)}
+          style={isWide && styles.saveBeside}
+        />
+      }
+    >
+      <Content style={styles.columns}>
+        <ScrollView keyboardShouldPersistTaps="handled" style={styles.fields}>
+          <Form form={form} gap="xl" style={styles.form}>
+            <WordingFields business={business} />
+            <ScheduleFields
+              timezone={business.timezone}
+              isPast={input.endsAt && phase === 'ended'}
+            />
+            <ProductFields business={business} dealId={deal?.id} input={input} />
+            {!isWide && preview}
+            {deal && <DeleteDeal deal={deal} timezone={business.timezone} />}
+          </Form>
+        </ScrollView>
+        {isWide && <ScrollView style={styles.beside}>{preview}</ScrollView>}
+      </Content>
+    </Screen>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  columns: { flex: 1, flexDirection: 'row', gap: space.xxl },
+  fields: { flex: 1 },
+  form: { paddingBottom: space.xl },
+  beside: { flexGrow: 0, width: PREVIEW_WIDTH },
+  saveBeside: { alignSelf: 'flex-end', width: PREVIEW_WIDTH },
+}));

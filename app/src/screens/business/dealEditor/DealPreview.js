@@ -1,0 +1,49 @@
+import { phaseAt } from '@lukluk/domain/deals/phases';
+import { useTranslation } from 'react-i18next';
+import { TileRows } from '../../../components/catalog/TileRow';
+import { useTiles } from '../../../components/catalog/useTiles';
+import { DealBanner } from '../../../components/deals/DealBanner';
+import { Section, ShopTheme, Text } from '../../../components/kit';
+import { AsOfContext } from '../../../context/AsOfContext';
+import { serverNow } from '../../../stores/serverClock';
+import { percentOffIn, useOfferedProducts } from './offeredProducts';
+
+function ShopWindow({ business, input, width }) {
+  const { t } = useTranslation('planner');
+  const tiles = useTiles(business, width);
+  const { products } = useOfferedProducts(business, input);
+  const now = serverNow();
+  const deal = {
+    ...input,
+    title: input.title.trim() || t('wording.example'),
+    percentOff: percentOffIn(input),
+    productCount: input.productIds.length,
+    shop: business,
+  };
+  return (
+    <AsOfContext value={phaseAt(input, now) === 'live' ? now : new Date(input.startsAt)}>
+      <DealBanner deal={deal} />
+      <TileRows
+        products={products.filter(({ listed }) => listed).slice(0, tiles.count)}
+        tiles={tiles}
+      />
+    </AsOfContext>
+  );
+}
+
+/** The real banner and cards, as they would be when shoppers first see them. */
+export function DealPreview({ business, input, width }) {
+  const { t } = useTranslation('planner');
+  const hasDates = Boolean(input.startsAt) && input.endsAt > input.startsAt;
+  return (
+    <Section title={t('whatShoppersSee')}>
+      {hasDates ? (
+        <ShopTheme shop={business}>
+          <ShopWindow business={business} input={input} width={width} />
+        </ShopTheme>
+      ) : (
+        <Text color="muted">{t('previewNeedsDates')}</Text>
+      )}
+    </Section>
+  );
+}

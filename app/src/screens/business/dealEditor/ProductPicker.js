@@ -1,0 +1,127 @@
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+import { useNameOf } from '../../../components/catalog/hooks';
+import { CategoryPicker } from '../../../components/inventory/CategoryPicker';
+import {
+  Button,
+  EmptyState,
+  ErrorNotice,
+  fetchMore,
+  hasContent,
+  Icon,
+  makeStyles,
+  NextPageState,
+  QueryPlaceholder,
+  Row,
+  SearchBar,
+  Sheet,
+  Stack,
+  Touchable,
+  useLayout,
+} from '../../../components/kit';
+import { useOwnProducts } from '../../../services/inventory';
+import { usePickableIds } from '../../../services/planner';
+import { useCatalogLanguage } from '../../../stores/preferences';
+import { DealProduct, SetPriceField } from './DealProduct';
+import { offeredProduct } from './offeredProducts';
+import { useChosenProducts } from './useChosenProducts';
+
+function Choice({ product }) {
+  const nameOf = useNameOf();
+  const { ids, add, remove } = useChosenProducts();
+  const isChosen = ids.includes(product.id);
+  return (
+    <Stack gap="sm">
+      <Touchable
+        role="checkbox"
+        label={nameOf(product)}
+        aria-checked={isChosen}
+        onPress={() => (isChosen ? remove : add)([product.id])}
+      >
+        <Row>
+          <DealProduct product={product} isChosen={isChosen} />
+          <Icon
+            name={isChosen ? 'checkbox' : 'square-outline'}
+            size={24}
+            color={isChosen ? 'brandText' : 'muted'}
+          />
+        </Row>
+      </Touchable>
+      {isChosen && <SetPriceField product={product} />}
+    </Stack>
+  );
+}
+
+function AddAll({ businessId, category }) {
+  const { t } = useTranslation('planner');
+  const pickable = usePickableIds(businessId);
+  const { add } = useChosenProducts();
+  // Products that are ticked while the ids are on their way must stay.
+  const latestAdd = useRef(add);
+  useEffect(() => {
+    latestAdd.current = add;
+  });
+  const onSuccess = ({ productIds }) => latestAdd.current(productIds);
+  return (
+    <>
+      <Button
+        small
+        needsNetwork
+        variant="soft"
+        icon="checkmark-done"
+        label={t(category ? 'products.addCategory' : 'products.addAll')}
+        busy={pickable.isPending}
+        onPress={() => pickable.mutate(category, { onSuccess })}
+      />
+      <ErrorNotice error={pickable.error} />
+    </>
+  );
+}
+
+export function ProductPicker({ business, input, onClose }) {
+  const { t } = useTranslation('planner');
+  const styles = useStyles();
+  const { height } = useLayout();
+  const [q, setQ] = useState('');
+  const [category, setCategory] = useState(undefined);
+  const query = useOwnProducts(business.id, { q, category, language: useCatalogLanguage() });
+  const noMatch = <EmptyState icon="search" title={t('products.noMatch')} />;
+
+  return (
+    <Sheet
+      title={t('products.choose')}
+      scroll={false}
+      onClose={onClose}
+      footer={
+        <Button label={t('products.done', { count: input.productIds.length })} onPress={onClose} />
+      }
+    >
+      <SearchBar value={q} onSearch={setQ} placeholder={t('products.search')} />
+      <Row wrap justify="space-between">
+        <CategoryPicker
+          businessId={business.id}
+          value={category}
+          onChange={(id) => setCategory(id ?? undefined)}
+        />
+        {!q && <AddAll businessId={business.id} category={category} />}
+      </Row>
+      <FlatList
+        data={query.data ?? []}
+        renderItem={({ item }) => <Choice product={offeredProduct(item, business, input)} />}
+        ListEmptyComponent={hasContent(query) ? noMatch : <QueryPlaceholder query={query} />}
+        ListFooterComponent={<NextPageState query={query} />}
+        onEndReached={() => fetchMore(query)}
+        windowSize={5}
+        keyboardShouldPersistTaps="handled"
+        // As tall as the sheet allows, so that it does not jump about as the results change.
+        style={{ height }}
+        contentContainerStyle={styles.choices}
+      />
+    </Sheet>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  choices: { gap: space.md },
+}));

@@ -1,0 +1,82 @@
+import { quickPicks } from '@lukluk/domain/planner/schedule';
+import { formatShopTime, inShopTime } from '@lukluk/domain/time/shopTime';
+import { useFormikContext } from 'formik';
+import { useTranslation } from 'react-i18next';
+import { useForeignZoneName } from '../../../components/deals/hooks';
+import { DateField, SwitchField, TimeField, useFormField } from '../../../components/form';
+import { Card, Chip, Notice, Row, Section, Stack, useLayout } from '../../../components/kit';
+import { serverNow } from '../../../stores/serverClock';
+
+function QuickPicks({ timezone }) {
+  const { t } = useTranslation('planner');
+  const { value: schedule, onChange } = useFormField('schedule');
+  return (
+    <Row wrap>
+      {Object.entries(quickPicks(serverNow(), timezone)).map(([name, days]) => (
+        <Chip
+          key={name}
+          label={t(`schedule.picks.${name}`)}
+          selected={days.firstDay === schedule.firstDay && days.lastDay === schedule.lastDay}
+          onPress={() => onChange({ ...schedule, ...days })}
+        />
+      ))}
+    </Row>
+  );
+}
+
+function ZoneNotice({ timezone }) {
+  const { t, i18n } = useTranslation('planner');
+  const zone = useForeignZoneName(timezone);
+  if (!zone) return null;
+  const time = formatShopTime(inShopTime(serverNow(), timezone), 'dayAndTime', i18n.language);
+  return <Notice icon="earth" message={t('schedule.zone', { zone, time })} />;
+}
+
+/** The day and, if wanted, the time from which the input's `instant` is made. */
+function DayAndTime({ instant, day, time, hint }) {
+  const { t } = useTranslation('planner');
+  const { isWide } = useLayout();
+  const { values, errors, errorText } = useFormikContext();
+  // Pickers are never "left" as a text field is, so their fault shows at once.
+  const fault = errors[instant];
+  const error = fault && errorText(fault.code === 'invalid' ? { code: 'required' } : fault);
+  return (
+    <Row align="flex-start" grow={isWide}>
+      <DateField
+        name={`schedule.${day}`}
+        label={t(`schedule.${day}`)}
+        hint={hint}
+        error={error}
+        grow
+      />
+      {values.schedule.hasTimes && (
+        <TimeField name={`schedule.${time}`} label={t(`schedule.${time}`)} />
+      )}
+    </Row>
+  );
+}
+
+export function ScheduleFields({ timezone, isPast }) {
+  const { t } = useTranslation('planner');
+  const { value: hasTimes } = useFormField('schedule.hasTimes');
+  const Days = useLayout().isWide ? Row : Stack;
+  return (
+    <Section title={t('schedule.heading')} hint={t('schedule.hint')}>
+      <Card gap="lg">
+        <ZoneNotice timezone={timezone} />
+        <QuickPicks timezone={timezone} />
+        <Days gap="lg" align="stretch">
+          <DayAndTime instant="startsAt" day="firstDay" time="startTime" />
+          <DayAndTime
+            instant="endsAt"
+            day="lastDay"
+            time="endTime"
+            hint={hasTimes ? undefined : t('schedule.untilMidnight')}
+          />
+        </Days>
+        <SwitchField name="schedule.hasTimes" label={t('schedule.hasTimes')} />
+        {isPast && <Notice tone="warning" message={t('schedule.past')} />}
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+import { TextField } from '../../../components/form';
+import { Card, Section } from '../../../components/kit';
+import { PictureField } from '../../../components/media/PictureField';
+
+export function WordingFields({ business: { bilingual } }) {
+  const { t } = useTranslation('planner');
+  return (
+    <Section title={t('wording.heading')}>
+      <Card gap="lg">
+        <TextField name="title" label={t('wording.title')} placeholder={t('wording.example')} />
+        {bilingual && <TextField name="titleFr" label={t('wording.titleFr')} />}
+        <TextField name="description" label={t('wording.description')} multiline />
+        {bilingual && (
+          <TextField name="descriptionFr" label={t('wording.descriptionFr')} multiline />
+        )}
+        <PictureField
+          name="imageUrl"
+          label={t('wording.picture')}
+          hint={t('wording.pictureHint')}
+          shape="square"
+        />
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { useShareDeal } from '../../../components/deals/hooks';
+import { Button, IconButton, Row } from '../../../components/kit';
+import { useOnline } from '../../../services/connection';
+import { useDealActions } from './useDealActions';
+
+const LOOK = { small: true, variant: 'secondary' };
+
+export function DealActions({ deal, timezone, editor }) {
+  const { t } = useTranslation('planner');
+  const isOnline = useOnline();
+  const share = useShareDeal();
+  const { duplicate, end, remove } = useDealActions(deal, timezone);
+  const isLive = deal.phase === 'live';
+  return (
+    <Row align="flex-end" gap="xs">
+      <Row wrap grow>
+        <Button
+          label={t('duplicate.label')}
+          aria-label={t('duplicate.inFull')}
+          icon="copy-outline"
+          needsNetwork
+          {...LOOK}
+          {...duplicate}
+        />
+        {isLive ? (
+          <Button label={t('end.label')} needsNetwork {...LOOK} {...end} />
+        ) : (
+          <Button label={t('actions.edit')} to={editor} {...LOOK} />
+        )}
+      </Row>
+      {isLive ? (
+        <IconButton
+          icon="share-social-outline"
+          label={t('actions.share')}
+          variant="secondary"
+          onPress={() => share(deal)}
+        />
+      ) : (
+        <IconButton
+          icon="trash-outline"
+          label={t('remove.label')}
+          variant="danger"
+          disabled={!isOnline}
+          {...remove}
+        />
+      )}
+    </Row>
+  );
+}

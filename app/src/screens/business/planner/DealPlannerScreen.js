@@ -1,0 +1,100 @@
+import { columnsIn } from '@lukluk/domain/catalog/layout';
+import { useTranslation } from 'react-i18next';
+import { ShopSwitcher } from '../../../components/businesses/ShopSwitcher';
+import {
+  Button,
+  EmptyState,
+  ErrorNotice,
+  ListGroup,
+  ListRow,
+  OfflineReason,
+  QueryState,
+  Row,
+  Screen,
+  Section,
+  useLayout,
+} from '../../../components/kit';
+import { useBusiness } from '../../../services/businesses';
+import { PlannedDeal } from './PlannedDeal';
+import { Timeline } from './Timeline';
+import { usePlan } from './usePlan';
+
+const DEAL_CARD = { minWidth: 420 };
+
+function PhaseSection({ phase, deals, query, ...calendar }) {
+  const { t } = useTranslation('planner');
+  const { width } = columnsIn(useLayout().contentWidth, DEAL_CARD);
+  return (
+    <Section title={t(`phases.${phase}`)}>
+      <Row wrap gap="md" align="stretch">
+        {deals.map((deal) => (
+          <PlannedDeal key={deal.id} deal={deal} width={Math.floor(width)} {...calendar} />
+        ))}
+      </Row>
+      {query.isFetchNextPageError && <ErrorNotice error={query.error} />}
+      {query.hasNextPage && (
+        <Button
+          label={t('showMore')}
+          variant="secondary"
+          needsNetwork
+          busy={query.isFetchingNextPage}
+          onPress={() => query.fetchNextPage()}
+        />
+      )}
+    </Section>
+  );
+}
+
+function Plan({ business, plan: { deals, sections, now } }) {
+  const { t } = useTranslation('planner');
+  const calendar = { timezone: business.timezone, now };
+  return (
+    <>
+      <Timeline deals={deals} {...calendar} />
+      <ListGroup>
+        <ListRow
+          icon="eye-outline"
+          title={t('preview.open')}
+          to={{ screen: 'CatalogPreview', params: { businessId: business.id } }}
+        />
+      </ListGroup>
+      <OfflineReason />
+      {sections.map((section) => (
+        <PhaseSection key={section.phase} {...section} {...calendar} />
+      ))}
+    </>
+  );
+}
+
+export function DealPlannerScreen({ route }) {
+  const { t } = useTranslation('planner');
+  const { businessId } = route.params;
+  const business = useBusiness(businessId).data;
+  const plan = usePlan(businessId);
+  const newDeal = { screen: 'DealEditor', params: { businessId, dealId: 'new' } };
+
+  const noDeals = (
+    <EmptyState
+      icon="pricetags-outline"
+      tone="dealSoft"
+      title={t('empty')}
+      message={t('emptyHint')}
+    >
+      <Button label={t('planFirst')} to={newDeal} />
+    </EmptyState>
+  );
+
+  return (
+    <Screen
+      title={t('tabs.DealPlanner')}
+      eyebrow={<ShopSwitcher businessId={businessId} />}
+      actions={<Button small icon="add" label={t('newDeal')} to={newDeal} />}
+      width="wide"
+      onRefresh={plan.query.refetch}
+    >
+      <QueryState query={plan.query}>
+        {() => (plan.deals.length > 0 ? <Plan business={business} plan={plan} /> : noDeals)}
+      </QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { usePeriodOf, useTitleOf } from '../../../components/deals/hooks';
+import { confirm, toast } from '../../../components/kit';
+import { useErrorText } from '../../../i18n/errorText';
+import { useDeleteDeal, useDuplicateDeal, useEndDeal } from '../../../services/planner';
+
+/** What can be done to a planned deal. Each reports in a toast, since the deal's card may move. */
+export function useDealActions(deal, timezone, { onRemoved } = {}) {
+  const { t } = useTranslation('planner');
+  const navigation = useNavigation();
+  const errorText = useErrorText('planner');
+  const title = useTitleOf()(deal);
+  const periodOf = usePeriodOf(timezone);
+
+  const action = (mutation, { question, onDone }) => ({
+    busy: mutation.isPending,
+    async onPress() {
+      if (question && !(await confirm({ ...question, destructive: true }))) return;
+      await mutation
+        .mutateAsync()
+        .then(onDone, (error) => toast(errorText(error), { failed: true }));
+    },
+  });
+
+  const askedFirst = (name, afterwards) => ({
+    question: {
+      title: t(`${name}.question`, { title }),
+      message: t(`${name}.consequence`),
+      confirmLabel: t(`${name}.label`),
+    },
+    onDone() {
+      toast(t(`${name}.done`));
+      afterwards?.();
+    },
+  });
+
+  function offerToEdit({ businessId, id: dealId, ...copy }) {
+    const onPress = () => navigation.navigate('DealEditor', { businessId, dealId });
+    toast(t('duplicate.done', { period: periodOf(copy) }), {
+      action: { label: t('actions.edit'), onPress },
+    });
+  }
+
+  return {
+    duplicate: action(useDuplicateDeal(deal, timezone), { onDone: offerToEdit }),
+    end: action(useEndDeal(deal), askedFirst('end')),
+    remove: action(useDeleteDeal(deal), askedFirst('remove', onRemoved)),
+  };
+}

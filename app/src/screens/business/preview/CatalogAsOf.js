@@ -1,0 +1,39 @@
+import { readCatalogFilters } from '@lukluk/domain/catalog/addresses';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Catalog } from '../../../components/catalog/Catalog';
+import { useAddressFilters } from '../../../components/catalog/useAddressFilters';
+import { BannerRow } from '../../../components/deals/BannerRow';
+import { BannerSkeleton } from '../../../components/deals/DealBanner';
+import { ErrorNotice, Notice } from '../../../components/kit';
+import { useShopCategories } from '../../../services/catalog';
+import { usePreviewDeals, usePreviewProducts } from '../../../services/planner';
+
+function DealsAsOf({ query, ...row }) {
+  const { t } = useTranslation('planner');
+  if (query.isLoading) return <BannerSkeleton />;
+  if (!query.data) return <ErrorNotice error={query.error} onRetry={query.refetch} />;
+  if (query.data.length === 0) return <Notice tone="neutral" message={t('preview.noDeals')} />;
+  return <BannerRow query={query} deals={query.data} {...row} />;
+}
+
+export function CatalogAsOf({ business, at }) {
+  const [filters, changeFilters] = useAddressFilters(readCatalogFilters);
+  const deals = usePreviewDeals(business.id, at);
+  const showProductsOf = ({ id, productCount }) =>
+    changeFilters({ deal: productCount > 0 ? id : undefined, category: undefined });
+  return (
+    <Catalog
+      shop={business}
+      asOf={useMemo(() => new Date(at), [at])}
+      categories={useShopCategories(business.id).data}
+      products={usePreviewProducts(business.id, at, filters)}
+      filters={filters}
+      onFilter={changeFilters}
+      offersDeals
+      top={(width) =>
+        !filters.q && <DealsAsOf query={deals} width={width} onChoose={showProductsOf} />
+      }
+    />
+  );
+}

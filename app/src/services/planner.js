@@ -1,0 +1,94 @@
+import * as endpoints from '@lukluk/domain/planner/endpoints';
+import { datesNextWeek } from '@lukluk/domain/planner/schedule';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useApi } from '../api/ApiContext';
+import { useCatalogLanguage } from '../stores/preferences';
+import { serverNow } from '../stores/serverClock';
+import { businessKey, refreshBusiness } from './businesses';
+import { useApiQuery, usePagedQuery } from './queries';
+
+const plannerKey = (businessId, ...more) => [...businessKey(businessId), 'planner', ...more];
+
+// Neither kept in memory once it is off screen, nor written to the device.
+const UNCACHED = { gcTime: 0, meta: { stored: false } };
+
+export const usePlannedDeals = (businessId, phase) =>
+  usePagedQuery(endpoints.listPlannedDeals, {
+    queryKey: plannerKey(businessId, phase),
+    params: { businessId },
+    query: { phase },
+  });
+
+export const useOwnDeal = (businessId, dealId) =>
+  useApiQuery(endpoints.getOwnDeal, {
+    queryKey: plannerKey(businessId, 'deal', dealId),
+    params: { businessId, dealId },
+  });
+
+export function useDealCheck(businessId, outline, { enabled }) {
+  const api = useApi();
+  return useQuery({
+    queryKey: plannerKey(businessId, 'check', outline),
+    queryFn: ({ signal }) =>
+      api.call(endpoints.checkDeal, { params: { businessId }, body: outline, signal }),
+    enabled,
+    ...UNCACHED,
+  });
+}
+
+/** A mutation that takes a category's id, or none for the whole shop. */
+export function usePickableIds(businessId) {
+  const api = useApi();
+  return useMutation({
+    mutationFn: (category) =>
+      api.call(endpoints.listPickableIds, { params: { businessId }, query: { category } }),
+  });
+}
+
+/** `edit(call, input)` makes its calls with `call(endpoint, body)`. */
+function useDealEdit({ businessId, id: dealId }, edit) {
+  const api = useApi();
+  const client = useQueryClient();
+  const call = (endpoint, body) => api.call(endpoint, { params: { businessId, dealId }, body });
+  return useMutation({
+    mutationFn: (input) => edit(call, input),
+    onSuccess(saved) {
+      if (saved) client.setQueryData(plannerKey(businessId, 'deal', saved.id), saved);
+      refreshBusiness(client, businessId);
+    },
+  });
+}
+
+export const useSaveDeal = (deal) =>
+  useDealEdit(deal, (call, body) =>
+    call(deal.id ? endpoints.updateDeal : endpoints.createDeal, body),
+  );
+
+export const useEndDeal = (deal) => useDealEdit(deal, (call) => call(endpoints.endDeal));
+
+export const useDeleteDeal = (deal) => useDealEdit(deal, (call) => call(endpoints.deleteDeal));
+
+export const useDuplicateDeal = (deal, timezone) =>
+  useDealEdit(deal, async (call) => {
+    const original = await call(endpoints.getOwnDeal);
+    const dates = datesNextWeek(original, timezone, serverNow());
+    return call(endpoints.createDeal, { ...original, ...dates });
+  });
+
+const usePreview = (endpoint, businessId, query) =>
+  usePagedQuery(endpoint, {
+    queryKey: plannerKey(businessId, endpoint.path, query),
+    params: { businessId },
+    query,
+    ...UNCACHED,
+  });
+
+export const usePreviewDeals = (businessId, at) =>
+  usePreview(endpoints.previewDeals, businessId, { at });
+
+export const usePreviewProducts = (businessId, at, filters) =>
+  usePreview(endpoints.previewProducts, businessId, {
+    ...filters,
+    at,
+    language: useCatalogLanguage(),
+  });
