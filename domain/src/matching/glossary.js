@@ -4,7 +4,7 @@
 const QUALITIES = `
   black blk noir, white wht blanc blanche, blue bleu, red rouge, green vert, yellow jaune,
   grey gray gris, brown brun marron roux, pink rose, clear transparent incolore,
-  colour color coloured colored couleur, small petit, large grand, medium moyen, short court,
+  colour color coloured colored couleur, short court,
   round rond, square carre, flat plat, adult adulte, child children kid enfant, baby bebe,
   waterproof etanche, electric electrical electrique, solar solaire, steel acier, stainless inox,
   galvanised galvanized galv galvanise, brass laiton, copper cuivre, iron fer tole,

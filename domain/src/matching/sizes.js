@@ -18,6 +18,11 @@ const RESPELLINGS = [
   [/(?<=\b[1-9]\d{0,2})(?:,(?=\d{3}(?!\d))| (?=000))/g, ''],
   [/(?<=\d),(?=\d)/g, '.'],
   [/\s*[×*]\s*|(?<=\d(?:[cm]?m|")?|\s|\()\s*x\s*(?=\d)/g, ' x '],
+  [/(?<=^|\s)\.(?=\d)/g, '0.'],
+  [/\b(?:extra|x)[ -]?large\b/g, '(xl)'],
+  [/\b(?:large|grande? (?:modele|taille))\b/g, '(l)'],
+  [/\b(?:medium|moyen modele|taille moyenne)\b/g, '(m)'],
+  [/\b(?:small|petite? (?:modele|taille))\b/g, '(s)'],
   [/\b(?:dozen|douzaine)\b/g, '12'],
   [/\b(?:per|au|le) (?=kg|kilo)/g, '1 '],
 ];

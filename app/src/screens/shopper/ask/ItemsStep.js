@@ -9,6 +9,7 @@ import {
   Button,
   Card,
   ErrorNotice,
+  IconButton,
   Input,
   Notice,
   OfflineReason,
@@ -62,7 +63,7 @@ export function ItemsStep({ list, plans, details, sending, onEdit, onDetails, on
       <ErrorNotice error={sending.error} namespace="quotes" title={refused?.shop.name} />
       <OfflineReason />
       <Row>
-        <Button variant="secondary" label={t('ask.shops')} icon="arrow-back" onPress={onBack} />
+        <IconButton variant="secondary" label={t('ask.shops')} icon="arrow-back" onPress={onBack} />
         <Button
           grow
           needsNetwork

@@ -1,6 +1,7 @@
 import { offeredDelivery } from '@lukluk/domain/businesses/delivery';
 import { dotted } from '@lukluk/domain/catalog/wording';
 import { formatVatu } from '@lukluk/domain/money/format';
+import { withVat } from '@lukluk/domain/money/vat';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ShopLogo } from '../../../components/catalog/ShopLogo';
@@ -14,7 +15,10 @@ function DeliverySelect({ plan: { shop, delivery }, onChange }) {
   const { t } = useTranslation('quotes');
   const options = offeredDelivery(shop).map(({ method, feeVt, note }) => ({
     value: method,
-    label: dotted(t(`delivery.${method}`), feeVt > 0 ? formatVatu(feeVt) : t('delivery.free')),
+    label: dotted(
+      t(`delivery.${method}`),
+      feeVt > 0 ? formatVatu(withVat(feeVt, shop)) : t('delivery.free'),
+    ),
     hint: note,
   }));
   return (
@@ -54,7 +58,7 @@ export function PlanCard({ plan, changedLines = [], onEdit }) {
           </Text>
           <Text variant="small" color="muted">
             {dotted(
-              byNameCount < asked.length && t('ask.about', { total: totalVt }),
+              byNameCount < asked.length && t('ask.aboutInAll', { total: totalVt }),
               byNameCount > 0 && t('ask.toBePriced', { count: byNameCount }),
             )}
           </Text>

@@ -68,7 +68,14 @@ export function PlanLine({ shop, line, hasChanged, onOpen, onConfirm }) {
           )}
           {hasChanged && <Badge tone="warning" label={t('ask.priceChanged')} />}
         </Stack>
-        {match && <Text variant="label">{priceText(match, shop)}</Text>}
+        {match && (
+          <Stack gap="none" align="flex-end">
+            <Text variant="label">{priceText(match, shop)}</Text>
+            <Text variant="small" color="muted">
+              {t('ask.each')}
+            </Text>
+          </Stack>
+        )}
         <Icon name="chevron-forward" size={16} color="muted" />
       </Touchable>
       {suggestion && <Suggestion shop={shop} match={suggestion} onConfirm={onConfirm} />}

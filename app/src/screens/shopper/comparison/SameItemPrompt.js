@@ -45,7 +45,7 @@ export function SameItemPrompt() {
       {[first.row, first.other].map((row) => (
         <Stack key={row.id} gap="none">
           <ItemName row={row} />
-          <Text variant="small" color="muted">
+          <Text variant="small" color="muted" numberOfLines={2}>
             {shopsAskedFor(row)}
           </Text>
         </Stack>

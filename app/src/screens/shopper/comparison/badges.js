@@ -31,20 +31,19 @@ export function OfferBadges({ offer, ...props }) {
   );
 }
 
-/** The last day of a quotation, and the time left. `bare` leaves out the words "Valid until". */
-export function Validity({ offer, bare }) {
+/** A quotation's last day and time left. `wording` is 'full', 'brief' for a card or 'cell'. */
+export function Validity({ offer, wording = 'full' }) {
   const { t } = useTranslation('comparisons');
   const { chosenRequestId } = useShownComparison();
   const { lastDay } = useOfferWords(offer);
-  const count = daysLeft(offer, useServerNow());
+  const days = daysLeft(offer, useServerNow());
   const isRunning = offer.state === 'quoted' && !chosenRequestId;
-  if (isRunning && URGENT_DAYS[count]) {
-    return <Badge tone="warning" icon="time-outline" label={t(URGENT_DAYS[count])} />;
-  }
-  const day = bare ? lastDay : t('validity.until', { lastDay });
+  const values = { lastDay, days, context: wording };
+  if (isRunning && URGENT_DAYS[days])
+    return <Badge tone="warning" label={t(URGENT_DAYS[days], values)} />;
   return (
-    <Text variant="small" color={bare ? 'ink' : 'muted'}>
-      {isRunning ? t('validity.daysLeft', { day, count }) : day}
+    <Text variant="small" color={wording === 'cell' ? 'ink' : 'muted'}>
+      {t(isRunning ? 'validity.running' : 'validity.over', values)}
     </Text>
   );
 }

@@ -2,23 +2,27 @@ import { dotted } from '@lukluk/domain/catalog/wording';
 import { formatVatu } from '@lukluk/domain/money/format';
 import { useTranslation } from 'react-i18next';
 import { ShopLogo } from '../../../components/catalog/ShopLogo';
-import { Notice, Row, Stack, Text } from '../../../components/kit';
+import { Icon, makeStyles, Notice, Row, Stack, Text } from '../../../components/kit';
 import { useShownComparison } from './ComparisonContext';
 import { useOfferWords } from './useOfferWords';
 
-export function OfferHeadline({ offer: { shop, totalVt }, trailing }) {
+export function OfferHeadline({ offer: { shop, totalVt }, hasChevron }) {
   return (
     <Row gap="md">
       <ShopLogo shop={shop} />
       <Stack gap="none" grow>
-        <Text variant="subheading">{shop.name}</Text>
+        <Row>
+          <Text variant="subheading" grow>
+            {shop.name}
+          </Text>
+          {hasChevron && <Icon name="chevron-forward" size={18} color="muted" />}
+        </Row>
         {totalVt !== null && (
           <Text variant="title" level={0}>
             {formatVatu(totalVt)}
           </Text>
         )}
       </Stack>
-      {trailing}
     </Row>
   );
 }
@@ -44,13 +48,18 @@ export function OfferRemarks({ offer, numberOfLines }) {
 }
 
 export function OfferTerms({ offer, numberOfLines, children }) {
+  const styles = useStyles();
   const { delivery, vat } = useOfferWords(offer);
   return (
     <Stack gap="xxs">
-      <Text variant="small" color="muted">
-        {dotted(delivery, offer.totalVt !== null && vat)}
-      </Text>
-      {children}
+      <Row wrap gap="none" style={styles.terms}>
+        {(offer.totalVt === null ? [] : [delivery, vat('brief')]).map((term) => (
+          <Text key={term} variant="small" color="muted">
+            {term}
+          </Text>
+        ))}
+        {children}
+      </Row>
       <OfferRemarks offer={offer} numberOfLines={numberOfLines} />
     </Stack>
   );
@@ -71,3 +80,7 @@ export function Shortfalls({ offer, children }) {
     </Notice>
   );
 }
+
+const useStyles = makeStyles(({ space }) => ({
+  terms: { columnGap: space.md },
+}));

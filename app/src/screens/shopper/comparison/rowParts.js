@@ -6,6 +6,8 @@ import { Text, Toggle } from '../../../components/kit';
 import { useShownComparison } from './ComparisonContext';
 
 const MOST_GOODS_NAMED = 2;
+// With more rows than these, what follows them is out of sight.
+const MOST_ROWS_IN_VIEW = 5;
 
 export function ItemName({ row, ...props }) {
   const nameOf = useNameOf();
@@ -33,6 +35,7 @@ export function useShownRows() {
     rows: rows
       .filter(({ differs, dropped }) => !isFiltered || (differs && !dropped))
       .sort((a, b) => a.dropped - b.dropped),
+    isLong: rows.length > MOST_ROWS_IN_VIEW,
     filter: offers.some(({ quotation }) => quotation) && (
       <Toggle label={t('rows.differencesOnly')} value={isFiltered} onChange={setFiltered} />
     ),

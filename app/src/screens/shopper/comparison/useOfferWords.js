@@ -1,3 +1,4 @@
+import { needsAddress } from '@lukluk/domain/businesses/delivery';
 import truncate from 'lodash/truncate';
 import { useTranslation } from 'react-i18next';
 import { useNameOf } from '../../../components/catalog/hooks';
@@ -16,13 +17,15 @@ export function useOfferWords(offer) {
 
   const itemOf = ({ rowId }) => nameOf(rowOf(rowId));
   const counted = (key, count) => count > 0 && t(key, { count, amount: offer.extrasVt });
-  const method = t(`delivery.${offer.deliveryMethod}`, { ns: 'quotes' });
   const [first] = shortfalls;
 
   return {
-    method,
-    delivery: offer.deliveryVt ? t('offer.delivery', { method, fee: offer.deliveryVt }) : method,
-    vat: shop.vatRegistered ? t('offer.vat', { vat: offer.vatVt }) : t('offer.noVat'),
+    delivery: t(needsAddress(offer.deliveryMethod) ? 'offer.delivery' : 'offer.collection', {
+      fee: offer.deliveryVt,
+      context: offer.deliveryVt ? undefined : 'free',
+    }),
+    vat: (context) =>
+      t(shop.vatRegistered ? 'offer.vat' : 'offer.noVat', { vat: offer.vatVt, context }),
     lastDay: quotation && timeText(quotation.validUntil, 'day'),
     briefLack:
       shortfalls.length === 1

@@ -1,5 +1,4 @@
-import { useTranslation } from 'react-i18next';
-import { Card, IconButton, IconTile, OfflineReason, Row, Stack } from '../../../../components/kit';
+import { Card, IconTile, OfflineReason, Row, Stack, Touchable } from '../../../../components/kit';
 import { OfferButton } from '../actions';
 import { OfferBadges, Validity } from '../badges';
 import { useShownComparison } from '../ComparisonContext';
@@ -14,23 +13,16 @@ const VERDICT_TILES = {
 };
 
 function BestOffer({ offer, children }) {
-  const { t } = useTranslation('comparisons');
   const { chosenRequestId, open } = useShownComparison();
-  const details = (
-    <IconButton
-      icon="chevron-forward"
-      color="muted"
-      label={t('offer.details', offer)}
-      onPress={() => open('offer', { requestId: offer.requestId })}
-    />
-  );
   return (
     <Card highlighted={!chosenRequestId}>
       <Row wrap justify="space-between">
         <OfferBadges offer={offer} />
         <Validity offer={offer} />
       </Row>
-      <OfferHeadline offer={offer} trailing={details} />
+      <Touchable onPress={() => open('offer', { requestId: offer.requestId })}>
+        <OfferHeadline offer={offer} hasChevron />
+      </Touchable>
       <Stack gap="xs">
         {children}
         <OfferTerms offer={offer} numberOfLines={3} />

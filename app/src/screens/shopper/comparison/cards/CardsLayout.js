@@ -16,7 +16,13 @@ const renderItem = ({ item }) => <ItemCard row={item} />;
 export function CardsLayout({ query }) {
   const { t } = useTranslation('comparisons');
   const { chosenRequestId } = useShownComparison();
-  const { rows, filter } = useShownRows();
+  const { rows, filter, isLong } = useShownRows();
+  const afterword = (
+    <>
+      <SameGoodsCard />
+      <AskAnotherButton />
+    </>
+  );
   return (
     <PagedList
       query={query}
@@ -29,13 +35,13 @@ export function CardsLayout({ query }) {
           <BestOffers />
           <Caveats />
           <OtherOffers />
-          <AskAnotherButton />
-          <SameGoodsCard />
+          {isLong && afterword}
           <Section title={t('rows.title')} hint={t('rows.withVat')} gap="none">
             {filter}
           </Section>
         </>
       }
+      footer={!isLong && afterword}
       empty={<Notice tone="neutral" message={t('rows.noDifferences')} />}
     />
   );

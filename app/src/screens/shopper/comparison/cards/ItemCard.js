@@ -12,7 +12,7 @@ function ShopPrice({ offer, amountVt, children }) {
   const color = isOpen(offer) ? 'ink' : 'muted';
   return (
     <Row style={styles.line}>
-      <Text color={color} numberOfLines={1} grow>
+      <Text variant="small" color={color} numberOfLines={2} grow>
         {offer.shop.name}
       </Text>
       <Row wrap gap="xs" justify="flex-end" style={styles.badges}>

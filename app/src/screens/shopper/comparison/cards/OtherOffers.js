@@ -36,7 +36,7 @@ function OfferCard({ offer }) {
             </Text>
           </Row>
           <OfferTerms offer={offer} numberOfLines={2}>
-            <Validity offer={offer} />
+            <Validity offer={offer} wording="brief" />
           </OfferTerms>
         </>
       )}

@@ -17,15 +17,12 @@ import { ShopsRow, SpokenShopsRow } from './headerRows';
 import { ItemRow } from './ItemRow';
 import { SummaryRows } from './SummaryRows';
 
-// With more rows than these, the totals under them are out of sight.
-const MOST_ROWS_ABOVE_TOTALS = 5;
-
 /** The comparison as a table, under a header that stays in view. */
 export function MatrixLayout({ query }) {
   const { t } = useTranslation('comparisons');
   const styles = useStyles();
-  const { chosenRequestId, itemCount } = useShownComparison();
-  const { rows, filter } = useShownRows();
+  const { chosenRequestId } = useShownComparison();
+  const { rows, filter, isLong } = useShownRows();
   const { pullControl } = useRefresh(query.refetch);
   return (
     <ScrollView stickyHeaderIndices={[1]} refreshControl={pullControl}>
@@ -38,7 +35,7 @@ export function MatrixLayout({ query }) {
       </Content>
       <View>
         <Content style={styles.header}>
-          <ShopsRow filter={filter} showsTotals={itemCount > MOST_ROWS_ABOVE_TOTALS} />
+          <ShopsRow filter={filter} showsTotals={isLong} />
         </Content>
       </View>
       <Content style={styles.body}>

@@ -17,14 +17,13 @@ const hasRemarks = ({ quotation, surpluses, extraRowIds, pricesLowered, pricesRa
 
 function Delivery({ offer }) {
   const { t } = useTranslation('quotes');
-  const { method } = useOfferWords(offer);
-  const { deliveryVt } = offer;
+  const { deliveryMethod, deliveryVt } = offer;
   return (
     <>
       {deliveryVt !== null && (
         <Text>{deliveryVt ? formatVatu(deliveryVt) : t('delivery.free')}</Text>
       )}
-      <Footnote>{method}</Footnote>
+      <Footnote>{t(`delivery.${deliveryMethod}`)}</Footnote>
     </>
   );
 }
@@ -38,7 +37,7 @@ function Total({ offer }) {
       <Text variant={variant} level={0} color={isOpen(offer) ? 'ink' : 'muted'}>
         {formatVatu(offer.totalVt)}
       </Text>
-      <Footnote>{vat}</Footnote>
+      <Footnote>{vat()}</Footnote>
     </>
   );
 }
@@ -90,7 +89,9 @@ export function SummaryRows() {
       <GridRow label={<Text>{t('matrix.validUntil')}</Text>} style={styles.bottom}>
         {(offer) => (
           <>
-            <Row style={styles.validity}>{offer.quotation && <Validity bare offer={offer} />}</Row>
+            <Row style={styles.validity}>
+              {offer.quotation && <Validity wording="cell" offer={offer} />}
+            </Row>
             <OfferButton
               brief
               offer={offer}

@@ -28,7 +28,7 @@ export function ShopsRow({ filter, showsTotals }) {
           style={styles.shop}
           onPress={() => open('offer', { requestId: offer.requestId })}
         >
-          <Row>
+          <Row align={isRoomy ? 'center' : 'flex-start'} style={showsTotals && styles.name}>
             {isRoomy && <ShopLogo shop={offer.shop} size={32} />}
             <Text variant={isRoomy ? 'subheading' : 'label'} numberOfLines={2} grow>
               {offer.shop.name}
@@ -57,6 +57,8 @@ export function SpokenShopsRow() {
 
 const useStyles = makeStyles(({ radius, space }) => ({
   top: { borderTopWidth: 1, borderTopLeftRadius: radius.lg, borderTopRightRadius: radius.lg },
-  shop: { flexGrow: 1, gap: space.xs, justifyContent: 'flex-start' },
+  shop: { flexGrow: 1, gap: space.xs },
+  // Keeps the totals level, however many lines each name takes.
+  name: { flexGrow: 1 },
   unseen: { position: 'absolute', width: 1, height: 1, opacity: 0 },
 }));

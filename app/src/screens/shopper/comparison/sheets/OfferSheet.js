@@ -16,7 +16,7 @@ import { useUpdateComparison } from '../../../../services/comparisons';
 import { OfferButton } from '../actions';
 import { OfferBadges, Validity } from '../badges';
 import { useShownComparison } from '../ComparisonContext';
-import { OfferHeadline, OfferTerms, Shortfalls } from '../offerParts';
+import { OfferHeadline, OfferRemarks, Shortfalls } from '../offerParts';
 
 function TakeOut({ offer }) {
   const { t } = useTranslation('comparisons');
@@ -62,7 +62,10 @@ export function OfferSheet({ offer, onClose }) {
       )}
       {!chosenRequestId && <RevisionChanges request={request} />}
       <Shortfalls offer={offer} />
-      <OfferTerms offer={offer} />
+      <Stack gap="xxs">
+        <Text variant="label">{t(`delivery.${offer.deliveryMethod}`, { ns: 'quotes' })}</Text>
+        <OfferRemarks offer={offer} />
+      </Stack>
       {offer.totalVt !== null && <Totals document={quotation} vatSetup={shop} />}
       <Stack gap="sm">
         <OfferButton offer={offer} />
