@@ -2,6 +2,7 @@ import { wordsOf } from '../text/fold.js';
 import { GLOSSARY, THINGS } from './glossary.js';
 
 const MOST_WORDS = 10;
+const LONGEST_WORD = 30;
 const SHORTEST_ABBREVIATION = 3;
 const SHORTEST_MISSPELT = 6;
 
@@ -14,7 +15,7 @@ const IGNORED = new Set(
 /** The words of a text that say what a thing is. */
 export const tellingWords = (text) =>
   wordsOf(text)
-    .filter((word) => word.length > 1 && !IGNORED.has(word))
+    .filter((word) => word.length > 1 && word.length <= LONGEST_WORD && !IGNORED.has(word))
     .slice(0, MOST_WORDS);
 
 /** Without the endings of plurals and of French feminines. */

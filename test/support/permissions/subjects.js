@@ -69,3 +69,16 @@ export async function quotedRequest(scene) {
   const { id, quotation } = await sendQuotation(scene.shop, await sendRequest(scene));
   return { requestId: id, body: { revision: quotation.revision } };
 }
+
+export async function comparison(scene) {
+  const [{ requestId, body }, other] = [await quotedRequest(scene), await sendRequest(scene)];
+  const requestIds = [requestId, other.id];
+  const { id } = await scene.shopper.post('/comparisons', { requestIds });
+  const edits = [{ type: 'unpair', lineId: other.lines[0].id }];
+  return { comparisonId: id, body: { ...body, requestId, requestIds, edits } };
+}
+
+export async function askedShops(scene) {
+  const ask = { request: (await cart(scene)).body, matches: [{ item: 0 }] };
+  return { body: { asks: [ask], itemLineIds: [null] } };
+}

@@ -68,4 +68,14 @@ export const PERMISSION_TABLE = {
   'POST /quote-requests/:requestId/accept': [SHOPPER, given.quotedRequest],
   'POST /quote-requests/:requestId/decline': [SHOPPER, given.quotedRequest],
   'POST /quote-requests/:requestId/cancel': [SHOPPER, given.waitingRequest],
+
+  'POST /stockists': [SIGNED_IN, body({ items: [{ nameEn: 'Claw hammer' }] })],
+  'POST /comparisons/ask': [SIGNED_IN, given.askedShops],
+  'GET /comparisons': [SIGNED_IN],
+  'POST /comparisons': [SHOPPER, given.comparison],
+  'GET /comparisons/:comparisonId': [SHOPPER, given.comparison],
+  'PATCH /comparisons/:comparisonId': [SHOPPER, given.comparison],
+  'DELETE /comparisons/:comparisonId': [SHOPPER, given.comparison],
+  'POST /comparisons/:comparisonId/row-edits': [SHOPPER, given.comparison],
+  'POST /comparisons/:comparisonId/accept': [SHOPPER, given.comparison],
 };
