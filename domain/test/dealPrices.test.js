@@ -1,0 +1,67 @@
+import assert from 'node:assert/strict';
+import { describe, it } from 'node:test';
+import fc from 'fast-check';
+import { priceAt, priceUnderDeal } from '../src/deals/prices.js';
+
+const ADDS_VAT = { vatRegistered: true, vatRate: 15, pricesIncludeVat: false };
+const NOW = new Date('2027-01-08T00:00:00Z');
+const END = '2027-01-10T13:00:00Z';
+
+const deal = (terms) => ({ percentOff: null, setPriceVt: null, endsAt: END, ...terms });
+const priceWith = (deals, now = NOW) => priceAt({ priceVt: 1000, deals }, ADDS_VAT, now);
+
+describe('a deal price', () => {
+  it('takes a percentage from the entered price, and then adds VAT', () => {
+    const twentyOff = deal({ percentOff: 20 });
+    assert.deepEqual(priceWith([twentyOff]), {
+      deal: twentyOff,
+      dealPriceVt: 800,
+      unitPriceVt: 800,
+      payableVt: 920,
+      regularPayableVt: 1150,
+    });
+  });
+
+  it('rounds the resulting price half up, not the discount', () => {
+    assert.equal(priceUnderDeal(105, { percentOff: 10 }), 95);
+    assert.equal(priceUnderDeal(106, { percentOff: 10 }), 95);
+  });
+
+  it('is the lowest of overlapping deals, which never stack', () => {
+    const deals = [deal({ percentOff: 10 }), deal({ setPriceVt: 750 }), deal({ percentOff: 20 })];
+    assert.equal(priceWith(deals).unitPriceVt, 750);
+    assert.equal(priceWith(deals).deal, deals[1]);
+  });
+
+  it('is absent under an announcement or a set price that is no lower', () => {
+    for (const terms of [{}, { setPriceVt: 1000 }, { setPriceVt: 1200 }]) {
+      const { dealPriceVt, unitPriceVt } = priceWith([deal(terms)]);
+      assert.deepEqual([dealPriceVt, unitPriceVt], [null, 1000]);
+    }
+  });
+
+  it('can be nothing at all', () => {
+    assert.equal(priceWith([deal({ setPriceVt: 0 })]).dealPriceVt, 0);
+  });
+
+  it('gives way to the next best at the instant of its end', () => {
+    const deals = [deal({ percentOff: 50 }), deal({ percentOff: 10, endsAt: '2027-02-01T00:00Z' })];
+    assert.equal(priceWith(deals, new Date(Date.parse(END) - 1)).unitPriceVt, 500);
+    assert.equal(priceWith(deals, new Date(END)).unitPriceVt, 900);
+  });
+
+  it('is never raised by one more deal', () => {
+    const anyAmount = fc.nat(1_000_000_000);
+    const anyDeal = fc
+      .oneof(
+        fc.record({ percentOff: fc.integer({ min: 1, max: 90 }) }),
+        fc.record({ setPriceVt: anyAmount }),
+      )
+      .map(deal);
+    const holds = (priceVt, deals, another) => {
+      const under = (some) => priceAt({ priceVt, deals: some }, ADDS_VAT, NOW).unitPriceVt;
+      return under([...deals, another]) <= under(deals) && under(deals) <= priceVt;
+    };
+    fc.assert(fc.property(anyAmount, fc.array(anyDeal), anyDeal, holds), { seed: 5 });
+  });
+});
