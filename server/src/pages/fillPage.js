@@ -1,6 +1,6 @@
 import { FIRST_SCREEN_IDS } from '@lukluk/domain/catalog/layout';
 import { dotted } from '@lukluk/domain/catalog/wording';
-import { pictureUrlAt } from '@lukluk/domain/media/pictures';
+import { previewUrlOf } from '@lukluk/domain/media/pictures';
 import truncate from 'lodash/truncate.js';
 import { html, jsonBlock } from './html.js';
 
@@ -23,7 +23,7 @@ function previewTags({ title, description, path, pictureUrl }, { language, publi
     title: title ?? SITE_NAME,
     description: summary,
     url: path && publicUrl + path,
-    image: pictureUrl && publicUrl + pictureUrlAt(pictureUrl, 'screen'),
+    image: pictureUrl && publicUrl + previewUrlOf(pictureUrl),
   };
   return html`
     <title>${dotted(title, SITE_NAME)}</title>
