@@ -24,6 +24,7 @@ export function Pager({ index, onIndexChange, width, height, children }) {
       ref={scroller}
       horizontal
       pagingEnabled
+      tabIndex={0}
       showsHorizontalScrollIndicator={false}
       scrollEventThrottle={50}
       onScroll={follow}

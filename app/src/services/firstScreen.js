@@ -25,4 +25,8 @@ export function seedFirstScreen(client) {
 }
 
 /** For the screens that the server draws too. */
-export const useTakeOverFirstScreen = () => useLayoutEffect(removeFirstScreen, []);
+export function useTakeOverFirstScreen() {
+  useLayoutEffect(() => {
+    removeFirstScreen();
+  }, []);
+}

@@ -3,6 +3,7 @@ import { readCatalogFilters } from '@lukluk/domain/catalog/addresses';
 import { getShop, listShopCategories, listShopProducts } from '@lukluk/domain/catalog/endpoints';
 import { dotted } from '@lukluk/domain/catalog/wording';
 import { listDeals } from '@lukluk/domain/deals/endpoints';
+import { shopPath } from '@lukluk/domain/sharing/links';
 import { isStorable } from '@lukluk/domain/validation/fields';
 import { findListedCategories } from '../catalog/categories.js';
 import { readShopProducts } from '../catalog/shopProducts.js';
@@ -43,7 +44,7 @@ export async function readShopPage(db, { params: { slug }, query, language, now 
   return {
     title: shop.name,
     description: dotted(shop.tagline, shop.town),
-    path: `/shops/${shop.slug}`,
+    path: shopPath(shop),
     pictureUrl: shop.coverUrl ?? shop.logoUrl,
     drawing: drawCatalog(data, language),
     data,

@@ -2,23 +2,20 @@ import { useContext } from 'react';
 import { View } from 'react-native';
 import { AsOfContext } from '../../context/AsOfContext';
 import { makeStyles, Touchable } from '../kit';
-import { QuickAdd } from './QuickAdd';
+import { QuickAdd, QuickAddLook } from './QuickAdd';
 
 /** The frame of a card, line or row: a link to the product, with quick add laid over it. */
 export function ProductTile({ product, isOnDeal, style, addStyle, children }) {
   const styles = useStyles();
   const isPreview = Boolean(useContext(AsOfContext));
-  const look = [styles.surface, style, isOnDeal && styles.onDeal];
+  const [Surface, Add] = isPreview ? [View, QuickAddLook] : [Touchable, QuickAdd];
+  const link = !isPreview && { to: { screen: 'Product', params: { productId: product.id } } };
   return (
     <View style={styles.tile}>
-      {isPreview ? (
-        <View style={look}>{children}</View>
-      ) : (
-        <Touchable to={{ screen: 'Product', params: { productId: product.id } }} style={look}>
-          {children}
-        </Touchable>
-      )}
-      <QuickAdd product={product} disabled={isPreview} style={[styles.add, addStyle]} />
+      <Surface {...link} style={[styles.surface, style, isOnDeal && styles.onDeal]}>
+        {children}
+      </Surface>
+      <Add product={product} style={[styles.add, addStyle]} />
     </View>
   );
 }

@@ -8,7 +8,7 @@ import { useNameOf } from './hooks';
 const LARGEST_SHOWN = 999;
 
 /** Adds one to the cart, and shows how many are there already. */
-export function QuickAdd({ product, disabled, style }) {
+export function QuickAdd({ product, style }) {
   const { t } = useTranslation('storefront');
   const styles = useStyles();
   const name = useNameOf()(product);
@@ -16,11 +16,11 @@ export function QuickAdd({ product, disabled, style }) {
   return (
     <Touchable
       label={count > 0 ? t('quickAdd.another', { name, count }) : t('quickAdd.first', { name })}
-      disabled={disabled || product.stock === 0}
+      disabled={product.stock === 0}
       onPress={() => addToCart(product)}
       style={[styles.button, style]}
     >
-      <Icon name="add" size={24} color="onBrand" />
+      <Icon name="add" size={24} color="onAccent" />
       {count > 0 && (
         <View style={styles.count}>
           <Text variant="caption" color="card" allowFontScaling={false}>
@@ -32,13 +32,24 @@ export function QuickAdd({ product, disabled, style }) {
   );
 }
 
+/** What a preview shows in its place. */
+export function QuickAddLook({ product, style }) {
+  const styles = useStyles();
+  if (product.stock === 0) return null;
+  return (
+    <View style={[styles.button, style]}>
+      <Icon name="add" size={24} color="onAccent" />
+    </View>
+  );
+}
+
 const useStyles = makeStyles(({ colors, radius, space }) => ({
   button: {
     width: TOUCH_SIZE,
     height: TOUCH_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
-    backgroundColor: colors.brand,
+    backgroundColor: colors.accent,
     borderRadius: radius.md,
   },
   count: {

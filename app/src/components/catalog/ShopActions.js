@@ -1,3 +1,4 @@
+import { shopPath } from '@lukluk/domain/sharing/links';
 import { LANGUAGES } from '@lukluk/domain/text/languages';
 import { useTranslation } from 'react-i18next';
 import { callPhone } from '../../platform/otherApps';
@@ -46,7 +47,7 @@ export function ShopActions({ shop, buttonStyle }) {
           style={buttonStyle}
         />
       ) : null}
-      <ShareButton title={shop.name} path={`/shops/${shop.slug}`} style={buttonStyle} />
+      <ShareButton title={shop.name} path={shopPath(shop)} style={buttonStyle} />
     </Row>
   );
 }

@@ -2,6 +2,7 @@ import { BAR_HEIGHT, radius, space, TOUCH_SIZE } from '@lukluk/domain/branding/t
 import { galleryMeasures, PRODUCT_PAGE } from '@lukluk/domain/catalog/layout';
 import { CATALOG_WORDS, stockBadge } from '@lukluk/domain/catalog/wording';
 import { priceAt } from '@lukluk/domain/deals/prices';
+import { shopPath } from '@lukluk/domain/sharing/links';
 import { inLanguage, nameIn } from '@lukluk/domain/text/languages';
 import { css, html } from '../html.js';
 import { drawFrame, WIDE } from './frame.js';
@@ -13,7 +14,7 @@ export function drawProduct({ now, shop, product }, language) {
   const content = html`
     <header class="brand-band">
       <div class="content">
-        <a class="shop-link row strong" href="/shops/${shop.slug}">
+        <a class="shop-link row strong" href="${shopPath(shop)}">
           <span class="wide-only">${shopLogo(shop, PRODUCT_PAGE.barLogo)}</span>
           ${shop.name}
         </a>
