@@ -1,1 +1,65 @@
-export const inventoryHandlers = () => [];
+import * as endpoints from '@lukluk/domain/inventory/endpoints';
+import { uploadPicture } from '@lukluk/domain/media/endpoints';
+import { fold } from '@lukluk/domain/text/fold';
+import { byId, nextId, onePage } from './replies';
+
+export const UPLOADED_URL = `/media/${'a'.repeat(32)}/full.webp`;
+
+const asOwnProduct = (product) => ({
+  ...product,
+  listed: product.visible,
+  translationStatus: 'none',
+  updatedAt: '2027-01-07T00:00:00.000Z',
+});
+
+const passes =
+  ({ q, category, hidden, outOfStock, ids }) =>
+  (product) =>
+    fold(product.nameEn).includes(fold(q)) &&
+    (!category || product.categoryId === category) &&
+    (!ids || ids.includes(product.id)) &&
+    (!hidden || !product.visible) &&
+    (!outOfStock || product.stock === 0);
+
+const ofShop = (items, params) =>
+  items.filter(({ businessId }) => businessId === params.businessId);
+
+function add(items, fields) {
+  items.push({ id: nextId(items), version: 1, ...fields });
+  return items.at(-1);
+}
+
+const change = (item, changes) => Object.assign(item, changes, { version: item.version + 1 });
+
+export function inventoryHandlers({ products, categories }) {
+  const asOwnCategory = (category) => ({
+    ...category,
+    listed: category.visible,
+    productCount: products.filter(({ categoryId }) => categoryId === category.id).length,
+  });
+  return [
+    [
+      endpoints.listOwnProducts,
+      ({ params, query }) =>
+        onePage(ofShop(products, params).filter(passes(query)).map(asOwnProduct)),
+    ],
+    [endpoints.getOwnProduct, ({ params }) => asOwnProduct(byId(products, params.productId))],
+    [
+      endpoints.createProduct,
+      ({ params, body }) => asOwnProduct(add(products, { ...params, ...body })),
+    ],
+    [
+      endpoints.updateProduct,
+      ({ params, body }) => asOwnProduct(change(byId(products, params.productId), body)),
+    ],
+    [
+      endpoints.listOwnCategories,
+      ({ params }) => onePage(ofShop(categories, params).map(asOwnCategory)),
+    ],
+    [
+      endpoints.createCategory,
+      ({ params, body }) => asOwnCategory(add(categories, { ...params, ...body })),
+    ],
+    [uploadPicture, () => ({ url: UPLOADED_URL })],
+  ];
+}

@@ -19,6 +19,9 @@ export const tooManyRows = () =>
 export const unpacksTooLarge = () =>
   tooLarge('unpacks_too_large', 'The spreadsheet is too large once unpacked. Save it as CSV.');
 
+export const takesTooLong = () =>
+  tooLarge('takes_too_long', 'The file takes too long to work through. Split it in two.');
+
 const ROW_MESSAGES = {
   no_key_column: () => 'No column is known to hold the SKU or the name. Choose the columns.',
   several_prices: () => 'Several columns could hold the price. Choose the columns.',

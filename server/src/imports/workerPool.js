@@ -1,11 +1,12 @@
 import { Problem, tooManyRequests } from '@lukluk/domain/api/problem';
 import { Piscina } from 'piscina';
-import { unpacksTooLarge } from './refusals.js';
+import { takesTooLong, unpacksTooLarge } from './refusals.js';
 
 const THREADS = 2;
 const MOST_WAITING = 16;
 const RETRY_SECONDS = 30;
 const IDLE_MS = 10_000;
+const LONGEST_TASK_MS = 240_000;
 const HEAP_MEGABYTES = 768;
 
 /**
@@ -26,7 +27,9 @@ export function createWorkerPool({ databaseUrl, logLevel }) {
 
   return async (task, input) => {
     if (pool.queueSize >= MOST_WAITING) throw tooManyRequests(RETRY_SECONDS);
-    const { result, problem } = await pool.run({ task, input }).catch((error) => {
+    const signal = AbortSignal.timeout(LONGEST_TASK_MS);
+    const { result, problem } = await pool.run({ task, input }, { signal }).catch((error) => {
+      if (signal.aborted) throw takesTooLong();
       throw error.code === 'ERR_WORKER_OUT_OF_MEMORY' ? unpacksTooLarge() : error;
     });
     if (problem) throw new Problem(problem.status, problem.code, problem.message, problem.details);

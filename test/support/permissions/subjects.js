@@ -1,10 +1,10 @@
 // Each takes a scene, makes something for a route to act on, and returns its path parameter or body.
 import { randomUUID } from 'node:crypto';
-import sharp from 'sharp';
 import sql from 'sql-template-tag';
 import { codeSentTo } from '../codes.js';
 import { addCategory, addProduct } from '../factories.js';
 import { lineFor, requestQuote, sendQuotation } from '../quotes.js';
+import { fileForm, plainPicture } from '../uploads.js';
 
 export const product = async ({ shop }) => ({ productId: (await addProduct(shop)).id });
 
@@ -34,16 +34,11 @@ export async function noShopOwned({ shop, otherShop }, client) {
   if (owned) await client.delete(owned.path);
 }
 
-function upload(name, content) {
-  const body = new FormData();
-  body.set('file', new Blob([content]), name);
-  return { body };
-}
+export const picture = async () => ({
+  body: fileForm(await plainPicture('teal').png().toBuffer()),
+});
 
-export async function picture() {
-  const create = { width: 8, height: 8, channels: 3, background: 'teal' };
-  return upload('logo.png', await sharp({ create }).png().toBuffer());
-}
+export const priceList = () => ({ body: fileForm('name,price\nSaw,900') });
 
 export const jobSettings = ({ shop }) => ({ body: { businessId: shop.id, direction: 'en-fr' } });
 

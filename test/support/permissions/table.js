@@ -49,6 +49,8 @@ export const PERMISSION_TABLE = {
   'DELETE /businesses/:businessId/categories/:categoryId': [MEMBERS, given.category],
   'PUT /businesses/:businessId/category-order': [MEMBERS, given.categoryOrder],
   'POST /media': [['otherOwner', ...MEMBERS], given.picture],
+  'POST /businesses/:businessId/imports': [MANAGERS, given.priceList],
+  'GET /businesses/:businessId/export': [MANAGERS],
 
   'POST /translation-jobs': [MANAGERS, given.jobSettings],
   'GET /businesses/:businessId/translation-jobs': [MANAGERS],

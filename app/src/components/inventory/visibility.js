@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useErrorText } from '../../i18n/errorText';
 import { useOnline } from '../../services/connection';
-import { Badge, toast, Toggle } from '../kit';
+import { Badge, Text, toast, Toggle } from '../kit';
 
 /** Says that shoppers do not see a product or category, and why. */
 export function HiddenBadge({ item: { visible, listed } }) {
@@ -9,6 +9,16 @@ export function HiddenBadge({ item: { visible, listed } }) {
   if (listed) return null;
   const label = t(visible ? 'visibility.hiddenAbove' : 'visibility.hidden');
   return <Badge icon="eye-off-outline" label={label} />;
+}
+
+/** Stands above a list's switches and says what they do. */
+export function VisibilityCaption() {
+  const { t } = useTranslation('inventory');
+  return (
+    <Text aria-hidden variant="caption" color="muted" align="right">
+      {t('fields.visible')}
+    </Text>
+  );
 }
 
 /** Shows or hides an item through its `update` mutation. The switch moves before the reply. */

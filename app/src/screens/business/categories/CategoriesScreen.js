@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NewCategorySheet } from '../../../components/inventory/CategorySheet';
+import { VisibilityCaption } from '../../../components/inventory/visibility';
 import { Button, EmptyState, PagedList, Screen, toast } from '../../../components/kit';
 import { useErrorText } from '../../../i18n/errorText';
 import { useOnline } from '../../../services/connection';
@@ -67,6 +68,7 @@ export function CategoriesScreen({ route }) {
         query={query}
         items={outline.rows}
         renderItem={renderCategory}
+        header={categories.length > 0 && <VisibilityCaption />}
         empty={
           <EmptyState
             icon="folder-open-outline"

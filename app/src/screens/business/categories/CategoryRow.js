@@ -3,6 +3,7 @@ import { useNameOf } from '../../../components/catalog/hooks';
 import { HiddenBadge, VisibilityToggle } from '../../../components/inventory/visibility';
 import {
   Card,
+  Icon,
   IconButton,
   makeStyles,
   Row,
@@ -11,6 +12,7 @@ import {
   useTheme,
 } from '../../../components/kit';
 import { useUpdateCategory } from '../../../services/inventory';
+import { TOUCH_SIZE } from '../../../theme/tokens';
 
 // Deeper levels would leave a phone no room for the name.
 const DEEPEST_INDENT = 4;
@@ -22,10 +24,10 @@ export function CategoryRow({ category, controls, onToggle, onEdit }) {
   const styles = useStyles();
   const name = useNameOf()(category);
   const update = useUpdateCategory(category.businessId, category.id);
-  const indent = { marginLeft: Math.min(category.depth, DEEPEST_INDENT) * space.xl };
+  const indent = { marginLeft: Math.min(category.depth, DEEPEST_INDENT) * space.lg };
   return (
     <Card flush style={[styles.card, indent]}>
-      {category.hasChildren && (
+      {category.hasChildren ? (
         <IconButton
           icon={category.isOpen ? 'chevron-down' : 'chevron-forward'}
           color="brandText"
@@ -33,12 +35,12 @@ export function CategoryRow({ category, controls, onToggle, onEdit }) {
           aria-expanded={category.isOpen}
           onPress={onToggle}
         />
+      ) : (
+        <Row justify="center" style={styles.leaf}>
+          <Icon name="folder-outline" size={18} color="muted" />
+        </Row>
       )}
-      <Touchable
-        label={t('categories.editOne', { name })}
-        onPress={onEdit}
-        style={[styles.summary, !category.hasChildren && styles.leaf]}
-      >
+      <Touchable label={t('categories.editOne', { name })} onPress={onEdit} style={styles.summary}>
         <Text variant={category.depth === 0 ? 'strong' : 'label'}>{name}</Text>
         <Row wrap gap="xs">
           <Text variant="small" color="muted">
@@ -60,5 +62,5 @@ const useStyles = makeStyles(({ radius, space }) => ({
     borderRadius: radius.md,
   },
   summary: { flex: 1, paddingVertical: 10, paddingRight: space.sm, outlineOffset: -4 },
-  leaf: { paddingLeft: space.lg },
+  leaf: { width: TOUCH_SIZE },
 }));

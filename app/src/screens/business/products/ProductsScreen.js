@@ -3,6 +3,7 @@ import { isId } from '@lukluk/domain/validation/fields';
 import { useTranslation } from 'react-i18next';
 import { ShopSwitcher } from '../../../components/businesses/ShopSwitcher';
 import { useAddressFilters } from '../../../components/catalog/useAddressFilters';
+import { VisibilityCaption } from '../../../components/inventory/visibility';
 import {
   Button,
   EmptyState,
@@ -65,6 +66,7 @@ export function ProductsScreen({ route }) {
         )}
       </Row>
       {!isBare && <ProductFilters businessId={businessId} filters={filters} onFilter={onFilter} />}
+      {products.data?.length > 0 && <VisibilityCaption />}
     </>
   );
   const noneYet = (

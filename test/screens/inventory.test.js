@@ -1,0 +1,114 @@
+import { importProducts } from '@lukluk/domain/imports/endpoints';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { getDocumentAsync } from 'expo-document-picker';
+import { ImageManipulator } from 'expo-image-manipulator';
+import * as ImagePicker from 'expo-image-picker';
+import { openSettings } from 'expo-linking';
+import { UPLOADED_URL } from '../memoryApi/inventory';
+import { renderApp, setOnline } from './support/renderApp';
+
+jest.mock('expo-document-picker');
+jest.mock('expo-image-picker');
+jest.mock('expo-image-manipulator', () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
+}));
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  openSettings: jest.fn(),
+}));
+
+const button = (name) => screen.findByRole('button', { name });
+
+async function startNewProduct() {
+  const app = await renderApp('/business/1/products/new', { signedIn: true });
+  await app.user.paste(await screen.findByLabelText('Name in English'), 'Bush knife');
+  await app.user.paste(screen.getByLabelText('Price'), '1 250');
+  await app.user.paste(screen.getByLabelText('Stock'), '4');
+  return app;
+}
+
+test('a product is hidden from the list, and found by the filter', async () => {
+  const { user } = await renderApp('/business/1/products', { signedIn: true });
+  fireEvent(await screen.findByLabelText('Visible to shoppers: Ladder'), 'valueChange', false);
+  await user.press(await button('Hidden'));
+  await waitFor(() => expect(screen.queryByText('Claw hammer')).toBeNull());
+  expect(await screen.findByText('Ladder')).toBeOnTheScreen();
+});
+
+test('a photo from the camera is shrunk to 1600 px and saved with the product', async () => {
+  const photo = { uri: 'file:///photo.heic', width: 3000, height: 4000, mimeType: 'image/heic' };
+  const image = { saveAsync: jest.fn(async () => ({ uri: 'file:///small' })), release() {} };
+  const edit = { resize: jest.fn(), renderAsync: async () => image, release() {} };
+  ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+  ImagePicker.launchCameraAsync.mockResolvedValue({ assets: [photo] });
+  ImageManipulator.manipulate.mockReturnValue(edit);
+
+  const { user, api } = await startNewProduct();
+  await user.press(await button('Take a photo'));
+  await button('Main photo');
+  await user.press(await button('Save'));
+  await screen.findByText('Product added');
+
+  expect(edit.resize).toHaveBeenCalledWith({ height: 1600 });
+  expect(image.saveAsync).toHaveBeenCalledWith(expect.objectContaining({ format: 'jpeg' }));
+  expect(api.data.products.at(-1)).toMatchObject({ priceVt: 1250, imageUrls: [UPLOADED_URL] });
+});
+
+test('a denied photo permission leads to Settings, and the product still saves', async () => {
+  ImagePicker.requestMediaLibraryPermissionsAsync.mockResolvedValue({ granted: false });
+  const { user, api } = await startNewProduct();
+  await user.press(await button('Add photos'));
+  expect(await screen.findByText('Lukluk may not open your photos')).toBeOnTheScreen();
+  await user.press(await button('Open Settings'));
+  expect(openSettings).toHaveBeenCalled();
+
+  await user.press(await button('Save'));
+  await screen.findByText('Product added');
+  expect(api.data.products.at(-1)).toMatchObject({ nameEn: 'Bush knife', imageUrls: [] });
+});
+
+test('offline, a product can be neither saved nor given photos', async () => {
+  await startNewProduct();
+  await setOnline(false);
+  expect(await button('Add photos')).toBeDisabled();
+  expect(await button('Save')).toBeDisabled();
+});
+
+test('a new category goes after its siblings', async () => {
+  const { user, api } = await renderApp('/business/1/categories', { signedIn: true });
+  await button('Edit Tools');
+  await user.press(await button('New category'));
+  await user.paste(screen.getByLabelText('Name in French'), 'Jardin');
+  await user.press(await button('Save'));
+  expect(await button('Edit Jardin')).toBeOnTheScreen();
+  expect(api.data.categories.at(-1)).toMatchObject({ parentId: null, sortOrder: 1 });
+});
+
+test('a price list is previewed, then imported with the stock that was asked for', async () => {
+  getDocumentAsync.mockResolvedValue({ assets: [{ uri: 'file:///a', name: 'a.csv', size: 20 }] });
+  const { user, api } = await renderApp('/business/1/import', { signedIn: true });
+  const imports = jest.fn(() => ({
+    columns: [{ heading: 'Item', example: 'Saw', field: 'nameEn' }],
+    needsColumns: false,
+    created: 1,
+    updated: 0,
+    unchanged: 0,
+    refused: 0,
+    newCategories: 0,
+    createdWithoutStock: 1,
+    errors: [],
+    firstCreated: [{ row: 2, name: 'Saw', sku: null, priceVt: 900 }],
+    firstUpdated: [],
+  }));
+  api.handle(importProducts, imports);
+
+  await user.press(await button('Choose a file'));
+  await user.paste(await screen.findByLabelText('What stock do new products get?'), '10');
+  await user.press(await button('Import 1 product'));
+  expect(await screen.findByText('1 product imported')).toBeOnTheScreen();
+  expect(imports.mock.calls.map(([{ query }]) => query)).toMatchObject([
+    { dryRun: true },
+    { dryRun: false, defaultStock: 10 },
+  ]);
+});
