@@ -18,7 +18,7 @@ jest.mock('expo-constants', () => ({
   __esModule: true,
   default: { executionEnvironment: 'bare', expoConfig: { scheme: 'lukluk', extra: {} } },
 }));
-jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+jest.mock('expo-crypto', () => ({ getRandomBytes: jest.requireActual('node:crypto').randomBytes }));
 jest.mock('expo-secure-store', () => {
   const items = new Map();
   return {

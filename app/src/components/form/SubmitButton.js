@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useOnline } from '../../services/connection';
+import { useIsUploading } from '../../services/media';
 import { Button, Notice, Stack, Text } from '../kit';
 
 function StaleVersion({ form, current }) {
@@ -50,6 +51,8 @@ function WhyNotSaved({ form: { failure, submitCount, errors, errorText, draft } 
 /** A form's main button, under the reason why it cannot save or did not. It may sit in a footer. */
 export function SubmitButton({ form, label, grow, ...props }) {
   const { t } = useTranslation();
+  // Saving now would leave out a picture that is on its way.
+  const isUploading = useIsUploading();
   const error = form.failure?.error;
   if (error?.code === 'stale_version') {
     return <StaleVersion form={form} current={error.details.current} />;
@@ -59,8 +62,8 @@ export function SubmitButton({ form, label, grow, ...props }) {
       <WhyNotSaved form={form} />
       <Button
         needsNetwork
-        label={label ?? t('actions.save')}
-        busy={form.isSubmitting}
+        label={isUploading ? t('inventory:pictures.uploading') : (label ?? t('actions.save'))}
+        busy={form.isSubmitting || isUploading}
         onPress={form.submitForm}
         {...props}
       />
