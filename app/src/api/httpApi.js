@@ -25,7 +25,7 @@ function readJson(buffer) {
 const withoutBlanks = (query = {}) =>
   Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
 
-const fileNameOf = (headers) => /filename="([^"]+)"/.exec(headers['content-disposition'])?.[1];
+const fileNameOf = (headers) => /filename="?([^";]+)/.exec(headers['content-disposition'])?.[1];
 
 /** The app's only way to the server. Every failure is thrown as a Problem. */
 export function createHttpApi({ serverUrl, getToken, onTokenRefused, onServerTime, onNoReply }) {
