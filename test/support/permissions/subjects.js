@@ -1,8 +1,8 @@
-// Each takes a scene, makes something for a route to act on, and returns its path parameter or body.
+// Each takes a scene, makes something for a route to act on, and returns its params, query or body.
 import { randomUUID } from 'node:crypto';
 import sql from 'sql-template-tag';
 import { codeSentTo } from '../codes.js';
-import { addCategory, addProduct } from '../factories.js';
+import { addCategory, addDeal, addProduct } from '../factories.js';
 import { lineFor, requestQuote, sendQuotation } from '../quotes.js';
 import { fileForm, plainPicture } from '../uploads.js';
 
@@ -64,6 +64,14 @@ export async function quotedRequest(scene) {
   const { id, quotation } = await sendQuotation(scene.shop, await sendRequest(scene));
   return { requestId: id, body: { revision: quotation.revision } };
 }
+
+export const dealPlan = () => ({
+  body: { title: 'Paint week', startsAt: '2098-01-01T00:00:00Z', endsAt: '2098-01-08T00:00:00Z' },
+});
+
+export const deal = async ({ shop }) => ({ dealId: (await addDeal(shop)).id });
+
+export const anotherDay = () => ({ query: { at: '2098-01-02T00:00:00Z' } });
 
 export async function comparison(scene) {
   const [{ requestId, body }, other] = [await quotedRequest(scene), await sendRequest(scene)];

@@ -71,6 +71,16 @@ export const PERMISSION_TABLE = {
   'POST /quote-requests/:requestId/decline': [SHOPPER, given.quotedRequest],
   'POST /quote-requests/:requestId/cancel': [SHOPPER, given.waitingRequest],
 
+  'GET /businesses/:businessId/deals': [MANAGERS],
+  'POST /businesses/:businessId/deals': [MANAGERS, given.dealPlan],
+  'GET /businesses/:businessId/deals/:dealId': [MANAGERS, given.deal],
+  'PATCH /businesses/:businessId/deals/:dealId': [MANAGERS, given.deal],
+  'DELETE /businesses/:businessId/deals/:dealId': [MANAGERS, given.deal],
+  'POST /businesses/:businessId/deals/:dealId/end': [MANAGERS, given.deal],
+  'GET /businesses/:businessId/planner/product-ids': [MANAGERS],
+  'GET /businesses/:businessId/preview/deals': [MEMBERS, given.anotherDay],
+  'GET /businesses/:businessId/preview/products': [MEMBERS, given.anotherDay],
+
   'POST /stockists': [SIGNED_IN, body({ items: [{ nameEn: 'Claw hammer' }] })],
   'POST /comparisons/ask': [SIGNED_IN, given.askedShops],
   'GET /comparisons': [SIGNED_IN],
