@@ -7,7 +7,7 @@ import { PDFDocument } from 'pdfkit';
 
 export const MARGIN = 44;
 
-const COLORS = BASE_COLORS.light;
+export const COLORS = BASE_COLORS.light;
 
 // PDF's built-in fonts lack most letters outside Western Europe.
 const FONT_FILES = { regular: 'DejaVuSansCondensed.ttf', bold: 'DejaVuSansCondensed-Bold.ttf' };

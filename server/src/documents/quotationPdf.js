@@ -96,7 +96,7 @@ function totalRows({ shop, quotation }, words) {
   return [delivery, row(words.subtotal, quotation.subtotalVt), vat, total];
 }
 
-/** A request's latest quotation on its shop's letterhead. `logo` is a PNG, if the shop has one. */
+/** A request's latest quotation on its shop's letterhead. `logo` is a JPEG, if the shop has one. */
 export function quotationPdf(request, { language, logo }) {
   const words = WORDING[language];
   const title = `${words.quotation} ${request.reference}`;

@@ -33,6 +33,32 @@ const en = {
   total: 'Total to pay',
   shopMessage: 'Message from the shop',
   madeWith: 'Amounts are in Vatu. Made with Lukluk.',
+
+  comparison: 'Comparison of quotations',
+  verdicts: {
+    best: ({ shops, total, saving }) =>
+      `${shops} supplies everything for ${total}, ${saving} less than the next complete offer.`,
+    only_complete: ({ shops, total }) => `Only ${shops} supplies everything, for ${total}.`,
+    tie: ({ shops, total }) => `${shops} each supply everything for ${total}.`,
+    none_complete: () => 'No offer supplies everything, so none is marked as the best.',
+    waiting: () => 'There is no offer to accept yet.',
+    none_open: () => 'None of these offers can still be accepted.',
+  },
+  mixesDelivery: 'Some totals are for collection, and others include delivery.',
+  best: 'Best offer',
+  chosen: 'Chosen',
+  standings: { complete: 'Complete', incomplete: 'Incomplete' },
+  eachWithVat: 'Unit prices, with VAT',
+  lowest: 'Lowest',
+  only: (quantity) => `Only ${quantity}`,
+  notAsked: 'Not asked',
+  extras: 'Items no longer needed',
+  deliveryWithVat: 'Delivery, with VAT',
+  ofWhichVat: 'of which VAT',
+  sameGoods: 'Same goods',
+  sameGoodsNote:
+    'Same goods: the items that every open offer supplies, at the smallest quantity supplied, with VAT and without delivery.',
+  lastDay: 'Valid until',
 };
 
 const frenchRate = (rate) => `${rate.toLocaleString('fr')}\u00a0%`;
@@ -72,6 +98,32 @@ const fr = {
   total: 'Total à payer',
   shopMessage: 'Message de la boutique',
   madeWith: 'Montants en vatus. Établi avec Lukluk.',
+
+  comparison: 'Comparatif de devis',
+  verdicts: {
+    best: ({ shops, total, saving }) =>
+      `${shops} fournit tout pour ${total}, soit ${saving} de moins que l’offre complète suivante.`,
+    only_complete: ({ shops, total }) => `Seule la boutique ${shops} fournit tout, pour ${total}.`,
+    tie: ({ shops, total }) => `${shops} fournissent tout au même prix, soit ${total}.`,
+    none_complete: () => 'Aucune offre n’est complète\u00a0: il n’y a donc pas de meilleure offre.',
+    waiting: () => 'Il n’y a pas encore d’offre à accepter.',
+    none_open: () => 'Plus aucune de ces offres ne peut être acceptée.',
+  },
+  mixesDelivery: 'Certains totaux supposent un retrait en magasin, d’autres incluent la livraison.',
+  best: 'Meilleure offre',
+  chosen: 'Retenue',
+  standings: { complete: 'Complète', incomplete: 'Incomplète' },
+  eachWithVat: 'Prix unitaires TTC',
+  lowest: 'Le moins cher',
+  only: (quantity) => `${quantity} seulement`,
+  notAsked: 'Non demandé',
+  extras: 'Articles devenus inutiles',
+  deliveryWithVat: 'Livraison TTC',
+  ofWhichVat: 'dont TVA',
+  sameGoods: 'À articles égaux',
+  sameGoodsNote:
+    'À articles égaux\u00a0: les articles fournis par toutes les offres en cours, à la plus petite quantité fournie, TTC et hors livraison.',
+  lastDay: 'Valable jusqu’au',
 };
 
 export const WORDING = { en, fr };

@@ -86,6 +86,7 @@ export const PERMISSION_TABLE = {
   'GET /comparisons': [SIGNED_IN],
   'POST /comparisons': [SHOPPER, given.comparison],
   'GET /comparisons/:comparisonId': [SHOPPER, given.comparison],
+  'GET /comparisons/:comparisonId/pdf': [SHOPPER, given.comparison],
   'PATCH /comparisons/:comparisonId': [SHOPPER, given.comparison],
   'DELETE /comparisons/:comparisonId': [SHOPPER, given.comparison],
   'POST /comparisons/:comparisonId/row-edits': [SHOPPER, given.comparison],

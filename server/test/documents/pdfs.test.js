@@ -1,0 +1,65 @@
+import assert from 'node:assert/strict';
+import { after, describe, it } from 'node:test';
+import times from 'lodash/times.js';
+import { extractText } from 'unpdf';
+import { createShop, createUser } from '../../../test/support/factories.js';
+import { requestQuote, sendQuotation } from '../../../test/support/quotes.js';
+import { compareRoofRepair, createRoofShops } from '../../../test/support/roofRepair.js';
+import { startTestServer } from '../../../test/support/testServer.js';
+
+async function pagesOf(client, path) {
+  const response = await client.send('GET', path);
+  assert.equal(response.headers.get('content-type'), 'application/pdf');
+  const { text } = await extractText(new Uint8Array(await response.arrayBuffer()));
+  return text.map((page) => page.replace(/\s+/g, ' '));
+}
+
+describe('PDFs', async () => {
+  const server = await startTestServer();
+  after(server.stop);
+  const { shopper, comparison } = await compareRoofRepair(server, await createRoofShops(server));
+  const requestTo = (name) => comparison.requests.find(({ shop }) => shop.name.startsWith(name));
+
+  it('number a quotation and add VAT to it', async () => {
+    const { id, reference } = requestTo('Banyan');
+    const [page] = await pagesOf(shopper, `/quote-requests/${id}/pdf`);
+    assert.ok(page.includes(`Quotation ${reference}`));
+    assert.match(page, /20 requested Not available/);
+    assert.match(page, /Subtotal 133 800 VT VAT 15% 20 070 VT Total to pay 153 870 VT/);
+  });
+
+  it('write a quotation in French, with the VAT that it includes', async () => {
+    const [page] = await pagesOf(
+      shopper,
+      `/quote-requests/${requestTo('Coral').id}/pdf?language=fr`,
+    );
+    assert.match(page, /30 \(demandé : 40\)/);
+    assert.match(page, /Total à payer 170 200 VT dont TVA 15 % 22 200 VT/);
+  });
+
+  it("give a comparison's verdict, totals and same goods", async () => {
+    const [page] = await pagesOf(shopper, `/comparisons/${comparison.id}/pdf`);
+    assert.match(page, /Tamtam Traders supplies everything for 196 900 VT, 4 810 VT less/);
+    assert.match(page, /Total to pay 196 900 VT 201 710 VT 153 870 VT 170 200 VT/);
+    assert.match(page, /Same goods 111 900 VT 114 885 VT 115 920 VT 115 200 VT/);
+  });
+
+  it("head each page of 8 offers and 100 items, and keep users' text as text", async () => {
+    const buyer = await createUser(server);
+    const lines = times(100, (index) => ({ name: `<b>Œillet</b> (\\) n° ${index + 1}`, qty: 2 }));
+    const requestIds = [];
+    for (let number = 1; number <= 8; number++) {
+      const shop = await createShop(server, { name: `Shop ${number}` });
+      const request = await requestQuote(buyer, shop, lines);
+      const prices = lines.map(() => ({ unitPriceVt: 1000 * number }));
+      if (number < 8) await sendQuotation(shop, request, { lines: prices });
+      requestIds.push(request.id);
+    }
+    const { id } = await buyer.post('/comparisons', { requestIds });
+    const pages = await pagesOf(buyer, `/comparisons/${id}/pdf`);
+
+    assert.equal(pages.join().match(/<b>Œillet<\/b> \(\\\) n° \d+ × 2/g).length, 100);
+    for (const page of pages.slice(0, -1)) assert.match(page, /Shop 1 Shop 2 .* Shop 8/);
+    await assert.rejects(buyer.get(`/quote-requests/${requestIds[7]}/pdf`), { status: 404 });
+  });
+});
