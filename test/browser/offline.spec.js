@@ -10,7 +10,7 @@ const banner = (page) => page.getByRole('alert').filter({ hasText: 'Offline' });
 /** Waits until the device holds the app, and a reply that mentions `text`. */
 async function keptOnDevice(page, text) {
   const isKept = (wanted) =>
-    Boolean(navigator.serviceWorker.controller && localStorage['lukluk.queries'].includes(wanted));
+    Boolean(navigator.serviceWorker.controller && localStorage['lukluk.queries']?.includes(wanted));
   await expect.poll(() => page.evaluate(isKept, text), { timeout: 60_000 }).toBe(true);
 }
 

@@ -24,7 +24,7 @@ export function BackButton(props) {
   );
 }
 
-/** The web's stand-in for the pull gesture. */
+/** The web has no pull gesture. */
 function RefreshButton({ onRefresh }) {
   const { t } = useTranslation();
   const { isRefreshing, refresh } = useRefresh(onRefresh);

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useId } from 'react';
 import { create } from 'zustand';
 import { Confirmation } from './confirm';
@@ -30,5 +31,7 @@ export function MessageLayer() {
 
 /** A bottom sheet, or a dialog in a wide window. Its content is mounted only while it is open. */
 export function Sheet({ visible = true, ...props }) {
-  return visible ? <Overlay above={<MessageLayer />} {...props} /> : null;
+  // A modal would otherwise stay up when the browser's Back leaves its screen.
+  const isFocused = useIsFocused();
+  return visible && isFocused ? <Overlay above={<MessageLayer />} {...props} /> : null;
 }
