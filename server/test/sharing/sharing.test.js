@@ -19,13 +19,12 @@ async function download(client, path) {
 
 /** A picture's squares, inside the white border that readers need: 1 for dark, 0 for light. */
 async function squaresOf(png, size) {
-  const pixels = await sharp(png)
-    .resize({ width: size + 2 * QUIET_ZONE, kernel: 'nearest' })
-    .extract({ left: QUIET_ZONE, top: QUIET_ZONE, width: size, height: size })
-    .greyscale()
-    .raw()
-    .toBuffer();
-  return [...pixels].map((grey) => Number(grey < 128));
+  const { data, info } = await sharp(png).greyscale().raw().toBuffer({ resolveWithObject: true });
+  const pitch = info.width / (size + 2 * QUIET_ZONE);
+  const centres = Array.from({ length: size }, (_, index) =>
+    Math.floor((QUIET_ZONE + index + 0.5) * pitch),
+  );
+  return centres.flatMap((y) => centres.map((x) => Number(data[y * info.width + x] < 128)));
 }
 
 test('the QR code holds the shop’s public link, which outlives a change of name', async () => {

@@ -14,7 +14,7 @@ import { useBusiness, useSetDeliveryOptions } from '../../../services/businesses
 
 function OptionCard({ name, option: { method, enabled }, business }) {
   const { t } = useTranslation('businesses');
-  const title = t(`delivery.${method}`, { ns: 'quotes' });
+  const title = t(`delivery.${method}`, { ns: 'storefront' });
   return (
     <Card role="group" aria-label={title}>
       <SwitchField name={`${name}.enabled`} label={title} hint={t(`delivery.hints.${method}`)} />
