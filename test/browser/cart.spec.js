@@ -84,7 +84,7 @@ test('a cart of three shops makes three requests, and a blocked group waits', as
   const page = await pageFor(shopper);
   await fillCart(page, ...(await Promise.all(shops.map((shop) => addProduct(shop)))));
 
-  await button(page, 'Send all 3 requests').click();
+  await button(page, 'Send 3 requests').click();
   await page.getByRole('textbox', { name: 'Phone number' }).fill('555 1234');
   await button(page, 'Save and send').click();
   await expect(page.getByText('2 requests sent')).toBeVisible();
@@ -94,6 +94,7 @@ test('a cart of three shops makes three requests, and a blocked group waits', as
   await expect(group.getByRole('radio')).toHaveText([/In-store collection/, /Sub-contractor/]);
   await group.getByRole('radio', { name: 'Sub-contractor' }).click();
   await group.getByRole('textbox', { name: 'Delivery address' }).fill('Freswota 4');
+  await button(group, 'Add a note').click();
   await group.getByRole('textbox', { name: 'Note to the shop' }).fill('By Friday');
   await group.getByRole('textbox', { name: 'Quantity' }).fill('60');
   await expect(group).toContainText('Only 50 in stock');

@@ -92,7 +92,7 @@ test('a shopper sees what a correction changed before accepting it', async ({
 
   await button(phone, 'Accept quotation').click();
   await expect(phone.getByRole('alert')).toContainText('The shop has just corrected its quotation');
-  await expect(main(phone)).toContainText('Claw hammer: price from 1 000 VT to 1 200 VT');
+  await expect(main(phone)).toContainText('Claw hammerUnit price1 000 VT → 1 200 VT');
   await button(phone, 'Accept').click();
   await expect(phone.getByRole('dialog')).toContainText('Accept 2 760 VT?');
 });
@@ -119,6 +119,7 @@ test('a reply prices an item asked by name, notes an ended deal and survives as 
   await field(page, 'Unit price: Nails').fill('12,50');
   await button(page, 'Send quotation').click();
   await expect(page.getByText('Enter a whole number')).toBeVisible();
+  await expect(field(page, 'Unit price: Nails')).toBeFocused();
   await field(page, 'Unit price: Nails').fill('200');
 
   await page.reload();

@@ -1,6 +1,7 @@
 import { staleVersion } from '@lukluk/domain/api/problem';
 import * as endpoints from '@lukluk/domain/quotes/endpoints';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useCallback } from 'react';
 import { useApi } from '../api/ApiContext';
 import { businessKey } from './businesses';
 import { useApiQuery, usePagedQuery } from './queries';
@@ -20,7 +21,10 @@ export const useInbox = (businessId, state) =>
 /** Returns a function that refreshes the inbox, and its count on the tab. */
 export function useRefreshInbox(businessId) {
   const client = useQueryClient();
-  return () => client.invalidateQueries({ queryKey: businessKey(businessId) });
+  return useCallback(
+    () => client.invalidateQueries({ queryKey: businessKey(businessId) }),
+    [client, businessId],
+  );
 }
 
 export function useInboxRequest({ businessId, requestId }) {

@@ -2,6 +2,7 @@ import * as endpoints from '@lukluk/domain/quotes/endpoints';
 import { IDEMPOTENCY_HEADER } from '@lukluk/domain/quotes/inputs';
 import { TRANSITIONS } from '@lukluk/domain/quotes/states';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useCallback } from 'react';
 import { useApi } from '../api/ApiContext';
 import { useSignedIn } from '../stores/session';
 import { useApiQuery, usePagedQuery } from './queries';
@@ -31,7 +32,7 @@ export const findListedRequest = (client, listKey, requestId) =>
 
 export function useRefreshQuotes() {
   const client = useQueryClient();
-  return () => client.invalidateQueries({ queryKey: QUOTES });
+  return useCallback(() => client.invalidateQueries({ queryKey: QUOTES }), [client]);
 }
 
 /** How many quotations the shopper has yet to read. */

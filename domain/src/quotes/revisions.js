@@ -1,4 +1,4 @@
-const TERMS = ['deliveryFeeVt', 'totalVt', 'validUntil', 'message'];
+const TERMS = ['deliveryFeeVt', 'validUntil', 'message', 'totalVt'];
 
 const differences = (fields, before, after) =>
   fields

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useNameOf } from '../catalog/hooks';
 import { ShopLogo } from '../catalog/ShopLogo';
 import { Badge, Card, Row, Stack, Text } from '../kit';
-import { useShopTimeText } from './hooks';
+import { useRequestStatus, useShopTimeText } from './hooks';
 import { StateBadge } from './StateBadge';
 
 const MOST_ITEMS_NAMED = 6;
@@ -17,6 +17,7 @@ export function RequestCard({ request, side, trailing, ...props }) {
   const { reference, shop, shopper, lines, createdAt, unread } = request;
   const timeText = useShopTimeText(shop);
   const totalVt = headlineTotal(request);
+  const isOffer = ['quoted', 'accepted'].includes(useRequestStatus(request).status);
   const itemNames = lines.slice(0, MOST_ITEMS_NAMED).map(nameOf).join(', ');
   return (
     <Card gap="sm" {...props}>
@@ -40,7 +41,11 @@ export function RequestCard({ request, side, trailing, ...props }) {
           <StateBadge request={request} side={side} />
           {unread && <Badge tone="brand" label={t('myQuotes.unread')} />}
         </Row>
-        {totalVt !== null && <Text variant="price">{formatVatu(totalVt)}</Text>}
+        {totalVt !== null && (
+          <Text variant="price" color={isOffer ? 'ink' : 'muted'}>
+            {formatVatu(totalVt)}
+          </Text>
+        )}
       </Row>
     </Card>
   );

@@ -1,8 +1,8 @@
 import { formatVatu } from '@lukluk/domain/money/format';
-import { headlineTotal } from '@lukluk/domain/quotes/lines';
+import { headlineTotal, shortLines } from '@lukluk/domain/quotes/lines';
 import { useTranslation } from 'react-i18next';
 import { ShopLogo } from '../catalog/ShopLogo';
-import { Card, makeStyles, Row, Stack, Text } from '../kit';
+import { Card, makeStyles, Notice, Row, Stack, Text } from '../kit';
 import { useRequestStatus, useShopTimeText } from './hooks';
 import { StateBadge } from './StateBadge';
 
@@ -14,6 +14,7 @@ export function RequestSummary({ request, side }) {
   const { status, can } = useRequestStatus(request);
   const timeText = useShopTimeText(shop);
   const totalVt = headlineTotal(request);
+  const shortCount = quotation && totalVt !== null ? shortLines(request).length : 0;
   const facts = {
     shop: shop.name,
     shopper: shopper.name,
@@ -43,6 +44,9 @@ export function RequestSummary({ request, side }) {
         </Row>
       )}
       <Text>{wasClosedByShop ? t('quote.shopGone') : t(`standing.${side}.${status}`, facts)}</Text>
+      {side === 'shopper' && shortCount > 0 && (
+        <Notice tone="warning" message={t('decisions.shortfall', { count: shortCount })} />
+      )}
       {quotation?.message ? (
         <Stack gap="xxs" style={styles.message}>
           <Text variant="caption" color="muted">

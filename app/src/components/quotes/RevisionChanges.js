@@ -1,30 +1,59 @@
+import { formatNumber, formatVatu } from '@lukluk/domain/money/format';
 import { quotationChanges } from '@lukluk/domain/quotes/revisions';
 import { useTranslation } from 'react-i18next';
 import { useNameOf } from '../catalog/hooks';
-import { Notice } from '../kit';
+import { Notice, Row, Stack, Text } from '../kit';
 import { useShopTimeText } from './hooks';
+
+function Change({ change: { field, before, after }, shop }) {
+  const { t } = useTranslation('quotes');
+  const timeText = useShopTimeText(shop);
+  const write = {
+    qty: formatNumber,
+    unitPriceVt: formatVatu,
+    deliveryFeeVt: formatVatu,
+    totalVt: formatVatu,
+    validUntil: (date) => timeText(date, 'day'),
+  }[field];
+  const figures = write && { before: write(before), after: write(after) };
+  const variant = field === 'totalVt' ? 'label' : 'small';
+  return (
+    <Row wrap gap="xs" justify="space-between">
+      <Text variant={variant}>{t(`changes.${after === false ? 'withdrawn' : field}`)}</Text>
+      {figures && (
+        <Text role="img" aria-label={t('changes.fromTo', figures)} variant={variant}>
+          {figures.before} → {figures.after}
+        </Text>
+      )}
+    </Row>
+  );
+}
 
 /** What a shop corrected in its quotation. For a first quotation it draws nothing. */
 export function RevisionChanges({ request: { shop, lines, quotation, previousQuotation } }) {
   const { t } = useTranslation('quotes');
   const nameOf = useNameOf();
-  const timeText = useShopTimeText(shop);
   if (!previousQuotation) return null;
 
-  function describe({ field, before, after, lineId }) {
-    const item = lineId && nameOf(lines.find(({ id }) => id === lineId));
-    if (field === 'available') return t(after ? 'changes.restored' : 'changes.withdrawn', { item });
-    const shown = (value) => (field === 'validUntil' ? timeText(value, 'day') : value);
-    return t(`changes.${field}`, { item, before: shown(before), after: shown(after) });
-  }
-
   const changes = quotationChanges(previousQuotation, quotation);
+  if (changes.length === 0) return <Notice tone="neutral" message={t('changes.none')} />;
+
+  // The changes to the quotation as a whole have no line, and come last.
+  const lineIds = [...new Set(changes.map(({ lineId }) => lineId))];
   return (
-    <Notice
-      tone="warning"
-      icon="create-outline"
-      title={t('changes.title', { shop: shop.name })}
-      message={changes.map((change) => `• ${describe(change)}`).join('\n') || t('changes.none')}
-    />
+    <Notice tone="warning" icon="create-outline" title={t('changes.title', { shop: shop.name })}>
+      <Stack gap="sm" grow>
+        {lineIds.map((lineId) => (
+          <Stack key={lineId ?? 'terms'} gap="xxs">
+            {lineId && <Text variant="label">{nameOf(lines.find(({ id }) => id === lineId))}</Text>}
+            {changes
+              .filter((change) => change.lineId === lineId)
+              .map((change) => (
+                <Change key={change.field} change={change} shop={shop} />
+              ))}
+          </Stack>
+        ))}
+      </Stack>
+    </Notice>
   );
 }

@@ -18,14 +18,14 @@ function ShopperContact({ shopper: { name, phone, email } }) {
       <ListGroup>
         <ListRow
           icon="call-outline"
-          title={formatPhone(phone)}
-          subtitle={t('inbox.call', { name })}
+          title={t('inbox.call', { name })}
+          subtitle={formatPhone(phone)}
           onPress={() => callPhone(phone)}
         />
         <ListRow
           icon="mail-outline"
-          title={email}
-          subtitle={t('inbox.write')}
+          title={t('inbox.write')}
+          subtitle={email}
           onPress={() => writeEmail(email)}
         />
       </ListGroup>
@@ -63,9 +63,9 @@ function InboxRequest({ query }) {
       footer={isOpen && <ReplyButton request={request} />}
     >
       <RequestSummary request={request} side="shop" />
+      <ShopperContact shopper={request.shopper} />
       <RequestDetails request={request} side="shop" />
       <RequestItems request={request} showsSku />
-      <ShopperContact shopper={request.shopper} />
     </RequestScreen>
   );
 }

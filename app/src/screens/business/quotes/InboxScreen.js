@@ -1,20 +1,22 @@
 import { useTranslation } from 'react-i18next';
 import { ShopSwitcher } from '../../../components/businesses/ShopSwitcher';
-import { EmptyState, PagedList, Screen } from '../../../components/kit';
+import { Button, EmptyState, PagedList, Screen } from '../../../components/kit';
 import { NoneInState } from '../../../components/quotes/NoneInState';
 import { RequestCard } from '../../../components/quotes/RequestCard';
 import { StateFilter, useStateFilter } from '../../../components/quotes/StateFilter';
 import { useInbox, useRefreshInbox } from '../../../services/inbox';
 import { useRefreshOnFocus } from '../../../services/queries';
 
-function NoRequests() {
+function NoRequests({ businessId }) {
   const { t } = useTranslation('quotes');
   return (
     <EmptyState
       icon="receipt-outline"
       title={t('inbox.emptyTitle')}
       message={t('inbox.emptyMessage')}
-    />
+    >
+      <Button label={t('inbox.share')} to={{ screen: 'ShareShop', params: { businessId } }} />
+    </EmptyState>
   );
 }
 
@@ -24,7 +26,7 @@ export function InboxScreen({ route }) {
   const state = useStateFilter();
   const requests = useInbox(businessId, state);
   const refreshInbox = useRefreshInbox(businessId);
-  useRefreshOnFocus(requests);
+  useRefreshOnFocus({ isEnabled: true, refetch: refreshInbox });
   return (
     <Screen
       eyebrow={<ShopSwitcher businessId={businessId} />}
@@ -36,7 +38,7 @@ export function InboxScreen({ route }) {
         query={requests}
         onRefresh={refreshInbox}
         header={<StateFilter side="shop" />}
-        empty={state ? <NoneInState /> : <NoRequests />}
+        empty={state ? <NoneInState /> : <NoRequests businessId={businessId} />}
         renderItem={({ item }) => (
           <RequestCard
             request={item}

@@ -39,6 +39,7 @@ export const ReplyLine = memo(function ReplyLine({
   values,
   qtyError,
   priceError,
+  registerInput,
   setFieldValue,
   setFieldTouched,
 }) {
@@ -51,6 +52,7 @@ export const ReplyLine = memo(function ReplyLine({
   const set = (field) => (value) => setFieldValue(`${name}.${field}`, value);
   const labelled = (field) => ({ label: field, 'aria-label': t('reply.ofItem', { field, item }) });
   const numberInput = (field) => ({
+    ref: (input) => registerInput(`${name}.${field}`, input),
     inputMode: 'numeric',
     selectTextOnFocus: true,
     value: values[field],

@@ -1,12 +1,26 @@
 import { getIn } from 'formik';
+import { useCallback, useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Section } from '../../../components/kit';
 import { useVatModeText } from '../../../components/quotes/hooks';
 import { ReplyLine } from './ReplyLine';
 
+/** A fault may be far down a long reply, so a refused send goes to the first registered input with one. */
+function useFocusOnFault({ errors, isSubmitting, submitCount }) {
+  const inputs = useRef({});
+  const focusFirstFault = useEffectEvent(() => inputs.current[Object.keys(errors)[0]]?.focus());
+  useEffect(() => {
+    if (submitCount > 0 && !isSubmitting) focusFirstFault();
+  }, [submitCount, isSubmitting]);
+  return useCallback((path, input) => {
+    inputs.current[path] = input;
+  }, []);
+}
+
 export function ReplyLines({ request, form }) {
   const { t } = useTranslation('quotes');
   const { values, errors, touched, submitCount, errorText } = form;
+  const registerInput = useFocusOnFault(form);
 
   const errorAt = (path) =>
     errors[path] && (submitCount > 0 || getIn(touched, path)) ? errorText(errors[path]) : undefined;
@@ -22,6 +36,7 @@ export function ReplyLines({ request, form }) {
             values={values.lines[index]}
             qtyError={errorAt(`lines.${index}.qty`)}
             priceError={errorAt(`lines.${index}.unitPriceVt`)}
+            registerInput={registerInput}
             setFieldValue={form.setFieldValue}
             setFieldTouched={form.setFieldTouched}
           />

@@ -1,8 +1,10 @@
 import { dotted } from '@lukluk/domain/catalog/wording';
 import { inShopTime, shopDate } from '@lukluk/domain/time/shopTime';
+import { calendarDate } from '@lukluk/domain/validation/fields';
 import { useTranslation } from 'react-i18next';
 import { AmountField, DateField, TextField, useFormField } from '../../../components/form';
 import { Card, Chip, Row, Section, Stack } from '../../../components/kit';
+import { useShopTimeText } from '../../../components/quotes/hooks';
 import { useServerNow } from '../../../services/clock';
 import { dateInDays } from './replyValues';
 
@@ -11,14 +13,20 @@ const QUICK_VALIDITY_DAYS = [1, 7, 30];
 function Validity({ shop }) {
   const { t } = useTranslation('quotes');
   const now = useServerNow();
+  const timeText = useShopTimeText(shop);
   const { value, onChange } = useFormField('validUntil');
   const isAway = inShopTime(now, shop.timezone).offset !== -now.getTimezoneOffset();
+  // Browsers write the date in an order of their own, so the hint spells it out.
+  const hint = t(isAway ? 'reply.validHintAway' : 'reply.validHint', {
+    lastDay: timeText(value, 'date'),
+    zone: shop.timezone,
+  });
   return (
     <Stack gap="sm">
       <DateField
         name="validUntil"
         label={t('reply.validUntil')}
-        hint={t(isAway ? 'reply.validHintAway' : 'reply.validHint', { zone: shop.timezone })}
+        hint={calendarDate.safeParse(value).success && hint}
         min={shopDate(now, shop.timezone)}
       />
       <Row wrap>
