@@ -66,7 +66,12 @@ export async function quotedRequest(scene) {
 }
 
 export const dealPlan = () => ({
-  body: { title: 'Paint week', startsAt: '2098-01-01T00:00:00Z', endsAt: '2098-01-08T00:00:00Z' },
+  body: {
+    title: 'Paint week',
+    productIds: [],
+    startsAt: '2098-01-01T00:00:00Z',
+    endsAt: '2098-01-08T00:00:00Z',
+  },
 });
 
 export const deal = async ({ shop }) => ({ dealId: (await addDeal(shop)).id });

@@ -77,9 +77,11 @@ export const PERMISSION_TABLE = {
   'PATCH /businesses/:businessId/deals/:dealId': [MANAGERS, given.deal],
   'DELETE /businesses/:businessId/deals/:dealId': [MANAGERS, given.deal],
   'POST /businesses/:businessId/deals/:dealId/end': [MANAGERS, given.deal],
+  'GET /businesses/:businessId/planner': [MANAGERS, () => ({ query: { phase: 'live' } })],
+  'POST /businesses/:businessId/planner/check': [MANAGERS, given.dealPlan],
   'GET /businesses/:businessId/planner/product-ids': [MANAGERS],
-  'GET /businesses/:businessId/preview/deals': [MEMBERS, given.anotherDay],
-  'GET /businesses/:businessId/preview/products': [MEMBERS, given.anotherDay],
+  'GET /businesses/:businessId/preview/deals': [MANAGERS, given.anotherDay],
+  'GET /businesses/:businessId/preview/products': [MANAGERS, given.anotherDay],
 
   'POST /stockists': [SIGNED_IN, body({ items: [{ nameEn: 'Claw hammer' }] })],
   'POST /comparisons/ask': [SIGNED_IN, given.askedShops],
