@@ -4,16 +4,21 @@ import { useServerNow } from '../../../services/clock';
 import { usePlannedDeals } from '../../../services/planner';
 import { useRefreshOnFocus } from '../../../services/queries';
 
+function usePhase(businessId, phase) {
+  const query = usePlannedDeals(businessId, phase);
+  useRefreshOnFocus(query);
+  return query;
+}
+
 /** A shop's deals by phase. Each moves on to its next phase by the clock, with no new request. */
 export function usePlan(businessId) {
   const queries = {
-    live: usePlannedDeals(businessId, 'live'),
-    scheduled: usePlannedDeals(businessId, 'scheduled'),
-    ended: usePlannedDeals(businessId, 'ended'),
+    live: usePhase(businessId, 'live'),
+    scheduled: usePhase(businessId, 'scheduled'),
+    ended: usePhase(businessId, 'ended'),
   };
   const all = Object.values(queries);
-  const refetch = (options) => Promise.all(all.map((query) => query.refetch(options)));
-  useRefreshOnFocus({ refetch, isEnabled: true });
+  const refetch = () => Promise.all(all.map((query) => query.refetch()));
 
   // The lists arrive apart, so for a moment a deal can be in two.
   const byId = new Map(all.flatMap(({ data = [] }) => data).map((deal) => [deal.id, deal]));
