@@ -1,17 +1,20 @@
-// Which categories a shopper is offered from the one that they are in.
+// What a catalog offers a shopper from where they are in it.
 import { childrenOf, inTreeOrder, pathTo } from './categoryTree.js';
 
 export const MOST_CATEGORY_CHIPS = 20;
 const LARGEST_UNFOLDED_TREE = 14;
 
+/** Deal banners make way once the shopper has said what they are looking for. */
+export const leadsWithDeals = ({ q, category }) => !q && !category;
+
 /**
  * One level of the drill-down: the categories inside the current one or, where it has none, those
- * beside it. `parent` holds them, and `trail` leads down to the current one.
+ * beside it. `trail` leads down to their `parent`.
  */
 export function categoryLevel(categories, categoryId) {
-  const trail = pathTo(categories, categoryId);
   const parentIds = new Set(categories.map(({ parentId }) => parentId));
-  const parent = trail.findLast(({ id }) => parentIds.has(id));
+  const trail = pathTo(categories, categoryId).filter(({ id }) => parentIds.has(id));
+  const parent = trail.at(-1);
   const choices = childrenOf(categories, parent?.id).map((category) => ({
     ...category,
     hasChildren: parentIds.has(category.id),

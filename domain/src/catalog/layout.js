@@ -12,7 +12,13 @@ export const SIDEBAR_WIDTH = 240;
 export const TILE_GAP = 12;
 
 export const PRODUCT_CARD = { minWidth: 156, minColumns: 2, pictureRatio: 0.86 };
-export const PRODUCT_LINE = { minWidth: 340, minColumns: 1, height: 80, picture: 56 };
+export const PRODUCT_LINE = {
+  minWidth: 340,
+  minColumns: 1,
+  height: 80,
+  picture: 56,
+  roomForAdd: 64,
+};
 
 /** The height of a card's words. A shop that adds VAT needs a line for its entered price. */
 export const cardTextHeight = (addsVat) => (addsVat ? 102 : 84);

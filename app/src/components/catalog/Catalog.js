@@ -1,3 +1,4 @@
+import { categoryLevel } from '@lukluk/domain/catalog/browsing';
 import { pathTo } from '@lukluk/domain/catalog/categoryTree';
 import { SIDEBAR_WIDTH } from '@lukluk/domain/catalog/layout';
 import { useTranslation } from 'react-i18next';
@@ -17,7 +18,10 @@ const NO_CATEGORIES = [];
 function Controls({ top, categories, filters, offersDeals, onFilter }) {
   const styles = useStyles();
   const { isWide } = useLayout();
-  const trail = pathTo(categories, filters.category);
+  // On a phone, a last step that has nothing inside it shows as the chosen chip instead.
+  const trail = isWide
+    ? pathTo(categories, filters.category)
+    : categoryLevel(categories, filters.category).trail;
   const choose = (category) => onFilter({ category });
   return (
     <View style={isWide && styles.besideSidebar}>

@@ -56,7 +56,7 @@ export function FilterBar({ filters, usualOrder, offersDeals = true, onFilter })
   const words = useCatalogWords();
   const { inStock, deal, sort } = filters;
   return (
-    <Row gap="md">
+    <Row>
       <Tick
         label={words.inStock}
         spokenLabel={t('filters.inStockOnly')}
@@ -81,7 +81,7 @@ export function FilterBar({ filters, usualOrder, offersDeals = true, onFilter })
 }
 
 const styles = StyleSheet.create({
-  control: { minHeight: TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  control: { minHeight: TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: 3 },
   sort: { flexShrink: 1, marginLeft: 'auto' },
   shrinking: { flexShrink: 1 },
 });

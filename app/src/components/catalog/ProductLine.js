@@ -45,12 +45,12 @@ const useStyles = makeStyles(({ radius, space }) => ({
     alignItems: 'center',
     gap: space.sm,
     paddingLeft: space.lg,
-    paddingRight: TOUCH_SIZE + space.md + space.sm,
+    paddingRight: PRODUCT_LINE.roomForAdd,
     overflow: 'visible',
     borderRadius: radius.md,
   },
   // They straddle the top edge, which leaves the whole line to the name and the price.
-  tags: { position: 'absolute', top: -10, right: space.md },
+  tags: { position: 'absolute', top: -10, right: PRODUCT_LINE.roomForAdd },
   picture: { width: PRODUCT_LINE.picture, height: PRODUCT_LINE.picture, borderRadius: radius.sm },
   add: { top: '50%', right: space.md, marginTop: -TOUCH_SIZE / 2 },
 }));

@@ -57,6 +57,7 @@ export function ProductList({
   const [partHeights, measurePart] = usePartHeights();
   const [bannerHeight] = partHeights;
   const [isPinned, setPinned] = useState(false);
+  const [hasScrolled, setScrolled] = useState(false);
   const { listRef, rememberOffset } = useListPlace(subject, bannerHeight);
   const { pullControl } = useRefresh(onRefresh);
 
@@ -90,6 +91,7 @@ export function ProductList({
   function followScroll({ nativeEvent: { contentOffset, layoutMeasurement } }) {
     if (layoutMeasurement.height === 0) return;
     rememberOffset(contentOffset.y);
+    setScrolled(true);
     setPinned(bannerHeight > 0 && contentOffset.y > bannerHeight - 1);
   }
 
@@ -103,7 +105,8 @@ export function ProductList({
       stickyHeaderIndices={STICKY_INDICES}
       initialNumToRender={LEADING_PARTS.length + Math.ceil(height / tiles.height / 2)}
       maxToRenderPerBatch={4}
-      windowSize={5}
+      // Until the shopper scrolls, few pictures are fetched ahead: data is prepaid.
+      windowSize={hasScrolled ? 5 : 2}
       // Android crashes when it clips the children of a list that has a sticky one.
       removeClippedSubviews={false}
       // Few results must not pull the banner back down while the shopper types.

@@ -14,7 +14,7 @@ function ShopName({ shop, isWide }) {
   const about = dotted(shop.tagline, shop.town);
   return (
     <>
-      <Text variant={isWide ? 'display' : 'title'} level={1} color="onBrand" numberOfLines={2}>
+      <Text variant={isWide ? 'display' : 'title'} level={1} color="onBrand">
         {shop.name}
       </Text>
       {about ? (

@@ -1,4 +1,5 @@
 import { radius, space, TOUCH_SIZE } from '@lukluk/domain/branding/tokens';
+import { leadsWithDeals } from '@lukluk/domain/catalog/browsing';
 import { SIDEBAR_WIDTH } from '@lukluk/domain/catalog/layout';
 import { CATALOG_WORDS } from '@lukluk/domain/catalog/wording';
 import { css, html } from '../html.js';
@@ -21,7 +22,7 @@ export function drawCatalog({ now, shop, catalog }, language) {
         <div class="wide-only">${categoryTree(browsing)}</div>
       </div>
       <div>
-        ${!filters.q && dealBanners(deals.items, reader)} ${breadcrumb(browsing)}
+        ${leadsWithDeals(filters) && dealBanners(deals.items, reader)} ${breadcrumb(browsing)}
         ${categoryChips(browsing)}
         <div class="room-for-filters"></div>
         ${productTiles(shop, products.items, reader)}

@@ -50,14 +50,23 @@ export function categoryTree({ categories, categoryId, language }) {
   </div>`;
 }
 
-export function breadcrumb({ categories, categoryId, language }) {
-  const trail = pathTo(categories, categoryId);
+function trailLinks(trail, className, { categoryId, language }) {
   if (trail.length === 0) return null;
   const steps = [
     { content: CATALOG_WORDS[language].allProducts },
     ...trail.map((category) => ({ id: category.id, content: nameIn(language, category) })),
   ];
-  return html`<div class="trail row label">${steps.map((step) => link(step, categoryId))}</div>`;
+  return html`<div class="trail row label ${className}">
+    ${steps.map((step) => link(step, categoryId))}
+  </div>`;
+}
+
+export function breadcrumb(browsing) {
+  const { categories, categoryId } = browsing;
+  return [
+    trailLinks(categoryLevel(categories, categoryId).trail, 'narrow-only', browsing),
+    trailLinks(pathTo(categories, categoryId), 'wide-only', browsing),
+  ];
 }
 
 export const categoryStyles = css`

@@ -1,4 +1,4 @@
-import { radius, space, TOUCH_SIZE } from '@lukluk/domain/branding/tokens';
+import { radius, space } from '@lukluk/domain/branding/tokens';
 import {
   cardTextHeight,
   PRODUCT_CARD,
@@ -35,16 +35,19 @@ const line = ({ product, name, price, language }) => html`
   </div>
 `;
 
-// Enough to fill a wide window. More pictures would only slow the script down.
-const LAYOUTS = { grid: { draw: card, shown: 10 }, list: { draw: line, shown: 16 } };
+// As many as fill a window. More pictures would only hold the script up.
+const LAYOUTS = {
+  grid: { draw: card, narrow: 4, wide: 15 },
+  list: { draw: line, narrow: 8, wide: 18 },
+};
 
 export function productTiles(shop, products, { language, now }) {
-  const { draw, shown } = LAYOUTS[shop.layout];
-  const tiles = products.slice(0, shown).map((product) => {
+  const { draw, narrow, wide } = LAYOUTS[shop.layout];
+  const tiles = products.slice(0, wide).map((product, index) => {
     const price = priceAt(product, shop, now);
     const states = [price.deal && 'on-deal', product.stock === 0 && 'sold-out'].filter(Boolean);
     return html`
-      <div>
+      <div class="${index >= narrow && 'wide-only'}">
         <a class="tile ${states.join(' ')}" href="/products/${product.id}">
           ${draw({ product, name: nameIn(language, product), price, language })}
         </a>
@@ -122,7 +125,7 @@ export const productTileStyles = css`
   }
   .list .tags {
     top: -10px;
-    right: ${space.md}px;
+    right: ${PRODUCT_LINE.roomForAdd}px;
   }
   .list {
     grid-template-columns: ${columns(PRODUCT_LINE)};
@@ -131,7 +134,7 @@ export const productTileStyles = css`
     height: ${PRODUCT_LINE.height}px;
     align-items: center;
     gap: ${space.sm}px;
-    padding: 0 ${TOUCH_SIZE + space.md + space.sm}px 0 ${space.lg}px;
+    padding: 0 ${PRODUCT_LINE.roomForAdd}px 0 ${space.lg}px;
     border-radius: ${radius.md}px;
   }
   .list .words {

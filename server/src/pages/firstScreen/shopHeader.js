@@ -9,7 +9,7 @@ const { narrow, wide } = SHOP_HEADER;
 
 function shopName({ name, tagline, town }, nameVariant, aboutVariant) {
   return html`
-    <h1 class="${nameVariant} two-lines">${name}</h1>
+    <h1 class="${nameVariant}">${name}</h1>
     <p class="${aboutVariant} two-lines">${dotted(tagline, town)}</p>
   `;
 }

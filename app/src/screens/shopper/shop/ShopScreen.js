@@ -1,4 +1,5 @@
 import { readCatalogFilters } from '@lukluk/domain/catalog/addresses';
+import { leadsWithDeals } from '@lukluk/domain/catalog/browsing';
 import { BrandStatusBar } from '../../../components/catalog/BrandBand';
 import { Catalog } from '../../../components/catalog/Catalog';
 import { useAddressFilters } from '../../../components/catalog/useAddressFilters';
@@ -14,7 +15,7 @@ import { useTakeOverFirstScreen } from '../../../services/firstScreen';
 
 function LiveCatalog({ shop }) {
   const [filters, changeFilters] = useAddressFilters(readCatalogFilters);
-  const showsDeals = shop.activeDeals > 0 && !filters.q;
+  const showsDeals = shop.activeDeals > 0 && leadsWithDeals(filters);
   return (
     <Catalog
       shop={shop}
