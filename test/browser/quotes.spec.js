@@ -128,6 +128,25 @@ test('a reply prices an item asked by name, notes an ended deal and survives as 
   await expect(main(page)).toContainText(/Quoted total1\s840\sVT.*Timber.*Not available/);
 });
 
+test('requests ticked in My Quotes become a comparison, which is then listed there', async ({
+  server,
+  pageFor,
+}) => {
+  const { shop, hammer, shopper } = await openShop(server);
+  const reef = await createShop(server, { name: 'Reef Supplies' });
+  await requestQuote(shopper, shop, [lineFor(hammer)]);
+  await requestQuote(shopper, reef, [lineFor(await addProduct(reef))]);
+
+  const page = await pageFor(shopper);
+  await page.goto('/quotes');
+  await button(page, 'Compare').click();
+  for (const { name } of [shop, reef]) await page.getByRole('checkbox', { name }).click();
+  await button(page, 'Compare 2 requests').click();
+  await expect(page).toHaveURL('/comparisons/1');
+  await button(page, 'Back').click();
+  await expect(page.getByRole('heading', { name: 'Comparisons' })).toBeVisible();
+});
+
 test('staff read a request, and cannot reply', async ({ server, pageFor }) => {
   const { shop, hammer, shopper } = await openShop(server);
   const request = await requestQuote(shopper, shop, [lineFor(hammer)]);

@@ -5,29 +5,33 @@ import { useRequestToday } from '../../services/askAgain';
 import { Button, Notice, QueryState, Sheet } from '../kit';
 import { AskAgainForm } from './AskAgainForm';
 
-function AskAgainSheet({ request, onClose }) {
+function AskAgainSheet({ request, onSent, onClose }) {
   const { t } = useTranslation('quotes');
   const navigation = useNavigation();
   const today = useRequestToday(request);
 
-  function open(requestId) {
+  function finish(requestId) {
     onClose();
-    navigation.navigate('Quote', { requestId });
+    if (onSent) onSent(requestId);
+    else navigation.navigate('Quote', { requestId });
   }
 
   return (
     <Sheet title={t('again.title', { shop: request.shop.name })} onClose={onClose}>
       <QueryState query={today} notFound={<Notice tone="neutral" message={t('quote.shopGone')} />}>
         {({ shop, lines }) => (
-          <AskAgainForm request={request} shop={shop} lines={lines} onSent={open} />
+          <AskAgainForm request={request} shop={shop} lines={lines} onSent={finish} />
         )}
       </QueryState>
     </Sheet>
   );
 }
 
-/** Sends a closed request to its shop afresh, at today's prices. Other props go to the button. */
-export function AskAgainButton({ request, ...props }) {
+/**
+ * Sends a closed request to its shop afresh, at today's prices, and opens the new one unless
+ * `onSent(requestId)` takes it. Other props go to the button.
+ */
+export function AskAgainButton({ request, onSent, ...props }) {
   const { t } = useTranslation('quotes');
   const [isOpen, setOpen] = useState(false);
   if (!request.businessId) return null;
@@ -40,7 +44,7 @@ export function AskAgainButton({ request, ...props }) {
         onPress={() => setOpen(true)}
         {...props}
       />
-      {isOpen && <AskAgainSheet request={request} onClose={() => setOpen(false)} />}
+      {isOpen && <AskAgainSheet request={request} onSent={onSent} onClose={() => setOpen(false)} />}
     </>
   );
 }

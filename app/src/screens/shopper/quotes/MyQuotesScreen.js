@@ -1,10 +1,13 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, PagedList, Screen } from '../../../components/kit';
+import { ComparisonList } from '../../../components/comparisons/ComparisonList';
+import { Button, EmptyState, PagedList, Screen, Section } from '../../../components/kit';
 import { NoneInState } from '../../../components/quotes/NoneInState';
 import { RequestCard } from '../../../components/quotes/RequestCard';
 import { StateFilter, useStateFilter } from '../../../components/quotes/StateFilter';
 import { useRefreshOnFocus } from '../../../services/queries';
 import { useMyRequests, useRefreshQuotes } from '../../../services/quotes';
+import { CompareTicked, TickableRequest } from './Ticking';
 
 function NoQuotes() {
   const { t } = useTranslation('quotes');
@@ -19,26 +22,63 @@ function NoQuotes() {
   );
 }
 
+function ListHeader({ isTicking, onToggleTicking }) {
+  const { t } = useTranslation('quotes');
+  const toggle = (
+    <Button
+      small
+      variant="secondary"
+      icon={isTicking ? 'close' : 'git-compare-outline'}
+      label={t(isTicking ? 'actions.cancel' : 'myQuotes.compare')}
+      onPress={onToggleTicking}
+    />
+  );
+  return (
+    <>
+      <ComparisonList />
+      <Section title={t('myQuotes.requests')} action={toggle}>
+        <StateFilter side="shopper" />
+      </Section>
+    </>
+  );
+}
+
 export function MyQuotesScreen() {
   const { t } = useTranslation('quotes');
   const state = useStateFilter();
   const requests = useMyRequests(state);
+  const [tickedIds, setTickedIds] = useState(null);
   const refreshQuotes = useRefreshQuotes();
-  useRefreshOnFocus(requests);
+  useRefreshOnFocus({ isEnabled: true, refetch: refreshQuotes });
+
+  const isTicking = tickedIds !== null;
+  const toggleTicking = () => setTickedIds(isTicking ? null : []);
+  const hasNone = !state && requests.data?.length === 0;
+
+  const renderRequest = ({ item }) =>
+    isTicking ? (
+      <TickableRequest request={item} tickedIds={tickedIds} onChange={setTickedIds} />
+    ) : (
+      <RequestCard
+        request={item}
+        side="shopper"
+        to={{ screen: 'Quote', params: { requestId: item.id } }}
+      />
+    );
+
   return (
-    <Screen title={t('myQuotes.title')} scroll={false} onRefresh={refreshQuotes}>
+    <Screen
+      title={t('myQuotes.title')}
+      scroll={false}
+      onRefresh={refreshQuotes}
+      footer={isTicking && <CompareTicked tickedIds={tickedIds} onDone={toggleTicking} />}
+    >
       <PagedList
         query={requests}
         onRefresh={refreshQuotes}
-        header={<StateFilter side="shopper" />}
+        header={!hasNone && <ListHeader isTicking={isTicking} onToggleTicking={toggleTicking} />}
         empty={state ? <NoneInState /> : <NoQuotes />}
-        renderItem={({ item }) => (
-          <RequestCard
-            request={item}
-            side="shopper"
-            to={{ screen: 'Quote', params: { requestId: item.id } }}
-          />
-        )}
+        renderItem={renderRequest}
       />
     </Screen>
   );
