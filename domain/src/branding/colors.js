@@ -52,3 +52,6 @@ export const BASE_COLORS = {
     dangerSoft: '#421a17',
   },
 };
+
+/** Near black, so that a banner does not pass for more of a red shop's header. */
+export const DEAL_GRADIENT_IN_RED_SHOP = ['#0f1f24', '#5c1030'];

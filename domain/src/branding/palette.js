@@ -1,7 +1,7 @@
 import { colord, extend } from 'colord';
 import a11yPlugin from 'colord/plugins/a11y';
 import mixPlugin from 'colord/plugins/mix';
-import { BASE_COLORS, BLACK, BRAND_COLOR, WHITE } from './colors.js';
+import { BASE_COLORS, BLACK, BRAND_COLOR, DEAL_GRADIENT_IN_RED_SHOP, WHITE } from './colors.js';
 
 extend([a11yPlugin, mixPlugin]);
 
@@ -44,6 +44,12 @@ function usesOf(color, scheme) {
   return { fill, onFill, soft, text: standOut(color, [card, ground, well, soft], TEXT_CONTRAST) };
 }
 
+/** From magenta through red to orange: what a deal's banner could be mistaken for. */
+function isReddish(color) {
+  const { h, s } = colord(color).toHsl();
+  return s >= 45 && (h >= 325 || h <= 25) && contrast(color, BASE_COLORS.light.deal) < 2;
+}
+
 /**
  * Every colour of a screen, in the 'light' or 'dark' scheme, from whatever colours a shop chose.
  * Without a shop it is Lukluk's own palette. Text always keeps a contrast of 4.5.
@@ -55,6 +61,7 @@ export function paletteFor(shop, scheme = 'light') {
   const shade = brand.onFill === WHITE ? BLACK : WHITE;
   return {
     ...BASE_COLORS[scheme],
+    ...(isReddish(brand.fill) && { dealGradient: DEAL_GRADIENT_IN_RED_SHOP }),
     brand: brand.fill,
     brandGradient: [brand.fill, towards(shade, brand.fill)],
     brandVeil: colord(shade).alpha(0.24).toRgbString(),

@@ -10,14 +10,16 @@ import { readCursor, toPage } from '../db/paging.js';
 /** A place in a list of deals that is ordered by one of their dates. */
 export const datePosition = z.tuple([z.iso.datetime().transform((at) => new Date(at)), id]);
 
+// Given a join in place of the array, PostgreSQL may scan all products for each deal.
 const selectDeals = sql`
   select d.*, json_build_object(
       'id', b.id::text, 'slug', b.slug, 'name', b.name, 'town', b.town, 'logoUrl', b.logo_url,
       'themeColor', b.theme_color, 'timezone', b.timezone
     ) as shop,
     (
-      select count(*)::int from deal_products dp join products p on p.id = dp.product_id
-      where dp.deal_id = d.id and ${productIsListed('p')}
+      select count(*)::int from products p
+      where p.id = any(array(select product_id from deal_products where deal_id = d.id))
+        and ${productIsListed('p')}
     ) as product_count
   from deals d join businesses b on b.id = d.business_id
   where ${shopIsListed('b')}`;

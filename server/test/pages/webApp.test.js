@@ -50,6 +50,23 @@ describe('the web pages', async () => {
   const hidden = await addProduct(shop, { nameEn: 'Secret saw', visible: false });
   await addDeal(shop, { percentOff: 20, productIds: [hammer.id] });
 
+  it("previews a deal's link from its start on, and then says that it has ended", async () => {
+    const seller = await createShop(server, { name: 'Reef Supplies' });
+    const pageOf = async (fields) => open(`/deals/${(await addDeal(seller, fields)).id}`);
+
+    const live = await pageOf({ title: 'Rope week', description: 'By the metre' });
+    assert.equal(tagOf(live.text, 'title'), 'Rope week');
+    assert.match(tagOf(live.text, 'description'), /^Reef Supplies · .* · By the metre$/);
+    const ended = await pageOf({ endsAt: '2020-02-01T00:00:00Z' });
+    assert.equal(tagOf(ended.text, 'description'), 'This deal has ended · Reef Supplies');
+    const future = await pageOf({ title: 'Surprise', startsAt: '2098-01-01T00:00:00Z' });
+    assert.equal(future.status, 404);
+
+    const catalog = await open(`/shops/${seller.slug}`);
+    assert.match(drawingOf(catalog.text), /Rope week/);
+    assert.doesNotMatch(future.text + catalog.text, /Surprise/);
+  });
+
   it('serves a hashed file compressed and for good, and has the rest revalidated', async () => {
     const script = await open(`/${SCRIPT}`, { 'accept-encoding': 'gzip, br' });
     assert.equal(script.text, 'script');

@@ -28,13 +28,13 @@ export function DealArt({ deal, size }) {
     <Picture
       url={deal.imageUrl}
       fallback={<Sticker deal={deal} size={size * 0.88} />}
-      style={[styles.art, { width: size, height: size }]}
+      style={[styles.art, { width: size, height: size, borderRadius: size / 6 }]}
     />
   );
 }
 
 const useStyles = makeStyles(({ colors, radius }) => ({
-  art: { backgroundColor: 'transparent', borderRadius: radius.md },
+  art: { backgroundColor: 'transparent' },
   sticker: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { useTheme } from '../../context/ThemeContext';
 
-/** The same warm gradient in every shop, so that shoppers know a deal at a glance. */
+/** The ground by which shoppers know a deal at a glance, whatever the shop's colour. */
 export function DealSurface(props) {
   const { colors } = useTheme();
   return (

@@ -59,10 +59,11 @@ function useDealForm({ id: businessId, timezone }, deal) {
 export function DealForm({ business, deal }) {
   const { t } = useTranslation('planner');
   const styles = useStyles();
-  const { isWide, contentWidth } = useLayout('wide');
+  const { isWide, contentWidth, gutter } = useLayout('wide');
   const form = useDealForm(business, deal);
   const input = inputOf(form.values, business.timezone);
   const phase = phaseAt(input, serverNow());
+  const column = [styles.column, { paddingHorizontal: gutter }];
   const preview = (
     <DealPreview business={business} input={input} width={isWide ? PREVIEW_WIDTH : contentWidth} />
   );
@@ -83,27 +84,28 @@ export function DealForm({ business, deal }) {
     >
       <Content style={styles.columns}>
         <ScrollView keyboardShouldPersistTaps="handled" style={styles.fields}>
-          <Form form={form} gap="xl" style={styles.form}>
+          <Form form={form} gap="xl" style={column}>
             <WordingFields business={business} />
-            <ScheduleFields
-              timezone={business.timezone}
-              isPast={input.endsAt && phase === 'ended'}
-            />
+            <ScheduleFields timezone={business.timezone} input={input} />
             <ProductFields business={business} dealId={deal?.id} input={input} />
             {!isWide && preview}
             {deal && <DeleteDeal deal={deal} timezone={business.timezone} />}
           </Form>
         </ScrollView>
-        {isWide && <ScrollView style={styles.beside}>{preview}</ScrollView>}
+        {isWide && (
+          <ScrollView style={styles.beside} contentContainerStyle={column}>
+            {preview}
+          </ScrollView>
+        )}
       </Content>
     </Screen>
   );
 }
 
 const useStyles = makeStyles(({ space }) => ({
-  columns: { flex: 1, flexDirection: 'row', gap: space.xxl },
+  columns: { flex: 1, flexDirection: 'row', paddingHorizontal: 0 },
   fields: { flex: 1 },
-  form: { paddingBottom: space.xl },
-  beside: { flexGrow: 0, width: PREVIEW_WIDTH },
+  column: { paddingTop: space.sm, paddingBottom: space.xl },
+  beside: { flexGrow: 0, width: PREVIEW_WIDTH + 2 * space.xl },
   saveBeside: { alignSelf: 'flex-end', width: PREVIEW_WIDTH },
 }));

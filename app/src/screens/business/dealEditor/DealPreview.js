@@ -6,6 +6,7 @@ import { DealBanner } from '../../../components/deals/DealBanner';
 import { Section, ShopTheme, Text } from '../../../components/kit';
 import { AsOfContext } from '../../../context/AsOfContext';
 import { serverNow } from '../../../stores/serverClock';
+import { hasDates } from './dealValues';
 import { percentOffIn, useOfferedProducts } from './offeredProducts';
 
 function ShopWindow({ business, input, width }) {
@@ -34,10 +35,9 @@ function ShopWindow({ business, input, width }) {
 /** The real banner and cards, as they would be when shoppers first see them. */
 export function DealPreview({ business, input, width }) {
   const { t } = useTranslation('planner');
-  const hasDates = Boolean(input.startsAt) && input.endsAt > input.startsAt;
   return (
     <Section title={t('whatShoppersSee')}>
-      {hasDates ? (
+      {hasDates(input) ? (
         <ShopTheme shop={business}>
           <ShopWindow business={business} input={input} width={width} />
         </ShopTheme>

@@ -1,17 +1,28 @@
+import { phaseAt } from '@lukluk/domain/deals/phases';
 import { quickPicks } from '@lukluk/domain/planner/schedule';
 import { formatShopTime, inShopTime } from '@lukluk/domain/time/shopTime';
 import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
-import { useForeignZoneName } from '../../../components/deals/hooks';
+import { useForeignZoneName, usePeriodOf } from '../../../components/deals/hooks';
 import { DateField, SwitchField, TimeField, useFormField } from '../../../components/form';
-import { Card, Chip, Notice, Row, Section, Stack, useLayout } from '../../../components/kit';
+import {
+  Card,
+  Chip,
+  ChipRow,
+  Notice,
+  Row,
+  Section,
+  Stack,
+  useLayout,
+} from '../../../components/kit';
 import { serverNow } from '../../../stores/serverClock';
+import { hasDates } from './dealValues';
 
 function QuickPicks({ timezone }) {
   const { t } = useTranslation('planner');
   const { value: schedule, onChange } = useFormField('schedule');
   return (
-    <Row wrap>
+    <ChipRow>
       {Object.entries(quickPicks(serverNow(), timezone)).map(([name, days]) => (
         <Chip
           key={name}
@@ -20,7 +31,7 @@ function QuickPicks({ timezone }) {
           onPress={() => onChange({ ...schedule, ...days })}
         />
       ))}
-    </Row>
+    </ChipRow>
   );
 }
 
@@ -56,9 +67,12 @@ function DayAndTime({ instant, day, time, hint }) {
   );
 }
 
-export function ScheduleFields({ timezone, isPast }) {
+export function ScheduleFields({ timezone, input }) {
   const { t } = useTranslation('planner');
   const { value: hasTimes } = useFormField('schedule.hasTimes');
+  const periodOf = usePeriodOf(timezone);
+  const period = hasDates(input) && periodOf(input);
+  const isPast = period && phaseAt(input, serverNow()) === 'ended';
   const Days = useLayout().isWide ? Row : Stack;
   return (
     <Section title={t('schedule.heading')} hint={t('schedule.hint')}>
@@ -75,6 +89,7 @@ export function ScheduleFields({ timezone, isPast }) {
           />
         </Days>
         <SwitchField name="schedule.hasTimes" label={t('schedule.hasTimes')} />
+        {period && <Notice tone="neutral" icon="calendar" message={period} />}
         {isPast && <Notice tone="warning" message={t('schedule.past')} />}
       </Card>
     </Section>

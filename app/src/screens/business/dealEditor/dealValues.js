@@ -42,3 +42,5 @@ export function inputOf({ schedule, discount, percentOff, prices, ...fields }, t
     prices: Object.fromEntries(priced.map((id) => [id, prices[id]])),
   };
 }
+
+export const hasDates = ({ startsAt, endsAt }) => Boolean(startsAt) && endsAt > startsAt;

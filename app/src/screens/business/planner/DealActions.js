@@ -1,24 +1,26 @@
 import { useTranslation } from 'react-i18next';
 import { useShareDeal } from '../../../components/deals/hooks';
-import { Button, IconButton, Row } from '../../../components/kit';
+import { Button, IconButton, Row, useLayout } from '../../../components/kit';
 import { useOnline } from '../../../services/connection';
 import { useDealActions } from './useDealActions';
 
 const LOOK = { small: true, variant: 'secondary' };
+const LEAST_WIDTH_FOR_ICON = 340;
 
 export function DealActions({ deal, timezone, editor }) {
   const { t } = useTranslation('planner');
+  const { contentWidth } = useLayout();
   const isOnline = useOnline();
   const share = useShareDeal();
   const { duplicate, end, remove } = useDealActions(deal, timezone);
   const isLive = deal.phase === 'live';
   return (
     <Row align="flex-end" gap="xs">
-      <Row wrap grow>
+      <Row wrap grow gap="xs">
         <Button
           label={t('duplicate.label')}
           aria-label={t('duplicate.inFull')}
-          icon="copy-outline"
+          icon={contentWidth >= LEAST_WIDTH_FOR_ICON && 'copy-outline'}
           needsNetwork
           {...LOOK}
           {...duplicate}

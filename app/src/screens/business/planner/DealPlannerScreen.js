@@ -88,7 +88,7 @@ export function DealPlannerScreen({ route }) {
     <Screen
       title={t('tabs.DealPlanner')}
       eyebrow={<ShopSwitcher businessId={businessId} />}
-      actions={<Button small icon="add" label={t('newDeal')} to={newDeal} />}
+      actions={<Button small icon="add" label={t('newDealBriefly')} to={newDeal} />}
       width="wide"
       onRefresh={plan.query.refetch}
     >

@@ -46,7 +46,7 @@ export function PlannedDeal({ deal, timezone, now, width }) {
     <Card role="group" aria-label={title} style={{ width }}>
       <Touchable to={editor} style={styles.summary}>
         <View style={styles.art}>
-          <DealArt deal={deal} size={56} />
+          <DealArt deal={deal} size={48} />
         </View>
         <Stack gap="xxs" grow>
           <Row wrap gap="xs" justify="space-between">
@@ -79,6 +79,6 @@ export function PlannedDeal({ deal, timezone, now, width }) {
 
 const useStyles = makeStyles(({ colors, radius, space }) => ({
   summary: { flexGrow: 1, flexDirection: 'row', alignItems: 'flex-start', gap: space.md },
-  art: { backgroundColor: colors.dealSoft, borderRadius: radius.md },
+  art: { padding: space.xs, backgroundColor: colors.dealSoft, borderRadius: radius.md },
   title: { flexShrink: 1 },
 }));
