@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { after, describe, it } from 'node:test';
+import { promisify } from 'node:util';
 import { MEGABYTE } from '@lukluk/domain/api/uploads';
-import { zipSync } from 'fflate';
+import { zip, zipSync } from 'fflate';
 import iconv from 'iconv-lite';
 import { createShop } from '../../../test/support/factories.js';
 import { csv, faultsOf, importFile, productTable, xlsx } from '../../../test/support/priceLists.js';
@@ -167,6 +168,8 @@ describe('reading a price list', async () => {
     await tooLarge(Buffer.alloc(20 * MEGABYTE + 1, 'a'), 'file_too_large');
     await tooLarge(`name,price\n${'Saw,1\n'.repeat(100_001)}`, 'too_many_rows');
     const sheet = new Uint8Array(MAX_UNPACKED_MEGABYTES * MEGABYTE + 1);
-    await tooLarge(zipSync({ 'xl/sheet1.xml': sheet }, { level: 1 }), 'unpacks_too_large');
+    // Packed off this thread, which the server shares.
+    const packed = await promisify(zip)({ 'xl/sheet1.xml': sheet }, { level: 1 });
+    await tooLarge(packed, 'unpacks_too_large');
   });
 });

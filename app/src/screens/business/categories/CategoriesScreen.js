@@ -68,7 +68,7 @@ export function CategoriesScreen({ route }) {
         query={query}
         items={outline.rows}
         renderItem={renderCategory}
-        header={categories.length > 0 && <VisibilityCaption />}
+        header={categories.length > 0 && !isReordering && <VisibilityCaption />}
         empty={
           <EmptyState
             icon="folder-open-outline"
