@@ -1,0 +1,93 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+import { createMemoryApi } from '../memoryApi';
+import { addComparison } from '../memoryApi/comparisons';
+import { addQuotation, addRequest } from '../memoryApi/quotes';
+import { renderApp, setOnline } from './support/renderApp';
+
+const button = (name) => screen.findByRole('button', { name });
+
+const request = (data, businessId, names) =>
+  addRequest(data, {
+    businessId,
+    deliveryMethod: 'collection',
+    note: '',
+    lines: names.map((name) => ({ name, qty: 2 })),
+  });
+
+function quoted(data, businessId, prices) {
+  const sent = request(data, businessId, Object.keys(prices));
+  const lines = sent.lines.map(({ id, name }) => ({
+    id,
+    unitPriceVt: prices[name],
+    available: true,
+  }));
+  addQuotation(sent, { lines, validUntil: '2099-01-01', message: '' });
+  return sent;
+}
+
+/** Banyan adds VAT and Reef includes it, so only their nails differ in price. */
+async function renderComparison(reefNails = 'Galvanised nails') {
+  const api = createMemoryApi();
+  addComparison(api.data, [
+    quoted(api.data, '1', { 'Galvanised nails': 1000, Cement: 2000 }),
+    quoted(api.data, '2', { [reefNails]: 1100, Cement: 2300 }),
+  ]);
+  return renderApp('/comparisons/1', { api, signedIn: true });
+}
+
+describe('Comparison', () => {
+  const phone = Dimensions.get('window');
+  afterEach(() => act(() => Dimensions.set({ window: phone })));
+
+  it('accepts the best offer, declines the other and says what happens next', async () => {
+    const { api, user } = await renderComparison();
+    await user.press(await button('Accept this offer: Reef Supplies'));
+    await user.press(await button('Accept for 6 800 VT'));
+    expect(await screen.findByText('Your reference')).toBeVisible();
+    expect(api.data.requests.map(({ state }) => state)).toEqual(['accepted', 'declined']);
+  });
+
+  it('has no best offer until a near match is paired', async () => {
+    const { user } = await renderComparison('Nails, galv.');
+    expect(await screen.findByText('No offer has everything,')).toBeVisible();
+    await user.press(await button('Yes, the same'));
+    expect(await screen.findByText('Best offer')).toBeVisible();
+  });
+
+  it('shows only the differences on request, in a tablet’s matrix', async () => {
+    Dimensions.set({ window: { ...phone, width: 1280 } });
+    await renderComparison();
+    expect(await screen.findByText('Total to pay')).toBeVisible();
+    expect(await button(/^Cement/)).toBeVisible();
+    fireEvent(screen.getByLabelText('Differences only'), 'valueChange', true);
+    expect(screen.queryByRole('button', { name: /^Cement/ })).toBeNull();
+    expect(await button(/^Galvanised nails/)).toBeVisible();
+  });
+
+  it('stays readable offline, and accepts nothing', async () => {
+    await renderComparison();
+    await screen.findByText('Best offer');
+    await setOnline(false);
+    expect(await button(/Accept this offer/)).toBeDisabled();
+  });
+});
+
+describe('Ask other shops', () => {
+  it('sends a match, asks by name and leaves out, then shows the comparison', async () => {
+    const api = createMemoryApi();
+    request(api.data, '1', ['Rope for anchors', 'Sail', 'Mast']);
+    const { user } = await renderApp('/ask?requestId=1', { api, signedIn: true });
+    await user.press(await screen.findByRole('checkbox', { name: /Reef Supplies/ }));
+    await user.press(await button('Continue with 1 shop'));
+    await user.press(await button(/Mast/));
+    await user.press(screen.getByRole('radio', { name: 'Leave it out' }));
+    await user.press(await button('Send request'));
+
+    expect(await screen.findByText('3 items · 0 of 2 shops replied')).toBeVisible();
+    expect(api.data.requests[0].lines).toMatchObject([
+      { productId: '3', qty: 2 },
+      { productId: null, name: 'Sail' },
+    ]);
+  });
+});
