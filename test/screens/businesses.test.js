@@ -5,7 +5,7 @@ import { renderApp, setOnline } from './support/renderApp';
 const button = (name) => screen.findByRole('button', { name });
 const link = (name) => screen.findByRole('link', { name });
 const flip = async (name, value) =>
-  fireEventAsync(await screen.findByRole('switch', { name }), 'valueChange', value);
+  fireEventAsync(await screen.findByLabelText(name), 'valueChange', value);
 
 const open = (path, api) => renderApp(path, { api, signedIn: true });
 
