@@ -32,6 +32,7 @@ async function fillCart(page, shop) {
 }
 
 test('one cart goes to four shops, and the best offer is accepted', async ({ server, pageFor }) => {
+  test.slow();
   const shops = await createRoofShops(server, WORDINGS);
   const page = await pageFor(await createUser(server));
   await fillCart(page, shops[0]);

@@ -49,8 +49,9 @@ export function useAskShops(cart) {
       if (cart) removeSentFromCart(first);
       client.invalidateQueries({ queryKey: QUOTES });
     },
-    async onError({ status }) {
-      if (![400, 404, 409].includes(status)) return;
+    async onError({ status, code }) {
+      const wasNeverSent = [400, 404, 409].includes(status) && code !== 'idempotency_key_reused';
+      if (!wasNeverSent) return;
       if (cart) await setAttempt(null);
       await Promise.all(['stockists', 'catalog'].map(refresh));
     },

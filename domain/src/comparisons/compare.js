@@ -31,6 +31,7 @@ export function compareOffers({ requests, rows: stored, earlierQuotations = [] }
       sameGoodsVt: sameGoods?.totals[request.id] ?? null,
     }))
     .sort(inOfferOrder);
+  for (const row of rows) row.cells = offers.map(({ requestId }) => cellOf(row, requestId));
   const verdict = verdictOn(offers);
 
   return {
@@ -39,10 +40,7 @@ export function compareOffers({ requests, rows: stored, earlierQuotations = [] }
     itemCount: wanted.length,
     verdict,
     offers,
-    rows: rows.map((row) => ({
-      ...row,
-      cells: offers.map(({ requestId }) => cellOf(row, requestId)),
-    })),
+    rows,
     sameGoods,
   };
 }

@@ -44,7 +44,11 @@ function priceRow(row, entries, isOpen) {
 
   const { name, nameEn, nameFr } = measured[0].line;
   const differs = pricesDiffer || contending.some((cell) => cell.suppliedQty !== cell.wantedQty);
-  return { id: row.lineIds[0], name, nameEn, nameFr, wantedQty, differs, cells, ...row };
+  // Not a spread, which is several times slower, and there may be thousands of rows.
+  return Object.assign(
+    { id: row.lineIds[0], name, nameEn, nameFr, wantedQty, differs, cells },
+    row,
+  );
 }
 
 /** Arranged rows with their names, wanted quantities and a cell for each of `requests`, in turn. */

@@ -1,5 +1,6 @@
 // What other shops are asked for. A list has `items`, the shops that have it already, the terms to
 // start from, and in `joins` what the new requests will be compared with.
+import { MAX_REQUEST_LINES } from '../quotes/limits.js';
 
 const toItem = ({ nameEn, nameFr }, qty, lineId = null) => ({ nameEn, nameFr, qty, lineId });
 
@@ -41,7 +42,10 @@ export function listOfComparison(comparison) {
   const { id, requests, rows } = comparison;
   return {
     ...termsOf(requests[0]),
-    items: rows.filter(({ dropped }) => !dropped).map((row) => toItem(row, row.wantedQty, row.id)),
+    items: rows
+      .filter(({ dropped }) => !dropped)
+      .slice(0, MAX_REQUEST_LINES)
+      .map((row) => toItem(row, row.wantedQty, row.id)),
     askedShopIds: requests.map(({ shop }) => shop.id),
     joins: { comparisonId: id },
   };

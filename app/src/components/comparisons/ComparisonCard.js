@@ -2,7 +2,7 @@ import { stateAt } from '@lukluk/domain/quotes/states';
 import { useTranslation } from 'react-i18next';
 import { useServerNow } from '../../services/clock';
 import { ShopLogo } from '../catalog/ShopLogo';
-import { Badge, Card, Icon, Row, Stack, Text } from '../kit';
+import { Badge, Card, Icon, makeStyles, Row, Stack, Text } from '../kit';
 
 function Progress({ requests }) {
   const { t } = useTranslation('comparisons');
@@ -23,6 +23,7 @@ function Progress({ requests }) {
 
 export function ComparisonCard({ comparison: { id, name, requests } }) {
   const { t } = useTranslation('comparisons');
+  const styles = useStyles();
   const unreadCount = requests.filter(({ unread }) => unread).length;
   return (
     <Card to={{ screen: 'Comparison', params: { comparisonId: id } }}>
@@ -39,9 +40,9 @@ export function ComparisonCard({ comparison: { id, name, requests } }) {
         <Icon name="chevron-forward" size={18} color="muted" />
       </Row>
       <Row wrap justify="space-between">
-        <Row gap="xs" aria-hidden>
+        <Row wrap gap="xs" aria-hidden style={styles.logos}>
           {requests.map((request) => (
-            <ShopLogo key={request.id} shop={request.shop} size={28} />
+            <ShopLogo key={request.id} shop={request.shop} size={32} />
           ))}
         </Row>
         <Progress requests={requests} />
@@ -49,3 +50,7 @@ export function ComparisonCard({ comparison: { id, name, requests } }) {
     </Card>
   );
 }
+
+const useStyles = makeStyles(() => ({
+  logos: { flexShrink: 1 },
+}));
