@@ -53,5 +53,8 @@ export const BASE_COLORS = {
   },
 };
 
-/** Near black, so that a banner does not pass for more of a red shop's header. */
-export const DEAL_GRADIENT_IN_RED_SHOP = ['#0f1f24', '#5c1030'];
+/** The usual gradient would pass for more of a red shop's header. */
+export const DEAL_GRADIENT_IN_RED_SHOP = {
+  light: ['#0f1f24', '#5c1030'],
+  dark: ['#5b21b6', '#a3155f'],
+};

@@ -61,7 +61,7 @@ export function paletteFor(shop, scheme = 'light') {
   const shade = brand.onFill === WHITE ? BLACK : WHITE;
   return {
     ...BASE_COLORS[scheme],
-    ...(isReddish(brand.fill) && { dealGradient: DEAL_GRADIENT_IN_RED_SHOP }),
+    ...(isReddish(brand.fill) && { dealGradient: DEAL_GRADIENT_IN_RED_SHOP[scheme] }),
     brand: brand.fill,
     brandGradient: [brand.fill, towards(shade, brand.fill)],
     brandVeil: colord(shade).alpha(0.24).toRgbString(),

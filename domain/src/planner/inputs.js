@@ -13,8 +13,8 @@ import {
 } from '../validation/fields.js';
 
 export const MAX_DEAL_PRODUCTS = 5000;
-export const MAX_TITLE_LENGTH = 120;
-export const MAX_DESCRIPTION_LENGTH = 2000;
+const MAX_TITLE_LENGTH = 120;
+const MAX_DESCRIPTION_LENGTH = 2000;
 export const MAX_PERCENT_OFF = 90;
 
 const productIds = z.array(id).max(MAX_DEAL_PRODUCTS);
@@ -32,7 +32,7 @@ export const dealFields = {
   prices: z.record(id, amount).nullable(),
 };
 
-export const hasSetPrices = ({ prices }) => Object.keys(prices ?? {}).length > 0;
+const hasSetPrices = ({ prices }) => Object.keys(prices ?? {}).length > 0;
 
 // `when` has a form show this fault while other fields are still wrong.
 const withEndAfterStart = (schema) =>

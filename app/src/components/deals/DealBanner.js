@@ -1,9 +1,9 @@
-import { DEAL_BANNER } from '@lukluk/domain/deals/banner';
+import { DEAL_BANNER, SMALL_BANNER } from '@lukluk/domain/deals/banner';
 import { kindText } from '@lukluk/domain/deals/wording';
 import { View } from 'react-native';
 import { makeStyles } from '../../context/ThemeContext';
 import { useLanguage } from '../../stores/preferences';
-import { Icon, Row, Skeleton, Stack, Text, Touchable } from '../kit';
+import { Icon, Row, Skeleton, Stack, Text, Touchable, useLayout } from '../kit';
 import { DealArt } from './DealArt';
 import { DealSurface } from './DealSurface';
 import { EndsBadge } from './EndsBadge';
@@ -18,6 +18,8 @@ export function DealBanner({ deal, namesShop, style, ...press }) {
   const styles = useStyles();
   const language = useLanguage();
   const titleOf = useTitleOf();
+  const { art, titleSize } =
+    useLayout().width > SMALL_BANNER.maxWindow ? DEAL_BANNER : SMALL_BANNER;
   const Frame = press.to || press.onPress ? Touchable : View;
   return (
     <Frame style={[styles.frame, style]} {...press}>
@@ -29,12 +31,17 @@ export function DealBanner({ deal, namesShop, style, ...press }) {
               {namesShop ? deal.shop.name : kindText(language, deal)}
             </Text>
           </Row>
-          <Text variant="price" color="onDeal" numberOfLines={2} style={styles.title}>
+          <Text
+            variant="price"
+            color="onDeal"
+            numberOfLines={2}
+            style={[styles.title, { fontSize: titleSize }]}
+          >
             {titleOf(deal)}
           </Text>
           <EndsBadge deal={deal} timezone={deal.shop.timezone} />
         </Stack>
-        <DealArt deal={deal} size={DEAL_BANNER.art} />
+        <DealArt deal={deal} size={art} />
       </DealSurface>
     </Frame>
   );
@@ -52,5 +59,5 @@ const useStyles = makeStyles(({ radius, space }) => ({
     paddingRight: space.md,
   },
   words: { alignSelf: 'stretch', paddingVertical: space.lg },
-  title: { fontSize: DEAL_BANNER.titleSize, lineHeight: DEAL_BANNER.titleLine },
+  title: { lineHeight: DEAL_BANNER.titleLine },
 }));

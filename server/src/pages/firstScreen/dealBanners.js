@@ -1,6 +1,6 @@
 import { radius, space } from '@lukluk/domain/branding/tokens';
 import { TILE_GAP } from '@lukluk/domain/catalog/layout';
-import { bannersInView, bannerSpan, DEAL_BANNER } from '@lukluk/domain/deals/banner';
+import { bannersInView, bannerSpan, DEAL_BANNER, SMALL_BANNER } from '@lukluk/domain/deals/banner';
 import { endsText, kindText, titleIn } from '@lukluk/domain/deals/wording';
 import { css, html } from '../html.js';
 import { WIDE } from './frame.js';
@@ -70,6 +70,16 @@ export const dealBannerStyles = css`
     height: ${DEAL_BANNER.art}px;
     background: none;
     border-radius: ${radius.md}px;
+  }
+  @media (max-width: ${SMALL_BANNER.maxWindow}px) {
+    .frame .deal .price {
+      font-size: ${SMALL_BANNER.titleSize}px;
+    }
+    .frame .deal .picture {
+      align-self: center;
+      width: ${SMALL_BANNER.art}px;
+      height: ${SMALL_BANNER.art}px;
+    }
   }
   @media ${WIDE} {
     .frame .deal {

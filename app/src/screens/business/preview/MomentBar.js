@@ -68,7 +68,7 @@ export function MomentBar({ moment, onChange }) {
         <Icon name="calendar" size={18} color="card" />
         <Text variant="strong" color="card" align="center" aria-live="polite" style={styles.words}>
           {`${day}, ${time}`}
-          {zoneName && <Text variant="small" color="card">{` (${zoneName})`}</Text>}
+          {zoneName && <Text variant="small" color="card">{`\n${zoneName}`}</Text>}
         </Text>
       </Touchable>
       <IconButton
