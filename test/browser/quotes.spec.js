@@ -23,7 +23,7 @@ test('acceptance check 7: a quotation is sent, seen and accepted, on both sides'
   const desk = await pageFor(shop.owner);
   await desk.goto(`/business/${shop.id}/quotes`);
   await link(desk, /Mere Kalo.*New/).click();
-  await expect(main(desk)).toContainText(/By Friday.*\+678 555 1234/);
+  await expect(main(desk)).toContainText(/\+678 555 1234.*By Friday/);
   await expectAccessible(desk);
   await link(desk, 'Write quotation').click();
   await field(desk, 'Unit price: Claw hammer').fill('900');

@@ -1,5 +1,5 @@
 import * as quotes from '@lukluk/domain/quotes/endpoints';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { timedOut } from '../../app/src/api/failures';
 import { addToCart } from '../../app/src/stores/cart';
 import { signOut } from '../../app/src/stores/session';
@@ -9,7 +9,8 @@ import { renderApp, setOnline } from './support/renderApp';
 
 const button = (name) => screen.findByRole('button', { name });
 const link = (name) => screen.findByRole('link', { name });
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+const type = async (label, text) =>
+  fireEventAsync.changeText(await screen.findByLabelText(label), text);
 
 /** Opens the cart with two hammers in it, for collection. */
 async function renderCart() {

@@ -2,6 +2,7 @@ import { dotted } from '@lukluk/domain/catalog/wording';
 import { formatVatu } from '@lukluk/domain/money/format';
 import { headlineTotal } from '@lukluk/domain/quotes/lines';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useNameOf } from '../catalog/hooks';
 import { ShopLogo } from '../catalog/ShopLogo';
 import { Badge, Card, Row, Stack, Text } from '../kit';
@@ -36,13 +37,13 @@ export function RequestCard({ request, side, trailing, ...props }) {
         </Stack>
         {trailing}
       </Row>
-      <Row wrap justify="space-between">
+      <Row wrap>
         <Row gap="xs">
           <StateBadge request={request} side={side} />
           {unread && <Badge tone="brand" label={t('myQuotes.unread')} />}
         </Row>
         {totalVt !== null && (
-          <Text variant="price" color={isOffer ? 'ink' : 'muted'}>
+          <Text variant="price" color={isOffer ? 'ink' : 'muted'} style={styles.total}>
             {formatVatu(totalVt)}
           </Text>
         )}
@@ -50,3 +51,5 @@ export function RequestCard({ request, side, trailing, ...props }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ total: { marginLeft: 'auto' } });
