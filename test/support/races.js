@@ -8,11 +8,11 @@ async function countWaiting(db) {
   return count;
 }
 
-/** Holds a request's lock until every call waits, in order, then lets them all go. */
-export async function raceFor({ db }, request, calls) {
+/** Holds the locks of a statement until every call waits, in order, then commits it. */
+export async function raceBehind({ db }, statement, calls) {
   const outcomes = [];
   await db.transaction(async (tx) => {
-    await tx.rows(sql`select from quote_requests where id = ${request.id} for update`);
+    await tx.rows(statement);
     for (const call of calls) {
       outcomes.push(call().catch((problem) => problem));
       await eventually(async () => (await countWaiting(db)) === outcomes.length);
@@ -20,3 +20,6 @@ export async function raceFor({ db }, request, calls) {
   });
   return Promise.all(outcomes);
 }
+
+export const raceFor = (server, request, calls) =>
+  raceBehind(server, sql`select from quote_requests where id = ${request.id} for update`, calls);

@@ -1,4 +1,4 @@
-import { accessDenied } from '@lukluk/domain/api/problem';
+import { accessDenied, notFound } from '@lukluk/domain/api/problem';
 import { can } from '@lukluk/domain/businesses/roles';
 import sql from 'sql-template-tag';
 
@@ -17,6 +17,12 @@ export async function requirePermission(db, { userId, businessId, permission }) 
 /** Makes changes to one shop's settings and members take turns, until the transaction ends. */
 export const lockBusiness = (tx, businessId) =>
   tx.rows(sql`select from businesses where id = ${businessId} for no key update`);
+
+/** Holds off the shop's deletion until the transaction ends, and nothing else. */
+export async function holdBusiness(tx, businessId) {
+  const held = await tx.row(sql`select from businesses where id = ${businessId} for key share`);
+  if (!held) throw notFound('shop');
+}
 
 /** Locks the shop, then checks the caller again: they may have lost their role while they waited. */
 export async function lockBusinessAs(tx, { userId, businessId }, permission) {

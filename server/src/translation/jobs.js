@@ -4,6 +4,7 @@ import { id } from '@lukluk/domain/validation/fields';
 import chunk from 'lodash/chunk.js';
 import zip from 'lodash/zip.js';
 import sql, { bulk, empty } from 'sql-template-tag';
+import { holdBusiness } from '../businesses/access.js';
 import { assignments, insertion, jsonb } from '../db/fragments.js';
 import { readCursor, toPage } from '../db/paging.js';
 import { queueJob } from '../jobs/queue.js';
@@ -36,6 +37,7 @@ function planBatches(productIds, categoryIds) {
 /** Starts a job over a shop's catalog or, for a retry, over `onlyProductIds` of it. */
 export const startJob = (db, { businessId, direction, scope }, onlyProductIds) =>
   db.transaction(async (tx) => {
+    await holdBusiness(tx, businessId);
     const job = await tx.row(sql`
       insert into translation_jobs ${insertion({ businessId, direction, scope })}
       on conflict do nothing returning *`);

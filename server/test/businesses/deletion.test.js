@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import sql from 'sql-template-tag';
 import {
   addCategory,
   addDeal,
@@ -9,6 +10,7 @@ import {
   createUser,
 } from '../../../test/support/factories.js';
 import { lineFor, requestQuote, sendQuotation } from '../../../test/support/quotes.js';
+import { raceBehind } from '../../../test/support/races.js';
 import { startTestServer } from '../../../test/support/testServer.js';
 
 const server = await startTestServer();
@@ -36,6 +38,16 @@ test('deleting a shop closes its requests, and leaves shoppers their documents',
   assert.deepEqual([quoted.shop.name, quoted.quotation.totalVt], ['Banyan Hardware', 2300]);
   await assert.rejects(server.guest.get(`/products/${product.id}`), { status: 404 });
   assert.deepEqual((await shop.owner.get('/me/businesses')).items, []);
+});
+
+test('what is started in a shop while it is being deleted gets 404', async () => {
+  const { shop, shopper, product } = await tradingPair();
+  const deletion = sql`delete from businesses where id = ${shop.id}`;
+  const [job, request] = await raceBehind(server, deletion, [
+    () => shop.owner.post('/translation-jobs', { businessId: shop.id, direction: 'en-fr' }),
+    () => requestQuote(shopper, shop, [lineFor(product)]),
+  ]);
+  assert.deepEqual([job.status, request.status], [404, 404]);
 });
 
 test('deleting an account closes its requests, ends its sessions and frees its address', async () => {
