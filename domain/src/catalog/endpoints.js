@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { endpoint } from '../api/endpoint.js';
-import { pageOf, pageQuery } from '../api/paging.js';
+import { pageOf, pageQuery, wholeListQuery } from '../api/paging.js';
 import { catalogQuery, idList, searchText } from './filters.js';
 import {
   countedCategoryShape,
@@ -27,6 +27,7 @@ export const getShop = endpoint('GET /shops/:idOrSlug', {
 
 export const listShopCategories = endpoint('GET /shops/:shopId/categories', {
   access: 'public',
+  query: wholeListQuery,
   reply: pageOf(countedCategoryShape),
 });
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { endpoint } from '../api/endpoint.js';
-import { pageOf, pageQuery } from '../api/paging.js';
+import { pageOf, pageQuery, wholeListQuery } from '../api/paging.js';
 import { MAX_CATEGORIES } from '../catalog/categoryTree.js';
 import { flag, idList, oneOf, optionalId, searchText } from '../catalog/filters.js';
 import { LANGUAGES } from '../text/languages.js';
@@ -47,6 +47,7 @@ export const deleteProduct = endpoint('DELETE /businesses/:businessId/products/:
 
 export const listOwnCategories = endpoint('GET /businesses/:businessId/categories', {
   access,
+  query: wholeListQuery,
   reply: pageOf(ownCategoryShape),
 });
 

@@ -1,6 +1,6 @@
 import { notFound } from '@lukluk/domain/api/problem';
 import * as endpoints from '@lukluk/domain/catalog/endpoints';
-import { wholeList } from '../db/paging.js';
+import { slicePage, wholeList } from '../db/paging.js';
 import { route } from '../http/route.js';
 import { findListedCategories } from './categories.js';
 import { findListedProduct, findListedProducts } from './products.js';
@@ -21,7 +21,9 @@ export function catalogRoutes({ db }) {
     route(endpoints.getShop, ({ params, now }) => requireListedShop(db, params.idOrSlug, now)),
     route(
       endpoints.listShopCategories,
-      ofListedShop(async ({ params }) => wholeList(await findListedCategories(db, params.shopId))),
+      ofListedShop(async ({ params, query }) =>
+        slicePage(await findListedCategories(db, params.shopId), query),
+      ),
     ),
     route(
       endpoints.listShopProducts,

@@ -1,4 +1,5 @@
 import { badRequest } from '@lukluk/domain/api/problem';
+import { z } from 'zod';
 
 /** The position that a cursor holds, checked against `schema`; undefined for the first page. */
 export function readCursor(cursor, schema) {
@@ -19,3 +20,9 @@ export function toPage(rows, limit, positionOf) {
 }
 
 export const wholeList = (items) => ({ items, nextCursor: null });
+
+/** What a `wholeListQuery` asks for of a list that has been read whole. */
+export function slicePage(items, { cursor, limit = items.length }) {
+  const start = readCursor(cursor, z.int().nonnegative()) ?? 0;
+  return toPage(items.slice(start), limit, () => start + limit);
+}

@@ -1,5 +1,5 @@
 import * as endpoints from '@lukluk/domain/inventory/endpoints';
-import { wholeList } from '../db/paging.js';
+import { slicePage, wholeList } from '../db/paging.js';
 import { route } from '../http/route.js';
 import {
   createCategory,
@@ -22,8 +22,8 @@ export const inventoryRoutes = ({ db }) => [
   route(endpoints.updateProduct, ({ params, body, now }) => updateProduct(db, params, body, now)),
   route(endpoints.deleteProduct, ({ params }) => deleteProduct(db, params)),
 
-  route(endpoints.listOwnCategories, async ({ params }) =>
-    wholeList(await readOwnCategories(db, params.businessId)),
+  route(endpoints.listOwnCategories, async ({ params, query }) =>
+    slicePage(await readOwnCategories(db, params.businessId), query),
   ),
   route(endpoints.createCategory, ({ params, body }) =>
     createCategory(db, params.businessId, body),

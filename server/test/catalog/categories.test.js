@@ -107,3 +107,17 @@ test('only an empty category can be deleted', async () => {
   await remove(shop, child);
   await remove(shop, parent);
 });
+
+test('categories come in pages when a limit is given', async () => {
+  const shop = await createShop(server);
+  await addChain(shop, ['Boats', 'Engines', 'Spares']);
+  const names = ({ items }) => items.map(({ nameEn }) => nameEn);
+  for (const path of [shop.path, `/shops/${shop.id}`]) {
+    const first = await shop.owner.get(`${path}/categories?limit=2`);
+    const last = await shop.owner.get(`${path}/categories?limit=2&cursor=${first.nextCursor}`);
+    assert.deepEqual(
+      [names(first), names(last), last.nextCursor],
+      [['Boats', 'Engines'], ['Spares'], null],
+    );
+  }
+});
