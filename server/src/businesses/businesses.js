@@ -2,11 +2,10 @@ import { normalizePhone } from '@lukluk/domain/accounts/phone';
 import { accessDenied } from '@lukluk/domain/api/problem';
 import { DELIVERY_METHODS } from '@lukluk/domain/businesses/delivery';
 import { knownSpelling } from '@lukluk/domain/businesses/towns';
-import { id } from '@lukluk/domain/validation/fields';
 import sql from 'sql-template-tag';
 import { lockUser } from '../accounts/users.js';
 import { insertion, jsonb } from '../db/fragments.js';
-import { readCursor, toPage, wholeList } from '../db/paging.js';
+import { oldestFirst, toPageById, wholeList } from '../db/paging.js';
 import { versionedChanges } from '../db/versions.js';
 import { closeRequestsOfShop } from '../quotes/decisions.js';
 import { lockBusiness, lockBusinessAs } from './access.js';
@@ -22,12 +21,9 @@ const businessesOf = (userId) => sql`
   from memberships m join businesses b on b.id = m.business_id
   where m.user_id = ${userId} and m.enabled`;
 
-export async function listBusinesses(db, userId, { cursor, limit }) {
-  const after = readCursor(cursor, id) ?? 0;
-  const rows = await db.rows(
-    sql`${businessesOf(userId)} and b.id > ${after} order by b.id limit ${limit + 1}`,
-  );
-  return toPage(rows, limit, (business) => business.id);
+export async function listBusinesses(db, userId, page) {
+  const rows = await db.rows(sql`${businessesOf(userId)} ${oldestFirst('b.id', page)}`);
+  return toPageById(rows, page);
 }
 
 export async function findBusiness(db, { userId, businessId }) {

@@ -1,10 +1,9 @@
 // What shoppers may see. Each function takes the alias that the caller's query gives its table.
 import sql, { raw } from 'sql-template-tag';
+import { IS_ENABLED_OWNER } from '../members/owners.js';
 
-const hasEnabledOwner = (businessId) => sql`
-  ${businessId} in (
-    select business_id from memberships where role = 'owner' and enabled and user_id is not null
-  )`;
+const hasEnabledOwner = (businessId) =>
+  sql`${businessId} in (select business_id from memberships where ${IS_ENABLED_OWNER})`;
 
 export const shopIsListed = (shop) => hasEnabledOwner(raw(`${shop}.id`));
 

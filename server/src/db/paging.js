@@ -1,4 +1,6 @@
 import { badRequest } from '@lukluk/domain/api/problem';
+import { id } from '@lukluk/domain/validation/fields';
+import sql, { empty, raw } from 'sql-template-tag';
 import { z } from 'zod';
 
 /** The position that a cursor holds, checked against `schema`; undefined for the first page. */
@@ -26,3 +28,18 @@ export function slicePage(items, { cursor, limit = items.length }) {
   const start = readCursor(cursor, z.int().nonnegative()) ?? 0;
   return toPage(items.slice(start), limit, () => start + limit);
 }
+
+const byId =
+  (beyond, direction) =>
+  (column, { cursor, limit }) => {
+    const lastId = readCursor(cursor, id);
+    return sql`
+      ${lastId ? sql`and ${raw(column)} ${beyond} ${lastId}` : empty}
+      order by ${raw(column)} ${direction} limit ${limit + 1}`;
+  };
+
+/** These two follow a `where` clause, and select by an id column the rows for `toPageById`. */
+export const oldestFirst = byId(sql`>`, sql`asc`);
+export const newestFirst = byId(sql`<`, sql`desc`);
+
+export const toPageById = (rows, { limit }) => toPage(rows, limit, (row) => row.id);

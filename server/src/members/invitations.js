@@ -1,11 +1,10 @@
 import { conflict, notFound } from '@lukluk/domain/api/problem';
-import { id } from '@lukluk/domain/validation/fields';
 import sql from 'sql-template-tag';
 import { lockUser } from '../accounts/users.js';
 import { lockBusiness, lockBusinessAs } from '../businesses/access.js';
 import { findBusiness } from '../businesses/businesses.js';
 import { insertion } from '../db/fragments.js';
-import { readCursor, toPage } from '../db/paging.js';
+import { oldestFirst, toPageById } from '../db/paging.js';
 import { queueMail } from '../mail/mailQueue.js';
 import { invitationMail } from './invitationMail.js';
 import { findMember, requireAuthorityOver } from './members.js';
@@ -41,16 +40,15 @@ export async function invite({ db, rateLimits, settings }, { user, membership, b
   });
 }
 
-export async function listInvitations(db, email, { cursor, limit }) {
+export async function listInvitations(db, email, page) {
   const rows = await db.rows(sql`
     select m.id, m.role, json_build_object(
       'id', b.id::text, 'name', b.name, 'logoUrl', b.logo_url, 'themeColor', b.theme_color
     ) as shop
     from memberships m join businesses b on b.id = m.business_id
     where m.invite_email = ${email} and m.user_id is null and m.enabled
-      and m.id > ${readCursor(cursor, id) ?? 0}
-    order by m.id limit ${limit + 1}`);
-  return toPage(rows, limit, (invitation) => invitation.id);
+    ${oldestFirst('m.id', page)}`);
+  return toPageById(rows, page);
 }
 
 /** Accepting twice is harmless, so a lost reply can be retried. */

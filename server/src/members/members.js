@@ -1,9 +1,8 @@
 import { accessDenied, notFound } from '@lukluk/domain/api/problem';
 import { rolesManagedBy } from '@lukluk/domain/businesses/roles';
-import { id } from '@lukluk/domain/validation/fields';
 import sql from 'sql-template-tag';
 import { lockBusinessAs } from '../businesses/access.js';
-import { readCursor, toPage } from '../db/paging.js';
+import { oldestFirst, toPageById } from '../db/paging.js';
 import { versionedChanges } from '../db/versions.js';
 import { keepAnOwner } from './owners.js';
 
@@ -13,12 +12,9 @@ const membersOf = (businessId) => sql`
   from memberships m left join users u on u.id = m.user_id
   where m.business_id = ${businessId}`;
 
-export async function listMembers(db, businessId, { cursor, limit }) {
-  const after = readCursor(cursor, id) ?? 0;
-  const rows = await db.rows(
-    sql`${membersOf(businessId)} and m.id > ${after} order by m.id limit ${limit + 1}`,
-  );
-  return toPage(rows, limit, (member) => member.id);
+export async function listMembers(db, businessId, page) {
+  const rows = await db.rows(sql`${membersOf(businessId)} ${oldestFirst('m.id', page)}`);
+  return toPageById(rows, page);
 }
 
 export async function findMember(db, businessId, membershipId) {

@@ -1,12 +1,11 @@
 import { conflict, notFound } from '@lukluk/domain/api/problem';
 import { BATCH_SIZE, isActive } from '@lukluk/domain/translation/jobs';
-import { id } from '@lukluk/domain/validation/fields';
 import chunk from 'lodash/chunk.js';
 import zip from 'lodash/zip.js';
 import sql, { bulk, empty } from 'sql-template-tag';
 import { holdBusiness } from '../businesses/access.js';
 import { assignments, insertion, jsonb } from '../db/fragments.js';
-import { readCursor, toPage } from '../db/paging.js';
+import { newestFirst, toPageById } from '../db/paging.js';
 import { queueJob } from '../jobs/queue.js';
 import { idsToTranslate } from './texts.js';
 
@@ -62,18 +61,14 @@ export const endJob = (db, jobId, status, failure) =>
     return updateJob(tx, job, { status, failure: jsonb(failure) });
   });
 
-async function newestFirst(db, selection, { cursor, limit }) {
-  const lastId = readCursor(cursor, id);
-  const rows = await db.rows(sql`
-    ${selection} ${lastId ? sql`and id < ${lastId}` : empty} order by id desc limit ${limit + 1}`);
-  return toPage(rows, limit, (row) => row.id);
-}
+const readPage = async (db, selection, page) =>
+  toPageById(await db.rows(sql`${selection} ${newestFirst('id', page)}`), page);
 
 export const jobsOfShop = (db, businessId, page) =>
-  newestFirst(db, sql`select * from translation_jobs where business_id = ${businessId}`, page);
+  readPage(db, sql`select * from translation_jobs where business_id = ${businessId}`, page);
 
 export const failedProductsOf = (db, job, page) =>
-  newestFirst(
+  readPage(
     db,
     sql`select id, name_en, name_fr from products where id = any(${job.failedProductIds})`,
     page,
