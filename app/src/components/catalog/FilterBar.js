@@ -2,8 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { TOUCH_SIZE } from '../../theme/tokens';
-import { Icon, OptionSheet, Row, Text, Touchable } from '../kit';
+import { Icon, OptionSheet, Row, Text, Touchable, useLayout } from '../kit';
 import { useCatalogWords } from './hooks';
+
+const SMALL_PHONE = 360;
 
 function Tick({ label, spokenLabel, isOn, color = 'brandText', onPress }) {
   return (
@@ -54,9 +56,10 @@ function SortButton({ sort, usualOrder, onChange }) {
 export function FilterBar({ filters, usualOrder, offersDeals = true, onFilter }) {
   const { t } = useTranslation('storefront');
   const words = useCatalogWords();
+  const { width } = useLayout();
   const { inStock, deal, sort } = filters;
   return (
-    <Row>
+    <Row gap={width < SMALL_PHONE ? 'sm' : 'lg'}>
       <Tick
         label={words.inStock}
         spokenLabel={t('filters.inStockOnly')}
