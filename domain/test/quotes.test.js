@@ -31,7 +31,7 @@ const actionsOn = (request, now) =>
 describe('the states of a request', () => {
   const request = quotedWith(offer('1'));
 
-  it('allow only the steps of the spec', () => {
+  it('allow only the listed steps', () => {
     const allowed = REQUEST_STATES.map((state) => [
       state,
       actionsOn({ ...request, state }, LAST_SECOND),

@@ -1,3 +1,4 @@
+import '../platform/pluralRules';
 import { formatNumber, formatVatu } from '@lukluk/domain/money/format';
 import { LANGUAGES } from '@lukluk/domain/text/languages';
 import { createInstance } from 'i18next';

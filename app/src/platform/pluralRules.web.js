@@ -1,0 +1,1 @@
+// Browsers have their own Intl.PluralRules.
