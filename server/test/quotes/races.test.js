@@ -1,9 +1,8 @@
 import assert from 'node:assert/strict';
 import { after, beforeEach, describe, it } from 'node:test';
-import sql from 'sql-template-tag';
-import { eventually } from '../../../test/support/eventually.js';
 import { addProduct, createShop, createUser } from '../../../test/support/factories.js';
 import { decideOn, lineFor, requestQuote, sendQuotation } from '../../../test/support/quotes.js';
+import { raceFor } from '../../../test/support/races.js';
 import { startTestServer } from '../../../test/support/testServer.js';
 
 describe('changes to a request that race', async () => {
@@ -19,26 +18,7 @@ describe('changes to a request that race', async () => {
     request = await requestQuote(shopper, shop, [lineFor(hammer)]);
   });
 
-  async function countWaiting() {
-    const { count } = await server.db.row(sql`
-      select count(*)::int from pg_stat_activity
-      where datname = current_database() and wait_event_type = 'Lock'`);
-    return count;
-  }
-
-  /** Holds the request's lock until every call waits for it, in order, then lets them all go. */
-  async function race(...calls) {
-    const outcomes = [];
-    await server.db.transaction(async (tx) => {
-      await tx.rows(sql`select from quote_requests where id = ${request.id} for update`);
-      for (const call of calls) {
-        outcomes.push(call().catch((problem) => problem));
-        await eventually(async () => (await countWaiting()) === outcomes.length);
-      }
-    });
-    return Promise.all(outcomes);
-  }
-
+  const race = (...calls) => raceFor(server, request, calls);
   const decide = (action) => () => decideOn(shopper, request, action);
   const quote = (fields) => sendQuotation(shop, request, fields);
   const correct = () => quote({ deliveryFeeVt: 900 });

@@ -16,6 +16,7 @@ import {
   Text,
 } from '../../../components/kit';
 import { sumText } from '../../../components/quotes/RequestLine';
+import { drawnOnlyInView } from '../../../platform/longRows';
 import { readLine } from './replyValues';
 
 function DealEnded({ regularPriceVt, isRegular, onUseRegular }) {
@@ -114,6 +115,7 @@ export const ReplyLine = memo(function ReplyLine({
 
 const useStyles = makeStyles(({ colors, space }) => ({
   line: {
+    ...drawnOnlyInView(170),
     padding: space.lg,
     paddingBottom: space.xs,
     marginTop: -1,

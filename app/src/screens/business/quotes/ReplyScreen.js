@@ -4,6 +4,7 @@ import { documentTotals } from '@lukluk/domain/money/vat';
 import { newQuotation } from '@lukluk/domain/quotes/inputs';
 import { cannotSupply } from '@lukluk/domain/quotes/states';
 import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Form, SubmitButton, useForm } from '../../../components/form';
 import { Card, Notice, Row, Screen, Text, toast } from '../../../components/kit';
@@ -11,8 +12,8 @@ import { useRequestStatus } from '../../../components/quotes/hooks';
 import { RequestScreen } from '../../../components/quotes/RequestScreen';
 import { RequestSummary } from '../../../components/quotes/RequestSummary';
 import { Totals } from '../../../components/quotes/Totals';
-import { useServerNow } from '../../../services/clock';
 import { useSendQuotation } from '../../../services/inbox';
+import { serverNow } from '../../../stores/serverClock';
 import { InboxGate } from './InboxGate';
 import { ReplyLines } from './ReplyLines';
 import { ReplyTerms } from './ReplyTerms';
@@ -24,7 +25,7 @@ function useReplyForm(request) {
   const { mutateAsync: sendQuotation } = useSendQuotation(request);
   return useForm({
     schema: newQuotation,
-    initialValues: startingValues(request, useServerNow()),
+    initialValues: useMemo(() => startingValues(request, serverNow()), [request]),
     toInput,
     version: request.quotation?.revision ?? 0,
     draftKey: `reply/${request.id}`,

@@ -1,8 +1,9 @@
 import { dotted } from '@lukluk/domain/catalog/wording';
 import { inShopTime, shopDate } from '@lukluk/domain/time/shopTime';
 import { calendarDate } from '@lukluk/domain/validation/fields';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AmountField, DateField, TextField, useFormField } from '../../../components/form';
+import { AmountField, MomentInput, TextField, useFormField } from '../../../components/form';
 import { Card, Chip, Row, Section, Stack } from '../../../components/kit';
 import { useShopTimeText } from '../../../components/quotes/hooks';
 import { useServerNow } from '../../../services/clock';
@@ -10,11 +11,11 @@ import { dateInDays } from './replyValues';
 
 const QUICK_VALIDITY_DAYS = [1, 7, 30];
 
-function Validity({ shop }) {
+/** Memoised, since time-zone arithmetic is too slow to repeat at each key press. */
+const Validity = memo(function Validity({ shop, value, error, onChange }) {
   const { t } = useTranslation('quotes');
   const now = useServerNow();
   const timeText = useShopTimeText(shop);
-  const { value, onChange } = useFormField('validUntil');
   const isAway = inShopTime(now, shop.timezone).offset !== -now.getTimezoneOffset();
   // Browsers write the date in an order of their own, so the hint spells it out.
   const hint = t(isAway ? 'reply.validHintAway' : 'reply.validHint', {
@@ -23,8 +24,11 @@ function Validity({ shop }) {
   });
   return (
     <Stack gap="sm">
-      <DateField
-        name="validUntil"
+      <MomentInput
+        mode="date"
+        value={value}
+        error={error}
+        onChange={onChange}
         label={t('reply.validUntil')}
         hint={calendarDate.safeParse(value).success && hint}
         min={shopDate(now, shop.timezone)}
@@ -44,10 +48,11 @@ function Validity({ shop }) {
       </Row>
     </Stack>
   );
-}
+});
 
 export function ReplyTerms({ request: { shop, deliveryMethod, deliveryAddress } }) {
   const { t } = useTranslation('quotes');
+  const validUntil = useFormField('validUntil');
   return (
     <Section title={t('reply.terms')}>
       <Card gap="lg">
@@ -57,7 +62,7 @@ export function ReplyTerms({ request: { shop, deliveryMethod, deliveryAddress } 
           hint={dotted(t(`delivery.${deliveryMethod}`), deliveryAddress)}
           selectTextOnFocus
         />
-        <Validity shop={shop} />
+        <Validity shop={shop} {...validUntil} />
         <TextField
           multiline
           name="message"

@@ -37,8 +37,14 @@ export const toInput = (values) => ({
   deliveryFeeVt: feeInput(values.deliveryFeeVt),
 });
 
+// Formik keeps the objects of the lines that a key press did not touch.
+const readLines = new WeakMap();
+
 /** An available line's figures, or undefined while they cannot be read. */
-export const readLine = (line) => quotedLine.safeParse(line).data;
+export function readLine(line) {
+  if (!readLines.has(line)) readLines.set(line, quotedLine.safeParse(line).data);
+  return readLines.get(line);
+}
 
 /** The quotation as far as it can be read while it is typed, for its running totals. */
 export function readSoFar(values) {

@@ -1,0 +1,10 @@
+import { Platform } from 'react-native';
+
+/**
+ * A style for the rows of a long form, which cannot be virtualised without losing Tab and focus.
+ * The browser then lays out and paints only those in view. `height` is a guess for the others.
+ */
+export const drawnOnlyInView = (height) =>
+  Platform.select({
+    web: { contentVisibility: 'auto', containIntrinsicHeight: `auto ${height}px` },
+  });
