@@ -36,6 +36,7 @@ export function Toggle({ label, hideLabel, hint, value, onChange, disabled }) {
       />
       <Switch
         aria-label={label}
+        accessibilityLabel={label}
         value={value}
         disabled={disabled}
         onValueChange={onChange}
