@@ -43,6 +43,12 @@ describe('translating shop text', () => {
     assert.deepEqual(await translatorAnswering({ Rope: '- - - -' }).translate(['Rope']), [null]);
   });
 
+  it('refuses a sentence that is too long for a model to read whole', async () => {
+    const sentence = `A ${'long '.repeat(200)}rope`;
+    const { translate } = translatorAnswering({ [sentence]: 'Une longue' });
+    assert.deepEqual(await translate([sentence]), [null]);
+  });
+
   it('copies text that has no words', async () => {
     const { asked, translate } = translatorAnswering({});
     const texts = ['M12 x 100', 'AB-0042', '40 kg', '***', 'MAKITA DHP482Z'];
