@@ -20,15 +20,21 @@ export const shopDate = (instant, timezone) => inShopTime(instant, timezone).toI
 export const endOfShopDay = (date, timezone) =>
   fromShopTime(date, timezone).plus({ days: 1 }).startOf('day').toJSDate();
 
+// Luxon's tokens for names need `formatToParts`, which on an iPhone finds no month or weekday.
+const month = (time, length) => time.toLocaleString({ month: length });
+const weekday = (time, length) => time.toLocaleString({ weekday: length });
+const clock = (time) => time.toFormat('HH:mm');
+const day = (time) => `${time.day} ${month(time, 'short')}`;
+
 const FORMATS = {
-  time: 'HH:mm',
-  weekday: 'cccc',
-  day: 'd LLL',
-  weekdayAndDay: 'ccc d LLL',
-  dayAndTime: 'd LLL, HH:mm',
-  date: 'd LLLL yyyy',
+  time: clock,
+  weekday: (time) => weekday(time, 'long'),
+  day,
+  weekdayAndDay: (time) => `${weekday(time, 'short')} ${day(time)}`,
+  dayAndTime: (time) => `${day(time)}, ${clock(time)}`,
+  date: (time) => `${time.day} ${month(time, 'long')} ${time.year}`,
 };
 
 /** Writes a time from this file in one of FORMATS: "14 Jan", "dim. 10 janv.". */
 export const formatShopTime = (dateTime, format, language) =>
-  dateTime.setLocale(language).toFormat(FORMATS[format]);
+  FORMATS[format](dateTime.setLocale(language));

@@ -1,0 +1,17 @@
+import assert from 'node:assert/strict';
+import { it } from 'node:test';
+import { formatShopTime, fromShopTime } from '../src/time/shopTime.js';
+
+it('names days and months on an iPhone, where a name alone is a literal part', (t) => {
+  const { formatToParts } = Intl.DateTimeFormat.prototype;
+  t.mock.method(Intl.DateTimeFormat.prototype, 'formatToParts', function (date) {
+    const parts = formatToParts.call(this, date);
+    return parts.length === 1 ? [{ ...parts[0], type: 'literal' }] : parts;
+  });
+  const sunday = fromShopTime('2027-01-10T08:30', 'Pacific/Efate');
+
+  assert.equal(formatShopTime(sunday, 'weekday', 'fr'), 'dimanche');
+  assert.equal(formatShopTime(sunday, 'weekdayAndDay', 'fr'), 'dim. 10 janv.');
+  assert.equal(formatShopTime(sunday, 'date', 'fr'), '10 janvier 2027');
+  assert.equal(formatShopTime(sunday, 'dayAndTime', 'en'), '10 Jan, 08:30');
+});
