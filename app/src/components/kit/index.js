@@ -8,6 +8,7 @@ export { confirm } from './confirm';
 export { EmptyState } from './EmptyState';
 export { ErrorNotice, ErrorState } from './ErrorState';
 export { Field } from './Field';
+export { FullWindow } from './FullWindow';
 export { Icon, IconTile } from './Icon';
 export { IconButton } from './IconButton';
 export { Input } from './Input';

@@ -1,22 +1,22 @@
+import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
-import { Modal, useWindowDimensions, View } from 'react-native';
-import { initialWindowMetrics } from 'react-native-safe-area-context';
-import { IconButton, makeStyles, Picture, ShopTheme } from '../../../components/kit';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FullWindow, IconButton, makeStyles, Picture, ShopTheme } from '../../../components/kit';
 import { Carousel } from './Carousel';
-
-// A modal covers the whole window, whatever insets are left where it is declared.
-const INSETS = initialWindowMetrics?.insets ?? { top: 0, bottom: 0 };
 
 function Photos({ onClose, ...carousel }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { width, height } = useWindowDimensions();
+  const { top, right, bottom, left } = useSafeAreaInsets();
   return (
-    <View style={styles.window}>
+    <View style={[styles.window, { paddingTop: top, paddingLeft: left }]}>
+      <StatusBar style="light" />
       <Carousel
         {...carousel}
-        width={width}
-        height={height - INSETS.top - INSETS.bottom}
+        width={width - left - right}
+        height={height - top - bottom}
         renderPicture={(url, label) => (
           <>
             {/* The smaller size is on the device already, and shows while the full one loads. */}
@@ -30,7 +30,7 @@ function Photos({ onClose, ...carousel }) {
         variant="secondary"
         label={t('actions.close')}
         onPress={onClose}
-        style={styles.close}
+        style={[styles.close, { top, right }]}
       />
     </View>
   );
@@ -38,22 +38,16 @@ function Photos({ onClose, ...carousel }) {
 
 export function FullScreenPhotos({ title, ...photos }) {
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={photos.onClose}
-    >
+    <FullWindow title={title} onClose={photos.onClose}>
       <ShopTheme scheme="dark">
         <Photos {...photos} />
       </ShopTheme>
-    </Modal>
+    </FullWindow>
   );
 }
 
 const useStyles = makeStyles(({ colors, space }) => ({
-  window: { flex: 1, paddingTop: INSETS.top, backgroundColor: colors.ground },
+  window: { flex: 1, backgroundColor: colors.ground },
   photo: { position: 'absolute', inset: 0, backgroundColor: 'transparent' },
-  close: { position: 'absolute', top: INSETS.top + space.md, right: space.md },
+  close: { position: 'absolute', margin: space.md },
 }));
