@@ -1,5 +1,5 @@
 import { useSyncExternalStore } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
 
 function subscribe(notify) {
   const listeners = ['keyboardDidShow', 'keyboardDidHide'].map((event) =>
@@ -9,3 +9,6 @@ function subscribe(notify) {
 }
 
 export const useKeyboardShown = () => useSyncExternalStore(subscribe, () => Keyboard.isVisible());
+
+/** For a list's `keyboardDismissMode`. In a browser, any scroll would take the focus away. */
+export const DISMISS_ON_DRAG = Platform.OS === 'web' ? 'none' : 'on-drag';

@@ -1,6 +1,7 @@
 import { TILE_GAP } from '@lukluk/domain/catalog/layout';
 import { useMemo, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { DISMISS_ON_DRAG } from '../../platform/keyboard';
 import {
   Content,
   fetchMore,
@@ -125,6 +126,7 @@ export function ProductList({
       onEndReached={() => fetchMore(query)}
       onEndReachedThreshold={2}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode={DISMISS_ON_DRAG}
       refreshControl={pullControl}
     />
   );

@@ -36,6 +36,8 @@ export const Input = memo(function Input({
           aria-label={label}
           aria-invalid={Boolean(error)}
           readOnly={disabled}
+          // iOS brings a field out from under the keyboard only if it does not scroll itself.
+          scrollEnabled={!props.multiline}
           placeholderTextColor={colors.muted}
           onFocus={trackFocus(true, onFocus)}
           onBlur={trackFocus(false, onBlur)}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList } from 'react-native';
 import { makeStyles, useTheme } from '../../context/ThemeContext';
+import { DISMISS_ON_DRAG } from '../../platform/keyboard';
 import { ErrorNotice } from './ErrorState';
 import { Content } from './layout';
 import { Notice } from './Notice';
@@ -76,6 +77,7 @@ export function PagedList({
       onEndReachedThreshold={1}
       windowSize={7}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode={DISMISS_ON_DRAG}
       refreshControl={pullControl}
       {...props}
     />

@@ -13,6 +13,7 @@ import {
   Section,
   useLayout,
 } from '../../../components/kit';
+import { DISMISS_ON_DRAG } from '../../../platform/keyboard';
 import { useCategoryNames } from '../../../services/catalog';
 import { useRecentlyViewed } from '../../../services/recentlyViewed';
 
@@ -31,7 +32,7 @@ export function SearchIdeas({ controls, onFilter }) {
     <Button small variant="ghost" label={t('seeAll')} to={{ screen: 'RecentlyViewed' }} />
   );
   return (
-    <ScrollView keyboardShouldPersistTaps="handled">
+    <ScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode={DISMISS_ON_DRAG}>
       <Content style={styles.ideas}>
         <View>{controls}</View>
         {categories.length > 0 ? (

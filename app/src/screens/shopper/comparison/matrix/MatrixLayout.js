@@ -25,7 +25,11 @@ export function MatrixLayout({ query }) {
   const { rows, filter, isLong } = useShownRows();
   const { pullControl } = useRefresh(query.refetch);
   return (
-    <ScrollView stickyHeaderIndices={[1]} refreshControl={pullControl}>
+    <ScrollView
+      stickyHeaderIndices={[1]}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={pullControl}
+    >
       <Content style={styles.above}>
         <RefreshFailure query={query} />
         {chosenRequestId && <Choice />}
