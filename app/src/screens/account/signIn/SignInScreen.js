@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CodeForm } from '../../../components/accounts/CodeForm';
 import { Button, Screen } from '../../../components/kit';
+import { useAndroidBack } from '../../../platform/useAndroidBack';
 import { useSignedIn } from '../../../stores/session';
 import { AddressStep } from './AddressStep';
 import { DetailsStep } from './DetailsStep';
@@ -12,6 +13,7 @@ function CodeStep({ method, address, onBack }) {
   const { t } = useTranslation('accounts');
   const { email, phone } = address;
   const facts = { address: email ?? phone, minutes: CODE_MINUTES };
+  useAndroidBack(onBack);
   return (
     <Step
       icon="keypad-outline"

@@ -19,6 +19,7 @@ import {
 } from '../../../components/kit';
 import { DeliveryAddress } from '../../../components/quotes/DeliveryAddress';
 import { useSender } from '../../../components/quotes/useSender';
+import { useAndroidBack } from '../../../platform/useAndroidBack';
 import { useCatalogLanguage } from '../../../stores/preferences';
 import { PlanCard } from './PlanCard';
 
@@ -40,6 +41,7 @@ export function ItemsStep({ list, plans, details, sending, onEdit, onDetails, on
   const openOutcome = useOpenOutcome(list);
   const { whenReady, contactSheet } = useSender();
   const [wasTried, setTried] = useState(false);
+  useAndroidBack(onBack);
 
   const sent = plans.filter(({ asked }) => asked.length > 0);
   const body = toAskedShops(list, sent, { ...details, language });
