@@ -4,6 +4,7 @@ import { createHttpApi } from './src/api/httpApi';
 import { App } from './src/App';
 import { keepOfflineCopy } from './src/platform/offlineCopy';
 import { serverUrl } from './src/platform/serverUrl';
+import { holdSplash } from './src/platform/splash';
 import { recheckConnection, watchConnection } from './src/services/connection';
 import { startCrashReports } from './src/services/crashReports';
 import { syncServerClock } from './src/stores/serverClock';
@@ -17,6 +18,7 @@ const api = createHttpApi({
   onNoReply: recheckConnection,
 });
 
+holdSplash();
 startCrashReports(Constants.expoConfig.extra.sentryDsn);
 watchConnection(api);
 keepOfflineCopy();

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 import { i18n } from '../../i18n';
 import { onStoredElsewhere } from '../../platform/otherWindows';
+import { hideSplash } from '../../platform/splash';
 import { TOKEN_KEY } from '../../platform/tokenStorage';
 import { hydrateStores, rehydrateStore } from '../../stores/persistedStore';
 import { usePreferences } from '../../stores/preferences';
@@ -31,6 +32,9 @@ export function StoresGate({ children }) {
   }, []);
 
   useEffect(() => onStoredElsewhere(followOtherTab), []);
+  useEffect(() => {
+    if (isRestored) hideSplash();
+  }, [isRestored]);
 
   return isRestored ? children : null;
 }

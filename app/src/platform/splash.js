@@ -1,0 +1,1 @@
+export { hide as hideSplash, preventAutoHideAsync as holdSplash } from 'expo-splash-screen';

@@ -1,0 +1,4 @@
+// A web page has no splash screen.
+export function holdSplash() {}
+
+export function hideSplash() {}
