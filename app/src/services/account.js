@@ -5,17 +5,15 @@ import { useApi } from '../api/ApiContext';
 import { useLanguage } from '../stores/preferences';
 import { signOut, useSignedIn } from '../stores/session';
 import { useOnline } from './connection';
-import { useApiQuery } from './queries';
+import { useApiMutation, useApiQuery } from './queries';
 
 export const ME = ['me'];
 
 export const useMe = () => useApiQuery(endpoints.getMe, { queryKey: ME, enabled: useSignedIn() });
 
 function useChangeToMe(endpoint) {
-  const api = useApi();
   const client = useQueryClient();
-  return useMutation({
-    mutationFn: (body) => api.call(endpoint, { body }),
+  return useApiMutation(endpoint, {
     async onSuccess(user) {
       await client.cancelQueries({ queryKey: ME, exact: true });
       client.setQueryData(ME, user);

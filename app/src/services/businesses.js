@@ -1,7 +1,7 @@
 import * as endpoints from '@lukluk/domain/businesses/endpoints';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useApi } from '../api/ApiContext';
-import { useApiQuery, usePagedQuery } from './queries';
+import { useApiMutation, useApiQuery, usePagedQuery } from './queries';
 import { isPublicQuery } from './queryClient';
 
 /** The user's shops and invitations are both under this key. */
@@ -30,10 +30,9 @@ export function refreshBusiness(client, businessId) {
 }
 
 function useSaveBusiness(endpoint, params) {
-  const api = useApi();
   const client = useQueryClient();
-  return useMutation({
-    mutationFn: (body) => api.call(endpoint, { params, body }),
+  return useApiMutation(endpoint, {
+    params,
     onSuccess(business) {
       client.setQueryData(businessKey(business.id), business);
       refreshBusiness(client, business.id);
@@ -47,10 +46,9 @@ export const useUpdateBusiness = (businessId) =>
   useSaveBusiness(endpoints.updateBusiness, { businessId });
 
 export function useSetDeliveryOptions(businessId) {
-  const api = useApi();
   const client = useQueryClient();
-  return useMutation({
-    mutationFn: (body) => api.call(endpoints.setDeliveryOptions, { params: { businessId }, body }),
+  return useApiMutation(endpoints.setDeliveryOptions, {
+    params: { businessId },
     onSuccess: () => refreshBusiness(client, businessId),
   });
 }

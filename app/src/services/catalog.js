@@ -1,10 +1,9 @@
 import { MAX_PAGE_SIZE } from '@lukluk/domain/api/paging';
 import * as endpoints from '@lukluk/domain/catalog/endpoints';
 import { listCategoryNames, searchProducts } from '@lukluk/domain/search/endpoints';
-import { keepPreviousData, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { useCatalogLanguage } from '../stores/preferences';
-import { useOnline } from './connection';
-import { useApiQuery, usePagedQuery } from './queries';
+import { findListed, itemsOf, useApiQuery, usePagedQuery, useResultsMeanwhile } from './queries';
 import { isPublicQuery } from './queryClient';
 
 export const catalogKeys = {
@@ -14,12 +13,7 @@ export const catalogKeys = {
   product: (productId) => ['catalog', 'product', productId],
 };
 
-const PRODUCT_LISTS = ['shopProducts', 'search'];
-
-const itemsOf = ({ items }) => items;
-
-/** The last results stay while the next load. Offline they would pass for the answer, so they go. */
-const useResultsMeanwhile = () => (useOnline() ? keepPreviousData : undefined);
+const PRODUCT_LISTS = ['shopProducts', 'search'].map((list) => ({ queryKey: ['catalog', list] }));
 
 export const useShops = (filters = {}) =>
   usePagedQuery(endpoints.listShops, {
@@ -78,23 +72,13 @@ export const useCategoryNames = (q = '') =>
     placeholderData: useResultsMeanwhile(),
   });
 
-function findInLists(client, productId) {
-  const newestFirst = PRODUCT_LISTS.flatMap((list) =>
-    client.getQueryCache().findAll({ queryKey: ['catalog', list] }),
-  ).sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt);
-  return newestFirst
-    .flatMap(({ state }) => state.data?.pages ?? [])
-    .flatMap(itemsOf)
-    .find(({ id }) => id === productId);
-}
-
 /** A product that was in a list opens at once, and offline too. Its description follows. */
 export function useProduct(productId) {
   const client = useQueryClient();
   return useApiQuery(endpoints.getProduct, {
     queryKey: catalogKeys.product(productId),
     params: { productId },
-    initialData: () => findInLists(client, productId),
+    initialData: () => findListed(client, productId, ...PRODUCT_LISTS),
   });
 }
 

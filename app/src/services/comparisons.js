@@ -2,7 +2,7 @@ import * as endpoints from '@lukluk/domain/comparisons/endpoints';
 import { markQuotationRead } from '@lukluk/domain/quotes/endpoints';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useApi } from '../api/ApiContext';
-import { useApiQuery, usePagedQuery } from './queries';
+import { useApiMutation, useApiQuery, usePagedQuery } from './queries';
 import { QUOTES, useRefreshQuotes } from './quotes';
 
 const COMPARISONS = [...QUOTES, 'comparisons'];
@@ -24,10 +24,9 @@ export const useComparison = (comparisonId) =>
 
 /** A mutation that takes an endpoint's body, and stores the comparison that it answers with. */
 function useComparisonChange(endpoint, comparisonId, options) {
-  const api = useApi();
   const client = useQueryClient();
-  return useMutation({
-    mutationFn: (body) => api.call(endpoint, { params: { comparisonId }, body }),
+  return useApiMutation(endpoint, {
+    params: { comparisonId },
     async onSuccess(comparison) {
       await client.cancelQueries({ queryKey: comparisonKey(comparison.id) });
       client.setQueryData(comparisonKey(comparison.id), comparison);

@@ -2,7 +2,7 @@ import * as endpoints from '@lukluk/domain/deals/endpoints';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { useServerNow } from './clock';
-import { useApiQuery, usePagedQuery } from './queries';
+import { findListed, useApiQuery, usePagedQuery } from './queries';
 
 // Starts and ends are known ahead. Only a manager's edit has to be discovered by asking.
 const SCHEDULE_CHECK_MS = 60_000;
@@ -21,12 +21,8 @@ export function useLiveDeals(filters) {
   return { query, deals: loaded.filter(({ endsAt }) => now < new Date(endsAt)) };
 }
 
-function findInLists(client, dealId) {
-  const listed = client
-    .getQueriesData({ queryKey: dealKeys.list({}) })
-    .flatMap(([, data]) => data?.pages ?? [])
-    .flatMap(({ items }) => items)
-    .find(({ id }) => id === dealId);
+function findLiveDeal(client, dealId) {
+  const listed = findListed(client, dealId, { queryKey: dealKeys.list({}) });
   return listed && { ...listed, phase: 'live' };
 }
 
@@ -36,7 +32,7 @@ export function useDeal(dealId) {
   const query = useApiQuery(endpoints.getDeal, {
     queryKey: ['catalog', 'deal', dealId],
     params: { dealId },
-    initialData: () => findInLists(client, dealId),
+    initialData: () => findLiveDeal(client, dealId),
   });
   const { phase, endsAt } = query.data ?? {};
   const now = useServerNow([endsAt]);

@@ -4,8 +4,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { useApi } from '../api/ApiContext';
 import { businessKey } from './businesses';
-import { useApiQuery, usePagedQuery } from './queries';
-import { findListedRequest } from './quotes';
+import { findListed, useApiQuery, usePagedQuery } from './queries';
 
 const inboxKey = (businessId) => [...businessKey(businessId), 'inbox'];
 
@@ -32,7 +31,7 @@ export function useInboxRequest({ businessId, requestId }) {
   return useApiQuery(endpoints.getRequest, {
     queryKey: requestKey(businessId, requestId),
     params: { requestId },
-    initialData: () => findListedRequest(client, inboxKey(businessId), requestId),
+    initialData: () => findListed(client, requestId, { queryKey: inboxKey(businessId) }),
   });
 }
 

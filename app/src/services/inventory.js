@@ -1,10 +1,15 @@
 import { pathOf } from '@lukluk/domain/api/endpoint';
 import * as endpoints from '@lukluk/domain/inventory/endpoints';
-import { keepPreviousData, useMutation, useQueryClient } from '@tanstack/react-query';
-import { useApi } from '../api/ApiContext';
+import { useQueryClient } from '@tanstack/react-query';
 import { businessKey, refreshBusiness } from './businesses';
-import { useOnline } from './connection';
-import { useApiQuery, usePagedQuery } from './queries';
+import {
+  findListed,
+  itemsOf,
+  useApiMutation,
+  useApiQuery,
+  usePagedQuery,
+  useResultsMeanwhile,
+} from './queries';
 import { isPublicQuery } from './queryClient';
 
 const PRODUCTS = 'products';
@@ -13,14 +18,12 @@ const productListsKey = (businessId) => [...businessKey(businessId), PRODUCTS, '
 const productKey = (businessId, productId) => [...businessKey(businessId), PRODUCTS, productId];
 const categoriesKey = (businessId) => [...businessKey(businessId), 'categories'];
 
-const itemsOf = ({ items }) => items;
-
 export const useOwnProducts = (businessId, filters, options) =>
   usePagedQuery(endpoints.listOwnProducts, {
     queryKey: [...productListsKey(businessId), filters],
     params: { businessId },
     query: filters,
-    placeholderData: useOnline() ? keepPreviousData : undefined,
+    placeholderData: useResultsMeanwhile(),
     ...options,
   });
 
@@ -31,10 +34,7 @@ export function useOwnProduct(businessId, productId) {
     queryKey: productKey(businessId, productId),
     params: { businessId, productId },
     initialData: () =>
-      client
-        .getQueriesData({ queryKey: productListsKey(businessId), type: 'active' })
-        .flatMap(([, list]) => list?.pages.flatMap(itemsOf) ?? [])
-        .find(({ id }) => id === productId),
+      findListed(client, productId, { queryKey: productListsKey(businessId), type: 'active' }),
   });
 }
 
@@ -77,10 +77,9 @@ function refreshTree(client, { businessId }) {
 }
 
 function useEdit(endpoint, params, updateCache, options) {
-  const api = useApi();
   const client = useQueryClient();
-  return useMutation({
-    mutationFn: (body) => api.call(endpoint, { params, body }),
+  return useApiMutation(endpoint, {
+    params,
     // Two quick edits of one thing reach the server in the order that they were made.
     scope: { id: pathOf(endpoint, params) },
     onSuccess: (saved) => updateCache?.(client, params, saved),

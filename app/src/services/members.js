@@ -1,8 +1,7 @@
 import * as endpoints from '@lukluk/domain/members/endpoints';
-import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useApi } from '../api/ApiContext';
+import { useQueryClient } from '@tanstack/react-query';
 import { businessKey, MEMBERSHIPS, refreshBusiness } from './businesses';
-import { usePagedQuery } from './queries';
+import { useApiMutation, usePagedQuery } from './queries';
 
 export const useMembers = (businessId) =>
   usePagedQuery(endpoints.listMembers, {
@@ -14,10 +13,9 @@ export const useInvitations = () =>
   usePagedQuery(endpoints.listInvitations, { queryKey: [...MEMBERSHIPS, 'invitations'] });
 
 function useMembershipChange(endpoint, params, onSuccess) {
-  const api = useApi();
   const client = useQueryClient();
-  return useMutation({
-    mutationFn: (body) => api.call(endpoint, { params, body }),
+  return useApiMutation(endpoint, {
+    params,
     onSuccess,
     // A refusal too, since it most often means that someone else has changed the members.
     onSettled: () => refreshBusiness(client, params.businessId),

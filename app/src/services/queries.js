@@ -1,14 +1,16 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import { useCallback, useRef } from 'react';
 import { useApi } from '../api/ApiContext';
+import { useOnline } from './connection';
 
 // A refresh fetches every loaded page again, which a long list should not do unasked.
 const MOST_PAGES_REFRESHED_UNASKED = 4;
 
 const isShort = ({ state }) => (state.data?.pages.length ?? 0) <= MOST_PAGES_REFRESHED_UNASKED;
 
-const allItems = ({ pages }) => pages.flatMap(({ items }) => items);
+export const itemsOf = ({ items }) => items;
+const allItems = ({ pages }) => pages.flatMap(itemsOf);
 
 /** `useQuery` for one endpoint. Other options go to react-query. */
 export function useApiQuery(endpoint, { params, query, ...options }) {
@@ -33,6 +35,24 @@ export function usePagedQuery(endpoint, { params, query, ...options }) {
     ...options,
   });
 }
+
+/** `useMutation` that sends its input as an endpoint's body. Other options go to react-query. */
+export function useApiMutation(endpoint, { params, ...options } = {}) {
+  const api = useApi();
+  return useMutation({ mutationFn: (body) => api.call(endpoint, { params, body }), ...options });
+}
+
+/** The last results stay while the next load. Offline they would pass for the answer, so they go. */
+export const useResultsMeanwhile = () => (useOnline() ? keepPreviousData : undefined);
+
+/** The newest copy of an item in the loaded pages of the lists that match any of `filters`. */
+export const findListed = (client, itemId, ...filters) =>
+  filters
+    .flatMap((filter) => client.getQueryCache().findAll(filter))
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .flatMap(({ state }) => state.data?.pages ?? [])
+    .flatMap(itemsOf)
+    .find(({ id }) => id === itemId);
 
 /** Refetches a query each time that the user comes back to the screen. */
 export function useRefreshOnFocus({ refetch, isEnabled }) {

@@ -5,7 +5,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { useApi } from '../api/ApiContext';
 import { useSignedIn } from '../stores/session';
-import { useApiQuery, usePagedQuery } from './queries';
+import { findListed, useApiQuery, usePagedQuery } from './queries';
 
 /** Every query of the shopper's own requests and comparisons begins with this key. */
 export const QUOTES = ['quotes'];
@@ -19,16 +19,6 @@ const DECISIONS = {
   decline: endpoints.declineQuotation,
   cancel: endpoints.cancelRequest,
 };
-
-/** Lists hold whole requests, so one that was listed opens at once, and offline too. */
-export const findListedRequest = (client, listKey, requestId) =>
-  client
-    .getQueryCache()
-    .findAll({ queryKey: listKey })
-    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
-    .flatMap(({ state }) => state.data?.pages ?? [])
-    .flatMap(({ items }) => items)
-    .find(({ id }) => id === requestId);
 
 export function useRefreshQuotes() {
   const client = useQueryClient();
@@ -48,12 +38,13 @@ export function useUnreadQuotes() {
 export const useMyRequests = (state) =>
   usePagedQuery(endpoints.listMyRequests, { queryKey: [...MY_REQUESTS, state], query: { state } });
 
+/** Lists hold whole requests, so one that was listed opens at once, and offline too. */
 export function useRequest(requestId) {
   const client = useQueryClient();
   return useApiQuery(endpoints.getRequest, {
     queryKey: requestKey(requestId),
     params: { requestId },
-    initialData: () => findListedRequest(client, MY_REQUESTS, requestId),
+    initialData: () => findListed(client, requestId, { queryKey: MY_REQUESTS }),
   });
 }
 
