@@ -1,14 +1,6 @@
 import { getComparisonPdf, getQuotationPdf } from '@lukluk/domain/documents/endpoints';
-import { useMutation } from '@tanstack/react-query';
-import { useApi } from '../api/ApiContext';
-import { saveFile } from '../platform/saveFile';
+import { useDownload } from './downloads';
 
 /** Saves the PDF of `{ requestId }` or `{ comparisonId }`, in the language given to `mutate`. */
-export function useSavePdf(params) {
-  const api = useApi();
-  const endpoint = params.requestId ? getQuotationPdf : getComparisonPdf;
-  return useMutation({
-    mutationFn: async (language) =>
-      saveFile(await api.download(endpoint, { params, query: { language } })),
-  });
-}
+export const useSavePdf = (params) =>
+  useDownload(params.requestId ? getQuotationPdf : getComparisonPdf, params);

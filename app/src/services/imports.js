@@ -5,8 +5,8 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useApi } from '../api/ApiContext';
 import { fileForm } from '../platform/fileForm';
-import { saveFile } from '../platform/saveFile';
 import { refreshBusiness } from './businesses';
+import { useDownload } from './downloads';
 
 /** Sends `{ file, fields, defaultStock }`. The mutation also has the upload's `progress`. */
 export function useImport(businessId, { dryRun }) {
@@ -33,10 +33,4 @@ export function useImport(businessId, { dryRun }) {
 }
 
 /** Saves the shop's products as a file, in the language given to `mutate`. */
-export function useExport(businessId) {
-  const api = useApi();
-  return useMutation({
-    mutationFn: async (language) =>
-      saveFile(await api.download(exportProducts, { params: { businessId }, query: { language } })),
-  });
-}
+export const useExport = (businessId) => useDownload(exportProducts, { businessId });
