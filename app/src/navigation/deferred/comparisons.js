@@ -1,2 +1,0 @@
-export { AskOtherShopsScreen } from '../../screens/shopper/ask/AskOtherShopsScreen';
-export { ComparisonScreen } from '../../screens/shopper/comparison/ComparisonScreen';

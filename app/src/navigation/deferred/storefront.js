@@ -1,1 +1,0 @@
-export { RecentlyViewedScreen } from '../../screens/shopper/recent/RecentlyViewedScreen';

@@ -1,1 +1,0 @@
-export { TranslateScreen } from '../../screens/business/translate/TranslateScreen';
