@@ -28,7 +28,3 @@ export function nextTickOf(deal, timezone, now) {
   if (now >= lastDayOf(deal, timezone)) return new Date(+now + (msLeft % 1000 || 1000));
   return inShopTime(now, timezone).plus({ days: 1 }).startOf('day').toJSDate();
 }
-
-/** Whether this device's wall clock differs from the shop's. */
-export const isAwayFrom = (timezone, now) =>
-  inShopTime(now, timezone).offset !== -now.getTimezoneOffset();

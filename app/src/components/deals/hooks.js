@@ -1,6 +1,5 @@
-import { isAwayFrom } from '@lukluk/domain/deals/calendar';
 import { periodText, titleIn } from '@lukluk/domain/deals/wording';
-import { DEFAULT_TIMEZONE } from '@lukluk/domain/time/shopTime';
+import { DEFAULT_TIMEZONE, isAwayFrom } from '@lukluk/domain/time/shopTime';
 import { useTranslation } from 'react-i18next';
 import { useCatalogLanguage, useLanguage } from '../../stores/preferences';
 import { serverNow } from '../../stores/serverClock';

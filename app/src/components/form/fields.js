@@ -1,5 +1,5 @@
 // The kit's controls, joined to the enclosing <Form> by `name`.
-import { Checkbox, Field, Input, RadioGroup, Segmented, Select, Toggle } from '../kit';
+import { Field, Input, RadioGroup, Segmented, Select, Toggle } from '../kit';
 import { MomentInput } from './MomentInput';
 import { useFormField } from './useFormField';
 
@@ -39,8 +39,6 @@ function Framed({ control: Control, name, frame, ...props }) {
 }
 
 export const SwitchField = (props) => <Framed control={Toggle} {...props} />;
-
-export const CheckboxField = (props) => <Framed control={Checkbox} {...props} />;
 
 export const SegmentedField = ({ label, hideLabel, hint, ...props }) => (
   <Framed control={Segmented} label={label} frame={{ label, hideLabel, hint }} {...props} />

@@ -1,6 +1,5 @@
 export {
   AmountField,
-  CheckboxField,
   DateField,
   NumberField,
   RadioField,

@@ -1,5 +1,5 @@
 import { dotted } from '@lukluk/domain/catalog/wording';
-import { inShopTime, shopDate } from '@lukluk/domain/time/shopTime';
+import { isAwayFrom, shopDate } from '@lukluk/domain/time/shopTime';
 import { calendarDate } from '@lukluk/domain/validation/fields';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,7 +16,7 @@ const Validity = memo(function Validity({ shop, value, error, onChange }) {
   const { t } = useTranslation('quotes');
   const now = useServerNow();
   const timeText = useShopTimeText(shop);
-  const isAway = inShopTime(now, shop.timezone).offset !== -now.getTimezoneOffset();
+  const isAway = isAwayFrom(shop.timezone, now);
   // Browsers write the date in an order of their own, so the hint spells it out.
   const hint = t(isAway ? 'reply.validHintAway' : 'reply.validHint', {
     lastDay: timeText(value, 'date'),
