@@ -30,6 +30,9 @@ create table businesses (
   created_at timestamptz not null default now()
 );
 
+-- A deleted shop's posters and links are still about, and must never open someone else's shop.
+create table retired_slugs (slug text primary key);
+
 create table memberships (
   id bigint generated always as identity primary key,
   business_id bigint not null references businesses on delete cascade,

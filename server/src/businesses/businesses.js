@@ -9,7 +9,7 @@ import { oldestFirst, toPageById, wholeList } from '../db/paging.js';
 import { versionedChanges } from '../db/versions.js';
 import { closeRequestsOfShop } from '../quotes/decisions.js';
 import { lockBusiness, lockBusinessAs } from './access.js';
-import { reserveSlug } from './slugs.js';
+import { reserveSlug, retireSlug } from './slugs.js';
 
 const NEW_SHOPS_PER_USER = { name: 'new-shops', times: 200, perSeconds: 24 * 3600 };
 
@@ -92,5 +92,8 @@ export const deleteBusiness = (db, membership, now) =>
   db.transaction(async (tx) => {
     await lockBusinessAs(tx, membership, 'deleteBusiness');
     await closeRequestsOfShop(tx, membership.businessId, now);
-    await tx.rows(sql`delete from businesses where id = ${membership.businessId}`);
+    const { slug } = await tx.row(
+      sql`delete from businesses where id = ${membership.businessId} returning slug`,
+    );
+    await retireSlug(tx, slug);
   });

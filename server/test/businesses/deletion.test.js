@@ -40,6 +40,16 @@ test('deleting a shop closes its requests, and leaves shoppers their documents',
   assert.deepEqual((await shop.owner.get('/me/businesses')).items, []);
 });
 
+test('a deleted shop’s address never opens another shop', async () => {
+  const [owner, stranger] = [await createUser(server), await createUser(server)];
+  const closed = await owner.post('/businesses', { name: 'Nakamal Supplies' });
+  await owner.delete(`/businesses/${closed.id}`);
+
+  const namesake = await stranger.post('/businesses', { name: closed.name });
+  assert.equal(namesake.slug, 'nakamal-supplies-2');
+  await assert.rejects(server.guest.get(`/shops/${closed.slug}`), { status: 404 });
+});
+
 test('what is started in a shop while it is being deleted gets 404', async () => {
   const { shop, shopper, product } = await tradingPair();
   const deletion = sql`delete from businesses where id = ${shop.id}`;
