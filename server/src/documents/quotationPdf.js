@@ -77,6 +77,7 @@ function lineRow({ quoted, ...line }, language) {
 }
 
 function totalRows({ shop, quotation }, words) {
+  if (cannotSupply(quotation)) return [];
   const style = { align: { x: 'right' }, border: 0 };
   const row = (text, amountVt) => [
     { text, colSpan: 3, ...style },

@@ -37,6 +37,15 @@ describe('PDFs', async () => {
     assert.match(page, /Total à payer 170 200 VT dont TVA 15 % 22 200 VT/);
   });
 
+  it('ask for nothing where the shop can supply nothing', async () => {
+    const shop = await createShop(server);
+    const request = await requestQuote(shopper, shop, [{ name: 'Anchor', qty: 1 }]);
+    await sendQuotation(shop, request, { lines: [{ available: false }], deliveryFeeVt: 500 });
+    const [page] = await pagesOf(shopper, `/quote-requests/${request.id}/pdf`);
+    assert.match(page, /Cannot supply/);
+    assert.doesNotMatch(page, /\d VT/);
+  });
+
   it("give a comparison's verdict, totals and same goods", async () => {
     const [page] = await pagesOf(shopper, `/comparisons/${comparison.id}/pdf`);
     assert.match(page, /Tamtam Traders supplies everything for 196 900 VT, 4 810 VT less/);
