@@ -23,7 +23,7 @@ return array_remove(string_to_array(regexp_replace(
 -- What two spellings of one SKU share. Split from its accent, a capital is lowered in any locale.
 create function sku_key(sku text) returns text
 language sql immutable parallel safe
-return lower(normalize(sku, nfd) collate "C");
+return lower(translate(normalize(sku, nfd), 'ŒÆØ', 'œæø') collate "C");
 
 create table categories (
   id bigint generated always as identity primary key,

@@ -92,3 +92,11 @@ test("the owner's list filters and searches hidden products too", async () => {
     assert.deepEqual(await list(query), ['Chisel']);
   }
 });
+
+test('a SKU is taken in either case of a letter that has no accent to split off', async () => {
+  const shop = await createShop(server);
+  const add = (sku) =>
+    shop.owner.post(`${shop.path}/products`, { nameFr: 'Œufs', priceVt: 600, sku });
+  await add('ŒUF-12');
+  await assert.rejects(add('œuf-12'), { code: 'sku_taken' });
+});
