@@ -38,7 +38,6 @@ export function useForm({
   namespace,
 }) {
   const [failure, setFailure] = useState(null);
-  const latestValues = useRef(initialValues);
 
   function validate(values) {
     const { error } = schema.safeParse(toInput(values));
@@ -56,17 +55,28 @@ export function useForm({
       const savedVersion = version === undefined ? undefined : (saved?.version ?? startedFrom);
       draft.discard();
       resetForm({ values, status: { version: savedVersion } });
-      setValues(typedMeanwhile, false);
+      setValues(typedMeanwhile);
     } catch (error) {
       setFailure({ error, values });
     }
   }
 
-  const formik = useFormik({ initialValues, initialStatus: { version }, validate, onSubmit: save });
+  const formik = useFormik({
+    initialValues,
+    initialStatus: { version },
+    validate,
+    // Formik's own check ends a tick later, and so draws the form twice for each key.
+    validateOnChange: false,
+    onSubmit: save,
+  });
+  const latestValues = useRef(formik.values);
   const draft = useDraft(draftKey, formik);
   useFreshValues(formik, initialValues, version);
   useEffect(() => {
-    latestValues.current = formik.values;
+    const { values, initialValues: resetValues, setErrors } = formik;
+    const wasEdited = values !== latestValues.current && values !== resetValues;
+    latestValues.current = values;
+    if (wasEdited) setErrors(validate(values));
   });
 
   return {
