@@ -8,3 +8,6 @@ export const drawnOnlyInView = (height) =>
   Platform.select({
     web: { contentVisibility: 'auto', containIntrinsicHeight: `auto ${height}px` },
   });
+
+/** A style for what holds such rows. A flex column would measure them all at each key press. */
+export const plainColumn = Platform.select({ web: { display: 'block' } });

@@ -2,8 +2,9 @@ import { FormikProvider } from 'formik';
 import { useTranslation } from 'react-i18next';
 import { Button, Notice, Stack } from '../kit';
 
-function DraftOffer({ draft }) {
+export function DraftOffer({ form: { draft } }) {
   const { t } = useTranslation();
+  if (!draft.isOffered) return null;
   return (
     <Notice icon="document-text-outline" title={t('draft.title')} message={t('draft.message')}>
       <Button small label={t('draft.restore')} onPress={draft.restore} />
@@ -17,7 +18,7 @@ export function Form({ form, children, ...layout }) {
   return (
     <FormikProvider value={form}>
       <Stack gap="lg" {...layout}>
-        {form.draft.isOffered && <DraftOffer draft={form.draft} />}
+        <DraftOffer form={form} />
         {children}
       </Stack>
     </FormikProvider>

@@ -9,7 +9,7 @@ export {
   TextField,
   TimeField,
 } from './fields';
-export { Form } from './Form';
+export { DraftOffer, Form } from './Form';
 export { MomentInput } from './MomentInput';
 export { SubmitButton } from './SubmitButton';
 export { useForm } from './useForm';

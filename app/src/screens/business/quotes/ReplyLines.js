@@ -3,6 +3,7 @@ import { useCallback, useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Section } from '../../../components/kit';
 import { useVatModeText } from '../../../components/quotes/hooks';
+import { plainColumn } from '../../../platform/longRows';
 import { ReplyLine } from './ReplyLine';
 
 /** A fault may be far down a long reply, so a refused send goes to the first registered input with one. */
@@ -27,7 +28,7 @@ export function ReplyLines({ request, form }) {
 
   return (
     <Section title={t('items.title')} hint={useVatModeText(request.shop)}>
-      <Card flush role="list" aria-label={t('items.title')}>
+      <Card flush role="list" aria-label={t('items.title')} style={plainColumn}>
         {request.lines.map((requested, index) => (
           <ReplyLine
             key={requested.id}

@@ -4,9 +4,10 @@ import { documentTotals } from '@lukluk/domain/money/vat';
 import { newQuotation } from '@lukluk/domain/quotes/inputs';
 import { cannotSupply } from '@lukluk/domain/quotes/states';
 import { useNavigation } from '@react-navigation/native';
+import { FormikProvider } from 'formik';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Form, SubmitButton, useForm } from '../../../components/form';
+import { DraftOffer, SubmitButton, useForm } from '../../../components/form';
 import { Card, Notice, Row, Screen, Text, toast } from '../../../components/kit';
 import { useRequestStatus } from '../../../components/quotes/hooks';
 import { RequestScreen } from '../../../components/quotes/RequestScreen';
@@ -71,25 +72,27 @@ function ReplyForm({ request }) {
         </>
       }
     >
-      <Form form={form}>
-        {note ? (
-          <Notice
-            tone="neutral"
-            icon="chatbubble-outline"
-            title={t('quote.note_shop')}
-            message={note}
-          />
-        ) : null}
-        <ReplyLines request={request} form={form} />
+      <DraftOffer form={form} />
+      {note ? (
+        <Notice
+          tone="neutral"
+          icon="chatbubble-outline"
+          title={t('quote.note_shop')}
+          message={note}
+        />
+      ) : null}
+      <ReplyLines request={request} form={form} />
+      {/* The lines stay outside, since React searches all that is inside at each key press. */}
+      <FormikProvider value={form}>
         <ReplyTerms request={request} />
-        {cannotSupply(form.values) ? (
-          <Notice tone="warning" message={t('reply.nothingAvailable')} />
-        ) : (
-          <Card>
-            <Totals document={soFar} vatSetup={shop} />
-          </Card>
-        )}
-      </Form>
+      </FormikProvider>
+      {cannotSupply(form.values) ? (
+        <Notice tone="warning" message={t('reply.nothingAvailable')} />
+      ) : (
+        <Card>
+          <Totals document={soFar} vatSetup={shop} />
+        </Card>
+      )}
     </Screen>
   );
 }
