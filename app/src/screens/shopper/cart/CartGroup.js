@@ -1,5 +1,6 @@
 import { reviewGroup } from '@lukluk/domain/cart/review';
 import { dotted } from '@lukluk/domain/catalog/wording';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BrandBand } from '../../../components/catalog/BrandBand';
@@ -25,7 +26,7 @@ import { setCartDetails } from '../../../stores/cart';
 import { CartLine } from './CartLine';
 import { GroupActions } from './GroupActions';
 
-function ShopBand({ group: { shop, lines } }) {
+const ShopBand = memo(function ShopBand({ shop, count }) {
   const { t } = useTranslation('quotes');
   const styles = useStyles();
   return (
@@ -37,14 +38,27 @@ function ShopBand({ group: { shop, lines } }) {
             {shop.name}
           </Text>
           <Text variant="small" color="onBrand">
-            {dotted(t('items.count', { count: lines.length }), shop.town)}
+            {dotted(t('items.count', { count }), shop.town)}
           </Text>
         </Stack>
         <Icon name="chevron-forward" color="onBrand" />
       </Touchable>
     </BrandBand>
   );
-}
+});
+
+/** Memoised like the band, so that typing a quantity draws neither again. */
+const GroupDetails = memo(function GroupDetails({ shop, block, isLocked, ...details }) {
+  return (
+    <RequestDetailsFields
+      shop={shop}
+      details={details}
+      block={block}
+      disabled={isLocked}
+      onChange={(changed) => setCartDetails(shop, changed)}
+    />
+  );
+});
 
 /** A product says too little of its shop to offer delivery, so the first recheck has to arrive. */
 function AwaitingShop({ recheck }) {
@@ -66,7 +80,7 @@ export function CartGroup({ group, now, progress, ...actions }) {
 
   return (
     <Card flush role="region" aria-label={shop.name}>
-      <ShopBand group={group} />
+      <ShopBand shop={shop} count={lines.length} />
       <View role="list" aria-label={t('items.title')}>
         {lines.map((line) => (
           <CartLine key={line.productId} line={line} isLocked={isLocked} />
@@ -75,12 +89,13 @@ export function CartGroup({ group, now, progress, ...actions }) {
       <View style={[styles.checkout, isWide && styles.sideBySide]}>
         <Stack gap="lg" grow={isWide}>
           {shop.deliveryOptions ? (
-            <RequestDetailsFields
+            <GroupDetails
               shop={shop}
-              details={group}
+              deliveryMethod={group.deliveryMethod}
+              deliveryAddress={group.deliveryAddress}
+              note={group.note}
               block={progress.showsBlock && block}
-              disabled={isLocked}
-              onChange={(details) => setCartDetails(shop, details)}
+              isLocked={isLocked}
             />
           ) : (
             <AwaitingShop recheck={recheck} />
