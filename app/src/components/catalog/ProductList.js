@@ -1,5 +1,5 @@
 import { TILE_GAP } from '@lukluk/domain/catalog/layout';
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { DISMISS_ON_DRAG } from '../../platform/keyboard';
 import {
@@ -27,6 +27,14 @@ function usePartHeights() {
     if (width > 0) setHeights((known) => known.map((old, at) => (at === index ? height : old)));
   };
   return [heights, measure];
+}
+
+/** A query's products, drawn in the background so that their arrival holds up no key press. */
+function useDrawnProducts(query) {
+  const latest = hasContent(query) ? query.data : undefined;
+  const drawn = useDeferredValue(latest);
+  const areOutgoing = useDeferredValue(query.isPlaceholderData);
+  return { products: latest && drawn, areOutgoing, areLatest: drawn === latest };
 }
 
 const layoutOf = (partHeights, rowHeight) => (_, index) => ({
@@ -62,7 +70,7 @@ export function ProductList({
   const { listRef, rememberOffset } = useListPlace(subject, bannerHeight);
   const { pullControl } = useRefresh(onRefresh);
 
-  const products = hasContent(query) ? query.data : undefined;
+  const { products, areOutgoing, areLatest } = useDrawnProducts(query);
   const items = useMemo(
     () => [...LEADING_PARTS, ...inRowsOf(tiles.count, products ?? [])],
     [products, tiles.count],
@@ -82,7 +90,7 @@ export function ProductList({
 
   const renderItem = ({ item, index }) =>
     Array.isArray(item) ? (
-      <Content style={[column, query.isPlaceholderData && styles.outgoing]}>
+      <Content style={[column, areOutgoing && styles.outgoing]}>
         <TileRow products={item} tiles={tiles} />
       </Content>
     ) : (
@@ -123,7 +131,7 @@ export function ProductList({
       }
       onScroll={followScroll}
       scrollEventThrottle={32}
-      onEndReached={() => fetchMore(query)}
+      onEndReached={() => areLatest && fetchMore(query)}
       onEndReachedThreshold={2}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={DISMISS_ON_DRAG}

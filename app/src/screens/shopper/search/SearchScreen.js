@@ -1,6 +1,6 @@
 import { readSearchFilters } from '@lukluk/domain/catalog/addresses';
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useRef } from 'react';
+import { memo, useCallback, useDeferredValue, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FilterBar } from '../../../components/catalog/FilterBar';
 import { isNarrowed, NoMatches } from '../../../components/catalog/NoMatches';
@@ -11,6 +11,8 @@ import { useSearch } from '../../../services/catalog';
 import { MatchingShops } from './MatchingShops';
 import { CategoryFilter, ShopFilter } from './SearchFilters';
 import { SearchIdeas } from './SearchIdeas';
+
+const isSearch = (filters) => isNarrowed(filters) || Boolean(filters.sort);
 
 function Results({ filters, onFilter, controls }) {
   return (
@@ -28,19 +30,8 @@ function Results({ filters, onFilter, controls }) {
   );
 }
 
-export function SearchScreen() {
-  const { t } = useTranslation('storefront');
-  const styles = useStyles();
-  const input = useRef(null);
-  const [filters, onFilter] = useAddressFilters(readSearchFilters);
-  const isSearching = isNarrowed(filters) || Boolean(filters.sort);
-
-  useFocusEffect(
-    useCallback(() => {
-      if (!isSearching) input.current?.focus();
-    }, [isSearching]),
-  );
-
+/** Memoised and given deferred filters, so that a search that starts holds up no key press. */
+const Findings = memo(function Findings({ filters, onFilter }) {
   const controls = (
     <>
       <ChipRow>
@@ -49,6 +40,22 @@ export function SearchScreen() {
       </ChipRow>
       <FilterBar filters={filters} usualOrder="relevance" onFilter={onFilter} />
     </>
+  );
+  const Body = isSearch(filters) ? Results : SearchIdeas;
+  return <Body filters={filters} onFilter={onFilter} controls={controls} />;
+});
+
+export function SearchScreen() {
+  const { t } = useTranslation('storefront');
+  const styles = useStyles();
+  const input = useRef(null);
+  const [filters, onFilter] = useAddressFilters(readSearchFilters);
+  const isSearching = isSearch(filters);
+
+  useFocusEffect(
+    useCallback(() => {
+      if (!isSearching) input.current?.focus();
+    }, [isSearching]),
   );
 
   return (
@@ -61,11 +68,7 @@ export function SearchScreen() {
           onSearch={(q) => onFilter({ q })}
         />
       </Content>
-      {isSearching ? (
-        <Results filters={filters} onFilter={onFilter} controls={controls} />
-      ) : (
-        <SearchIdeas onFilter={onFilter} controls={controls} />
-      )}
+      <Findings filters={useDeferredValue(filters)} onFilter={onFilter} />
     </Screen>
   );
 }
