@@ -25,14 +25,7 @@ const offerShape = z.object({
   totalVt: optionalAmount,
   sameGoodsVt: optionalAmount,
   extrasVt: z.number(),
-  shortfalls: z.array(
-    z.object({
-      rowId: z.string(),
-      supply: z.enum(['short', 'unavailable', 'not_asked']),
-      suppliedQty: z.number(),
-      wantedQty: z.number(),
-    }),
-  ),
+  rowsInFull: z.number(),
 });
 
 const rowShape = z.object({
@@ -48,8 +41,8 @@ const rowShape = z.object({
 });
 
 /**
- * Rows travel without their cells. The app gets those by giving this to `compareOffers`, which also
- * lets an offer expire on time while the phone is offline.
+ * Rows travel without their cells, and offers without their shortfalls. The app gets those by giving
+ * this to `compareOffers`, which also lets an offer expire on time while the phone is offline.
  */
 export const comparisonShape = z.object({
   id: z.string(),

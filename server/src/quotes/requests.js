@@ -37,22 +37,25 @@ function toRequest(row, now) {
 }
 
 /** The requests that `chosen` selects from quote_requests, newest first. */
-export async function selectRequests(db, chosen, now) {
-  const rows = await db.rows(sql`
+export async function selectRequests(db, chosen, now, options) {
+  const rows = await db.rows(
+    sql`
     select r.*, ${linesJson(now)} as lines,
       ${quotationJson('latest')} as quotation, ${quotationJson('previous')} as previous_quotation
     from (${chosen}) r
     left join quotations latest on (latest.request_id, latest.revision) = (r.id, r.revision)
     left join quotations previous
       on (previous.request_id, previous.revision) = (r.id, latest.compared_with)
-    order by r.id desc`);
+    order by r.id desc`,
+    options,
+  );
   return rows.map((row) => toRequest(row, now));
 }
 
 /** Those of `ids` that exist, in the order given. The caller checks whose they are. */
 export async function findRequests(db, ids, now) {
   const chosen = sql`select * from quote_requests where id = any(${ids})`;
-  const requests = await selectRequests(db, chosen, now);
+  const requests = await selectRequests(db, chosen, now, { prepared: true });
   return requests.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
 }
 
