@@ -160,6 +160,15 @@ describe('rows', () => {
     assert.deepEqual(pluck(marked.offers, 'sameGoodsVt'), [8550, 9000]);
   });
 
+  test('mark the cheaper of two pack sizes without multiplying a rounded price', () => {
+    const box = offer(1, [['Nails, box of 1000', 1, 3200]]);
+    const loose = offer(2, [['Nail', 1000, 3]], { shop: EXCL });
+    const sameAmount = { type: 'setSameAmount', lineId: '200', sameAmount: true };
+    const { rows, offers } = compare([box, loose], pair, sameAmount);
+    assert.deepEqual(pluck(offers, 'totalVt'), [3200, 3450]);
+    assert.deepEqual(pluck(rows[0].cells, 'lowest'), [true, false]);
+  });
+
   test('keep the price of a dropped item in the total, as an extra', () => {
     const drop = { type: 'setDropped', lineId: '102', dropped: true };
     const { offers, bestRequestIds } = compare(ROOF, drop);

@@ -26,8 +26,18 @@ function toCell({ request, line, quoted, sameAmount }, rowQty) {
   };
 }
 
-// Priced for the whole amount, so that packs of different sizes compare fairly.
-const costOf = ({ payableVt, wantedQty }) => payableVt * wantedQty;
+/**
+ * How to tell the cheaper of `cells`: by the unit prices shown or, where packs differ in size, by
+ * the whole amount. That gets its VAT once, since a unit's rounding would be multiplied.
+ */
+function costAmong(cells, entries) {
+  const samePacks = cells.every(({ wantedQty }) => wantedQty === cells[0].wantedQty);
+  if (samePacks) return ({ payableVt }) => payableVt;
+  const shopOf = (requestId) =>
+    entries.find(({ request }) => request.id === requestId).request.shop;
+  return ({ requestId, unitPriceVt, wantedQty }) =>
+    withVat(unitPriceVt * wantedQty, shopOf(requestId));
+}
 
 function priceRow(row, entries, isOpen) {
   const asked = entries.filter(({ line }) => line);
@@ -38,6 +48,7 @@ function priceRow(row, entries, isOpen) {
 
   const contending = cells.filter(({ requestId }) => isOpen(requestId));
   const priced = contending.filter(({ suppliedQty }) => suppliedQty > 0);
+  const costOf = costAmong(priced, entries);
   const lowestCost = Math.min(...priced.map(costOf));
   const pricesDiffer = priced.some((cell) => costOf(cell) > lowestCost);
   for (const cell of priced) cell.lowest = pricesDiffer && costOf(cell) === lowestCost;
