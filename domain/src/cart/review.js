@@ -60,6 +60,7 @@ export function reviewGroup(group, now) {
       note: group.note,
       lines,
       requestedTotalVt: totals.totalVt,
+      requestedVatVt: totals.vatVt,
     },
   };
 }

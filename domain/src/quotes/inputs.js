@@ -49,6 +49,8 @@ export const newRequest = z
     note: text(MAX_MESSAGE_LENGTH).default(''),
     lines: z.array(requestedLine).min(1).max(MAX_REQUEST_LINES),
     requestedTotalVt: z.int().nonnegative().optional(),
+    // Where prices include VAT, a new rate leaves the total as it was.
+    requestedVatVt: z.int().nonnegative().optional(),
   })
   .refine(
     ({ deliveryMethod, deliveryAddress }) => deliveryAddress || !needsAddress(deliveryMethod),

@@ -49,8 +49,9 @@ export function buildRequest(asked, { shopper, shop, products, now }) {
   const delivery = offeredDelivery(shop).find(({ method }) => method === asked.deliveryMethod);
   if (!delivery) throw conflict('delivery_not_offered', 'The shop does not offer that delivery.');
 
-  const { totalVt } = exactTotals({ lines, deliveryFeeVt: delivery.feeVt }, shop);
-  if ((asked.requestedTotalVt ?? totalVt) !== totalVt) {
+  const { totalVt, vatVt } = exactTotals({ lines, deliveryFeeVt: delivery.feeVt }, shop);
+  const { requestedTotalVt = totalVt, requestedVatVt = vatVt } = asked;
+  if (requestedTotalVt !== totalVt || requestedVatVt !== vatVt) {
     throw requestChanged({ changedLines: [], deliveryFeeVt: delivery.feeVt, totalVt });
   }
 

@@ -135,6 +135,15 @@ describe('the recheck on sending', () => {
     await assert.rejects(send([lineFor(hammer, 2)], { requestedTotalVt: 2300 }), { status: 409 });
   });
 
+  it('refuses a change of the VAT that an unchanged total includes', async () => {
+    await shop.owner.patch(shop.path, { pricesIncludeVat: true });
+    const sendAsSeen = () =>
+      send([lineFor(hammer)], { requestedTotalVt: 1000, requestedVatVt: 130 });
+    await sendAsSeen();
+    await shop.owner.patch(shop.path, { vatRegistered: false });
+    await assert.rejects(sendAsSeen(), { code: 'request_changed' });
+  });
+
   it('refuses a delivery method that the shop does not offer', async () => {
     const fields = { ...DELIVERED, deliveryMethod: 'subcontractor' };
     await assert.rejects(send([lineFor(hammer)], fields), { code: 'delivery_not_offered' });
