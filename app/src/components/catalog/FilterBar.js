@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { TOUCH_SIZE } from '../../theme/tokens';
-import { Icon, OptionSheet, Row, Text, Touchable, useLayout } from '../kit';
+import { Icon, OptionSheet, Row, Text, TickBox, Touchable, useLayout } from '../kit';
 import { useCatalogWords } from './hooks';
 
 const SMALL_PHONE = 360;
@@ -16,7 +16,7 @@ function Tick({ label, spokenLabel, isOn, color = 'brandText', onPress }) {
       onPress={onPress}
       style={styles.control}
     >
-      <Icon name={isOn ? 'checkbox' : 'square-outline'} color={isOn ? color : 'muted'} />
+      <TickBox isTicked={isOn} size={20} color={color} />
       <Text variant="label" color={isOn ? color : 'ink'}>
         {label}
       </Text>

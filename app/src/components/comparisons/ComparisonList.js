@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useComparisons } from '../../services/comparisons';
 import { useRefreshOnFocus } from '../../services/queries';
-import { Button, ErrorNotice, Section } from '../kit';
+import { NextPageButton, Section } from '../kit';
 import { ComparisonCard } from './ComparisonCard';
 
 /** The shopper's latest comparisons, under a heading. With none, it draws nothing. */
@@ -15,17 +15,7 @@ export function ComparisonList() {
       {query.data.map((comparison) => (
         <ComparisonCard key={comparison.id} comparison={comparison} />
       ))}
-      {query.isFetchNextPageError && <ErrorNotice error={query.error} />}
-      {query.hasNextPage && (
-        <Button
-          small
-          needsNetwork
-          variant="ghost"
-          label={t('list.older')}
-          busy={query.isFetchingNextPage}
-          onPress={() => query.fetchNextPage()}
-        />
-      )}
+      <NextPageButton query={query} small variant="ghost" label={t('list.older')} />
     </Section>
   );
 }

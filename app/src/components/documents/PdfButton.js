@@ -30,7 +30,7 @@ export function PdfButton({ requestId, comparisonId, iconOnly, ...props }) {
               onPress={() => save.mutate(language, { onSuccess: close })}
             />
           ))}
-          {save.error && <ErrorNotice error={save.error} />}
+          <ErrorNotice error={save.error} />
           <OfflineReason />
         </Stack>
       </Sheet>

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList } from 'react-native';
 import { makeStyles, useTheme } from '../../context/ThemeContext';
 import { DISMISS_ON_DRAG } from '../../platform/keyboard';
+import { Button } from './Button';
 import { ErrorNotice } from './ErrorState';
 import { Content } from './layout';
 import { Notice } from './Notice';
@@ -25,6 +26,22 @@ export function NextPageState({ query }) {
     return <ErrorNotice error={query.error} onRetry={query.fetchNextPage} />;
   }
   return <ActivityIndicator aria-label={t('loading')} color={colors.brandText} />;
+}
+
+/** Pages a list that shares its screen with others. Other props go to the button. */
+export function NextPageButton({ query, ...props }) {
+  if (!query.hasNextPage) return null;
+  return (
+    <>
+      {query.isFetchNextPageError && <ErrorNotice error={query.error} />}
+      <Button
+        needsNetwork
+        busy={query.isFetchingNextPage}
+        onPress={() => query.fetchNextPage()}
+        {...props}
+      />
+    </>
+  );
 }
 
 /**

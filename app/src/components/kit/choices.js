@@ -48,6 +48,17 @@ export function Toggle({ label, hideLabel, hint, value, onChange, disabled }) {
   );
 }
 
+/** The box alone, for a row or a card that is the checkbox. */
+export function TickBox({ isTicked, size = 24, color = 'brandText' }) {
+  return (
+    <Icon
+      name={isTicked ? 'checkbox' : 'square-outline'}
+      size={size}
+      color={isTicked ? color : 'muted'}
+    />
+  );
+}
+
 export function Checkbox({ label, hideLabel, hint, value, onChange, style, ...props }) {
   const styles = useStyles();
   return (
@@ -59,11 +70,7 @@ export function Checkbox({ label, hideLabel, hint, value, onChange, style, ...pr
       style={[styles.row, style]}
       {...props}
     >
-      <Icon
-        name={value ? 'checkbox' : 'square-outline'}
-        size={24}
-        color={value ? 'brandText' : 'muted'}
-      />
+      <TickBox isTicked={value} />
       {!hideLabel && <Caption label={label} hint={hint} />}
     </Touchable>
   );

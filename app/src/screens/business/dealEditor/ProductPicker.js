@@ -9,7 +9,6 @@ import {
   ErrorNotice,
   fetchMore,
   hasContent,
-  Icon,
   makeStyles,
   NextPageState,
   QueryPlaceholder,
@@ -17,6 +16,7 @@ import {
   SearchBar,
   Sheet,
   Stack,
+  TickBox,
   Touchable,
   useLayout,
 } from '../../../components/kit';
@@ -41,11 +41,7 @@ function Choice({ product }) {
       >
         <Row>
           <DealProduct product={product} isChosen={isChosen} />
-          <Icon
-            name={isChosen ? 'checkbox' : 'square-outline'}
-            size={24}
-            color={isChosen ? 'brandText' : 'muted'}
-          />
+          <TickBox isTicked={isChosen} />
         </Row>
       </Touchable>
       {isChosen && <SetPriceField product={product} />}

@@ -23,7 +23,7 @@ function RowList({ rows, total, describe, ...section }) {
           <Button
             small
             variant="ghost"
-            label={t('rows.showMore')}
+            label={t('actions.showMore')}
             onPress={() => setShown(shown + SHOWN_PER_STEP)}
           />
         )}

@@ -4,9 +4,9 @@ import { ShopSwitcher } from '../../../components/businesses/ShopSwitcher';
 import {
   Button,
   EmptyState,
-  ErrorNotice,
   ListGroup,
   ListRow,
+  NextPageButton,
   OfflineReason,
   QueryState,
   Row,
@@ -31,16 +31,7 @@ function PhaseSection({ phase, deals, query, ...calendar }) {
           <PlannedDeal key={deal.id} deal={deal} width={Math.floor(width)} {...calendar} />
         ))}
       </Row>
-      {query.isFetchNextPageError && <ErrorNotice error={query.error} />}
-      {query.hasNextPage && (
-        <Button
-          label={t('showMore')}
-          variant="secondary"
-          needsNetwork
-          busy={query.isFetchingNextPage}
-          onPress={() => query.fetchNextPage()}
-        />
-      )}
+      <NextPageButton query={query} variant="secondary" label={t('actions.showMore')} />
     </Section>
   );
 }

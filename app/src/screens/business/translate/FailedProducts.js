@@ -6,6 +6,7 @@ import {
   ErrorNotice,
   ListGroup,
   ListRow,
+  NextPageButton,
   QueryState,
   Section,
 } from '../../../components/kit';
@@ -26,7 +27,7 @@ export function FailedProducts({ job }) {
         busy={retry.isPending}
         onPress={() => retry.mutate(job)}
       />
-      {retry.error && <ErrorNotice error={retry.error} />}
+      <ErrorNotice error={retry.error} />
       <QueryState query={failed}>
         {(products) => (
           <ListGroup>
@@ -40,14 +41,7 @@ export function FailedProducts({ job }) {
           </ListGroup>
         )}
       </QueryState>
-      {failed.hasNextPage && (
-        <Button
-          variant="ghost"
-          label={t('showMore')}
-          busy={failed.isFetchingNextPage}
-          onPress={() => failed.fetchNextPage()}
-        />
-      )}
+      <NextPageButton query={failed} variant="ghost" label={t('actions.showMore')} />
     </Section>
   );
 }

@@ -30,7 +30,7 @@ export function JobProgress({ job }) {
       <Text variant="label" aria-live="polite">
         {t('batches', { done: doneBatches, count: totalBatches })}
       </Text>
-      {error && <ErrorNotice error={error} />}
+      <ErrorNotice error={error} />
       {isActive(job) && (
         <>
           <Text variant="small" color="muted">

@@ -53,7 +53,7 @@ export function NewJob({ businessId }) {
       <Text variant="small" color="muted">
         {t('howItWorks')}
       </Text>
-      {start.error && <ErrorNotice error={start.error} />}
+      <ErrorNotice error={start.error} />
       <Button
         needsNetwork
         icon="language"

@@ -3,7 +3,7 @@ import { estimateAt } from '@lukluk/domain/comparisons/askPlans';
 import { countStocked } from '@lukluk/domain/matching/fits';
 import { useTranslation } from 'react-i18next';
 import { ShopLogo } from '../../../components/catalog/ShopLogo';
-import { Badge, Card, Icon, Row, Stack, Text } from '../../../components/kit';
+import { Badge, Card, Row, Stack, Text, TickBox } from '../../../components/kit';
 
 export function StockistCard({ stockist, list, isTicked, ...props }) {
   const { t } = useTranslation('comparisons');
@@ -28,11 +28,7 @@ export function StockistCard({ stockist, list, isTicked, ...props }) {
             <Badge label={t('ask.stocksNone')} />
           )}
         </Stack>
-        <Icon
-          name={isTicked ? 'checkbox' : 'square-outline'}
-          size={24}
-          color={isTicked ? 'brandText' : 'muted'}
-        />
+        <TickBox isTicked={isTicked} />
       </Row>
     </Card>
   );

@@ -2,7 +2,7 @@
 import { MAX_OFFERS, MIN_OFFERS } from '@lukluk/domain/comparisons/limits';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Button, ErrorNotice, Icon, OfflineReason, Text } from '../../../components/kit';
+import { Button, ErrorNotice, OfflineReason, Text, TickBox } from '../../../components/kit';
 import { RequestCard } from '../../../components/quotes/RequestCard';
 import { useCreateComparison } from '../../../services/comparisons';
 
@@ -18,9 +18,7 @@ export function TickableRequest({ request, tickedIds, onChange }) {
       highlighted={isTicked}
       disabled={others.length === MAX_OFFERS}
       onPress={() => onChange(isTicked ? others : [...others, request.id])}
-      trailing={
-        <Icon name={isTicked ? 'checkbox' : 'square-outline'} size={24} color="brandText" />
-      }
+      trailing={<TickBox isTicked={isTicked} />}
     />
   );
 }
