@@ -7,8 +7,8 @@ import { id } from '../validation/fields.js';
 export const CATALOG_SORTS = ['name', 'price', '-price'];
 export const SEARCH_SORTS = ['relevance', 'price', '-price'];
 
-export const MAX_IDS_AT_ONCE = 500;
-export const MAX_SEARCH_LENGTH = 200;
+const MAX_IDS_AT_ONCE = 500;
+const MAX_SEARCH_LENGTH = 200;
 
 /** A filter that a cleared form may send empty. */
 const unlessBlank = (schema) => z.preprocess((value) => value || undefined, schema);

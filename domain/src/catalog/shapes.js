@@ -4,7 +4,7 @@ import { DELIVERY_METHODS } from '../businesses/delivery.js';
 
 const optionalText = z.string().nullable();
 
-export const vatSetupShape = z.object({
+const vatSetupShape = z.object({
   vatRegistered: z.boolean(),
   vatRate: z.number(),
   pricesIncludeVat: z.boolean(),

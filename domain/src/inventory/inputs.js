@@ -12,8 +12,8 @@ import {
 export const MAX_PRODUCT_PICTURES = 8;
 export const MAX_NAME_LENGTH = 300;
 export const MAX_DESCRIPTION_LENGTH = 10_000;
-export const MAX_SKU_LENGTH = 64;
-export const MAX_STOCK = 1_000_000_000;
+const MAX_SKU_LENGTH = 64;
+const MAX_STOCK = 1_000_000_000;
 export const MAX_CATEGORY_NAME_LENGTH = 120;
 const MAX_SORT_ORDER = 1_000_000;
 
@@ -30,7 +30,7 @@ export const productFields = {
   visible: z.boolean(),
 };
 
-export const categoryFields = {
+const categoryFields = {
   nameEn: nullableText(MAX_CATEGORY_NAME_LENGTH),
   nameFr: nullableText(MAX_CATEGORY_NAME_LENGTH),
   parentId: id.nullable(),

@@ -6,7 +6,7 @@ import { fractionOf, sumOf } from './amounts.js';
 const WHOLE = 10_000;
 
 /** The VAT in or on a subtotal that is written in the shop's VAT mode, and the total to pay. */
-export function applyVat(subtotalVt, { vatRegistered, vatRate, pricesIncludeVat }) {
+function applyVat(subtotalVt, { vatRegistered, vatRate, pricesIncludeVat }) {
   const rate = vatRegistered ? Math.round(vatRate * 100) : 0;
   const vatVt = fractionOf(subtotalVt, rate, pricesIncludeVat ? WHOLE + rate : WHOLE);
   return { subtotalVt, vatVt, totalVt: pricesIncludeVat ? subtotalVt : subtotalVt + vatVt };

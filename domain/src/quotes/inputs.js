@@ -70,7 +70,7 @@ export const quotedLine = z
     ...fault('too_small', 'must be at least 1, unless the line is unavailable', { min: 1 }),
   });
 
-export const quotationTerms = z.object({
+const quotationTerms = z.object({
   deliveryFeeVt: amount.optional(),
   validUntil: calendarDate,
   message: text(MAX_MESSAGE_LENGTH).default(''),
