@@ -3,9 +3,8 @@ import { notFound } from '@lukluk/domain/api/problem';
 import { chosenAmong } from '@lukluk/domain/comparisons/choice';
 import { compareOffers } from '@lukluk/domain/comparisons/compare';
 import { stateAt } from '@lukluk/domain/quotes/states';
-import { id } from '@lukluk/domain/validation/fields';
-import sql, { empty } from 'sql-template-tag';
-import { readCursor, toPage } from '../db/paging.js';
+import sql from 'sql-template-tag';
+import { newestFirst, toPageById } from '../db/paging.js';
 import { findRequests } from '../quotes/requests.js';
 
 /** The revisions that stood when the choice was made, where a shop has corrected one since. */
@@ -51,8 +50,7 @@ function summaryAt(request, now) {
   return { ...request, state, unread: request.unread && state === 'quoted' };
 }
 
-export async function readComparisons(db, shopperId, { cursor, limit }, now) {
-  const before = readCursor(cursor, id);
+export async function readComparisons(db, shopperId, page, now) {
   const rows = await db.rows(sql`
     select c.id, c.name, c.created_at, (
       select json_agg(json_build_object(
@@ -62,8 +60,7 @@ export async function readComparisons(db, shopperId, { cursor, limit }, now) {
       where cr.comparison_id = c.id
     ) as requests
     from comparisons c
-    where c.shopper_id = ${shopperId} ${before ? sql`and c.id < ${before}` : empty}
-    order by c.id desc limit ${limit + 1}`);
+    where c.shopper_id = ${shopperId} ${newestFirst('c.id', page)}`);
   for (const row of rows) row.requests = row.requests.map((request) => summaryAt(request, now));
-  return toPage(rows, limit, (comparison) => comparison.id);
+  return toPageById(rows, page);
 }

@@ -1,6 +1,6 @@
 import * as api from '@lukluk/domain/comparisons/endpoints';
-import { IDEMPOTENCY_HEADER, requestHeaders } from '@lukluk/domain/quotes/inputs';
-import { parseInput, route } from '../http/route.js';
+import { idempotencyKeyOf } from '../http/idempotencyKey.js';
+import { route } from '../http/route.js';
 import { REQUESTS_PER_SHOPPER } from '../quotes/sending.js';
 import { askShops } from './asking.js';
 import { acceptOffer } from './choosing.js';
@@ -35,7 +35,7 @@ export function comparisonRoutes({ db, rateLimits, settings: { publicUrl } }) {
     }),
     route(api.askShops, async (call) => {
       const { request, body, user } = call;
-      const idempotencyKey = parseInput(requestHeaders, request.headers)[IDEMPOTENCY_HEADER];
+      const idempotencyKey = idempotencyKeyOf(request);
       await Promise.all(body.asks.map(() => rateLimits.spend(REQUESTS_PER_SHOPPER, user.id)));
       return commit(askShops, call, { idempotencyKey });
     }),

@@ -4,7 +4,7 @@ import { route } from '../http/route.js';
 import { receiveFile } from '../http/uploads.js';
 import { createWorkerPool } from './workerPool.js';
 
-export const PRICE_LISTS_PER_USER = { name: 'price lists', times: 300, perSeconds: 3600 };
+const PRICE_LISTS_PER_USER = { name: 'price lists', times: 300, perSeconds: 3600 };
 
 export function importRoutes({ rateLimits, settings }) {
   const inWorker = createWorkerPool(settings);

@@ -1,11 +1,10 @@
 import { conflict, notFound } from '@lukluk/domain/api/problem';
 import { phaseAt } from '@lukluk/domain/deals/phases';
 import { dealOutline, NO_TERMS, termsAfter } from '@lukluk/domain/planner/inputs';
-import { id } from '@lukluk/domain/validation/fields';
-import sql, { empty } from 'sql-template-tag';
+import sql from 'sql-template-tag';
 import { lockBusiness } from '../businesses/access.js';
 import { insertion } from '../db/fragments.js';
-import { readCursor, toPage } from '../db/paging.js';
+import { newestFirst, toPageById } from '../db/paging.js';
 import { versionedChanges } from '../db/versions.js';
 import { parseInput } from '../http/route.js';
 import { linkProducts } from './dealProducts.js';
@@ -20,12 +19,9 @@ const selectOwnDeals = (businessId) => sql`
   ) links
   where d.business_id = ${businessId}`;
 
-export async function readOwnDeals(db, businessId, { cursor, limit }) {
-  const before = readCursor(cursor, id);
-  const deals = await db.rows(sql`
-    ${selectOwnDeals(businessId)} ${before ? sql`and d.id < ${before}` : empty}
-    order by d.id desc limit ${limit + 1}`);
-  return toPage(deals, limit, (deal) => deal.id);
+export async function readOwnDeals(db, businessId, page) {
+  const deals = await db.rows(sql`${selectOwnDeals(businessId)} ${newestFirst('d.id', page)}`);
+  return toPageById(deals, page);
 }
 
 export async function requireOwnDeal(db, { businessId, dealId }) {

@@ -1,9 +1,8 @@
 // What a shopper, and what a shop's member, may read.
 import { notFound } from '@lukluk/domain/api/problem';
-import { id } from '@lukluk/domain/validation/fields';
 import sql, { empty } from 'sql-template-tag';
 import { requirePermission } from '../businesses/access.js';
-import { readCursor, toPage } from '../db/paging.js';
+import { newestFirst, toPageById } from '../db/paging.js';
 import { asSeenByShop, findRequest, selectRequests } from './requests.js';
 
 /** `stateAt`, as a filter that indexes can serve. */
@@ -13,14 +12,12 @@ function isInState(state, now) {
   return sql`state = ${state}`;
 }
 
-async function readPage(db, belongs, { state, cursor, limit }, now) {
-  const before = readCursor(cursor, id);
+async function readPage(db, belongs, { state, ...page }, now) {
   const chosen = sql`
     select * from quote_requests where ${belongs}
     ${state ? sql`and ${isInState(state, now)}` : empty}
-    ${before ? sql`and id < ${before}` : empty}
-    order by id desc limit ${limit + 1}`;
-  return toPage(await selectRequests(db, chosen, now), limit, (request) => request.id);
+    ${newestFirst('id', page)}`;
+  return toPageById(await selectRequests(db, chosen, now), page);
 }
 
 export const readShopperRequests = (db, shopperId, query, now) =>

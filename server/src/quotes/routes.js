@@ -1,6 +1,6 @@
 import * as api from '@lukluk/domain/quotes/endpoints';
-import { IDEMPOTENCY_HEADER, requestHeaders } from '@lukluk/domain/quotes/inputs';
-import { parseInput, route } from '../http/route.js';
+import { idempotencyKeyOf } from '../http/idempotencyKey.js';
+import { route } from '../http/route.js';
 import { decideOwnRequest } from './decisions.js';
 import { addQuotation } from './quotations.js';
 import { countUnread, markRead, readInbox, readRequestAs, readShopperRequests } from './readers.js';
@@ -18,7 +18,7 @@ export function quoteRoutes({ db, rateLimits, settings: { publicUrl } }) {
 
   return [
     route(api.sendRequest, async ({ user, body, request, now }) => {
-      const idempotencyKey = parseInput(requestHeaders, request.headers)[IDEMPOTENCY_HEADER];
+      const idempotencyKey = idempotencyKeyOf(request);
       await rateLimits.spend(REQUESTS_PER_SHOPPER, user.id);
       return commit(createRequest, { shopperId: user.id, asked: body, idempotencyKey }, now);
     }),

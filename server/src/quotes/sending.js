@@ -3,6 +3,7 @@ import { conflict } from '@lukluk/domain/api/problem';
 import { buildRequest } from '@lukluk/domain/quotes/requests';
 import sql from 'sql-template-tag';
 import { lockUser } from '../accounts/users.js';
+import { holdBusiness } from '../businesses/access.js';
 import { findListedProducts } from '../catalog/products.js';
 import { requireListedShop } from '../catalog/shops.js';
 import { insertion, jsonb } from '../db/fragments.js';
@@ -49,8 +50,8 @@ export async function createRequest(tx, { shopperId, asked, idempotencyKey }, { 
   const first = idempotencyKey && (await findFirstTry(tx, attempt));
   if (first) return findRequest(tx, first.id, now);
 
-  // Holds off the shop's deletion, which must find this request in order to cancel it.
-  await tx.rows(sql`select from businesses where id = ${asked.businessId} for key share`);
+  // The shop's deletion must find this request in order to cancel it.
+  await holdBusiness(tx, asked.businessId);
   const shop = await requireListedShop(tx, asked.businessId, now);
   const productIds = asked.lines.flatMap(({ productId }) => productId ?? []);
   const products = await findListedProducts(tx, productIds, now);

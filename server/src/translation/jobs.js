@@ -15,7 +15,7 @@ export async function findJob(db, jobId, lock = empty) {
   return job;
 }
 
-export const updateJob = (tx, job, changes) =>
+const updateJob = (tx, job, changes) =>
   tx.row(sql`update translation_jobs set ${assignments(changes)} where id = ${job.id} returning *`);
 
 /** Queues the next batch behind other shops' batches, so that shops take turns. */
