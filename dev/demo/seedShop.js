@@ -33,19 +33,19 @@ async function seedProducts(shop) {
   const rows = Papa.parse(file, { header: true, delimiter: ';', skipEmptyLines: true }).data;
   const categoryIds = await seedCategories(shop, rows);
 
-  return Promise.all(
-    rows.map(async ({ category, picture, ...fields }, index) => {
-      const margins = fields.descEn ? [WHOLE_PRODUCT, CLOSE_UP] : [WHOLE_PRODUCT];
-      const drawings = picture ? margins.map((margin) => drawIcon(picture, margin)) : [];
-      const product = await owner.post(`${path}/products`, {
-        ...fields,
-        sku: `${slug.slice(0, 3).toUpperCase()}-${1001 + index}`,
-        categoryId: categoryIds.get(category),
-        imageUrls: await Promise.all(drawings.map((drawing) => uploadPicture(owner, drawing))),
-      });
-      return { ...product, category };
-    }),
-  );
+  const products = [];
+  for (const [index, { category, picture, ...fields }] of rows.entries()) {
+    const margins = fields.descEn ? [WHOLE_PRODUCT, CLOSE_UP] : [WHOLE_PRODUCT];
+    const drawings = picture ? margins.map((margin) => drawIcon(picture, margin)) : [];
+    const product = await owner.post(`${path}/products`, {
+      ...fields,
+      sku: `${slug.slice(0, 3).toUpperCase()}-${1001 + index}`,
+      categoryId: categoryIds.get(category),
+      imageUrls: await Promise.all(drawings.map((drawing) => uploadPicture(owner, drawing))),
+    });
+    products.push({ ...product, category });
+  }
+  return products;
 }
 
 async function seedDeal(shop, { picture, days, category, ...fields }, now) {
