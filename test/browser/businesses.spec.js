@@ -61,7 +61,6 @@ test('someone invited in capitals signs up in lower case, and joins', async ({
   await expectAccessible(owner);
 
   await page.goto('/business');
-  await link(page, 'Sign in').click();
   await signInByCode(page, server, 'first.last@example.com');
   await giveContactDetails(page);
   await press(page, 'Accept');

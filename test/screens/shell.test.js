@@ -18,7 +18,7 @@ test('the Offline banner comes and goes with the connection', async () => {
 
 test('a guest who opens a shop’s back office is asked to sign in', async () => {
   await renderApp('/business/1/products');
-  expect(await screen.findByText('Sign in to continue')).toBeOnTheScreen();
+  expect(await screen.findByText('Sign in or sign up')).toBeOnTheScreen();
 });
 
 test('Staff get no Deals tab, and are denied its address', async () => {

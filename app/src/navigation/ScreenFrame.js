@@ -1,10 +1,10 @@
 import { useNavigationState } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { ScreenContext } from '../context/ScreenContext';
-import { SignInGate } from '../screens/app/SignInGate';
 import { BottomBar } from './bars/bars';
 import { deferred } from './deferred/load';
 import { pathParams, routeNamed } from './routes';
+import { SignInGate } from './SignInGate';
 import { tabSetOf } from './tabs';
 
 // The stack grows for as long as the user browses, and a cheap phone has little memory.

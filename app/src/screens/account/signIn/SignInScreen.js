@@ -39,12 +39,12 @@ function ProveIdentity() {
   );
 }
 
-export function SignInScreen({ navigation }) {
+export function SignInScreen({ navigation, onDone = navigation.goBack }) {
   const { t } = useTranslation('accounts');
   const isSignedIn = useSignedIn();
   return (
     <Screen title={t('signIn.screen')} width="narrow">
-      {isSignedIn ? <DetailsStep onDone={navigation.goBack} /> : <ProveIdentity />}
+      {isSignedIn ? <DetailsStep onDone={onDone} /> : <ProveIdentity />}
     </Screen>
   );
 }
