@@ -12,6 +12,13 @@ export function TabLink({ tab, params, isActive, count }) {
   const { isWide } = useLayout();
   const color = isActive ? 'brandText' : 'muted';
   const label = t(`tabs.${tab.name}`);
+  const badge = count > 0 && (
+    <View style={[styles.count, !isWide && styles.onIcon]}>
+      <Text variant="caption" color="onBrand" maxFontSizeMultiplier={1}>
+        {Math.min(count, LARGEST_COUNT)}
+      </Text>
+    </View>
+  );
   return (
     <Touchable
       to={{ screen: tab.name, params }}
@@ -21,13 +28,7 @@ export function TabLink({ tab, params, isActive, count }) {
     >
       <View>
         <Icon name={isActive ? tab.activeIcon : tab.icon} size={isWide ? 20 : 24} color={color} />
-        {count > 0 && (
-          <View style={styles.count}>
-            <Text variant="caption" color="onBrand" maxFontSizeMultiplier={1}>
-              {Math.min(count, LARGEST_COUNT)}
-            </Text>
-          </View>
-        )}
+        {!isWide && badge}
       </View>
       <Text
         variant={isWide ? 'label' : 'caption'}
@@ -37,6 +38,7 @@ export function TabLink({ tab, params, isActive, count }) {
       >
         {label}
       </Text>
+      {isWide && badge}
     </Touchable>
   );
 }
@@ -57,10 +59,8 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
     gap: 10,
     marginLeft: space.xl,
   },
+  onIcon: { position: 'absolute', top: -7, right: -11 },
   count: {
-    position: 'absolute',
-    top: -7,
-    right: -11,
     minWidth: 20,
     alignItems: 'center',
     paddingHorizontal: space.xs,
