@@ -1,9 +1,13 @@
+import { bindUnits } from '@lukluk/domain/text/units';
+import { Children } from 'react';
 import { Text as NativeText } from 'react-native';
 import { makeStyles } from '../../context/ThemeContext';
 import { systemFont } from '../../theme/font';
 import { LARGEST_FONT_SCALE } from '../../theme/tokens';
 
 const HEADING_LEVELS = { title: 1, heading: 2 };
+
+const typeset = (child) => (typeof child === 'string' ? bindUnits(child) : child);
 
 /** `variant` names a type style and `color` a colour of the palette. `level` makes it a heading. */
 export function Text({
@@ -13,6 +17,7 @@ export function Text({
   align,
   grow,
   style,
+  children,
   ...props
 }) {
   const styles = useStyles();
@@ -31,7 +36,9 @@ export function Text({
         style,
       ]}
       {...props}
-    />
+    >
+      {Array.isArray(children) ? Children.map(children, typeset) : typeset(children)}
+    </NativeText>
   );
 }
 
