@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import { TOUCH_SIZE } from '../../theme/tokens';
-import { makeStyles, Row, ShopTheme, Stack, Text } from '../kit';
+import { makeStyles, Row, ShopTheme, Stack, Text, useLayout } from '../kit';
 import { DealTag } from './DealTag';
 import { useNameOf, usePrice } from './hooks';
 import { Price } from './Price';
@@ -16,6 +16,7 @@ export const ProductRow = memo(function ProductRow({ product }) {
   const styles = useStyles();
   const nameOf = useNameOf();
   const price = usePrice(product);
+  const isCramped = useLayout().contentWidth < PRODUCT_ROW.minWidth;
   return (
     <ProductTile
       product={product}
@@ -24,7 +25,7 @@ export const ProductRow = memo(function ProductRow({ product }) {
       addStyle={styles.add}
     >
       <ShopTheme shop={product.shop}>
-        <ProductPicture product={product} style={styles.picture} />
+        <ProductPicture product={product} style={isCramped ? styles.thumbnail : styles.picture} />
       </ShopTheme>
       <Stack gap="xxs" justify="center" grow>
         <Text variant="label" numberOfLines={2}>
@@ -45,7 +46,7 @@ export const ProductRow = memo(function ProductRow({ product }) {
   );
 });
 
-const useStyles = makeStyles(({ space }) => ({
+const useStyles = makeStyles(({ radius, space }) => ({
   row: {
     minHeight: PRODUCT_ROW.height,
     flexDirection: 'row',
@@ -53,6 +54,13 @@ const useStyles = makeStyles(({ space }) => ({
     paddingRight: space.sm,
   },
   picture: { width: '30%', maxWidth: PRODUCT_ROW.height },
+  thumbnail: {
+    width: 66,
+    height: 66,
+    alignSelf: 'center',
+    marginLeft: space.sm,
+    borderRadius: radius.sm,
+  },
   shop: { flexShrink: 1 },
   price: { minHeight: TOUCH_SIZE, justifyContent: 'center', marginRight: TOUCH_SIZE },
   tag: { position: 'absolute', top: space.sm, left: space.sm },
