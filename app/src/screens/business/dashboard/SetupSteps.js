@@ -14,7 +14,7 @@ const DESTINATIONS = {
   logo: { screen: 'Settings' },
   hours: { screen: 'Settings', params: { section: 'hours' } },
   delivery: { screen: 'Delivery' },
-  product: { screen: 'ProductEditor', params: { productId: 'new' } },
+  product: { screen: 'Products' },
 };
 
 export function SetupSteps({ businessId, stepsLeft }) {

@@ -36,6 +36,7 @@ export function ProductsScreen({ route }) {
   const products = useOwnProducts(businessId, { ...filters, language: useCatalogLanguage() });
   const AddButton = useLayout().isWide ? Button : IconButton;
 
+  const mayImport = can(business.role, 'importProducts');
   const isFiltered = Object.values(filters).some(Boolean);
   const isBare = !isFiltered && products.data?.length === 0 && !products.isPlaceholderData;
   const linkTo = (screen, params) => ({ screen, params: { businessId, ...params } });
@@ -55,7 +56,7 @@ export function ProductsScreen({ route }) {
           label={t('categories.title')}
           to={linkTo('Categories')}
         />
-        {can(business.role, 'importProducts') && (
+        {mayImport && (
           <Button
             small
             variant="soft"
@@ -76,6 +77,14 @@ export function ProductsScreen({ route }) {
       message={t('products.emptyMessage')}
     >
       <Button {...add} label={t('products.addFirst')} />
+      {mayImport && (
+        <Button
+          variant="secondary"
+          icon="cloud-upload-outline"
+          label={t('start.title', { ns: 'imports' })}
+          to={linkTo('Import')}
+        />
+      )}
     </EmptyState>
   );
 
