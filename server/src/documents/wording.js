@@ -65,7 +65,7 @@ const frenchRate = (rate) => `${rate.toLocaleString('fr')}\u00a0%`;
 
 const fr = {
   quotation: 'Devis',
-  revision: (number) => `Révision ${number}`,
+  revision: (number) => `Version ${number}`,
   customer: 'Client',
   dates: 'Dates',
   issued: (date) => `Établi le ${date}`,
@@ -81,7 +81,7 @@ const fr = {
   cannotSupply: 'Aucun article disponible',
   delivery: 'Livraison',
   methods: {
-    collection: 'Retrait en magasin',
+    collection: 'Retrait en boutique',
     business_delivery: 'Livraison par la boutique',
     subcontractor: 'Livraison par un sous-traitant',
   },
@@ -109,7 +109,8 @@ const fr = {
     waiting: () => 'Il n’y a pas encore d’offre à accepter.',
     none_open: () => 'Plus aucune de ces offres ne peut être acceptée.',
   },
-  mixesDelivery: 'Certains totaux supposent un retrait en magasin, d’autres incluent la livraison.',
+  mixesDelivery:
+    'Certains totaux supposent un retrait en boutique, d’autres incluent la livraison.',
   best: 'Meilleure offre',
   chosen: 'Retenue',
   standings: { complete: 'Complète', incomplete: 'Incomplète' },
