@@ -23,7 +23,7 @@ export function shopTextTranslator(translatePhrases, direction) {
   async function translationsOf(pieces) {
     const distinct = uniqBy(pieces, 'phrase').filter(({ phrase }) => phrase);
     const translations = new Map(distinct.map(({ phrase }) => [phrase, remembered.get(phrase)]));
-    const unknown = distinct.filter(({ phrase }) => !translations.get(phrase));
+    const unknown = distinct.filter(({ phrase }) => translations.get(phrase) === undefined);
     const outputs = await translatePhrases(unknown.map(({ phrase }) => phrase));
     unknown.forEach((piece, index) => {
       const translation = checkedOutput(piece, outputs[index]);
