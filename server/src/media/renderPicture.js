@@ -1,5 +1,6 @@
 import { badRequest, tooLarge } from '@lukluk/domain/api/problem';
 import { MAX_PICTURE_MEGAPIXELS, PICTURE_SIZES, PREVIEW_FILE } from '@lukluk/domain/media/pictures';
+import pLimit from 'p-limit';
 import sharp from 'sharp';
 
 const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
@@ -9,6 +10,10 @@ const WEBP = { quality: 70, alphaQuality: 85 };
 
 // Each upload is read once, so libvips' cache would only hold on to memory.
 sharp.cache(false);
+
+// sharp shares Node's four worker threads with address look-ups and compression. Given all four,
+// a burst of uploads would hold up every reply, and time out new database connections.
+const inTurn = pLimit(2);
 
 function refuseAsUnreadable() {
   throw badRequest('unsupported_picture', 'The file is not a whole JPEG, PNG or WebP picture.');
@@ -28,11 +33,8 @@ async function decode(bytes) {
       maxMegapixels: MAX_PICTURE_MEGAPIXELS,
     });
   }
-  return picture
-    .resize(within(PICTURE_SIZES.full))
-    .raw()
-    .toBuffer({ resolveWithObject: true })
-    .catch(refuseAsUnreadable);
+  const pixels = picture.resize(within(PICTURE_SIZES.full)).raw();
+  return inTurn(() => pixels.toBuffer({ resolveWithObject: true })).catch(refuseAsUnreadable);
 }
 
 /** Every file that is kept of an uploaded picture, as `[name, bytes]`. */
@@ -47,5 +49,7 @@ export async function renderPicture(bytes) {
     ]),
     [PREVIEW_FILE, resized(PICTURE_SIZES.screen).flatten({ background: 'white' }).jpeg()],
   ];
-  return Promise.all(files.map(async ([name, picture]) => [name, await picture.toBuffer()]));
+  return Promise.all(
+    files.map(async ([name, picture]) => [name, await inTurn(() => picture.toBuffer())]),
+  );
 }
