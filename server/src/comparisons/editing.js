@@ -16,13 +16,15 @@ export const COMPARISONS_PER_SHOPPER = { name: 'comparisons', times: 1000, perSe
 
 const DEFAULT_NAME_LENGTH = 60;
 
-/** "Roofing sheet 3 m +2": the first item, and how many follow it. */
+const AND_MORE = { en: (count) => `and ${count} more`, fr: (count) => `et ${count} de plus` };
+
+/** "Roofing sheet 3 m and 2 more": the first item, and how many follow it. */
 function defaultName([{ lines }], language) {
   const first = truncate(nameIn(language, lines[0]), {
     length: DEFAULT_NAME_LENGTH,
     omission: '…',
   });
-  return lines.length > 1 ? `${first} +${lines.length - 1}` : first;
+  return lines.length > 1 ? `${first} ${AND_MORE[language](lines.length - 1)}` : first;
 }
 
 export async function requireOwnRequests(db, { shopperId, requestIds }, now) {

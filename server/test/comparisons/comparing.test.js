@@ -71,7 +71,7 @@ describe('a comparison', async () => {
     const first = await shopper.get('/comparisons?limit=1');
     const second = await shopper.get(`/comparisons?cursor=${first.nextCursor}`);
     assert.deepEqual(pluck([...first.items, ...second.items], 'name'), [
-      'Roofing sheet 3 m +2',
+      'Roofing sheet 3 m and 2 more',
       'Church roof',
     ]);
 
