@@ -32,6 +32,9 @@ function Controls({ member, name, myRole, isMe }) {
           onChange={(role) => change({ role })}
         />
       </Row>
+      <Text aria-hidden variant="small" color="muted">
+        {t('staff.access')}
+      </Text>
       <Toggle
         hideLabel
         label={t('staff.enabledFor', { name })}
