@@ -1,4 +1,4 @@
-import { onlineManager } from '@tanstack/query-core';
+import { onlineManager } from '@tanstack/react-query';
 import { act, renderAsync, userEvent } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { App } from '../../../app/src/App';
