@@ -1,6 +1,6 @@
 import js from '@eslint/js';
-import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
+import expo from 'eslint-config-expo/flat.js';
 import globals from 'globals';
 
 // Each layer of the app may import only those after it.
@@ -12,6 +12,7 @@ const TOOLING = ['dev', 'test', 'bench'];
 const importZones = [
   { target: 'domain/src', from: ['app', 'server', ...TOOLING] },
   { target: ['server/src', 'server/main.js'], from: ['app', ...TOOLING] },
+  { target: 'server/src/plumbing', from: 'server/src', except: ['./plumbing'] },
   { target: 'app', from: ['server', ...TOOLING] },
   { target: 'dev', from: ['test', 'bench'] },
   ...APP_LAYERS.slice(1).map((layer, index) => ({

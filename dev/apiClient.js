@@ -1,6 +1,6 @@
 import { Problem } from '@lukluk/domain/api/problem';
-import { createSession } from '@lukluk/server/accounts/sessions';
-import { insertion } from '@lukluk/server/db/fragments';
+import { createSession } from '@lukluk/server/features/accounts/sessions';
+import { insertion } from '@lukluk/server/plumbing/db/fragments';
 import sql from 'sql-template-tag';
 
 /** Calls the API as a guest or with a token. A refusal is thrown as a Problem. */

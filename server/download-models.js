@@ -1,6 +1,6 @@
+import { loadModel } from './src/features/translation/engine/loadModel.js';
+import { OPUS_MODELS } from './src/features/translation/engine/models.js';
 import { readSettings } from './src/settings.js';
-import { loadModel } from './src/translation/engine/loadModel.js';
-import { OPUS_MODELS } from './src/translation/engine/models.js';
 
 const { modelsDir } = readSettings(process.env, ['modelsDir']);
 

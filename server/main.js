@@ -1,10 +1,10 @@
-import { DatabaseUnavailable } from './src/db/database.js';
-import { createLogger } from './src/logger.js';
-import { createSmtpMailer } from './src/mail/smtpMailer.js';
+import { createModelTranslator } from './src/features/translation/engine/modelTranslator.js';
+import { DatabaseUnavailable } from './src/plumbing/db/database.js';
+import { createLogger } from './src/plumbing/logger.js';
+import { createSmtpMailer } from './src/plumbing/mail/smtpMailer.js';
+import { createKannelSender } from './src/plumbing/sms/kannelSender.js';
 import { startServer } from './src/server.js';
 import { readSettings, SettingsError } from './src/settings.js';
-import { createKannelSender } from './src/sms/kannelSender.js';
-import { createModelTranslator } from './src/translation/engine/modelTranslator.js';
 
 try {
   const settings = readSettings(process.env);

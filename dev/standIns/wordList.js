@@ -1,4 +1,4 @@
-import { shopTextTranslator } from '@lukluk/server/translation/engine/shopText';
+import { shopTextTranslator } from '@lukluk/server/features/translation/engine/shopText';
 
 const ENGLISH_TO_FRENCH = Object.entries({
   and: 'et',

@@ -2,15 +2,15 @@ import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { nextTickOf } from '../src/deals/calendar.js';
 import { phaseAt } from '../src/deals/phases.js';
-import { endsText, periodText } from '../src/deals/wording.js';
 import {
   datesNextWeek,
   datesOf,
   quickPicks,
   scheduleOf,
   wholeDays,
-} from '../src/planner/schedule.js';
-import { layOutTimeline } from '../src/planner/timeline.js';
+} from '../src/deals/planner/schedule.js';
+import { layOutTimeline } from '../src/deals/planner/timeline.js';
+import { endsText, periodText } from '../src/deals/wording.js';
 
 const timezone = 'Pacific/Efate';
 const inShop = (wallClock) => new Date(`${wallClock}+11:00`);

@@ -1,12 +1,12 @@
 import { once } from 'node:events';
 import { mkdir } from 'node:fs/promises';
-import { createDatabase } from './db/database.js';
-import { migrate } from './db/migrate.js';
-import { apiRoutes, jobLanes } from './features.js';
-import { createApp } from './http/app.js';
-import { createHttpServer } from './http/httpServer.js';
-import { createRateLimits } from './http/rateLimits.js';
-import { startJobRunner } from './jobs/runner.js';
+import { httpHandlers, jobLanes } from './features/index.js';
+import { createDatabase } from './plumbing/db/database.js';
+import { migrate } from './plumbing/db/migrate.js';
+import { createApp } from './plumbing/http/app.js';
+import { createHttpServer } from './plumbing/http/httpServer.js';
+import { createRateLimits } from './plumbing/http/rateLimits.js';
+import { startJobRunner } from './plumbing/jobs/runner.js';
 
 const IDLE_SWEEP_MS = 50;
 
@@ -32,7 +32,7 @@ export async function startServer({ settings, logger, clock = systemClock, ...ou
   await mkdir(settings.mediaDir, { recursive: true });
 
   const services = { settings, logger, clock, db, rateLimits: createRateLimits(db), ...outside };
-  const httpServer = createHttpServer(createApp(services, apiRoutes(services))).listen(
+  const httpServer = createHttpServer(createApp(services, httpHandlers(services))).listen(
     settings.port,
   );
   await once(httpServer, 'listening');

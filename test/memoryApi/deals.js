@@ -1,7 +1,7 @@
 import * as shoppers from '@lukluk/domain/deals/endpoints';
 import { phaseAt } from '@lukluk/domain/deals/phases';
-import * as managers from '@lukluk/domain/planner/endpoints';
-import { NO_TERMS, termsAfter } from '@lukluk/domain/planner/inputs';
+import * as managers from '@lukluk/domain/deals/planner/endpoints';
+import { NO_TERMS, termsAfter } from '@lukluk/domain/deals/planner/inputs';
 import { byId, nextId, onePage } from './replies';
 
 const BLANK = { titleFr: null, description: '', descriptionFr: null, imageUrl: null, version: 1 };

@@ -1,4 +1,4 @@
-import * as endpoints from '@lukluk/domain/inventory/endpoints';
+import * as endpoints from '@lukluk/domain/catalog/inventory/endpoints';
 import { uploadPicture } from '@lukluk/domain/media/endpoints';
 import { fold } from '@lukluk/domain/text/fold';
 import { byId, nextId, onePage } from './replies';

@@ -1,4 +1,4 @@
-import { createDeal } from '@lukluk/domain/planner/endpoints';
+import { createDeal } from '@lukluk/domain/deals/planner/endpoints';
 import { screen } from '@testing-library/react-native';
 import { createMemoryApi } from '../memoryApi';
 import { renderApp } from './support/renderApp';

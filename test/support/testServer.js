@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { createLogger } from '@lukluk/server/logger';
+import { createLogger } from '@lukluk/server/plumbing/logger';
 import { startServer } from '@lukluk/server/server';
 import { readSettings } from '@lukluk/server/settings';
 import { apiClient } from '../../dev/apiClient.js';

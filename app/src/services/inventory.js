@@ -1,5 +1,5 @@
 import { pathOf } from '@lukluk/domain/api/endpoint';
-import * as endpoints from '@lukluk/domain/inventory/endpoints';
+import * as endpoints from '@lukluk/domain/catalog/inventory/endpoints';
 import { useQueryClient } from '@tanstack/react-query';
 import { businessKey, refreshBusiness } from './businesses';
 import {

@@ -1,5 +1,5 @@
-import * as endpoints from '@lukluk/domain/planner/endpoints';
-import { datesNextWeek } from '@lukluk/domain/planner/schedule';
+import * as endpoints from '@lukluk/domain/deals/planner/endpoints';
+import { datesNextWeek } from '@lukluk/domain/deals/planner/schedule';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useApi } from '../api/ApiContext';
 import { useCatalogLanguage } from '../stores/preferences';

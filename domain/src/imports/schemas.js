@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { flag } from '../catalog/filters.js';
-import { productFields } from '../inventory/inputs.js';
+import { productFields } from '../catalog/inventory/inputs.js';
 import { fault } from '../validation/fields.js';
 import { IMPORT_FIELDS, MAX_IMPORT_COLUMNS } from './priceLists.js';
 

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { test } from 'node:test';
-import { createKannelSender } from '../../src/sms/kannelSender.js';
+import { createKannelSender } from '../../src/plumbing/sms/kannelSender.js';
 
 /** A sender, and the queries that reach a stand-in for Kannel's sendsms address. */
 async function startGateway(t, status, answer) {

@@ -8,7 +8,7 @@ import sql from 'sql-template-tag';
 import { addCategory, addDeal, createShop } from '../../../test/support/factories.js';
 import { readAllPages } from '../../../test/support/lists.js';
 import { startTestServer } from '../../../test/support/testServer.js';
-import { findListedProducts } from '../../src/catalog/products.js';
+import { findListedProducts } from '../../src/features/catalog/products.js';
 
 const server = await startTestServer();
 after(() => server.stop());

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, beforeEach, describe, it } from 'node:test';
-import { MAX_DEAL_PRODUCTS } from '@lukluk/domain/planner/inputs';
+import { MAX_DEAL_PRODUCTS } from '@lukluk/domain/deals/planner/inputs';
 import sql from 'sql-template-tag';
 import {
   addCategory,

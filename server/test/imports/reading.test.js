@@ -7,7 +7,7 @@ import iconv from 'iconv-lite';
 import { createShop } from '../../../test/support/factories.js';
 import { csv, faultsOf, importFile, productTable, xlsx } from '../../../test/support/priceLists.js';
 import { startTestServer } from '../../../test/support/testServer.js';
-import { MAX_UNPACKED_MEGABYTES } from '../../src/imports/reading/xlsx.js';
+import { MAX_UNPACKED_MEGABYTES } from '../../src/features/imports/reading/xlsx.js';
 
 const HEADINGS = ['SKU', 'Name', 'Price', 'Stock', 'Visible'];
 const PRODUCTS = [

@@ -12,7 +12,7 @@ import sharp from 'sharp';
 import { createShop } from '../../../test/support/factories.js';
 import { startTestServer } from '../../../test/support/testServer.js';
 import { fileForm, plainPicture } from '../../../test/support/uploads.js';
-import { UPLOADS_PER_USER } from '../../src/media/routes.js';
+import { UPLOADS_PER_USER } from '../../src/features/media/routes.js';
 
 describe('pictures', async () => {
   const server = await startTestServer();

@@ -7,8 +7,9 @@ import { after, describe, it } from 'node:test';
 import { brotliCompressSync } from 'node:zlib';
 import { addCategory, addDeal, addProduct, createShop } from '../../../test/support/factories.js';
 import { startTestServer } from '../../../test/support/testServer.js';
-import { DatabaseUnavailable } from '../../src/db/database.js';
-import { createApp } from '../../src/http/app.js';
+import { httpHandlers } from '../../src/features/index.js';
+import { DatabaseUnavailable } from '../../src/plumbing/db/database.js';
+import { createApp } from '../../src/plumbing/http/app.js';
 
 const SCRIPT = `index-${'a1'.repeat(16)}.js`;
 const BUILD = {
@@ -31,8 +32,9 @@ describe('the web pages', async () => {
   async function serveBuild(files, replacements) {
     const webDir = await mkdtemp(join(tmpdir(), 'lukluk-web-'));
     for (const [name, bytes] of Object.entries(files)) await writeFile(join(webDir, name), bytes);
-    const services = { ...server.services, settings: { ...server.settings, webDir } };
-    const site = createApp({ ...services, ...replacements }, []).listen(0, '127.0.0.1');
+    const settings = { ...server.settings, webDir };
+    const services = { ...server.services, settings, ...replacements };
+    const site = createApp(services, httpHandlers(services)).listen(0, '127.0.0.1');
     await once(site, 'listening');
     cleanUps.push(() => site.close() && rm(webDir, { recursive: true }));
     return async (path, headers) => {

@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { pathOf } from '@lukluk/domain/api/endpoint';
-import { apiRoutes } from '@lukluk/server/features';
+import { apiRoutes } from '@lukluk/server/features/index';
 import { wordListTranslator } from '../../../dev/standIns/wordList.js';
-import { startTestServer } from '../../../test/support/testServer.js';
 import { createScene } from '../../../test/support/permissions/scene.js';
 import { PERMISSION_TABLE } from '../../../test/support/permissions/table.js';
+import { startTestServer } from '../../../test/support/testServer.js';
 
 const server = await startTestServer({ translator: wordListTranslator });
 after(() => server.stop());

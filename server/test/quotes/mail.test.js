@@ -6,7 +6,7 @@ import { addMember, addProduct, createShop, createUser } from '../../../test/sup
 import { decideOn, lineFor, requestQuote, sendQuotation } from '../../../test/support/quotes.js';
 import { startSmtpSink } from '../../../test/support/smtpSink.js';
 import { startTestServer } from '../../../test/support/testServer.js';
-import { createSmtpMailer } from '../../src/mail/smtpMailer.js';
+import { createSmtpMailer } from '../../src/plumbing/mail/smtpMailer.js';
 
 describe('quote e-mails, over SMTP', async () => {
   const sink = await startSmtpSink();

@@ -4,7 +4,7 @@ import { MAX_QUANTITY, MAX_REQUEST_LINES } from '@lukluk/domain/quotes/limits';
 import { addDeal, addProduct, createShop, createUser } from '../../../test/support/factories.js';
 import { lineFor, requestQuote } from '../../../test/support/quotes.js';
 import { startTestServer } from '../../../test/support/testServer.js';
-import { REQUESTS_PER_SHOPPER } from '../../src/quotes/sending.js';
+import { REQUESTS_PER_SHOPPER } from '../../src/features/quotes/sending.js';
 
 const DELIVERED = { deliveryMethod: 'business_delivery', deliveryAddress: 'Freswota 4' };
 

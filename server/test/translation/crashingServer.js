@@ -1,5 +1,5 @@
 // A server that dies without warning in the middle of its second batch.
-import { createLogger } from '@lukluk/server/logger';
+import { createLogger } from '@lukluk/server/plumbing/logger';
 import { startServer } from '@lukluk/server/server';
 import { readSettings } from '@lukluk/server/settings';
 import { wordListTranslator } from '../../../dev/standIns/wordList.js';

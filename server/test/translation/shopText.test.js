@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-import { shopTextTranslator } from '@lukluk/server/translation/engine/shopText';
+import { shopTextTranslator } from '@lukluk/server/features/translation/engine/shopText';
 
 /** A translator whose model gives the listed answers, and notes what it was asked. */
 function translatorAnswering(answers, direction = 'en-fr') {

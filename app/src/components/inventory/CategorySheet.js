@@ -1,12 +1,12 @@
 import { childrenOf, possibleParents } from '@lukluk/domain/catalog/categoryTree';
-import { newCategory } from '@lukluk/domain/inventory/inputs';
+import { newCategory } from '@lukluk/domain/catalog/inventory/inputs';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCreateCategory } from '../../services/inventory';
 import { Form, SelectField, SubmitButton, SwitchField, useForm } from '../form';
 import { Sheet, toast } from '../kit';
-import { NameFields } from './NameFields';
 import { useCategoryOptions, useOwnTree } from './hooks';
+import { NameFields } from './NameFields';
 
 /** The form of `category`, or of a new one. `save` is the mutation that takes its input. */
 export function CategorySheet({ businessId, category, save, onSaved, onClose, children }) {

@@ -1,5 +1,5 @@
 import { phaseAt } from '@lukluk/domain/deals/phases';
-import { newDeal } from '@lukluk/domain/planner/inputs';
+import { newDeal } from '@lukluk/domain/deals/planner/inputs';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';

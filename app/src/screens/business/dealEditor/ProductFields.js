@@ -1,4 +1,4 @@
-import { dealOutline, MAX_PERCENT_OFF } from '@lukluk/domain/planner/inputs';
+import { dealOutline, MAX_PERCENT_OFF } from '@lukluk/domain/deals/planner/inputs';
 import { useFormikContext } from 'formik';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,5 +1,5 @@
 import { phaseAt } from '@lukluk/domain/deals/phases';
-import { quickPicks } from '@lukluk/domain/planner/schedule';
+import { quickPicks } from '@lukluk/domain/deals/planner/schedule';
 import { formatShopTime, inShopTime } from '@lukluk/domain/time/shopTime';
 import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';

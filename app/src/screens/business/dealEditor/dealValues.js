@@ -1,5 +1,5 @@
 // A deal as the editor's fields hold it, and back.
-import { datesOf, quickPicks, scheduleOf, wholeDays } from '@lukluk/domain/planner/schedule';
+import { datesOf, quickPicks, scheduleOf, wholeDays } from '@lukluk/domain/deals/planner/schedule';
 
 const BLANK = {
   title: '',

@@ -1,4 +1,4 @@
-import { dealFields } from '@lukluk/domain/planner/inputs';
+import { dealFields } from '@lukluk/domain/deals/planner/inputs';
 import { amount } from '@lukluk/domain/validation/fields';
 import { useOwnProducts } from '../../../services/inventory';
 

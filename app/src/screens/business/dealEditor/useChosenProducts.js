@@ -1,4 +1,4 @@
-import { MAX_DEAL_PRODUCTS } from '@lukluk/domain/planner/inputs';
+import { MAX_DEAL_PRODUCTS } from '@lukluk/domain/deals/planner/inputs';
 import { useTranslation } from 'react-i18next';
 import { useFormField } from '../../../components/form';
 import { toast } from '../../../components/kit';

@@ -1,4 +1,4 @@
-import { productFields } from '@lukluk/domain/inventory/inputs';
+import { productFields } from '@lukluk/domain/catalog/inventory/inputs';
 import { addsVat } from '@lukluk/domain/money/vat';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';

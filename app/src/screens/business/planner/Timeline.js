@@ -1,4 +1,4 @@
-import { layOutTimeline } from '@lukluk/domain/planner/timeline';
+import { layOutTimeline } from '@lukluk/domain/deals/planner/timeline';
 import { formatShopTime } from '@lukluk/domain/time/shopTime';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';

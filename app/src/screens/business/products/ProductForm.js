@@ -1,4 +1,4 @@
-import { MAX_PRODUCT_PICTURES, newProduct } from '@lukluk/domain/inventory/inputs';
+import { MAX_PRODUCT_PICTURES, newProduct } from '@lukluk/domain/catalog/inventory/inputs';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Form, SubmitButton, TextField, useForm } from '../../../components/form';

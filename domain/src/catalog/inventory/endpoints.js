@@ -1,0 +1,76 @@
+import { z } from 'zod';
+import { endpoint } from '../../api/endpoint.js';
+import { pageOf, pageQuery, wholeListQuery } from '../../api/paging.js';
+import { LANGUAGES } from '../../text/languages.js';
+import { id } from '../../validation/fields.js';
+import { MAX_CATEGORIES } from '../categoryTree.js';
+import { flag, idList, oneOf, optionalId, searchText } from '../filters.js';
+import { categoryChanges, newCategory, newProduct, productChanges } from './inputs.js';
+import { ownCategoryShape, ownProductShape } from './shapes.js';
+
+const access = 'editCatalog';
+
+export const listOwnProducts = endpoint('GET /businesses/:businessId/products', {
+  access,
+  query: pageQuery({
+    q: searchText,
+    category: optionalId,
+    hidden: flag,
+    outOfStock: flag,
+    ids: idList.optional(),
+    language: oneOf(LANGUAGES),
+  }),
+  reply: pageOf(ownProductShape),
+});
+
+export const getOwnProduct = endpoint('GET /businesses/:businessId/products/:productId', {
+  access,
+  reply: ownProductShape,
+});
+
+export const createProduct = endpoint('POST /businesses/:businessId/products', {
+  access,
+  body: newProduct,
+  reply: ownProductShape,
+  status: 201,
+});
+
+export const updateProduct = endpoint('PATCH /businesses/:businessId/products/:productId', {
+  access,
+  body: productChanges,
+  reply: ownProductShape,
+});
+
+export const deleteProduct = endpoint('DELETE /businesses/:businessId/products/:productId', {
+  access,
+});
+
+export const listOwnCategories = endpoint('GET /businesses/:businessId/categories', {
+  access,
+  query: wholeListQuery,
+  reply: pageOf(ownCategoryShape),
+});
+
+export const createCategory = endpoint('POST /businesses/:businessId/categories', {
+  access,
+  body: newCategory,
+  reply: ownCategoryShape,
+  status: 201,
+});
+
+export const updateCategory = endpoint('PATCH /businesses/:businessId/categories/:categoryId', {
+  access,
+  body: categoryChanges,
+  reply: ownCategoryShape,
+});
+
+export const deleteCategory = endpoint('DELETE /businesses/:businessId/categories/:categoryId', {
+  access,
+});
+
+/** Numbers these categories in the order given, and returns all of the shop's. */
+export const orderCategories = endpoint('PUT /businesses/:businessId/category-order', {
+  access,
+  body: z.object({ ids: z.array(id).max(MAX_CATEGORIES) }),
+  reply: pageOf(ownCategoryShape),
+});

@@ -1,0 +1,57 @@
+import { z } from 'zod';
+import {
+  amount,
+  changesTo,
+  fault,
+  id,
+  nullableText,
+  pictureUrl,
+  wholeNumber,
+} from '../../validation/fields.js';
+
+export const MAX_PRODUCT_PICTURES = 8;
+export const MAX_NAME_LENGTH = 300;
+export const MAX_DESCRIPTION_LENGTH = 10_000;
+const MAX_SKU_LENGTH = 64;
+const MAX_STOCK = 1_000_000_000;
+export const MAX_CATEGORY_NAME_LENGTH = 120;
+const MAX_SORT_ORDER = 1_000_000;
+
+export const productFields = {
+  nameEn: nullableText(MAX_NAME_LENGTH),
+  nameFr: nullableText(MAX_NAME_LENGTH),
+  descEn: nullableText(MAX_DESCRIPTION_LENGTH),
+  descFr: nullableText(MAX_DESCRIPTION_LENGTH),
+  priceVt: amount,
+  sku: nullableText(MAX_SKU_LENGTH),
+  stock: wholeNumber(0, MAX_STOCK),
+  categoryId: id.nullable(),
+  imageUrls: z.array(pictureUrl).max(MAX_PRODUCT_PICTURES),
+  visible: z.boolean(),
+};
+
+const categoryFields = {
+  nameEn: nullableText(MAX_CATEGORY_NAME_LENGTH),
+  nameFr: nullableText(MAX_CATEGORY_NAME_LENGTH),
+  parentId: id.nullable(),
+  sortOrder: wholeNumber(-MAX_SORT_ORDER, MAX_SORT_ORDER),
+  visible: z.boolean(),
+};
+
+export const NAME_MISSING = { code: 'required', message: 'is required in English or French' };
+
+const withAName = (schema) =>
+  schema.refine(({ nameEn, nameFr }) => nameEn || nameFr, {
+    ...fault(NAME_MISSING.code, NAME_MISSING.message),
+    path: ['nameEn'],
+    // A form shows this fault together with the others, not after they are mended.
+    when: ({ value }) => Boolean(value),
+  });
+
+export const newProduct = withAName(z.object(productFields).partial().extend({ priceVt: amount }));
+
+export const productChanges = changesTo(productFields);
+
+export const newCategory = withAName(z.object(categoryFields).partial());
+
+export const categoryChanges = changesTo(categoryFields);

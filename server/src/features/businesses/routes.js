@@ -1,0 +1,25 @@
+import * as endpoints from '@lukluk/domain/businesses/endpoints';
+import { route } from '../../plumbing/http/route.js';
+import {
+  createBusiness,
+  deleteBusiness,
+  findBusiness,
+  listBusinesses,
+  setDeliveryOptions,
+  updateBusiness,
+} from './businesses.js';
+import { readDashboard } from './dashboard.js';
+
+export const businessRoutes = ({ db, rateLimits }) => [
+  route(endpoints.listMyBusinesses, ({ user, query }) => listBusinesses(db, user.id, query)),
+  route(endpoints.createBusiness, ({ user, body }) =>
+    createBusiness({ db, rateLimits }, user.id, body),
+  ),
+  route(endpoints.getBusiness, ({ membership }) => findBusiness(db, membership)),
+  route(endpoints.updateBusiness, ({ membership, body }) => updateBusiness(db, membership, body)),
+  route(endpoints.setDeliveryOptions, ({ membership, body }) =>
+    setDeliveryOptions(db, membership, body),
+  ),
+  route(endpoints.deleteBusiness, ({ membership, now }) => deleteBusiness(db, membership, now)),
+  route(endpoints.getDashboard, ({ params, now }) => readDashboard(db, params.businessId, now)),
+];

@@ -1,0 +1,36 @@
+import * as endpoints from '@lukluk/domain/catalog/inventory/endpoints';
+import { slicePage, wholeList } from '../../../plumbing/db/paging.js';
+import { route } from '../../../plumbing/http/route.js';
+import {
+  createCategory,
+  deleteCategory,
+  orderCategories,
+  readOwnCategories,
+  updateCategory,
+} from './categories.js';
+import { readOwnProducts } from './productList.js';
+import { createProduct, deleteProduct, readOwnProduct, updateProduct } from './products.js';
+
+export const inventoryRoutes = ({ db }) => [
+  route(endpoints.listOwnProducts, ({ params, query }) =>
+    readOwnProducts(db, params.businessId, query),
+  ),
+  route(endpoints.getOwnProduct, ({ params }) => readOwnProduct(db, params)),
+  route(endpoints.createProduct, ({ params, body, now }) =>
+    createProduct(db, params.businessId, body, now),
+  ),
+  route(endpoints.updateProduct, ({ params, body, now }) => updateProduct(db, params, body, now)),
+  route(endpoints.deleteProduct, ({ params }) => deleteProduct(db, params)),
+
+  route(endpoints.listOwnCategories, async ({ params, query }) =>
+    slicePage(await readOwnCategories(db, params.businessId), query),
+  ),
+  route(endpoints.createCategory, ({ params, body }) =>
+    createCategory(db, params.businessId, body),
+  ),
+  route(endpoints.updateCategory, ({ params, body }) => updateCategory(db, params, body)),
+  route(endpoints.deleteCategory, ({ params }) => deleteCategory(db, params)),
+  route(endpoints.orderCategories, async ({ params, body }) =>
+    wholeList(await orderCategories(db, params.businessId, body.ids)),
+  ),
+];

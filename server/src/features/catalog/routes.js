@@ -1,0 +1,41 @@
+import { notFound } from '@lukluk/domain/api/problem';
+import * as endpoints from '@lukluk/domain/catalog/endpoints';
+import { slicePage, wholeList } from '../../plumbing/db/paging.js';
+import { route } from '../../plumbing/http/route.js';
+import { findListedCategories } from './categories.js';
+import { findListedProduct, findListedProducts } from './products.js';
+import { readShopProducts } from './shopProducts.js';
+import { readShops, readTowns, requireListedShop } from './shops.js';
+
+export function catalogRoutes({ db }) {
+  /** Only an empty list leaves it open whether the shop is there, so only that costs a look-up. */
+  const ofListedShop = (readList) => async (call) => {
+    const list = await readList(call);
+    if (list.items.length === 0) await requireListedShop(db, call.params.shopId, call.now);
+    return list;
+  };
+
+  return [
+    route(endpoints.listShops, ({ query, now }) => readShops(db, query, now)),
+    route(endpoints.listTowns, () => readTowns(db)),
+    route(endpoints.getShop, ({ params, now }) => requireListedShop(db, params.idOrSlug, now)),
+    route(
+      endpoints.listShopCategories,
+      ofListedShop(async ({ params, query }) =>
+        slicePage(await findListedCategories(db, params.shopId), query),
+      ),
+    ),
+    route(
+      endpoints.listShopProducts,
+      ofListedShop(({ params, query, now }) => readShopProducts(db, params.shopId, query, now)),
+    ),
+    route(endpoints.listProductsById, async ({ query, now }) =>
+      wholeList(await findListedProducts(db, query.ids, now)),
+    ),
+    route(endpoints.getProduct, async ({ params, now }) => {
+      const product = await findListedProduct(db, params.productId, now);
+      if (!product) throw notFound('product');
+      return product;
+    }),
+  ];
+}

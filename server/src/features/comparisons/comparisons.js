@@ -1,0 +1,66 @@
+// Reading comparisons. Someone else's is never told apart from one that does not exist.
+import { notFound } from '@lukluk/domain/api/problem';
+import { chosenAmong } from '@lukluk/domain/comparisons/choice';
+import { compareOffers } from '@lukluk/domain/comparisons/compare';
+import { stateAt } from '@lukluk/domain/quotes/states';
+import sql from 'sql-template-tag';
+import { newestFirst, toPageById } from '../../plumbing/db/paging.js';
+import { findRequests } from '../quotes/requests.js';
+
+/** The revisions that stood when the choice was made, where a shop has corrected one since. */
+function findEarlierQuotations(db, requests) {
+  const chosenAt = chosenAmong(requests)?.closedAt;
+  const corrected = requests.filter(({ quotation }) => chosenAt && quotation?.sentAt > chosenAt);
+  if (corrected.length === 0) return [];
+  return db.rows(sql`
+    select distinct on (request_id) * from quotations
+    where request_id = any(${corrected.map((request) => request.id)}) and sent_at <= ${chosenAt}
+    order by request_id, revision desc`);
+}
+
+async function findStored(db, { shopperId, comparisonId }, now) {
+  const stored = await db.row(
+    sql`
+      select c.id, c.name, c.rows, c.version, c.created_at, array(
+        select request_id from comparison_requests where comparison_id = c.id order by request_id
+      ) as request_ids
+      from comparisons c where c.id = ${comparisonId} and c.shopper_id = ${shopperId}`,
+    { prepared: true },
+  );
+  if (!stored) throw notFound('comparison');
+  return { ...stored, requests: await findRequests(db, stored.requestIds, now) };
+}
+
+/** A shopper's comparison with its `requests`, and all that `compareOffers` makes of them. */
+export async function readComparison(db, which, now) {
+  const stored = await findStored(db, which, now);
+  stored.earlierQuotations = await findEarlierQuotations(db, stored.requests);
+  return { ...stored, ...compareOffers(stored, now) };
+}
+
+/** A comparison as stored, with its `requests`. Others who would change it wait their turn. */
+export async function lockComparison(tx, { shopperId, comparisonId }, now) {
+  await tx.rows(sql`
+    select from comparisons where id = ${comparisonId} and shopper_id = ${shopperId} for update`);
+  return findStored(tx, { shopperId, comparisonId }, now);
+}
+
+function summaryAt(request, now) {
+  const state = stateAt(request, now);
+  return { ...request, state, unread: request.unread && state === 'quoted' };
+}
+
+export async function readComparisons(db, shopperId, page, now) {
+  const rows = await db.rows(sql`
+    select c.id, c.name, c.created_at, (
+      select json_agg(json_build_object(
+        'id', r.id::text, 'state', r.state, 'expiresAt', r.expires_at, 'shop', r.shop,
+        'unread', r.read_revision < r.revision) order by r.id)
+      from comparison_requests cr join quote_requests r on r.id = cr.request_id
+      where cr.comparison_id = c.id
+    ) as requests
+    from comparisons c
+    where c.shopper_id = ${shopperId} ${newestFirst('c.id', page)}`);
+  for (const row of rows) row.requests = row.requests.map((request) => summaryAt(request, now));
+  return toPageById(rows, page);
+}

@@ -1,0 +1,98 @@
+import { conflict, notFound } from '@lukluk/domain/api/problem';
+import { arrangeRows } from '@lukluk/domain/comparisons/arrangement';
+import { MAX_OFFERS } from '@lukluk/domain/comparisons/limits';
+import { editRows, rowsAfterSwap } from '@lukluk/domain/comparisons/rowEdits';
+import { nameIn } from '@lukluk/domain/text/languages';
+import pick from 'lodash/pick.js';
+import truncate from 'lodash/truncate.js';
+import sql from 'sql-template-tag';
+import { insertion, jsonb } from '../../plumbing/db/fragments.js';
+import { versionedChanges } from '../../plumbing/db/versions.js';
+import { lockUser } from '../accounts/users.js';
+import { findRequests } from '../quotes/requests.js';
+import { lockComparison } from './comparisons.js';
+
+export const COMPARISONS_PER_SHOPPER = { name: 'comparisons', times: 1000, perSeconds: 3600 };
+
+const DEFAULT_NAME_LENGTH = 60;
+
+const AND_MORE = { en: (count) => `and ${count} more`, fr: (count) => `et ${count} de plus` };
+
+/** "Roofing sheet 3 m and 2 more": the first item, and how many follow it. */
+function defaultName([{ lines }], language) {
+  const first = truncate(nameIn(language, lines[0]), {
+    length: DEFAULT_NAME_LENGTH,
+    omission: '…',
+  });
+  return lines.length > 1 ? `${first} ${AND_MORE[language](lines.length - 1)}` : first;
+}
+
+export async function requireOwnRequests(db, { shopperId, requestIds }, now) {
+  const requests = await findRequests(db, requestIds, now);
+  const own = requests.filter((request) => request.shopperId === shopperId);
+  if (own.length < requestIds.length) throw notFound('request');
+  return own;
+}
+
+async function setRequests(tx, comparisonId, requests) {
+  if (requests.length > MAX_OFFERS) {
+    throw conflict('too_many_offers', `A comparison has at most ${MAX_OFFERS} requests.`, {
+      max: MAX_OFFERS,
+    });
+  }
+  await tx.rows(sql`delete from comparison_requests where comparison_id = ${comparisonId}`);
+  await tx.rows(sql`
+    insert into comparison_requests
+    select ${comparisonId}, unnest(${requests.map(({ id }) => id)}::bigint[])`);
+}
+
+/** Stores a new comparison for a shopper whom the caller has locked, and returns its id. */
+export async function insertComparison(tx, shopper, { name, requests, rows, idempotencyKey }, now) {
+  const columns = {
+    shopperId: shopper.id,
+    name: name || defaultName(requests, shopper.language),
+    rows: jsonb(arrangeRows({ requests, rows })),
+    idempotencyKey,
+    createdAt: now,
+  };
+  const { id } = await tx.row(sql`insert into comparisons ${insertion(columns)} returning id`);
+  await setRequests(tx, id, requests);
+  return id;
+}
+
+/** Changes any of the name, requests and rows of a comparison that the caller has locked. */
+export async function saveComparison(tx, current, changes) {
+  const { requests = current.requests, rows = current.rows, name, version } = changes;
+  const assignments = versionedChanges(pick(current, 'id', 'name', 'requestIds', 'version'), {
+    name,
+    version,
+    rows: jsonb(arrangeRows({ requests, rows })),
+  });
+  await tx.rows(sql`update comparisons set ${assignments} where id = ${current.id}`);
+  if (requests !== current.requests) await setRequests(tx, current.id, requests);
+}
+
+export async function createComparison(tx, { shopperId, name, requestIds }, { now }) {
+  const shopper = await lockUser(tx, shopperId);
+  const requests = await requireOwnRequests(tx, { shopperId, requestIds }, now);
+  return insertComparison(tx, shopper, { name, requests, rows: [] }, now);
+}
+
+export async function updateComparison(tx, { name, version, ...which }, { now }) {
+  const current = await lockComparison(tx, which, now);
+  const requests = which.requestIds && (await requireOwnRequests(tx, which, now));
+  const rows = requests && rowsAfterSwap(current, requests);
+  await saveComparison(tx, current, { name, version, requests, rows });
+}
+
+export async function rearrangeComparison(tx, { edits, ...which }, { now }) {
+  const current = await lockComparison(tx, which, now);
+  await saveComparison(tx, current, { rows: editRows(current, edits) });
+}
+
+/** Its requests stay as they are. */
+export async function deleteComparison(db, { shopperId, comparisonId }) {
+  const deleted = await db.row(sql`
+    delete from comparisons where id = ${comparisonId} and shopper_id = ${shopperId} returning id`);
+  if (!deleted) throw notFound('comparison');
+}

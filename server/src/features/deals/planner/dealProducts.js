@@ -1,0 +1,45 @@
+import { conflict, invalidFields } from '@lukluk/domain/api/problem';
+import { MAX_DEAL_PRODUCTS } from '@lukluk/domain/deals/planner/inputs';
+import sql, { empty } from 'sql-template-tag';
+import { productIsInCategory } from '../../catalog/listing.js';
+
+/** The lock keeps the products from being deleted before they are linked. */
+async function requireOwnProducts(tx, businessId, productIds) {
+  const found = await tx.rows(sql`
+    select id from products where business_id = ${businessId} and id = any(${productIds})
+    for key share`);
+  const own = new Set(found.map(({ id }) => id));
+  const unknownIds = productIds.filter((id) => !own.has(id));
+  if (unknownIds.length === 0) return;
+  throw invalidFields({
+    productIds: { code: 'unknown_products', message: 'are not all of this shop', unknownIds },
+  });
+}
+
+/** Makes these the deal's products, and writes only the links that differ. */
+export async function linkProducts(tx, { businessId, dealId }, { productIds, prices }) {
+  await requireOwnProducts(tx, businessId, productIds);
+  await tx.rows(sql`
+    delete from deal_products
+    where deal_id = ${dealId} and product_id not in (select unnest(${productIds}::bigint[]))`);
+  await tx.rows(sql`
+    insert into deal_products as link (deal_id, product_id, set_price_vt)
+    select ${dealId}, * from unnest(
+      ${productIds}::bigint[], ${productIds.map((id) => prices[id] ?? null)}::integer[]
+    )
+    on conflict (deal_id, product_id) do update set set_price_vt = excluded.set_price_vt
+    where link.set_price_vt is distinct from excluded.set_price_vt`);
+}
+
+export async function readPickableIds(db, businessId, { category }) {
+  const { productIds } = await db.row(sql`
+    select array(
+      select p.id from products p where p.business_id = ${businessId}
+      ${category ? sql`and ${productIsInCategory('p', category)}` : empty}
+      order by p.id limit ${MAX_DEAL_PRODUCTS + 1}
+    ) as product_ids`);
+  if (productIds.length <= MAX_DEAL_PRODUCTS) return { productIds };
+  throw conflict('too_many_for_deal', 'These are more products than one deal can take.', {
+    max: MAX_DEAL_PRODUCTS,
+  });
+}

@@ -1,0 +1,64 @@
+// All that the features hand to the plumbing, which imports none of them.
+import { deleteExpiredCounts } from '../plumbing/http/rateLimits.js';
+import { housekeepingLane } from '../plumbing/jobs/housekeeping.js';
+import { mailLane } from '../plumbing/mail/mailQueue.js';
+import { deleteExpiredCodes } from './accounts/codes.js';
+import { accountRoutes } from './accounts/routes.js';
+import { deleteExpiredSessions, findSessionUser } from './accounts/sessions.js';
+import { requirePermission } from './businesses/access.js';
+import { businessRoutes } from './businesses/routes.js';
+import { inventoryRoutes } from './catalog/inventory/routes.js';
+import { catalogRoutes } from './catalog/routes.js';
+import { comparisonRoutes } from './comparisons/routes.js';
+import { plannerRoutes } from './deals/planner/routes.js';
+import { dealRoutes } from './deals/routes.js';
+import { documentRoutes } from './documents/routes.js';
+import { healthRoutes } from './health/routes.js';
+import { importRoutes } from './imports/routes.js';
+import { matchingRoutes } from './matching/routes.js';
+import { mediaFiles } from './media/files.js';
+import { mediaRoutes } from './media/routes.js';
+import { memberRoutes } from './members/routes.js';
+import { webApp } from './pages/webApp.js';
+import { quoteRoutes } from './quotes/routes.js';
+import { searchRoutes } from './search/routes.js';
+import { sharingRoutes } from './sharing/routes.js';
+import { translationLane } from './translation/batches.js';
+import { translationRoutes } from './translation/routes.js';
+
+export const apiRoutes = (services) =>
+  [
+    healthRoutes,
+    catalogRoutes,
+    searchRoutes,
+    dealRoutes,
+    sharingRoutes,
+    accountRoutes,
+    businessRoutes,
+    memberRoutes,
+    inventoryRoutes,
+    plannerRoutes,
+    mediaRoutes,
+    importRoutes,
+    translationRoutes,
+    quoteRoutes,
+    comparisonRoutes,
+    matchingRoutes,
+    documentRoutes,
+  ].flatMap((routesOf) => routesOf(services));
+
+export const httpHandlers = (services) => ({
+  routes: apiRoutes(services),
+  guards: {
+    findUser: (token, now) => findSessionUser(services.db, token, now),
+    requirePermission: (asked) => requirePermission(services.db, asked),
+  },
+  media: mediaFiles(services),
+  pages: webApp(services),
+});
+
+export const jobLanes = (services) => [
+  mailLane(services),
+  translationLane(services),
+  housekeepingLane(services, [deleteExpiredSessions, deleteExpiredCodes, deleteExpiredCounts]),
+];

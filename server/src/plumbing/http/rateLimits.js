@@ -1,0 +1,43 @@
+import { hash } from 'node:crypto';
+import { tooManyRequests } from '@lukluk/domain/api/problem';
+import memoize from 'lodash/memoize.js';
+import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import sql from 'sql-template-tag';
+import { DatabaseUnavailable } from '../db/database.js';
+
+/**
+ * Counts in PostgreSQL, so that a limit holds across servers. A limit is a constant of the feature
+ * that it guards: `{ name, times, perSeconds }`.
+ */
+export function createRateLimits({ pool }) {
+  const limiterFor = memoize(
+    ({ name, times, perSeconds }) =>
+      new RateLimiterPostgres({
+        storeClient: pool,
+        storeType: 'pool',
+        tableName: 'rate_limits',
+        tableCreated: true,
+        clearExpiredByTimeout: false,
+        keyPrefix: name,
+        points: times,
+        duration: perSeconds,
+      }),
+  );
+  // Hashed, since subjects are addresses and phone numbers.
+  const keyOf = (subject) => hash('sha256', String(subject), 'base64url');
+
+  function explain(refusal) {
+    if (!(refusal instanceof RateLimiterRes)) throw new DatabaseUnavailable(refusal);
+    throw tooManyRequests(Math.ceil(refusal.msBeforeNext / 1000));
+  }
+
+  return {
+    /** Counts one try, or throws a 429. It takes a connection: call it outside transactions. */
+    spend: (limit, subject) => limiterFor(limit).consume(keyOf(subject)).catch(explain),
+    reset: (limit, subject) => limiterFor(limit).delete(keyOf(subject)).catch(explain),
+  };
+}
+
+// The limiter goes by the system's clock, whichever clock the server was given.
+export const deleteExpiredCounts = (db) =>
+  db.rows(sql`delete from rate_limits where expire < ${Date.now()}`);

@@ -1,0 +1,85 @@
+import { promisify } from 'node:util';
+import { SERVER_TIME_HEADER } from '@lukluk/domain/api/endpoint';
+import { invalidFields, notFound, signInRequired } from '@lukluk/domain/api/problem';
+import { PERMISSIONS } from '@lukluk/domain/businesses/roles';
+import { fieldFaults } from '@lukluk/domain/validation/fieldFaults';
+import { isId, isStorable } from '@lukluk/domain/validation/fields';
+import express from 'express';
+
+const MAX_BODY_BYTES = 1024 * 1024;
+
+// Whatever its declared type, a body is read as JSON: ignoring it would drop an edit in silence.
+const readJson = promisify(express.json({ limit: MAX_BODY_BYTES, type: () => true }));
+
+/**
+ * Pairs an endpoint with its handler. The handler gets one checked call,
+ * `{ params, query, body, now, token, user, membership, request, response }`, and returns the reply.
+ * To send anything but JSON, it writes to `response` itself.
+ *
+ * A permission is checked in the shop `params.businessId`, unless `businessOf(call)` finds another.
+ */
+export const route = (
+  endpoint,
+  handle,
+  { businessOf = ({ params }) => params.businessId } = {},
+) => ({
+  endpoint,
+  handle,
+  businessOf,
+});
+
+export function parseInput(schema, input) {
+  const { data, error } = schema.safeParse(input);
+  if (error) throw invalidFields(fieldFaults(error));
+  return data;
+}
+
+function checkParams(params) {
+  for (const [name, value] of Object.entries(params)) {
+    if (!(name.endsWith('Id') ? isId(value) : isStorable(value))) throw notFound();
+  }
+  return params;
+}
+
+async function authenticate(guards, { request, now }) {
+  const token = /^Bearer (\S+)$/i.exec(request.get('authorization') ?? '')?.[1];
+  const user = token && (await guards.findUser(token, now));
+  if (!user) throw signInRequired();
+  return { token, user };
+}
+
+/** The Express handler of a route: who is calling, what they sent, whether they may, the reply. */
+export const serve =
+  ({ endpoint, handle, businessOf }, guards, { clock }) =>
+  async (request, response) => {
+    const call = { request, response, now: clock.now() };
+    const isPublic = endpoint.access === 'public';
+    response.setHeader(SERVER_TIME_HEADER, call.now.toISOString());
+    // Public replies are revalidated by ETag, which saves data and never serves a stale price.
+    response.setHeader('cache-control', isPublic ? 'no-cache' : 'no-store');
+
+    if (!isPublic) Object.assign(call, await authenticate(guards, call));
+    call.params = checkParams(request.params);
+
+    const authorize = async () => {
+      if (!(endpoint.access in PERMISSIONS)) return;
+      const businessId = await businessOf(call);
+      const asked = { userId: call.user.id, businessId, permission: endpoint.access };
+      call.membership = await guards.requirePermission(asked);
+    };
+    const readInput = async () => {
+      if (endpoint.query) call.query = parseInput(endpoint.query, request.query);
+      if (!endpoint.body) return;
+      await readJson(request, response);
+      call.body = parseInput(endpoint.body, request.body ?? {});
+    };
+    // A stranger is refused before their input is judged, unless only the input names the shop.
+    const pathNamesShop = endpoint.path.includes(':');
+    for (const step of pathNamesShop ? [authorize, readInput] : [readInput, authorize])
+      await step();
+
+    const result = await handle(call);
+    // Parsing drops every field that the endpoint does not declare, so none leaks by accident.
+    if (endpoint.reply) response.status(endpoint.status).json(endpoint.reply.parse(result));
+    else if (!response.headersSent) response.status(204).end();
+  };
