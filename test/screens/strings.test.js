@@ -1,6 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 
-const FOLDER = 'app/src/i18n';
+const FOLDER = 'domain/src/strings';
 
 const placeholdersIn = (text) => [...new Set(text.match(/{{.+?}}|<\w+>/g))].sort();
 

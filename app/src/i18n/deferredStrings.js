@@ -1,12 +1,35 @@
 // The namespaces that only deferred screens use travel in their script, not in the first one.
-import { i18n } from '.';
-import * as en from './en/deferred';
-import * as fr from './fr/deferred';
+import accountsEn from '@lukluk/domain/strings/en/accounts.json';
+import accountsFr from '@lukluk/domain/strings/fr/accounts.json';
+import appearanceEn from '@lukluk/domain/strings/en/appearance.json';
+import appearanceFr from '@lukluk/domain/strings/fr/appearance.json';
+import businessesEn from '@lukluk/domain/strings/en/businesses.json';
+import businessesFr from '@lukluk/domain/strings/fr/businesses.json';
+import comparisonsEn from '@lukluk/domain/strings/en/comparisons.json';
+import comparisonsFr from '@lukluk/domain/strings/fr/comparisons.json';
+import documentsEn from '@lukluk/domain/strings/en/documents.json';
+import documentsFr from '@lukluk/domain/strings/fr/documents.json';
+import importsEn from '@lukluk/domain/strings/en/imports.json';
+import importsFr from '@lukluk/domain/strings/fr/imports.json';
+import inventoryEn from '@lukluk/domain/strings/en/inventory.json';
+import inventoryFr from '@lukluk/domain/strings/fr/inventory.json';
+import plannerEn from '@lukluk/domain/strings/en/planner.json';
+import plannerFr from '@lukluk/domain/strings/fr/planner.json';
+import quotesEn from '@lukluk/domain/strings/en/quotes.json';
+import quotesFr from '@lukluk/domain/strings/fr/quotes.json';
+import translationEn from '@lukluk/domain/strings/en/translation.json';
+import translationFr from '@lukluk/domain/strings/fr/translation.json';
+import { addStrings } from '.';
 
 export function addDeferredStrings() {
-  for (const [language, namespaces] of Object.entries({ en, fr })) {
-    for (const [name, strings] of Object.entries(namespaces)) {
-      i18n.addResourceBundle(language, name, strings);
-    }
-  }
+  addStrings('accounts', accountsEn, accountsFr);
+  addStrings('appearance', appearanceEn, appearanceFr);
+  addStrings('businesses', businessesEn, businessesFr);
+  addStrings('comparisons', comparisonsEn, comparisonsFr);
+  addStrings('documents', documentsEn, documentsFr);
+  addStrings('imports', importsEn, importsFr);
+  addStrings('inventory', inventoryEn, inventoryFr);
+  addStrings('planner', plannerEn, plannerFr);
+  addStrings('quotes', quotesEn, quotesFr);
+  addStrings('translation', translationEn, translationFr);
 }
