@@ -2,7 +2,7 @@ import { MAX_PAGE_SIZE } from '@lukluk/domain/api/paging';
 import * as endpoints from '@lukluk/domain/catalog/endpoints';
 import { listCategoryNames, searchProducts } from '@lukluk/domain/search/endpoints';
 import { useQueryClient } from '@tanstack/react-query';
-import { useCatalogLanguage } from '../stores/preferences';
+import { useLanguage } from '../stores/preferences';
 import { findListed, itemsOf, useApiQuery, usePagedQuery, useResultsMeanwhile } from './queries';
 import { isPublicQuery } from './queryClient';
 
@@ -48,7 +48,7 @@ export const useShopCategories = (shopId) =>
 
 /** A shop's catalog or, with `filters.q`, a search of it. */
 export function useShopProducts(shopId, filters) {
-  const query = { ...filters, language: useCatalogLanguage() };
+  const query = { ...filters, language: useLanguage() };
   return usePagedQuery(filters.q ? searchProducts : endpoints.listShopProducts, {
     queryKey: catalogKeys.shopProducts(shopId, query),
     params: { shopId },

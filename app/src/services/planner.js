@@ -2,7 +2,7 @@ import * as endpoints from '@lukluk/domain/deals/planner/endpoints';
 import { datesNextWeek } from '@lukluk/domain/deals/planner/schedule';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useApi } from '../api/ApiContext';
-import { useCatalogLanguage } from '../stores/preferences';
+import { useLanguage } from '../stores/preferences';
 import { serverNow } from '../stores/serverClock';
 import { businessKey, refreshBusiness } from './businesses';
 import { useApiQuery, usePagedQuery } from './queries';
@@ -90,5 +90,5 @@ export const usePreviewProducts = (businessId, at, filters) =>
   usePreview(endpoints.previewProducts, businessId, {
     ...filters,
     at,
-    language: useCatalogLanguage(),
+    language: useLanguage(),
   });

@@ -9,21 +9,19 @@ const deviceLanguage = () =>
 
 export const COLOR_SCHEMES = ['system', 'light', 'dark'];
 
-export const usePreferences = persistedStore({ name: 'preferences', version: 1 }, () => ({
+// Version 1 also kept what a shop's EN/FR switch had chosen. Where set, that is the later choice.
+const migrate = ({ catalogLanguage, ...preferences }) => ({
+  ...preferences,
+  language: catalogLanguage ?? preferences.language,
+});
+
+export const usePreferences = persistedStore({ name: 'preferences', version: 2, migrate }, () => ({
   language: deviceLanguage(),
-  catalogLanguage: null,
   colorScheme: 'system',
 }));
 
 export const useLanguage = () => usePreferences(({ language }) => language);
 
-/** The language of product names. It follows the app's until a shop's EN/FR switch is used. */
-export const useCatalogLanguage = () =>
-  usePreferences(({ catalogLanguage, language }) => catalogLanguage ?? language);
-
-export const setLanguage = (language) =>
-  usePreferences.setState({ language, catalogLanguage: null });
-
-export const setCatalogLanguage = (catalogLanguage) => usePreferences.setState({ catalogLanguage });
+export const setLanguage = (language) => usePreferences.setState({ language });
 
 export const setColorScheme = (colorScheme) => usePreferences.setState({ colorScheme });

@@ -2,7 +2,7 @@ import { shopPath } from '@lukluk/domain/sharing/links';
 import { LANGUAGES } from '@lukluk/domain/text/languages';
 import { useTranslation } from 'react-i18next';
 import { callPhone } from '../../platform/otherApps';
-import { setCatalogLanguage, useCatalogLanguage } from '../../stores/preferences';
+import { setLanguage, useLanguage } from '../../stores/preferences';
 import { IconButton, Row, Segmented, useShareLink } from '../kit';
 
 export function LanguageSwitch(props) {
@@ -11,8 +11,8 @@ export function LanguageSwitch(props) {
     <Segmented
       label={t('language.label')}
       options={LANGUAGES.map((value) => ({ value, label: value.toUpperCase() }))}
-      value={useCatalogLanguage()}
-      onChange={setCatalogLanguage}
+      value={useLanguage()}
+      onChange={setLanguage}
       {...props}
     />
   );

@@ -6,13 +6,13 @@ import { useContext, useMemo } from 'react';
 import { AsOfContext } from '../../context/AsOfContext';
 import { useServerNow } from '../../services/clock';
 import { useDeviceMinute } from '../../services/deviceClock';
-import { useCatalogLanguage, useLanguage } from '../../stores/preferences';
+import { useLanguage } from '../../stores/preferences';
 
 export const useCatalogWords = () => CATALOG_WORDS[useLanguage()];
 
-/** Returns a function that names a product or category in the language chosen for catalogs. */
+/** Returns a function that names a product or category in the reader's language. */
 export function useNameOf() {
-  const language = useCatalogLanguage();
+  const language = useLanguage();
   return (named) => nameIn(language, named);
 }
 

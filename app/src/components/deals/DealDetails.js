@@ -1,6 +1,6 @@
 import { descriptionIn, kindText } from '@lukluk/domain/deals/wording';
 import { makeStyles } from '../../context/ThemeContext';
-import { useCatalogLanguage, useLanguage } from '../../stores/preferences';
+import { useLanguage } from '../../stores/preferences';
 import { Card, Icon, Row, Stack, Text, useLayout } from '../kit';
 import { DealArt } from './DealArt';
 import { DealSurface } from './DealSurface';
@@ -14,7 +14,7 @@ export function DealDetails({ deal, children }) {
   const language = useLanguage();
   const titleOf = useTitleOf();
   const periodOf = usePeriodOf(deal.shop.timezone);
-  const description = descriptionIn(useCatalogLanguage(), deal);
+  const description = descriptionIn(language, deal);
   return (
     <Card flush>
       <DealSurface style={[styles.banner, isWide && styles.wide]}>

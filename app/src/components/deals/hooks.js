@@ -1,13 +1,13 @@
 import { periodText, titleIn } from '@lukluk/domain/deals/wording';
 import { DEFAULT_TIMEZONE, isAwayFrom } from '@lukluk/domain/time/shopTime';
 import { useTranslation } from 'react-i18next';
-import { useCatalogLanguage, useLanguage } from '../../stores/preferences';
+import { useLanguage } from '../../stores/preferences';
 import { serverNow } from '../../stores/serverClock';
 import { useShareLink } from '../kit';
 
-/** Returns a function that gives a deal's title in the language chosen for catalogs. */
+/** Returns a function that gives a deal's title in the reader's language. */
 export function useTitleOf() {
-  const language = useCatalogLanguage();
+  const language = useLanguage();
   return (deal) => titleIn(language, deal);
 }
 

@@ -2,7 +2,7 @@ import { inTreeOrder } from '@lukluk/domain/catalog/categoryTree';
 import { nameIn } from '@lukluk/domain/text/languages';
 import { useMemo } from 'react';
 import { useOwnCategories } from '../../services/inventory';
-import { useCatalogLanguage } from '../../stores/preferences';
+import { useLanguage } from '../../stores/preferences';
 
 /** All of a shop's categories in tree order; none until they have loaded. */
 export function useOwnTree(businessId) {
@@ -12,7 +12,7 @@ export function useOwnTree(businessId) {
 
 /** Categories in tree order as a select's options, after one for none of them, whose value is null. */
 export function useCategoryOptions(tree, noneLabel) {
-  const language = useCatalogLanguage();
+  const language = useLanguage();
   return useMemo(
     () => [
       { value: null, label: noneLabel },

@@ -22,7 +22,7 @@ import {
 } from '../../../components/kit';
 import { useOwnProducts } from '../../../services/inventory';
 import { usePickableIds } from '../../../services/planner';
-import { useCatalogLanguage } from '../../../stores/preferences';
+import { useLanguage } from '../../../stores/preferences';
 import { DealProduct, SetPriceField } from './DealProduct';
 import { offeredProduct } from './offeredProducts';
 import { useChosenProducts } from './useChosenProducts';
@@ -81,7 +81,7 @@ export function ProductPicker({ business, input, onClose }) {
   const { height } = useLayout();
   const [q, setQ] = useState('');
   const [category, setCategory] = useState(undefined);
-  const query = useOwnProducts(business.id, { q, category, language: useCatalogLanguage() });
+  const query = useOwnProducts(business.id, { q, category, language: useLanguage() });
   const noMatch = <EmptyState icon="search" title={t('products.noMatch')} />;
 
   return (

@@ -15,7 +15,7 @@ import {
 } from '../../../components/kit';
 import { useBusiness } from '../../../services/businesses';
 import { useOwnProducts } from '../../../services/inventory';
-import { useCatalogLanguage } from '../../../stores/preferences';
+import { useLanguage } from '../../../stores/preferences';
 import { OwnProductRow } from './OwnProductRow';
 import { NoneMatch, ProductFilters } from './ProductFilters';
 
@@ -33,7 +33,7 @@ export function ProductsScreen({ route }) {
   const { t } = useTranslation('inventory');
   const { data: business } = useBusiness(businessId);
   const [filters, onFilter] = useAddressFilters(readFilters);
-  const products = useOwnProducts(businessId, { ...filters, language: useCatalogLanguage() });
+  const products = useOwnProducts(businessId, { ...filters, language: useLanguage() });
   const AddButton = useLayout().isWide ? Button : IconButton;
 
   const mayImport = can(business.role, 'importProducts');

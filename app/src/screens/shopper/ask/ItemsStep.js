@@ -20,7 +20,7 @@ import {
 import { DeliveryAddress } from '../../../components/quotes/DeliveryAddress';
 import { useSender } from '../../../components/quotes/useSender';
 import { useAndroidBack } from '../../../platform/useAndroidBack';
-import { useCatalogLanguage } from '../../../stores/preferences';
+import { useLanguage } from '../../../stores/preferences';
 import { PlanCard } from './PlanCard';
 
 function useOpenOutcome({ joins }) {
@@ -36,7 +36,7 @@ function useOpenOutcome({ joins }) {
 
 export function ItemsStep({ list, plans, details, sending, onEdit, onDetails, onBack }) {
   const { t } = useTranslation('comparisons');
-  const language = useCatalogLanguage();
+  const language = useLanguage();
   const scrollRef = useRef(null);
   const openOutcome = useOpenOutcome(list);
   const { whenReady, contactSheet } = useSender();

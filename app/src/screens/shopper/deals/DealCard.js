@@ -3,12 +3,12 @@ import { descriptionIn } from '@lukluk/domain/deals/wording';
 import { ShopLogo } from '../../../components/catalog/ShopLogo';
 import { DealBanner, linkToDeal } from '../../../components/deals/DealBanner';
 import { Card, Icon, makeStyles, Row, Stack, Text } from '../../../components/kit';
-import { useCatalogLanguage } from '../../../stores/preferences';
+import { useLanguage } from '../../../stores/preferences';
 
 export function DealCard({ deal, width }) {
   const styles = useStyles();
   const { shop } = deal;
-  const about = dotted(shop.town, descriptionIn(useCatalogLanguage(), deal));
+  const about = dotted(shop.town, descriptionIn(useLanguage(), deal));
   return (
     <Card flush to={linkToDeal(deal)} style={{ width }}>
       <DealBanner deal={deal} style={styles.banner} />

@@ -5,7 +5,7 @@ import { useCatalogWords, useNameOf, usePrice } from '../../../components/catalo
 import { Price } from '../../../components/catalog/Price';
 import { StockBadge } from '../../../components/catalog/StockBadge';
 import { Icon, makeStyles, Row, Stack, Text, Touchable } from '../../../components/kit';
-import { useCatalogLanguage } from '../../../stores/preferences';
+import { useLanguage } from '../../../stores/preferences';
 import { TOUCH_SIZE } from '../../../theme/tokens';
 
 function DealLink({ price: { deal, payableVt, regularPayableVt } }) {
@@ -51,7 +51,7 @@ export function ProductSummary({ product }) {
 }
 
 export function Description({ product }) {
-  const description = inLanguage(useCatalogLanguage(), product.descEn, product.descFr);
+  const description = inLanguage(useLanguage(), product.descEn, product.descFr);
   return description ? <Text selectable>{description}</Text> : null;
 }
 
