@@ -31,14 +31,21 @@ export async function createScratchEnvironment() {
 
 /**
  * The real server on a throw-away database, with outboxes for mail and SMS and a clock that tests
- * move. `env` adds settings; anything else replaces a service.
+ * move. `env` adds settings. With a `release` from test/releases, the server upgrades what that
+ * release stored, and goes on from the time of its recording. Anything else replaces a service.
  */
-export async function startTestServer({ env, ...replacements } = {}) {
+export async function startTestServer({ env, release, ...replacements } = {}) {
   const scratch = await createScratchEnvironment();
+  const settings = readSettings({ ...scratch.env, ...env });
+  const clock = createTestClock();
+  if (release) {
+    await release.restore(settings);
+    clock.runFrom(release.recordedAt);
+  }
   const { services, port, stop } = await startServer({
-    settings: readSettings({ ...scratch.env, ...env }),
+    settings,
     logger: createLogger('error'),
-    clock: createTestClock(),
+    clock,
     mailer: createOutbox(),
     sms: createOutbox(),
     translator: wordListTranslator,
