@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import fc from 'fast-check';
 import { emptyGroup, withCatalog, withoutSent, withProduct } from '../src/cart/groups.js';
+import { goodsLeftBy, withGuestCart } from '../src/cart/handover.js';
 import { flagOf, reviewGroup } from '../src/cart/review.js';
 import { newRequest } from '../src/quotes/inputs.js';
 import { buildRequest } from '../src/quotes/requests.js';
@@ -128,5 +129,41 @@ describe('a cart group', () => {
       assert.equal(stored.requestedTotalVt, totals.totalVt);
     });
     fc.assert(agrees, { seed: 678 });
+  });
+});
+
+describe('a cart on signing in', () => {
+  const DETAILS = { ...DELIVERED, note: 'Blue gate', attempt: { key: 'first try' } };
+  const EMPTY = { groups: [] };
+
+  /** `quantities` is by product id. */
+  const added = (group, quantities) =>
+    Object.entries(quantities).reduce(
+      (sofar, [id, qty]) => withProduct(sofar, product(id), qty, NOW),
+      group,
+    );
+  const cartOf = (quantities, details) => ({
+    groups: [added({ ...emptyGroup(banyan), ...details }, quantities)],
+  });
+  const meres = cartOf({ 1: 2, 2: 5 }, DETAILS);
+  const left = goodsLeftBy(meres, 'mere');
+
+  it('takes the guest’s quantities and details, and keeps its own attempt', () => {
+    assert.deepEqual(
+      withGuestCart(meres, cartOf({ 2: 3, 3: 1 }, { note: 'By Friday' }), 'mere'),
+      cartOf({ 1: 2, 2: 3, 3: 1 }, { ...DETAILS, note: 'By Friday' }),
+    );
+  });
+
+  it('is whole again for the user whose session ended, and empty for anyone else', () => {
+    assert.doesNotMatch(JSON.stringify(left), /Freswota|Blue gate|first try/);
+    assert.deepEqual(withGuestCart(meres, left, 'mere'), meres);
+    assert.deepEqual(withGuestCart(EMPTY, left, 'noel'), EMPTY);
+  });
+
+  it('keeps what was changed in between', () => {
+    const changed = { ...left, groups: cartOf({ 2: 5, 3: 1 }).groups };
+    assert.deepEqual(withGuestCart(meres, changed, 'mere'), cartOf({ 2: 5, 3: 1 }, DETAILS));
+    assert.deepEqual(withGuestCart(EMPTY, changed, 'noel'), cartOf({ 3: 1 }));
   });
 });

@@ -25,8 +25,12 @@ export const test = base.extend({
   /** `pageFor(client)` opens a browser of its own, signed in as that client's user. */
   async pageFor({ browser, server }, provide) {
     const pages = [];
-    await provide(async ({ token }, contextOptions) => {
-      const localStorage = [{ name: 'lukluk.token', value: token }];
+    await provide(async ({ token, user }, contextOptions) => {
+      const session = { version: 1, state: { userId: user?.id ?? null } };
+      const localStorage = [
+        { name: 'lukluk.token', value: token },
+        { name: 'lukluk.session', value: JSON.stringify(session) },
+      ];
       const storageState = { cookies: [], origins: [{ origin: server.url, localStorage }] };
       const context = await browser.newContext({ storageState, ...contextOptions });
       const page = await context.newPage();

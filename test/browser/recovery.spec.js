@@ -12,7 +12,7 @@ const expectStored = (page, key, text) =>
 
 async function draftName(page, name) {
   await shopName(page).fill(name);
-  await expectStored(page, 'lukluk.drafts', name);
+  await expectStored(page, 'lukluk.drafts.v2', name);
 }
 
 test('an expired session leads to sign-in, and keeps the cart and the draft', async ({

@@ -70,6 +70,9 @@ export function createHttpApi({ serverUrl, getToken, onTokenRefused, onServerTim
       timeout: isUpload || isDownload ? FILE_TIMEOUT_MS : TIMEOUT_MS,
       onUploadProgress: onProgress && (({ progress = 0 }) => onProgress(progress)),
     });
+    // A private reply must not reach the next user. For its caller it is a reply that was lost.
+    if (token && token !== getToken()) throw unreachable();
+
     const { status, data } = response;
     if (status < 400) return response;
 

@@ -4,6 +4,7 @@ import { seedFirstScreen } from '../services/firstScreen';
 import { watchForeground } from '../services/foreground';
 import { createQueryClient, forgetPrivateQueries } from '../services/queryClient';
 import { persistOptions } from '../services/storedQueries';
+import { useTokenOwnerLookup } from '../services/tokenOwner';
 import { useSession } from '../stores/session';
 
 function createSeededClient() {
@@ -15,6 +16,7 @@ function createSeededClient() {
 export function QueryProvider({ children }) {
   const [client] = useState(createSeededClient);
 
+  useTokenOwnerLookup(client);
   useEffect(() => watchForeground(), []);
 
   useEffect(

@@ -5,6 +5,7 @@ import { useApi } from '../api/ApiContext';
 import { isRefusal } from '../api/failures';
 import { newIdempotencyKey } from '../api/idempotencyKey';
 import { changeCartGroup, findCartGroup, removeSentFromCart, setCartDetails } from '../stores/cart';
+import { currentOwner } from '../stores/session';
 import { useSendRequest } from './quotes';
 
 const CART = ['catalog', 'cart'];
@@ -48,6 +49,7 @@ export function useRefreshCart() {
 export function useSendCartGroup() {
   const { mutateAsync: send } = useSendRequest();
   return async ({ shop, attempt: unconfirmed }, request) => {
+    const owner = currentOwner();
     const attempt = unconfirmed ?? { key: newIdempotencyKey(), request };
     await setCartDetails(shop, { attempt });
     try {
@@ -56,7 +58,7 @@ export function useSendCartGroup() {
       return sent;
     } catch (error) {
       const isInDoubt = !isRefusal(error) || (unconfirmed && TURNED_AWAY.includes(error.status));
-      if (!isInDoubt) await setCartDetails(shop, { attempt: null });
+      if (!isInDoubt) await setCartDetails(shop, { attempt: null }, owner);
       throw error;
     }
   };

@@ -1,18 +1,28 @@
 import {
   emptyGroup,
   findLine,
-  NO_PRIVATE_DETAILS,
   withLine,
   withoutLine,
   withoutSent,
   withProduct,
 } from '@lukluk/domain/cart/groups';
+import { goodsLeftBy, withGuestCart } from '@lukluk/domain/cart/handover';
 import { sumOf } from '@lukluk/domain/money/amounts';
-import { persistedStore } from './persistedStore';
+import { privateStore } from './privateStore';
 import { serverNow } from './serverClock';
-import { useSession } from './session';
+import { currentOwner, GUEST } from './session';
 
-const useCart = persistedStore({ name: 'cart', version: 1 }, () => ({ groups: [] }));
+const useCart = privateStore(
+  {
+    name: 'cart',
+    version: 2,
+    // A cart that had no owner is taken over by whoever is signed in.
+    migrations: { 2: (cart) => ({ byOwner: { [GUEST]: cart } }) },
+    takeOver: withGuestCart,
+    leaveOnExpiry: goodsLeftBy,
+  },
+  { groups: [] },
+);
 
 const groupOf = ({ groups }, shopId) => groups.find(({ shop }) => shop.id === shopId);
 
@@ -30,16 +40,16 @@ export const useCartQuantity = (productId) =>
 
 /**
  * Changes a shop's group, which exists for as long as it has a line. The promise resolves once the
- * cart is stored.
+ * cart is stored. Work that outlasts a tap names the `owner` who began it.
  */
-export function changeCartGroup(shop, change) {
+export function changeCartGroup(shop, change, owner) {
   return useCart.setState((cart) => {
     const before = groupOf(cart, shop.id);
     const groups = before
       ? cart.groups.map((group) => (group === before ? change(group) : group))
       : [...cart.groups, change(emptyGroup(shop))];
     return { groups: groups.filter(({ lines }) => lines.length > 0) };
-  });
+  }, owner);
 }
 
 export const addToCart = (product, qty = 1) =>
@@ -50,23 +60,17 @@ export const setCartLine = (line) =>
 
 /** Returns a function that undoes it, with the group's details if this was its last line. */
 export function removeCartLine(line) {
+  const owner = currentOwner();
   const before = findCartGroup(line.product.shop.id);
+  const putBack = (group) =>
+    withLine(group.lines.length > 0 ? group : { ...before, lines: [] }, line);
   changeCartGroup(before.shop, (group) => withoutLine(group, line.productId));
-  return () =>
-    changeCartGroup(before.shop, (group) =>
-      withLine(group.lines.length > 0 ? group : { ...before, lines: [] }, line),
-    );
+  return () => changeCartGroup(before.shop, putBack, owner);
 }
 
 /** Sets any of `deliveryMethod`, `deliveryAddress`, `note` and `attempt`. */
-export const setCartDetails = (shop, details) =>
-  changeCartGroup(shop, (group) => ({ ...group, ...details }));
+export const setCartDetails = (shop, details, owner) =>
+  changeCartGroup(shop, (group) => ({ ...group, ...details }), owner);
 
 export const removeSentFromCart = ({ shop, lines }) =>
   changeCartGroup(shop, (group) => withoutSent(group, lines));
-
-// Signing out leaves the goods for the phone's next user, but not the address or the note.
-useSession.subscribe((session, before) => {
-  if (!before.token || session.token || session.hasExpired) return;
-  for (const { shop } of useCart.getState().groups) setCartDetails(shop, NO_PRIVATE_DETAILS);
-});

@@ -1,23 +1,32 @@
-import { persistedStore } from './persistedStore';
+import { privateStore } from './privateStore';
 
 const MAX_DRAFTS = 30;
 
-/** Unsaved form edits, newest first, as `{ authorId, key, values, version }`. */
-const store = persistedStore({ name: 'drafts', version: 1 }, () => ({ drafts: [] }));
-
-export const findDraft = (authorId, key) =>
-  store.getState().drafts.find((draft) => draft.authorId === authorId && draft.key === key);
-
-function otherDrafts(authorId, key) {
-  const found = findDraft(authorId, key);
-  return store.getState().drafts.filter((draft) => draft !== found);
+function splitByAuthor({ drafts }) {
+  const byOwner = {};
+  for (const { authorId, ...draft } of drafts) {
+    (byOwner[authorId] ??= { drafts: [] }).drafts.push(draft);
+  }
+  return { byOwner };
 }
 
-export const keepDraft = (draft) =>
-  store.setState({
-    drafts: [draft, ...otherDrafts(draft.authorId, draft.key)].slice(0, MAX_DRAFTS),
-  });
+/** Unsaved form edits, newest first, as `{ key, values, version }`. */
+const store = privateStore(
+  { name: 'drafts', version: 2, migrations: { 2: splitByAuthor } },
+  { drafts: [] },
+);
 
-export const dropDraft = (authorId, key) => store.setState({ drafts: otherDrafts(authorId, key) });
+export const findDraft = (authorId, key) =>
+  store.getState(authorId).drafts.find((draft) => draft.key === key);
 
-export const dropAllDrafts = () => store.setState({ drafts: [] });
+const otherDrafts = (authorId, key) =>
+  store.getState(authorId).drafts.filter((draft) => draft.key !== key);
+
+export const keepDraft = ({ authorId, ...draft }) =>
+  store.setState(
+    { drafts: [draft, ...otherDrafts(authorId, draft.key)].slice(0, MAX_DRAFTS) },
+    authorId,
+  );
+
+export const dropDraft = (authorId, key) =>
+  store.setState({ drafts: otherDrafts(authorId, key) }, authorId);

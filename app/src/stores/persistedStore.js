@@ -1,29 +1,30 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { persist } from 'zustand/middleware';
+import { deviceRow, rowKey } from './deviceRow';
 
 const stores = [];
 
-const deviceStorage = createJSONStorage(() => ({
-  getItem: (key) => AsyncStorage.getItem(key),
-  removeItem: (key) => AsyncStorage.removeItem(key),
-  // With a full or blocked disk the state still lives in memory, and the next change tries again.
-  setItem: (key, value) => AsyncStorage.setItem(key, value).catch(() => {}),
-}));
-
 /**
- * A zustand store that is kept on the device, in a row of its own. Raise `version` when its shape
- * changes: an older row then goes through `migrate(state, version)`, or is dropped without one.
+ * A zustand store that is kept on the device, for whoever holds it. What belongs to one person is a
+ * `privateStore`.
+ *
+ * @param {object} options any others go to zustand's `persist`
+ * @param {string} options.name
+ * @param {number} options.version of the state's shape
+ * @param {object} [options.migrations] for each version from 2, a function that makes its state
+ *   from that of the version before
  */
-export function persistedStore({ name, version, ...options }, initializer) {
+export function persistedStore({ name, version, migrations = {}, ...options }, initializer) {
+  for (let step = 2; step <= version; step++) {
+    if (!migrations[step]) throw new Error(`The store ${name} needs migrations[${step}].`);
+  }
   const store = create(
     persist(initializer, {
-      name: `lukluk.${name}`,
-      version,
-      storage: deviceStorage,
-      skipHydration: true,
-      migrate: () => ({}),
       ...options,
+      name: rowKey(name, version),
+      version,
+      storage: deviceRow({ name, version, migrations }),
+      skipHydration: true,
     }),
   );
   stores.push(store);

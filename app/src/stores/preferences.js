@@ -10,15 +10,18 @@ const deviceLanguage = () =>
 export const COLOR_SCHEMES = ['system', 'light', 'dark'];
 
 // Version 1 also kept what a shop's EN/FR switch had chosen. Where set, that is the later choice.
-const migrate = ({ catalogLanguage, ...preferences }) => ({
+const withOneLanguage = ({ catalogLanguage, ...preferences }) => ({
   ...preferences,
   language: catalogLanguage ?? preferences.language,
 });
 
-export const usePreferences = persistedStore({ name: 'preferences', version: 2, migrate }, () => ({
-  language: deviceLanguage(),
-  colorScheme: 'system',
-}));
+export const usePreferences = persistedStore(
+  { name: 'preferences', version: 2, migrations: { 2: withOneLanguage } },
+  () => ({
+    language: deviceLanguage(),
+    colorScheme: 'system',
+  }),
+);
 
 export const useLanguage = () => usePreferences(({ language }) => language);
 

@@ -1,39 +1,61 @@
+import { create } from 'zustand';
 import { readToken, writeToken } from '../platform/tokenStorage';
-import { dropAllDrafts } from './drafts';
 import { persistedStore } from './persistedStore';
 
-const GUEST = { token: null, userId: null, hasExpired: false };
+const SIGNED_OUT = { token: null, userId: null, hasExpired: false };
 
-// The token has a safer home than the other stored state.
-export const useSession = persistedStore(
-  { name: 'session', version: 1, partialize: ({ userId }) => ({ userId }) },
-  () => GUEST,
-);
+// The token has a safer home than this row.
+const stored = persistedStore({ name: 'session', version: 1 }, () => ({
+  userId: null,
+  deletedUserIds: [],
+}));
+
+export const useSession = create(() => SIGNED_OUT);
 
 export const useSignedIn = () => useSession(({ token }) => token !== null);
 
 export const currentToken = () => useSession.getState().token;
 
+/** The owner of private state while nobody is signed in. Any other owner is a user's id. */
+export const GUEST = 'guest';
+
+const ownerOf = ({ userId }) => userId ?? GUEST;
+
+export const useOwner = () => useSession(ownerOf);
+
+export const currentOwner = () => ownerOf(useSession.getState());
+
+export const isDeletedUser = (userId) => stored.getState().deletedUserIds.includes(userId);
+
 export async function restoreSession() {
   const token = await readToken().catch(() => null);
-  useSession.setState(token ? { token } : GUEST);
+  const { userId } = stored.getState();
+  useSession.setState({ ...SIGNED_OUT, ...(token && { token, userId }) });
 }
 
-async function changeSession(session) {
-  useSession.setState({ ...GUEST, ...session });
+async function changeSession(changes) {
+  const session = { ...SIGNED_OUT, ...changes };
+  useSession.setState(session);
+  // Other tabs follow the token, so its user is stored first.
+  await stored.setState({ userId: session.userId });
   // Where the token cannot be stored, the session lasts until the app is closed.
   await writeToken(session.token).catch(() => {});
 }
 
 export const signIn = ({ token, user }) => changeSession({ token, userId: user.id });
 
-/** Forgets the user and their drafts. The query cache follows the session by itself. */
-export async function signOut() {
-  await changeSession(GUEST);
-  await dropAllDrafts();
+/** Private stores and the query cache follow the session by themselves. */
+export const signOut = () => changeSession(SIGNED_OUT);
+
+/** Signs out, and erases what the device holds of this user. */
+export function forgetDeletedUser() {
+  stored.setState(({ userId, deletedUserIds }) => ({
+    deletedUserIds: [...deletedUserIds, userId],
+  }));
+  return signOut();
 }
 
-/** The server no longer knows this token. The cart and the drafts wait for the next sign-in. */
+/** The server no longer knows this token. */
 export async function expireSession(refusedToken) {
   if (refusedToken === currentToken()) await changeSession({ hasExpired: true });
 }

@@ -1,18 +1,30 @@
-import { persistedStore } from './persistedStore';
+import { privateStore } from './privateStore';
+import { GUEST } from './session';
 
 const MOST_REMEMBERED = 50;
 
-const useStore = persistedStore({ name: 'viewHistory', version: 1 }, () => ({ views: [] }));
+function withNewer({ views }, newer) {
+  const isSeenAgain = (view) => newer.views.some(({ productId }) => productId === view.productId);
+  const others = views.filter((view) => !isSeenAgain(view));
+  return { views: [...newer.views, ...others].slice(0, MOST_REMEMBERED) };
+}
+
+const useStore = privateStore(
+  {
+    name: 'viewHistory',
+    version: 2,
+    migrations: { 2: (history) => ({ byOwner: { [GUEST]: history } }) },
+    takeOver: withNewer,
+  },
+  { views: [] },
+);
 
 /** `{ productId, viewedAt }`, newest first. */
 export const useViewHistory = () => useStore(({ views }) => views);
 
 export function recordView(productId) {
-  useStore.setState(({ views }) => {
-    const others = views.filter((view) => view.productId !== productId);
-    const latest = { productId, viewedAt: new Date().toISOString() };
-    return { views: [latest, ...others].slice(0, MOST_REMEMBERED) };
-  });
+  const views = [{ productId, viewedAt: new Date().toISOString() }];
+  useStore.setState((history) => withNewer(history, { views }));
 }
 
 export function clearViewHistory() {

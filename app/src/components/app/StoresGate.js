@@ -7,6 +7,7 @@ import { TOKEN_KEY } from '../../platform/tokenStorage';
 import { hydrateStores, rehydrateStore } from '../../stores/persistedStore';
 import { usePreferences } from '../../stores/preferences';
 import { restoreSession } from '../../stores/session';
+import { useUnreadableRowNotice } from './useUnreadableRowNotice';
 
 function followLanguage({ language }) {
   if (language !== i18n.language) i18n.changeLanguage(language);
@@ -25,6 +26,7 @@ async function restoreDevice() {
 /** Holds the app back for the moment that it takes to read the session, the cart and the language. */
 export function StoresGate({ children }) {
   const [isRestored, setRestored] = useState(false);
+  useUnreadableRowNotice(isRestored);
 
   useEffect(() => {
     restoreDevice().then(() => setRestored(true));

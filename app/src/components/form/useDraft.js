@@ -1,16 +1,10 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
-import { useMe } from '../../services/account';
 import { dropDraft, findDraft, keepDraft } from '../../stores/drafts';
 import { useSession } from '../../stores/session';
 
-function useAuthorId() {
-  const { data: me } = useMe();
-  return useSession(({ userId }) => userId) ?? me?.id;
-}
-
 /** Keeps a form's unsaved edits on the device, and offers those of an earlier visit back. */
 export function useDraft(key, { dirty, values, status, initialValues, setValues, setStatus }) {
-  const authorId = useAuthorId();
+  const authorId = useSession(({ userId }) => userId);
   const earlier = useMemo(() => findDraft(authorId, key), [authorId, key]);
   const [answered, setAnswered] = useState(null);
   const wasDirty = useRef(false);
