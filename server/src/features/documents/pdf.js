@@ -49,6 +49,13 @@ export function write(pdf, style, text, { x = MARGIN, y = pdf.y, color, ...optio
 
 export const boldCell = (text, more) => ({ text, font: { src: 'bold' }, ...more });
 
+// PDFKit sizes a cell's text without its "\n" but wraps it with one, so the last line can be cut to
+// "…". Unicode's line separator is measured alike both times.
+function keepingEveryLine(cell) {
+  const { text, ...style } = typeof cell === 'string' ? { text: cell } : cell;
+  return { ...style, text: text.replaceAll('\n', '\u2028') };
+}
+
 /** A table whose first row heads each page. The first column is text; the rest are figures. */
 export function writeTable(pdf, { widths, fontSize, rows: [head, ...rows] }) {
   pdf.font('regular').fontSize(fontSize);
@@ -65,7 +72,7 @@ export function writeTable(pdf, { widths, fontSize, rows: [head, ...rows] }) {
     data: [
       head.map((text) => boldCell(text, { type: 'TH', backgroundColor: COLORS.well })),
       ...rows,
-    ],
+    ].map((row) => row.map(keepingEveryLine)),
   });
   pdf.moveDown();
 }
