@@ -22,6 +22,11 @@ const importZones = [
   { target: APP_BASICS.map(inApp), from: APP_LAYERS.map(inApp) },
 ];
 
+const LANGUAGE_TABLE = {
+  selector: "ObjectExpression:has(> Property[key.name='en']):has(> Property[key.name='fr'])",
+  message: 'Wording belongs in domain/src/strings. If this is data, disable the rule and say so.',
+};
+
 export default defineConfig([
   globalIgnores(['app/dist', 'app/dist-phone', 'app/.expo', 'data', 'test-results']),
   js.configs.recommended,
@@ -41,6 +46,10 @@ export default defineConfig([
     files: ['server/**', 'dev/**', 'test/**', 'bench/**', '*.js', 'app/*.js', 'app/scripts/**'],
     languageOptions: { globals: globals.node },
     rules: { 'expo/no-dynamic-env-var': 'off', 'expo/no-env-var-destructuring': 'off' },
+  },
+  {
+    files: ['{app,domain,server}/src/**'],
+    rules: { 'no-restricted-syntax': ['error', LANGUAGE_TABLE] },
   },
   { files: ['test/screens/**'], languageOptions: { globals: globals.jest } },
   { files: ['**/*.test.js', '**/*.spec.js'], rules: { 'max-lines': ['error', 450] } },

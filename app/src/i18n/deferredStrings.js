@@ -19,7 +19,7 @@ import quotesEn from '@lukluk/domain/strings/en/quotes.json';
 import quotesFr from '@lukluk/domain/strings/fr/quotes.json';
 import translationEn from '@lukluk/domain/strings/en/translation.json';
 import translationFr from '@lukluk/domain/strings/fr/translation.json';
-import { addStrings } from '.';
+import { addStrings } from '@lukluk/domain/text/i18n';
 
 export function addDeferredStrings() {
   addStrings('accounts', accountsEn, accountsFr);

@@ -1,30 +1,8 @@
-// The words of a deal's banner and link preview, which the server writes too.
-import { CATALOG_WORDS, dotted } from '../catalog/wording.js';
-import { formatNumber } from '../money/format.js';
+import { dotted } from '../catalog/wording.js';
+import { stringsIn } from '../text/i18n.js';
 import { inLanguage } from '../text/languages.js';
 import { formatShopTime, inShopTime } from '../time/shopTime.js';
 import { countdownTo, daysUntil, isMidnight, lastDayOf } from './calendar.js';
-
-const WORDS = {
-  en: {
-    offer: 'Offer',
-    products: (count) => `${formatNumber(count)} ${count === 1 ? 'product' : 'products'}`,
-    endsIn: (countdown) => `Ends in ${countdown}`,
-    endsTomorrow: 'Ends tomorrow',
-    endsOnWeekday: (weekday) => `Ends ${weekday}`,
-    endsOnDate: (date) => `Ends ${date}`,
-    period: (first, last) => `${first} to ${last}`,
-  },
-  fr: {
-    offer: 'Offre',
-    products: (count) => `${formatNumber(count)} ${count === 1 ? 'produit' : 'produits'}`,
-    endsIn: (countdown) => `Encore ${countdown}`,
-    endsTomorrow: 'Jusqu’à demain',
-    endsOnWeekday: (weekday) => `Jusqu’à ${weekday}`,
-    endsOnDate: (date) => `Jusqu’au ${date}`,
-    period: (first, last) => `Du ${first} au ${last}`,
-  },
-};
 
 // Further away than these, a weekday or a date without its year could mean two days.
 const DAYS_NAMED_BY_WEEKDAY = 6;
@@ -37,23 +15,24 @@ export const descriptionIn = (language, { description, descriptionFr }) =>
 
 /** "DEAL · 14 products", or "OFFER" for one with no products. */
 export function kindText(language, { productCount }) {
-  const { offer, products } = WORDS[language];
-  if (productCount === 0) return offer.toUpperCase();
-  return dotted(CATALOG_WORDS[language].deal.toUpperCase(), products(productCount));
+  const t = stringsIn(language, 'deals');
+  if (productCount === 0) return t('offer').toUpperCase();
+  return dotted(t('deal').toUpperCase(), t('products', { count: productCount }));
 }
 
 const isFar = (shopTime, now) => Math.abs(daysUntil(shopTime, now)) > DAYS_NAMED_WITHOUT_YEAR;
 
 /** "Ends 31 Jan", then "Ends Sunday", "Ends tomorrow" and, on the last day, a countdown. */
 export function endsText(deal, { language, timezone, now }) {
-  const words = WORDS[language];
+  const t = stringsIn(language, 'deals');
   const lastDay = lastDayOf(deal, timezone);
   const daysLeft = daysUntil(lastDay, now);
   const written = (format) => formatShopTime(lastDay, format, language);
-  if (daysLeft <= 0) return words.endsIn(countdownTo(deal.endsAt, now));
-  if (daysLeft === 1) return words.endsTomorrow;
-  if (daysLeft <= DAYS_NAMED_BY_WEEKDAY) return words.endsOnWeekday(written('weekday'));
-  return words.endsOnDate(written(isFar(lastDay, now) ? 'date' : 'day'));
+  if (daysLeft <= 0) return t('ends.in', { countdown: countdownTo(deal.endsAt, now) });
+  if (daysLeft === 1) return t('ends.tomorrow');
+  if (daysLeft <= DAYS_NAMED_BY_WEEKDAY)
+    return t('ends.onWeekday', { weekday: written('weekday') });
+  return t('ends.onDate', { date: written(isFar(lastDay, now) ? 'date' : 'day') });
 }
 
 /** "Mon 11 Jan to Sun 17 Jan". A time is given only where it is not midnight. */
@@ -65,5 +44,5 @@ export function periodText(deal, { language, timezone, now }) {
   const start = inShopTime(deal.startsAt, timezone);
   const first = written(start, start);
   const last = written(lastDayOf(deal, timezone), inShopTime(deal.endsAt, timezone));
-  return first === last ? first : WORDS[language].period(first, last);
+  return first === last ? first : stringsIn(language, 'deals')('period', { first, last });
 }

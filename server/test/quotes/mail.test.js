@@ -71,6 +71,14 @@ describe('quote e-mails, over SMTP', async () => {
     assert.match(mail.text, /^Mere Bcc: other@example.com Kalo /);
   });
 
+  it('print a name that looks like a placeholder as it is', async () => {
+    const name = 'Mere {{link}} $t(common:saved)';
+    shopper = await createUser(server, { name });
+    const [mail] = await mailsTo(shop.owner, await requestQuote(shopper, shop, lines));
+    assert.ok(mail.subject.endsWith(`from ${name}`));
+    assert.ok(mail.text.startsWith(`${name} (`));
+  });
+
   it('are delayed by an outage, which fails no request', async () => {
     await sink.stop();
     const request = await requestQuote(shopper, shop, lines);

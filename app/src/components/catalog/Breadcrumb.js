@@ -4,14 +4,16 @@ import { StyleSheet } from 'react-native';
 import { currentPageState } from '../../platform/ariaStates';
 import { TOUCH_SIZE } from '../../theme/tokens';
 import { Icon, Row, Text, Touchable } from '../kit';
-import { useCatalogWords, useNameOf } from './hooks';
+import { useNameOf } from './hooks';
 
 /** The way down from all products to a category. `onChoose` gets a step's id, or none for the top. */
 export function Breadcrumb({ trail, currentId, onChoose }) {
   const { t } = useTranslation('storefront');
-  const words = useCatalogWords();
   const nameOf = useNameOf();
-  const steps = [{ name: words.allProducts }, ...trail.map((it) => ({ ...it, name: nameOf(it) }))];
+  const steps = [
+    { name: t('categories.allProducts') },
+    ...trail.map((it) => ({ ...it, name: nameOf(it) })),
+  ];
   return (
     <Row role="navigation" aria-label={t('categories.trail')} gap="none" wrap>
       {steps.map(({ id, name }, index) => {

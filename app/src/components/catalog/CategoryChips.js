@@ -1,12 +1,11 @@
 import { categoryLevel, MOST_CATEGORY_CHIPS } from '@lukluk/domain/catalog/browsing';
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow, SelectChip } from '../kit';
-import { useCatalogWords, useNameOf } from './hooks';
+import { useNameOf } from './hooks';
 
 /** One level of a shop's categories. A chip with a chevron leads to the level inside it. */
 export function CategoryChips({ categories, categoryId, onChoose }) {
   const { t } = useTranslation('storefront');
-  const words = useCatalogWords();
   const nameOf = useNameOf();
   const { parent, choices } = categoryLevel(categories, categoryId);
   const others = choices.slice(MOST_CATEGORY_CHIPS);
@@ -14,7 +13,7 @@ export function CategoryChips({ categories, categoryId, onChoose }) {
   return (
     <ChipRow key={parent?.id}>
       <Chip
-        label={words.all}
+        label={t('categories.all')}
         selected={categoryId === parent?.id}
         onPress={() => onChoose(parent?.id)}
       />

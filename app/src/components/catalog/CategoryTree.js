@@ -6,7 +6,7 @@ import { ScrollView } from 'react-native';
 import { currentPageState } from '../../platform/ariaStates';
 import { TOUCH_SIZE } from '../../theme/tokens';
 import { Button, Card, makeStyles, Text, Touchable, useTheme } from '../kit';
-import { useCatalogWords, useNameOf } from './hooks';
+import { useNameOf } from './hooks';
 
 const BRANCHES_AT_ONCE = 80;
 
@@ -40,14 +40,17 @@ function Branch({ name, count, depth = 0, isCurrent, onPress }) {
 export function CategoryTree({ categories, categoryId, onChoose }) {
   const { t } = useTranslation('storefront');
   const styles = useStyles();
-  const words = useCatalogWords();
   const nameOf = useNameOf();
   const [shown, setShown] = useState(BRANCHES_AT_ONCE);
   const branches = useMemo(() => unfoldedTree(categories, categoryId), [categories, categoryId]);
   return (
     <Card flush role="navigation" aria-label={t('categories.title')} style={styles.card}>
       <ScrollView nestedScrollEnabled contentContainerStyle={styles.branches}>
-        <Branch name={words.allProducts} isCurrent={!categoryId} onPress={() => onChoose()} />
+        <Branch
+          name={t('categories.allProducts')}
+          isCurrent={!categoryId}
+          onPress={() => onChoose()}
+        />
         {branches.slice(0, shown).map((category) => (
           <Branch
             key={category.id}

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { TOUCH_SIZE } from '../../theme/tokens';
 import { Icon, OptionSheet, Row, Text, TickBox, Touchable, useLayout } from '../kit';
-import { useCatalogWords } from './hooks';
 
 const SMALL_PHONE = 360;
 
@@ -55,20 +54,19 @@ function SortButton({ sort, usualOrder, onChange }) {
 /** In stock, On deal and the order. `usualOrder` is what no sort means: 'name' or 'relevance'. */
 export function FilterBar({ filters, usualOrder, offersDeals = true, onFilter }) {
   const { t } = useTranslation('storefront');
-  const words = useCatalogWords();
   const { width } = useLayout();
   const { inStock, deal, sort } = filters;
   return (
     <Row gap={width < SMALL_PHONE ? 'sm' : 'lg'}>
       <Tick
-        label={words.inStock}
+        label={t('stock.in')}
         spokenLabel={t('filters.inStockOnly')}
         isOn={Boolean(inStock)}
         onPress={() => onFilter({ inStock: inStock ? undefined : true })}
       />
       {offersDeals && (
         <Tick
-          label={words.onDeal}
+          label={t('filters.onDeal')}
           color="dealText"
           isOn={Boolean(deal)}
           onPress={() => onFilter({ deal: deal ? undefined : 'any' })}

@@ -3,7 +3,6 @@ import { addsVat } from '@lukluk/domain/money/vat';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../kit';
-import { useCatalogWords } from './hooks';
 
 /**
  * The payable price, any regular price struck out, and the entered price of a shop that adds VAT.
@@ -11,7 +10,6 @@ import { useCatalogWords } from './hooks';
  */
 export function Price({ price, shop, variant = 'price', inline }) {
   const { t } = useTranslation('storefront');
-  const words = useCatalogWords();
   const isReduced = price.dealPriceVt !== null;
   return (
     <View style={styles.prices}>
@@ -31,7 +29,7 @@ export function Price({ price, shop, variant = 'price', inline }) {
       )}
       {addsVat(shop) && (
         <Text variant="small" color="muted" style={!inline && styles.ownLine}>
-          {words.plusVat(price.unitPriceVt)}
+          {t('plusVat', { price: price.unitPriceVt })}
         </Text>
       )}
     </View>

@@ -1,17 +1,18 @@
 import { hoursLines } from '@lukluk/domain/catalog/wording';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useLanguage } from '../../stores/preferences';
 import { TOUCH_SIZE } from '../../theme/tokens';
 import { Icon, makeStyles, Sheet, Text, Touchable } from '../kit';
-import { useCatalogWords, useOpeningStatus } from './hooks';
+import { useOpeningStatus } from './hooks';
 import { OpenBadge } from './OpenBadge';
 import { ShopDetails } from './ShopDetails';
 
 /** A header's live status and today's hours. It opens the week's hours and the shop's details. */
 export function ShopHours({ shop }) {
   const styles = useStyles();
-  const words = useCatalogWords();
+  const { t } = useTranslation('storefront');
   const status = useOpeningStatus(shop);
   const [headline, detail] = hoursLines(useLanguage(), status);
   const [isOpen, setOpen] = useState(false);
@@ -19,7 +20,7 @@ export function ShopHours({ shop }) {
     <>
       <Touchable
         aria-haspopup="dialog"
-        accessibilityHint={words.aboutShop}
+        accessibilityHint={t('shop.about')}
         onPress={() => setOpen(true)}
         style={styles.hours}
       >

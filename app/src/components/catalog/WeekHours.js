@@ -4,16 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useLanguage } from '../../stores/preferences';
 import { makeStyles, Row, Text } from '../kit';
-import { useCatalogWords, useOpeningStatus } from './hooks';
+import { useOpeningStatus } from './hooks';
 
 /** A shop's week, with today marked. */
 export function WeekHours({ shop }) {
   const { t } = useTranslation('storefront');
   const styles = useStyles();
   const language = useLanguage();
-  const words = useCatalogWords();
   const status = useOpeningStatus(shop);
-  if (status.state === 'unset') return <Text color="muted">{words.states.unset}</Text>;
+  if (status.state === 'unset') return <Text color="muted">{t('hours.unset')}</Text>;
   return (
     <View role="list">
       {weekOfHours(shop.hours).map(({ weekday, periods }) => {
@@ -23,7 +22,7 @@ export function WeekHours({ shop }) {
           <Row key={weekday} role="listitem" style={[styles.day, isToday && styles.today]}>
             <Text {...text}>{t(`weekdays.${weekday}`)}</Text>
             <Text color={periods.length > 0 ? 'ink' : 'muted'} {...text} align="right" grow>
-              {periodsText(language, periods) || words.states.closed}
+              {periodsText(language, periods) || t('hours.closed')}
             </Text>
           </Row>
         );

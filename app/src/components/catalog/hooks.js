@@ -1,4 +1,3 @@
-import { CATALOG_WORDS } from '@lukluk/domain/catalog/wording';
 import { priceAt } from '@lukluk/domain/deals/prices';
 import { nameIn } from '@lukluk/domain/text/languages';
 import { openingStatus } from '@lukluk/domain/time/openingHours';
@@ -7,8 +6,6 @@ import { AsOfContext } from '../../context/AsOfContext';
 import { useServerNow } from '../../services/clock';
 import { useDeviceMinute } from '../../services/deviceClock';
 import { useLanguage } from '../../stores/preferences';
-
-export const useCatalogWords = () => CATALOG_WORDS[useLanguage()];
 
 /** Returns a function that names a product or category in the reader's language. */
 export function useNameOf() {

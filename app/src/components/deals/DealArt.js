@@ -1,18 +1,18 @@
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { makeStyles } from '../../context/ThemeContext';
-import { useCatalogWords } from '../catalog/hooks';
 import { Icon, Picture, Text } from '../kit';
 
 /** What stands in for a picture: a shop-window sticker with the percentage, or a sign. */
 function Sticker({ deal: { percentOff, productCount }, size }) {
   const styles = useStyles();
-  const words = useCatalogWords();
+  const { t } = useTranslation('deals');
   const lettering = { fontSize: Math.max(12, size * 0.27), lineHeight: size / 2 };
   return (
     <View style={[styles.sticker, { width: size, height: size }]}>
       {percentOff ? (
         <Text variant="price" color="deal" allowFontScaling={false} style={lettering}>
-          {words.percentOff(percentOff)}
+          {t('percentOff', { percent: percentOff })}
         </Text>
       ) : (
         <Icon name={productCount > 0 ? 'pricetags' : 'megaphone'} size={size / 2} color="deal" />

@@ -70,7 +70,7 @@ export function RequestLine({ line, showsSku }) {
         </Text>
         {showsSku && line.sku ? (
           <Text variant="small" color="muted">
-            {t('items.sku', { sku: line.sku })}
+            {t('storefront:product.sku', { sku: line.sku })}
           </Text>
         ) : null}
         {!isUnavailable && <Sum line={line.quoted ?? line} />}

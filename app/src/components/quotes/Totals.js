@@ -1,5 +1,6 @@
 import { formatVatu } from '@lukluk/domain/money/format';
 import { documentTotals } from '@lukluk/domain/money/vat';
+import { vatLabel } from '@lukluk/domain/quotes/wording';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../stores/preferences';
 import { Row, Stack, Text } from '../kit';
@@ -15,16 +16,10 @@ function Figure({ label, amountVt, isTotal }) {
   );
 }
 
-function useVatLabel({ vatRegistered, vatRate, pricesIncludeVat }) {
-  const { t } = useTranslation('quotes');
-  const rate = vatRate.toLocaleString(useLanguage());
-  if (!vatRegistered) return t('totals.notRegistered');
-  return t(pricesIncludeVat ? 'totals.vatIncluded' : 'totals.vat', { rate });
-}
-
 /** The price breakdown of a cart group, request or quotation: `{ lines, deliveryFeeVt }`. */
 export function Totals({ document, vatSetup }) {
   const { t } = useTranslation('quotes');
+  const language = useLanguage();
   const { goodsVt, deliveryFeeVt, subtotalVt, vatVt, totalVt } = documentTotals(document, vatSetup);
   return (
     <Stack role="list" aria-label={t('totals.title')} gap="xs">
@@ -35,7 +30,7 @@ export function Totals({ document, vatSetup }) {
         </>
       )}
       <Figure label={t('totals.subtotal')} amountVt={subtotalVt} />
-      <Figure label={useVatLabel(vatSetup)} amountVt={vatVt} />
+      <Figure label={vatLabel(language, vatSetup)} amountVt={vatVt} />
       <Figure label={t('totals.total')} amountVt={totalVt} isTotal />
     </Stack>
   );

@@ -8,6 +8,7 @@ import truncate from 'lodash/truncate.js';
 import sql from 'sql-template-tag';
 import { insertion, jsonb } from '../../plumbing/db/fragments.js';
 import { versionedChanges } from '../../plumbing/db/versions.js';
+import { stringsIn } from '../../plumbing/strings.js';
 import { lockUser } from '../accounts/users.js';
 import { findRequests } from '../quotes/requests.js';
 import { lockComparison } from './comparisons.js';
@@ -16,15 +17,14 @@ export const COMPARISONS_PER_SHOPPER = { name: 'comparisons', times: 1000, perSe
 
 const DEFAULT_NAME_LENGTH = 60;
 
-const AND_MORE = { en: (count) => `and ${count} more`, fr: (count) => `et ${count} de plus` };
-
 /** "Roofing sheet 3 m and 2 more": the first item, and how many follow it. */
 function defaultName([{ lines }], language) {
-  const first = truncate(nameIn(language, lines[0]), {
+  const item = truncate(nameIn(language, lines[0]), {
     length: DEFAULT_NAME_LENGTH,
     omission: '…',
   });
-  return lines.length > 1 ? `${first} ${AND_MORE[language](lines.length - 1)}` : first;
+  if (lines.length === 1) return item;
+  return stringsIn(language, 'comparisons')('defaultName', { item, others: lines.length - 1 });
 }
 
 export async function requireOwnRequests(db, { shopperId, requestIds }, now) {

@@ -1,14 +1,16 @@
 import { formatPhone } from '@lukluk/domain/accounts/contact';
 import { paletteFor } from '@lukluk/domain/branding/palette';
+import { dotted } from '@lukluk/domain/catalog/wording';
 import { formatNumber, formatVatu } from '@lukluk/domain/money/format';
 import { lineAmount } from '@lukluk/domain/money/vat';
 import { answeredLines } from '@lukluk/domain/quotes/lines';
 import { cannotSupply } from '@lukluk/domain/quotes/states';
+import { vatLabel } from '@lukluk/domain/quotes/wording';
 import { nameIn } from '@lukluk/domain/text/languages';
 import { formatShopTime, fromShopTime, inShopTime } from '@lukluk/domain/time/shopTime';
 import compact from 'lodash/compact.js';
+import { stringsIn } from '../../plumbing/strings.js';
 import { boldCell, createPdf, MARGIN, write, writeFooters, writeTable } from './pdf.js';
-import { WORDING } from './wording.js';
 
 const BAND_HEIGHT = 116;
 const LOGO_SIZE = 60;
@@ -48,26 +50,30 @@ function writeColumns(pdf, columns) {
 
 function writeParticulars(pdf, request, language) {
   const { shop, shopper, quotation } = request;
-  const words = WORDING[language];
+  const t = stringsIn(language, 'quotes');
   const date = (day) => formatShopTime(day, 'date', language);
-  const standing = cannotSupply(quotation) ? words.cannotSupply : words.states[request.state];
-  write(pdf, 'body', `${words.revision(quotation.revision)} · ${standing}`);
+  const status = cannotSupply(quotation) ? 'cannotSupply' : request.state;
+  const lastDay = date(fromShopTime(quotation.validUntil, shop.timezone));
+  const revision = t('quote.revision', { revision: quotation.revision });
+  // That a quotation is quoted goes without saying.
+  write(pdf, 'body', dotted(revision, status !== 'quoted' && t(`states.${status}`)));
   writeColumns(pdf, [
-    [words.customer, shopper.name, formatPhone(shopper.phone), shopper.email],
-    [words.delivery, words.methods[request.deliveryMethod], request.deliveryAddress],
+    [t('pdfs:quotation.customer'), shopper.name, formatPhone(shopper.phone), shopper.email],
+    [t('delivery.title'), t(`delivery.${request.deliveryMethod}`), request.deliveryAddress],
     [
-      words.dates,
-      words.issued(date(inShopTime(quotation.sentAt, shop.timezone))),
-      words.validUntil(date(fromShopTime(quotation.validUntil, shop.timezone))),
+      t('pdfs:quotation.dates'),
+      t('pdfs:quotation.issued', { date: date(inShopTime(quotation.sentAt, shop.timezone)) }),
+      `${t('reply.validUntil')} ${lastDay}`,
     ],
   ]);
 }
 
 function lineRow({ quoted, ...line }, language) {
-  const words = WORDING[language];
-  const name = compact([nameIn(language, line), line.sku]).join(' · ');
-  const requested = words.requested(formatNumber(line.qty));
-  if (!quoted.available) return [name, requested, { text: words.unavailable, colSpan: 2 }];
+  const t = stringsIn(language, 'quotes');
+  const name = dotted(nameIn(language, line), line.sku);
+  const requested = t('items.requested', { sum: formatNumber(line.qty) });
+  if (!quoted.available)
+    return [name, requested, { text: t('items.marks.unavailable'), colSpan: 2 }];
   return [
     name,
     compact([formatNumber(quoted.qty), quoted.qty !== line.qty && `(${requested})`]).join('\n'),
@@ -76,31 +82,29 @@ function lineRow({ quoted, ...line }, language) {
   ];
 }
 
-function totalRows({ shop, quotation }, words) {
+function totalRows({ shop, quotation }, language) {
   if (cannotSupply(quotation)) return [];
+  const t = stringsIn(language, 'quotes');
   const style = { align: { x: 'right' }, border: 0 };
   const row = (text, amountVt) => [
     { text, colSpan: 3, ...style },
     { text: formatVatu(amountVt), ...style },
   ];
   const backgroundColor = paletteFor(shop).brandSoft;
-  const total = row(words.total, quotation.totalVt).map((cell) =>
+  const total = row(t('reply.total'), quotation.totalVt).map((cell) =>
     boldCell(cell.text, { ...cell, backgroundColor }),
   );
-  const delivery = row(words.delivery, quotation.deliveryFeeVt);
+  const delivery = row(t('totals.deliveryFee'), quotation.deliveryFeeVt);
+  const vat = row(vatLabel(language, shop), quotation.vatVt);
 
-  if (!shop.vatRegistered)
-    return [delivery, total, [{ text: words.notRegistered, colSpan: 4, ...style }]];
-  if (shop.pricesIncludeVat)
-    return [delivery, total, row(words.vatIncluded(shop.vatRate), quotation.vatVt)];
-  const vat = row(words.vatAdded(shop.vatRate), quotation.vatVt);
-  return [delivery, row(words.subtotal, quotation.subtotalVt), vat, total];
+  if (shop.vatRegistered && shop.pricesIncludeVat) return [delivery, total, vat];
+  return [delivery, row(t('totals.subtotal'), quotation.subtotalVt), vat, total];
 }
 
 /** A request's latest quotation on its shop's letterhead. `logo` is a JPEG, if the shop has one. */
 export function quotationPdf(request, { language, logo }) {
-  const words = WORDING[language];
-  const title = `${words.quotation} ${request.reference}`;
+  const t = stringsIn(language, 'quotes');
+  const title = `${t('pdfs:quotation.title')} ${request.reference}`;
   const pdf = createPdf({ title, language });
 
   drawLetterhead(pdf, request.shop, logo);
@@ -110,15 +114,15 @@ export function quotationPdf(request, { language, logo }) {
     widths: ['*', 90, 100, 115],
     fontSize: 9.5,
     rows: [
-      [words.item, words.quantity, words.unitPrice, words.amount],
+      [t('pdfs:quotation.item'), t('reply.qty'), t('reply.unitPrice'), t('pdfs:quotation.amount')],
       ...answeredLines(request).map((line) => lineRow(line, language)),
-      ...totalRows(request, words),
+      ...totalRows(request, language),
     ],
   });
   if (request.quotation.message) {
-    write(pdf, 'label', words.shopMessage.toUpperCase());
+    write(pdf, 'label', t('quote.message').toUpperCase());
     write(pdf, 'body', request.quotation.message);
   }
-  writeFooters(pdf, `${title} · ${request.shop.name} · ${words.madeWith}`);
+  writeFooters(pdf, dotted(title, request.shop.name, t('pdfs:madeWith')));
   return pdf;
 }

@@ -1,9 +1,8 @@
 import { dotted } from '@lukluk/domain/catalog/wording';
 import { descriptionIn, periodText, titleIn } from '@lukluk/domain/deals/wording';
 import { isId } from '@lukluk/domain/validation/fields';
+import { stringsIn } from '../../plumbing/strings.js';
 import { findStartedDeal } from '../deals/liveDeals.js';
-
-const HAS_ENDED = { en: 'This deal has ended', fr: 'Cette promo est terminée' };
 
 export async function readDealPage(db, { params: { dealId }, language, now }) {
   const deal = isId(dealId) && (await findStartedDeal(db, dealId, now));
@@ -14,7 +13,7 @@ export async function readDealPage(db, { params: { dealId }, language, now }) {
   if (deal.phase === 'ended') {
     return {
       ...page,
-      description: dotted(HAS_ENDED[language], shop.name),
+      description: dotted(stringsIn(language, 'deals')('ended'), shop.name),
       pictureUrl: shop.logoUrl,
     };
   }

@@ -2,18 +2,15 @@ import { FIRST_SCREEN_IDS } from '@lukluk/domain/catalog/layout';
 import { dotted } from '@lukluk/domain/catalog/wording';
 import { previewUrlOf } from '@lukluk/domain/media/pictures';
 import truncate from 'lodash/truncate.js';
+import { stringsIn } from '../../plumbing/strings.js';
 import { html, jsonBlock } from './html.js';
 
 const SITE_NAME = 'Lukluk';
 const LONGEST_DESCRIPTION = 200;
 
-const SITE_DESCRIPTIONS = {
-  en: 'Browse the catalogs of Vanuatu’s shops, ask for quotes and compare the offers.',
-  fr: 'Parcourez les catalogues des boutiques du Vanuatu, demandez des devis et comparez les offres.',
-};
-
 function previewTags({ title, description, path, pictureUrl }, { language, publicUrl }) {
-  const summary = truncate((description || SITE_DESCRIPTIONS[language]).replace(/[ \r\n]+/g, ' '), {
+  const about = description || stringsIn(language, 'pages')('description');
+  const summary = truncate(about.replace(/[ \r\n]+/g, ' '), {
     length: LONGEST_DESCRIPTION,
     omission: '…',
   });

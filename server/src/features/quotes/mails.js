@@ -1,9 +1,9 @@
 import { formatPhone } from '@lukluk/domain/accounts/contact';
-import { formatNumber, formatVatu } from '@lukluk/domain/money/format';
+import { formatNumber } from '@lukluk/domain/money/format';
 import { cannotSupply } from '@lukluk/domain/quotes/states';
 import { nameIn } from '@lukluk/domain/text/languages';
 import { formatShopTime, fromShopTime } from '@lukluk/domain/time/shopTime';
-import { WORDING } from './mailWording.js';
+import { composeMail } from '../../plumbing/mail/composeMail.js';
 
 const MOST_ITEMS_LISTED = 20;
 
@@ -25,15 +25,15 @@ function factsOf({ reference, shop, shopper, lines, quotation }, language) {
     phone: formatPhone(shopper.phone),
     items: listItems(lines, language),
     ...(quotation && {
-      total: formatVatu(quotation.totalVt),
+      total: quotation.totalVt,
       lastDay: formatShopTime(fromShopTime(quotation.validUntil, shop.timezone), 'date', language),
     }),
   };
 }
 
 function compose({ email, language }, kind, request, link) {
-  const [subject, ...paragraphs] = WORDING[language][kind](factsOf(request, language));
-  return { to: email, subject, text: `${paragraphs.join('\n\n')}\n${link}` };
+  const facts = { ...factsOf(request, language), link };
+  return { to: email, ...composeMail(language, `quotes.${kind}`, facts) };
 }
 
 export function mailToShop(reader, request, publicUrl) {

@@ -2,13 +2,10 @@ import { formatPhone } from '@lukluk/domain/accounts/contact';
 import { paletteFor } from '@lukluk/domain/branding/palette';
 import { dotted, initialsOf } from '@lukluk/domain/catalog/wording';
 import { withoutScheme } from '@lukluk/domain/sharing/links';
+import { stringsIn } from '../../plumbing/strings.js';
 import { createPdf, MARGIN } from '../documents/pdf.js';
 
-// Whoever walks past may read either language, so a poster has both.
-const INVITATION = {
-  en: 'Scan to see our products and prices',
-  fr: 'Scannez pour voir nos produits et nos prix',
-};
+const invitationIn = (language) => stringsIn(language, 'pdfs')('poster.invitation');
 
 const BAND_HEIGHT = 236;
 const LOGO = { top: 36, size: 92, padding: 8, radius: 22 };
@@ -64,8 +61,9 @@ export function posterPdf(shop, { link, qrCode, logo }) {
   writeLine(pdf, shop.name, { y: 142, size: 36, font: 'bold', color: colors.onBrand });
   writeLine(pdf, shop.tagline, { y: 192, size: 16, color: colors.onBrand });
 
-  writeLine(pdf, INVITATION.en, { y: 266, size: 23, font: 'bold', color: colors.ink });
-  writeLine(pdf, INVITATION.fr, { y: 298, size: 18, color: colors.muted });
+  // Whoever walks past may read either language, so a poster has both.
+  writeLine(pdf, invitationIn('en'), { y: 266, size: 23, font: 'bold', color: colors.ink });
+  writeLine(pdf, invitationIn('fr'), { y: 298, size: 18, color: colors.muted });
   drawCode(pdf, qrCode, colors);
 
   const contact = dotted(shop.address, shop.town, formatPhone(shop.phone));

@@ -68,7 +68,7 @@ export const ReplyLine = memo(function ReplyLine({
         <Text variant="small" color="muted">
           {dotted(
             t('items.requested', { sum: sumText(requested) }),
-            sku && t('items.sku', { sku }),
+            sku && t('storefront:product.sku', { sku }),
           )}
         </Text>
       </Stack>

@@ -1,28 +1,14 @@
-import { needsAddress } from '@lukluk/domain/businesses/delivery';
+import { shopNames, verdictParts } from '@lukluk/domain/comparisons/wording';
 import { useTranslation } from 'react-i18next';
 import { Notice, Text } from '../../../components/kit';
+import { useLanguage } from '../../../stores/preferences';
 import { useShownComparison } from './ComparisonContext';
 
-const shopNames = (offers) => offers.map(({ shop }) => shop.name).join(', ');
-
-/** The verdict in one sentence. `onCard` leaves out the shop and total, which its card shows. */
 export function Verdict({ onCard }) {
-  const { t } = useTranslation('comparisons');
-  const { verdict, itemCount, offerOf } = useShownComparison();
-  const best = verdict.requestIds.map(offerOf);
-  const named = best[0] ?? offerOf(verdict.closestRequestId);
-  const sentence = t(`${onCard ? 'verdictOnCard' : 'verdict'}.${verdict.code}`, {
-    ...verdict,
-    shop: named?.shop.name,
-    otherShops: shopNames(best.slice(1)),
-    handover: named && t(needsAddress(named.deliveryMethod) ? 'delivered' : 'collected'),
-    rowsInFull: named?.rowsInFull,
-    itemCount,
-  });
-  // Split, not parsed as markup: a shop's name may hold anything.
+  const parts = verdictParts(useLanguage(), useShownComparison(), { onCard });
   return (
     <Text>
-      {sentence.split('**').map((part, index) => (
+      {parts.map((part, index) => (
         <Text key={index} variant={index % 2 ? 'strong' : 'body'}>
           {part}
         </Text>

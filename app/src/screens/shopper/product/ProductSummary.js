@@ -1,7 +1,7 @@
 import { inLanguage } from '@lukluk/domain/text/languages';
 import { useTranslation } from 'react-i18next';
 import { DealTag } from '../../../components/catalog/DealTag';
-import { useCatalogWords, useNameOf, usePrice } from '../../../components/catalog/hooks';
+import { useNameOf, usePrice } from '../../../components/catalog/hooks';
 import { Price } from '../../../components/catalog/Price';
 import { StockBadge } from '../../../components/catalog/StockBadge';
 import { Icon, makeStyles, Row, Stack, Text, Touchable } from '../../../components/kit';
@@ -27,7 +27,7 @@ function DealLink({ price: { deal, payableVt, regularPayableVt } }) {
 }
 
 export function ProductSummary({ product }) {
-  const words = useCatalogWords();
+  const { t } = useTranslation('storefront');
   const nameOf = useNameOf();
   const price = usePrice(product);
   return (
@@ -41,7 +41,7 @@ export function ProductSummary({ product }) {
         <StockBadge stock={product.stock} />
         {product.sku ? (
           <Text variant="small" color="muted" selectable>
-            {words.sku(product.sku)}
+            {t('product.sku', { sku: product.sku })}
           </Text>
         ) : null}
       </Row>

@@ -6,10 +6,10 @@ import { fold } from '@lukluk/domain/text/fold';
 import { fieldFaults } from '@lukluk/domain/validation/fieldFaults';
 import { fault, text } from '@lukluk/domain/validation/fields';
 import { z } from 'zod';
+import { stringsIn } from '../../../plumbing/strings.js';
 import { namesInPath } from '../categoryPaths.js';
 import { plainText } from '../formulas.js';
 import { excerpt, rowFault } from '../refusals.js';
-import { HEADINGS } from '../wording.js';
 
 const TICKS = ['x', '✓', '✔'];
 const YES = [
@@ -69,7 +69,8 @@ const rowValues = z
 function cellFault(error, given) {
   const [[field, found]] = Object.entries(fieldFaults(error));
   const value = excerpt(given[field]);
-  return { ...found, field, value, message: `${HEADINGS.en[field]} "${value}": ${found.message}.` };
+  const heading = stringsIn('en', 'exports')(`headings.${field}`);
+  return { ...found, field, value, message: `${heading} "${value}": ${found.message}.` };
 }
 
 function readEntry({ row, cells, isShifted }, fields) {

@@ -1,3 +1,4 @@
+/* eslint-disable no-restricted-syntax -- These are headings to recognise, not wording. */
 import { wordsOf } from '@lukluk/domain/text/fold';
 
 // By kind and language, the surest first. `any` holds words that both languages use.

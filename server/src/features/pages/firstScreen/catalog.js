@@ -1,7 +1,7 @@
 import { radius, space, TOUCH_SIZE } from '@lukluk/domain/branding/tokens';
 import { leadsWithDeals } from '@lukluk/domain/catalog/browsing';
 import { SIDEBAR_WIDTH } from '@lukluk/domain/catalog/layout';
-import { CATALOG_WORDS } from '@lukluk/domain/catalog/wording';
+import { stringsIn } from '../../../plumbing/strings.js';
 import { css, html } from '../html.js';
 import { breadcrumb, categoryChips, categoryStyles, categoryTree } from './categories.js';
 import { dealBanners, dealBannerStyles } from './dealBanners.js';
@@ -18,7 +18,9 @@ export function drawCatalog({ now, shop, catalog }, language) {
     ${shopHeader(shop, reader)}
     <div class="catalog content">
       <div>
-        <p class="search row muted">${filters.q ?? CATALOG_WORDS[language].searchShop}</p>
+        <p class="search row muted">
+          ${filters.q ?? stringsIn(language, 'storefront')('shop.search')}
+        </p>
         <div class="wide-only">${categoryTree(browsing)}</div>
       </div>
       <div>

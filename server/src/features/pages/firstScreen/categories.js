@@ -1,9 +1,9 @@
 import { radius, space, TOUCH_SIZE } from '@lukluk/domain/branding/tokens';
 import { categoryLevel, MOST_CATEGORY_CHIPS, unfoldedTree } from '@lukluk/domain/catalog/browsing';
 import { pathTo } from '@lukluk/domain/catalog/categoryTree';
-import { CATALOG_WORDS } from '@lukluk/domain/catalog/wording';
 import { formatNumber } from '@lukluk/domain/money/format';
 import { nameIn } from '@lukluk/domain/text/languages';
+import { stringsIn } from '../../../plumbing/strings.js';
 import { css, html } from '../html.js';
 
 const MOST_BRANCHES = 20;
@@ -20,7 +20,7 @@ export function categoryChips({ categories, categoryId, language }) {
   const { parent, choices } = categoryLevel(categories, categoryId);
   if (choices.length === 0) return null;
   const chips = [
-    { id: parent?.id, content: CATALOG_WORDS[language].all },
+    { id: parent?.id, content: stringsIn(language, 'storefront')('categories.all') },
     ...choices.slice(0, MOST_CATEGORY_CHIPS).map((category) => ({
       id: category.id,
       className: category.hasChildren && 'has-children',
@@ -44,7 +44,10 @@ export function categoryTree({ categories, categoryId, language }) {
         <span class="count small muted">${formatNumber(category.productCount)}</span>
       `,
     }));
-  const all = { className: 'strong', content: CATALOG_WORDS[language].allProducts };
+  const all = {
+    className: 'strong',
+    content: stringsIn(language, 'storefront')('categories.allProducts'),
+  };
   return html`<div class="tree">
     ${[all, ...branches].map((branch) => link(branch, categoryId))}
   </div>`;
@@ -53,7 +56,7 @@ export function categoryTree({ categories, categoryId, language }) {
 function trailLinks(trail, className, { categoryId, language }) {
   if (trail.length === 0) return null;
   const steps = [
-    { content: CATALOG_WORDS[language].allProducts },
+    { content: stringsIn(language, 'storefront')('categories.allProducts') },
     ...trail.map((category) => ({ id: category.id, content: nameIn(language, category) })),
   ];
   return html`<div class="trail row label ${className}">

@@ -1,10 +1,11 @@
 import { paletteFor } from '@lukluk/domain/branding/palette';
 import { TONES } from '@lukluk/domain/branding/tones';
 import { logoMeasures } from '@lukluk/domain/catalog/layout';
-import { CATALOG_WORDS, dealTagText, initialsOf } from '@lukluk/domain/catalog/wording';
+import { dealTagText, initialsOf } from '@lukluk/domain/catalog/wording';
 import { pictureUrlAt } from '@lukluk/domain/media/pictures';
 import { formatVatu } from '@lukluk/domain/money/format';
 import { addsVat } from '@lukluk/domain/money/vat';
+import { stringsIn } from '../../../plumbing/strings.js';
 import { html } from '../html.js';
 
 export function badge({ label, tone }) {
@@ -45,7 +46,7 @@ export function productPicture({ imageUrls: [url] }, name, size) {
 
 export function prices(price, { shop, language, variant = 'price' }) {
   const isReduced = price.dealPriceVt !== null;
-  const beforeVat = CATALOG_WORDS[language].plusVat(price.unitPriceVt);
+  const beforeVat = stringsIn(language, 'storefront')('plusVat', { price: price.unitPriceVt });
   return html`
     <p class="prices">
       <b class="${variant}" style="${isReduced && 'color:var(--dealText)'}"

@@ -1,9 +1,10 @@
 import { BAR_HEIGHT, radius, space, TOUCH_SIZE } from '@lukluk/domain/branding/tokens';
 import { galleryMeasures, PRODUCT_PAGE } from '@lukluk/domain/catalog/layout';
-import { CATALOG_WORDS, stockBadge } from '@lukluk/domain/catalog/wording';
+import { stockBadge } from '@lukluk/domain/catalog/wording';
 import { priceAt } from '@lukluk/domain/deals/prices';
 import { shopPath } from '@lukluk/domain/sharing/links';
 import { inLanguage, nameIn } from '@lukluk/domain/text/languages';
+import { stringsIn } from '../../../plumbing/strings.js';
 import { css, html } from '../html.js';
 import { drawFrame, WIDE } from './frame.js';
 import { badge, dealTag, prices, productPicture, shopLogo } from './parts.js';
@@ -28,7 +29,7 @@ export function drawProduct({ now, shop, product }, language) {
         <div class="facts row">
           ${dealTag(price, language)} ${badge(stockBadge(language, product.stock))}
           <span class="small muted"
-            >${product.sku && CATALOG_WORDS[language].sku(product.sku)}</span
+            >${product.sku && stringsIn(language, 'storefront')('product.sku', { sku: product.sku })}</span
           >
         </div>
         <p class="description">${inLanguage(language, product.descEn, product.descFr)}</p>

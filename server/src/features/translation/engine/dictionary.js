@@ -4,6 +4,7 @@ import memoize from 'lodash/memoize.js';
 
 const require = createRequire(import.meta.url);
 
+// eslint-disable-next-line no-restricted-syntax -- Dictionaries, not wording.
 const WORD_LISTS = {
   en: () => require('an-array-of-english-words'),
   fr: () => require('an-array-of-french-words'),
