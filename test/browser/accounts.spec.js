@@ -1,4 +1,4 @@
-import { createShop, createUser } from '../support/factories.js';
+import { addProduct, createShop, createUser } from '../support/factories.js';
 import { expect, expectAccessible, test } from './fixtures.js';
 import { fillCode, giveContactDetails, signInByCode } from './signIn.js';
 
@@ -95,4 +95,26 @@ test('a last owner deletes the shop first, and then the account', async ({ serve
   await deleteAccount();
   await expect(page.getByRole('link', { name: 'Sign in or sign up' })).toBeVisible();
   await expect(shop.owner.get('/me')).rejects.toMatchObject({ status: 401 });
+});
+
+test("a shop's switch sets the whole app's language, and only Account sets that of e-mails", async ({
+  server,
+  pageFor,
+}) => {
+  const shop = await createShop(server, { bilingual: true });
+  await addProduct(shop, { nameEn: 'Hand saw', nameFr: 'Scie' });
+  const shopper = await createUser(server);
+  const page = await pageFor(shopper);
+
+  await page.goto(`/shops/${shop.slug}`);
+  await page.getByRole('radio', { name: 'FR' }).click();
+  await expect(page.getByRole('button', { name: 'Ajouter Scie au panier' })).toBeVisible();
+
+  await page.goto('/account');
+  await expect(page.getByRole('radio', { name: 'Français' })).toBeChecked();
+  await expect(page.getByText('Vous recevez vos e-mails en anglais.')).toBeVisible();
+  await expectAccessible(page);
+  await press(page, 'Recevoir mes e-mails en français');
+  await expect(page.getByText('Vous recevez vos e-mails en français.')).toBeVisible();
+  expect((await shopper.get('/me')).language).toBe('fr');
 });

@@ -1,10 +1,7 @@
 import * as endpoints from '@lukluk/domain/accounts/endpoints';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
 import { useApi } from '../api/ApiContext';
-import { useLanguage } from '../stores/preferences';
 import { signOut, useSignedIn } from '../stores/session';
-import { useOnline } from './connection';
 import { useApiMutation, useApiQuery } from './queries';
 
 export const ME = ['me'];
@@ -38,15 +35,4 @@ export function useDeleteAccount(onDeleted) {
     mutationFn: () => api.call(endpoints.deleteMe),
     onSuccess: () => signOut().then(onDeleted),
   });
-}
-
-/** Keeps the user's e-mails in the app's language. A choice made offline is saved on reconnecting. */
-export function useLanguageSavedToAccount() {
-  const language = useLanguage();
-  const { data: me } = useMe();
-  const { mutate } = useUpdateMe();
-  const needsSaving = useOnline() && me !== undefined && me.language !== language;
-  useEffect(() => {
-    if (needsSaving) mutate({ language });
-  }, [needsSaving, language, mutate]);
 }

@@ -48,7 +48,7 @@ export const codeEntry = z.object({ code });
 /** With a `password`, signing in also sets it. That is how a forgotten one is replaced. */
 export const codeSignIn = addressed({ code, password: newPassword.optional() });
 
-export const passwordSignIn = z.object({ email, password, language: language.optional() });
+export const passwordSignIn = z.object({ email, password });
 
 export const passwordChange = z.object({
   password: newPassword,

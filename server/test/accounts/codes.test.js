@@ -132,6 +132,18 @@ test('the mail is in the language asked for, or else in the one that the account
   assert.match(mailer.messages.at(-1).subject, /^Votre code/);
 });
 
+test('signing in on a device in another language leaves the language of e-mails', async () => {
+  const email = newAddress();
+  const password = 'kava at sunset';
+  await guest.post('/auth/verify', { email, code: await askCode(email), password, language: 'fr' });
+
+  const code = await askCode(email);
+  const byCode = await guest.post('/auth/verify', { email, code, language: 'en' });
+  assert.equal(byCode.user.language, 'fr');
+  const byPassword = await guest.post('/auth/password', { email, password, language: 'en' });
+  assert.equal(byPassword.user.language, 'fr');
+});
+
 test('a code that cannot be mailed is reported, so that nobody waits for it', async (t) => {
   t.mock.method(mailer, 'send', () => Promise.reject(new Error('SMTP is down')));
   t.mock.method(server.logger, 'error', () => {});

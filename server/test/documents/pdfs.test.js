@@ -52,7 +52,10 @@ describe('PDFs', async () => {
 
   it("give a comparison's verdict, totals and same goods", async () => {
     const [page] = await pagesOf(shopper, `/comparisons/${comparison.id}/pdf`);
-    assert.match(page, /Tamtam Traders supplies everything for 196 900 VT delivered, 4 810 VT less/);
+    assert.match(
+      page,
+      /Tamtam Traders supplies everything for 196 900 VT delivered, 4 810 VT less/,
+    );
     assert.match(page, /3 400 VT Only 30/);
     assert.match(page, /Total to pay 196 900 VT 201 710 VT 153 870 VT 170 200 VT/);
     assert.match(page, /Same goods at each shop 111 900 VT 114 885 VT 115 920 VT 115 200 VT/);

@@ -42,22 +42,26 @@ async function textCode(services, { body, ip, now }) {
 export const sendSignInCode = (services, call) =>
   call.body.email ? mailCode(services, call) : textCode(services, call);
 
-/** Signs in the user whom `condition` finds, if any, and notes the language that they read. */
-const openSession = (db, condition, { body, now }) =>
+/** Signs in the user whom `condition` finds, if any. The lock keeps it true until that is done. */
+const openSession = (db, condition, { now }) =>
   db.transaction(async (tx) => {
-    const user = await tx.row(sql`
-      update users u set language = coalesce(${body.language}, language)
-      where ${condition} returning ${USER_COLUMNS}`);
+    const user = await tx.row(
+      sql`select ${USER_COLUMNS} from users u where ${condition} for no key update`,
+    );
     return user && { user, token: await createSession(tx, user.id, now) };
   });
 
 export async function signInWithCode(services, call) {
   const { db } = services;
-  const { email, code, password } = call.body;
+  const { email, code, password, language = LANGUAGES[0] } = call.body;
   const phone = normalizePhone(call.body.phone);
   await redeemCode(services, { ...call, subject: email ?? phone }, code);
 
-  if (email) await db.rows(sql`insert into users (email) values (${email}) on conflict do nothing`);
+  if (email) {
+    // Only a new account takes the device's language: a borrowed phone must not change e-mails.
+    await db.rows(sql`
+      insert into users (email, language) values (${email}, ${language}) on conflict do nothing`);
+  }
   const session = await openSession(db, email ? sql`email = ${email}` : ownsPhone(phone), call);
   if (!session) throw wrongCode();
   return password

@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { Card, Field, Segmented } from '../../../components/kit';
-import { useLanguageSavedToAccount } from '../../../services/account';
+import { Button, Card, Field, Segmented, Stack } from '../../../components/kit';
+import { useErrorText } from '../../../i18n/errorText';
+import { useMailLanguage } from '../../../services/mailLanguage';
 import {
   COLOR_SCHEMES,
   setColorScheme,
   setLanguage,
+  useLanguage,
   usePreferences,
 } from '../../../stores/preferences';
 
@@ -14,25 +16,55 @@ const LANGUAGE_OPTIONS = [
   { value: 'fr', label: 'Français' },
 ];
 
-const Choice = ({ label, ...props }) => (
-  <Field label={label}>
+const Choice = ({ label, hint, error, ...props }) => (
+  <Field label={label} hint={hint} error={error}>
     <Segmented label={label} {...props} />
   </Field>
 );
 
-export function Preferences() {
+/** Chooses for both the app and e-mails, which may differ on a new device or after a shop's switch. */
+function LanguageChoice() {
   const { t } = useTranslation('accounts');
-  const { language, colorScheme } = usePreferences();
-  const schemes = COLOR_SCHEMES.map((value) => ({ value, label: t(`account.schemes.${value}`) }));
-  useLanguageSavedToAccount();
+  const errorText = useErrorText();
+  const language = useLanguage();
+  const mail = useMailLanguage();
+  const mailsDiffer = Boolean(mail.language) && mail.language !== language && !mail.isSaving;
+
+  function choose(chosen) {
+    setLanguage(chosen);
+    mail.choose(chosen);
+  }
+
   return (
-    <Card gap="lg">
+    <Stack gap="sm">
       <Choice
         label={t('account.language')}
+        hint={mail.language && t(`account.mailsIn.${mail.language}`)}
+        error={mailsDiffer && mail.error && errorText(mail.error)}
         options={LANGUAGE_OPTIONS}
         value={language}
-        onChange={setLanguage}
+        onChange={choose}
       />
+      {mailsDiffer && (
+        <Button
+          small
+          needsNetwork
+          variant="soft"
+          label={t(`account.getMailsIn.${language}`)}
+          onPress={() => mail.choose(language)}
+        />
+      )}
+    </Stack>
+  );
+}
+
+export function Preferences() {
+  const { t } = useTranslation('accounts');
+  const { colorScheme } = usePreferences();
+  const schemes = COLOR_SCHEMES.map((value) => ({ value, label: t(`account.schemes.${value}`) }));
+  return (
+    <Card gap="lg">
+      <LanguageChoice />
       <Choice
         label={t('account.theme')}
         options={schemes}
