@@ -2,7 +2,7 @@ import { compareOffers } from '@lukluk/domain/comparisons/compare';
 import * as api from '@lukluk/domain/comparisons/endpoints';
 import { addMatchedLines, editRows } from '@lukluk/domain/comparisons/rowEdits';
 import { findStockists } from '@lukluk/domain/matching/endpoints';
-import { likeness, readNames } from '@lukluk/domain/matching/likeness';
+import { compareNames, readNames } from '@lukluk/domain/names/compareNames';
 import { closingAction } from '@lukluk/domain/quotes/states';
 import { addRequest, decide } from './quotes';
 import { byId, nextId, onePage } from './replies';
@@ -57,7 +57,7 @@ export function comparisonsHandlers(data) {
       .filter(({ businessId, stock }) => businessId === shop.id && stock > 0)
       .map((product) => ({
         ...product,
-        ...likeness(readNames(item), readNames(product)),
+        ...compareNames(readNames(item), readNames(product)),
         productId: product.id,
         unitPriceVt: product.priceVt,
       }))

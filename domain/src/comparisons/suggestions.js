@@ -1,4 +1,4 @@
-import { likeness, readNames } from '../matching/likeness.js';
+import { compareNames, readNames } from '../names/compareNames.js';
 
 const LEAST_SCORE = 0.5;
 // Every row is tried against every other, on the shopper's phone.
@@ -27,7 +27,7 @@ export function suggestPairs(rows) {
     partial
       .slice(index + 1)
       .filter((other) => mayPair(row, other.row))
-      .map((other) => ({ row, other: other.row, ...likeness(names, other.names) }))
+      .map((other) => ({ row, other: other.row, ...compareNames(names, other.names) }))
       .filter(({ score, fit }) => score >= LEAST_SCORE && fit !== 'other_size'),
   );
 

@@ -1,0 +1,100 @@
+// The verdict on an offered product: whether it is the wanted thing, and if not, what differs.
+import { compareMeasures } from './compareMeasures.js';
+import { findWords } from './compareWords.js';
+import { compareSizes, compareWording, wordDifference } from './differences.js';
+import { readName } from './readName.js';
+import { isInLowerCase } from './spelling.js';
+
+const LEAST_WORTH_SHOWING = 0.3;
+const LEAST_LIKELY = 0.6;
+const SIZE_FACTORS = { same: 1, equivalent: 0.98, unstated: 0.8, different: 0.5 };
+const DIFFERENCE_FACTORS = { thing: 0.5, word: 0.95, size: 0.9, pack: 0.95 };
+
+/** Reads each of the names that a product or a line has. */
+export function readNames({ nameEn, nameFr }) {
+  const names = nameEn ? [readName(nameEn, 'en')] : [];
+  if (nameFr && nameFr !== nameEn) names.push(readName(nameFr, 'fr'));
+  return names;
+}
+
+/** One of a product's names, with the measures that only its other name gives. */
+function withAllMeasures(name, names) {
+  const others = names.filter((other) => other !== name).flatMap(({ measures }) => measures);
+  return { ...name, measures: [...name.measures, ...compareMeasures(name.measures, others).extra] };
+}
+
+const isQuality = ({ term }) => term.kind !== null && term.kind !== 'thing' && term.kind !== 'pack';
+
+/** Those of a name's words that none of the other product's names has. */
+const foundNowhere = (left, name, others) =>
+  left.filter(({ term }) =>
+    others.every((other) => findWords(name, other).left.some((its) => its.term === term)),
+  );
+
+/** What one pair of names says against two products, when another pair is the same. */
+function objectionsOf(pair, wantedNames, offeredNames) {
+  const { wanted, offered } = pair;
+  const isOneLanguage = wanted.language === offered.language;
+  if (isOneLanguage && pair.likeness === 0 && wanted.thing.kind && offered.thing.kind) {
+    return pair.differences;
+  }
+  // Where each name has words of its own, those may be two translations of the same.
+  const isReworded = pair.missing.length > 0 && pair.added.length > 0;
+  const tellsIn = (name) => (left) =>
+    isOneLanguage
+      ? !isReworded ||
+        left.term.kind ||
+        left.term.role === 'code' ||
+        !isInLowerCase(name.text, left.words[0])
+      : !isReworded && isQuality(left);
+  return wordDifference(
+    'word',
+    pair,
+    foundNowhere(pair.missing.filter(tellsIn(wanted)), wanted, offeredNames),
+    foundNowhere(pair.added.filter(tellsIn(offered)), offered, wantedNames),
+  );
+}
+
+function fitOf(best, sizes, differences) {
+  if (differences.length === 0) return 'sure';
+  const has = (list, kind) => list.some((difference) => difference.kind === kind);
+  if (sizes.agreement === 'different' || has(best.differences, 'size')) return 'other_size';
+  const isSizeUnsure =
+    sizes.agreement === 'unstated' ||
+    has(sizes.differences, 'pack') ||
+    (best.wanted.measures.length === 0 && sizes.differences.length > 0);
+  const isUnsure = isSizeUnsure || has(differences, 'thing') || best.wording < LEAST_LIKELY;
+  return isUnsure ? 'possible' : 'likely';
+}
+
+const factorOf = (differences) =>
+  differences.reduce((factor, { kind }) => factor * DIFFERENCE_FACTORS[kind], 1);
+
+const scoreOf = ({ wording, differences }) => wording * factorOf(differences);
+const isOneLanguage = ({ wanted, offered }) => wanted.language === offered.language;
+
+/**
+ * Compares two results of `readNames`. Gives undefined for unrelated things, and otherwise one of
+ * FITS, a `score` up to 1, and the `differences`, of which a sure fit has none.
+ */
+export function compareNames(wantedNames, offeredNames) {
+  const [best, ...others] = wantedNames
+    .flatMap((wanted) => offeredNames.map((offered) => compareWording(wanted, offered)))
+    .sort((a, b) => scoreOf(b) - scoreOf(a) || isOneLanguage(b) - isOneLanguage(a));
+  if (!best || best.wording < LEAST_WORTH_SHOWING) return undefined;
+
+  const wordDifferences =
+    best.differences.length > 0
+      ? best.differences
+      : others.flatMap((pair) => objectionsOf(pair, wantedNames, offeredNames)).slice(0, 1);
+  const sizes = compareSizes(
+    withAllMeasures(best.wanted, wantedNames),
+    withAllMeasures(best.offered, offeredNames),
+  );
+  const differences = [...wordDifferences, ...sizes.differences];
+  return {
+    fit: fitOf(best, sizes, differences),
+    score: best.wording * SIZE_FACTORS[sizes.agreement] * factorOf(differences),
+    differences,
+  };
+}

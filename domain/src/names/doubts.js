@@ -1,0 +1,53 @@
+// Ways in which two names with all the same words may still be of different things.
+import { meanTheSame } from './meanings.js';
+import { isPlainlyAThing } from './things.js';
+
+/** Whether a name's thing may also be something that the other's is not: a "bougie", a "hook". */
+function mayMeanAnother({ thing, terms, measures }, { thing: other }) {
+  const isOwn = (meaning) => meaning.kind === 'thing' && !other.meanings.includes(meaning);
+  const isBorneOut = thing.language !== other.language && terms.length + measures.length > 1;
+  return (
+    thing.key !== other.key &&
+    !isBorneOut &&
+    meanTheSame(thing, other) &&
+    thing.meanings.some(isOwn)
+  );
+}
+
+/** The terms that come with a name's thing, but only describe the other's: "Charger with battery". */
+const includedOnlyIn = (name, other) =>
+  name.terms.filter(
+    (term) =>
+      (term.link === 'with' || term.link === 'and') &&
+      isPlainlyAThing(term) &&
+      other.terms.some(
+        (its) => meanTheSame(term, its) && (its.link === null || its.link === 'for'),
+      ) &&
+      !other.terms.some(({ link }) => link === 'with' || link === 'and'),
+  );
+
+/** Whether names with the same words are of different things: "Milk chocolate", "Chocolate milk". */
+export function isTurnedRound(wanted, offered, likeness) {
+  const isOneOfTwo = ({ terms }) => terms.some(({ link }) => link === 'and');
+  if (isOneOfTwo(wanted) && isOneOfTwo(offered)) return false;
+  // A size in common settles a name that may be read either way.
+  const isAnother = likeness === 0 || (likeness <= 0.5 && wanted.measures.length === 0);
+  return isAnother && isPlainlyAThing(wanted.thing) && isPlainlyAThing(offered.thing);
+}
+
+/** A name's terms of one kind, if the other has them in another order: "Black pen, red cap". */
+function swappedIn(name, other) {
+  const hasDirection = name.words.some(({ text }) => text === 'to');
+  const placeOf = (term) => other.terms.findIndex((its) => meanTheSame(term, its));
+  return ['colour', 'material', ...(hasDirection ? ['shape', null] : [])].flatMap((kind) => {
+    const terms = name.terms.filter((term) => term.kind === kind && term.link !== 'and');
+    return terms.length > 1 && placeOf(terms[0]) > placeOf(terms[1]) ? terms : [];
+  });
+}
+
+/** The terms of each of two names that leave it in doubt whether they are of the same thing. */
+export function doubtfulTerms(a, b) {
+  if (mayMeanAnother(a, b) || mayMeanAnother(b, a)) return [[a.thing], [b.thing]];
+  const doubtsIn = (name, other) => [...includedOnlyIn(name, other), ...swappedIn(name, other)];
+  return [doubtsIn(a, b), doubtsIn(b, a)];
+}

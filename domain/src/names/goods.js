@@ -1,0 +1,82 @@
+// What the reader knows of kinds of goods. Each list is in English, and the trade words carry it
+// to other spellings and languages.
+import { onFirstUse } from './remember.js';
+import { stemsOf } from './stems.js';
+import { allPhrases, phraseOf } from './tradeWords.js';
+
+/** A test for the terms that mean one of these phrases. */
+function anyOf(list) {
+  const phrases = list.split(',').map(stemsOf);
+  const keys = new Set(phrases.map((stems) => stems.join(' ')));
+  const known = onFirstUse(
+    () => new Set(phrases.flatMap((stems) => phraseOf(stems)?.meaningsIn.en ?? [])),
+  );
+  return ({ key, meanings }) => keys.has(key) || meanings.some((meaning) => known().has(meaning));
+}
+
+/** A test for the terms that mean one of these words or a kind of it, as a claw hammer is a hammer. */
+function anyKindOf(list) {
+  const stems = new Set(stemsOf(list));
+  const known = onFirstUse(() => {
+    const kinds = allPhrases().filter((phrase) => stems.has(phrase.stems.at(-1)));
+    return new Set(kinds.flatMap(({ meaningsIn }) => meaningsIn.en ?? []));
+  });
+  return (term) =>
+    stems.has(term.head.stem) || term.meanings.some((meaning) => known().has(meaning));
+}
+
+/** Parts, accessories and forms. Beside another thing, they are what is sold. */
+export const isPart = anyOf(`
+  adaptor, bit, blade, bracket, cap, cartridge, charger, cleaner, clip, connector, cover, disc,
+  dispenser, filter, fitting, foam, glass, guard, handle, head, holder, hook, key, kit, lid, liner,
+  mount, nozzle, pad, powder, rack, refill, remover, seed, spray, stand, strap`);
+
+/** Places and uses. Beside another thing, they say what it is for. */
+export const isPurpose = anyOf(`
+  bathroom, boat, car, ceiling, cleaning, concrete, diving, fence, fishing, floor, garden,
+  household, kitchen, office, packaging, plumbing, roof, rust, school, slab, wall`);
+
+/** Goods whose weight or volume is their size: two 4 kg anchors are no 8 kg anchor. */
+export const isSizedByAmount = anyKindOf(`
+  anchor axe backpack bag barrel basin basket bin blender bottle bowl box bucket can chainsaw
+  compressor container cooker cooler cup cylinder dispenser drum dryer dumbbell engine extinguisher
+  flask freezer fridge fryer glass gun hammer hatchet heater hoist jack jar jerrycan jug kettle line
+  lure machine mallet mattock microwave mixer motor mower mug oven pan pick pot pump saucepan scale
+  sinker sprayer stand suitcase syringe tank teapot thermos tray trolley tub urn wheelbarrow winch`);
+
+/** Goods that are cut from a roll, so that two of 50 m do for one of 100 m. */
+export const isSoldByLength = anyKindOf(`
+  braid cable chain cloth fabric film foil hose line mesh netting ribbon rope string tape thread
+  twine wire wrap`);
+
+/** Those among them that come ready made, with ends. */
+export const isMadeToLength = anyOf(`
+  extension lead, tape measure, jumper lead, usb, hdmi, ethernet, charger, charging, shower`);
+
+/** The pieces of a set differ, so two sets of 20 are no set of 40. */
+export const isSet = anyKindOf('set kit puzzle');
+
+const SHEET_GOODS = 'board cement glass hardboard iron mdf mesh panel plywood sandpaper sheet';
+const PAIRED_GOODS = `boot fin flop glasses glove goggles jeans pliers sandal scissors shoe shorts sock
+  sunglasses trousers`;
+
+// The words by which some goods are counted, which add nothing to their names.
+const OWN_UNITS = new Map(
+  [
+    ['sheet sht feuille plaque panneau', SHEET_GOODS],
+    ['pair pr paire', PAIRED_GOODS],
+    ['bar barre tablette', 'chocolate soap'],
+    ['loaf', 'bread'],
+    ['roll rouleau', 'tape'],
+    ['cartridge cartouche', 'grease sealant silicone'],
+  ].flatMap(([units, goods]) => {
+    const test = anyKindOf(goods);
+    return stemsOf(units).map((stem) => [stem, test]);
+  }),
+);
+
+/** The test for the goods that a term counts, as "sheets" does plywood, if it counts any. */
+export const goodsCountedBy = (term) => OWN_UNITS.get(term.key);
+
+/** Goods that must fit exactly: a 1" spanner does not do for a 25 mm one. */
+export const isPrecisionTool = anyKindOf('bearing bit key nut socket spanner wrench');

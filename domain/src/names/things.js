@@ -1,0 +1,94 @@
+// Which term of a name is the thing itself: a "saw blade" is a blade, and so is a "lame de scie".
+import { isPart, isPurpose } from './goods.js';
+import { isContainer } from './packaging.js';
+import { isPlural } from './packWords.js';
+import { onFirstUse } from './remember.js';
+import { USUAL_WORDS } from './smallWords.js';
+import { isInCapitals } from './spelling.js';
+import { allPhrases } from './tradeWords.js';
+
+// How surely a term names a thing.
+const RANKS = { none: 0, quality: 1, unknown: 2, sometimes: 3, thing: 4 };
+// Most names in capitals keep the order of English, so turning one round takes a clear lead.
+const LEAD_TO_TURN = 0.15;
+
+const isQuality = ({ kind }) => kind !== 'thing' && kind !== 'pack';
+
+function rankOf(term) {
+  if (term.role !== 'word') return RANKS.none;
+  if (isPart(term) || isContainer(term.key)) return RANKS.thing;
+  if (term.kind === null) return USUAL_WORDS.has(term.words[0].text) ? RANKS.none : RANKS.unknown;
+  if (term.kind !== 'thing') return RANKS.quality;
+  return isPurpose(term) || term.meanings.some(isQuality) ? RANKS.sometimes : RANKS.thing;
+}
+
+/** Whether a term is nothing but the name of a thing. */
+export const isPlainlyAThing = (term) =>
+  rankOf(term) === RANKS.thing && !term.meanings.some(({ kind }) => kind !== 'thing');
+
+const placesInPhrases = onFirstUse(() => {
+  const places = new Map();
+  for (const { stems, meaningsIn } of allPhrases()) {
+    if (stems.length === 1 || !meaningsIn.en) continue;
+    stems.forEach((stem, at) => {
+      const { last = 0, all = 0 } = places.get(stem) ?? {};
+      places.set(stem, { last: last + (at === stems.length - 1 ? 1 : 0), all: all + 1 });
+    });
+  }
+  return places;
+});
+
+/** From 0 to 1, how often a term is what the trade's phrases end in: "tank" more than "water". */
+function habitOf(term) {
+  if (isPart(term) || isPlural(term.head)) return 1;
+  const { last = 0, all = 0 } = placesInPhrases().get(term.head.stem) ?? {};
+  return (last + 1) / (all + 2);
+}
+
+/** The terms before "for", "of" or "with", unless those only describe or pack what follows. */
+function subjectOf(terms) {
+  const end = terms.findIndex(({ link, clause }, at) => {
+    if (link === null || link === 'aside' || terms[at - 1].clause === clause) return false;
+    if (link === 'and') return false;
+    return terms.some((term, place) => place < at && rankOf(term) >= RANKS.unknown);
+  });
+  return end < 0 ? terms : terms.slice(0, end);
+}
+
+/** The surest names of things in the first clause that has one. */
+function candidatesIn(terms) {
+  const ranks = terms.map(rankOf);
+  const best = Math.max(...ranks);
+  const surest = terms.filter((_, at) => ranks[at] === best);
+  // "Salt and vinegar chips" are chips.
+  const joined = surest.filter(({ link }) => link === 'and');
+  const { clause } = joined.length > 1 ? joined[0] : surest[0];
+  return surest.filter((term) => term.clause === clause);
+}
+
+/** The terms that a name may be the name of, the likeliest first. There are two at most. */
+export function findThings({ text, terms, language, measures }) {
+  if (terms.length <= 1) return [...terms];
+  const candidates = candidatesIn(subjectOf(terms));
+  const first = candidates[0];
+  const last = candidates.at(-1);
+  if (language === 'fr') return [first];
+
+  const closing = terms.findLast(({ clause, role }) => clause === last.clause && role === 'word');
+  if (first !== last) {
+    // English puts no plural before a thing, so "Noodles chicken" is a till's order.
+    if (isPlural(first.head) && !isPlural(last.head) && !isPart(last)) return [first];
+    if (isContainer(last.key) && last.kind === 'pack' && measures.length > 0) {
+      return [candidates.at(-2), last];
+    }
+    const mayBeTurned = isInCapitals(text) || (closing?.kind && isQuality(closing));
+    if (mayBeTurned) {
+      const leads = habitOf(first) > habitOf(last) + LEAD_TO_TURN;
+      return leads && (measures.length > 0 || isPart(first)) ? [first, last] : [last, first];
+    }
+  }
+  if (!closing || closing === last || rankOf(closing) !== RANKS.unknown) return [last];
+  if (isPlural(last.head)) return [last];
+  // An unknown last word is a thing in "Timber preservative", and a brand in "Rice Calrose".
+  return text.includes(closing.words[0].text) ? [closing, last] : [last, closing];
+}

@@ -1,0 +1,90 @@
+// Loads the trade words of words/, on first use, as a tree of stems.
+import { splitMeasures } from './readMeasures.js';
+import { onFirstUse } from './remember.js';
+import { SMALL_WORDS } from './smallWords.js';
+import { stemOf } from './stems.js';
+import clothing from './words/clothing.json' with { type: 'json' };
+import farm from './words/farm.json' with { type: 'json' };
+import grocery from './words/grocery.json' with { type: 'json' };
+import hardware from './words/hardware.json' with { type: 'json' };
+import household from './words/household.json' with { type: 'json' };
+import marine from './words/marine.json' with { type: 'json' };
+import qualities from './words/qualities.json' with { type: 'json' };
+import stationery from './words/stationery.json' with { type: 'json' };
+
+/**
+ * @typedef {object} Meaning An entry of the trade words.
+ * @property {string} kind `thing`, or the kind of a quality.
+ * @property {Phrase[]} phrases
+ *
+ * @typedef {object} Phrase One or more words, which may only be the start of a longer phrase.
+ * @property {string[]} stems
+ * @property {string} key Its stems, with spaces between them.
+ * @property {string} spelling Its folded words, run together.
+ * @property {Meaning[]} meanings In any language.
+ * @property {{ en?: Meaning[], fr?: Meaning[], bi?: Meaning[] }} meaningsIn
+ * @property {Map<string, Phrase> | null} longer The phrases that go on from it, by their next stem.
+ */
+
+export const LANGUAGES = ['en', 'fr', 'bi'];
+
+const TRADES = [hardware, grocery, household, farm, marine, clothing, stationery];
+
+const emptyPhrase = (stems) => ({
+  stems,
+  key: stems.join(' '),
+  spelling: '',
+  meanings: [],
+  meaningsIn: {},
+  longer: null,
+});
+
+// People leave out the small word of "fer à béton", but not those of "à l'eau".
+const isSaid = (word, at, words) =>
+  !SMALL_WORDS.has(word) || SMALL_WORDS.has(words[0]) || at === words.length - 1;
+
+function addPhrase(root, words) {
+  let phrase = root;
+  for (const stem of words.filter(isSaid).map(stemOf)) {
+    phrase.longer ??= new Map();
+    if (!phrase.longer.has(stem)) phrase.longer.set(stem, emptyPhrase([...phrase.stems, stem]));
+    phrase = phrase.longer.get(stem);
+  }
+  phrase.spelling ||= words.join('');
+  return phrase;
+}
+
+const including = (list = [], item) => (list.includes(item) ? list : [...list, item]);
+
+function load() {
+  const root = emptyPhrase([]);
+  const phrases = new Set();
+  for (const entry of [...TRADES, qualities].flat()) {
+    const meaning = { kind: entry.kind ?? 'thing', phrases: [] };
+    for (const language of LANGUAGES) {
+      for (const { measures, rest } of (entry[language] ?? []).map(splitMeasures)) {
+        // A name's "2 stroke" is read as a measure, and never reaches the tree.
+        if (measures.length > 0) continue;
+        const phrase = addPhrase(root, rest);
+        phrase.meanings = including(phrase.meanings, meaning);
+        phrase.meaningsIn[language] = including(phrase.meaningsIn[language], meaning);
+        meaning.phrases = including(meaning.phrases, phrase);
+        phrases.add(phrase);
+      }
+    }
+  }
+  return { root, phrases: [...phrases] };
+}
+
+const tradeWords = onFirstUse(load);
+
+export const allPhrases = () => tradeWords().phrases;
+
+/** The phrase that is, or begins with, a stem. */
+export const phraseFrom = (stem) => tradeWords().root.longer.get(stem);
+
+/** The trade phrase with exactly these stems. */
+export function phraseOf(stems) {
+  const phrase = stems.reduce((start, stem) => start?.longer?.get(stem), tradeWords().root);
+  return phrase?.meanings.length > 0 ? phrase : undefined;
+}
