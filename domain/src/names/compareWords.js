@@ -42,7 +42,7 @@ function lookAlike(a, b) {
 /** A long word that sounds like the name of a thing can be nothing else: "tarpolin". */
 const isRespelling = (a, b) =>
   (a.kind ?? b.kind) === 'thing' &&
-  Math.min(a.key.length, b.key.length) >= SHORTEST_UNMISTAKABLE &&
+  (a.kind ? b : a).key.length >= SHORTEST_UNMISTAKABLE &&
   soundAlike(a, b);
 
 const isTinOf = (a, b) => TINNED.includes(a.key) && isContainer(b.key, 'tin');

@@ -6,13 +6,6 @@ import { doubtfulTerms, isTurnedRound } from './doubts.js';
 import { isPrecisionTool } from './goods.js';
 import { asWritten } from './spelling.js';
 
-/**
- * @typedef {object} Difference
- * @property {'thing' | 'word' | 'size' | 'pack'} kind
- * @property {string | null} wanted What the wanted name says, or null if it is silent.
- * @property {string | null} offered
- */
-
 /** A list of one difference, or none if neither side has anything to say. */
 const differenceOf = (kind, wanted, offered) =>
   wanted || offered ? [{ kind, wanted: wanted || null, offered: offered || null }] : [];
