@@ -1,4 +1,4 @@
-import { pictureUrlAt } from '@lukluk/domain/media/pictures';
+import { pictureUrlAt, sizesInPlaceOf } from '@lukluk/domain/media/pictures';
 import { Image } from 'expo-image';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +7,21 @@ import { makeStyles } from '../../context/ThemeContext';
 import { useOnline } from '../../services/connection';
 import { Icon } from './Icon';
 
+/** The address to try, if one is left. Offline, any size that is on the device will do. */
+function usePictureSource(url, size) {
+  const isOnline = useOnline();
+  // What failed gets another try when the connection comes or goes.
+  const attempt = `${url} ${isOnline}`;
+  const [failures, setFailures] = useState({});
+  const failed = failures[attempt] ?? [];
+  const source =
+    url &&
+    [size, ...(isOnline ? [] : sizesInPlaceOf(size))]
+      .map((each) => pictureUrlAt(url, each))
+      .find((address) => !failed.includes(address));
+  return { source, onError: () => setFailures({ [attempt]: [...failed, source] }) };
+}
+
 /**
  * A stored picture in one of PICTURE_SIZES, or a local one, in a box that `style` sizes. With no
  * `url`, or one that fails, it shows `fallback`. Without a `label` it counts as decoration.
@@ -14,19 +29,17 @@ import { Icon } from './Icon';
 export function Picture({ url, size = 'card', fit = 'cover', label, fallback, style, ...props }) {
   const api = useApi();
   const styles = useStyles();
-  // A picture that failed offline gets another try once the connection is back.
-  const attempt = `${url} ${useOnline()}`;
-  const [failedAttempt, setFailedAttempt] = useState(null);
+  const { source, onError } = usePictureSource(url, size);
   return (
     <View aria-hidden={!label} style={[styles.box, style]}>
-      {url && failedAttempt !== attempt ? (
+      {source ? (
         <Image
-          source={{ uri: api.urlOf(pictureUrlAt(url, size)) }}
+          source={{ uri: api.urlOf(source) }}
           accessible={Boolean(label)}
           accessibilityLabel={label ?? ''}
           contentFit={fit}
           recyclingKey={url}
-          onError={() => setFailedAttempt(attempt)}
+          onError={onError}
           style={StyleSheet.absoluteFill}
           {...props}
         />
