@@ -1,4 +1,5 @@
 import { QueryClient } from '@tanstack/react-query';
+import { createKnownProducts } from './products/knownProducts';
 
 /** Queries whose keys begin with these are the same for everyone. All others are the user's own. */
 const PUBLIC_KEYS = ['catalog', 'deals', 'script'];
@@ -10,8 +11,8 @@ export const CACHE_LIFETIME_MS = 14 * 24 * 3600 * 1000;
 
 export const isPublicQuery = ({ queryKey }) => PUBLIC_KEYS.includes(queryKey[0]);
 
-export const createQueryClient = () =>
-  new QueryClient({
+export function createQueryClient() {
+  const client = new QueryClient({
     defaultOptions: {
       queries: {
         gcTime: CACHE_LIFETIME_MS,
@@ -21,6 +22,8 @@ export const createQueryClient = () =>
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
+  return Object.assign(client, { knownProducts: createKnownProducts(client.getQueryCache()) });
+}
 
 export const forgetPrivateQueries = (client) =>
   client.removeQueries({ predicate: (query) => !isPublicQuery(query) });

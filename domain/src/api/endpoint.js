@@ -12,6 +12,7 @@ const ACCESS_LEVELS = ['public', 'user', ...Object.keys(PERMISSIONS)];
  * @param {object} [contract.query] zod schema of the query string
  * @param {object} [contract.body] zod schema of the JSON body
  * @param {object} [contract.reply] zod schema of the JSON reply
+ * @param {boolean} [contract.isPreview] its products are as they would be, not as they are
  * @param {number} [contract.status] status of a success that has a body; 200 unless given
  */
 export function endpoint(signature, contract) {
