@@ -2,17 +2,11 @@ import { drawIcon, uploadPicture } from '../../dev/demo/pictures.js';
 import { addProduct, createShop, createUser } from '../support/factories.js';
 import { lineFor, requestQuote } from '../support/quotes.js';
 import { expect, expectAccessible, test } from './fixtures.js';
+import { keptOnDevice } from './keptOnDevice.js';
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
 const link = (page, name) => page.getByRole('link', { name });
 const banner = (page) => page.getByRole('alert').filter({ hasText: 'Offline' });
-
-/** Waits until the device holds the app, and a reply that mentions `text`. */
-async function keptOnDevice(page, text) {
-  const isKept = (wanted) =>
-    Boolean(navigator.serviceWorker.controller && localStorage['lukluk.queries']?.includes(wanted));
-  await expect.poll(() => page.evaluate(isKept, text), { timeout: 60_000 }).toBe(true);
-}
 
 test('what was seen stays readable offline after a restart, and all resumes by itself', async ({
   server,

@@ -1,9 +1,11 @@
 import { MAX_PAGE_SIZE } from '@lukluk/domain/api/paging';
+import { notFound } from '@lukluk/domain/api/problem';
 import * as endpoints from '@lukluk/domain/catalog/endpoints';
 import { listCategoryNames, searchProducts } from '@lukluk/domain/search/endpoints';
 import { useQueryClient } from '@tanstack/react-query';
 import { useLanguage } from '../stores/preferences';
-import { findListed, itemsOf, useApiQuery, usePagedQuery, useResultsMeanwhile } from './queries';
+import { productsOnDevice, useOrOnDevice } from './products/onDevice';
+import { itemsOf, useApiQuery, usePagedQuery, useRefreshOnFocus, useResultsMeanwhile } from './queries';
 import { isPublicQuery } from './queryClient';
 
 export const catalogKeys = {
@@ -12,8 +14,6 @@ export const catalogKeys = {
   shopProducts: (shopId, query) => ['catalog', 'shopProducts', shopId, query],
   product: (productId) => ['catalog', 'product', productId],
 };
-
-const PRODUCT_LISTS = ['shopProducts', 'search'].map((list) => ({ queryKey: ['catalog', list] }));
 
 export const useShops = (filters = {}) =>
   usePagedQuery(endpoints.listShops, {
@@ -49,20 +49,23 @@ export const useShopCategories = (shopId) =>
 /** A shop's catalog or, with `filters.q`, a search of it. */
 export function useShopProducts(shopId, filters) {
   const query = { ...filters, language: useLanguage() };
-  return usePagedQuery(filters.q ? searchProducts : endpoints.listShopProducts, {
+  const list = usePagedQuery(filters.q ? searchProducts : endpoints.listShopProducts, {
     queryKey: catalogKeys.shopProducts(shopId, query),
     params: { shopId },
     query: filters.q ? { ...filters, shop: shopId } : query,
     placeholderData: useResultsMeanwhile(),
   });
+  return useOrOnDevice(list, { ...filters, shop: shopId });
 }
 
-export const useSearch = (filters) =>
-  usePagedQuery(searchProducts, {
+export function useSearch(filters) {
+  const list = usePagedQuery(searchProducts, {
     queryKey: ['catalog', 'search', filters],
     query: filters,
     placeholderData: useResultsMeanwhile(),
   });
+  return useOrOnDevice(list, filters);
+}
 
 export const useCategoryNames = (q = '') =>
   useApiQuery(listCategoryNames, {
@@ -75,11 +78,13 @@ export const useCategoryNames = (q = '') =>
 /** A product that was in a list opens at once, and offline too. Its description follows. */
 export function useProduct(productId) {
   const client = useQueryClient();
-  return useApiQuery(endpoints.getProduct, {
+  const query = useApiQuery(endpoints.getProduct, {
     queryKey: catalogKeys.product(productId),
     params: { productId },
-    initialData: () => findListed(client, productId, ...PRODUCT_LISTS),
+    initialData: () => productsOnDevice(client, ({ id }) => id === productId)[0],
   });
+  useRefreshOnFocus(query);
+  return query.data?.isGone ? { ...query, error: notFound('product') } : query;
 }
 
 /** Those of `ids` that are still listed, in the same order. */

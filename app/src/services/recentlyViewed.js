@@ -1,11 +1,12 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { isRefusal } from '../api/failures';
 import { useViewHistory } from '../stores/viewHistory';
-import { catalogKeys, useProductsById } from './catalog';
+import { useProductsById } from './catalog';
+import { productsOnDevice } from './products/onDevice';
+import { useRefreshOnFocus } from './queries';
 
 /**
  * The query of the last products viewed, newest first. Each view makes a new list, so until the
- * server has answered for it, and offline, the products are shown as they were when viewed.
+ * server has answered for it, and offline, the products are shown as the device has them.
  */
 export function useRecentlyViewed(limit) {
   const client = useQueryClient();
@@ -13,11 +14,11 @@ export function useRecentlyViewed(limit) {
     .slice(0, limit)
     .map(({ productId }) => productId);
   const query = useProductsById(ids);
+  useRefreshOnFocus(query);
   if (query.data) return query;
+  if (ids.length === 0) return { ...query, data: [] };
 
-  const asViewed = ids
-    .map((id) => client.getQueryState(catalogKeys.product(id)))
-    .filter((state) => state?.data && !isRefusal(state.error))
-    .map(({ data }) => data);
-  return asViewed.length > 0 || ids.length === 0 ? { ...query, data: asViewed } : query;
+  const held = productsOnDevice(client, ({ id }) => ids.includes(id));
+  held.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
+  return held.length > 0 ? { ...query, data: held } : query;
 }

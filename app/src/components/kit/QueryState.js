@@ -11,7 +11,7 @@ export const hasContent = ({ data, error }) => data !== undefined && !isRefusal(
 /** What stands in for a query that has nothing to show: offline, failed or loading. */
 export function QueryPlaceholder({ query, skeleton = <SkeletonList />, notFound }) {
   const { t } = useTranslation();
-  if (query.isPaused) {
+  if (query.isPaused && !isRefusal(query.error)) {
     return (
       <EmptyState
         icon="cloud-offline-outline"
