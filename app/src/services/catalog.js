@@ -5,7 +5,13 @@ import { listCategoryNames, searchProducts } from '@lukluk/domain/search/endpoin
 import { useQueryClient } from '@tanstack/react-query';
 import { useLanguage } from '../stores/preferences';
 import { productsOnDevice, useOrOnDevice } from './products/onDevice';
-import { itemsOf, useApiQuery, usePagedQuery, useRefreshOnFocus, useResultsMeanwhile } from './queries';
+import {
+  itemsOf,
+  useApiQuery,
+  usePagedQuery,
+  useRefreshOnFocus,
+  useResultsMeanwhile,
+} from './queries';
 import { isPublicQuery } from './queryClient';
 
 export const catalogKeys = {

@@ -2,7 +2,7 @@ import * as endpoints from '@lukluk/domain/deals/endpoints';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { useServerNow } from './clock';
-import { findListed, useApiQuery, usePagedQuery } from './queries';
+import { findListed, useApiQuery, usePagedQuery, useRefreshOnFocus } from './queries';
 
 // Starts and ends are known ahead. Only a manager's edit has to be discovered by asking.
 const SCHEDULE_CHECK_MS = 60_000;
@@ -34,6 +34,7 @@ export function useDeal(dealId) {
     params: { dealId },
     initialData: () => findLiveDeal(client, dealId),
   });
+  useRefreshOnFocus(query);
   const { phase, endsAt } = query.data ?? {};
   const now = useServerNow([endsAt]);
   return { query, hasEnded: phase === 'ended' || now >= new Date(endsAt) };

@@ -1,16 +1,18 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { keepPreviousData, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
-import { useCallback, useRef } from 'react';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+import { useCallback, useEffect, useRef } from 'react';
 import { useApi } from '../api/ApiContext';
 import { useOnline } from './connection';
-
-// A refresh fetches every loaded page again, which a long list should not do unasked.
-const MOST_PAGES_REFRESHED_UNASKED = 4;
-
-const isShort = ({ state }) => (state.data?.pages.length ?? 0) <= MOST_PAGES_REFRESHED_UNASKED;
+import { catchUp, itemsOfPages, pagingOptions, setItemsInView } from './pageRefresh';
+import { askAboutDropped } from './products/learning';
 
 export const itemsOf = ({ items }) => items;
-const allItems = ({ pages }) => pages.flatMap(itemsOf);
 
 /** `useQuery` for one endpoint. Other options go to react-query. */
 export function useApiQuery(endpoint, { params, query, ...options }) {
@@ -21,19 +23,31 @@ export function useApiQuery(endpoint, { params, query, ...options }) {
   });
 }
 
-/** `useInfiniteQuery` for a list of `{ items, nextCursor }`. Its `data` is the items so far. */
-export function usePagedQuery(endpoint, { params, query, ...options }) {
+/**
+ * `useInfiniteQuery` for a list of `{ items, nextCursor }`, which refreshes when the user comes back
+ * to it. Its `data` is the items so far. `setItemsInView` says which of them are on screen.
+ */
+export function usePagedQuery(endpoint, { params, query, meta, ...options }) {
   const api = useApi();
-  return useInfiniteQuery({
-    queryFn: ({ pageParam, signal }) =>
-      api.call(endpoint, { params, query: { ...query, cursor: pageParam ?? undefined }, signal }),
-    initialPageParam: null,
-    getNextPageParam: ({ nextCursor }) => nextCursor,
-    select: allItems,
-    refetchOnWindowFocus: isShort,
-    refetchOnReconnect: isShort,
+  const client = useQueryClient();
+  const { queryKey } = options;
+
+  async function fetchPage({ cursor, signal, pageBefore }) {
+    const page = await api.call(endpoint, { params, query: { ...query, cursor }, signal });
+    askAboutDropped(api, pageBefore, page);
+    return page;
+  }
+
+  const list = useInfiniteQuery({
+    ...pagingOptions(fetchPage),
+    select: itemsOfPages,
+    meta: { ...meta, isPreview: endpoint.isPreview },
     ...options,
   });
+  useRefreshOnFocus(list);
+  // The user may have scrolled on while the last pages were being fetched.
+  useEffect(() => catchUp(client, queryKey), [client, queryKey, list.isFetching]);
+  return { ...list, setItemsInView: (items) => setItemsInView(client, queryKey, items) };
 }
 
 /** `useMutation` that sends its input as an endpoint's body. Other options go to react-query. */

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { useComparisons } from '../../services/comparisons';
-import { useRefreshOnFocus } from '../../services/queries';
 import { NextPageButton, Section } from '../kit';
 import { ComparisonCard } from './ComparisonCard';
 
@@ -8,7 +7,6 @@ import { ComparisonCard } from './ComparisonCard';
 export function ComparisonList() {
   const { t } = useTranslation('comparisons');
   const query = useComparisons();
-  useRefreshOnFocus(query);
   if (!query.data?.length) return null;
   return (
     <Section title={t('list.title')}>

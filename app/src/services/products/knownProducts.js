@@ -20,7 +20,10 @@ const ON_SHOW = { visible: true, listed: true };
 export const factsIn = (reply) =>
   copiesIn(reply).map((copy) => {
     const fields = PRODUCT_FIELDS.filter((field) => field in copy);
-    const facts = { ...ON_SHOW, ...Object.fromEntries(fields.map((field) => [field, copy[field]])) };
+    const facts = {
+      ...ON_SHOW,
+      ...Object.fromEntries(fields.map((field) => [field, copy[field]])),
+    };
     return { ...facts, isGone: !facts.listed };
   });
 

@@ -3,7 +3,6 @@ import { BusinessRow } from '../../../components/businesses/BusinessRow';
 import { Badge, ListGroup, ListRow } from '../../../components/kit';
 import { useBusinesses } from '../../../services/businesses';
 import { useInvitations } from '../../../services/members';
-import { useRefreshOnFocus } from '../../../services/queries';
 
 const SHOPS_SHOWN = 3;
 
@@ -32,8 +31,6 @@ export function SellPrompt() {
 export function MyShops() {
   const businesses = useBusinesses();
   const invitations = useInvitations();
-  useRefreshOnFocus(businesses);
-  useRefreshOnFocus(invitations);
   const shown = businesses.data?.slice(0, SHOPS_SHOWN) ?? [];
   return (
     <ListGroup>

@@ -2,20 +2,13 @@ import { DEAL_PHASES, phaseAt } from '@lukluk/domain/deals/phases';
 import { hasContent } from '../../../components/kit';
 import { useServerNow } from '../../../services/clock';
 import { usePlannedDeals } from '../../../services/planner';
-import { useRefreshOnFocus } from '../../../services/queries';
-
-function usePhase(businessId, phase) {
-  const query = usePlannedDeals(businessId, phase);
-  useRefreshOnFocus(query);
-  return query;
-}
 
 /** A shop's deals by phase. Each moves on to its next phase by the clock, with no new request. */
 export function usePlan(businessId) {
   const queries = {
-    live: usePhase(businessId, 'live'),
-    scheduled: usePhase(businessId, 'scheduled'),
-    ended: usePhase(businessId, 'ended'),
+    live: usePlannedDeals(businessId, 'live'),
+    scheduled: usePlannedDeals(businessId, 'scheduled'),
+    ended: usePlannedDeals(businessId, 'ended'),
   };
   const all = Object.values(queries);
   const refetch = () => Promise.all(all.map((query) => query.refetch()));

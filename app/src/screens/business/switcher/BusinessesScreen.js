@@ -3,7 +3,6 @@ import { BusinessRow } from '../../../components/businesses/BusinessRow';
 import { Button, Card, EmptyState, ErrorNotice, PagedList, Screen } from '../../../components/kit';
 import { useBusinesses } from '../../../services/businesses';
 import { useInvitations } from '../../../services/members';
-import { useRefreshOnFocus } from '../../../services/queries';
 import { InvitationCard } from './InvitationCard';
 
 const renderBusiness = ({ item }) => (
@@ -28,8 +27,6 @@ export function BusinessesScreen() {
   const { t } = useTranslation('businesses');
   const businesses = useBusinesses();
   const invitations = useInvitations();
-  useRefreshOnFocus(businesses);
-  useRefreshOnFocus(invitations);
   const refresh = () => Promise.all([businesses.refetch(), invitations.refetch()]);
   const isInvited = invitations.data?.length > 0;
 

@@ -4,7 +4,6 @@ import { inRowsOf } from '../../../components/catalog/TileRow';
 import { TownChip } from '../../../components/catalog/TownChip';
 import { Button, EmptyState, PagedList, Row, Screen, useLayout } from '../../../components/kit';
 import { useLiveDeals } from '../../../services/deals';
-import { useRefreshOnFocus } from '../../../services/queries';
 import { DealCard } from './DealCard';
 
 const DEAL_CARD = { minWidth: 340 };
@@ -29,7 +28,6 @@ export function DealsScreen({ navigation, route }) {
   const { query, deals } = useLiveDeals({ town });
   const columns = columnsIn(useLayout('wide').contentWidth, DEAL_CARD);
   const chooseTown = (chosen) => navigation.setParams({ town: chosen });
-  useRefreshOnFocus(query);
 
   return (
     <Screen

@@ -3,13 +3,11 @@ import { useEffect, useMemo } from 'react';
 import { fetchMore } from '../../../components/kit';
 import { useShops } from '../../../services/catalog';
 import { useDeviceMinute } from '../../../services/deviceClock';
-import { useRefreshOnFocus } from '../../../services/queries';
 
 /** The shops of a town or of all towns. Only the device knows which are open: see deviceClock. */
 export function useShopList({ town, openOnly }) {
   const query = useShops({ town });
   const minute = useDeviceMinute();
-  useRefreshOnFocus(query);
 
   // A page with no open shop leaves nothing to scroll, so the list would never ask for the next.
   useEffect(() => {
