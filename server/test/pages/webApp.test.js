@@ -86,6 +86,18 @@ describe('the web pages', async () => {
     assert.match((await open('/business/1/products')).text, /<div id="root">/);
   });
 
+  it('opens the shop of a link in capitals, or with punctuation after it', async () => {
+    for (const path of [shopPath.toUpperCase(), ...['.', '%', ').'].map((end) => shopPath + end)]) {
+      assert.equal(tagOf((await open(path)).text, 'title'), shop.name, path);
+    }
+  });
+
+  it('gives a person the app at an address that cannot be read', async () => {
+    for (const path of ['/shops/50%off', '/%E0%A4', `${shopPath}.Thanks`]) {
+      assert.match((await open(path, { accept: 'text/html' })).text, /<div id="root">/, path);
+    }
+  });
+
   it('says what to do when there is no build', async () => {
     const openUnbuilt = await serveBuild({});
     assert.match((await openUnbuilt('/')).text, /npm run build/);

@@ -1,4 +1,4 @@
-import { extname } from 'node:path';
+import { mendLink } from '@lukluk/domain/sharing/mendLink';
 import { LANGUAGES } from '@lukluk/domain/text/languages';
 import express from 'express';
 import { DatabaseUnavailable } from '../../plumbing/db/database.js';
@@ -18,8 +18,20 @@ function plainIfUnavailable(error) {
   throw error;
 }
 
-/** A missing script or picture must fail as one, and not arrive as a page. */
-const skipFiles = (request, response, next) => next(extname(request.path) ? 'router' : undefined);
+const FILE_PATH = /^[^%]+\.\w+$/;
+
+/** Sends a link that was spoilt on its way to the address that was meant. */
+function redirectSpoiltLinks({ method, path, url }, response, next) {
+  const meant = mendLink(url);
+  const isPage = ['GET', 'HEAD'].includes(method) && !FILE_PATH.test(path);
+  return isPage && meant !== url ? response.redirect(meant) : next();
+}
+
+/** A missing script or picture must fail as one. A person who opens its address gets a page. */
+function skipMissingFiles({ path, headers }, response, next) {
+  const isFile = FILE_PATH.test(path) && !headers.accept?.includes('text/html');
+  next(isFile ? 'router' : undefined);
+}
 
 /** Serves the web build, and the app's page at every address that is not a file. */
 export function webApp({ settings: { webDir, publicUrl }, db, clock }) {
@@ -39,7 +51,7 @@ export function webApp({ settings: { webDir, publicUrl }, db, clock }) {
 
   return express
     .Router()
-    .use(buildFiles(webDir), skipFiles)
+    .use(redirectSpoiltLinks, buildFiles(webDir), skipMissingFiles)
     .get('/shops/:slug', servePage(readShopPage))
     .get('/products/:productId', servePage(readProductPage))
     .get('/deals/:dealId', servePage(readDealPage))
