@@ -7,6 +7,7 @@ import { MessageLayer } from '../components/kit/Sheet';
 import { useOnline } from '../services/connection';
 import { useDealWatcher } from '../services/deals';
 import { TopBar } from './bars/bars';
+import { StackedRoutesContext } from './bars/useLinkToTab';
 import { screenInView } from './router';
 import { useSignInOnExpiry } from './useSignInOnExpiry';
 
@@ -37,9 +38,11 @@ export function AppFrame({ state, navigation, children }) {
     <KeyboardAvoidingView behavior="padding" style={styles.frame}>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
       <View style={[styles.frame, { marginLeft: left, marginRight: right }]}>
-        <Below bar={!isOnline && <OfflineBanner />}>
-          <Below bar={isWide && <TopBar screen={screenInView(state)} />}>{children}</Below>
-        </Below>
+        <StackedRoutesContext value={state.routes}>
+          <Below bar={!isOnline && <OfflineBanner />}>
+            <Below bar={isWide && <TopBar screen={screenInView(state)} />}>{children}</Below>
+          </Below>
+        </StackedRoutesContext>
         <MessageLayer />
       </View>
     </KeyboardAvoidingView>

@@ -1,5 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import { Platform } from 'react-native';
@@ -11,8 +15,11 @@ import { BottomBar } from './bars/bars';
 import { linkingFor } from './linking';
 import { flatRouter, screenInView } from './router';
 import { routeNamed, ROUTES } from './routes';
-import { ScreenFrame, UnlessBuried } from './ScreenFrame';
+import { ScreenFrame } from './ScreenFrame';
+import { StackFrame } from './StackFrame';
+import { stepRouter } from './steps';
 import { TAB_SETS, tabSetOf } from './tabs';
+import { useBrowserHistory } from './useBrowserHistory';
 
 // Phones have this on already. It keeps the keyboard from reaching a tab that is out of view.
 if (Platform.OS === 'web') enableScreens();
@@ -26,14 +33,14 @@ const PAGE_TITLE = {
   formatter: (options) => [...new Set([options?.title, 'Lukluk'])].filter(Boolean).join(' · '),
 };
 
-function renderTabBar({ state }) {
-  const paramsOf = (name) => state.routes.find((route) => route.name === name)?.params;
-  return <BottomBar screen={screenInView(state)} paramsOf={paramsOf} />;
-}
+const stackRouter = (stack) => stepRouter(flatRouter(stack));
+
+const renderTabBar = ({ state }) => <BottomBar screen={screenInView(state)} />;
 
 function TabSet({ route }) {
   return (
     <Tabs.Navigator
+      UNSTABLE_router={stepRouter}
       backBehavior="fullHistory"
       tabBar={renderTabBar}
       screenOptions={{ headerShown: false }}
@@ -47,9 +54,9 @@ function TabSet({ route }) {
 }
 
 const renderStacked = ({ route, children }) => (
-  <UnlessBuried route={route}>
+  <StackFrame route={route}>
     {route.name in TAB_SETS ? children : <ScreenFrame route={route}>{children}</ScreenFrame>}
-  </UnlessBuried>
+  </StackFrame>
 );
 
 function useNavigationTheme() {
@@ -68,10 +75,18 @@ function useNavigationTheme() {
 export function Navigation() {
   const api = useApi();
   const linking = useMemo(() => linkingFor(api), [api]);
+  const navigation = useNavigationContainerRef();
+  const initialState = useBrowserHistory(navigation);
   return (
-    <NavigationContainer linking={linking} theme={useNavigationTheme()} documentTitle={PAGE_TITLE}>
+    <NavigationContainer
+      ref={navigation}
+      initialState={initialState}
+      linking={linking}
+      theme={useNavigationTheme()}
+      documentTitle={PAGE_TITLE}
+    >
       <Stack.Navigator
-        UNSTABLE_router={flatRouter}
+        UNSTABLE_router={stackRouter}
         layout={(props) => <AppFrame {...props} />}
         screenLayout={renderStacked}
         screenOptions={{ headerShown: false }}

@@ -1,14 +1,11 @@
-import { useNavigationState } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { useContext, useMemo } from 'react';
 import { ScreenContext } from '../context/ScreenContext';
 import { BottomBar } from './bars/bars';
 import { deferred } from './deferred/load';
-import { pathParams, routeNamed } from './routes';
+import { routeNamed, subjectOf } from './routes';
 import { SignInGate } from './SignInGate';
+import { BuriedContext } from './StackFrame';
 import { tabSetOf } from './tabs';
-
-// The stack grows for as long as the user browses, and a cheap phone has little memory.
-const MOUNTED_SCREENS = 6;
 
 const PermissionGate = deferred('PermissionGate');
 
@@ -35,8 +32,10 @@ export function ScreenFrame({ route, children }) {
     }),
     [route, tabBar],
   );
-  // Another shop or product starts from a fresh screen, so that nothing of the last one shows.
-  const subject = JSON.stringify(pathParams(name, params));
+  if (useContext(BuriedContext)) return null;
+
+  // Another shop's tab starts from a fresh screen, so that nothing of the last one shows.
+  const subject = subjectOf(name, params);
   return (
     <ScreenContext value={chrome}>
       <Access key={subject} access={access} businessId={params?.businessId}>
@@ -44,12 +43,4 @@ export function ScreenFrame({ route, children }) {
       </Access>
     </ScreenContext>
   );
-}
-
-/** Unmounts a screen that lies deep in the stack. Back brings it up again, from its address. */
-export function UnlessBuried({ route, children }) {
-  const isBuried = useNavigationState(({ routes }) =>
-    routes.slice(0, -MOUNTED_SCREENS).some(({ key }) => key === route.key),
-  );
-  return isBuried ? null : children;
 }

@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
+import { useStep } from '../components/kit';
 import { useSignedIn } from '../stores/session';
 import { deferred } from './deferred/load';
 
@@ -11,7 +12,8 @@ const SignInWhenInView = ({ onDone }) => useIsFocused() && <SignInScreen onDone=
 /** Takes a guest through every step of signing in, and then shows its children. */
 export function SignInGate({ children }) {
   const isSignedIn = useSignedIn();
+  const [step] = useStep('signIn');
   const [isOpen, setOpen] = useState(isSignedIn);
   if (isOpen && !isSignedIn) setOpen(false);
-  return isOpen ? children : <SignInWhenInView onDone={() => setOpen(true)} />;
+  return isOpen && !step ? children : <SignInWhenInView onDone={() => setOpen(true)} />;
 }

@@ -1,5 +1,5 @@
 import { StackActions } from '@react-navigation/native';
-import { pathParams, routeNamed } from './routes';
+import { pathParams, routeNamed, subjectOf } from './routes';
 import { tabSetOf } from './tabs';
 
 /** A screen as the root stack knows it: a tab is reached through the navigator of its set. */
@@ -8,7 +8,7 @@ function inRootStack({ name, params }) {
   return tabSet ? { name: tabSet, params: { screen: name, params } } : { name, params };
 }
 
-/** With nothing to go back to, as after a link or a reload, Back leads to the screen's parent. */
+/** With nothing to go back to, as after a link, Back leads to the screen's parent. */
 function backToParent({ index, routes }, action) {
   const { name, params } = routes[0];
   const parent = routeNamed(name)?.parent;
@@ -16,10 +16,19 @@ function backToParent({ index, routes }, action) {
   return StackActions.replace(parent, pathParams(parent, params));
 }
 
+/** Another shop or product is another screen, where the stack would reuse the one in view. */
+function pushOtherSubject({ index, routes }, action) {
+  const { name, params } = routes[index];
+  if (action.type !== 'NAVIGATE' || action.payload.name !== name || !routeNamed(name))
+    return action;
+  const isSame = subjectOf(name, params) === subjectOf(name, action.payload.params);
+  return isSame ? action : { ...action, type: 'PUSH' };
+}
+
 /** The stack's router, taught that every screen has a flat name and somewhere to go back to. */
 export const flatRouter = (stack) => ({
   getStateForAction(state, asked, options) {
-    const { payload, ...action } = backToParent(state, asked);
+    const { payload, ...action } = pushOtherSubject(state, backToParent(state, asked));
     const target = payload?.name ? { ...payload, ...inRootStack(payload) } : payload;
     return stack.getStateForAction(state, { ...action, payload: target }, options);
   },

@@ -67,7 +67,7 @@ export function ProductList({
   const [bannerHeight] = partHeights;
   const [isPinned, setPinned] = useState(false);
   const [hasScrolled, setScrolled] = useState(false);
-  const { listRef, rememberOffset } = useListPlace(subject, bannerHeight);
+  const { listRef, rememberPlace } = useListPlace(subject, bannerHeight);
   const { pullControl } = useRefresh(onRefresh);
 
   const { products, areOutgoing, areLatest } = useDrawnProducts(query);
@@ -97,9 +97,10 @@ export function ProductList({
       <View onLayout={measurePart(index)}>{parts[item]}</View>
     );
 
-  function followScroll({ nativeEvent: { contentOffset, layoutMeasurement } }) {
+  function followScroll(event) {
+    const { contentOffset, layoutMeasurement } = event.nativeEvent;
     if (layoutMeasurement.height === 0) return;
-    rememberOffset(contentOffset.y);
+    rememberPlace(event);
     setScrolled(true);
     setPinned(bannerHeight > 0 && contentOffset.y > bannerHeight - 1);
   }

@@ -1,32 +1,31 @@
-import { useFocusEffect, useRoute } from '@react-navigation/native';
-import { useCallback, useEffect, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { firstScreenOffset } from '../../platform/firstScreen';
-
-// By route key. A screen that lies deep in the history is unmounted, and its list with it.
-const offsets = new Map();
+import { jumpTo, useScrollPlace } from '../kit/useScrollPlace';
 
 /**
- * Keeps a list's place: Back returns to it, and a list with a new `subject` starts over, no higher
- * than `startOffset`. Returns the list's ref and what to tell of each scroll.
+ * Keeps a list's place: it goes on from the server's first screen, Back returns to it, and a list
+ * with a new `subject` starts over, no higher than `startOffset`.
  */
 export function useListPlace(subject, startOffset) {
-  const { key } = useRoute();
   const listRef = useRef(null);
-  const shownSubject = useRef(subject);
-
-  useFocusEffect(
-    useCallback(() => {
-      const offset = offsets.get(key) ?? firstScreenOffset();
-      if (offset > 0) listRef.current.scrollToOffset({ offset, animated: false });
-    }, [key]),
-  );
+  const shown = useRef({ subject, offset: 0 });
 
   useEffect(() => {
-    if (shownSubject.current !== subject && offsets.get(key) > startOffset) {
-      listRef.current.scrollToOffset({ offset: startOffset, animated: false });
-    }
-    shownSubject.current = subject;
-  }, [key, subject, startOffset]);
+    const offset = firstScreenOffset();
+    if (offset > 0) jumpTo(listRef.current, offset);
+  }, []);
 
-  return { listRef, rememberOffset: (offset) => offsets.set(key, offset) };
+  useEffect(() => {
+    if (shown.current.subject !== subject && shown.current.offset > startOffset) {
+      jumpTo(listRef.current, startOffset);
+    }
+    shown.current.subject = subject;
+  }, [subject, startOffset]);
+
+  const { onScroll } = useScrollPlace(listRef);
+  function rememberPlace(event) {
+    shown.current.offset = event.nativeEvent.contentOffset.y;
+    onScroll(event);
+  }
+  return { listRef, rememberPlace };
 }

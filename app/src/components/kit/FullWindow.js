@@ -1,10 +1,32 @@
-import { useLayoutEffect } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect } from 'react';
 import { Keyboard, Modal, Platform } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { create } from 'zustand';
 import { useModalTurn } from '../../platform/useModalTurn';
 
-/** A modal over the whole window. Its children get the window's own safe-area insets. */
-export function FullWindow({ title, transparent, onClose, children }) {
+/** The open windows, lowest first, each as `{ close }`. The browser's Back closes them in turn. */
+export const useOpenWindows = create(() => ({ windows: [] }));
+
+function useListedAsOpen(isListed, onClose) {
+  const close = useEffectEvent(onClose);
+  useEffect(() => {
+    if (!isListed) return undefined;
+    const opened = { close: () => close() };
+    useOpenWindows.setState(({ windows }) => ({ windows: [...windows, opened] }));
+    return () =>
+      useOpenWindows.setState(({ windows }) => ({
+        windows: windows.filter((other) => other !== opened),
+      }));
+  }, [isListed]);
+}
+
+/**
+ * A modal over the whole window, which Back closes. Its children get the window's own safe-area
+ * insets. `isStep` says that `useStep` opened it, and so has put it in the history already.
+ */
+export function FullWindow({ title, transparent, isStep = false, onClose, children }) {
+  useListedAsOpen(!isStep, onClose);
+
   // A keyboard that is up already would cover the modal, which never hears of it.
   useLayoutEffect(() => {
     if (Keyboard.isVisible()) Keyboard.dismiss();

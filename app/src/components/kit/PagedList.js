@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList } from 'react-native';
 import { makeStyles, useTheme } from '../../context/ThemeContext';
@@ -8,6 +9,7 @@ import { Content } from './layout';
 import { Notice } from './Notice';
 import { hasContent, QueryPlaceholder, RefreshFailure } from './QueryState';
 import { useRefresh } from './useRefresh';
+import { useScrollPlace } from './useScrollPlace';
 
 /** Asks for the next page, unless it is on its way or waits for the user's retry. */
 export function fetchMore(query) {
@@ -64,6 +66,7 @@ export function PagedList({
 }) {
   const styles = useStyles();
   const { pullControl } = useRefresh(onRefresh);
+  const place = useScrollPlace(useRef(null));
   const isLoaded = hasContent(query);
 
   return (
@@ -96,6 +99,7 @@ export function PagedList({
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={DISMISS_ON_DRAG}
       refreshControl={pullControl}
+      {...place}
       {...props}
     />
   );

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useContext, useEffect } from 'react';
+import { useContext, useEffect, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ScreenContext } from '../../context/ScreenContext';
@@ -7,12 +7,15 @@ import { makeStyles } from '../../context/ThemeContext';
 import { Content, ContentWidthContext } from './layout';
 import { ScreenHeader } from './ScreenHeader';
 import { useRefresh } from './useRefresh';
+import { useScrollPlace } from './useScrollPlace';
 
 function ScrollingBody({ onRefresh, scrollRef, children }) {
   const styles = useStyles();
   const { pullControl } = useRefresh(onRefresh);
+  const ownRef = useRef(null);
+  const place = useScrollPlace(scrollRef ?? ownRef);
   return (
-    <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" refreshControl={pullControl}>
+    <ScrollView {...place} keyboardShouldPersistTaps="handled" refreshControl={pullControl}>
       <Content style={styles.column}>{children}</Content>
     </ScrollView>
   );

@@ -31,7 +31,7 @@ export function MessageLayer() {
 
 /** A bottom sheet, or a dialog in a wide window. Its content is mounted only while it is open. */
 export function Sheet({ visible = true, ...props }) {
-  // A modal would otherwise stay up when the browser's Back leaves its screen.
+  // A modal would otherwise stay up over the screen that a link in it opens.
   const isFocused = useIsFocused();
   return visible && isFocused ? <Overlay above={<MessageLayer />} {...props} /> : null;
 }

@@ -33,4 +33,5 @@ export { toast } from './toast';
 export { Touchable } from './Touchable';
 export { useRefresh } from './useRefresh';
 export { useShareLink } from './useShareLink';
+export { useStep } from './useStep';
 export { Wordmark } from './Wordmark';

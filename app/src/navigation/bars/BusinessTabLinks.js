@@ -11,7 +11,7 @@ export function BusinessTabLinks({ tabs, activeTab, businessId }) {
       <TabLink
         key={tab.name}
         tab={tab}
-        params={{ businessId }}
+        businessId={businessId}
         isActive={tab.name === activeTab}
         count={counts[tab.name]}
       />

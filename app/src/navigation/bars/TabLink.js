@@ -3,10 +3,11 @@ import { View } from 'react-native';
 import { Icon, makeStyles, Text, Touchable, useLayout } from '../../components/kit';
 import { currentPageState } from '../../platform/ariaStates';
 import { TOUCH_SIZE } from '../../theme/tokens';
+import { useLinkToTab } from './useLinkToTab';
 
 const LARGEST_COUNT = 99;
 
-export function TabLink({ tab, params, isActive, count }) {
+export function TabLink({ tab, businessId, isActive, count }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { isWide } = useLayout();
@@ -21,7 +22,7 @@ export function TabLink({ tab, params, isActive, count }) {
   );
   return (
     <Touchable
-      to={{ screen: tab.name, params }}
+      to={useLinkToTab(tab.name, businessId)}
       label={count > 0 ? `${label}, ${t(`tabCounts.${tab.name}`, { count })}` : label}
       {...currentPageState(isActive)}
       style={isWide ? styles.beside : styles.stacked}

@@ -9,18 +9,19 @@ import { deferred } from '../deferred/load';
 import { routeNamed } from '../routes';
 import { TAB_SETS, tabAbove, tabSetOf } from '../tabs';
 import { ShoppingTabLinks } from './ShoppingTabLinks';
+import { useLinkToTab } from './useLinkToTab';
 
 const BusinessTabLinks = deferred('BusinessTabLinks', () => null);
 
 /** The tabs that go with a screen: a shop's own while running it, and otherwise the shopper's. */
-function TabLinks({ screen, paramsOf }) {
+function TabLinks({ screen }) {
   const activeTab = tabAbove(screen.name);
   const tabSet = useSignedIn() ? tabSetOf(activeTab) : 'Shopping';
   const tabs = TAB_SETS[tabSet].map((tab) => ({ ...tab, access: routeNamed(tab.name).access }));
   return tabSet === 'Business' ? (
     <BusinessTabLinks tabs={tabs} activeTab={activeTab} businessId={screen.params.businessId} />
   ) : (
-    <ShoppingTabLinks tabs={tabs} activeTab={activeTab} paramsOf={paramsOf} />
+    <ShoppingTabLinks tabs={tabs} activeTab={activeTab} />
   );
 }
 
@@ -51,7 +52,7 @@ export function TopBar({ screen }) {
   return (
     <View role="navigation" aria-label={t('menu')} style={[styles.top, { paddingTop: top }]}>
       <Content style={styles.topLinks}>
-        <Touchable to={{ screen: 'Home' }} label="Lukluk" style={styles.home}>
+        <Touchable to={useLinkToTab('Home')} label="Lukluk" style={styles.home}>
           <Wordmark />
         </Touchable>
         <Row gap="xs">

@@ -2,7 +2,13 @@ import { deferred } from '../deferred/load';
 
 export const accountsRoutes = [
   { name: 'Account', path: '/account', screen: deferred('AccountScreen') },
-  { name: 'SignIn', path: '/sign-in', screen: deferred('SignInScreen'), parent: 'Account' },
+  {
+    name: 'SignIn',
+    path: '/sign-in',
+    screen: deferred('SignInScreen'),
+    parent: 'Account',
+    steps: ['signIn'],
+  },
   {
     name: 'Profile',
     path: '/account/profile',

@@ -14,5 +14,6 @@ export const comparisonsRoutes = [
     screen: deferred('AskOtherShopsScreen'),
     parent: 'Cart',
     access: 'user',
+    steps: ['step'],
   },
 ];

@@ -8,6 +8,7 @@ export const dealsRoutes = [
     screen: deferred('DealScreen'),
     parent: 'Deals',
     tabBar: true,
+    steps: ['category'],
   },
   {
     name: 'DealPlanner',
@@ -28,5 +29,6 @@ export const dealsRoutes = [
     screen: deferred('CatalogPreviewScreen'),
     parent: 'DealPlanner',
     access: 'manageDeals',
+    steps: ['category'],
   },
 ];

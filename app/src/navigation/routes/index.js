@@ -5,6 +5,7 @@
 //   parent   where Back leads when the screen was opened by a link; a tab has none
 //   access   'user', or the permission needed in the shop `params.businessId`; public if left out
 //   tabBar   whether a phone keeps the tabs at the foot of this screen
+//   steps    the params whose changes are steps, which Back undoes: see `useStep` in the kit
 import { NotFoundScreen } from '../../screens/app/NotFoundScreen';
 import { accountsRoutes } from './accounts';
 import { comparisonsRoutes } from './comparisons';
@@ -27,8 +28,17 @@ export const ROUTES = [
 
 export const routeNamed = (name) => ROUTES.find((route) => route.name === name);
 
-/** Those of `params` that a screen's path names. They tell one shop or product from another. */
+/** Those of `params` that a screen's path names. */
 export function pathParams(name, params = {}) {
   const names = routeNamed(name).path.match(/:\w+/g) ?? [];
   return Object.fromEntries(names.map((param) => [param.slice(1), params[param.slice(1)]]));
+}
+
+/** Tells one shop or product from another. */
+export const subjectOf = (name, params) => JSON.stringify(pathParams(name, params));
+
+/** A screen that is not public shows the steps of signing in as well as its own. */
+export function stepParams(name) {
+  const { steps = [], access } = routeNamed(name) ?? {};
+  return access ? [...steps, ...stepParams('SignIn')] : steps;
 }

@@ -6,6 +6,7 @@ export const inventoryRoutes = [
     path: '/business/:businessId/products',
     screen: deferred('ProductsScreen'),
     access: 'editCatalog',
+    steps: ['category'],
   },
   {
     name: 'ProductEditor',

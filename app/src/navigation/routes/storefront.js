@@ -6,13 +6,14 @@ import { deferred } from '../deferred/load';
 
 export const storefrontRoutes = [
   { name: 'Home', path: '/', screen: HomeScreen },
-  { name: 'Search', path: '/search', screen: SearchScreen },
+  { name: 'Search', path: '/search', screen: SearchScreen, steps: ['shop', 'category'] },
   {
     name: 'Shop',
     path: '/shops/:slug',
     screen: ShopScreen,
     parent: 'Home',
     tabBar: true,
+    steps: ['category'],
   },
   {
     name: 'Product',
@@ -20,6 +21,7 @@ export const storefrontRoutes = [
     screen: ProductScreen,
     parent: 'Home',
     tabBar: true,
+    steps: ['view'],
   },
   {
     name: 'RecentlyViewed',

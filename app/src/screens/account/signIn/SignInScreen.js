@@ -1,19 +1,20 @@
 import { CODE_MINUTES } from '@lukluk/domain/accounts/schemas';
-import { useState } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CodeForm } from '../../../components/accounts/CodeForm';
-import { Button, Screen } from '../../../components/kit';
-import { useAndroidBack } from '../../../platform/useAndroidBack';
+import { Button, Screen, useStep } from '../../../components/kit';
+import { forgetSentCode, rememberSentCode, useSentCode } from '../../../stores/sentCode';
 import { useSignedIn } from '../../../stores/session';
 import { AddressStep } from './AddressStep';
 import { DetailsStep } from './DetailsStep';
 import { Step } from './Step';
 
+const FIRST_TRY = { method: 'email', address: {} };
+
 function CodeStep({ method, address, onBack }) {
   const { t } = useTranslation('accounts');
   const { email, phone } = address;
   const facts = { address: email ?? phone, minutes: CODE_MINUTES };
-  useAndroidBack(onBack);
   return (
     <Step
       icon="keypad-outline"
@@ -30,21 +31,36 @@ function CodeStep({ method, address, onBack }) {
   );
 }
 
-function ProveIdentity() {
-  const [attempt, setAttempt] = useState({ method: 'email', address: {}, isCodeSent: false });
-  return attempt.isCodeSent ? (
-    <CodeStep {...attempt} onBack={() => setAttempt({ ...attempt, isCodeSent: false })} />
-  ) : (
-    <AddressStep last={attempt} onCodeSent={(sent) => setAttempt({ ...sent, isCodeSent: true })} />
-  );
+function Steps({ onDone }) {
+  const isSignedIn = useSignedIn();
+  const sent = useSentCode();
+  const [step, goTo, leave] = useStep('signIn');
+
+  // Back must not lead to a code that is used up or has expired.
+  const isSpent = Boolean(step) && (isSignedIn || !sent);
+  const leaveCode = useEffectEvent(leave);
+  useEffect(() => {
+    if (isSpent) leaveCode();
+  }, [isSpent]);
+  // Phones are shared, so the address is forgotten on leaving.
+  useEffect(() => forgetSentCode, []);
+
+  function awaitCode(sending) {
+    rememberSentCode(sending);
+    goTo('code');
+  }
+
+  if (isSpent) return null;
+  if (isSignedIn) return <DetailsStep onDone={onDone} />;
+  if (step) return <CodeStep {...sent} onBack={leave} />;
+  return <AddressStep last={sent ?? FIRST_TRY} onCodeSent={awaitCode} />;
 }
 
 export function SignInScreen({ navigation, onDone = navigation.goBack }) {
   const { t } = useTranslation('accounts');
-  const isSignedIn = useSignedIn();
   return (
     <Screen title={t('signIn.screen')} width="narrow">
-      {isSignedIn ? <DetailsStep onDone={onDone} /> : <ProveIdentity />}
+      <Steps onDone={onDone} />
     </Screen>
   );
 }

@@ -1,19 +1,17 @@
 import { planAsk, suggestedShopIds, takesRequests } from '@lukluk/domain/comparisons/askPlans';
-import { useState } from 'react';
+import { useKeptState } from '../../../components/form/useKeptState';
+import { useStep } from '../../../components/kit';
 import { useAskShops, useStockists } from '../../../services/askShops';
 import { ItemsStep } from './ItemsStep';
 import { ShopsStep } from './ShopsStep';
 
-/** Two steps, the shops and then their items. All that the shopper chose survives going back. */
-export function AskFlow({ list }) {
-  const [step, setStep] = useState('shops');
-  const [addedIds, setAddedIds] = useState([]);
-  const [chosenIds, setChosenIds] = useState(null);
-  const [edits, setEdits] = useState({});
-  const [details, setDetails] = useState({
-    deliveryAddress: list.deliveryAddress,
-    note: '',
-    name: '',
+function Steps({ list, draftKey }) {
+  const [step, goTo, backToShops] = useStep('step');
+  const [{ addedIds, chosenIds, edits, details }, choose, forget] = useKeptState(draftKey, {
+    addedIds: [],
+    chosenIds: null,
+    edits: {},
+    details: { deliveryAddress: list.deliveryAddress, note: '', name: '' },
   });
   const query = useStockists(list, addedIds);
   const sending = useAskShops(list.cart);
@@ -24,19 +22,20 @@ export function AskFlow({ list }) {
     .filter(({ shop }) => tickedIds.includes(shop.id))
     .map((stockist) => planAsk(stockist, list, edits[stockist.shop.id]));
 
-  function addShop(shopId) {
-    setAddedIds([...addedIds.filter((id) => tickedIds.includes(id)), shopId]);
-    setChosenIds([...tickedIds, shopId]);
-  }
+  const addShop = (shopId) =>
+    choose({
+      addedIds: [...addedIds.filter((id) => tickedIds.includes(id)), shopId],
+      chosenIds: [...tickedIds, shopId],
+    });
   function goOn() {
-    setChosenIds(tickedIds);
-    setStep('items');
+    choose({ chosenIds: tickedIds });
+    goTo('items');
   }
-  const edit = (shopId, { picks, ...rest }) =>
-    setEdits(({ [shopId]: before, ...others }) => ({
-      ...others,
-      [shopId]: { ...before, ...rest, picks: { ...before?.picks, ...picks } },
-    }));
+  function edit(shopId, { picks, ...rest }) {
+    const before = edits[shopId];
+    const edited = { ...before, ...rest, picks: { ...before?.picks, ...picks } };
+    choose({ edits: { ...edits, [shopId]: edited } });
+  }
 
   return step === 'items' && plans.length > 0 ? (
     <ItemsStep
@@ -45,8 +44,9 @@ export function AskFlow({ list }) {
       details={details}
       sending={sending}
       onEdit={edit}
-      onDetails={(changes) => setDetails({ ...details, ...changes })}
-      onBack={() => setStep('shops')}
+      onDetails={(changes) => choose({ details: { ...details, ...changes } })}
+      onSent={forget}
+      onBack={backToShops}
     />
   ) : (
     <ShopsStep
@@ -54,9 +54,16 @@ export function AskFlow({ list }) {
       query={query}
       stockists={stockists}
       tickedIds={plans.map(({ shop }) => shop.id)}
-      onTick={setChosenIds}
+      onTick={(ids) => choose({ chosenIds: ids })}
       onAdd={addShop}
       onContinue={goOn}
     />
   );
+}
+
+/** Two steps, the shops and then their items. What the shopper chose survives Back and a reload. */
+export function AskFlow({ list }) {
+  // Picks go by position, so they start afresh if the items change, as another tab may make them.
+  const draftKey = `ask:${JSON.stringify([list.askedShopIds, list.items])}`;
+  return <Steps key={draftKey} list={list} draftKey={draftKey} />;
 }

@@ -36,9 +36,7 @@ function CannotAsk({ reason = 'nothing' }) {
 function FromGroup({ group }) {
   useCartRecheck(group.shop.id);
   const { request } = reviewGroup(group, useServerNow(dealEnds(group)));
-  // Picks go by position, so they start afresh if another tab changes the group's lines.
-  const lineKey = group.lines.map(({ productId }) => productId).join();
-  return <AskFlow key={lineKey} list={listOfCartGroup(group, request)} />;
+  return <AskFlow list={listOfCartGroup(group, request)} />;
 }
 
 /** The list is made once: a retry must send the same, even if the first try got through. */

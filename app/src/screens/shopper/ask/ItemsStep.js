@@ -19,14 +19,14 @@ import {
 } from '../../../components/kit';
 import { DeliveryAddress } from '../../../components/quotes/DeliveryAddress';
 import { useSender } from '../../../components/quotes/useSender';
-import { useAndroidBack } from '../../../platform/useAndroidBack';
 import { useLanguage } from '../../../stores/preferences';
 import { PlanCard } from './PlanCard';
 
-function useOpenOutcome({ joins }) {
+function useOpenOutcome({ joins }, onSent) {
   const { t } = useTranslation('quotes');
   const navigation = useNavigation();
   return ({ comparisonId, requests }) => {
+    onSent();
     toast(t('cart.sentTitle', { count: requests.length }));
     if (joins.comparisonId) navigation.popTo('Comparison', { comparisonId });
     else if (comparisonId) navigation.replace('Comparison', { comparisonId });
@@ -34,14 +34,13 @@ function useOpenOutcome({ joins }) {
   };
 }
 
-export function ItemsStep({ list, plans, details, sending, onEdit, onDetails, onBack }) {
+export function ItemsStep({ list, plans, details, sending, onEdit, onDetails, onSent, onBack }) {
   const { t } = useTranslation('comparisons');
   const language = useLanguage();
   const scrollRef = useRef(null);
-  const openOutcome = useOpenOutcome(list);
+  const openOutcome = useOpenOutcome(list, onSent);
   const { whenReady, contactSheet } = useSender();
   const [wasTried, setTried] = useState(false);
-  useAndroidBack(onBack);
 
   const sent = plans.filter(({ asked }) => asked.length > 0);
   const body = toAskedShops(list, sent, { ...details, language });

@@ -38,7 +38,7 @@ function Photos({ onClose, ...carousel }) {
 
 export function FullScreenPhotos({ title, ...photos }) {
   return (
-    <FullWindow title={title} onClose={photos.onClose}>
+    <FullWindow isStep title={title} onClose={photos.onClose}>
       <ShopTheme scheme="dark">
         <Photos {...photos} />
       </ShopTheme>

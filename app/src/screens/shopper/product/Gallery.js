@@ -3,7 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useNameOf } from '../../../components/catalog/hooks';
 import { ProductPicture } from '../../../components/catalog/ProductPicture';
-import { makeStyles, Picture, Row, Stack, Touchable, useLayout } from '../../../components/kit';
+import {
+  makeStyles,
+  Picture,
+  Row,
+  Stack,
+  Touchable,
+  useLayout,
+  useStep,
+} from '../../../components/kit';
 import { pressedState } from '../../../platform/ariaStates';
 import { Carousel } from './Carousel';
 import { FullScreenPhotos } from './FullScreenPhotos';
@@ -34,7 +42,7 @@ export function Gallery({ product, width, height }) {
   const name = useNameOf()(product);
   const { isWide } = useLayout();
   const [index, setIndex] = useState(0);
-  const [isFullScreen, setFullScreen] = useState(false);
+  const [view, openView, closeView] = useStep('view');
   const urls = product.imageUrls;
   if (urls.length === 0) {
     return <ProductPicture product={product} style={[styles.frame, { width, height }]} />;
@@ -51,7 +59,7 @@ export function Gallery({ product, width, height }) {
           renderPicture={(url, photo) => (
             <Touchable
               label={t('gallery.enlarge', { photo })}
-              onPress={() => setFullScreen(true)}
+              onPress={() => openView('photos')}
               style={styles.fill}
             >
               <Picture url={url} size="screen" style={styles.fill} />
@@ -60,9 +68,7 @@ export function Gallery({ product, width, height }) {
         />
       </View>
       {isWide && urls.length > 1 && <Thumbnails {...photos} />}
-      {isFullScreen && (
-        <FullScreenPhotos {...photos} title={name} onClose={() => setFullScreen(false)} />
-      )}
+      {view === 'photos' && <FullScreenPhotos {...photos} title={name} onClose={closeView} />}
     </Stack>
   );
 }

@@ -1,0 +1,58 @@
+import { useFocusEffect, useNavigation, useRoute } from '@react-navigation/native';
+import { useCallback, useDeferredValue, useEffect, useRef } from 'react';
+
+// A list that is mounted again takes a few batches of rows to reach its former length.
+const GROWING_MS = 1000;
+
+// By step of the history. They outlive the screens that are unmounted for lying deep in it.
+const offsets = new Map();
+
+const stepKeyOf = ({ key, steps }) => steps?.at(-1)?.key ?? key;
+
+export function jumpTo(view, offset) {
+  if (view.scrollToOffset) view.scrollToOffset({ offset, animated: false });
+  else view.scrollTo({ y: offset, animated: false });
+}
+
+/** Props for the ScrollView or FlatList in `ref`, so that Back finds it where it was left. */
+export function useScrollPlace(ref) {
+  const navigation = useNavigation();
+  const latestStep = stepKeyOf(useRoute());
+  // Long lists draw a step's rows in the background, and cannot be scrolled to them before.
+  const step = useDeferredValue(latestStep);
+  const offset = useRef(0);
+  const mounting = useRef(null);
+
+  useFocusEffect(
+    useCallback(() => {
+      const left = offsets.get(step);
+      mounting.current ??= { left, until: performance.now() + GROWING_MS };
+      if (left === undefined) offsets.set(step, offset.current);
+      else jumpTo(ref.current, left);
+    }, [ref, step]),
+  );
+
+  // What takes this view's place within one step starts from the top.
+  useEffect(
+    () => () => {
+      const { routes, index } = navigation.getState();
+      if (navigation.isFocused() && stepKeyOf(routes[index]) === step) offsets.delete(step);
+    },
+    [navigation, step],
+  );
+
+  return {
+    ref,
+    scrollEventThrottle: 32,
+    onScroll({ nativeEvent: { contentOffset, layoutMeasurement } }) {
+      // On the web, a screen that is out of view measures nothing.
+      if (layoutMeasurement.height === 0) return;
+      offset.current = contentOffset.y;
+      if (step === latestStep) offsets.set(step, contentOffset.y);
+    },
+    onContentSizeChange() {
+      const { left, until } = mounting.current ?? {};
+      if (left && ref.current && performance.now() < until) jumpTo(ref.current, left);
+    },
+  };
+}

@@ -1,0 +1,2 @@
+/** A phone has none: see browserHistory.web.js. */
+export const browserHistory = null;
