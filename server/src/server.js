@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { mkdir } from 'node:fs/promises';
 import { httpHandlers, jobLanes } from './features/index.js';
+import { startSearchIndex } from './features/search/index/searchIndex.js';
 import { createDatabase } from './plumbing/db/database.js';
 import { migrate } from './plumbing/db/migrate.js';
 import { createApp } from './plumbing/http/app.js';
@@ -31,7 +32,9 @@ export async function startServer({ settings, logger, clock = systemClock, ...ou
   await migrate(db, logger);
   await mkdir(settings.mediaDir, { recursive: true });
 
-  const services = { settings, logger, clock, db, rateLimits: createRateLimits(db), ...outside };
+  const rateLimits = createRateLimits(db);
+  const searchIndex = startSearchIndex({ db, logger });
+  const services = { settings, logger, clock, db, rateLimits, searchIndex, ...outside };
   const httpServer = createHttpServer(createApp(services, httpHandlers(services))).listen(
     settings.port,
   );
@@ -46,6 +49,7 @@ export async function startServer({ settings, logger, clock = systemClock, ...ou
     async stop({ graceMs = 25_000 } = {}) {
       await finishRequests(httpServer, graceMs);
       await Promise.all(runners.map((runner) => runner.stop()));
+      searchIndex.stop();
       await db.close();
     },
   };

@@ -10,7 +10,7 @@ import { expect, expectAccessible, test } from './fixtures.js';
 
 const DESKTOP = { width: 1280, height: 900 };
 const WORDINGS = {
-  'Reef Supplies': ['ROOF SHEETS 300CM', 'Vis de toiture', 'Pine timber 50 x 100mm'],
+  'Reef Supplies': ['ROOF SHEETS 300CM', 'Vis de toiture, boîte', 'Timber 50 x 100mm'],
   'Coral Builders': ['Roofing sheet 3 m', 'Roof screws 65 mm', 'Timber 100×50'],
 };
 

@@ -4,6 +4,13 @@ export async function readAllPages(client, path, cursor = '') {
   return nextCursor ? [...items, ...(await readAllPages(client, path, nextCursor))] : items;
 }
 
+const nameOf = ({ nameEn, nameFr }) => nameEn ?? nameFr;
+
 /** The names of the products or categories on a list's first page. */
-export const namesAt = async (client, path) =>
-  (await client.get(path)).items.map(({ nameEn, nameFr }) => nameEn ?? nameFr);
+export const namesAt = async (client, path) => (await client.get(path)).items.map(nameOf);
+
+/** The names of the products on a search's first page that match in full. */
+export const fullMatches = async (client, query) =>
+  (await client.get(`/search?${new URLSearchParams(query)}`)).items
+    .filter(({ match }) => match === 'full')
+    .map(nameOf);

@@ -3,6 +3,7 @@ import { endpoint } from '../api/endpoint.js';
 import { pageOf, pageQuery } from '../api/paging.js';
 import { dealFilter, flag, oneOf, SEARCH_SORTS, searchText } from '../catalog/filters.js';
 import { categoryShape, productShape } from '../catalog/shapes.js';
+import { resultsOf } from './shapes.js';
 
 /** `shop` is an id or a slug. `category` is an id, or a name that any shop may have used. */
 export const searchProducts = endpoint('GET /search', {
@@ -15,7 +16,7 @@ export const searchProducts = endpoint('GET /search', {
     inStock: flag,
     sort: oneOf(SEARCH_SORTS),
   }),
-  reply: pageOf(productShape),
+  reply: resultsOf(productShape),
 });
 
 /** The choices of the category filter while no shop is chosen, the most used first. */

@@ -21,6 +21,7 @@ import { mediaRoutes } from './media/routes.js';
 import { memberRoutes } from './members/routes.js';
 import { webApp } from './pages/webApp.js';
 import { quoteRoutes } from './quotes/routes.js';
+import { deleteOldChanges } from './search/index/changeLog.js';
 import { searchRoutes } from './search/routes.js';
 import { sharingRoutes } from './sharing/routes.js';
 import { translationLane } from './translation/batches.js';
@@ -60,5 +61,10 @@ export const httpHandlers = (services) => ({
 export const jobLanes = (services) => [
   mailLane(services),
   translationLane(services),
-  housekeepingLane(services, [deleteExpiredSessions, deleteExpiredCodes, deleteExpiredCounts]),
+  housekeepingLane(services, [
+    deleteExpiredSessions,
+    deleteExpiredCodes,
+    deleteExpiredCounts,
+    deleteOldChanges,
+  ]),
 ];

@@ -1,4 +1,4 @@
-// Enough products that every way of finding a page is used, with many ties of name and of price.
+// Several pages of every kind of list, with many ties of name and of price.
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { fold } from '@lukluk/domain/text/fold';
@@ -22,7 +22,7 @@ async function stockShop(fields) {
     insert into products (business_id, category_id, name_en, name_fr, price_vt, stock, visible)
     select ${shop.id}, (${[top.id, fixings.id]}::bigint[])[n % 3],
       (array['Screw', 'screwdriver', 'Étau', 'Generator'])[n % 4 + 1] || ' ' || n % 9,
-      case when n % 5 = 0 then 'Vis' end,
+      case when n % 5 = 0 then 'Divers' end,
       100 + n % 17 * 10 + n % 4 / 3 * 90000, n % 7, n % 11 > 0
     from generate_series(1, 400) n returning id`);
   const ids = rows.map(({ id }) => id);
@@ -51,6 +51,11 @@ const named =
   ({ nameEn }) =>
     pattern.test(nameEn);
 
+const onDeal =
+  (dealId) =>
+  ({ deals }) =>
+    deals.some(({ id }) => id === dealId);
+
 const PRICE_ORDERS = { 'sort=price': ['payableVt', 'asc'], 'sort=-price': ['payableVt', 'desc'] };
 const NAME_ORDERS = {
   'language=en': [(product) => fold(nameIn('en', product)), 'asc'],
@@ -70,7 +75,9 @@ const CATALOG_FILTERS = {
   'inStock=true': ({ stock }) => stock > 0,
   [`category=${shop.top.id}`]: ({ categoryId }) => categoryId !== null,
   'deal=any': ({ deals }) => deals.length > 0,
-  'deal=2': ({ deals }) => deals.some(({ id }) => id === '2'),
+  'deal=2': onDeal('2'),
+  'deal=3': onDeal('3'),
+  [`deal=3&category=${shop.top.id}`]: (product) => product.categoryId && onDeal('3')(product),
 };
 
 for (const [query, isWanted] of Object.entries(CATALOG_FILTERS)) {
@@ -84,6 +91,8 @@ for (const [query, isWanted] of Object.entries(CATALOG_FILTERS)) {
 const SEARCHES = {
   'limit=100': () => true,
   'q=etau+8': named(/Étau 8/),
+  'deal=any&limit=100': ({ deals }) => deals.length > 0,
+  'q=generator&deal=3': (product) => named(/Generator/)(product) && onDeal('3')(product),
   'q=generator': named(/Generator/),
   'q=screwdirver': named(/screwdriver/),
   [`q=hardware&shop=${shop.slug}`]: inShop,
@@ -104,6 +113,26 @@ test('relevance goes through its ranks in the same order whatever the size of a 
   const rankOf = (product) => ranks.findIndex((holds) => holds(product));
   assert.deepEqual(found.map(rankOf), found.map(rankOf).sort());
   assert.deepEqual(idsOf(found).sort(), idsOf(products.filter((each) => rankOf(each) >= 0)).sort());
+});
+
+test('products that come and go between pages make no other repeat or go missing', async () => {
+  const path = '/search?q=generatr+3+screwdriver&limit=40';
+  const before = await readAllPages(guest, path);
+  const busy = await createShop(server);
+  const seen = [];
+  for (let cursor = ''; cursor !== null;) {
+    const page = await guest.get(`${path}&cursor=${cursor}`);
+    seen.push(...page.items.filter(({ businessId }) => businessId !== busy.id));
+    // These make one of the words far less rare.
+    if (cursor === '') {
+      await db.rows(sql`
+        insert into products (business_id, name_en, price_vt)
+        select ${busy.id}, 'Screwdriver', 1 from generate_series(1, 300)`);
+    }
+    cursor = page.nextCursor;
+  }
+  await busy.owner.delete(busy.path);
+  assert.deepEqual(idsOf(seen), idsOf(before));
 });
 
 test('a cursor of another order is refused', async () => {

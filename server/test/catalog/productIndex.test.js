@@ -3,7 +3,7 @@ import { after, test } from 'node:test';
 import sql from 'sql-template-tag';
 import { addHammers } from '../../../test/support/bulkProducts.js';
 import { addCategory, addDeal, addProduct, createShop } from '../../../test/support/factories.js';
-import { namesAt } from '../../../test/support/lists.js';
+import { fullMatches, namesAt } from '../../../test/support/lists.js';
 import { startTestServer } from '../../../test/support/testServer.js';
 
 const server = await startTestServer();
@@ -84,5 +84,5 @@ test("a shop's long transaction holds up neither another shop nor its own produc
     await other.owner.patch(other.path, { name: 'Reef Supplies' });
     await addProduct(importing);
   });
-  assert.equal((await namesAt(guest, '/search?q=reef+hammer')).length, 10);
+  assert.equal((await fullMatches(guest, { q: 'reef hammer' })).length, 10);
 });

@@ -20,8 +20,8 @@ describe('asking other shops', async () => {
   const server = await startTestServer();
   after(server.stop);
   const [tamtam, reef, banyan, coral] = await createRoofShops(server, {
-    'Reef Supplies': ['Roof sheets 300cm', 'Vis de toiture', 'Pine timber 50 x 100mm'],
-    'Coral Builders': ['Roofing sheet 2.4 m', 'Roof screws', 'Timber 100×100'],
+    'Reef Supplies': ['Roof sheets 300cm', 'Vis de toiture, boîte', 'Pine timber 50 x 100mm'],
+    'Coral Builders': ['Roofing sheet 2.4 m', 'Roof screws (box)', 'Timber 100×100'],
   });
 
   let shopper;
@@ -48,7 +48,7 @@ describe('asking other shops', async () => {
       found.map(({ shop, matches }) => [shop.id, ...matches.map(([best]) => best.fit)]),
       [
         [banyan.id, 'sure', 'sure', 'sure'],
-        [reef.id, 'sure', 'sure', 'sure'],
+        [reef.id, 'sure', 'sure', 'likely'],
         [coral.id, 'other_size', 'sure', 'other_size'],
       ],
     );

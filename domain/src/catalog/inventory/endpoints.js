@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { endpoint } from '../../api/endpoint.js';
 import { pageOf, pageQuery, wholeListQuery } from '../../api/paging.js';
+import { resultsOf } from '../../search/shapes.js';
 import { LANGUAGES } from '../../text/languages.js';
 import { id } from '../../validation/fields.js';
 import { MAX_CATEGORIES } from '../categoryTree.js';
@@ -20,7 +21,7 @@ export const listOwnProducts = endpoint('GET /businesses/:businessId/products', 
     ids: idList.optional(),
     language: oneOf(LANGUAGES),
   }),
-  reply: pageOf(ownProductShape),
+  reply: resultsOf(ownProductShape),
 });
 
 export const getOwnProduct = endpoint('GET /businesses/:businessId/products/:productId', {

@@ -3,6 +3,7 @@ import { endpoint } from '../../api/endpoint.js';
 import { pageOf, pageQuery } from '../../api/paging.js';
 import { catalogQuery, optionalId, searchText } from '../../catalog/filters.js';
 import { productShape } from '../../catalog/shapes.js';
+import { resultsOf } from '../../search/shapes.js';
 import { instant } from '../../validation/fields.js';
 import { DEAL_PHASES } from '../phases.js';
 import { dealShape } from '../shapes.js';
@@ -72,5 +73,5 @@ export const previewDeals = endpoint('GET /businesses/:businessId/preview/deals'
 export const previewProducts = endpoint('GET /businesses/:businessId/preview/products', {
   access,
   query: catalogQuery.extend({ at: instant, q: searchText }),
-  reply: pageOf(productShape),
+  reply: resultsOf(productShape),
 });

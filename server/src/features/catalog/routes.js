@@ -5,7 +5,7 @@ import { route } from '../../plumbing/http/route.js';
 import { findListedCategories } from './categories.js';
 import { findListedProduct, findListedProducts } from './products.js';
 import { readShopProducts } from './shopProducts.js';
-import { readShops, readTowns, requireListedShop } from './shops.js';
+import { readTowns, requireListedShop } from './shops.js';
 
 export function catalogRoutes({ db }) {
   /** Only an empty list leaves it open whether the shop is there, so only that costs a look-up. */
@@ -16,7 +16,6 @@ export function catalogRoutes({ db }) {
   };
 
   return [
-    route(endpoints.listShops, ({ query, now }) => readShops(db, query, now)),
     route(endpoints.listTowns, () => readTowns(db)),
     route(endpoints.getShop, ({ params, now }) => requireListedShop(db, params.idOrSlug, now)),
     route(

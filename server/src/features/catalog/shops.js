@@ -31,12 +31,13 @@ export async function requireListedShop(db, idOrSlug, now) {
   return shop;
 }
 
-export async function readShops(db, { q, town, cursor, limit }, now) {
+export async function readShops(db, { q, ids, town, cursor, limit }, now) {
   const after = readCursor(cursor, position);
   const shops = await db.rows(
     sql`
       ${selectListedShops(now)}
       ${q ? sql`and strpos(fold_text(b.name), ${fold(q)}) > 0` : empty}
+      ${ids ? sql`and b.id = any (${ids})` : empty}
       ${town ? sql`and fold_text(b.town) = ${fold(town)}` : empty}
       ${after ? sql`and (fold_text(b.name) collate "C", b.id) > (${after[0]}, ${after[1]})` : empty}
       order by sort_name, b.id limit ${limit + 1}`,

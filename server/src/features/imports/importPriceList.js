@@ -1,6 +1,7 @@
 import sql from 'sql-template-tag';
 import { lockCategories } from '../catalog/inventory/categories.js';
 import { explainRefusal } from '../catalog/inventory/refusals.js';
+import { markBulkWrite } from '../search/index/changeLog.js';
 import { applyPlan } from './applyPlan.js';
 import { EMPTY_PLAN, planImport } from './planning/plan.js';
 import { recogniseColumns } from './reading/columns.js';
@@ -24,6 +25,7 @@ async function importEntries(db, entries, context) {
     .transaction(async (tx) => {
       // This also makes two imports into one shop take turns.
       await lockCategories(tx, context.businessId);
+      await markBulkWrite(tx, context.bulkWriteId);
       const planned = planImport(entries, await readCatalog(tx, context.businessId));
       await applyPlan(tx, planned, context);
       return planned;
@@ -39,7 +41,7 @@ async function importEntries(db, entries, context) {
 /** Imports all valid rows of a file in one transaction, or with `dryRun` only reports on them. */
 export async function importPriceList(
   db,
-  { businessId, bytes, columns, dryRun, defaultStock, now },
+  { businessId, bytes, columns, dryRun, defaultStock, now, bulkWriteId },
 ) {
   const table = await readTable(bytes);
   const { fields, fault } = chooseColumns(table, await readShop(db, businessId), columns);
@@ -53,5 +55,5 @@ export async function importPriceList(
   const entries = readEntries(table.rows, fields);
   if (dryRun) return reportOn(planImport(entries, await readCatalog(db, businessId)));
   const defaults = { stock: defaultStock, visible: isVisibleByDefault(table.rows, fields) };
-  return reportOn(await importEntries(db, entries, { businessId, defaults, now }));
+  return reportOn(await importEntries(db, entries, { businessId, defaults, now, bulkWriteId }));
 }

@@ -1,12 +1,15 @@
-import * as api from '@lukluk/domain/matching/endpoints';
+import * as endpoints from '@lukluk/domain/matching/endpoints';
 import { route } from '../../plumbing/http/route.js';
 import { findStockists } from './stockists.js';
 
-const SEARCHES_PER_SHOPPER = { name: 'stockists', times: 300, perSeconds: 3600 };
+// A carrier puts a whole town behind one IP address, so this only stops floods.
+const LISTS_PER_IP = { name: 'stockists', times: 3000, perSeconds: 3600 };
+const ITEMS_A_LIST = 50;
 
-export const matchingRoutes = ({ db, rateLimits }) => [
-  route(api.findStockists, async ({ user, body, now }) => {
-    await rateLimits.spend(SEARCHES_PER_SHOPPER, user.id);
-    return findStockists(db, body, now);
+export const matchingRoutes = (services) => [
+  route(endpoints.findStockists, async ({ request, body, now }) => {
+    const lists = Math.ceil(body.items.length / ITEMS_A_LIST);
+    await services.rateLimits.spend(LISTS_PER_IP, request.ip, lists);
+    return findStockists(services, body, now);
   }),
 ];

@@ -1,37 +1,24 @@
-import { byAge } from '@lukluk/domain/comparisons/arrangement';
 import { countStocked } from '@lukluk/domain/matching/fits';
-import { likeness, readNames } from '@lukluk/domain/matching/likeness';
-import chunk from 'lodash/chunk.js';
-import groupBy from 'lodash/groupBy.js';
 import keyBy from 'lodash/keyBy.js';
 import orderBy from 'lodash/orderBy.js';
 import sumBy from 'lodash/sumBy.js';
-import union from 'lodash/union.js';
+import unionBy from 'lodash/unionBy.js';
 import { wholeList } from '../../plumbing/db/paging.js';
 import { findListedProducts } from '../catalog/products.js';
 import { findListedShop } from '../catalog/shops.js';
-import { findCandidates } from './candidates.js';
+import { matchItems } from './matchItems.js';
 
 const MAX_STOCKISTS = 12;
 const MATCHES_PER_ITEM = 3;
-// A long list must leave most of the pool's connections to others.
-const ITEMS_AT_ONCE = 4;
 
-/** An item's matches by shop id, each shop's best first. */
-async function matchItem(db, item, exceptShopIds) {
-  const wanted = readNames(item);
-  const candidates = await findCandidates(db, wanted, exceptShopIds);
-  const matches = candidates
-    .map((product) => ({ ...product, ...likeness(wanted, readNames(product)) }))
-    .filter(({ fit }) => fit)
-    .sort((a, b) => b.score - a.score || byAge(a.id, b.id));
-  return groupBy(matches, 'businessId');
-}
-
-function rankShops(matchesByItem, includeShopIds) {
-  const shops = union(includeShopIds, ...matchesByItem.map(Object.keys)).map((shopId) => ({
+function rankShops(found, { items, includeShopIds }) {
+  const shops = unionBy(
+    found.filter(({ matches }) => matches.some(([best]) => best)),
+    includeShopIds.map((shopId) => ({ shopId, matches: items.map(() => []) })),
+    'shopId',
+  ).map(({ shopId, matches }) => ({
     shopId,
-    matches: matchesByItem.map((byShop) => byShop[shopId]?.slice(0, MATCHES_PER_ITEM) ?? []),
+    matches: matches.map((ofItem) => ofItem.slice(0, MATCHES_PER_ITEM)),
   }));
   const totalScore = ({ matches }) => sumBy(matches, ([best]) => best?.score ?? 0);
   return orderBy(shops, [countStocked, totalScore], ['desc', 'desc']).filter(
@@ -39,13 +26,9 @@ function rankShops(matchesByItem, includeShopIds) {
   );
 }
 
-export async function findStockists(db, { items, exceptShopIds, includeShopIds }, now) {
-  const matchesByItem = [];
-  for (const some of chunk(items, ITEMS_AT_ONCE)) {
-    const matched = await Promise.all(some.map((item) => matchItem(db, item, exceptShopIds)));
-    matchesByItem.push(...matched);
-  }
-  const ranked = rankShops(matchesByItem, includeShopIds);
+export async function findStockists(services, list, now) {
+  const { db } = services;
+  const ranked = rankShops(await matchItems(services, list.items, list), list);
 
   const stockists = [];
   for (const { shopId, matches } of ranked) {

@@ -4,7 +4,7 @@ import { isId } from '@lukluk/domain/validation/fields';
 import { stringsIn } from '../../plumbing/strings.js';
 import { findStartedDeal } from '../deals/liveDeals.js';
 
-export async function readDealPage(db, { params: { dealId }, language, now }) {
+export async function readDealPage({ db }, { params: { dealId }, language, now }) {
   const deal = isId(dealId) && (await findStartedDeal(db, dealId, now));
   if (!deal) return undefined;
 

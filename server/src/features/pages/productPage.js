@@ -7,7 +7,7 @@ import { findListedProduct } from '../catalog/products.js';
 import { findListedShop } from '../catalog/shops.js';
 import { drawProduct } from './firstScreen/product.js';
 
-export async function readProductPage(db, { params: { productId }, language, now }) {
+export async function readProductPage({ db }, { params: { productId }, language, now }) {
   const product = isId(productId) && (await findListedProduct(db, productId, now));
   const shop = product && (await findListedShop(db, product.businessId, now));
   if (!shop) return undefined;

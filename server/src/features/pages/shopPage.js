@@ -3,6 +3,7 @@ import { readCatalogFilters } from '@lukluk/domain/catalog/addresses';
 import { getShop, listShopCategories, listShopProducts } from '@lukluk/domain/catalog/endpoints';
 import { dotted } from '@lukluk/domain/catalog/wording';
 import { listDeals } from '@lukluk/domain/deals/endpoints';
+import { searchProducts as searchEndpoint } from '@lukluk/domain/search/endpoints';
 import { shopPath } from '@lukluk/domain/sharing/links';
 import { isStorable } from '@lukluk/domain/validation/fields';
 import { wholeList } from '../../plumbing/db/paging.js';
@@ -13,21 +14,22 @@ import { readLiveDeals } from '../deals/liveDeals.js';
 import { searchProducts } from '../search/search.js';
 import { drawCatalog } from './firstScreen/catalog.js';
 
-function readFirstProducts(db, shopId, { sort, ...filters }, now) {
+function readFirstProducts(services, shopId, { sort, ...filters }, now) {
   const query = { ...filters, limit: PAGE_SIZE };
   return filters.q
-    ? searchProducts(db, { ...query, shop: shopId, sort: sort ?? 'relevance' }, now)
-    : readShopProducts(db, shopId, { ...query, sort: sort ?? 'name' }, now);
+    ? searchProducts(services, { ...query, shop: shopId, sort: sort ?? 'relevance' }, now)
+    : readShopProducts(services.db, shopId, { ...query, sort: sort ?? 'name' }, now);
 }
 
-export async function readShopPage(db, { params: { slug }, query, language, now }) {
+export async function readShopPage(services, { params: { slug }, query, language, now }) {
+  const { db } = services;
   const shop = isStorable(slug) && (await findListedShop(db, slug, now));
   if (!shop) return undefined;
 
   const filters = { ...readCatalogFilters(query), language };
   const [categories, products, deals] = await Promise.all([
     findListedCategories(db, shop.id),
-    readFirstProducts(db, shop.id, filters, now),
+    readFirstProducts(services, shop.id, filters, now),
     readLiveDeals(db, { shop: shop.id, limit: PAGE_SIZE }, now),
   ]);
   // Each part passes through its endpoint's reply, so the page tells no more than the API does.
@@ -37,7 +39,7 @@ export async function readShopPage(db, { params: { slug }, query, language, now 
     catalog: {
       filters,
       categories: listShopCategories.reply.parse(wholeList(categories)),
-      products: listShopProducts.reply.parse(products),
+      products: (filters.q ? searchEndpoint : listShopProducts).reply.parse(products),
       deals: listDeals.reply.parse(deals),
     },
   };

@@ -34,7 +34,7 @@ function skipMissingFiles({ path, headers }, response, next) {
 }
 
 /** Serves the web build, and the app's page at every address that is not a file. */
-export function webApp({ settings: { webDir, publicUrl }, db, clock }) {
+export function webApp({ settings: { webDir, publicUrl }, db, searchIndex, clock }) {
   /** `readPage` gives what `fillPage` takes, or nothing for what is not listed. */
   const servePage = (readPage) => async (request, response) => {
     response.set('cache-control', 'no-cache').vary('Accept-Language');
@@ -43,7 +43,7 @@ export function webApp({ settings: { webDir, publicUrl }, db, clock }) {
 
     const language = request.acceptsLanguages(LANGUAGES) || LANGUAGES[0];
     const visit = { params: request.params, query: request.query, language, now: clock.now() };
-    const page = await readPage(db, visit).catch(plainIfUnavailable);
+    const page = await readPage({ db, searchIndex }, visit).catch(plainIfUnavailable);
     return response
       .status(page ? 200 : 404)
       .send(fillPage(appPage, page ?? PLAIN_PAGE, { language, publicUrl }));

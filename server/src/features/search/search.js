@@ -1,26 +1,30 @@
 import { isId } from '@lukluk/domain/validation/fields';
 import { wholeList } from '../../plumbing/db/paging.js';
-import { productIsListed } from '../catalog/listing.js';
-import { byPrice } from '../catalog/lists/orders.js';
-import { readListedPage } from '../catalog/shopProducts.js';
+import { opaque } from '../catalog/lists/fragments.js';
+import { productColumns, toProduct } from '../catalog/products.js';
 import { findListedShop } from '../catalog/shops.js';
-import { byRelevance } from './relevance.js';
-import { readMatches } from './slips.js';
-import { allOf, underCategoryNamed } from './tsquery.js';
+import { shelvesOfCategory } from './categoryFilter.js';
+import { readResultPage } from './resultPage.js';
 
-export async function searchProducts(db, { q, shop, category, sort, ...query }, now) {
+/** A page of the listed products that match, priced as of `now`. */
+export async function searchProducts({ db, searchIndex }, query, now) {
+  const { q, shop, category, deal, inStock, sort, cursor, limit } = query;
   const shopId = !shop || isId(shop) ? shop : (await findListedShop(db, shop, now))?.id;
   if (shop && !shopId) return wholeList([]);
 
-  const categoryId = isId(category) ? category : undefined;
-  const inNamedCategory = category && !categoryId && underCategoryNamed(category);
-  return readMatches(db, q, {
-    shopId,
-    mayBeSeen: productIsListed('i'),
-    read(match) {
-      const order = sort === 'relevance' ? byRelevance(match?.ranks) : byPrice(sort, now);
-      const wanted = allOf([match?.wanted, inNamedCategory]);
-      return readListedPage(db, { ...query, shopId, categoryId, order, wanted }, now);
-    },
+  const index = await searchIndex.current(shopId);
+  const page = await readResultPage(db, index, {
+    text: q,
+    sight: { shopId },
+    shelves: category ? shelvesOfCategory(index, category, shopId) : undefined,
+    deal,
+    passes: (slot) => !inStock || index.products.inStock[slot],
+    sort,
+    nearFollowsFull: sort === 'relevance',
+    columns: productColumns(opaque(now, 'timestamptz')),
+    now,
+    cursor,
+    limit,
   });
+  return { ...page, items: page.items.map((row) => toProduct(row, now)) };
 }

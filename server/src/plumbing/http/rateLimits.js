@@ -32,8 +32,9 @@ export function createRateLimits({ pool }) {
   }
 
   return {
-    /** Counts one try, or throws a 429. It takes a connection: call it outside transactions. */
-    spend: (limit, subject) => limiterFor(limit).consume(keyOf(subject)).catch(explain),
+    /** Counts tries, or throws a 429. It takes a connection: call it outside transactions. */
+    spend: (limit, subject, tries = 1) =>
+      limiterFor(limit).consume(keyOf(subject), tries).catch(explain),
     reset: (limit, subject) => limiterFor(limit).delete(keyOf(subject)).catch(explain),
   };
 }

@@ -11,9 +11,9 @@ import {
 import { readOwnProducts } from './productList.js';
 import { createProduct, deleteProduct, readOwnProduct, updateProduct } from './products.js';
 
-export const inventoryRoutes = ({ db }) => [
+export const inventoryRoutes = ({ db, searchIndex }) => [
   route(endpoints.listOwnProducts, ({ params, query }) =>
-    readOwnProducts(db, params.businessId, query),
+    readOwnProducts({ db, searchIndex }, params.businessId, query),
   ),
   route(endpoints.getOwnProduct, ({ params }) => readOwnProduct(db, params)),
   route(endpoints.createProduct, ({ params, body, now }) =>

@@ -19,16 +19,3 @@ export const every = (conditions) =>
 
 /** The same, but tested row by row in the order given, and never turned into a join or a scan. */
 export const checkedInTurn = (conditions) => sql`${every(conditions)} is true`;
-
-/** The row `i` of product_index answers a query from search/tsquery.js. */
-export const hasWords = (tsquery) => sql`i.words @@ ${opaque(tsquery, 'tsquery')}`;
-
-/** Whether any row `i` meets a look-up. A bare `exists` would scan the table, hoping for luck. */
-export const anyProduct = (lookup) => sql`exists (
-  with found as materialized (select from product_index i where ${lookup}) select from found)`;
-
-// Written into the statement, where the planner can match it with the sample's own index.
-export const SAMPLE_RATE = sql`64`;
-
-export const isSampled = (shuffle = sql`i.shuffle`) =>
-  sql`${shuffle} < 4294967296 / ${SAMPLE_RATE}`;

@@ -1,66 +1,123 @@
-import sql from 'sql-template-tag';
+// Every list is read in one way. It is made of runs, each of which lies in order in an index: a
+// shop, each category of a branch, or each live deal. A page is the first of the runs' first pages.
+import sql, { raw } from 'sql-template-tag';
 import { readCursor, toPage } from '../../../plumbing/db/paging.js';
-import { allOf, ofShop, underCategory } from '../../search/tsquery.js';
-import { AS_WRITTEN, opaque } from './fragments.js';
-import {
-  mergeCategories,
-  selectHasManyMatches,
-  sortMatches,
-  walk,
-  walkBriefly,
-} from './strategies.js';
+import { categoryAndDescendants, dealIsLive } from '../listing.js';
+import { AS_WRITTEN, checkedInTurn, every, opaque, READ_IN_PART } from './fragments.js';
 
-const selectPage = (strategy, list) => sql`
-  select product.*, sort_key from (${strategy(list)}) page, lateral (
-    select ${list.columns} from products p join businesses b on b.id = p.business_id
-    where p.id = page.product_id ${AS_WRITTEN}
-  ) product`;
+/**
+ * @typedef {object} List
+ * @property {object} columns what to select of the product `p` and its shop `b`
+ * @property {import('./orders.js').Order} order
+ * @property {string} shopId
+ * @property {string} [categoryId]
+ * @property {string} [deal] the id of a live deal, or 'any'
+ * @property {string[]} [ids] the only products that may be on the page
+ * @property {object[]} checks conditions on the row `i` of product_index; falsy ones are skipped
+ * @property {Date} [now] needed with a deal, and by price
+ * @property {string} [cursor]
+ * @property {number} limit
+ */
 
-const readInOrder = (db, page, { direction }) =>
-  db.rows(sql`${page} order by sort_key ${direction}, id ${direction}`, { prepared: true });
+const CHECKED_COLUMNS = sql`business_id, category_id, regular_payable_vt, visible, in_stock`;
 
-const readWith = (db, strategy, list) => readInOrder(db, selectPage(strategy, list), list.order);
+const bigint = (value) => opaque(value, 'bigint');
+const isLive = (deal, { now }) => dealIsLive(deal, opaque(now, 'timestamptz'));
+const selectBranch = ({ categoryId, shopId }) =>
+  sql`${categoryAndDescendants(bigint(categoryId))} and business_id = ${bigint(shopId)}`;
 
-async function sortOrWalk(db, list) {
-  // Most lists have few matches, and for those one statement both judges and sorts.
-  const sortedIfFew = sql`
-    select * from (${selectHasManyMatches(list)}) sample
-    left join lateral (${selectPage(sortMatches, list)} where not has_many_matches ${AS_WRITTEN}) page
-      on true`;
-  const rows = await readInOrder(db, sortedIfFew, list.order);
-  if (!rows[0].hasManyMatches) return rows.filter(({ id }) => id !== null);
-  const walked = await readWith(db, walkBriefly, list);
-  return walked.length > list.limit ? walked : readWith(db, sortMatches, list);
+function inOrder({ order }) {
+  const direction = raw(order.descending ? 'desc' : 'asc');
+  return sql`order by sort_key ${direction}, product_id ${direction}`;
 }
 
-/** Every way gives the same rows. The choice only decides how many others are read. */
-function readRows(db, list) {
-  const { shopId, categoryId, wanted, among, order } = list;
-  if (!wanted && !among) {
-    if (!categoryId) return readWith(db, walk, list);
-    if (order.isIndexedByCategory) return readWith(db, mergeCategories, list);
+/** The `column` that tells the list's runs apart, and a statement that selects each one's `id`. */
+function runsOf(list) {
+  const { ids, categoryId, deal, shopId, order } = list;
+  if (ids) return { column: 'product_id', ids: sql`select unnest(${ids}::bigint[]) as id` };
+  if (categoryId) return { column: 'category_id', ids: selectBranch(list) };
+  if (deal && !order.variesByDeal) {
+    const isWanted = every([isLive('d', list), deal !== 'any' && sql`id = ${bigint(deal)}`]);
+    return {
+      column: 'deal_id',
+      ids: sql`select id from deals d where business_id = ${bigint(shopId)} and ${isWanted}`,
+    };
   }
-  const place = categoryId ? underCategory(categoryId) : wanted && shopId && ofShop(shopId);
-  return sortOrWalk(db, place ? { ...list, wanted: allOf([wanted, place]) } : list);
+  return { column: 'business_id', ids: sql`select ${bigint(shopId)} as id` };
+}
+
+/** What the row `i` must meet, beside being in its run. */
+function conditionsOf(list, runs) {
+  const { categoryId, deal, shopId, order, checks } = list;
+  const isOnDeal = sql`exists (
+    select from deal_prices dp
+    where dp.product_id = i.product_id and dp.deal_id = ${bigint(deal)} and ${isLive('dp', list)}
+    ${AS_WRITTEN})`;
+  return checkedInTurn([
+    sql`i.business_id = ${bigint(shopId)}`,
+    categoryId && runs.column !== 'category_id' && sql`i.category_id in (${selectBranch(list)})`,
+    ...checks,
+    deal && deal !== 'any' && runs.column !== 'deal_id' && isOnDeal,
+    // A product is met under each of its prices, and counts under the one that shoppers pay.
+    order.variesByDeal && sql`sort_key = ${order.key}`,
+  ]);
+}
+
+/** One run's rows of product_index after a position, in order and with their `sort_key`. */
+function selectRun(list, runs, position) {
+  const { order, deal } = list;
+  const isAhead = (key) =>
+    every([
+      sql`${raw(runs.column)} = run.id`,
+      position &&
+        sql`(${key}, product_id) ${raw(order.descending ? '<' : '>')}
+          (${opaque(position.key, order.keyType)}, ${bigint(position.id)})`,
+    ]);
+  const offIndex = sql`${inOrder(list)} ${READ_IN_PART}`;
+
+  const regular = sql`
+    select product_id, ${order.column} as sort_key, ${CHECKED_COLUMNS} from product_index
+    where ${isAhead(order.column)} ${offIndex}`;
+  if (!deal && !order.variesByDeal) return regular;
+
+  const onDeal = sql`
+    select product_id, sort_key, i.*
+    from (
+      select product_id, ${order.dealColumn} as sort_key from deal_prices dp
+      where ${isAhead(order.dealColumn)} and ${isLive('dp', list)} ${offIndex}
+    ) dp, lateral (
+      select ${CHECKED_COLUMNS} from product_index where product_id = dp.product_id ${AS_WRITTEN}
+    ) i
+    ${offIndex}`;
+  return sql`
+    select distinct on (sort_key, product_id) *
+    from (${deal ? onDeal : sql`(${regular}) union all (${onDeal})`}) merged ${inOrder(list)}`;
 }
 
 /**
- * A page of products, found without reading many more.
+ * A page of a shop's products, found without reading many more.
  *
- * @param {object} list
- * @param {object} list.columns what to select of the product `p` and its shop `b`
- * @param {object} list.order see orders.js
- * @param {string} [list.shopId]
- * @param {string} [list.categoryId]
- * @param {string} [list.wanted] a query from search/tsquery.js
- * @param {object} [list.among] a statement that selects each `product_id` that may be on the page
- * @param {object[]} list.checks conditions on the row `i` of product_index; falsy ones are skipped
+ * @param {List} list
  */
 export async function readProductPage(db, list) {
-  const rows = await readRows(db, {
-    ...list,
-    position: readCursor(list.cursor, list.order.positionSchema),
-    size: opaque(list.limit + 1, 'integer'),
-  });
+  const position = readCursor(list.cursor, list.order.positionSchema);
+  const size = opaque(list.limit + 1, 'integer');
+  const runs = runsOf(list);
+  const rows = await db.rows(
+    sql`
+      select product.*, sort_key
+      from (
+        select distinct firsts.* from (${runs.ids}) run, lateral (
+          select sort_key, product_id from (${selectRun(list, runs, position)}) i
+          where ${conditionsOf(list, runs)} limit ${size}
+        ) firsts
+        ${inOrder(list)} limit ${size}
+      ) page, lateral (
+        select ${list.columns} from products p join businesses b on b.id = p.business_id
+        where p.id = page.product_id ${AS_WRITTEN}
+      ) product
+      ${inOrder(list)}`,
+    { prepared: true },
+  );
   return toPage(rows, list.limit, (row) => ({ key: row.sortKey, id: row.id }));
 }

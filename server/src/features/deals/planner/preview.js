@@ -6,8 +6,8 @@ import { readLiveDeals } from '../liveDeals.js';
 export const previewDeals = (db, shop, { at, ...query }) =>
   readLiveDeals(db, { ...query, shop }, new Date(at));
 
-export function previewProducts(db, shop, { at, ...query }) {
-  if (!query.q) return readShopProducts(db, shop, query, new Date(at));
+export function previewProducts(services, shop, { at, ...query }) {
+  if (!query.q) return readShopProducts(services.db, shop, query, new Date(at));
   const sort = query.sort === 'name' ? 'relevance' : query.sort;
-  return searchProducts(db, { ...query, shop, sort }, new Date(at));
+  return searchProducts(services, { ...query, shop, sort }, new Date(at));
 }

@@ -12,7 +12,7 @@ import {
 import { checkDeal, readPlannedDeals } from './plan.js';
 import { previewDeals, previewProducts } from './preview.js';
 
-export const plannerRoutes = ({ db }) => [
+export const plannerRoutes = ({ db, searchIndex }) => [
   route(endpoints.listOwnDeals, ({ params, query }) => readOwnDeals(db, params.businessId, query)),
   route(endpoints.getOwnDeal, ({ params }) => requireOwnDeal(db, params)),
   route(endpoints.createDeal, ({ params, body, now }) =>
@@ -32,6 +32,6 @@ export const plannerRoutes = ({ db }) => [
   ),
   route(endpoints.previewDeals, ({ params, query }) => previewDeals(db, params.businessId, query)),
   route(endpoints.previewProducts, ({ params, query }) =>
-    previewProducts(db, params.businessId, query),
+    previewProducts({ db, searchIndex }, params.businessId, query),
   ),
 ];

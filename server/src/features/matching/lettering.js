@@ -1,0 +1,34 @@
+// Shops abbreviate, join and punctuate names in more ways than words can follow. Letters can.
+import { wordsOf } from '@lukluk/domain/text/fold';
+
+function trigramsOf(name) {
+  const pieces = name.split(' ').map((piece) => wordsOf(piece).join(''));
+  const letters = ` ${pieces.filter(Boolean).join(' ')} `;
+  const trigrams = new Set();
+  for (let at = 3; at <= letters.length; at++) trigrams.add(letters.slice(at - 3, at));
+  return trigrams;
+}
+
+const namesOf = ({ nameEn, nameFr }) => [nameEn, nameFr].filter(Boolean).map(trigramsOf);
+
+/**
+ * For each product, from 0 to 1, how much of its lettering it shares with the item: the cosine of
+ * their trigrams, where those that few of the products have weigh the most.
+ */
+export function compareLettering(item, products) {
+  const [wanted, offered] = [namesOf(item), products.map(namesOf)];
+  const uses = new Map();
+  for (const trigrams of offered.flat())
+    for (const trigram of trigrams) uses.set(trigram, (uses.get(trigram) ?? 0) + 1);
+
+  function weigh(trigrams, alsoIn = trigrams) {
+    let weight = 0;
+    for (const trigram of trigrams)
+      if (alsoIn.has(trigram)) weight += Math.log(2 + offered.length / (uses.get(trigram) ?? 1));
+    return weight;
+  }
+  const wantedWeights = wanted.map((name) => weigh(name));
+  const cosinesOf = (name) =>
+    wanted.map((other, at) => weigh(name, other) / Math.sqrt(weigh(name) * wantedWeights[at]) || 0);
+  return offered.map((names) => Math.max(...names.flatMap(cosinesOf)));
+}

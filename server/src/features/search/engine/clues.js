@@ -1,0 +1,186 @@
+// Turns a text into clues, one for each word and measure, and widens each to what it may stand for.
+import { keysToFind } from '@lukluk/domain/names/compareMeasures';
+import { readName } from '@lukluk/domain/names/readName';
+import { stemOf } from '@lukluk/domain/names/stems';
+import { termOfWord } from '@lukluk/domain/names/terms';
+import { phraseOf } from '@lukluk/domain/names/tradeWords';
+import { wordsOf } from '@lukluk/domain/text/fold';
+import union from 'lodash/union.js';
+import without from 'lodash/without.js';
+import { isTelling, LENGTH, withRepeatsMarked } from '../index/catalogIndex.js';
+import { PLACE } from '../index/postings.js';
+import { keyIn } from '../index/spellings.js';
+
+/**
+ * @typedef {object} Clue
+ * @property {string} text
+ * @property {'word' | 'measure'} kind
+ * @property {number} importance beside its rarity
+ * @property {number} length how much of a name it accounts for
+ * @property {boolean} isRequired whether a full match must meet it
+ * @property {boolean} [isTradeWord]
+ * @property {Reading[]} readings
+ *
+ * @typedef {object} Reading One thing that a clue may stand for.
+ * @property {'words' | 'measures' | 'skus'} source the part of the index that `keys` are in
+ * @property {string[]} keys a product must have them all
+ * @property {number} credit up to 1, for the clue as it was typed
+ * @property {boolean} meets false for a resemblance, which only helps to rank near matches
+ * @property {boolean} suffices whether it makes a near match alone
+ * @property {number} lowestPlace
+ * @property {?{ typed: string, meant: string }} correction
+ */
+
+const MAX_WORDS = 20;
+const MAX_MEASURES = 6;
+export const MAX_CLUES = MAX_WORDS + MAX_MEASURES;
+
+const CREDIT = {
+  respaced: 0.97,
+  synonym: 0.9,
+  otherUnit: 0.9,
+  beginning: 0.68,
+  otherLanguage: 0.6,
+  digits: 0.6,
+};
+const IMPORTANCE = { thing: 1.25, word: 1, measure: 0.7, optional: 0.1 };
+// Fewer letters begin too many words to mean much.
+const SHORTEST_BEGINNING = 3;
+
+/** @returns {Reading} */
+export const reading = (keys, credit, more) => ({
+  source: 'words',
+  keys,
+  credit,
+  meets: true,
+  suffices: true,
+  lowestPlace: PLACE.description,
+  correction: null,
+  ...more,
+});
+
+const asSkuPart = (text) => reading([text], 1, { source: 'skus', suffices: false });
+
+function beginnings({ text, stem }, isLast, vocabulary) {
+  const isLong = text.length >= SHORTEST_BEGINNING;
+  if (!isLong && !isLast) return [];
+  const stems = new Set(vocabulary.beginningWith(text).map(vocabulary.learn));
+  stems.delete(stem);
+  const limits = { suffices: isLong, lowestPlace: isLong ? PLACE.surroundings : PLACE.name };
+  return [...stems].map((longer) => reading([longer], CREDIT.beginning, limits));
+}
+
+/** The trade's other phrases for a term. "Lime" may be French for a file, but less likely so. */
+function synonymsOf(term) {
+  const typed = phraseOf(term.key.split(' '));
+  return (typed?.meanings ?? []).flatMap((meaning) => {
+    const credit = term.meanings.includes(meaning) ? CREDIT.synonym : CREDIT.otherLanguage;
+    return without(meaning.phrases, typed).flatMap(({ stems, meaningsIn }) =>
+      Object.keys(meaningsIn)
+        .filter((language) => meaningsIn[language].includes(meaning))
+        .map((language) =>
+          reading(
+            stems.map((stem) => keyIn(language, stem)),
+            credit,
+          ),
+        ),
+    );
+  });
+}
+
+function wordClue(word, { name, isRequired, isLast, vocabulary }) {
+  const term = name.terms.find(({ words }) => words.includes(word));
+  const parts = wordsOf(word.text);
+  const role = word === name.thing?.head ? 'thing' : 'word';
+  const readings = [
+    reading([stemOf(word.text)], 1, { suffices: word.text.length > 1 }),
+    ...(parts.length > 1 ? [reading(parts.map(stemOf), CREDIT.synonym)] : []),
+    // A shop may sell a "hammer" and no "claw hammer", so the word has synonyms beside its phrase's.
+    ...(term ? union([term, termOfWord(word, term)]).flatMap(synonymsOf) : []),
+    ...beginnings(word, isLast, vocabulary),
+    asSkuPart(word.text),
+  ];
+  return {
+    text: word.text,
+    kind: 'word',
+    importance: IMPORTANCE[isRequired ? role : 'optional'],
+    length: isRequired ? LENGTH.word : 0,
+    isRequired,
+    isTradeWord: term?.meanings.length > 0,
+    readings,
+  };
+}
+
+function measureClue({ kind, number, unit, text: written }, [exact, ...equivalents]) {
+  const isBare = kind === 'number';
+  const text = isBare ? written : String(number);
+  const asMeasure = { source: 'measures', suffices: false };
+  // Descriptions, categories and codes are not read for measures, but their digits are indexed.
+  const asWritten = wordsOf(`${text} ${unit ?? ''}`).map(stemOf);
+  return {
+    text,
+    kind: 'measure',
+    importance: IMPORTANCE.measure,
+    length: LENGTH.measure,
+    isRequired: true,
+    readings: [
+      reading([exact], 1, asMeasure),
+      ...equivalents.map((key) => reading([key], CREDIT.otherUnit, asMeasure)),
+      reading(asWritten, CREDIT.digits, { meets: isBare, suffices: false }),
+      ...(isBare ? [asSkuPart(text)] : []),
+    ],
+  };
+}
+
+/**
+ * What may be one word elsewhere: "wi-fi", "tooth brush", "KX-TG6700". Each is given as it was
+ * `typed` and `joined`, with the `clues` that it would meet.
+ */
+export function joinings(text, clues) {
+  const pieces = text.split(/\s+/, MAX_CLUES).map(wordsOf);
+  const neighbours = pieces.slice(1).map((piece, at) => [...pieces[at], ...piece]);
+  const cluesParts = clues.map((clue) => wordsOf(clue.text));
+  return [...pieces, ...neighbours]
+    .filter((parts) => parts.length > 1)
+    .map((parts) => ({
+      typed: parts.join(' '),
+      joined: parts.join(''),
+      isOnePiece: pieces.includes(parts),
+      clues: clues.filter((_, at) => cluesParts[at].every((part) => parts.includes(part))),
+    }))
+    .filter((joining) => joining.clues.some(({ kind }) => kind === 'word'));
+}
+
+function requiredWords({ text, words, measures }) {
+  const telling = words.filter(isTelling);
+  if (telling.length + measures.length > 0) return telling;
+  // "de" or "best" alone is all that there is to go by, and may be half typed.
+  return words.length > 0
+    ? words
+    : wordsOf(text).map((word) => ({ text: word, stem: stemOf(word) }));
+}
+
+/** @returns {Clue[]} with the readings that take the text to be spelt right */
+export function readClues(text, { vocabulary }) {
+  const name = readName(text);
+  const required = requiredWords(name);
+  const lastTyped = wordsOf(text).at(-1);
+  const measures = name.measures.slice(0, MAX_MEASURES);
+  const measureKeys = withRepeatsMarked(measures.map(keysToFind));
+  const clues = [
+    ...union(
+      required,
+      name.words.filter(({ role }) => role !== 'small'),
+    )
+      .slice(0, MAX_WORDS)
+      .map((word) => {
+        const [isRequired, isLast] = [required.includes(word), word.text === lastTyped];
+        return wordClue(word, { name, isRequired, isLast, vocabulary });
+      }),
+    ...measures.map((measure, at) => measureClue(measure, measureKeys[at])),
+  ];
+  for (const { joined, clues: met } of joinings(text, clues)) {
+    for (const clue of met) clue.readings.push(reading([stemOf(joined)], CREDIT.respaced));
+  }
+  return clues;
+}

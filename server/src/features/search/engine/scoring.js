@@ -1,0 +1,144 @@
+// Finds what each product has of each clue. It runs for every posting, so it works on plain numbers.
+import minBy from 'lodash/minBy.js';
+import sum from 'lodash/sum.js';
+import { PLACE, placeOf, slotOf } from '../index/postings.js';
+import { isInSight, lookUp } from './lookUp.js';
+
+/**
+ * @typedef {object} Matches Valid until the next search, so read them before any `await`.
+ * @property {number[]} full the slots of the products in sight that meet all of the text
+ * @property {() => number[]} near the slots of those that meet some of it
+ * @property {(slot: number) => number} scoreOf 1 for the very name, and more for the SKU
+ * @property {number[]} weights
+ */
+
+const CREDIT_BY_PLACE = [0.35, 0.5, 1, 1];
+// Together less than the step from a word's beginning up to a whole word.
+const BONUS = { thing: 0.2, wholeName: 0.2 };
+const SKU_SCORES = { exact: 1.2, whole: 1.1, part: 0.33 };
+
+// A hit is a product's best find for one clue. Its bits: meets, suffices, credit in 1/1000, place.
+const MEETS = 1 << 13;
+const SUFFICES = 1 << 12;
+const hitOf = ({ meets, suffices, credit }, place) =>
+  (meets && MEETS) |
+  (suffices && SUFFICES) |
+  ((credit * CREDIT_BY_PLACE[place] * 1000) << 2) |
+  place;
+const creditOf = (hit) => (hit & (SUFFICES - 1)) >> 2;
+
+// Clearing a table of hits is far quicker than making one, so all searches share these.
+const tables = [];
+
+function emptyTable(number, slots) {
+  if (!(tables[number]?.length >= slots)) tables[number] = new Uint16Array(Math.ceil(1.2 * slots));
+  return tables[number].fill(0, 0, slots);
+}
+
+function notePostings({ hits, slots }, postings, lowestPlace, hitAt) {
+  for (let at = 0; at < postings.length; at++) {
+    const slot = slotOf(postings[at]);
+    const place = placeOf(postings[at]);
+    if (place < lowestPlace || hits[slot] >= hitAt[place]) continue;
+    if (hits[slot] === 0) slots.push(slot);
+    hits[slot] = hitAt[place];
+  }
+}
+
+function noteShelf({ hits, slots }, shelf, hit) {
+  for (const slot of shelf.slots) {
+    if (hits[slot] === 0) slots.push(slot);
+    if (hits[slot] < hit) hits[slot] = hit;
+  }
+}
+
+/** A clue's `hits` by slot, and the `slots` that have one. */
+function findHits(index, { readings, isRequired, length }, sight, hits) {
+  const found = { hits, slots: [], isRequired, length };
+  for (const reading of readings) {
+    const { postings, shelves, lowestPlace } = lookUp(index, reading, sight);
+    const hitAt = CREDIT_BY_PLACE.map((_, place) => hitOf(reading, place));
+    notePostings(found, postings, lowestPlace, hitAt);
+    for (const shelf of shelves) noteShelf(found, shelf, hitAt[PLACE.surroundings]);
+  }
+  return found;
+}
+
+function rarityOf({ hits, slots }, products) {
+  let meeting = 0;
+  for (let at = 0; at < slots.length; at++) if (hits[slots[at]] >= MEETS) meeting++;
+  return Math.log(2 + products / (meeting || slots.length || 1));
+}
+
+function meetsAll(required, slot) {
+  for (let at = 0; at < required.length; at++) if (required[at].hits[slot] < MEETS) return false;
+  return required.length > 0;
+}
+
+function findFull(required, shelf, sight) {
+  const full = [];
+  for (const slot of minBy(required, ({ slots }) => slots.length)?.slots ?? [])
+    if (meetsAll(required, slot) && isInSight(shelf[slot], sight)) full.push(slot);
+  return full;
+}
+
+function findNear(required, full, shelf, sight, isTaken) {
+  const near = [];
+  for (const slot of full) isTaken[slot] = 1;
+  for (const { hits, slots } of required) {
+    for (const slot of slots) {
+      if (isTaken[slot] || !(hits[slot] & SUFFICES) || !isInSight(shelf[slot], sight)) continue;
+      isTaken[slot] = 1;
+      near.push(slot);
+    }
+  }
+  return near;
+}
+
+/** How much of the text a product has. It counts for more if that is the thing, or all of its name. */
+function pointsOf(slot, finds, weights, nameLength) {
+  let points = 0;
+  let nameMet = 0;
+  let bonus = 0;
+  for (let at = 0; at < finds.length; at++) {
+    const hit = finds[at].hits[slot];
+    points += weights[at] * creditOf(hit);
+    if (hit < MEETS || placeOf(hit) < PLACE.name || !finds[at].isRequired) continue;
+    nameMet += finds[at].length;
+    if (placeOf(hit) === PLACE.thing) bonus = BONUS.thing;
+  }
+  return points * (1 + bonus + BONUS.wholeName * Math.min(1, nameMet / nameLength));
+}
+
+/**
+ * A score depends only on the product, the clues and their `weights`, which go by rarity unless given.
+ *
+ * @returns {Matches}
+ */
+export function scoreProducts(index, { text, clues, weights: given }, sight) {
+  const { shelf, nameLength } = index.products;
+  const finds = clues.map((clue, at) => findHits(index, clue, sight, emptyTable(at, shelf.length)));
+  const required = finds.filter(({ isRequired }) => isRequired);
+  const weights = clues.map(
+    ({ importance }, at) =>
+      given?.[at] ?? Math.ceil(10 * importance * rarityOf(finds[at], index.countProducts())),
+  );
+  const mostPoints = 1000 * sum(weights) * (1 + BONUS.thing + BONUS.wholeName) || 1;
+
+  const full = findFull(required, shelf, sight);
+  const bySku = new Map();
+  for (const { slot, extent } of index.skus.holding(text)) {
+    bySku.set(slot, SKU_SCORES[extent]);
+    if (!meetsAll(required, slot) && isInSight(shelf[slot], sight)) full.push(slot);
+  }
+
+  return {
+    full,
+    near: () => findNear(required, full, shelf, sight, emptyTable(clues.length, shelf.length)),
+    scoreOf(slot) {
+      const score = pointsOf(slot, finds, weights, nameLength[slot]) / mostPoints;
+      return bySku.size === 0 ? score : Math.max(score, bySku.get(slot) ?? 0);
+    },
+    weights,
+  };
+}

@@ -1,0 +1,44 @@
+// How likely it is that someone who typed one word meant another.
+import { soundOf } from '@lukluk/domain/names/sounds';
+
+// The commonest mistakes cost less than a whole letter.
+const SWAP = 0.7;
+const DOUBLING = 0.5;
+const OTHER_VOWEL = 0.8;
+const SAME_SOUND = 0.3;
+
+const isVowel = (letter) => 'aeiouy'.includes(letter);
+const costOfLetter = (word, at) => (word[at] === word[at - 1] ? DOUBLING : 1);
+
+function costOfChange(one, other) {
+  if (one === other) return 0;
+  return isVowel(one) && isVowel(other) ? OTHER_VOWEL : 1;
+}
+
+/** The Damerau-Levenshtein distance, with the costs above. */
+function mistakesBetween(typed, known) {
+  let [older, last] = [[], [0]];
+  for (let k = 0; k < known.length; k++) last.push(k + 1);
+  for (let t = 0; t < typed.length; t++) {
+    const row = [t + 1];
+    for (let k = 0; k < known.length; k++) {
+      const isSwap = t > 0 && k > 0 && typed[t] === known[k - 1] && typed[t - 1] === known[k];
+      row.push(
+        Math.min(
+          last[k] + costOfChange(typed[t], known[k]),
+          last[k + 1] + costOfLetter(typed, t),
+          row[k] + costOfLetter(known, k),
+          isSwap ? older[k - 1] + SWAP : Infinity,
+        ),
+      );
+    }
+    [older, last] = [last, row];
+  }
+  return last[known.length];
+}
+
+/** From 0 to 1: the share of letters that are right. Mistakes that keep the sound count less. */
+export function spellingLikeness(typed, known) {
+  const wrong = mistakesBetween(typed, known) / Math.max(typed.length, known.length);
+  return 1 - (wrong <= 0.5 && soundOf(typed) === soundOf(known) ? wrong * (1 - SAME_SOUND) : wrong);
+}

@@ -1,0 +1,111 @@
+// Every shop's products as search needs them, in memory. follower.js keeps it current.
+import { keysOf } from '@lukluk/domain/names/compareMeasures';
+import { readNames } from '@lukluk/domain/names/compareNames';
+import { remembering } from '@lukluk/domain/names/remember';
+import { createPostings, PLACE, post } from './postings.js';
+import { createShelves } from './shelves.js';
+import { createSkus } from './skus.js';
+import { keyIn, piecesOf, spellingsOf } from './spellings.js';
+import { createVocabulary } from './vocabulary.js';
+
+/** How much a word and a measure add to the length of a name. */
+export const LENGTH = { word: 3, measure: 1 };
+
+export const isTelling = ({ role }) => role === 'word' || role === 'code';
+
+const lengthOf = ({ words, measures }) =>
+  LENGTH.word * words.filter(isTelling).length + LENGTH.measure * measures.length || 1;
+
+/** Takes the keys of each measure of a name. Repeats are marked, so that 100×50 is no 100×100. */
+export const withRepeatsMarked = (keysByMeasure) =>
+  keysByMeasure.map((keys, at) =>
+    keys.map((key) =>
+      keysByMeasure.findIndex((others) => others.includes(key)) < at ? `${key} again` : key,
+    ),
+  );
+
+export function createCatalogIndex() {
+  const vocabulary = createVocabulary();
+  const shelves = createShelves(vocabulary);
+  const [words, measures, skus] = [createPostings(), createPostings(), createSkus()];
+  const slotsById = new Map();
+  // A list for each field, with a slot for each product: objects would be several times slower.
+  const products = {
+    id: [],
+    shelf: [],
+    inStock: [],
+    regularPayableVt: [],
+    deals: [],
+    nameLength: [],
+    wordingHash: [],
+  };
+
+  const listOf = remembering((word) => words.listOf(vocabulary.learn(word)));
+  const listsOf = remembering((piece) => spellingsOf(piece).map(listOf));
+
+  function addWording(row) {
+    const slot = products.id.length;
+    const names = readNames(row);
+    function postText(text, place) {
+      for (const piece of piecesOf(text))
+        for (const list of listsOf(piece)) post(list, slot, place);
+    }
+    postText(row.descEn, PLACE.description);
+    postText(row.descFr, PLACE.description);
+    for (const name of names) {
+      postText(name.text, PLACE.name);
+      for (const word of name.words) {
+        const place = word === name.thing?.head ? PLACE.thing : PLACE.name;
+        post(listOf(word.text), slot, place);
+        const asSynonym = keyIn(name.language, word.stem);
+        if (asSynonym !== word.stem && word.role !== 'small')
+          post(words.listOf(asSynonym), slot, place);
+      }
+      for (const keys of withRepeatsMarked(name.measures.map(keysOf)))
+        for (const key of keys) post(measures.listOf(key), slot, PLACE.name);
+    }
+    skus.add(slot, row.sku);
+    products.id[slot] = Number(row.id);
+    products.nameLength[slot] = Math.min(...names.map(lengthOf));
+    products.wordingHash[slot] = row.wordingHash;
+    return slot;
+  }
+
+  /** Postings are never taken out. A slot with no shelf is passed over. */
+  function remove(id) {
+    const slot = slotsById.get(id);
+    if (!slotsById.delete(id)) return;
+    products.shelf[slot].slots.delete(slot);
+    products.shelf[slot] = null;
+  }
+
+  function put(row) {
+    const id = Number(row.id);
+    const last = slotsById.get(id);
+    remove(id);
+    const slot = products.wordingHash[last] === row.wordingHash ? last : addWording(row);
+    slotsById.set(id, slot);
+    products.shelf[slot] = shelves.shelfFor(row);
+    products.shelf[slot].slots.add(slot);
+    products.inStock[slot] = row.inStock;
+    products.regularPayableVt[slot] = row.regularPayableVt;
+    products.deals[slot] = row.deals;
+  }
+
+  return {
+    vocabulary,
+    shelves,
+    words,
+    measures,
+    skus,
+    products,
+    countProducts: () => slotsById.size,
+
+    /** `rows` are those of `readProducts` for `ids`. A deleted product has none. */
+    setProducts(ids, rows) {
+      const kept = new Set(rows.map(({ id }) => Number(id)));
+      ids.filter((id) => !kept.has(id)).forEach(remove);
+      rows.forEach(put);
+    },
+  };
+}

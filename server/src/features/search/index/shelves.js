@@ -1,0 +1,75 @@
+// What products have from their shop and category is kept once, so a rename touches no product.
+import { stemOf } from '@lukluk/domain/names/stems';
+import { fold, wordsOf } from '@lukluk/domain/text/fold';
+import keyBy from 'lodash/keyBy.js';
+import { keyIn, piecesOf, spellingsOf } from './spellings.js';
+
+/**
+ * @typedef {object} Shelf The products that share a shop, a category and their `visible` switch.
+ * @property {string} shopId
+ * @property {boolean} listed whether shoppers may see them
+ * @property {{ id: string, nameKeys: string[] }[]} categories from the top level down
+ * @property {string[]} stems of those categories' names
+ * @property {Set<number>} slots
+ */
+
+/** What the spellings of one category's name share. */
+export const nameKey = (name) => wordsOf(name).map(stemOf).join(' ') || fold(name);
+
+export function createShelves(vocabulary) {
+  const shops = new Map();
+  const byCategoryStem = new Map();
+  const stemsIn = (names) => names.flatMap(piecesOf).flatMap(spellingsOf).map(vocabulary.learn);
+
+  function shopWith(id) {
+    if (!shops.has(id)) shops.set(id, { id, stems: [], shelves: new Map() });
+    return shops.get(id);
+  }
+
+  /** @returns {Shelf} */
+  function shelfFor({ businessId: shopId, categoryId, visible, listed }) {
+    const { shelves } = shopWith(shopId);
+    const key = `${categoryId} ${visible}`;
+    if (!shelves.has(key))
+      shelves.set(key, { shopId, listed, categories: [], stems: [], slots: new Set() });
+    return shelves.get(key);
+  }
+
+  function relabel(shelf, categories) {
+    for (const stem of shelf.stems) byCategoryStem.get(stem).delete(shelf);
+    shelf.categories = categories;
+    shelf.stems = categories.flatMap(({ stems }) => stems);
+    for (const stem of shelf.stems)
+      byCategoryStem.set(stem, (byCategoryStem.get(stem) ?? new Set()).add(shelf));
+  }
+
+  const withAll = (phrase, named = []) =>
+    [...named].filter(({ stems }) => phrase.every((stem) => stems.includes(stem)));
+  const ofShop = (shopId) => [...(shops.get(shopId)?.shelves.values() ?? [])];
+
+  return {
+    shelfFor,
+    ofShop,
+    all: () => [...shops.keys()].flatMap(ofShop),
+    inCategoriesWith: (phrase) => withAll(phrase, byCategoryStem.get(phrase[0])),
+    shopIdsWith: (phrase) => withAll(phrase, shops.values()).map(({ id }) => id),
+
+    /** `rows` are those of `readShelves`. A deleted shop has none. */
+    setShop(shopId, rows) {
+      shopWith(shopId).stems = stemsIn([rows[0]?.shopName]);
+      const categories = keyBy(
+        rows.map(({ categoryId: id, nameEn, nameFr }) => {
+          const names = [nameEn, nameFr].filter(Boolean);
+          const inFrench = stemsIn([nameFr]).map((stem) => keyIn('fr', stem));
+          return { id, nameKeys: names.map(nameKey), stems: [...stemsIn(names), ...inFrench] };
+        }),
+        'id',
+      );
+      for (const row of rows) {
+        const shelf = shelfFor(row);
+        shelf.listed = row.listed;
+        relabel(shelf, row.path?.map((id) => categories[id]) ?? []);
+      }
+    },
+  };
+}

@@ -1,0 +1,144 @@
+// Filters and orders the engine's matches, and reads one page of them from the database.
+import { phaseAt } from '@lukluk/domain/deals/phases';
+import sql from 'sql-template-tag';
+import { z } from 'zod';
+import { readCursor, toPage } from '../../plumbing/db/paging.js';
+import { productIsListed } from '../catalog/listing.js';
+import { AS_WRITTEN, checkedInTurn, opaque } from '../catalog/lists/fragments.js';
+import { basisSchema, findMatches } from './engine/findMatches.js';
+import { isInSight } from './engine/lookUp.js';
+import { Shortlist } from './engine/shortlist.js';
+
+/**
+ * @typedef {object} Search
+ * @property {string} text with none, every product matches
+ * @property {import('./engine/lookUp.js').Sight} sight
+ * @property {Set<object>} [shelves] the only ones to look on
+ * @property {string} [deal] the id of a live deal, or 'any'
+ * @property {(slot: number) => boolean} passes any other filters
+ * @property {'relevance' | 'price' | '-price'} sort
+ * @property {boolean} [nearFollowsFull] otherwise near matches are given only if there is no full one
+ * @property {object} columns what to select of the product `p` and its shop `b`
+ * @property {Date} [now] needed with a deal, and by price
+ * @property {string} [cursor]
+ * @property {number} limit
+ */
+
+const positionIn = (sort) =>
+  z.object({
+    sort: z.literal(sort),
+    key: z.number(),
+    tieBreak: z.number(),
+    match: z.string(),
+    basis: basisSchema.optional(),
+  });
+const POSITIONS = {
+  relevance: positionIn('relevance'),
+  price: positionIn('price'),
+  '-price': positionIn('-price'),
+};
+
+/** A fixed, even order in which no two ids tie, so that no shop leads among equally good matches. */
+function shuffled(id) {
+  const mixed = Math.imul(id ^ (id >>> 16), 0x45d9f3b);
+  return Math.imul(mixed ^ (mixed >>> 16), 0x45d9f3b);
+}
+
+function pricesAt(now, { deals, regularPayableVt }) {
+  const phases = new Map();
+  function isLive(deal) {
+    if (!phases.has(deal.id)) phases.set(deal.id, phaseAt(deal, now));
+    return phases.get(deal.id) === 'live';
+  }
+  const lower = (price, deal) => (deal.payableVt < price && isLive(deal) ? deal.payableVt : price);
+  return {
+    payableVt: (slot) =>
+      deals[slot]?.reduce(lower, regularPayableVt[slot]) ?? regularPayableVt[slot],
+    isOnDeal: (slot, id) =>
+      deals[slot]?.some((deal) => (id === 'any' || deal.id === Number(id)) && isLive(deal)),
+  };
+}
+
+/** The first `size` of `slots`, or of all products in sight, that pass the filters and follow `after`. */
+function pickFirst({ products }, search, { slots, scoreOf, size, after }) {
+  const { sight, shelves, deal, passes, sort, now } = search;
+  const { payableVt, isOnDeal } = pricesAt(now, products);
+  const byPrice = sort !== 'relevance';
+  const direction = sort === '-price' ? -1 : 1;
+  const first = new Shortlist(size, after);
+
+  for (let at = 0, { length } = slots ?? products.id; at < length; at++) {
+    const slot = slots ? slots[at] : at;
+    const id = products.id[slot];
+    const key = byPrice ? direction * payableVt(slot) : -scoreOf(slot);
+    const tieBreak = byPrice ? direction * id : shuffled(id);
+    if (!first.hasRoomFor(key, tieBreak)) continue;
+    const shelf = products.shelf[slot];
+    const isInPlace = isInSight(shelf, sight) && (!shelves || shelves.has(shelf));
+    if (isInPlace && passes(slot) && (!deal || isOnDeal(slot, deal)))
+      first.add({ key, tieBreak, slot, id });
+  }
+  return first.entries;
+}
+
+/** With no text, all products match equally. Those of a shop or a category are the fewer to go through. */
+function matchAll(index, { shelves, sight: { shopId } }) {
+  const chosen = shelves ?? (shopId && index.shelves.ofShop(shopId));
+  const full = chosen ? [] : undefined;
+  for (const shelf of chosen || []) for (const slot of shelf.slots) full.push(slot);
+  return { full, near: () => [], scoreOf: () => 1, correctionsFor: () => [] };
+}
+
+/** Up to `limit + 1` entries from a position on: full matches, and then near ones. */
+function pickPage(index, search, { full, near, scoreOf }, position) {
+  const entries = [];
+  function add(match, slots) {
+    const size = search.limit + 1 - entries.length;
+    const after = position?.match === match ? position : undefined;
+    for (const entry of pickFirst(index, search, { slots, scoreOf, size, after }))
+      entries.push({ match, ...entry });
+  }
+  if (position?.match !== 'near') add('full', full);
+  const hasFull = entries.length > 0 || position?.match === 'full';
+  if (entries.length <= search.limit && (search.nearFollowsFull || !hasFull)) add('near', near());
+  return entries;
+}
+
+/** A product that was deleted or hidden a moment ago is left out. */
+async function readRows(db, entries, { columns, sight }) {
+  if (entries.length === 0) return [];
+  const ids = `{${entries.map(({ id }) => id)}}`;
+  const rows = await db.rows(
+    sql`
+      select product.* from unnest(${opaque(ids, 'bigint[]')}) wanted (id), lateral (
+        select ${columns} from products p join businesses b on b.id = p.business_id
+        where p.id = wanted.id and ${checkedInTurn([!sight.withUnlisted && productIsListed('p')])}
+        ${AS_WRITTEN}
+      ) product`,
+    { prepared: true },
+  );
+  const byId = new Map(rows.map((row) => [Number(row.id), row]));
+  return entries
+    .filter(({ id }) => byId.has(id))
+    .map(({ id, match }) => Object.assign(byId.get(id), { match }));
+}
+
+/**
+ * A page of rows, each with its `match`, and the `corrections` that the first was found by.
+ *
+ * @param {Search} search
+ */
+export async function readResultPage(db, index, search) {
+  const { text, sight, sort, cursor, limit } = search;
+  const position = readCursor(cursor, POSITIONS[sort]);
+  const matches = text
+    ? findMatches(index, text, sight, { basis: position?.basis })
+    : matchAll(index, search);
+  const { items, nextCursor } = toPage(
+    pickPage(index, search, matches, position),
+    limit,
+    ({ key, tieBreak, match }) => ({ sort, key, tieBreak, match, basis: matches.basis }),
+  );
+  const corrections = items.length > 0 ? matches.correctionsFor(items[0].slot) : [];
+  return { items: await readRows(db, items, search), nextCursor, corrections };
+}

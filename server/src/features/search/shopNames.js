@@ -1,0 +1,23 @@
+import intersection from 'lodash/intersection.js';
+import { readShops } from '../catalog/shops.js';
+import { readClues } from './engine/clues.js';
+import { addGuesses } from './engine/guesses.js';
+
+/** The shops whose names have every word of the text, or what it may be a mistake for. */
+function shopIdsLike({ vocabulary, shelves }, text) {
+  const shopIdsOf = ({ keys, meets }) => (meets ? shelves.shopIdsWith(keys) : []);
+  const isSold = (reading) => shopIdsOf(reading).length > 0;
+  const clues = readClues(text, { vocabulary }).filter(({ isRequired }) => isRequired);
+  const unknown = clues.filter(({ readings }) => !readings.some(isSold));
+  for (const clue of unknown) clue.isTradeWord = false;
+  addGuesses(text, clues, unknown, { vocabulary, isSold });
+  return intersection(...clues.map(({ readings }) => readings.flatMap(shopIdsOf)));
+}
+
+/** The page of `readShops`. If no name holds `q` as it was typed, mistakes in it are forgiven. */
+export async function searchShops({ db, searchIndex }, query, now) {
+  const asTyped = await readShops(db, query, now);
+  if (!query.q || asTyped.items.length > 0) return asTyped;
+  const ids = shopIdsLike(await searchIndex.currentShelves(), query.q);
+  return readShops(db, { ...query, q: '', ids }, now);
+}
