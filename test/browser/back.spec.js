@@ -95,6 +95,20 @@ test('Back retraces a long trail of related products, each where it was left', a
   }
 });
 
+test('Back works while a reloaded page still waits for its script', async ({ page, server }) => {
+  const shop = await createShop(server);
+  await enterShop(page);
+  await expect(page).toHaveURL(`/shops/${shop.slug}`);
+  const script = new Promise((hold) => page.route('**/index-*.js', hold, { times: 1 }));
+  await page.reload({ waitUntil: 'commit' });
+  await expect(page.locator('#first-screen')).toBeVisible();
+  await page.goBack({ waitUntil: 'commit' });
+
+  await (await script).continue();
+  await expect(page.locator('#first-screen')).toHaveCount(0);
+  await expect(button(page, 'Open now')).toBeVisible();
+});
+
 test('an open photo is a step', async ({ page, server }) => {
   const shop = await createShop(server);
   const imageUrls = [await uploadPicture(shop.owner, drawIcon('hammer'))];

@@ -6,6 +6,7 @@ import { makeStyles, useLayout, useTheme } from '../components/kit';
 import { MessageLayer } from '../components/kit/Sheet';
 import { useOnline } from '../services/connection';
 import { useDealWatcher } from '../services/deals';
+import { useTakeOverFirstScreen } from '../services/firstScreen';
 import { TopBar } from './bars/bars';
 import { StackedRoutesContext } from './bars/useLinkToTab';
 import { screenInView } from './router';
@@ -31,6 +32,7 @@ export function AppFrame({ state, navigation, children }) {
   const { left, right } = useSafeAreaInsets();
   const { isWide } = useLayout();
   const isOnline = useOnline();
+  useTakeOverFirstScreen();
   useSignInOnExpiry(navigation);
   useDealWatcher();
 

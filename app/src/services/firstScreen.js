@@ -24,7 +24,7 @@ export function seedFirstScreen(client) {
   }
 }
 
-/** For the screens that the server draws too. */
+/** Whichever screen the app starts on: Back may have left the drawn one while the script loaded. */
 export function useTakeOverFirstScreen() {
   useLayoutEffect(() => {
     removeFirstScreen();

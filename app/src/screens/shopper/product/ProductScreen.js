@@ -15,7 +15,6 @@ import {
   useLayout,
 } from '../../../components/kit';
 import { useProduct, useRefreshCatalog, useShop } from '../../../services/catalog';
-import { useTakeOverFirstScreen } from '../../../services/firstScreen';
 import { recordView } from '../../../stores/viewHistory';
 import { AddToCart } from './AddToCart';
 import { Gallery } from './Gallery';
@@ -59,7 +58,6 @@ function ProductDetail({ query }) {
 
 export function ProductScreen({ route }) {
   const query = useProduct(route.params.productId);
-  useTakeOverFirstScreen();
   if (hasContent(query)) return <ProductDetail query={query} />;
   return (
     <Screen>

@@ -11,7 +11,6 @@ import {
   useShopCategories,
   useShopProducts,
 } from '../../../services/catalog';
-import { useTakeOverFirstScreen } from '../../../services/firstScreen';
 
 function LiveCatalog({ shop }) {
   const [filters, changeFilters] = useAddressFilters(readCatalogFilters);
@@ -31,7 +30,6 @@ function LiveCatalog({ shop }) {
 
 export function ShopScreen({ route }) {
   const query = useShop(route.params.slug);
-  useTakeOverFirstScreen();
   if (!hasContent(query)) {
     return (
       <Screen>
