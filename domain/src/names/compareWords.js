@@ -93,7 +93,9 @@ export function findWords(name, other) {
   let found = 0;
   let all = 0;
   for (const term of name.terms) {
-    const words = term.words.filter((word) => credits.has(word) || !USUAL_WORDS.has(word.text));
+    const words = term.words.filter(
+      (word) => credits.get(word) === 1 || !USUAL_WORDS.has(word.text),
+    );
     if ((term.role === 'pack' && term !== name.thing) || words.length === 0) continue;
     // What a thing is counts for more than its brand or colour.
     const weight = term === name.thing || term.kind === 'thing' ? 2 : 1;
@@ -121,7 +123,9 @@ const headTermOf = (term) => termOfWord(term.head, term);
 /** Whether a "handsaw" or a "scie égoïne" is a "saw". */
 const isKindOf = (term, general) =>
   meanTheSame(headTermOf(term), general) ||
-  (term.key.endsWith(general.key) && term.key.length > general.key.length + 2);
+  term.meanings.some(({ phrases }) =>
+    phrases.some(({ stems, meaningsIn }) => meaningsIn.en && stems.at(-1) === general.key),
+  );
 
 function likenessOfThings(a, b) {
   if (isSame(a, b)) return 1;

@@ -26,13 +26,19 @@ const includedOnlyIn = (name, other) =>
       !other.terms.some(({ link }) => link === 'with' || link === 'and'),
   );
 
+/** Whether a name's thing can be trusted. "Garlic powder" is also "Garlic, powdered". */
+function isFirmThing({ thing }, other) {
+  const beforeItsThing = other.terms[other.terms.indexOf(other.thing) - 1];
+  return isPlainlyAThing(thing) || (thing.kind !== null && beforeItsThing?.key === thing.key);
+}
+
 /** Whether names with the same words are of different things: "Milk chocolate", "Chocolate milk". */
 export function isTurnedRound(wanted, offered, likeness) {
   const isOneOfTwo = ({ terms }) => terms.some(({ link }) => link === 'and');
   if (isOneOfTwo(wanted) && isOneOfTwo(offered)) return false;
   // A size in common settles a name that may be read either way.
   const isAnother = likeness === 0 || (likeness <= 0.5 && wanted.measures.length === 0);
-  return isAnother && isPlainlyAThing(wanted.thing) && isPlainlyAThing(offered.thing);
+  return isAnother && isFirmThing(wanted, offered) && isFirmThing(offered, wanted);
 }
 
 /** A name's terms of one kind, if the other has them in another order: "Black pen, red cap". */

@@ -36,6 +36,18 @@ export const isPurpose = anyOf(`
   bathroom, boat, car, ceiling, cleaning, concrete, diving, fence, fishing, floor, garden,
   household, kitchen, office, packaging, plumbing, roof, rust, school, slab, wall`);
 
+const isMadeFromFood = anyOf('cordial, jam, juice, oil, sauce, syrup, vinegar');
+const isForFluids = anyOf('filter, hose, pipe, pump, tank');
+const isFluid = anyOf('air, diesel, fuel, gas, petrol, water');
+const isEngine = anyOf('chainsaw, engine, outboard');
+const isFood = ({ meanings }) => meanings.some(({ trade }) => trade === 'grocery');
+
+/** Whether two things make sense only with the first as what is sold: "Juice apple", "Pump water". */
+export const isTillOrder = (first, last) =>
+  isForFluids(first)
+    ? isFluid(last)
+    : isMadeFromFood(first) && (isEngine(last) || (isFood(last) && !isMadeFromFood(last)));
+
 /** Goods whose weight or volume is their size: two 4 kg anchors are no 8 kg anchor. */
 export const isSizedByAmount = anyKindOf(`
   anchor axe backpack bag barrel basin basket bin blender bottle bowl box bucket can chainsaw
@@ -67,6 +79,7 @@ const OWN_UNITS = new Map(
     ['pair pr paire', PAIRED_GOODS],
     ['bar barre tablette', 'chocolate soap'],
     ['loaf', 'bread'],
+    ['ream ramette rame', 'paper'],
     ['roll rouleau', 'tape'],
     ['cartridge cartouche', 'grease sealant silicone'],
   ].flatMap(([units, goods]) => {

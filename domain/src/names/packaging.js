@@ -4,7 +4,7 @@ const ANYTHING = ['mass', 'volume'];
 
 // What goods come in, the kinds of amount that one of them holds, and its spellings.
 const CONTAINERS = [
-  ['bag', ['mass'], 'bag sack sac'],
+  ['bag', ['mass'], 'bag bg sack sac'],
   ['bottle', ANYTHING, 'bottle btl bouteille flacon botel'],
   ['box', ['mass'], 'box bx boite bokis'],
   ['bucket', ANYTHING, 'bucket pail seau baket'],
@@ -14,7 +14,7 @@ const CONTAINERS = [
   ['jar', ANYTHING, 'jar tub pot bocal'],
   ['pack', ['mass'], 'pack packet pk pkt paquet lot paket sachet'],
   ['pallet', [], 'pallet'],
-  ['roll', ['length'], 'roll coil rouleau couronne rol'],
+  ['roll', ['length', 'mass'], 'roll coil rouleau couronne rol'],
   ['tin', ANYTHING, 'tin can boite canette pot'],
   ['tray', ['mass'], 'tray plateau barquette'],
   ['tube', ANYTHING, 'tube'],
@@ -35,7 +35,7 @@ export const isContainer = (stem, name) =>
   name ? containersOf(stem).some((container) => container.name === name) : BY_STEM.has(stem);
 
 const COUNTED = new Set(
-  stemsOf('sheet feuille stick tablet comprime capsule set jeu ream ramette'),
+  stemsOf('sheet feuille stick tablet comprime capsule set jeu pair paire ream ramette'),
 );
 
 /** Whether a number beside this stem says how many: "box of 50", "500 sheets". */

@@ -27,7 +27,9 @@ const UNITS_ALONE = new Set(['kg', 'kilo', 'litre', 'm2', 'm3', 'dozen', 'doz', 
 const SIDES = new Set(['long', 'wide', 'high', 'deep', 'thick', 'dia', 'diameter']);
 const HEAVIEST_GAUGE = 30;
 
-const isDiameter = (token) => /^[md]\d\d?(?:\.\d)?$/.test(token);
+const isDiameter = (token) => token[1] < ':' && /^[md]\d\d?(?:\.\d)?$/.test(token);
+const isOf = (token) => token === 'of' || token === 'de';
+const isLongUnit = ({ factor }) => factor >= UNITS.get('ft').factor;
 const isInchFraction = ({ digits, number }) => number > 0 && /\/(?:2|4|8|16|32)$/.test(digits);
 
 /** NaN for the "26/6" of staples and the "6/0" of hooks, which are names. */
@@ -69,7 +71,7 @@ function unitAround(tokens, start, end) {
     after === 'x' ||
     isCounted(stemOf(after)) ||
     isContainer(before) ||
-    ((before === 'of' || before === 'de') && isCounted(stemOf(tokens[start - 2] ?? '')));
+    (isOf(before) && isCounted(stemOf(tokens[start - 2] ?? '')));
   return isCount ? COUNT : BARE_NUMBER;
 }
 
@@ -81,7 +83,7 @@ function unitAmong(figures, at) {
   if (stated.kind !== 'length') return COUNT;
   if (!next) return BARE_NUMBER;
   // The sides of "100 x 50 x 6 m" may be in a smaller unit than its length.
-  if (next.factor < UNITS.get('ft').factor) return next;
+  if (!isLongUnit(next)) return next;
   return figures.length > 2 || figures[at].number > 20 ? BARE_LENGTH : { ...next, isBare: true };
 }
 
@@ -107,9 +109,13 @@ function readWritten(tokens, start) {
     return figures.length > 1 ? unitAmong(figures, at) : unitAround(tokens, start, end);
   });
   const next = tokens[end] ?? BREAK;
+  // "3 m long sheets" and "900 mm wide", but not "150 mm long nose pliers".
   const isSide =
-    units[0].kind === 'length' && SIDES.has(next) && !/^[a-z]{2}/.test(tokens[end + 1] ?? '');
-  const role = isSide || (units[0] === BARE_NUMBER && next >= 'a') ? stemOf(next) : null;
+    SIDES.has(next) &&
+    units[0].kind === 'length' &&
+    (isLongUnit(units[0]) || !(tokens[end + 1] >= 'a'));
+  const hasRole = isSide || next === 'to' || (units[0] === BARE_NUMBER && next >= 'a');
+  const role = hasRole ? stemOf(next) : null;
   const written = figures.map(textOf).join(' × ');
   const text = units.length === 1 && units[0].kind === 'count' ? `× ${written}` : written;
   return {
@@ -118,17 +124,21 @@ function readWritten(tokens, start) {
   };
 }
 
+/** Whether a unit with no number stands for one: "per metre", "metres of rope", "Onions kg". */
+function isOneUnit(tokens, at) {
+  const token = tokens[at];
+  if (UNITS_ALONE.has(token)) return tokens[at + 1] !== 'x';
+  if (!UNITS_SOLD_BY.has(UNITS.get(token).symbol)) return false;
+  return at > 0 ? BEFORE_A_UNIT.has(tokens[at - 1]) : token.endsWith('s') || isOf(tokens[1]);
+}
+
 /** The measures that start at a token, and where they end. */
 function readAt(tokens, at) {
   const token = tokens[at];
-  if (isNumber(token)) return readWritten(tokens, at);
-  const unit = UNITS.get(token);
-  const isOneUnit =
-    unit &&
-    ((UNITS_ALONE.has(token) && tokens[at + 1] !== 'x') ||
-      (UNITS_SOLD_BY.has(unit.symbol) && BEFORE_A_UNIT.has(tokens[at - 1])));
-  if (isOneUnit) return { measures: readWritten(['1', token], 0).measures, end: at + 1 };
-  return isDiameter(token) ? readWritten(tokens, at) : null;
+  if (UNITS.has(token) && isOneUnit(tokens, at)) {
+    return { measures: readWritten(['1', token], 0).measures, end: at + 1 };
+  }
+  return isNumber(token) || isDiameter(token) ? readWritten(tokens, at) : null;
 }
 
 const leadsIn = (token) => token === 'x' || BEFORE_A_SIZE.has(token) || BEFORE_A_UNIT.has(token);

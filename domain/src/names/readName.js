@@ -1,6 +1,7 @@
+import { gatherPhrase } from './gatherPhrase.js';
 import { markPackWords } from './packWords.js';
 import { splitMeasures } from './readMeasures.js';
-import { gatherPhrase, readTerms } from './terms.js';
+import { readTerms } from './terms.js';
 import { findThings } from './things.js';
 
 /**

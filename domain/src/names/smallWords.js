@@ -43,7 +43,7 @@ export const PIECE_WORDS = new Set(
 /** Words for the kind that one gets without asking: Portland cement is cement. */
 export const USUAL_WORDS = new Set(
   listOf(`
-    brand flavour flavoured flavor flavored general gp ordinary plain portland purpose quality regular
-    standard std gout marque ordinaire qualite saveur
+    brand general gp ordinary plain portland purpose quality regular standard std
+    marque ordinaire qualite
   `),
 );

@@ -19,6 +19,7 @@ const IRREGULAR = new Map(
     men: 'man',
     mens: 'man',
     mice: 'mouse',
+    pates: 'pates',
     scarves: 'scarf',
     shelves: 'shelf',
     teeth: 'tooth',

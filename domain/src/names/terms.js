@@ -1,5 +1,5 @@
 // Groups a name's words into terms: a trade phrase, or a word by itself.
-import { shareAMeaning } from './meanings.js';
+import { remembering } from './remember.js';
 import { FILLERS, LINKS, PIECE_WORDS, SMALL_WORDS } from './smallWords.js';
 import { isInCapitals } from './spelling.js';
 import { stemOf } from './stems.js';
@@ -34,9 +34,14 @@ function roleOf(text) {
   return CODE.test(text) ? 'code' : 'word';
 }
 
-function wordOf(text) {
+const usualWordOf = remembering((text) => {
   const role = roleOf(text);
-  return { text, stem: role === 'code' ? text : stemOf(text), role };
+  return { stem: role === 'code' ? text : stemOf(text), role };
+});
+
+function wordOf(text) {
+  const { stem, role } = usualWordOf(text);
+  return { text, stem, role };
 }
 
 function onlyLanguageOf(phrase) {
@@ -145,32 +150,6 @@ export function readTerms(name, tokens, likeliestLanguage) {
     }
   }
   return { words: words.filter((word) => !isMark(word)), terms, language: place.language };
-}
-
-/** The phrase that a thing makes with a word that stands apart from it. */
-function phraseWith(thing, word) {
-  const turned = phraseOf([word.stem, ...thing.key.split(' ')]);
-  if (turned?.meaningsIn.en) return turned;
-  // "Corrugated" adds nothing to "roof sheet", since a "corrugated sheet" is one too.
-  const addsNothing = thing.words.some(({ stem }) =>
-    [phraseOf([word.stem, stem]), phraseOf([stem, word.stem])].some(
-      (phrase) => phrase && shareAMeaning(phrase.meanings, thing.meanings),
-    ),
-  );
-  return addsNothing ? phraseOf(thing.key.split(' ')) : undefined;
-}
-
-/** Makes one term of "Hammer, claw", as if it were "claw hammer". Changes `thing` and `terms`. */
-export function gatherPhrase(thing, terms) {
-  for (const other of [...terms]) {
-    if (other === thing || other.words.length > 1 || other.role === 'pack') continue;
-    const phrase = other.link !== 'with' && phraseWith(thing, other.words[0]);
-    if (!phrase) continue;
-    const words =
-      thing.language === 'fr' ? [...thing.words, ...other.words] : [...other.words, ...thing.words];
-    Object.assign(thing, termOf(words, phrase, thing), { role: 'word' });
-    terms.splice(terms.indexOf(other), 1);
-  }
 }
 
 /** One word of a term, as a term by itself. */

@@ -1,7 +1,7 @@
 // Which term of a name is the thing itself: a "saw blade" is a blade, and so is a "lame de scie".
-import { isPart, isPurpose } from './goods.js';
+import { isPart, isPurpose, isTillOrder } from './goods.js';
 import { isContainer } from './packaging.js';
-import { isPlural } from './packWords.js';
+import { isFilled, isPlural } from './packWords.js';
 import { onFirstUse } from './remember.js';
 import { USUAL_WORDS } from './smallWords.js';
 import { isInCapitals } from './spelling.js';
@@ -24,7 +24,7 @@ function rankOf(term) {
 
 /** Whether a term is nothing but the name of a thing. */
 export const isPlainlyAThing = (term) =>
-  rankOf(term) === RANKS.thing && !term.meanings.some(({ kind }) => kind !== 'thing');
+  rankOf(term) === RANKS.thing && !term.meanings.some(isQuality);
 
 const placesInPhrases = onFirstUse(() => {
   const places = new Map();
@@ -40,7 +40,7 @@ const placesInPhrases = onFirstUse(() => {
 
 /** From 0 to 1, how often a term is what the trade's phrases end in: "tank" more than "water". */
 function habitOf(term) {
-  if (isPart(term) || isPlural(term.head)) return 1;
+  if (isPart(term)) return 1;
   const { last = 0, all = 0 } = placesInPhrases().get(term.head.stem) ?? {};
   return (last + 1) / (all + 2);
 }
@@ -66,29 +66,43 @@ function candidatesIn(terms) {
   return surest.filter((term) => term.clause === clause);
 }
 
+/** The order of two things in one clause: English ends with what is sold, and tills begin with it. */
+function readingsOf(first, last, { text, measures }, closing) {
+  const isFirstPlural = isPlural(first.head);
+  // English puts no plural before a thing: "Noodles chicken".
+  if (isFirstPlural !== isPlural(last.head))
+    return isFirstPlural && !isPart(last) ? [first] : [last];
+  if (isTillOrder(first, last)) return [first];
+  if (!isInCapitals(text) && rankOf(closing) !== RANKS.quality) return [last];
+  const leads = habitOf(first) > habitOf(last) + LEAD_TO_TURN;
+  if (leads && (measures.length > 0 || isPart(first))) return [first, last];
+  return isPart(last) ? [last] : [last, first];
+}
+
 /** The terms that a name may be the name of, the likeliest first. There are two at most. */
-export function findThings({ text, terms, language, measures }) {
-  if (terms.length <= 1) return [...terms];
+export function findThings(name) {
+  const { text, terms, language, measures } = name;
+  if (terms.length <= 1) return terms;
   const candidates = candidatesIn(subjectOf(terms));
   const first = candidates[0];
   const last = candidates.at(-1);
   if (language === 'fr') return [first];
 
-  const closing = terms.findLast(({ clause, role }) => clause === last.clause && role === 'word');
-  if (first !== last) {
-    // English puts no plural before a thing, so "Noodles chicken" is a till's order.
-    if (isPlural(first.head) && !isPlural(last.head) && !isPart(last)) return [first];
-    if (isContainer(last.key) && last.kind === 'pack' && measures.length > 0) {
-      return [candidates.at(-2), last];
-    }
-    const mayBeTurned = isInCapitals(text) || (closing?.kind && isQuality(closing));
-    if (mayBeTurned) {
-      const leads = habitOf(first) > habitOf(last) + LEAD_TO_TURN;
-      return leads && (measures.length > 0 || isPart(first)) ? [first, last] : [last, first];
-    }
+  // "Coke can 330 ml" is more likely to be full than empty.
+  const before = terms[terms.indexOf(last) - 1];
+  if (
+    before?.clause === last.clause &&
+    last.kind === 'pack' &&
+    rankOf(before) >= RANKS.unknown &&
+    isFilled(last, measures)
+  ) {
+    return [before, last];
   }
-  if (!closing || closing === last || rankOf(closing) !== RANKS.unknown) return [last];
-  if (isPlural(last.head)) return [last];
-  // An unknown last word is a thing in "Timber preservative", and a brand in "Rice Calrose".
-  return text.includes(closing.words[0].text) ? [closing, last] : [last, closing];
+  const closing =
+    terms.findLast(({ clause, role }) => clause === last.clause && role === 'word') ?? last;
+  if (closing !== last && rankOf(closing) === RANKS.unknown && !isPlural(last.head)) {
+    // An unknown last word is a thing in "Timber preservative", and a brand in "Rice Calrose".
+    return text.includes(closing.head.text) ? [closing, last] : [last, closing];
+  }
+  return first === last ? [last] : readingsOf(first, last, name, closing);
 }

@@ -1,5 +1,6 @@
 // Cuts a name into words, numbers, model codes and marks.
 import { fold } from '../text/fold.js';
+import { remembering } from './remember.js';
 import { UNITS } from './units.js';
 
 /** The token for whatever parts one clause of a name from the next. */
@@ -48,6 +49,8 @@ const PUNCTUATION = [
   [/\b(?:cubic met(?:re|er)|metres? cube)s?\b/g, 'm3'],
   [/\b(?:square met(?:re|er)|metres? carre)s?\b/g, 'm2'],
   [/g\/m2/g, 'gsm'],
+  [/\bs\/steel/g, 'stainless'],
+  [/\b([2-5])xl\b/g, (_, times) => `${'x'.repeat(times)}l`],
   [/\b\+(?!\w)/g, ' plus'],
   [/\b(\d)m(\d0)\b/g, '$1.$2m'],
   [/\b(\d)[ -](?:in|en)[ -]1(?![\d/.])/g, '$1in1'],
@@ -80,13 +83,16 @@ const standApart = (pieces) =>
     return UNITS.has(piece) || piece.length > 2 || piece === 'pk';
   });
 
+const tokensOfRun = remembering((run) => {
+  const pieces = hasDigit(run) && !isNumber(run) && run.match(PIECE);
+  return pieces && standApart(pieces) ? pieces : [run];
+});
+
 /** "Bolt (M12x100)" gives "bolt", ",", "m12", "x", "100" and ",". */
 export function tokensOf(name) {
   const tokens = [];
   for (const run of plainTextOf(name).match(RUN) ?? []) {
-    const pieces = hasDigit(run) && !isNumber(run) && run.match(PIECE);
-    if (pieces && standApart(pieces)) tokens.push(...pieces);
-    else tokens.push(run);
+    for (const token of tokensOfRun(run)) tokens.push(token);
   }
   return tokens;
 }

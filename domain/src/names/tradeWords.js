@@ -1,8 +1,8 @@
 // Loads the trade words of words/, on first use, as a tree of stems.
-import { splitMeasures } from './readMeasures.js';
 import { onFirstUse } from './remember.js';
 import { SMALL_WORDS } from './smallWords.js';
 import { stemOf } from './stems.js';
+import { hasDigit, tokensOf } from './tokens.js';
 import clothing from './words/clothing.json' with { type: 'json' };
 import farm from './words/farm.json' with { type: 'json' };
 import grocery from './words/grocery.json' with { type: 'json' };
@@ -15,6 +15,7 @@ import stationery from './words/stationery.json' with { type: 'json' };
 /**
  * @typedef {object} Meaning An entry of the trade words.
  * @property {string} kind `thing`, or the kind of a quality.
+ * @property {string} trade The name of its file.
  * @property {Phrase[]} phrases
  *
  * @typedef {object} Phrase One or more words, which may only be the start of a longer phrase.
@@ -28,7 +29,7 @@ import stationery from './words/stationery.json' with { type: 'json' };
 
 export const LANGUAGES = ['en', 'fr', 'bi'];
 
-const TRADES = [hardware, grocery, household, farm, marine, clothing, stationery];
+const FILES = { hardware, grocery, household, farm, marine, clothing, stationery, qualities };
 
 const emptyPhrase = (stems) => ({
   stems,
@@ -54,26 +55,30 @@ function addPhrase(root, words) {
   return phrase;
 }
 
-const including = (list = [], item) => (list.includes(item) ? list : [...list, item]);
+function addOnce(list, item) {
+  if (!list.includes(item)) list.push(item);
+}
+
+function addEntry(root, entry, trade) {
+  const meaning = { kind: entry.kind ?? 'thing', trade, phrases: [] };
+  for (const language of LANGUAGES) {
+    // A name's "2 stroke" is read as a measure, and never reaches the tree.
+    for (const text of entry[language]?.filter((phrase) => !hasDigit(phrase)) ?? []) {
+      const phrase = addPhrase(root, tokensOf(text));
+      addOnce(phrase.meanings, meaning);
+      addOnce((phrase.meaningsIn[language] ??= []), meaning);
+      addOnce(meaning.phrases, phrase);
+    }
+  }
+  return meaning.phrases;
+}
 
 function load() {
   const root = emptyPhrase([]);
-  const phrases = new Set();
-  for (const entry of [...TRADES, qualities].flat()) {
-    const meaning = { kind: entry.kind ?? 'thing', phrases: [] };
-    for (const language of LANGUAGES) {
-      for (const { measures, rest } of (entry[language] ?? []).map(splitMeasures)) {
-        // A name's "2 stroke" is read as a measure, and never reaches the tree.
-        if (measures.length > 0) continue;
-        const phrase = addPhrase(root, rest);
-        phrase.meanings = including(phrase.meanings, meaning);
-        phrase.meaningsIn[language] = including(phrase.meaningsIn[language], meaning);
-        meaning.phrases = including(meaning.phrases, phrase);
-        phrases.add(phrase);
-      }
-    }
-  }
-  return { root, phrases: [...phrases] };
+  const phrases = Object.entries(FILES).flatMap(([trade, entries]) =>
+    entries.flatMap((entry) => addEntry(root, entry, trade)),
+  );
+  return { root, phrases: [...new Set(phrases)] };
 }
 
 const tradeWords = onFirstUse(load);
