@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { quotationShape, requestShape, shopSnapshotShape } from '../quotes/shapes.js';
+import { quotationShape, requestShape } from '../quotes/shapes.js';
+import { shopSnapshotShape } from '../quotes/snapshots.js';
 import { STANDINGS } from './offers.js';
 
 const ids = z.array(z.string());

@@ -3,7 +3,7 @@ import { needsAddress, offeredDelivery } from '../businesses/delivery.js';
 import { priceAt } from '../deals/prices.js';
 import { recheckLine } from './lines.js';
 import { exactTotals } from './quotations.js';
-import { shopSnapshotShape } from './shapes.js';
+import { shopperSnapshotShape, shopSnapshotShape } from './snapshots.js';
 
 export const hasContact = ({ name, phone }) => Boolean(name && phone);
 
@@ -58,7 +58,7 @@ export function buildRequest(asked, { shopper, shop, products, now }) {
   return {
     shopperId: shopper.id,
     businessId: shop.id,
-    shopper: { name: shopper.name, email: shopper.email, phone: shopper.phone },
+    shopper: shopperSnapshotShape.parse(shopper),
     shop: shopSnapshotShape.parse(shop),
     deliveryMethod: delivery.method,
     deliveryAddress: needsAddress(delivery.method) ? asked.deliveryAddress : '',

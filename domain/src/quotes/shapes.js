@@ -1,17 +1,9 @@
 import { z } from 'zod';
 import { DELIVERY_METHODS } from '../businesses/delivery.js';
-import { shopShape } from '../catalog/shapes.js';
+import { shopperSnapshotShape, shopSnapshotShape } from './snapshots.js';
 import { REQUEST_STATES } from './states.js';
 
 const optionalText = z.string().nullable();
-
-/** The shop as it was when the request was sent. It is also the request's VAT set-up. */
-export const shopSnapshotShape = shopShape.omit({
-  coverUrl: true,
-  layout: true,
-  bilingual: true,
-  deliveryOptions: true,
-});
 
 /** A line that was asked for by name has no product and no prices. */
 const requestLineShape = z.object({
@@ -58,7 +50,7 @@ export const requestShape = z.object({
   // Null once the account or the shop is deleted. The snapshots stay.
   shopperId: optionalText,
   businessId: optionalText,
-  shopper: z.object({ name: z.string(), email: z.string(), phone: z.string() }),
+  shopper: shopperSnapshotShape,
   shop: shopSnapshotShape,
   deliveryMethod: z.enum(DELIVERY_METHODS),
   deliveryAddress: z.string(),
