@@ -1,7 +1,7 @@
 import * as endpoints from '@lukluk/domain/accounts/endpoints';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useApi } from '../api/ApiContext';
-import { signOut, useSignedIn } from '../stores/session';
+import { forgetDeletedUser, useSignedIn } from '../stores/session';
 import { useApiMutation, useApiQuery } from './queries';
 
 export const ME = ['me'];
@@ -33,6 +33,6 @@ export function useDeleteAccount(onDeleted) {
   const api = useApi();
   return useMutation({
     mutationFn: () => api.call(endpoints.deleteMe),
-    onSuccess: () => signOut().then(onDeleted),
+    onSuccess: () => forgetDeletedUser().then(onDeleted),
   });
 }
