@@ -88,6 +88,13 @@ test('a crash shows a recovery screen, from which the app starts again', async (
   await expect(link(page, shop.name)).toBeVisible();
 });
 
+test('a cart that cannot be read is set aside, and the user is told', async ({ page }) => {
+  await page.addInitScript(() => (localStorage['lukluk.cart'] = '{"state":{"gro'));
+  await page.goto('/');
+  await expect(page.getByText('could not be opened')).toBeVisible();
+  expect(await page.evaluate(() => Object.values(localStorage))).toContain('{"state":{"gro');
+});
+
 test('two tabs share one cart, and Back retraces the steps through the tabs', async ({
   page,
   server,
