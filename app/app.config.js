@@ -2,7 +2,7 @@ const { BRAND_COLOR } = require('@lukluk/domain/branding/colors');
 const { version } = require('./package.json');
 const english = require('./assets/locales/en.json');
 
-const { PUBLIC_URL, SERVER_PORT, SENTRY_DSN } = process.env;
+const { PUBLIC_URL, SERVER_PORT, SENTRY_DSN, APP_STORE_URL } = process.env;
 
 const APP_ID = 'vu.lukluk.app';
 const LINKED_PATHS = ['/shops', '/products', '/deals', '/quotes', '/comparisons', '/business'];
@@ -20,6 +20,7 @@ module.exports = {
   locales: { en: './assets/locales/en.json', fr: './assets/locales/fr.json' },
   ios: {
     bundleIdentifier: APP_ID,
+    appStoreUrl: APP_STORE_URL || 'https://apps.apple.com/',
     supportsTablet: true,
     associatedDomains: linkedHost && [`applinks:${linkedHost}`],
     config: { usesNonExemptEncryption: false },
@@ -27,6 +28,7 @@ module.exports = {
   },
   android: {
     package: APP_ID,
+    playStoreUrl: `https://play.google.com/store/apps/details?id=${APP_ID}`,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BRAND_COLOR },
     intentFilters: linkedHost && [
       {

@@ -7,13 +7,16 @@ import { serverUrl } from './src/platform/serverUrl';
 import { holdSplash } from './src/platform/splash';
 import { recheckConnection, watchConnection } from './src/services/connection';
 import { startCrashReports } from './src/services/crashReports';
+import { requireUpdate } from './src/stores/appUpdate';
 import { syncServerClock } from './src/stores/serverClock';
 import { currentToken, expireSession } from './src/stores/session';
 
 const api = createHttpApi({
   serverUrl,
+  appVersion: Constants.expoConfig.version,
   getToken: currentToken,
   onTokenRefused: expireSession,
+  onVersionRefused: requireUpdate,
   onServerTime: syncServerClock,
   onNoReply: recheckConnection,
 });

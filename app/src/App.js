@@ -2,6 +2,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ApiContext } from './api/ApiContext';
 import { CrashBoundary } from './components/app/CrashBoundary';
 import { StoresGate } from './components/app/StoresGate';
+import { UpdateGate } from './components/app/UpdateGate';
 import { QueryProvider } from './context/QueryProvider';
 import { ThemeProvider } from './context/ThemeContext';
 import { Navigation } from './navigation/Navigation';
@@ -16,7 +17,9 @@ export function App({ api }) {
             <QueryProvider>
               <ThemeProvider>
                 <CrashBoundary>
-                  <Navigation />
+                  <UpdateGate>
+                    <Navigation />
+                  </UpdateGate>
                 </CrashBoundary>
               </ThemeProvider>
             </QueryProvider>

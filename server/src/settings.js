@@ -1,5 +1,7 @@
 import { resolve } from 'node:path';
+import { isOlder, isVersion } from '@lukluk/domain/api/appVersion';
 import { z } from 'zod';
+import serverPackage from '../package.json' with { type: 'json' };
 
 const PROJECT_DIR = resolve(import.meta.dirname, '../..');
 
@@ -22,6 +24,14 @@ const count = (max, fallback) =>
     .max(max)
     .default(fallback);
 
+// A later one would turn away the web app that this server hands out.
+const releasedVersion = z
+  .string()
+  .refine(
+    (version) => isVersion(version) && !isOlder(serverPackage.version, version),
+    `must be a version such as ${serverPackage.version}, and no later than that`,
+  );
+
 const SETTINGS = {
   databaseUrl: ['DATABASE_URL', address(/^postgres(ql)?$/, 'postgres://user:secret@host/lukluk')],
   port: ['PORT', count(65535, 3000)],
@@ -41,6 +51,7 @@ const SETTINGS = {
     address(/^https?$/, 'http://gateway:13013/cgi-bin/sendsms?username=u&password=p').optional(),
   ],
   sentryDsn: ['SENTRY_DSN', address(/^https?$/, 'https://key@sentry.example/1').optional()],
+  minAppVersion: ['MIN_APP_VERSION', releasedVersion.default('0.0.0')],
   trustedProxies: ['TRUSTED_PROXIES', count(10, 0)],
   logLevel: ['LOG_LEVEL', z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info')],
 };

@@ -11,5 +11,8 @@ export const unreachable = () =>
 export const unreadableReply = () =>
   new Problem(NO_REPLY, 'unreadable_reply', 'The reply is not what this version expects.');
 
+export const needsNewerApp = () =>
+  new Problem(NO_REPLY, 'needs_newer_app', 'This version of the app is too old for that.');
+
 /** The server heard the call and said no, so nothing was changed and a plain retry is no use. */
 export const isRefusal = (error) => error?.status >= 400 && error.status < 500;

@@ -1,7 +1,9 @@
+import { APP_VERSION_HEADER } from '@lukluk/domain/api/appVersion';
 import { pathOf, SERVER_TIME_HEADER } from '@lukluk/domain/api/endpoint';
 import { Problem, unavailable } from '@lukluk/domain/api/problem';
 import axios from 'axios';
-import { timedOut, unreachable, unreadableReply } from './failures';
+import { needsNewerApp, timedOut, unreachable } from './failures';
+import { readReply } from './readReply';
 
 const TIMEOUT_MS = 20_000;
 // A photo or a price list takes minutes on a slow connection.
@@ -28,9 +30,18 @@ const withoutBlanks = (query = {}) =>
 const fileNameOf = (headers) => /filename="?([^";]+)/.exec(headers['content-disposition'])?.[1];
 
 /** The app's only way to the server. Every failure is thrown as a Problem. */
-export function createHttpApi({ serverUrl, getToken, onTokenRefused, onServerTime, onNoReply }) {
+export function createHttpApi({
+  serverUrl,
+  appVersion,
+  getToken,
+  onTokenRefused,
+  onVersionRefused,
+  onServerTime,
+  onNoReply,
+}) {
   const client = axios.create({
     baseURL: `${serverUrl}/api`,
+    headers: { [APP_VERSION_HEADER]: appVersion },
     validateStatus: null,
     paramsSerializer: { indexes: null },
     transitional: { clarifyTimeoutError: true },
@@ -78,7 +89,10 @@ export function createHttpApi({ serverUrl, getToken, onTokenRefused, onServerTim
 
     const problem = problemOf({ status, data: isDownload ? readJson(data) : data });
     if (token && problem.code === 'sign_in_required') onTokenRefused(token);
-    throw problem;
+    if (problem.code !== 'update_required') throw problem;
+    // Not a refusal of the call itself, so whatever waits to be sent is kept for the newer app.
+    onVersionRefused();
+    throw needsNewerApp();
   }
 
   return {
@@ -88,10 +102,7 @@ export function createHttpApi({ serverUrl, getToken, onTokenRefused, onServerTim
      */
     async call(endpoint, options) {
       const response = await send(endpoint, options);
-      if (!endpoint.reply) return undefined;
-      const { data, error } = endpoint.reply.safeParse(response.data);
-      if (error) throw unreadableReply();
-      return data;
+      return endpoint.reply && readReply(endpoint.reply, response.data);
     },
 
     /** Calls an endpoint that replies with a file, and returns `{ name, type, bytes }`. */

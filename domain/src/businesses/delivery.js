@@ -2,4 +2,8 @@ export const DELIVERY_METHODS = ['collection', 'business_delivery', 'subcontract
 
 export const needsAddress = (method) => method !== 'collection';
 
-export const offeredDelivery = (shop) => shop.deliveryOptions.filter(({ enabled }) => enabled);
+/** An installed app leaves out a method that a later server has added. */
+export const knownDelivery = ({ deliveryOptions }) =>
+  deliveryOptions.filter(({ method }) => DELIVERY_METHODS.includes(method));
+
+export const offeredDelivery = (shop) => knownDelivery(shop).filter(({ enabled }) => enabled);

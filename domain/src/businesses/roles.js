@@ -21,4 +21,4 @@ export const can = (role, permission) => PERMISSIONS[permission].includes(role);
 const MANAGED_ROLES = { owner: ROLES, manager: ['staff'], staff: [] };
 
 /** The roles that a member may grant, and whose holders they may change or remove. */
-export const rolesManagedBy = (role) => MANAGED_ROLES[role];
+export const rolesManagedBy = (role) => MANAGED_ROLES[role] ?? [];

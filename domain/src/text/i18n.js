@@ -1,6 +1,7 @@
 // The one i18next of the app and the server. It starts with the namespaces of the app's first
 // script, and each side adds the others that it needs.
 import { createInstance } from 'i18next';
+import { UNKNOWN_VALUE } from '../api/appVersion.js';
 import { formatNumber, formatVatu } from '../money/format.js';
 import commonEn from '../strings/en/common.json' with { type: 'json' };
 import dealsEn from '../strings/en/deals.json' with { type: 'json' };
@@ -21,6 +22,9 @@ i18n.init({
   initAsync: false,
   // Strings are plain text. Whatever puts one into HTML escapes it whole.
   interpolation: { escapeValue: false },
+  // Any state, role or method that is newer than the app has the same few words.
+  parseMissingKeyHandler: (key, fallback = key) =>
+    key.split('.').includes(UNKNOWN_VALUE) ? i18n.t('unknownValue') : fallback,
 });
 
 i18n.services.formatter.add('vatu', formatVatu);

@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import { after, describe, it } from 'node:test';
 import { startTestServer } from '../../../test/support/testServer.js';
+import { readSettings } from '../../src/settings.js';
 
 describe('the HTTP layer', async () => {
-  const server = await startTestServer();
+  const server = await startTestServer({ env: { MIN_APP_VERSION: '0.10.0' } });
   after(server.stop);
 
   it("answers /health with the server's time and a request id", async () => {
@@ -16,6 +17,24 @@ describe('the HTTP layer', async () => {
 
   it('answers an unknown API address with a coded error', async () => {
     await assert.rejects(server.guest.get('/nowhere'), { status: 404, code: 'not_found' });
+  });
+
+  it('tells an app that is too old to update, and no other caller', async () => {
+    const callAs = (version) => server.guest.get('/shops', undefined, { 'x-app-version': version });
+    await assert.rejects(callAs('0.9.12'), {
+      status: 426,
+      code: 'update_required',
+      details: { minVersion: '0.10.0' },
+    });
+    for (const version of ['0.10.0', '1.0.0', 'till 0.1', '']) {
+      assert.deepEqual((await callAs(version)).items, []);
+    }
+  });
+
+  it('cannot be set to turn its own web app away', () => {
+    for (const MIN_APP_VERSION of ['99.0.0', '1']) {
+      assert.throws(() => readSettings({ MIN_APP_VERSION }, ['minAppVersion']), /MIN_APP_VERSION/);
+    }
   });
 
   it('allows scripts from its own origin only', async () => {

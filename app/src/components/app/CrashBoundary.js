@@ -1,13 +1,12 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { Component } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { reportCrash } from '../../services/crashReports';
-import { Button, EmptyState, makeStyles } from '../kit';
+import { Button } from '../kit';
+import { StopScreen } from './StopScreen';
 
 function RecoveryScreen({ onRestart }) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const queryClient = useQueryClient();
 
   function restart() {
@@ -17,11 +16,9 @@ function RecoveryScreen({ onRestart }) {
   }
 
   return (
-    <View role="alert" style={styles.screen}>
-      <EmptyState icon="construct-outline" title={t('crash.title')} message={t('crash.message')}>
-        <Button label={t('crash.restart')} onPress={restart} />
-      </EmptyState>
-    </View>
+    <StopScreen icon="construct-outline" title={t('crash.title')} message={t('crash.message')}>
+      <Button label={t('crash.restart')} onPress={restart} />
+    </StopScreen>
   );
 }
 
@@ -41,7 +38,3 @@ export class CrashBoundary extends Component {
     return <RecoveryScreen onRestart={() => this.setState({ hasCrashed: false })} />;
   }
 }
-
-const useStyles = makeStyles(({ colors }) => ({
-  screen: { flex: 1, justifyContent: 'center', backgroundColor: colors.ground },
-}));

@@ -4,6 +4,7 @@ import compression from 'compression';
 import cors from 'cors';
 import express from 'express';
 import { replyWithError } from './errors.js';
+import { refuseOldApps } from './oldApps.js';
 import { logRequests } from './requestLog.js';
 import { serve } from './route.js';
 import { securityHeaders } from './securityHeaders.js';
@@ -24,6 +25,7 @@ export function createApp(services, { routes, guards, media, pages }) {
   // Any origin may call: the API takes bearer tokens and no cookies.
   const exposedHeaders = [SERVER_TIME_HEADER, 'content-disposition'];
   app.use('/api', logRequests(logger), cors({ exposedHeaders, maxAge: PREFLIGHT_SECONDS }));
+  app.use('/api', refuseOldApps(settings));
   for (const route of routes) {
     const { method, path } = route.endpoint;
     app[method.toLowerCase()](`/api${path}`, serve(route, guards, services));
