@@ -124,7 +124,7 @@ describe('a cart group', () => {
         product(`${index + 1}`, { shop, priceVt, deals: [dealOf(percentOff)] }),
       );
       const { request, totals } = reviewGroup({ ...groupOf(products, 7), ...DELIVERED }, NOW);
-      const shopper = { name: 'Mere Kalo', phone: '+6785551234' };
+      const shopper = { name: 'Mere Kalo', email: 'mere@example.com', phone: '+6785551234' };
       const stored = buildRequest(newRequest.parse(request), { shopper, shop, products, now: NOW });
       assert.equal(stored.requestedTotalVt, totals.totalVt);
     });
