@@ -32,6 +32,7 @@ describe('narrowing the products at hand', () => {
     [{ q: 'BUCHE sci' }, 'Bow saw'],
     [{ q: 'bh 0042' }, 'Hammer'],
     [{ q: '10 m rope' }, 'Rope 10m'],
+    [{ q: 'price of hammers' }, 'Hammer'],
     [{ q: 'tools' }, 'Bow saw, Hammer'],
     [{ q: 'rope saw' }, ''],
   ]) {

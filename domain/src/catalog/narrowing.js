@@ -1,5 +1,7 @@
 // A list's filters and order, applied to the products at hand while the server is out of reach.
 import { priceAt } from '../deals/prices.js';
+import { FILLERS, SMALL_WORDS } from '../names/smallWords.js';
+import { stemOf } from '../names/stems.js';
 import { fold, wordsOf } from '../text/fold.js';
 import { nameIn } from '../text/languages.js';
 import { pathTo } from './categoryTree.js';
@@ -15,10 +17,19 @@ const isInCategory = (path, wanted) =>
 const isOnDeal = ({ deals }, wanted, now) =>
   deals.some(({ id, endsAt }) => [id, 'any'].includes(wanted) && now < new Date(endsAt));
 
+// This is in the first script, which the word lists behind `readName` are too large for.
+function wantedWords(text) {
+  const words = wordsOf(text);
+  const telling = words.filter((word) => !SMALL_WORDS.has(word) && !FILLERS.has(word));
+  return telling.length > 0 ? telling : words;
+}
+
+const answers = (word, typed) => word.startsWith(typed) || stemOf(word) === stemOf(typed);
+
 function hasWords(product, path, typedWords) {
   const texts = [...[product, ...path].flatMap(namesOf), product.sku, product.shop.name];
   const words = wordsOf(texts.join(' '));
-  return typedWords.every((typed) => words.some((word) => word.startsWith(typed)));
+  return typedWords.every((typed) => words.some((word) => answers(word, typed)));
 }
 
 function inOrder(products, { sort, language }, now) {
@@ -35,7 +46,7 @@ function inOrder(products, { sort, language }, now) {
 /** `categories` are those of the products' shops. With no `sort`, the order is by name. */
 export function narrowProducts(products, filters, { categories, now }) {
   const { q = '', category, deal, inStock } = filters;
-  const typedWords = wordsOf(q);
+  const typedWords = wantedWords(q);
   const categoryIds = new Set(products.map(({ categoryId }) => categoryId));
   const paths = new Map([...categoryIds].map((id) => [id, pathTo(categories, id)]));
   const matches = products.filter(
