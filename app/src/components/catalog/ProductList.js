@@ -1,15 +1,17 @@
 import { TILE_GAP } from '@lukluk/domain/catalog/layout';
 import { useDeferredValue, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { DISMISS_ON_DRAG } from '../../platform/keyboard';
 import {
   Content,
-  fetchMore,
   hasContent,
   NextPageState,
+  Notice,
   QueryPlaceholder,
   RefreshFailure,
   useLayout,
+  usePaging,
   useRefresh,
 } from '../kit';
 import { inRowsOf, TileRow, TileSkeletons } from './TileRow';
@@ -35,6 +37,18 @@ function useDrawnProducts(query) {
   const drawn = useDeferredValue(latest);
   const areOutgoing = useDeferredValue(query.isPlaceholderData);
   return { products: latest && drawn, areOutgoing, areLatest: drawn === latest };
+}
+
+function PartialNotice() {
+  const { t } = useTranslation();
+  return (
+    <Notice
+      tone="neutral"
+      icon="cloud-offline-outline"
+      message={t('offline.partial')}
+      style={styles.notice}
+    />
+  );
 }
 
 const layoutOf = (partHeights, rowHeight) => (_, index) => ({
@@ -69,6 +83,7 @@ export function ProductList({
   const [hasScrolled, setScrolled] = useState(false);
   const { listRef, rememberPlace } = useListPlace(subject, bannerHeight);
   const { pullControl } = useRefresh(onRefresh);
+  const paging = usePaging(query);
 
   const { products, areOutgoing, areLatest } = useDrawnProducts(query);
   const items = useMemo(
@@ -84,6 +99,7 @@ export function ProductList({
       <Content style={[styles.header, column]}>
         {header}
         <RefreshFailure query={query} />
+        {query.isPartial && <PartialNotice />}
       </Content>
     ),
   };
@@ -132,7 +148,8 @@ export function ProductList({
       }
       onScroll={followScroll}
       scrollEventThrottle={32}
-      onEndReached={() => areLatest && fetchMore(query)}
+      onViewableItemsChanged={paging.onViewableItemsChanged}
+      onEndReached={() => areLatest && paging.onEndReached()}
       onEndReachedThreshold={2}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={DISMISS_ON_DRAG}
@@ -143,6 +160,7 @@ export function ProductList({
 
 const styles = StyleSheet.create({
   header: { paddingBottom: TILE_GAP / 3 },
+  notice: { marginBottom: TILE_GAP / 2 },
   outgoing: { opacity: 0.6 },
   footer: { paddingBottom: TILE_GAP },
 });

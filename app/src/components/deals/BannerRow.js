@@ -4,7 +4,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { TOUCH_SIZE } from '../../theme/tokens';
-import { fetchMore, IconButton, useLayout } from '../kit';
+import { IconButton, useLayout, usePaging } from '../kit';
 import { DealBanner, linkToDeal } from './DealBanner';
 
 /** A mouse cannot swipe, so a wide window gets these. */
@@ -26,6 +26,7 @@ export function BannerRow({ query, deals, width, namesShop, onChoose }) {
   const { isWide, gutter } = useLayout();
   const list = useRef(null);
   const [first, setFirst] = useState(0);
+  const paging = usePaging(query);
   if (deals.length === 0) return null;
 
   const { share, inset } = bannerSpan(deals.length, isWide);
@@ -55,7 +56,7 @@ export function BannerRow({ query, deals, width, namesShop, onChoose }) {
         decelerationRate="fast"
         showsHorizontalScrollIndicator={false}
         onScroll={({ nativeEvent }) => setFirst(Math.round(nativeEvent.contentOffset.x / stride))}
-        onEndReached={() => fetchMore(query)}
+        {...paging}
         contentContainerStyle={[styles.row, { paddingHorizontal: bleed }]}
       />
       {isWide && first > 0 && (

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList } from 'react-native';
 import { makeStyles, useTheme } from '../../context/ThemeContext';
@@ -11,10 +11,32 @@ import { hasContent, QueryPlaceholder, RefreshFailure } from './QueryState';
 import { useRefresh } from './useRefresh';
 import { useScrollPlace } from './useScrollPlace';
 
+/** Waits for a refresh that is under way, which it would otherwise cancel. */
+async function fetchNextPage(query) {
+  if (query.fetchStatus !== 'idle') await query.refetch({ cancelRefetch: false });
+  query.fetchNextPage();
+}
+
 /** Asks for the next page, unless it is on its way or waits for the user's retry. */
 export function fetchMore(query) {
   const isIdle = !query.isFetchingNextPage && !query.isFetchNextPageError;
-  if (query.hasNextPage && isIdle) query.fetchNextPage();
+  if (query.hasNextPage && isIdle) fetchNextPage(query);
+}
+
+/**
+ * Props for the FlatList of a query, which page it and tell it what is on screen. A row is an item,
+ * or an array of them.
+ */
+export function usePaging(query) {
+  const latest = useRef(query);
+  useEffect(() => {
+    latest.current = query;
+  });
+  // FlatList refuses a change of this function.
+  const onViewableItemsChanged = useCallback(({ viewableItems }) => {
+    latest.current.setItemsInView?.(viewableItems.flatMap(({ item }) => item));
+  }, []);
+  return { onViewableItemsChanged, onEndReached: () => fetchMore(query) };
 }
 
 export function NextPageState({ query }) {
@@ -30,8 +52,9 @@ export function NextPageState({ query }) {
   return <ActivityIndicator aria-label={t('loading')} color={colors.brandText} />;
 }
 
-/** Pages a list that shares its screen with others. Other props go to the button. */
+/** Pages a list that is drawn whole, beside others. Other props go to the button. */
 export function NextPageButton({ query, ...props }) {
+  useEffect(() => query.setItemsInView(query.data ?? []), [query]);
   if (!query.hasNextPage) return null;
   return (
     <>
@@ -39,7 +62,7 @@ export function NextPageButton({ query, ...props }) {
       <Button
         needsNetwork
         busy={query.isFetchingNextPage}
-        onPress={() => query.fetchNextPage()}
+        onPress={() => fetchNextPage(query)}
         {...props}
       />
     </>
@@ -67,6 +90,7 @@ export function PagedList({
   const styles = useStyles();
   const { pullControl } = useRefresh(onRefresh);
   const place = useScrollPlace(useRef(null));
+  const paging = usePaging(query);
   const isLoaded = hasContent(query);
 
   return (
@@ -93,7 +117,7 @@ export function PagedList({
           {footer}
         </Content>
       }
-      onEndReached={() => fetchMore(query)}
+      {...paging}
       onEndReachedThreshold={1}
       windowSize={7}
       keyboardShouldPersistTaps="handled"

@@ -15,7 +15,7 @@ export { Input } from './Input';
 export { Content, Row, Section, Stack, useLayout } from './layout';
 export { ListGroup, ListRow } from './ListRow';
 export { Notice, OfflineReason } from './Notice';
-export { fetchMore, NextPageButton, NextPageState, PagedList } from './PagedList';
+export { fetchMore, NextPageButton, NextPageState, PagedList, usePaging } from './PagedList';
 export { PickerButton } from './PickerButton';
 export { Picture } from './Picture';
 export { ProgressBar } from './ProgressBar';

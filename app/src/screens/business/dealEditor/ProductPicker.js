@@ -7,7 +7,6 @@ import {
   Button,
   EmptyState,
   ErrorNotice,
-  fetchMore,
   hasContent,
   makeStyles,
   NextPageState,
@@ -19,6 +18,7 @@ import {
   TickBox,
   Touchable,
   useLayout,
+  usePaging,
 } from '../../../components/kit';
 import { useOwnProducts } from '../../../services/inventory';
 import { usePickableIds } from '../../../services/planner';
@@ -107,7 +107,7 @@ export function ProductPicker({ business, input, onClose }) {
         renderItem={({ item }) => <Choice product={offeredProduct(item, business, input)} />}
         ListEmptyComponent={hasContent(query) ? noMatch : <QueryPlaceholder query={query} />}
         ListFooterComponent={<NextPageState query={query} />}
-        onEndReached={() => fetchMore(query)}
+        {...usePaging(query)}
         windowSize={5}
         keyboardShouldPersistTaps="handled"
         // As tall as the sheet allows, so that it does not jump about as the results change.
