@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import fc from 'fast-check';
-import { emptyGroup, withCatalog, withoutSent, withProduct } from '../src/cart/groups.js';
+import { emptyGroup, withoutSent, withProduct, withProductFacts } from '../src/cart/groups.js';
 import { goodsLeftBy, withGuestCart } from '../src/cart/handover.js';
 import { flagOf, reviewGroup } from '../src/cart/review.js';
 import { newRequest } from '../src/quotes/inputs.js';
@@ -80,11 +80,12 @@ describe('a cart group', () => {
     assert.equal(blockWith({ shop: { ...banyan, deliveryOptions: [COLLECTION] } }), null);
   });
 
-  it('flags what the catalog has changed, but not a line added since it was asked', () => {
-    const group = withCatalog(groupOf(['1', '2', '3', '4'].map((id) => product(id))), {
-      productIds: ['1', '2', '3'],
-      products: [product('1', { priceVt: 1100 }), product('2', { stock: 0 })],
-    });
+  it('flags what the catalog has changed, and leaves the lines that it said nothing of', () => {
+    const facts = { 1: { priceVt: 1100 }, 2: { stock: 0 }, 3: { isGone: true } };
+    const group = withProductFacts(
+      groupOf(['1', '2', '3', '4'].map((id) => product(id))),
+      new Map(Object.entries(facts)),
+    );
     assert.deepEqual(
       group.lines.map((line) => flagOf(line, NOW)),
       ['price_changed', 'out_of_stock', 'unlisted', null],

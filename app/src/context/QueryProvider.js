@@ -1,7 +1,9 @@
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
+import { ApiContext, useApi } from '../api/ApiContext';
 import { seedFirstScreen } from '../services/firstScreen';
 import { watchForeground } from '../services/foreground';
+import { learningApi } from '../services/products/learning';
 import { createQueryClient, forgetPrivateQueries } from '../services/queryClient';
 import { persistOptions } from '../services/storedQueries';
 import { useTokenOwnerLookup } from '../services/tokenOwner';
@@ -15,6 +17,8 @@ function createSeededClient() {
 
 export function QueryProvider({ children }) {
   const [client] = useState(createSeededClient);
+  const plainApi = useApi();
+  const api = useMemo(() => learningApi(plainApi, client), [plainApi, client]);
 
   useTokenOwnerLookup(client);
   useEffect(() => watchForeground(), []);
@@ -36,7 +40,7 @@ export function QueryProvider({ children }) {
       persistOptions={persistOptions}
       onSuccess={markStale}
     >
-      {children}
+      <ApiContext value={api}>{children}</ApiContext>
     </PersistQueryClientProvider>
   );
 }

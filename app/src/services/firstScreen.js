@@ -3,6 +3,7 @@ import { firstScreenData, removeFirstScreen } from '../platform/firstScreen';
 import { syncServerClock } from '../stores/serverClock';
 import { catalogKeys } from './catalog';
 import { dealKeys } from './deals';
+import { factsIn } from './products/knownProducts';
 
 const asFirstPage = (page) => ({ pages: [page], pageParams: [null] });
 
@@ -12,6 +13,7 @@ export function seedFirstScreen(client) {
   if (!data) return;
   const { now, shop, product, catalog } = data;
   syncServerClock(Date.parse(now), performance.now());
+  client.knownProducts.learn(factsIn(data));
   client.setQueryData(catalogKeys.shop(shop.slug), shop);
   if (product) client.setQueryData(catalogKeys.product(product.id), product);
   if (catalog) {

@@ -45,20 +45,8 @@ export const useOwnCategories = (businessId) =>
     select: itemsOf,
   });
 
-/**
- * Puts a changed product (or none) in its place in the loaded lists and refreshes all else.
- * Refreshing the lists would fetch every page that has been scrolled through again.
- */
-function replaceInLists(client, { businessId, productId }, product) {
-  const replaceIn = (page) => ({
-    ...page,
-    items: page.items.flatMap((item) => (item.id === productId ? (product ?? []) : item)),
-  });
-  client.setQueriesData(
-    { queryKey: productListsKey(businessId) },
-    (list) => list && { ...list, pages: list.pages.map(replaceIn) },
-  );
-  client.setQueryData(productKey(businessId, productId), product);
+/** The reply itself corrects the product in the shop's lists, where it so keeps its place. */
+function refreshAroundProduct(client, { businessId }) {
   client.invalidateQueries({ predicate: isPublicQuery });
   client.invalidateQueries({
     queryKey: businessKey(businessId),
@@ -91,10 +79,10 @@ export const useCreateProduct = (businessId) =>
   useEdit(endpoints.createProduct, { businessId }, refreshAll);
 
 export const useUpdateProduct = (businessId, productId) =>
-  useEdit(endpoints.updateProduct, { businessId, productId }, replaceInLists);
+  useEdit(endpoints.updateProduct, { businessId, productId }, refreshAroundProduct);
 
 export const useDeleteProduct = (businessId, productId) =>
-  useEdit(endpoints.deleteProduct, { businessId, productId }, replaceInLists);
+  useEdit(endpoints.deleteProduct, { businessId, productId }, refreshAroundProduct);
 
 export const useCreateCategory = (businessId) =>
   useEdit(endpoints.createCategory, { businessId }, refreshTree);

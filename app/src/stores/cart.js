@@ -5,9 +5,11 @@ import {
   withoutLine,
   withoutSent,
   withProduct,
+  withProductFacts,
 } from '@lukluk/domain/cart/groups';
 import { goodsLeftBy, withGuestCart } from '@lukluk/domain/cart/handover';
 import { sumOf } from '@lukluk/domain/money/amounts';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { privateStore } from './privateStore';
 import { serverNow } from './serverClock';
 import { currentOwner, GUEST } from './session';
@@ -54,6 +56,16 @@ export function changeCartGroup(shop, change, owner) {
 
 export const addToCart = (product, qty = 1) =>
   changeCartGroup(product.shop, (group) => withProduct(group, product, qty, serverNow()));
+
+/** Corrects the products in everyone's cart. Most replies change none, and write nothing. */
+export function updateCartProducts(factsById) {
+  for (const owner of useCart.getOwners()) {
+    const before = useCart.getState(owner).groups;
+    const corrected = before.map((group) => withProductFacts(group, factsById));
+    const groups = replaceEqualDeep(before, corrected);
+    if (groups !== before) useCart.setState({ groups }, owner);
+  }
+}
 
 export const setCartLine = (line) =>
   changeCartGroup(line.product.shop, (group) => withLine(group, line));

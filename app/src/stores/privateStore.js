@@ -13,12 +13,13 @@ import { currentOwner, GUEST, isDeletedUser, useOwner, useSession } from './sess
  * @param {Function} [options.leaveOnExpiry] `(own, userId)`: the guest's state after a session has
  *   ended by itself
  * @param {object} initialState
- * @returns a hook that takes a selector, with `getState` and `setState`
+ * @returns a hook that takes a selector, with `getState`, `setState` and `getOwners`
  */
 export function privateStore({ takeOver, leaveOnExpiry, ...options }, initialState) {
   const useOwners = persistedStore(options, () => ({ byOwner: {} }));
   const stateOf = ({ byOwner }, owner) => byOwner[owner] ?? initialState;
   const getState = (owner = currentOwner()) => stateOf(useOwners.getState(), owner);
+  const getOwners = () => Object.keys(useOwners.getState().byOwner);
 
   /** Merges as zustand does. The promise resolves once the state is stored. */
   function setState(change, owner = currentOwner()) {
@@ -56,5 +57,5 @@ export function privateStore({ takeOver, leaveOnExpiry, ...options }, initialSta
     const owner = useOwner();
     return useOwners((owners) => selector(stateOf(owners, owner)));
   }
-  return Object.assign(useOwnState, { getState, setState });
+  return Object.assign(useOwnState, { getState, setState, getOwners });
 }

@@ -12,7 +12,8 @@ const ACCESS_LEVELS = ['public', 'user', ...Object.keys(PERMISSIONS)];
  * @param {object} [contract.query] zod schema of the query string
  * @param {object} [contract.body] zod schema of the JSON body
  * @param {object} [contract.reply] zod schema of the JSON reply
- * @param {boolean} [contract.isPreview] its products are as they would be, not as they are
+ * @param {boolean} [contract.isPreview] its products are as they would be, not as they are; unless
+ *   given, true for a path with /preview in it
  * @param {number} [contract.status] status of a success that has a body; 200 unless given
  */
 export function endpoint(signature, contract) {
@@ -20,7 +21,8 @@ export function endpoint(signature, contract) {
     throw new Error(`${signature} must declare its access: one of ${ACCESS_LEVELS.join(', ')}`);
   }
   const [method, path] = signature.split(' ');
-  return { signature, method, path, status: 200, ...contract };
+  const isPreview = path.includes('/preview');
+  return { signature, method, path, isPreview, status: 200, ...contract };
 }
 
 /** The endpoint's path with its parameters filled in. */

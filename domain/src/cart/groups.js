@@ -57,6 +57,19 @@ export function withProduct(group, product, qty, now) {
   );
 }
 
+/** Takes in a Map of what is known of products, by id: any of their fields, or that one `isGone`. */
+export function withProductFacts(group, factsById) {
+  let { shop } = group;
+  const lines = group.lines.map((line) => {
+    const facts = factsById.get(line.productId);
+    if (!facts) return line;
+    if (facts.isGone) return { ...line, listed: false };
+    shop = { ...shop, ...facts.shop };
+    return { ...line, product: copyOf({ ...line.product, ...facts }), listed: true };
+  });
+  return { ...group, shop, lines };
+}
+
 /** Takes in what the catalog now says of `productIds`. Those it left out are no longer listed. */
 export function withCatalog(group, { shop, productIds, products }) {
   const byId = new Map(products.map((product) => [product.id, product]));

@@ -3,6 +3,7 @@
 import { ownProductShape } from '@lukluk/domain/catalog/inventory/shapes';
 import { productDetailShape } from '@lukluk/domain/catalog/shapes';
 import { replaceEqualDeep } from '@tanstack/react-query';
+import { updateCartProducts } from '../../stores/cart';
 import { copiesIn, holdsRealReply, isOwnCopy, withCopies } from './copies';
 
 /**
@@ -75,6 +76,7 @@ export function createKnownProducts(queryCache) {
     if (news.length === 0) return;
     const learnt = new Map(news.map((facts) => [facts.id, remember(facts, turn)]));
     for (const query of queryCache.getAll()) correctQuery(query, learnt);
+    updateCartProducts(learnt);
   }
 
   // Older copies keep arriving: from storage, in slow replies, and back from cancelled fetches.

@@ -1,0 +1,134 @@
+import { drawIcon, uploadPicture } from '../../dev/demo/pictures.js';
+import { addCategory, addDeal, addProduct, createShop } from '../support/factories.js';
+import { expect, expectAccessible, test } from './fixtures.js';
+import { keptOnDevice } from './keptOnDevice.js';
+
+const PARTIAL = 'Only the products on your device are shown';
+
+const link = (page, name) => page.getByRole('link', { name });
+const button = (page, name) => page.getByRole('button', { name, exact: true });
+const products = (page) => link(page, /\d\sVT/);
+const hammerIn = (page) => link(page, /Claw hammer/);
+
+const change = (shop, { id }, fields) => shop.owner.patch(`${shop.path}/products/${id}`, fields);
+
+async function open(page, path) {
+  await page.goto(path);
+  await expect(page.locator('#first-screen')).toHaveCount(0);
+}
+
+/** From here on lists get no answer, so they can show only what other screens have learnt. */
+const silenceLists = (page) => page.route(/\/api\/(search|shops\/\d+\/products)\?/, () => {});
+
+const LISTS = {
+  'a catalog': ({ shop }) => `/shops/${shop.slug}`,
+  'a search': () => '/search?q=claw',
+  "a deal's page": ({ deal }) => `/deals/${deal.id}`,
+};
+
+for (const [list, pathOf] of Object.entries(LISTS)) {
+  test(`what a product's page learns reaches ${list}`, async ({ page, server }) => {
+    const shop = await createShop(server);
+    const hammer = await addProduct(shop);
+    const bar = await addProduct(shop, { nameEn: 'Claw bar' });
+    const deal = await addDeal(shop, { productIds: [hammer.id, bar.id] });
+    await open(page, pathOf({ shop, deal }));
+    await expect(hammerIn(page)).toContainText(/1\s150\sVT/);
+
+    await silenceLists(page);
+    await change(shop, hammer, { priceVt: 2000 });
+    await change(shop, bar, { visible: false });
+
+    await hammerIn(page).click();
+    await expect(page.getByText(/2\s300\sVT/).filter({ visible: true })).toBeVisible();
+    await page.goBack();
+    await expect(hammerIn(page)).toContainText(/2\s300\sVT/);
+
+    await link(page, /Claw bar/).click();
+    await expect(page.getByText('Nothing here')).toBeVisible();
+    await page.goBack();
+    await expect(products(page)).toHaveText([/Claw hammer/]);
+  });
+}
+
+test('after a restart offline, every screen has the newest price', async ({ server, pageFor }) => {
+  const shop = await createShop(server);
+  const hammer = await addProduct(shop);
+  const saw = await addProduct(shop, { nameEn: 'Saw' });
+  const page = await pageFor(shop.owner, { serviceWorkers: 'allow' });
+  await open(page, `/shops/${shop.slug}`);
+  await button(page, 'Add Claw hammer to the cart').click();
+  await link(page, /Saw/).click();
+  await hammerIn(page).click();
+  await expect(page.getByRole('heading', { name: 'Claw hammer' })).toBeVisible();
+  await keptOnDevice(page, `["catalog","product","${hammer.id}"]`);
+
+  await change(shop, hammer, { priceVt: 2000 });
+  await change(shop, saw, { visible: false });
+  await link(page, 'See all').click();
+  await keptOnDevice(page, '"isGone":true');
+
+  await page.context().setOffline(true);
+  for (const path of ['/recently-viewed', `/shops/${shop.slug}`, '/search?inStock=true', '/cart']) {
+    await page.goto(path);
+    await expect(products(page)).toHaveText([/Claw hammer.*2\s300\sVT/]);
+  }
+  await page.goto(`/products/${saw.id}`);
+  await expect(page.getByText('Nothing here')).toBeVisible();
+});
+
+test('offline, a catalog is narrowed from what the device has', async ({ page, server }) => {
+  const shop = await createShop(server, { bilingual: true });
+  const tools = await addCategory(shop);
+  const saws = await addCategory(shop, { nameEn: 'Saws', parentId: tools.id });
+  await addProduct(shop, { nameFr: 'Marteau', categoryId: tools.id, stock: 0 });
+  await addProduct(shop, { nameEn: 'Bow saw', nameFr: 'Scie à bûches', categoryId: saws.id });
+  const rope = await addProduct(shop, { nameEn: 'Rope', nameFr: 'Corde', priceVt: 1200 });
+  await addDeal(shop, { productIds: [rope.id], percentOff: 50 });
+  await open(page, `/shops/${shop.slug}`);
+  await expect(products(page)).toHaveText([/Bow saw/, /Claw hammer/, /Rope/]);
+  await page.context().setOffline(true);
+
+  const toggle = (name) => page.getByRole('checkbox', { name }).click();
+  await toggle('In stock only');
+  await expect(products(page)).toHaveText([/Bow saw/, /Rope/]);
+  await expect(page.getByText(PARTIAL)).toBeVisible();
+  await expectAccessible(page);
+  await toggle('On deal');
+  await expect(products(page)).toHaveText([/Rope/]);
+  await toggle('On deal');
+  await toggle('In stock only');
+  await expect(page.getByText(PARTIAL)).toBeHidden();
+
+  await page.getByRole('searchbox').fill('buche');
+  await expect(products(page)).toHaveText([/Bow saw/]);
+  await page.getByRole('searchbox').fill('');
+
+  await page.getByRole('radio', { name: 'FR' }).click();
+  await expect(products(page)).toHaveText([/Corde/, /Marteau/, /Scie/]);
+  await page.getByRole('radio', { name: 'EN' }).click();
+
+  await button(page, 'Sort by: Name').click();
+  await page.getByText('Lowest price').click();
+  await expect(products(page)).toHaveText([/Rope/, /Claw hammer/, /Bow saw/]);
+
+  await page.getByRole('button', { name: /^Tools/ }).click();
+  await expect(products(page)).toHaveText([/Claw hammer/, /Bow saw/]);
+
+  await addProduct(shop, { nameEn: 'Axe', priceVt: 5000, categoryId: tools.id });
+  await page.context().setOffline(false);
+  await expect(products(page)).toHaveText([/Claw hammer/, /Bow saw/, /Axe/]);
+  await expect(page.getByText(PARTIAL).filter({ visible: true })).toHaveCount(0);
+});
+
+test("offline, a product's page shows the picture that its card had", async ({ page, server }) => {
+  const shop = await createShop(server);
+  await addProduct(shop, { imageUrls: [await uploadPicture(shop.owner, drawIcon('hammer'))] });
+  await open(page, `/shops/${shop.slug}`);
+  await expect(hammerIn(page).locator('img')).not.toHaveJSProperty('naturalWidth', 0);
+
+  await page.context().setOffline(true);
+  await hammerIn(page).click();
+  const photo = page.getByRole('button', { name: /Photo 1 of 1/ }).locator('img');
+  await expect(photo).not.toHaveJSProperty('naturalWidth', 0);
+});
