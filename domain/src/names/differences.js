@@ -30,7 +30,7 @@ export function compareWording(wanted, offered) {
   const isAnotherThing =
     wording > 0 &&
     (isTurnedRound(wanted, offered, likeness) ||
-      (likeness <= 0.5 && [...missing, ...added].some((left) => isThing(left) && left.term.kind)));
+      (likeness <= 0.5 && [...missing, ...added].some(isThing)));
   const isOtherSize = missing.some(isSizeWord) && added.some(isSizeWord);
 
   const kindOf = (left) => {
@@ -75,14 +75,16 @@ export function compareSizes(wanted, offered) {
   );
   const least = isPrecisionTool(offered.thing) ? CLOSENESS.same : CLOSENESS.equivalent;
   const rough = pairs.filter(({ closeness }) => closeness < least);
-  const containers = compareContainers(wanted, offered);
+  // "Pencils 24" may or may not be a box of 24, but it is no other pack.
+const isUnclear = (measure) => rough.some((pair) => pair.wanted.number === measure.number && pair.offered.number === measure.number);
+const containers = compareContainers(wanted, offered);
 
   const [asked, given] = [
     [wanted, [...missing, ...rough.map((pair) => pair.wanted)], containers.wanted],
     [offered, [...extra, ...rough.map((pair) => pair.offered)], containers.offered],
   ].map(([name, left, ownContainers]) => {
     const pack = packOf(name);
-    const sizes = left.filter((measure) => !pack?.measures.includes(measure));
+    const sizes = left.filter((measure) => isUnclear(measure) || !pack?.measures.includes(measure));
     return {
       size: textOfMeasures(sizes),
       pack: `${textOfPack(pack)} ${textOfWords(name, ownContainers)}`.trim(),

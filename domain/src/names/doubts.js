@@ -1,5 +1,6 @@
 // Ways in which two names with all the same words may still be of different things.
 import { meanTheSame } from './meanings.js';
+import { isIncluded } from './terms.js';
 import { isPlainlyAThing } from './things.js';
 
 /** Whether a name's thing may also be something that the other's is not: a "bougie", a "hook". */
@@ -18,12 +19,12 @@ function mayMeanAnother({ thing, terms, measures }, { thing: other }) {
 const includedOnlyIn = (name, other) =>
   name.terms.filter(
     (term) =>
-      (term.link === 'with' || term.link === 'and') &&
+      isIncluded(term) &&
       isPlainlyAThing(term) &&
       other.terms.some(
         (its) => meanTheSame(term, its) && (its.link === null || its.link === 'for'),
       ) &&
-      !other.terms.some(({ link }) => link === 'with' || link === 'and'),
+      !other.terms.some(isIncluded),
   );
 
 /** Whether a name's thing can be trusted. "Garlic powder" is also "Garlic, powdered". */
@@ -36,8 +37,9 @@ function isFirmThing({ thing }, other) {
 export function isTurnedRound(wanted, offered, likeness) {
   const isOneOfTwo = ({ terms }) => terms.some(({ link }) => link === 'and');
   if (isOneOfTwo(wanted) && isOneOfTwo(offered)) return false;
-  // A size in common settles a name that may be read either way.
-  const isAnother = likeness === 0 || (likeness <= 0.5 && wanted.measures.length === 0);
+  // A size or an order of words in common settles a name that may be read either way.
+const isSettled = wanted.measures.length > 0 || wanted.words.every(({ stem }, at) => stem === offered.words[at]?.stem);
+const isAnother = likeness === 0 || (likeness <= 0.5 && !isSettled);
   return isAnother && isFirmThing(wanted, offered) && isFirmThing(offered, wanted);
 }
 

@@ -1,5 +1,5 @@
 import { shareAMeaning } from './meanings.js';
-import { termOf } from './terms.js';
+import { isIncluded, termOf } from './terms.js';
 import { phraseFrom, phraseOf } from './tradeWords.js';
 
 const stemsIn = (terms) => terms.flatMap(({ key }) => key.split(' '));
@@ -18,7 +18,7 @@ const addsNothing = ({ key }, thing) =>
   );
 
 function phraseWith(thing, others) {
-  if (others.some((term) => term === thing || term.role === 'pack' || term.link === 'with'))
+  if (others.some((term) => term === thing || term.role === 'pack' || isIncluded(term)))
     return undefined;
   const isImplied = others.length === 1 && addsNothing(others[0], thing);
   return englishPhraseOf([...others, thing]) ?? (isImplied && phraseOf(stemsIn([thing])));

@@ -33,7 +33,7 @@ export const isPart = anyOf(`
 
 /** Places and uses. Beside another thing, they say what it is for. */
 export const isPurpose = anyOf(`
-  bathroom, boat, car, ceiling, cleaning, concrete, diving, fence, fishing, floor, garden,
+  bathroom, bilge, boat, car, ceiling, cleaning, concrete, diving, fence, fishing, floor, garden,
   household, kitchen, office, packaging, plumbing, roof, rust, school, slab, wall`);
 
 const isMadeFromFood = anyOf('cordial, jam, juice, oil, sauce, syrup, vinegar');

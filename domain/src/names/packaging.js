@@ -12,11 +12,11 @@ const CONTAINERS = [
   ['carton', [], 'carton ctn case crate caisse katen'],
   ['drum', ['volume'], 'drum fut bidon dram'],
   ['jar', ANYTHING, 'jar tub pot bocal'],
-  ['pack', ['mass'], 'pack packet pk pkt paquet lot paket sachet'],
+  ['pack', ['mass'], 'pack packet pk pkt paquet lot paket sachet punnet barquette'],
   ['pallet', [], 'pallet'],
   ['roll', ['length', 'mass'], 'roll coil rouleau couronne rol'],
   ['tin', ANYTHING, 'tin can boite canette pot'],
-  ['tray', ['mass'], 'tray plateau barquette'],
+  ['tray', [], 'tray plateau'],
   ['tube', ANYTHING, 'tube'],
 ];
 

@@ -1,7 +1,6 @@
 // Groups a name's words into terms: a trade phrase, or a word by itself.
 import { remembering } from './remember.js';
-import { FILLERS, LINKS, PIECE_WORDS, SMALL_WORDS } from './smallWords.js';
-import { isInCapitals } from './spelling.js';
+import { FILLERS, LINKS, mayBeLeftOut, PIECE_WORDS, SMALL_WORDS } from './smallWords.js';
 import { stemOf } from './stems.js';
 import { BREAK } from './tokens.js';
 import { LANGUAGES, phraseFrom, phraseOf } from './tradeWords.js';
@@ -51,21 +50,23 @@ function onlyLanguageOf(phrase) {
   return bi && 'bi';
 }
 
+const isOnlyFrench = (word) => onlyLanguageOf(phraseFrom(word?.stem)) === 'fr';
 const mayBeFrench = ({ stem }) => Boolean(phraseFrom(stem)?.meaningsIn.fr);
 
 /** Settles the words that are small in one place and telling in another. */
 function settleRole(word, before, after, name) {
   const endsClause = !after || after.text === BREAK;
   if (word.text === 'a' && before) {
-    // "Vitamin A" and "USB A cable", but not "sac à dos" or "SAC A DOS".
-    if (endsClause || (/\bA\b/.test(name) && !isInCapitals(name))) word.role = 'code';
+    // "Vitamin A" and "USB A cable", but not "need a saw" or "SAC A DOS".
+const isFrench = /à/i.test(name) || [before, after].some(isOnlyFrench) || after?.role === 'small';
+if (endsClause || (before.role === 'word' && !isFrench)) word.role = 'code';
   } else if (word.text === 'the') {
     const isTea = endsClause || after.role === 'small' || mayBeFrench(after) || /thé/i.test(name);
     if (isTea) word.role = 'word';
   } else if ((word.text === 'd' || word.text === 'l') && before && !endsClause) {
     // "Huile d olive" has lost an apostrophe, and "pile D alcaline" has not.
     const isFrench =
-      SMALL_WORDS.get(before.text) === 'any' || onlyLanguageOf(phraseFrom(before.stem)) === 'fr';
+      before.text === 'a' || isOnlyFrench(before);
     if (isFrench && /^(?!al[ck])[aeiouh]/.test(after.text))
       Object.assign(word, wordOf(`${word.text}'`));
   }
@@ -81,15 +82,14 @@ function phraseAt(words, start) {
       found.end = at;
     }
     const { longer } = phrase;
-    while (longer && isInsidePhrase(words[at]) && !longer.has(words[at].stem)) at++;
+    while (longer && mayBeLeftOut(words[at]?.text) && !longer.has(words[at].stem)) at++;
     phrase = longer?.get(words[at]?.stem);
-    // "Chain for saw" is no chain saw.
-    if (words[at - 1].text === 'for' && !phrase?.spelling.includes('for')) break;
+    
   }
   return found;
 }
 
-const isInsidePhrase = (word) => word?.role === 'small' && LINKS.get(word.text) !== 'with';
+
 
 function languageOf(words, spans, likeliest) {
   // eslint-disable-next-line no-restricted-syntax -- A tally, not wording.
@@ -151,6 +151,9 @@ export function readTerms(name, tokens, likeliestLanguage) {
   }
   return { words: words.filter((word) => !isMark(word)), terms, language: place.language };
 }
+
+/** Whether a term names something that comes along: "with lid", "and reel". */
+export const isIncluded = ({ link }) => link === 'with' || link === 'and';
 
 /** One word of a term, as a term by itself. */
 export const termOfWord = (word, term) =>

@@ -12,24 +12,11 @@ const RANKS = { none: 0, quality: 1, unknown: 2, sometimes: 3, thing: 4 };
 // Most names in capitals keep the order of English, so turning one round takes a clear lead.
 const LEAD_TO_TURN = 0.15;
 
-const isQuality = ({ kind }) => kind !== 'thing' && kind !== 'pack';
-
-function rankOf(term) {
-  if (term.role !== 'word') return RANKS.none;
-  if (isPart(term) || isContainer(term.key)) return RANKS.thing;
-  if (term.kind === null) return USUAL_WORDS.has(term.words[0].text) ? RANKS.none : RANKS.unknown;
-  if (term.kind !== 'thing') return RANKS.quality;
-  return isPurpose(term) || term.meanings.some(isQuality) ? RANKS.sometimes : RANKS.thing;
-}
-
-/** Whether a term is nothing but the name of a thing. */
-export const isPlainlyAThing = (term) =>
-  rankOf(term) === RANKS.thing && !term.meanings.some(isQuality);
-
+/** For each stem, how many English phrases for things have it, and how many end in it. */
 const placesInPhrases = onFirstUse(() => {
   const places = new Map();
   for (const { stems, meaningsIn } of allPhrases()) {
-    if (stems.length === 1 || !meaningsIn.en) continue;
+    if (stems.length === 1 || meaningsIn.en?.[0].kind !== 'thing') continue;
     stems.forEach((stem, at) => {
       const { last = 0, all = 0 } = places.get(stem) ?? {};
       places.set(stem, { last: last + (at === stems.length - 1 ? 1 : 0), all: all + 1 });
@@ -37,6 +24,21 @@ const placesInPhrases = onFirstUse(() => {
   }
   return places;
 });
+
+const isQuality = ({ kind }) => kind !== 'thing' && kind !== 'pack';
+
+function rankOf(term) {
+  if (term.role !== 'word') return RANKS.none;
+  if (isPart(term) || isContainer(term.key)) return RANKS.thing;
+  if (USUAL_WORDS.has(term.head.text)) return RANKS.none;
+if (term.kind === null) return placesInPhrases().get(term.key)?.last ? RANKS.thing : RANKS.unknown;
+  if (term.kind !== 'thing') return RANKS.quality;
+  return isPurpose(term) || term.meanings.some(isQuality) ? RANKS.sometimes : RANKS.thing;
+}
+
+/** Whether a term is nothing but the name of a thing. */
+export const isPlainlyAThing = (term) =>
+  rankOf(term) === RANKS.thing && !term.meanings.some(isQuality);
 
 /** From 0 to 1, how often a term is what the trade's phrases end in: "tank" more than "water". */
 function habitOf(term) {

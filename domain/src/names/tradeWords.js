@@ -1,6 +1,6 @@
 // Loads the trade words of words/, on first use, as a tree of stems.
 import { onFirstUse } from './remember.js';
-import { SMALL_WORDS } from './smallWords.js';
+import { mayBeLeftOut, SMALL_WORDS } from './smallWords.js';
 import { stemOf } from './stems.js';
 import { hasDigit, tokensOf } from './tokens.js';
 import clothing from './words/clothing.json' with { type: 'json' };
@@ -40,9 +40,9 @@ const emptyPhrase = (stems) => ({
   longer: null,
 });
 
-// People leave out the small word of "fer à béton", but not those of "à l'eau".
+// Without its small words, "à l'eau" would be mere water.
 const isSaid = (word, at, words) =>
-  !SMALL_WORDS.has(word) || SMALL_WORDS.has(words[0]) || at === words.length - 1;
+  !mayBeLeftOut(word) || SMALL_WORDS.has(words[0]) || at === words.length - 1;
 
 function addPhrase(root, words) {
   let phrase = root;
