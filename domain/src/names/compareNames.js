@@ -1,7 +1,9 @@
 // The verdict on an offered product: whether it is the wanted thing, and if not, what differs.
 import { compareMeasures } from './compareMeasures.js';
+import { compareSizes } from './compareSizes.js';
+import { compareWording } from './compareWording.js';
 import { findWords } from './compareWords.js';
-import { compareSizes, compareWording, wordDifference } from './differences.js';
+import { wordDifference } from './differences.js';
 import { readName } from './readName.js';
 import { isInLowerCase } from './spelling.js';
 
@@ -25,6 +27,12 @@ function withAllMeasures(name, names) {
 
 const isQuality = ({ term }) => term.kind !== null && term.kind !== 'thing' && term.kind !== 'pack';
 
+/** Neither a trade word, a code nor a brand. */
+const isUnknownWord = (name, { term }) =>
+  term.kind === null && term.role === 'word' && isInLowerCase(name.text, term.head);
+
+const isOneLanguage = ({ wanted, offered }) => wanted.language === offered.language;
+
 /** Those of a name's words that none of the other product's names has. */
 const foundNowhere = (left, name, others) =>
   left.filter(({ term }) =>
@@ -34,18 +42,14 @@ const foundNowhere = (left, name, others) =>
 /** What one pair of names says against two products, when another pair is the same. */
 function objectionsOf(pair, wantedNames, offeredNames) {
   const { wanted, offered } = pair;
-  const isOneLanguage = wanted.language === offered.language;
-  if (isOneLanguage && pair.likeness === 0 && wanted.thing.kind && offered.thing.kind) {
+  if (isOneLanguage(pair) && pair.likeness === 0 && wanted.thing.kind && offered.thing.kind) {
     return pair.differences;
   }
   // Where each name has words of its own, those may be two translations of the same.
   const isReworded = pair.missing.length > 0 && pair.added.length > 0;
   const tellsIn = (name) => (left) =>
-    isOneLanguage
-      ? !isReworded ||
-        left.term.kind ||
-        left.term.role === 'code' ||
-        !isInLowerCase(name.text, left.words[0])
+    isOneLanguage(pair)
+      ? !(isReworded && isUnknownWord(name, left))
       : !isReworded && isQuality(left);
   return wordDifference(
     'word',
@@ -71,7 +75,6 @@ const factorOf = (differences) =>
   differences.reduce((factor, { kind }) => factor * DIFFERENCE_FACTORS[kind], 1);
 
 const scoreOf = ({ wording, differences }) => wording * factorOf(differences);
-const isOneLanguage = ({ wanted, offered }) => wanted.language === offered.language;
 
 /**
  * Compares two results of `readNames`. Gives undefined for unrelated things, and otherwise one of

@@ -1,7 +1,7 @@
 // How the packs of two names compare, and how many of one make up the other.
 import { compareMeasures } from './compareMeasures.js';
+import { containersOf, isContainer } from './containers.js';
 import { goodsCountedBy, isMadeToLength, isSet, isSizedByAmount, isSoldByLength } from './goods.js';
-import { containersOf, isContainer } from './packaging.js';
 import { amountOf } from './packs.js';
 import { isFilled } from './packWords.js';
 import { readName } from './readName.js';

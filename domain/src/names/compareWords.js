@@ -1,7 +1,7 @@
 // Which words of one name are found in another, in any spelling, order or language.
 import { sumOf } from '../money/amounts.js';
+import { isContainer } from './containers.js';
 import { meaningsBySound, meanTheSame, shareAMeaning } from './meanings.js';
-import { isContainer } from './packaging.js';
 import { USUAL_WORDS } from './smallWords.js';
 import { stemOf } from './stems.js';
 import { termOfWord } from './terms.js';

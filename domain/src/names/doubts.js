@@ -38,8 +38,10 @@ export function isTurnedRound(wanted, offered, likeness) {
   const isOneOfTwo = ({ terms }) => terms.some(({ link }) => link === 'and');
   if (isOneOfTwo(wanted) && isOneOfTwo(offered)) return false;
   // A size or an order of words in common settles a name that may be read either way.
-const isSettled = wanted.measures.length > 0 || wanted.words.every(({ stem }, at) => stem === offered.words[at]?.stem);
-const isAnother = likeness === 0 || (likeness <= 0.5 && !isSettled);
+  const isSettled =
+    wanted.measures.length > 0 ||
+    wanted.words.every(({ stem }, at) => stem === offered.words[at]?.stem);
+  const isAnother = likeness === 0 || (likeness <= 0.5 && !isSettled);
   return isAnother && isFirmThing(wanted, offered) && isFirmThing(offered, wanted);
 }
 

@@ -91,5 +91,8 @@ const OWN_UNITS = new Map(
 /** The test for the goods that a term counts, as "sheets" does plywood, if it counts any. */
 export const goodsCountedBy = (term) => OWN_UNITS.get(term.key);
 
+const isFitted = anyKindOf('bearing bit key nut socket spanner wrench');
+const isAdjustable = anyOf('adjustable spanner, pipe wrench');
+
 /** Goods that must fit exactly: a 1" spanner does not do for a 25 mm one. */
-export const isPrecisionTool = anyKindOf('bearing bit key nut socket spanner wrench');
+export const mustFitExactly = (term) => isFitted(term) && !isAdjustable(term);

@@ -1,6 +1,6 @@
 // Tells the bag of "bag of cement", which only holds the goods, from that of "school bag".
+import { containersOf, isContainer } from './containers.js';
 import { goodsCountedBy } from './goods.js';
-import { containersOf, isContainer } from './packaging.js';
 import { amountOf } from './packs.js';
 
 const mayBeGoods = ({ key, kind, role }) =>

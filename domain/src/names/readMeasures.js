@@ -1,5 +1,5 @@
 // The sizes and numbers in a name. Nothing here needs the trade words.
-import { isContainer, isCounted } from './packaging.js';
+import { isContainer, isCounted } from './containers.js';
 import { stemOf } from './stems.js';
 import { BREAK, isNumber, tokensOf } from './tokens.js';
 import { UNITS } from './units.js';

@@ -26,7 +26,9 @@ export const LINKS = tableOf({
 
 /** People write "fer béton" for "fer à béton", but "tomatoes in sauce" are no "tomato sauce". */
 export const mayBeLeftOut = (word) =>
-  SMALL_WORDS.has(word) && SMALL_WORDS.get(word) !== 'en' && !['and', 'with'].includes(LINKS.get(word));
+  SMALL_WORDS.has(word) &&
+  SMALL_WORDS.get(word) !== 'en' &&
+  !['and', 'with'].includes(LINKS.get(word));
 
 /** What shoppers type around the name of what they want. */
 export const FILLERS = new Set(

@@ -58,17 +58,18 @@ function settleRole(word, before, after, name) {
   const endsClause = !after || after.text === BREAK;
   if (word.text === 'a' && before) {
     // "Vitamin A" and "USB A cable", but not "need a saw" or "SAC A DOS".
-const isFrench = /à/i.test(name) || [before, after].some(isOnlyFrench) || after?.role === 'small';
-if (endsClause || (before.role === 'word' && !isFrench)) word.role = 'code';
+    const isFrench =
+      /à/i.test(name) || [before, after].some(isOnlyFrench) || after?.role === 'small';
+    if (endsClause || (before.role === 'word' && !isFrench)) word.role = 'code';
   } else if (word.text === 'the') {
     const isTea = endsClause || after.role === 'small' || mayBeFrench(after) || /thé/i.test(name);
     if (isTea) word.role = 'word';
   } else if ((word.text === 'd' || word.text === 'l') && before && !endsClause) {
     // "Huile d olive" has lost an apostrophe, and "pile D alcaline" has not.
-    const isFrench =
-      before.text === 'a' || isOnlyFrench(before);
-    if (isFrench && /^(?!al[ck])[aeiouh]/.test(after.text))
+    const isFrench = before.text === 'a' || isOnlyFrench(before);
+    if (isFrench && /^(?!al[ck])[aeiouh]/.test(after.text)) {
       Object.assign(word, wordOf(`${word.text}'`));
+    }
   }
 }
 
@@ -84,12 +85,9 @@ function phraseAt(words, start) {
     const { longer } = phrase;
     while (longer && mayBeLeftOut(words[at]?.text) && !longer.has(words[at].stem)) at++;
     phrase = longer?.get(words[at]?.stem);
-    
   }
   return found;
 }
-
-
 
 function languageOf(words, spans, likeliest) {
   // eslint-disable-next-line no-restricted-syntax -- A tally, not wording.

@@ -1,6 +1,6 @@
 // Which term of a name is the thing itself: a "saw blade" is a blade, and so is a "lame de scie".
+import { isContainer } from './containers.js';
 import { isPart, isPurpose, isTillOrder } from './goods.js';
-import { isContainer } from './packaging.js';
 import { isFilled, isPlural } from './packWords.js';
 import { onFirstUse } from './remember.js';
 import { USUAL_WORDS } from './smallWords.js';
@@ -11,6 +11,7 @@ import { allPhrases } from './tradeWords.js';
 const RANKS = { none: 0, quality: 1, unknown: 2, sometimes: 3, thing: 4 };
 // Most names in capitals keep the order of English, so turning one round takes a clear lead.
 const LEAD_TO_TURN = 0.15;
+const LINKS_AFTER_SUBJECT = ['for', 'of', 'with'];
 
 /** For each stem, how many English phrases for things have it, and how many end in it. */
 const placesInPhrases = onFirstUse(() => {
@@ -31,7 +32,7 @@ function rankOf(term) {
   if (term.role !== 'word') return RANKS.none;
   if (isPart(term) || isContainer(term.key)) return RANKS.thing;
   if (USUAL_WORDS.has(term.head.text)) return RANKS.none;
-if (term.kind === null) return placesInPhrases().get(term.key)?.last ? RANKS.thing : RANKS.unknown;
+  if (!term.kind) return placesInPhrases().get(term.key)?.last ? RANKS.thing : RANKS.unknown;
   if (term.kind !== 'thing') return RANKS.quality;
   return isPurpose(term) || term.meanings.some(isQuality) ? RANKS.sometimes : RANKS.thing;
 }
@@ -50,8 +51,7 @@ function habitOf(term) {
 /** The terms before "for", "of" or "with", unless those only describe or pack what follows. */
 function subjectOf(terms) {
   const end = terms.findIndex(({ link, clause }, at) => {
-    if (link === null || link === 'aside' || terms[at - 1].clause === clause) return false;
-    if (link === 'and') return false;
+    if (!LINKS_AFTER_SUBJECT.includes(link) || terms[at - 1].clause === clause) return false;
     return terms.some((term, place) => place < at && rankOf(term) >= RANKS.unknown);
   });
   return end < 0 ? terms : terms.slice(0, end);
@@ -72,8 +72,9 @@ function candidatesIn(terms) {
 function readingsOf(first, last, { text, measures }, closing) {
   const isFirstPlural = isPlural(first.head);
   // English puts no plural before a thing: "Noodles chicken".
-  if (isFirstPlural !== isPlural(last.head))
+  if (isFirstPlural !== isPlural(last.head)) {
     return isFirstPlural && !isPart(last) ? [first] : [last];
+  }
   if (isTillOrder(first, last)) return [first];
   if (!isInCapitals(text) && rankOf(closing) !== RANKS.quality) return [last];
   const leads = habitOf(first) > habitOf(last) + LEAD_TO_TURN;

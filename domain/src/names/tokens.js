@@ -49,7 +49,7 @@ const PUNCTUATION = [
   [/\b(?:cubic met(?:re|er)|metres? cube)s?\b/g, 'm3'],
   [/\b(?:square met(?:re|er)|metres? carre)s?\b/g, 'm2'],
   [/g\/m2/g, 'gsm'],
-[/(\/\d\d)(?=r\d)/g, '$1 '],
+  [/(\/\d\d)(?=r\d)/g, '$1 '],
   [/\bs\/steel/g, 'stainless'],
   [/\b([2-5])xl\b/g, (_, times) => `${'x'.repeat(times)}l`],
   [/\b\+(?!\w)/g, ' plus'],
