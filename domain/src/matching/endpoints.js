@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { endpoint } from '../api/endpoint.js';
 import { pageOf } from '../api/paging.js';
-import { shopShape, shopSummaryShape } from '../catalog/shapes.js';
+import { productShape, shopShape, shopSummaryShape } from '../catalog/shapes.js';
 import { MAX_OFFERS } from '../comparisons/limits.js';
+import { differenceShape } from '../names/shapes.js';
 import { MAX_ITEM_NAME_LENGTH, MAX_REQUEST_LINES } from '../quotes/limits.js';
 import { id, text } from '../validation/fields.js';
 import { FITS } from './fits.js';
@@ -10,12 +11,13 @@ import { FITS } from './fits.js';
 const itemName = text(MAX_ITEM_NAME_LENGTH).nullish();
 const shopIds = z.array(id).max(MAX_OFFERS).default([]);
 
-const matchShape = z.object({
+const verdictShape = z.object({ fit: z.enum(FITS), differences: z.array(differenceShape) });
+
+const matchShape = verdictShape.extend({
   productId: z.string(),
   nameEn: z.string().nullable(),
   nameFr: z.string().nullable(),
   unitPriceVt: z.number(),
-  fit: z.enum(FITS),
 });
 
 const stockistShape = z.object({
@@ -28,7 +30,7 @@ const stockistShape = z.object({
 
 /** The shops that seem to stock the most of `items`. A POST, since a list outgrows an address. */
 export const findStockists = endpoint('POST /stockists', {
-  access: 'user',
+  access: 'public',
   body: z.object({
     items: z
       .array(z.object({ nameEn: itemName, nameFr: itemName }))
@@ -38,4 +40,10 @@ export const findStockists = endpoint('POST /stockists', {
     includeShopIds: shopIds,
   }),
   reply: pageOf(stockistShape),
+});
+
+/** Other shops' best matches for a product: sure or likely ones, or the same in another pack. */
+export const listElsewhere = endpoint('GET /products/:productId/elsewhere', {
+  access: 'public',
+  reply: pageOf(productShape.extend(verdictShape.shape)),
 });

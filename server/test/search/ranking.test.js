@@ -3,6 +3,7 @@ import { after, test } from 'node:test';
 import { addProduct, createShop } from '../../../test/support/factories.js';
 import { readAllPages } from '../../../test/support/lists.js';
 import { startTestServer } from '../../../test/support/testServer.js';
+import { findMatches } from '../../src/features/search/engine/findMatches.js';
 
 const server = await startTestServer();
 after(() => server.stop());
@@ -35,6 +36,8 @@ const SEARCHES = {
   hammer: ['Stanley fibreglass claw hammer 20 oz', 'Hammer handle', 'Hammer drill'],
   'lame de scie': ['Saw blade 185 mm', 'Razor blade'],
   'kx-tg6700b': ['Cordless phone KXTG6700B', 'Cordless phone KXTG6702B'],
+  ciman: ['Cement 40 kg', 'Cement mixer 140 L'],
+  'tin fis': ['Tinned mackerel 425 g', 'Fish hook no. 4'],
   dscw150: ['Camera DSC-W150', 'Camera DSC-W170'],
 };
 
@@ -91,8 +94,33 @@ test('a description counts, below any name', async () => {
   assert.deepEqual(labelled((await search('stucco')).items), ['full: Stucco mesh', 'full: Float']);
 });
 
+test('a translation is sought only in its own language', async () => {
+  const names = ['Thé vert', 'Green tea', 'The big atlas', 'Pain complet', 'Back pain tablets'];
+  const grocer = await createShop(server, { name: 'The Corner' });
+  for (const nameEn of names) await addProduct(grocer, { nameEn });
+  const found = async (q) => labelled((await search(q, { shop: grocer.id })).items);
+  assert.deepEqual(await found('tea'), ['full: Green tea', 'full: Thé vert']);
+  assert.deepEqual(await found('thé'), ['full: Thé vert', 'full: Green tea']);
+  assert.deepEqual(await found('bread'), ['full: Pain complet']);
+});
+
+test('a strict search, as a bulk edit needs, takes only names, SKUs and categories as typed', async () => {
+  const index = await server.searchIndex.current(shop.id);
+  const count = (text) => findMatches(index, text, { shopId: shop.id, isStrict: true }).full.length;
+  assert.deepEqual(['stucco', 'stuco', 'banyan', 'stucco trowel'].map(count), [1, 0, 0, 0]);
+});
+
 test('an extra word never empties the page, and nonsense alone does', async () => {
   assert.equal(labelled((await search('torch zzqxv')).items)[0], 'near: LED torch');
-  for (const q of ['zzqxv', 'asdfgh', 'xyzzy plugh', 'qqq w', 'zzzz', 'blorptastic 40', '???'])
+  for (const q of [
+    'zzqxv',
+    'asdfgh',
+    'xyzzy plugh',
+    'qqq w',
+    'zzzz',
+    'zzzzzz',
+    'blorptastic 40',
+    '???',
+  ])
     assert.deepEqual(labelled((await search(q)).items), [], q);
 });

@@ -71,7 +71,7 @@ const SPELLINGS = {
     'Bush knife': ['bushknife'],
   },
   'one slip of a finger': {
-    'Claw hammer': ['claw hamer', 'claw hammmer', 'claw hanmer', 'calw hammer', 'narteau'],
+    'Claw hammer': ['claw hamer', 'claw hammmer', 'claw hanmer', 'calw hammer', 'narteau arrache'],
     'Nail gun': ['nail gnu', 'nail gunn'],
     Mallet: ['malets', 'outilage mallet'],
   },

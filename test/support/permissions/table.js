@@ -83,7 +83,6 @@ export const PERMISSION_TABLE = {
   'GET /businesses/:businessId/preview/deals': [MANAGERS, given.anotherDay],
   'GET /businesses/:businessId/preview/products': [MANAGERS, given.anotherDay],
 
-  'POST /stockists': [SIGNED_IN, body({ items: [{ nameEn: 'Claw hammer' }] })],
   'POST /comparisons/ask': [SIGNED_IN, given.askedShops],
   'GET /comparisons': [SIGNED_IN],
   'POST /comparisons': [SHOPPER, given.comparison],

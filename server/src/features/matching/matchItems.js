@@ -7,6 +7,7 @@ import sumBy from 'lodash/sumBy.js';
 import union from 'lodash/union.js';
 import pLimit from 'p-limit';
 import sql from 'sql-template-tag';
+import { isModelCode, piecesOf, spellingsOf } from '../search/index/spellings.js';
 import { findCandidates } from './candidates.js';
 import { compareLettering } from './lettering.js';
 
@@ -22,9 +23,9 @@ import { compareLettering } from './lettering.js';
 // Comparing two names costs as much as searching a thousand, so only the likeliest are compared.
 const SHOPS_COMPARED = 16;
 const NAMES_COMPARED = 48;
-const WEIGHTS = { search: 0.4, lettering: 0.4, verdict: 0.2 };
-// With this score a product is possible even if no word is quite the same, as with many model codes.
-const LEAST_WITHOUT_VERDICT = 0.25;
+const WEIGHTS = { search: 0.4, lettering: 0.5, verdict: 0.1 };
+// With this score a product is possible though few words agree. A model code says more than words.
+const LEAST_WITHOUT_VERDICT = { withCode: 0.2, plain: 0.4 };
 
 // Lists take turns item by item, so that however many come, other requests are answered between.
 const turns = pLimit(1);
@@ -55,6 +56,8 @@ function shareOut(candidatesByShop, shopIds) {
 /** @returns {Match[]} the best first */
 function judge(item, products) {
   const wanted = readNames(item);
+  const hasCode = wanted.some(({ text }) => piecesOf(text).flatMap(spellingsOf).some(isModelCode));
+  const least = LEAST_WITHOUT_VERDICT[hasCode ? 'withCode' : 'plain'];
   const lettering = compareLettering(item, products);
   const matches = products.flatMap((product, at) => {
     const verdict = compareNames(wanted, readNames(product));
@@ -62,7 +65,7 @@ function judge(item, products) {
       WEIGHTS.search * product.searchScore +
       WEIGHTS.lettering * lettering[at] +
       WEIGHTS.verdict * (verdict?.score ?? 0);
-    if (!verdict && score < LEAST_WITHOUT_VERDICT) return [];
+    if (!verdict && score < least) return [];
     return { ...product, fit: 'possible', differences: [], ...verdict, score };
   });
   return orderBy(matches, [({ fit }) => fit === 'sure', 'score'], ['desc', 'desc']);

@@ -1,5 +1,6 @@
 import * as endpoints from '@lukluk/domain/matching/endpoints';
 import { route } from '../../plumbing/http/route.js';
+import { findElsewhere } from './elsewhere.js';
 import { findStockists } from './stockists.js';
 
 // A carrier puts a whole town behind one IP address, so this only stops floods.
@@ -12,4 +13,7 @@ export const matchingRoutes = (services) => [
     await services.rateLimits.spend(LISTS_PER_IP, request.ip, lists);
     return findStockists(services, body, now);
   }),
+  route(endpoints.listElsewhere, ({ params, now }) =>
+    findElsewhere(services, params.productId, now),
+  ),
 ];

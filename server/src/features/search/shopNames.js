@@ -8,9 +8,8 @@ function shopIdsLike({ vocabulary, shelves }, text) {
   const shopIdsOf = ({ keys, meets }) => (meets ? shelves.shopIdsWith(keys) : []);
   const isSold = (reading) => shopIdsOf(reading).length > 0;
   const clues = readClues(text, { vocabulary }).filter(({ isRequired }) => isRequired);
-  const unknown = clues.filter(({ readings }) => !readings.some(isSold));
-  for (const clue of unknown) clue.isTradeWord = false;
-  addGuesses(text, clues, unknown, { vocabulary, isSold });
+  const misspelt = clues.filter(({ readings }) => !readings.some(isSold));
+  addGuesses(text, clues, misspelt, { vocabulary, isSold });
   return intersection(...clues.map(({ readings }) => readings.flatMap(shopIdsOf)));
 }
 

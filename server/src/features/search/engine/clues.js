@@ -1,15 +1,15 @@
 // Turns a text into clues, one for each word and measure, and widens each to what it may stand for.
 import { keysToFind } from '@lukluk/domain/names/compareMeasures';
 import { readName } from '@lukluk/domain/names/readName';
+import { SMALL_WORDS } from '@lukluk/domain/names/smallWords';
 import { stemOf } from '@lukluk/domain/names/stems';
 import { termOfWord } from '@lukluk/domain/names/terms';
-import { phraseOf } from '@lukluk/domain/names/tradeWords';
 import { wordsOf } from '@lukluk/domain/text/fold';
 import union from 'lodash/union.js';
-import without from 'lodash/without.js';
 import { isTelling, LENGTH, withRepeatsMarked } from '../index/catalogIndex.js';
 import { PLACE } from '../index/postings.js';
-import { keyIn } from '../index/spellings.js';
+import { isLongNumber, isModelCode, keyIn } from '../index/spellings.js';
+import { reading, synonymReadings } from './readings.js';
 
 /**
  * @typedef {object} Clue
@@ -19,45 +19,17 @@ import { keyIn } from '../index/spellings.js';
  * @property {number} length how much of a name it accounts for
  * @property {boolean} isRequired whether a full match must meet it
  * @property {boolean} [isTradeWord]
- * @property {Reading[]} readings
- *
- * @typedef {object} Reading One thing that a clue may stand for.
- * @property {'words' | 'measures' | 'skus'} source the part of the index that `keys` are in
- * @property {string[]} keys a product must have them all
- * @property {number} credit up to 1, for the clue as it was typed
- * @property {boolean} meets false for a resemblance, which only helps to rank near matches
- * @property {boolean} suffices whether it makes a near match alone
- * @property {number} lowestPlace
- * @property {?{ typed: string, meant: string }} correction
+ * @property {import('./readings.js').Reading[]} readings
  */
 
 const MAX_WORDS = 20;
 const MAX_MEASURES = 6;
 export const MAX_CLUES = MAX_WORDS + MAX_MEASURES;
 
-const CREDIT = {
-  respaced: 0.97,
-  synonym: 0.9,
-  otherUnit: 0.9,
-  beginning: 0.68,
-  otherLanguage: 0.6,
-  digits: 0.6,
-};
-const IMPORTANCE = { thing: 1.25, word: 1, measure: 0.7, optional: 0.1 };
+const CREDIT = { respaced: 0.97, otherUnit: 0.9, beginning: 0.68, digits: 0.6 };
+const IMPORTANCE = { modelCode: 4, thing: 1.25, word: 1, measure: 0.7, optional: 0.1 };
 // Fewer letters begin too many words to mean much.
 const SHORTEST_BEGINNING = 3;
-
-/** @returns {Reading} */
-export const reading = (keys, credit, more) => ({
-  source: 'words',
-  keys,
-  credit,
-  meets: true,
-  suffices: true,
-  lowestPlace: PLACE.description,
-  correction: null,
-  ...more,
-});
 
 const asSkuPart = (text) => reading([text], 1, { source: 'skus', suffices: false });
 
@@ -70,22 +42,16 @@ function beginnings({ text, stem }, isLast, vocabulary) {
   return [...stems].map((longer) => reading([longer], CREDIT.beginning, limits));
 }
 
-/** The trade's other phrases for a term. "Lime" may be French for a file, but less likely so. */
-function synonymsOf(term) {
-  const typed = phraseOf(term.key.split(' '));
-  return (typed?.meanings ?? []).flatMap((meaning) => {
-    const credit = term.meanings.includes(meaning) ? CREDIT.synonym : CREDIT.otherLanguage;
-    return without(meaning.phrases, typed).flatMap(({ stems, meaningsIn }) =>
-      Object.keys(meaningsIn)
-        .filter((language) => meaningsIn[language].includes(meaning))
-        .map((language) =>
-          reading(
-            stems.map((stem) => keyIn(language, stem)),
-            credit,
-          ),
-        ),
-    );
-  });
+/** A shop may sell a "hammer" and no "claw hammer", so a word has synonyms beside its phrase's. */
+const synonymsOf = (word, term) =>
+  union([term, termOfWord(word, term)]).flatMap(({ key, meanings }) =>
+    synonymReadings(key.split(' '), meanings),
+  );
+
+function asTyped({ text }, term) {
+  const isSmallElsewhere = SMALL_WORDS.has(text) && term?.meanings.length > 0;
+  const key = isSmallElsewhere ? keyIn(term.language, text) : stemOf(text);
+  return reading([key], 1, { suffices: text.length > 1 });
 }
 
 function wordClue(word, { name, isRequired, isLast, vocabulary }) {
@@ -93,10 +59,9 @@ function wordClue(word, { name, isRequired, isLast, vocabulary }) {
   const parts = wordsOf(word.text);
   const role = word === name.thing?.head ? 'thing' : 'word';
   const readings = [
-    reading([stemOf(word.text)], 1, { suffices: word.text.length > 1 }),
-    ...(parts.length > 1 ? [reading(parts.map(stemOf), CREDIT.synonym)] : []),
-    // A shop may sell a "hammer" and no "claw hammer", so the word has synonyms beside its phrase's.
-    ...(term ? union([term, termOfWord(word, term)]).flatMap(synonymsOf) : []),
+    asTyped(word, term),
+    ...(parts.length > 1 ? [reading(parts.map(stemOf), CREDIT.respaced)] : []),
+    ...(term ? synonymsOf(word, term) : []),
     ...beginnings(word, isLast, vocabulary),
     asSkuPart(word.text),
   ];
@@ -148,7 +113,10 @@ export function joinings(text, clues) {
       isOnePiece: pieces.includes(parts),
       clues: clues.filter((_, at) => cluesParts[at].every((part) => parts.includes(part))),
     }))
-    .filter((joining) => joining.clues.some(({ kind }) => kind === 'word'));
+    .filter(
+      (joining) =>
+        joining.clues.some(({ kind }) => kind === 'word') || isLongNumber(joining.joined),
+    );
 }
 
 function requiredWords({ text, words, measures }) {
@@ -179,8 +147,13 @@ export function readClues(text, { vocabulary }) {
       }),
     ...measures.map((measure, at) => measureClue(measure, measureKeys[at])),
   ];
-  for (const { joined, clues: met } of joinings(text, clues)) {
-    for (const clue of met) clue.readings.push(reading([stemOf(joined)], CREDIT.respaced));
+  for (const { joined, isOnePiece, clues: met } of joinings(text, clues)) {
+    const stems = [stemOf(joined)];
+    const readings = [reading(stems, CREDIT.respaced), ...synonymReadings(stems)];
+    for (const clue of met) {
+      clue.readings.push(...readings);
+      if (isOnePiece && isModelCode(joined)) clue.importance = IMPORTANCE.modelCode / met.length;
+    }
   }
   return clues;
 }

@@ -10,11 +10,11 @@ import { scoreProducts } from './scoring.js';
 
 /**
  * All that scores take from other products: each clue's weight, and, if guesses were made, which
- * clues were unknown. A cursor carries it, so that edits between two pages move no other product.
+ * clues were misspelt. A cursor carries it, so that edits between two pages move no other product.
  */
 export const basisSchema = z.object({
   weights: z.array(z.int().min(1).max(1000)).max(MAX_CLUES),
-  unknown: z.array(z.int()).max(MAX_CLUES).optional(),
+  misspelt: z.array(z.int()).max(MAX_CLUES).optional(),
 });
 
 /** The corrections that one product was found by. */
@@ -41,25 +41,25 @@ function correctionsFor(slot, index, clues, sight) {
  */
 export function findMatches(index, text, sight, { basis, alwaysGuess } = {}) {
   const clues = readClues(text, index);
-  function score(unknown) {
+  function score(misspelt) {
     const { weights, ...matches } = scoreProducts(index, { ...basis, text, clues }, sight);
     return {
       ...matches,
-      basis: { weights, unknown },
+      basis: { weights, misspelt },
       correctionsFor: (slot) => correctionsFor(slot, index, clues, sight),
     };
   }
 
-  if (!alwaysGuess && !basis?.unknown) {
+  if (!alwaysGuess && !basis?.misspelt) {
     const asTyped = score();
     if (basis || sight.isStrict || asTyped.full.length > 0) return asTyped;
   }
 
   const known = { ...index, isSold: (reading) => isSold(index, reading, sight) };
-  const unknown = clues.filter(
-    (clue, at) =>
-      basis?.unknown.includes(at) ?? (clue.kind === 'word' && !clue.readings.some(known.isSold)),
-  );
-  addGuesses(text, clues, unknown, known);
-  return score(unknown.map((clue) => clues.indexOf(clue)));
+  // A trade word is spelt right even if no one sells it: rice must not turn into dice.
+  const isMisspelt = ({ kind, isTradeWord, readings }) =>
+    kind === 'word' && !isTradeWord && !readings.some(known.isSold);
+  const misspelt = clues.filter((clue, at) => basis?.misspelt.includes(at) ?? isMisspelt(clue));
+  addGuesses(text, clues, misspelt, known);
+  return score(misspelt.map((clue) => clues.indexOf(clue)));
 }

@@ -1,112 +1,140 @@
 // More readings, for a text that matches nothing in full as it was typed.
 import { soundAlikes } from '@lukluk/domain/names/meanings';
+import { onFirstUse } from '@lukluk/domain/names/remember';
 import { stemOf } from '@lukluk/domain/names/stems';
+import { hasDigit } from '@lukluk/domain/names/tokens';
+import { allPhrases, phraseOf } from '@lukluk/domain/names/tradeWords';
 import range from 'lodash/range.js';
 import uniqBy from 'lodash/uniqBy.js';
-import { joinings, reading } from './clues.js';
-import { spellingLikeness } from './spelling.js';
+import { createVocabulary } from '../index/vocabulary.js';
+import { joinings } from './clues.js';
+import { reading, synonymReadings } from './readings.js';
+import { likenessAsPart, spellingLikeness } from './spelling.js';
 
 const GUESSABLE = /^[a-z\d]{3,30}$/;
-const MOST_COMPARED = 16;
-const MOST_LOOKALIKES = 6;
 const SHORTEST_HALF = 2;
-const SHORTEST_PART = 4;
+const MOST_COMPARED = 16;
+const MOST_TRADE_WORDS = 4;
+const MOST_GUESSES = 6;
 
 // A likeness from which a word is taken as meant, shown as a close match, or only helps to rank.
-const LIKENESS = { meant: 0.7, close: 0.62, faint: 0.5 };
+const LIKENESS = { meant: 0.72, close: 0.68, faint: 0.5, ofHalves: 0.85, ofSound: 0.72 };
 const AS_GOOD_AS_BEST = 0.08;
-const CREDIT = { split: 0.85, sound: 0.72, resemblance: 0.75 };
+const CREDIT_FOR_RESEMBLING = 0.75;
+// One other character makes another model, where a missing ending is often only its colour.
+const CREDIT_FOR_SIBLING_CODE = 0.82;
 
-/** "galv" for "galvanised", or "marble" in "grecianmarble". */
-function likenessAsPart(one, other) {
-  const [short, long] = one.length < other.length ? [one, other] : [other, one];
-  const isPart = short.length >= SHORTEST_PART && (long.startsWith(short) || long.endsWith(short));
-  return isPart ? 0.45 + (0.45 * short.length) / long.length : 0;
-}
-
-function lookalikes(typed, { vocabulary, isSold }) {
-  const sold = [];
-  for (const word of vocabulary.resembling(typed))
-    if (sold.length < MOST_COMPARED && isSold(reading([vocabulary.learn(word)], 1)))
-      sold.push(word);
-
-  const isCode = /\d/.test(typed);
-  return sold.map((word) => {
-    const stem = vocabulary.learn(word);
-    const spelt = Math.max(
-      spellingLikeness(typed, word),
-      stem === word && !typed.endsWith('s') ? 0 : spellingLikeness(stemOf(typed), stem) - 0.02,
-    );
-    // One other character in a code is another model.
-    const mayBeMeant = spelt >= LIKENESS.meant && !isCode;
-    const likeness = Math.max(spelt, likenessAsPart(typed, word));
-    return { meant: word, keys: [stem], likeness, mayBeMeant };
-  });
-}
-
-const asPhrase = (likeness) => (words) => ({
-  meant: words.join(' '),
-  keys: words.map(stemOf),
-  likeness,
-  mayBeMeant: true,
+// These let a misspelt French word find English goods.
+const tradeVocabulary = onFirstUse(() => {
+  const vocabulary = createVocabulary();
+  for (const { stems, spelling } of allPhrases())
+    if (stems.length === 1) vocabulary.learn(spelling);
+  return vocabulary;
 });
 
-const halvesOf = (typed) =>
-  range(SHORTEST_HALF, typed.length - SHORTEST_HALF + 1, 1).map((at) => [
-    typed.slice(0, at),
-    typed.slice(at),
-  ]);
+const guessOf = (words, likeness, mayBeMeant = true) => ({
+  meant: words.join(' '),
+  stems: words.map(stemOf),
+  likeness,
+  mayBeMeant,
+});
 
-function guessesAt(joined, { typed, isUnknown, mayCorrect }, { vocabulary, isSold }) {
-  if (!GUESSABLE.test(joined)) return [];
+function asLookalike(typed, word) {
+  const spelt = Math.max(
+    spellingLikeness(typed, word),
+    spellingLikeness(stemOf(typed), stemOf(word)) - 0.02,
+  );
+  const likeness = hasDigit(typed) ? spelt * CREDIT_FOR_SIBLING_CODE : spelt;
+  const mayBeMeant = spelt >= LIKENESS.meant && !hasDigit(typed);
+  return guessOf([word], Math.max(likeness, likenessAsPart(typed, word)), mayBeMeant);
+}
+
+function firstThatPass(count, items, passes) {
+  const first = [];
+  for (const item of items) if (first.length < count && passes(item)) first.push(item);
+  return first;
+}
+
+function guessesFromCatalogs(typed, { vocabulary, isSold }) {
+  const isCandidate = (word) => GUESSABLE.test(word) && isSold(reading([stemOf(word)], 1));
+  const lookalikes = firstThatPass(MOST_COMPARED, vocabulary.resembling(typed), isCandidate);
+  const halves = range(SHORTEST_HALF, typed.length - SHORTEST_HALF + 1, 1)
+    .map((at) => [typed.slice(0, at), typed.slice(at)])
+    .filter((pair) => pair.every(vocabulary.knows));
+  return [
+    ...lookalikes.map((word) => asLookalike(typed, word)),
+    ...halves.map((pair) => guessOf(pair, LIKENESS.ofHalves)),
+  ];
+}
+
+const guessesFromTrade = (typed) => [
+  ...tradeVocabulary()
+    .resembling(typed)
+    .slice(0, MOST_TRADE_WORDS)
+    .map((word) => asLookalike(typed, word))
+    .filter(({ mayBeMeant }) => mayBeMeant),
+  ...soundAlikes(typed).map((stems) =>
+    guessOf(stems.length === 1 ? [phraseOf(stems)?.spelling ?? stems[0]] : stems, LIKENESS.ofSound),
+  ),
+];
+
+function readingsOfGuesses({ typed, joined }, isMisspelt, known) {
+  const waysToSay = ({ stems, mayBeMeant }) => [
+    reading(stems, 1),
+    ...(isMisspelt && mayBeMeant ? synonymReadings(stems) : []),
+  ];
   const ranked = [
-    ...lookalikes(joined, { vocabulary, isSold }),
-    ...halvesOf(joined)
-      .filter((halves) => halves.every(vocabulary.knows))
-      .map(asPhrase(CREDIT.split)),
-    ...(mayCorrect ? soundAlikes(joined).map(asPhrase(CREDIT.sound)) : []),
+    ...guessesFromCatalogs(joined, known),
+    ...(isMisspelt ? guessesFromTrade(joined) : []),
   ]
-    .filter(({ likeness, keys }) => likeness >= LIKENESS.faint && keys.join() !== stemOf(joined))
-    .sort((a, b) => b.likeness - a.likeness || (a.meant < b.meant ? -1 : 1));
+    .filter(({ likeness, meant }) => likeness >= LIKENESS.faint && meant.length > SHORTEST_HALF)
+    .filter(({ stems }) => stems.join() !== stemOf(joined))
+    .sort((a, b) => b.likeness - a.likeness);
+  const guesses = firstThatPass(
+    MOST_GUESSES,
+    uniqBy(ranked, ({ stems }) => stems.join()),
+    (guess) => waysToSay(guess).some(known.isSold),
+  );
 
-  const guesses = [];
-  for (const guess of uniqBy(ranked, ({ keys }) => keys.join())) {
-    if (guesses.length < MOST_LOOKALIKES && isSold(reading(guess.keys, 1))) guesses.push(guess);
-  }
   const best = guesses.find(({ mayBeMeant }) => mayBeMeant)?.likeness;
-  return guesses.map(({ meant, keys, likeness, mayBeMeant }) => {
-    const isSplit = meant.replace(' ', '') === joined;
-    if (isSplit || (mayCorrect && mayBeMeant && likeness >= best - AS_GOOD_AS_BEST))
-      return reading(keys, likeness, { correction: { typed, meant } });
-    const suffices = isUnknown && likeness >= (best ? LIKENESS.meant : LIKENESS.close);
-    return reading(keys, CREDIT.resemblance * likeness ** 2, { meets: false, suffices });
+  return guesses.flatMap((guess) => {
+    const { meant, stems, likeness, mayBeMeant } = guess;
+    const isMeant =
+      meant.replace(' ', '') === joined ||
+      (isMisspelt && mayBeMeant && likeness >= best - AS_GOOD_AS_BEST);
+    if (isMeant) {
+      const correction = { typed, meant };
+      return waysToSay(guess).map(({ keys, credit }) =>
+        reading(keys, credit * likeness, { correction }),
+      );
+    }
+    const suffices = (isMisspelt || hasDigit(joined)) && likeness >= LIKENESS.close;
+    return reading(stems, CREDIT_FOR_RESEMBLING * likeness ** 2, { meets: false, suffices });
   });
 }
 
+/** Two words together resemble the longer of them, which says nothing of the other. */
+const respells = (joined, { correction }) =>
+  correction && Math.abs(correction.meant.length - joined.length) <= 1;
+
 /**
- * Adds the guesses to the clues. Only an `unknown` word is corrected, and never a trade word: rice
- * that a shop does not sell must not turn into dice.
+ * Adds the guesses to the clues. Only those that are `misspelt` are corrected.
  *
  * @param {object} known `vocabulary`, and `isSold(reading)`: whether any product in sight has it
  */
-export function addGuesses(text, clues, unknown, known) {
-  const isMisspelt = (clue) => unknown.includes(clue) && !clue.isTradeWord;
+export function addGuesses(text, clues, misspelt, known) {
   const words = clues
     .filter(({ kind, isRequired }) => kind === 'word' && isRequired)
     .map((clue) => ({ typed: clue.text, joined: clue.text, isOnePiece: true, clues: [clue] }));
 
-  for (const { typed, joined, isOnePiece, clues: met } of uniqBy(
-    [...words, ...joinings(text, clues)],
-    'joined',
-  )) {
-    const isUnknown = met.some((clue) => unknown.includes(clue));
-    if (!isOnePiece && !isUnknown) continue;
-    const guesses = guessesAt(joined, { typed, isUnknown, mayCorrect: met.some(isMisspelt) }, known)
-      // Two words together resemble the longer of them, which says nothing of the other.
-      .filter(({ correction }) => isOnePiece || isRespelling(joined, correction));
-    for (const clue of met) clue.readings.push(...guesses);
+  for (const stretch of uniqBy([...words, ...joinings(text, clues)], 'joined')) {
+    const { joined, isOnePiece } = stretch;
+    const isMisspelt = stretch.clues.some((clue) => misspelt.includes(clue));
+    if (!GUESSABLE.test(joined) || !(isOnePiece || isMisspelt)) continue;
+    const readings = readingsOfGuesses(stretch, isMisspelt, known).filter(
+      (guess) =>
+        guess.correction?.meant !== stretch.typed && (isOnePiece || respells(joined, guess)),
+    );
+    for (const clue of stretch.clues) clue.readings.push(...readings);
   }
 }
-
-const isRespelling = (joined, correction) =>
-  correction && Math.abs(correction.meant.length - joined.length) <= 1;

@@ -7,8 +7,12 @@ const DOUBLING = 0.5;
 const OTHER_VOWEL = 0.8;
 const SAME_SOUND = 0.3;
 
+const SHORTEST_PART = 4;
+
 const isVowel = (letter) => 'aeiouy'.includes(letter);
-const costOfLetter = (word, at) => (word[at] === word[at - 1] ? DOUBLING : 1);
+const isDoubled = (word, at) =>
+  word[at] >= 'a' && word[at] === word[at - 1] && word[at] !== word[at - 2];
+const costOfLetter = (word, at) => (isDoubled(word, at) ? DOUBLING : 1);
 
 function costOfChange(one, other) {
   if (one === other) return 0;
@@ -41,4 +45,11 @@ function mistakesBetween(typed, known) {
 export function spellingLikeness(typed, known) {
   const wrong = mistakesBetween(typed, known) / Math.max(typed.length, known.length);
   return 1 - (wrong <= 0.5 && soundOf(typed) === soundOf(known) ? wrong * (1 - SAME_SOUND) : wrong);
+}
+
+/** The same, for a word that begins or ends the other: "galv" and "galvanised". */
+export function likenessAsPart(one, other) {
+  const [short, long] = one.length < other.length ? [one, other] : [other, one];
+  const isPart = short.length >= SHORTEST_PART && (long.startsWith(short) || long.endsWith(short));
+  return isPart ? 0.5 + (0.45 * short.length) / long.length : 0;
 }

@@ -1,0 +1,99 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import sql from 'sql-template-tag';
+import { addDeal, addProduct, createShop } from '../../../test/support/factories.js';
+import { startTestServer } from '../../../test/support/testServer.js';
+
+const server = await startTestServer();
+after(() => server.stop());
+const { guest, db } = server;
+
+async function shopSelling(...products) {
+  const shop = await createShop(server);
+  const ids = [];
+  for (const product of products) {
+    const fields = typeof product === 'string' ? { nameEn: product } : product;
+    ids.push((await addProduct(shop, fields)).id);
+  }
+  return { ...shop, ids };
+}
+
+async function matchesAt({ id }, item) {
+  const { items } = await guest.post('/stockists', { items: [item], includeShopIds: [id] });
+  return items.find(({ shop }) => shop.id === id).matches[0];
+}
+
+test('a near miss is suggested with what differs, and is never sure', async () => {
+  const pairs = {
+    'Circular saw 185 mm': 'Circular saw blade 185 mm',
+    "Ladder 6'": 'Ladder 6 m',
+    'Marine plywood 12 mm': 'Plywood 12 mm',
+    'Nails 100 mm, box of 50': 'Nails 50 mm, box of 100',
+  };
+  const shop = await shopSelling(...Object.values(pairs));
+  for (const [nameEn, offered] of Object.entries(pairs)) {
+    const [best] = await matchesAt(shop, { nameEn });
+    assert.equal(best.nameEn, offered);
+    assert.notEqual(best.fit, 'sure', nameEn);
+    assert.ok(best.differences.length > 0, nameEn);
+  }
+});
+
+test('a size that differs in one language is not made sure by the other', async () => {
+  const nameFr = 'Colle à bois';
+  const shop = await shopSelling({ nameEn: 'Wood glue 250 ml', nameFr });
+  const [best] = await matchesAt(shop, { nameEn: 'Wood glue 4 L', nameFr });
+  assert.equal(best.fit, 'other_size');
+});
+
+test("another shop's way of writing a name comes before its lookalikes", async () => {
+  const names = {
+    'Sugar 1 kg': ['SUGAR 1000G', 'Sugar 2 kg', 'Sugar bowl'],
+    'Padlock brass 40 mm': ['Cadenas laiton 40 mm', 'Brass hinge 40 mm'],
+    'Galvanised coach screw': ['GALV COACH SCRW', 'Galvanised bucket'],
+    'Nokomi black cordless phone - KXTG6700B': [
+      'Nokomi KX-TG6700B 2-line telephone',
+      'Nokomi KX-TG1032S black cordless phone',
+    ],
+    'Veltra dishwasher - LDF6920WH': ['Veltra LDF6920 dishwasher', 'Veltra LDS4821 dishwasher'],
+  };
+  const shop = await shopSelling(...Object.values(names).flat().reverse());
+  for (const [nameEn, [right]] of Object.entries(names))
+    assert.equal((await matchesAt(shop, { nameEn }))[0].nameEn, right);
+});
+
+test('a shared size alone is no match', async () => {
+  const shop = await shopSelling('Bucket 4 L', 'Outboard oil 4 L');
+  assert.deepEqual(await matchesAt(shop, { nameEn: 'White paint 4 L' }), []);
+});
+
+test('a product at other shops: the same first and cheapest first, then other packs', async () => {
+  const own = await shopSelling('Cement 40 kg', 'Cement 40kg');
+  await shopSelling({ nameEn: 'Cement 25 kg', priceVt: 100 });
+  await shopSelling({ nameEn: 'CEMENT 40KG', priceVt: 900 }, 'Cement 20 kg');
+  const onDeal = await shopSelling('Ciment 40 kg');
+  await addDeal(onDeal, { productIds: onDeal.ids, percentOff: 20 });
+  await shopSelling('Cement mixer 140 L', { nameEn: 'Cement 40 kg', stock: 0 });
+  const hiding = await shopSelling({ nameEn: 'Cement 40 kg', visible: false });
+
+  const { items } = await guest.get(`/products/${own.ids[0]}/elsewhere`);
+  assert.deepEqual(
+    items.map(({ nameEn, fit, payableVt }) => [nameEn, fit, payableVt]),
+    [
+      ['Ciment 40 kg', 'sure', 920],
+      ['CEMENT 40KG', 'sure', 1035],
+      ['Cement 25 kg', 'other_size', 115],
+    ],
+  );
+  await assert.rejects(guest.get(`/products/${hiding.ids[0]}/elsewhere`), { status: 404 });
+});
+
+test('a list is bounded, and a long one counts for more against the limit', async () => {
+  const ask = (length) =>
+    guest.post('/stockists', { items: Array(length).fill({ nameEn: 'Saw' }) });
+  await assert.rejects(ask(501), { status: 400 });
+  await ask(1);
+  await db.rows(sql`update rate_limits set points = 2997 where key like 'stockists:%'`);
+  await ask(1);
+  await assert.rejects(ask(101), { status: 429 });
+});
