@@ -79,12 +79,12 @@ test('a price list is imported, and the cart goes to three shops and is accepted
   pageFor,
 }) => {
   test.slow();
-  const [tamtam, reef, coral] = await Promise.all(
-    [people.tamtam, people.reef, people.coral].map((owner) => pageFor(owner)),
+  const [tamtam, banyan, coral] = await Promise.all(
+    [people.tamtam, people.banyan, people.coral].map((owner) => pageFor(owner)),
   );
   for (const [desk, shopId, priceVt] of [
     [tamtam, 1, 1200],
-    [reef, 2, 1000],
+    [banyan, 3, 900],
   ]) {
     await desk.goto(`/business/${shopId}/import`);
     const chooser = desk.waitForEvent('filechooser');
@@ -101,18 +101,20 @@ test('a price list is imported, and the cart goes to three shops and is accepted
   await link(page, 'Cart, 5 items').click();
   await field(page, 'Quantity of Cement').fill('10');
   await button(groupOf(page, 'Tamtam'), 'Ask other shops').click();
-  await page.getByRole('checkbox', { name: /Banyan/ }).uncheck();
+  await page.getByRole('checkbox', { name: /Reef/ }).uncheck();
   await button(page, 'Continue with 2 shops').click();
   await button(page, 'Send 3 requests').click();
   await expect(main(page)).toContainText('0 of 3 shops replied');
 
   for (const [desk, shopId] of [
     [tamtam, 1],
-    [reef, 2],
+    [banyan, 3],
     [coral, 4],
   ]) {
     await desk.goto(`/business/${shopId}/quotes`);
-    await link(desk, /Mere Kalo.*New/).click();
+    await link(desk, /Mere Kalo.*New/)
+      .first()
+      .click();
     await expect(main(desk)).toContainText('Erakor, behind the school');
     await link(desk, 'Write quotation').click();
     // Coral lists no cement, so it was asked for by name.
@@ -123,14 +125,14 @@ test('a price list is imported, and the cart goes to three shops and is accepted
 
   // 12 sheets, 2 boxes of screws, 10 bags of cement and delivery.
   await page.reload();
-  await expect(main(page)).toContainText(/Best offer.*Reef Supplies.*58\s880\sVT/);
+  await expect(main(page)).toContainText(/Best offer.*Banyan Hardware.*59\s340\sVT/);
   await expect(button(page, /Tamtam Traders 59\s900\sVT/)).toBeVisible();
   await expect(button(page, /Coral Builders 61\s700\sVT/)).toBeVisible();
   await button(page, /^Accept/).click();
-  await button(page, /Accept for 58\s880\sVT/).click();
+  await button(page, /Accept for 59\s340\sVT/).click();
   await expect(page.getByRole('dialog')).toContainText('What happens next');
 
-  await Promise.all([reef.reload(), tamtam.reload()]);
-  await expect(main(reef)).toContainText('Accepted');
+  await Promise.all([banyan.reload(), tamtam.reload()]);
+  await expect(main(banyan)).toContainText('Accepted');
   await expect(main(tamtam)).toContainText(/Declined.*Ring at the blue gate/);
 });
