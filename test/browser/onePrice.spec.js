@@ -1,4 +1,6 @@
+import sql from 'sql-template-tag';
 import { drawIcon, uploadPicture } from '../../dev/demo/pictures.js';
+import { addHammers } from '../support/bulkProducts.js';
 import { addCategory, addDeal, addProduct, createShop } from '../support/factories.js';
 import { expect, expectAccessible, test } from './fixtures.js';
 import { keptOnDevice } from './keptOnDevice.js';
@@ -76,6 +78,56 @@ test('after a restart offline, every screen has the newest price', async ({ serv
   await page.goto(`/products/${saw.id}`);
   await expect(page.getByText('Nothing here')).toBeVisible();
 });
+
+function scrollItsListBy(row, distance) {
+  let list = row;
+  while (getComputedStyle(list).overflowY !== 'auto') list = list.parentElement;
+  list.scrollTop += distance;
+}
+
+const LONG_LISTS = {
+  'a long catalog': (shop) => `/shops/${shop.slug}`,
+  "the owner's long list": (shop) => `/business/${shop.id}/products`,
+};
+
+for (const [list, pathOf] of Object.entries(LONG_LISTS)) {
+  test(`${list} keeps its place, and refreshes only what is looked at`, async ({
+    server,
+    pageFor,
+  }) => {
+    const shop = await createShop(server, { pricesIncludeVat: true });
+    await addHammers(server.db, shop, 300);
+    const page = await pageFor(shop.owner);
+    await open(page, pathOf(shop));
+
+    const hammer = (number) => link(page, new RegExp(`Hammer ${number}\\s`));
+    async function scrollTo(product, step) {
+      await expect(async () => {
+        await products(page).first().evaluate(scrollItsListBy, step);
+        expect(await product.count()).toBe(1);
+      }).toPass({ intervals: [50] });
+      await product.scrollIntoViewIfNeeded();
+    }
+    // By name, these are on the third page and the seventh.
+    const [early, late] = [hammer(150), hammer(240)];
+    await scrollTo(late, 600);
+    const place = await late.boundingBox();
+    await late.click();
+    await expect(page).toHaveURL(/products\/\d+/);
+    await page.waitForLoadState('networkidle');
+
+    await server.db.rows(sql`update products set price_vt = 2000`);
+    const fetchedPages = [];
+    page.on('request', (request) => /\/products\?/.test(request.url()) && fetchedPages.push(1));
+    await page.goBack();
+    await expect(late).toContainText(/2\s000\sVT/);
+    expect(await late.boundingBox()).toEqual(place);
+    expect(fetchedPages.length).toBeLessThanOrEqual(3);
+
+    await scrollTo(early, -600);
+    await expect(early).toContainText(/2\s000\sVT/);
+  });
+}
 
 test('offline, a catalog is narrowed from what the device has', async ({ page, server }) => {
   const shop = await createShop(server, { bilingual: true });

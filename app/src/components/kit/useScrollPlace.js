@@ -14,6 +14,15 @@ export function jumpTo(view, offset) {
   else view.scrollTo({ y: offset, animated: false });
 }
 
+/**
+ * On the web, a list that was hidden as it scrolled takes itself to be at the top, and draws no rows
+ * where it really is. Only a scroll corrects it, and a jump to the same place is none.
+ */
+function returnTo(view, offset) {
+  jumpTo(view, Math.max(0, offset - 1));
+  jumpTo(view, offset);
+}
+
 /** Props for the ScrollView or FlatList in `ref`, so that Back finds it where it was left. */
 export function useScrollPlace(ref) {
   const navigation = useNavigation();
@@ -28,7 +37,7 @@ export function useScrollPlace(ref) {
       const left = offsets.get(step);
       mounting.current ??= { left, until: performance.now() + GROWING_MS };
       if (left === undefined) offsets.set(step, offset.current);
-      else jumpTo(ref.current, left);
+      else returnTo(ref.current, left);
     }, [ref, step]),
   );
 
