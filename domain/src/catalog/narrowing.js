@@ -24,7 +24,9 @@ function wantedWords(text) {
   return telling.length > 0 ? telling : words;
 }
 
-const answers = (word, typed) => word.startsWith(typed) || stemOf(word) === stemOf(typed);
+// Stemming is the slow part, and keeps a word's first letter.
+const answers = (word, typed) =>
+  word[0] === typed[0] && (word.startsWith(typed) || stemOf(word) === stemOf(typed));
 
 function hasWords(product, path, typedWords) {
   const texts = [...[product, ...path].flatMap(namesOf), product.sku, product.shop.name];
