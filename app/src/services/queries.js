@@ -15,10 +15,11 @@ import { askAboutDropped } from './products/learning';
 export const itemsOf = ({ items }) => items;
 
 /** `useQuery` for one endpoint. Other options go to react-query. */
-export function useApiQuery(endpoint, { params, query, ...options }) {
+export function useApiQuery(endpoint, { params, query, meta, ...options }) {
   const api = useApi();
   return useQuery({
     queryFn: ({ signal }) => api.call(endpoint, { params, query, signal }),
+    meta: { ...meta, isPreview: endpoint.isPreview },
     ...options,
   });
 }
