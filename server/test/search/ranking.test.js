@@ -38,6 +38,8 @@ const SEARCHES = {
   'kx-tg6700b': ['Cordless phone KXTG6700B', 'Cordless phone KXTG6702B'],
   ciman: ['Cement 40 kg', 'Cement mixer 140 L'],
   'tin fis': ['Tinned mackerel 425 g', 'Fish hook no. 4'],
+  'milk chocolate': ['Milk chocolate', 'Chocolate milk'],
+  'chocolate milk': ['Chocolate milk', 'Milk chocolate'],
   dscw150: ['Camera DSC-W150', 'Camera DSC-W170'],
 };
 

@@ -4,7 +4,7 @@ import sql from 'sql-template-tag';
 import { z } from 'zod';
 import { readCursor, toPage } from '../../plumbing/db/paging.js';
 import { productIsListed } from '../catalog/listing.js';
-import { AS_WRITTEN, checkedInTurn, opaque } from '../catalog/lists/fragments.js';
+import { checkedInTurn, opaque, WITH_PRODUCT_AND_SHOP } from '../catalog/lists/fragments.js';
 import { basisSchema, findMatches } from './engine/findMatches.js';
 import { isInSight } from './engine/lookUp.js';
 import { Shortlist } from './engine/shortlist.js';
@@ -110,11 +110,9 @@ async function readRows(db, entries, { columns, sight }) {
   const ids = `{${entries.map(({ id }) => id)}}`;
   const rows = await db.rows(
     sql`
-      select product.* from unnest(${opaque(ids, 'bigint[]')}) wanted (id), lateral (
-        select ${columns} from products p join businesses b on b.id = p.business_id
-        where p.id = wanted.id and ${checkedInTurn([!sight.withUnlisted && productIsListed('p')])}
-        ${AS_WRITTEN}
-      ) product`,
+      select ${columns}
+      from unnest(${opaque(ids, 'bigint[]')}) page (product_id) ${WITH_PRODUCT_AND_SHOP}
+      where ${checkedInTurn([!sight.withUnlisted && productIsListed('p')])}`,
     { prepared: true },
   );
   const byId = new Map(rows.map((row) => [Number(row.id), row]));

@@ -3,7 +3,14 @@
 import sql, { raw } from 'sql-template-tag';
 import { readCursor, toPage } from '../../../plumbing/db/paging.js';
 import { categoryAndDescendants, dealIsLive } from '../listing.js';
-import { AS_WRITTEN, checkedInTurn, every, opaque, READ_IN_PART } from './fragments.js';
+import {
+  AS_WRITTEN,
+  checkedInTurn,
+  every,
+  opaque,
+  READ_IN_PART,
+  WITH_PRODUCT_AND_SHOP,
+} from './fragments.js';
 
 /**
  * @typedef {object} List
@@ -105,17 +112,14 @@ export async function readProductPage(db, list) {
   const runs = runsOf(list);
   const rows = await db.rows(
     sql`
-      select product.*, sort_key
+      select ${list.columns}, sort_key
       from (
         select distinct firsts.* from (${runs.ids}) run, lateral (
           select sort_key, product_id from (${selectRun(list, runs, position)}) i
           where ${conditionsOf(list, runs)} limit ${size}
         ) firsts
         ${inOrder(list)} limit ${size}
-      ) page, lateral (
-        select ${list.columns} from products p join businesses b on b.id = p.business_id
-        where p.id = page.product_id ${AS_WRITTEN}
-      ) product
+      ) page ${WITH_PRODUCT_AND_SHOP}
       ${inOrder(list)}`,
     { prepared: true },
   );

@@ -18,6 +18,7 @@ import { reading, synonymReadings } from './readings.js';
  * @property {number} importance beside its rarity
  * @property {number} length how much of a name it accounts for
  * @property {boolean} isRequired whether a full match must meet it
+ * @property {boolean} [isThing] whether it says what is wanted, and not what that is like
  * @property {boolean} [isTradeWord]
  * @property {import('./readings.js').Reading[]} readings
  */
@@ -71,6 +72,7 @@ function wordClue(word, { name, isRequired, isLast, vocabulary }) {
     importance: IMPORTANCE[isRequired ? role : 'optional'],
     length: isRequired ? LENGTH.word : 0,
     isRequired,
+    isThing: role === 'thing',
     isTradeWord: term?.meanings.length > 0,
     readings,
   };

@@ -13,8 +13,9 @@ import { isInSight, lookUp } from './lookUp.js';
  */
 
 const CREDIT_BY_PLACE = [0.35, 0.5, 1, 1];
-// Together less than the step from a word's beginning up to a whole word.
-const BONUS = { thing: 0.2, wholeName: 0.2 };
+// "Saw chain" asks for a chain, where a chain saw has its words. The most that a product can get is
+// less than the step from a word's beginning up to a whole word.
+const BONUS = { thing: 0.2, thingAsOtherWord: 0.15, wholeName: 0.2 };
 const SKU_SCORES = { exact: 1.2, whole: 1.1, part: 0.33 };
 
 // A hit is a product's best find for one clue. Its bits: meets, suffices, credit in 1/1000, place.
@@ -53,8 +54,8 @@ function noteShelf({ hits, slots }, shelf, hit) {
 }
 
 /** A clue's `hits` by slot, and the `slots` that have one. */
-function findHits(index, { readings, isRequired, length }, sight, hits) {
-  const found = { hits, slots: [], isRequired, length };
+function findHits(index, { readings, isRequired, isThing, length }, sight, hits) {
+  const found = { hits, slots: [], isRequired, isThing, length };
   for (const reading of readings) {
     const { postings, shelves, lowestPlace } = lookUp(index, reading, sight);
     const hitAt = CREDIT_BY_PLACE.map((_, place) => hitOf(reading, place));
@@ -105,7 +106,8 @@ function pointsOf(slot, finds, weights, nameLength) {
     points += weights[at] * creditOf(hit);
     if (hit < MEETS || placeOf(hit) < PLACE.name || !finds[at].isRequired) continue;
     nameMet += finds[at].length;
-    if (placeOf(hit) === PLACE.thing) bonus = BONUS.thing;
+    if (placeOf(hit) === PLACE.thing)
+      bonus = Math.max(bonus, finds[at].isThing ? BONUS.thing : BONUS.thingAsOtherWord);
   }
   return points * (1 + bonus + BONUS.wholeName * Math.min(1, nameMet / nameLength));
 }

@@ -16,9 +16,21 @@ import { keyIn, piecesOf, spellingsOf } from './spellings.js';
 /** What the spellings of one category's name share. */
 export const nameKey = (name) => wordsOf(name).map(stemOf).join(' ') || fold(name);
 
+/** Gives a shop or a shelf its `stems`, and files it under each. */
+function refile(byStem, named, stems) {
+  for (const stem of named.stems) byStem.get(stem).delete(named);
+  named.stems = stems;
+  for (const stem of stems) byStem.set(stem, (byStem.get(stem) ?? new Set()).add(named));
+}
+
+const withAll = (byStem, phrase) =>
+  [...(byStem.get(phrase[0]) ?? [])].filter(({ stems }) =>
+    phrase.every((stem) => stems.includes(stem)),
+  );
+
 export function createShelves(vocabulary) {
   const shops = new Map();
-  const byCategoryStem = new Map();
+  const [byShopStem, byCategoryStem] = [new Map(), new Map()];
   const stemsIn = (names) => names.flatMap(piecesOf).flatMap(spellingsOf).map(vocabulary.learn);
 
   function shopWith(id) {
@@ -35,28 +47,18 @@ export function createShelves(vocabulary) {
     return shelves.get(key);
   }
 
-  function relabel(shelf, categories) {
-    for (const stem of shelf.stems) byCategoryStem.get(stem).delete(shelf);
-    shelf.categories = categories;
-    shelf.stems = categories.flatMap(({ stems }) => stems);
-    for (const stem of shelf.stems)
-      byCategoryStem.set(stem, (byCategoryStem.get(stem) ?? new Set()).add(shelf));
-  }
-
-  const withAll = (phrase, named = []) =>
-    [...named].filter(({ stems }) => phrase.every((stem) => stems.includes(stem)));
   const ofShop = (shopId) => [...(shops.get(shopId)?.shelves.values() ?? [])];
 
   return {
     shelfFor,
     ofShop,
     all: () => [...shops.keys()].flatMap(ofShop),
-    inCategoriesWith: (phrase) => withAll(phrase, byCategoryStem.get(phrase[0])),
-    shopIdsWith: (phrase) => withAll(phrase, shops.values()).map(({ id }) => id),
+    inCategoriesWith: (phrase) => withAll(byCategoryStem, phrase),
+    shopIdsWith: (phrase) => withAll(byShopStem, phrase).map(({ id }) => id),
 
     /** `rows` are those of `readShelves`. A deleted shop has none. */
     setShop(shopId, rows) {
-      shopWith(shopId).stems = stemsIn([rows[0]?.shopName]);
+      refile(byShopStem, shopWith(shopId), stemsIn([rows[0]?.shopName]));
       const categories = keyBy(
         rows.map(({ categoryId: id, nameEn, nameFr }) => {
           const names = [nameEn, nameFr].filter(Boolean);
@@ -68,7 +70,12 @@ export function createShelves(vocabulary) {
       for (const row of rows) {
         const shelf = shelfFor(row);
         shelf.listed = row.listed;
-        relabel(shelf, row.path?.map((id) => categories[id]) ?? []);
+        shelf.categories = row.path?.map((id) => categories[id]) ?? [];
+        refile(
+          byCategoryStem,
+          shelf,
+          shelf.categories.flatMap(({ stems }) => stems),
+        );
       }
     },
   };
