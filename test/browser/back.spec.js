@@ -52,6 +52,23 @@ test('each category is a step, for both Back buttons and after a reload; typing 
   await expect(button(page, 'Open now')).toBeVisible();
 });
 
+test('a category chosen from the end of a long sheet is one step', async ({ page, server }) => {
+  const shop = await createShop(server);
+  for (let number = 10; number < 55; number++) {
+    const { id } = await addCategory(shop, { nameEn: `Aisle ${number}` });
+    await addProduct(shop, { nameEn: `Bolt ${number}`, categoryId: id });
+  }
+  await enterShop(page);
+  await button(page, 'More categories').click();
+  await page.getByRole('radio', { name: 'Aisle 54' }).click();
+  await expect(products(page)).toHaveText([/Bolt 54/]);
+
+  await page.goBack();
+  await expect(link(page, 'Bolt 10')).toBeVisible();
+  await page.goBack();
+  await expect(page).toHaveURL('/');
+});
+
 test('Back finds a catalog where it was scrolled before a category was chosen', async ({
   page,
   server,

@@ -1,11 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
+import { FlatList, ScrollView } from 'react-native';
 import { makeStyles } from '../../context/ThemeContext';
 import { Chip } from './Chip';
 import { RadioOption } from './choices';
 import { PickerButton } from './PickerButton';
 import { Sheet } from './Sheet';
+
+// On the web, a list whose sheet is opened from within another list would not scroll by itself.
+const renderScrollView = (props) => <ScrollView {...props} />;
 
 /** A sheet that closes once one of `options` (as in RadioGroup) is chosen. */
 export function OptionSheet({ title, options, value, onChange, onClose, header, ...sheet }) {
@@ -22,6 +25,7 @@ export function OptionSheet({ title, options, value, onChange, onClose, header, 
         aria-label={title}
         data={options}
         initialNumToRender={20}
+        renderScrollComponent={renderScrollView}
         keyExtractor={(option) => String(option.value)}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.options}
