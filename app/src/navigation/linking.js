@@ -18,8 +18,9 @@ export function stateOfPath(path) {
 }
 
 export function pathOfState(state) {
-  const { params = {}, ...screen } = screenInView(state);
-  const route = { ...screen, params: Object.fromEntries(Object.entries(params).filter(isSet)) };
+  const { name, params = {}, path } = screenInView(state);
+  if (name === 'NotFound') return path;
+  const route = { name, params: Object.fromEntries(Object.entries(params).filter(isSet)) };
   return getPathFromState({ routes: [route] }, config);
 }
 
