@@ -35,7 +35,7 @@ export const signInWithPassword = endpoint('POST /auth/password', {
   reply: sessionShape,
 });
 
-export const endSession = endpoint('POST /auth/sign-out', { access: 'user' });
+export const endSession = endpoint('POST /auth/sign-out', { access: 'user', creates: false });
 
 export const getMe = endpoint('GET /me', { access: 'user', reply: userShape });
 
@@ -55,11 +55,13 @@ export const setPassword = endpoint('PUT /me/password', {
 
 export const requestPhoneCode = endpoint('POST /me/phone/code', {
   access: 'user',
+  creates: false,
   reply: sentCodeShape,
 });
 
 export const confirmPhone = endpoint('POST /me/phone/confirm', {
   access: 'user',
+  creates: false,
   body: codeEntry,
   reply: userShape,
 });

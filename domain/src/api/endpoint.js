@@ -9,6 +9,10 @@ const ACCESS_LEVELS = ['public', 'user', ...Object.keys(PERMISSIONS)];
  * @param {string} signature method and path under /api, such as 'GET /shops/:shopId/products'
  * @param {object} contract
  * @param {string} contract.access 'public', 'user', or the permission that a shop's member needs
+ * @param {boolean} [contract.creates] whether a second call would make a second thing. If so, the
+ *   route takes an Idempotency-Key and the app sends one. Every POST that is not public must say.
+ * @param {object} [contract.amendedBy] the PATCH endpoint of what it creates, for a form that was
+ *   edited after a lost reply
  * @param {object} [contract.query] zod schema of the query string
  * @param {object} [contract.body] zod schema of the JSON body
  * @param {object} [contract.reply] zod schema of the JSON reply
@@ -22,6 +26,13 @@ export function endpoint(signature, contract) {
   }
   const [method, path] = signature.split(' ');
   const isPreview = path.includes('/preview');
+  const canTakeKey = method === 'POST' && contract.access !== 'public';
+  if (canTakeKey && contract.creates === undefined) {
+    throw new Error(`${signature} must declare whether it creates: true or false`);
+  }
+  if (!canTakeKey && contract.creates) {
+    throw new Error(`${signature} cannot create: only a user's POST takes a key`);
+  }
   return { signature, method, path, isPreview, status: 200, ...contract };
 }
 

@@ -15,13 +15,6 @@ export const listMyBusinesses = endpoint('GET /me/businesses', {
   reply: pageOf(businessShape),
 });
 
-export const createBusiness = endpoint('POST /businesses', {
-  access: 'user',
-  body: newBusiness,
-  reply: businessShape,
-  status: 201,
-});
-
 export const getBusiness = endpoint('GET /businesses/:businessId', {
   access: 'viewBusiness',
   reply: businessShape,
@@ -31,6 +24,15 @@ export const updateBusiness = endpoint('PATCH /businesses/:businessId', {
   access: 'editSettings',
   body: businessChanges,
   reply: businessShape,
+});
+
+export const createBusiness = endpoint('POST /businesses', {
+  access: 'user',
+  creates: true,
+  amendedBy: updateBusiness,
+  body: newBusiness,
+  reply: businessShape,
+  status: 201,
 });
 
 export const setDeliveryOptions = endpoint('PUT /businesses/:businessId/delivery-options', {

@@ -15,6 +15,7 @@ export const listComparisons = endpoint('GET /comparisons', {
 
 export const createComparison = endpoint('POST /comparisons', {
   ...ownComparison,
+  creates: true,
   body: newComparison,
   status: 201,
 });
@@ -22,6 +23,7 @@ export const createComparison = endpoint('POST /comparisons', {
 /** Sends a request to each of several shops. One request alone makes no comparison. */
 export const askShops = endpoint('POST /comparisons/ask', {
   access: 'user',
+  creates: true,
   body: askedShops,
   reply: z.object({ comparisonId: z.string().nullable(), requests: z.array(requestShape) }),
   status: 201,
@@ -36,11 +38,13 @@ export const updateComparison = endpoint('PATCH /comparisons/:comparisonId', {
 
 export const rearrangeComparison = endpoint('POST /comparisons/:comparisonId/row-edits', {
   ...ownComparison,
+  creates: false,
   body: rowEdits,
 });
 
 export const acceptOffer = endpoint('POST /comparisons/:comparisonId/accept', {
   ...ownComparison,
+  creates: false,
   body: choice,
 });
 

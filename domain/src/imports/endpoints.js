@@ -7,6 +7,7 @@ import { importOptions, importReportShape } from './schemas.js';
 /** Multipart `file`: a price list, as CSV or .xlsx. */
 export const importProducts = endpoint('POST /businesses/:businessId/imports', {
   access: 'importProducts',
+  creates: true,
   query: importOptions,
   reply: importReportShape,
 });

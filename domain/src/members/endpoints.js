@@ -10,6 +10,7 @@ export const listMembers = endpoint('GET /businesses/:businessId/members', {
 
 export const inviteMember = endpoint('POST /businesses/:businessId/members', {
   access: 'manageStaff',
+  creates: true,
   body: newMember,
   reply: memberShape,
   status: 201,
@@ -33,9 +34,11 @@ export const listInvitations = endpoint('GET /me/invitations', {
 
 export const acceptInvitation = endpoint('POST /invitations/:membershipId/accept', {
   access: 'user',
+  creates: false,
   reply: memberShape,
 });
 
 export const declineInvitation = endpoint('POST /invitations/:membershipId/decline', {
   access: 'user',
+  creates: false,
 });

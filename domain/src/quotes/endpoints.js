@@ -12,6 +12,7 @@ const requestList = {
 
 export const sendRequest = endpoint('POST /quote-requests', {
   access: 'user',
+  creates: true,
   body: newRequest,
   reply: requestShape,
   status: 201,
@@ -37,28 +38,33 @@ export const getRequest = endpoint('GET /quote-requests/:requestId', {
 
 export const sendQuotation = endpoint('POST /quote-requests/:requestId/quotation', {
   access: 'replyToQuotes',
+  creates: true,
   body: newQuotation,
   reply: requestShape,
 });
 
 export const markQuotationRead = endpoint('POST /quote-requests/:requestId/read', {
   access: 'user',
+  creates: false,
   body: z.object({ revision }),
 });
 
 export const acceptQuotation = endpoint('POST /quote-requests/:requestId/accept', {
   access: 'user',
+  creates: false,
   body: z.object({ revision }),
   reply: requestShape,
 });
 
 export const declineQuotation = endpoint('POST /quote-requests/:requestId/decline', {
   access: 'user',
+  creates: false,
   body: z.object({ revision: revision.optional() }),
   reply: requestShape,
 });
 
 export const cancelRequest = endpoint('POST /quote-requests/:requestId/cancel', {
   access: 'user',
+  creates: false,
   reply: requestShape,
 });

@@ -6,6 +6,7 @@ const access = 'translateCatalog';
 
 export const startTranslationJob = endpoint('POST /translation-jobs', {
   access,
+  creates: true,
   body: translationJobInput,
   reply: translationJobShape,
   status: 201,
@@ -24,6 +25,7 @@ export const getTranslationJob = endpoint('GET /translation-jobs/:jobId', {
 
 export const cancelTranslationJob = endpoint('POST /translation-jobs/:jobId/cancel', {
   access,
+  creates: false,
   reply: translationJobShape,
 });
 
@@ -35,6 +37,7 @@ export const listFailedProducts = endpoint('GET /translation-jobs/:jobId/failed-
 
 export const retryFailedProducts = endpoint('POST /translation-jobs/:jobId/retry', {
   access,
+  creates: true,
   reply: translationJobShape,
   status: 201,
 });

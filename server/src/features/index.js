@@ -1,4 +1,5 @@
 // All that the features hand to the plumbing, which imports none of them.
+import { deleteExpiredReplies } from '../plumbing/db/once.js';
 import { deleteExpiredCounts } from '../plumbing/http/rateLimits.js';
 import { housekeepingLane } from '../plumbing/jobs/housekeeping.js';
 import { mailLane } from '../plumbing/mail/mailQueue.js';
@@ -64,6 +65,7 @@ export const jobLanes = (services) => [
   housekeepingLane(services, [
     deleteExpiredSessions,
     deleteExpiredCodes,
+    deleteExpiredReplies,
     deleteExpiredCounts,
     deleteOldChanges,
   ]),

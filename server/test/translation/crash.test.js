@@ -25,7 +25,9 @@ it('resumes a translation job after its server is killed', async (test) => {
     services: { db, clock: createTestClock() },
   });
   await addHammers(db, shop, 250);
-  const job = await startJob(db, { businessId: shop.id, direction: 'en-fr', scope: 'missing' });
+  const job = await db.transaction((tx) =>
+    startJob(tx, { businessId: shop.id, direction: 'en-fr', scope: 'missing' }),
+  );
   await died;
   assert.equal((await findJob(db, job.id)).doneBatches, 1);
   await db.rows(sql`update job_runners set seen_at = seen_at - interval '1 minute'`);

@@ -29,17 +29,19 @@ export const getOwnProduct = endpoint('GET /businesses/:businessId/products/:pro
   reply: ownProductShape,
 });
 
-export const createProduct = endpoint('POST /businesses/:businessId/products', {
-  access,
-  body: newProduct,
-  reply: ownProductShape,
-  status: 201,
-});
-
 export const updateProduct = endpoint('PATCH /businesses/:businessId/products/:productId', {
   access,
   body: productChanges,
   reply: ownProductShape,
+});
+
+export const createProduct = endpoint('POST /businesses/:businessId/products', {
+  access,
+  creates: true,
+  amendedBy: updateProduct,
+  body: newProduct,
+  reply: ownProductShape,
+  status: 201,
 });
 
 export const deleteProduct = endpoint('DELETE /businesses/:businessId/products/:productId', {
@@ -52,17 +54,19 @@ export const listOwnCategories = endpoint('GET /businesses/:businessId/categorie
   reply: pageOf(ownCategoryShape),
 });
 
-export const createCategory = endpoint('POST /businesses/:businessId/categories', {
-  access,
-  body: newCategory,
-  reply: ownCategoryShape,
-  status: 201,
-});
-
 export const updateCategory = endpoint('PATCH /businesses/:businessId/categories/:categoryId', {
   access,
   body: categoryChanges,
   reply: ownCategoryShape,
+});
+
+export const createCategory = endpoint('POST /businesses/:businessId/categories', {
+  access,
+  creates: true,
+  amendedBy: updateCategory,
+  body: newCategory,
+  reply: ownCategoryShape,
+  status: 201,
 });
 
 export const deleteCategory = endpoint('DELETE /businesses/:businessId/categories/:categoryId', {

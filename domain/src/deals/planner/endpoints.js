@@ -23,17 +23,19 @@ export const getOwnDeal = endpoint('GET /businesses/:businessId/deals/:dealId', 
   reply: ownDealShape,
 });
 
-export const createDeal = endpoint('POST /businesses/:businessId/deals', {
-  access,
-  body: newDeal,
-  reply: ownDealShape,
-  status: 201,
-});
-
 export const updateDeal = endpoint('PATCH /businesses/:businessId/deals/:dealId', {
   access,
   body: dealChanges,
   reply: ownDealShape,
+});
+
+export const createDeal = endpoint('POST /businesses/:businessId/deals', {
+  access,
+  creates: true,
+  amendedBy: updateDeal,
+  body: newDeal,
+  reply: ownDealShape,
+  status: 201,
 });
 
 export const deleteDeal = endpoint('DELETE /businesses/:businessId/deals/:dealId', { access });
@@ -41,6 +43,7 @@ export const deleteDeal = endpoint('DELETE /businesses/:businessId/deals/:dealId
 /** Ends a live deal at the server's present time. */
 export const endDeal = endpoint('POST /businesses/:businessId/deals/:dealId/end', {
   access,
+  creates: false,
   reply: ownDealShape,
 });
 
@@ -53,6 +56,7 @@ export const listPlannedDeals = endpoint('GET /businesses/:businessId/planner', 
 /** The warnings that a deal would have if it were saved. Nothing is stored. */
 export const checkDeal = endpoint('POST /businesses/:businessId/planner/check', {
   access,
+  creates: false,
   body: dealOutline,
   reply: dealWarningsShape,
 });

@@ -11,8 +11,6 @@ import { closeRequestsOfShop } from '../quotes/decisions.js';
 import { lockBusiness, lockBusinessAs } from './access.js';
 import { reserveSlug, retireSlug } from './slugs.js';
 
-const NEW_SHOPS_PER_USER = { name: 'new-shops', times: 200, perSeconds: 24 * 3600 };
-
 const businessesOf = (userId) => sql`
   select b.id, b.slug, b.name, b.tagline, b.town, b.address, b.phone, b.logo_url, b.cover_url,
     b.theme_color, b.accent_color, b.layout, b.bilingual, b.vat_registered, b.vat_rate,
@@ -47,19 +45,16 @@ const toColumns = async (db, fields, businessId) => ({
   deliveryOptions: jsonb(fields.deliveryOptions),
 });
 
-export async function createBusiness({ db, rateLimits }, userId, fields) {
-  await rateLimits.spend(NEW_SHOPS_PER_USER, userId);
-  return db.transaction(async (tx) => {
-    const { email } = await lockUser(tx, userId);
-    const columns = await toColumns(tx, fields);
-    const slug = await reserveSlug(tx, fields.name);
-    const { id: businessId } = await tx.row(
-      sql`insert into businesses ${insertion({ ...columns, slug, ownerId: userId })} returning id`,
-    );
-    const membership = { businessId, userId, inviteEmail: email, role: 'owner' };
-    await tx.rows(sql`insert into memberships ${insertion(membership)}`);
-    return findBusiness(tx, membership);
-  });
+export async function createBusiness(tx, userId, fields) {
+  const { email } = await lockUser(tx, userId);
+  const columns = await toColumns(tx, fields);
+  const slug = await reserveSlug(tx, fields.name);
+  const { id: businessId } = await tx.row(
+    sql`insert into businesses ${insertion({ ...columns, slug, ownerId: userId })} returning id`,
+  );
+  const membership = { businessId, userId, inviteEmail: email, role: 'owner' };
+  await tx.rows(sql`insert into memberships ${insertion(membership)}`);
+  return findBusiness(tx, membership);
 }
 
 /** The slug outlives a change of name, since it is in printed QR codes and shared links. */

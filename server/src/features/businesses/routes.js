@@ -10,11 +10,13 @@ import {
 } from './businesses.js';
 import { readDashboard } from './dashboard.js';
 
+const NEW_SHOPS_PER_USER = { name: 'new-shops', times: 200, perSeconds: 24 * 3600 };
+
 export const businessRoutes = ({ db, rateLimits }) => [
   route(endpoints.listMyBusinesses, ({ user, query }) => listBusinesses(db, user.id, query)),
-  route(endpoints.createBusiness, ({ user, body }) =>
-    createBusiness({ db, rateLimits }, user.id, body),
-  ),
+  route(endpoints.createBusiness, ({ tx, user, body }) => createBusiness(tx, user.id, body), {
+    prepare: ({ user }) => rateLimits.spend(NEW_SHOPS_PER_USER, user.id),
+  }),
   route(endpoints.getBusiness, ({ membership }) => findBusiness(db, membership)),
   route(endpoints.updateBusiness, ({ membership, body }) => updateBusiness(db, membership, body)),
   route(endpoints.setDeliveryOptions, ({ membership, body }) =>

@@ -1,31 +1,23 @@
+import { keyOfPart } from '@lukluk/domain/api/idempotency';
 import { Problem } from '@lukluk/domain/api/problem';
-import { keyForShop } from '@lukluk/domain/comparisons/askPlans';
 import { MIN_OFFERS } from '@lukluk/domain/comparisons/limits';
 import { addMatchedLines } from '@lukluk/domain/comparisons/rowEdits';
-import sql from 'sql-template-tag';
+import { idsOnce } from '../../plumbing/db/once.js';
 import { lockUser } from '../accounts/users.js';
 import { createRequest } from '../quotes/sending.js';
 import { lockComparison } from './comparisons.js';
 import { insertComparison, requireOwnRequests, saveComparison } from './editing.js';
 
-/** The comparison that was named or that an earlier try made; otherwise one yet to be stored. */
-async function findStart(tx, { shopperId, requestIds, idempotencyKey, ...named }, now) {
-  const firstTry = await tx.row(sql`
-    select id from comparisons
-    where shopper_id = ${shopperId} and idempotency_key = ${idempotencyKey ?? null}`);
-  const comparisonId = named.comparisonId ?? firstTry?.id;
-  if (comparisonId) return lockComparison(tx, { shopperId, comparisonId }, now);
-  return { rows: [], requests: await requireOwnRequests(tx, { shopperId, requestIds }, now) };
-}
+// Each request has a key of its own, by which a cart can confirm its request alone.
+const attemptAt = (part, attempt) => ({ ...attempt, key: keyOfPart(attempt.key, part) });
 
 /** Sends an ordinary request to each shop. A refusal says which shop it is about. */
-async function sendEach(tx, { shopperId, asks, idempotencyKey: sharedKey }, context) {
+async function sendEach(tx, { asks, attempt }, context) {
   const sent = [];
   for (const { request: asked, matches } of asks) {
-    const idempotencyKey = sharedKey && keyForShop(sharedKey, asked.businessId);
     try {
-      const request = await createRequest(tx, { shopperId, asked, idempotencyKey }, context);
-      sent.push({ request, matches });
+      const toShop = { asked, attempt: attemptAt(asked.businessId, attempt) };
+      sent.push({ request: await createRequest(tx, toShop, context), matches });
     } catch (error) {
       if (error instanceof Problem) error.details.businessId = asked.businessId;
       throw error;
@@ -34,23 +26,42 @@ async function sendEach(tx, { shopperId, asks, idempotencyKey: sharedKey }, cont
   return sent;
 }
 
+/** A comparison's requests and rows, once it has all that were `sent`. */
+function withSent(comparison, sent, itemLineIds) {
+  const added = sent.filter(
+    ({ request }) => !comparison.requests.some(({ id }) => id === request.id),
+  );
+  return {
+    requests: [...comparison.requests, ...added.map(({ request }) => request)],
+    rows: addMatchedLines(comparison, added, itemLineIds),
+  };
+}
+
+/** The id of a new comparison, or of the one that an earlier try made, whichever shops it asked. */
+async function startComparison(tx, input, { shopper, sent }, now) {
+  const start = { rows: [], requests: await requireOwnRequests(tx, input, now) };
+  const comparison = { name: input.name, ...withSent(start, sent, input.itemLineIds) };
+  if (comparison.requests.length < MIN_OFFERS) return null;
+  const attempt = { ...attemptAt('comparison', input.attempt), input: null };
+  const { comparisonId } = await idsOnce(tx, attempt, async () => ({
+    comparisonId: await insertComparison(tx, shopper, comparison, now),
+  }));
+  return comparisonId;
+}
+
+async function joinComparison(tx, { shopperId, comparisonId, itemLineIds }, sent, now) {
+  const current = await lockComparison(tx, { shopperId, comparisonId }, now);
+  const joined = withSent(current, sent, itemLineIds);
+  if (joined.requests.length > current.requests.length) await saveComparison(tx, current, joined);
+}
+
 /** Asks several shops at once and sets their requests side by side: all of it, or none. */
 export async function askShops(tx, input, context) {
-  const { shopperId, name, itemLineIds, idempotencyKey } = input;
-  // Two tries with one key take turns here, so the second finds what the first created.
-  const shopper = await lockUser(tx, shopperId);
-  const start = await findStart(tx, input, context.now);
+  const { now } = context;
+  const shopper = await lockUser(tx, input.shopperId);
   const sent = await sendEach(tx, input, context);
-
-  const added = sent.filter(({ request }) => !start.requests.some(({ id }) => id === request.id));
-  const rows = addMatchedLines(start, added, itemLineIds);
-  const requests = [...start.requests, ...added.map(({ request }) => request)];
-
-  let comparisonId = start.id ?? null;
-  if (comparisonId) await saveComparison(tx, start, { requests, rows });
-  else if (requests.length >= MIN_OFFERS) {
-    const comparison = { name, requests, rows, idempotencyKey };
-    comparisonId = await insertComparison(tx, shopper, comparison, context.now);
-  }
+  const comparisonId =
+    input.comparisonId ?? (await startComparison(tx, input, { shopper, sent }, now));
+  if (comparisonId) await joinComparison(tx, { ...input, comparisonId }, sent, now);
   return { comparisonId, requests: sent.map(({ request }) => request) };
 }

@@ -47,12 +47,11 @@ async function setRequests(tx, comparisonId, requests) {
 }
 
 /** Stores a new comparison for a shopper whom the caller has locked, and returns its id. */
-export async function insertComparison(tx, shopper, { name, requests, rows, idempotencyKey }, now) {
+export async function insertComparison(tx, shopper, { name, requests, rows }, now) {
   const columns = {
     shopperId: shopper.id,
     name: name || defaultName(requests, shopper.language),
     rows: jsonb(arrangeRows({ requests, rows })),
-    idempotencyKey,
     createdAt: now,
   };
   const { id } = await tx.row(sql`insert into comparisons ${insertion(columns)} returning id`);

@@ -1,5 +1,4 @@
 import * as api from '@lukluk/domain/comparisons/endpoints';
-import { idempotencyKeyOf } from '../../plumbing/http/idempotencyKey.js';
 import { route } from '../../plumbing/http/route.js';
 import { REQUESTS_PER_SHOPPER } from '../quotes/sending.js';
 import { askShops } from './asking.js';
@@ -28,16 +27,18 @@ export function comparisonRoutes({ db, rateLimits, settings: { publicUrl } }) {
 
   return [
     route(api.listComparisons, ({ user, query, now }) => readComparisons(db, user.id, query, now)),
-    route(api.createComparison, async (call) => {
-      await rateLimits.spend(COMPARISONS_PER_SHOPPER, call.user.id);
-      const comparisonId = await commit(createComparison, call);
-      return readComparison(db, { ...whose(call), comparisonId }, call.now);
-    }),
-    route(api.askShops, async (call) => {
-      const { request, body, user } = call;
-      const idempotencyKey = idempotencyKeyOf(request);
-      await Promise.all(body.asks.map(() => rateLimits.spend(REQUESTS_PER_SHOPPER, user.id)));
-      return commit(askShops, call, { idempotencyKey });
+    route(
+      api.createComparison,
+      async ({ tx, user, body, now }) => {
+        const comparisonId = await createComparison(tx, { ...body, shopperId: user.id }, { now });
+        return readComparison(tx, { shopperId: user.id, comparisonId }, now);
+      },
+      { prepare: ({ user }) => rateLimits.spend(COMPARISONS_PER_SHOPPER, user.id) },
+    ),
+    route(api.askShops, (call) => commit(askShops, call, { attempt: call.attempt }), {
+      prepare: ({ body, user }) =>
+        Promise.all(body.asks.map(() => rateLimits.spend(REQUESTS_PER_SHOPPER, user.id))),
+      ownTransaction: true,
     }),
     route(api.getComparison, (call) => readComparison(db, whose(call), call.now)),
     route(api.updateComparison, commitAndRead(updateComparison)),

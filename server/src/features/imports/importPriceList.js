@@ -1,4 +1,5 @@
 import sql from 'sql-template-tag';
+import { replyOnce } from '../../plumbing/db/once.js';
 import { lockCategories } from '../catalog/inventory/categories.js';
 import { explainRefusal } from '../catalog/inventory/refusals.js';
 import { markBulkWrite } from '../search/index/changeLog.js';
@@ -20,28 +21,30 @@ function chooseColumns({ header }, shop, chosen) {
   return { fields, fault: hasKey ? fault : rowFault('no_key_column') };
 }
 
-async function importEntries(db, entries, context) {
-  const plan = await db
-    .transaction(async (tx) => {
-      // This also makes two imports into one shop take turns.
-      await lockCategories(tx, context.businessId);
-      await markBulkWrite(tx, context.bulkWriteId);
-      const planned = planImport(entries, await readCatalog(tx, context.businessId));
-      await applyPlan(tx, planned, context);
-      return planned;
-    })
+async function writeEntries(tx, entries, context) {
+  // This also makes two imports into one shop take turns.
+  await lockCategories(tx, context.businessId);
+  await markBulkWrite(tx, context.bulkWriteId);
+  const plan = planImport(entries, await readCatalog(tx, context.businessId));
+  await applyPlan(tx, plan, context);
+  return plan;
+}
+
+async function importOnce(db, attempt, write) {
+  const report = await db
+    .transaction((tx) => replyOnce(tx, attempt, () => write(tx)))
     .catch(explainRefusal);
   // Until autovacuum came round, catalog queries would keep their plans for small tables.
-  if (plan.created.length >= LARGE_IMPORT) {
+  if (report.created >= LARGE_IMPORT) {
     await db.rows(sql`analyze (skip_locked) categories, products, product_index`);
   }
-  return plan;
+  return report;
 }
 
 /** Imports all valid rows of a file in one transaction, or with `dryRun` only reports on them. */
 export async function importPriceList(
   db,
-  { businessId, bytes, columns, dryRun, defaultStock, now, bulkWriteId },
+  { businessId, bytes, columns, dryRun, defaultStock, now, attempt, bulkWriteId },
 ) {
   const table = await readTable(bytes);
   const { fields, fault } = chooseColumns(table, await readShop(db, businessId), columns);
@@ -55,5 +58,6 @@ export async function importPriceList(
   const entries = readEntries(table.rows, fields);
   if (dryRun) return reportOn(planImport(entries, await readCatalog(db, businessId)));
   const defaults = { stock: defaultStock, visible: isVisibleByDefault(table.rows, fields) };
-  return reportOn(await importEntries(db, entries, { businessId, defaults, now, bulkWriteId }));
+  const context = { businessId, defaults, now, bulkWriteId };
+  return importOnce(db, attempt, async (tx) => reportOn(await writeEntries(tx, entries, context)));
 }

@@ -8,15 +8,21 @@ const PRICE_LISTS_PER_USER = { name: 'price lists', times: 300, perSeconds: 3600
 
 export function importRoutes({ rateLimits, searchIndex, settings }) {
   const inWorker = createWorkerPool(settings);
+
+  async function receivePriceList(call) {
+    await rateLimits.spend(PRICE_LISTS_PER_USER, call.user.id);
+    return receiveFile(call, MAX_IMPORT_MEGABYTES);
+  }
+
   return [
-    route(importProducts, async (call) => {
-      const { params, query, user, now } = call;
-      await rateLimits.spend(PRICE_LISTS_PER_USER, user.id);
-      const bytes = await receiveFile(call, MAX_IMPORT_MEGABYTES);
-      return searchIndex.absorb((bulkWriteId) =>
-        inWorker('importPriceList', { ...params, ...query, bytes, now, bulkWriteId }),
-      );
-    }),
+    route(
+      importProducts,
+      ({ params, query, prepared: bytes, attempt, now }) =>
+        searchIndex.absorb((bulkWriteId) =>
+          inWorker('importPriceList', { ...params, ...query, bytes, now, attempt, bulkWriteId }),
+        ),
+      { prepare: receivePriceList, ownTransaction: true },
+    ),
 
     route(exportProducts, async ({ params, query, user, now, response }) => {
       await rateLimits.spend(PRICE_LISTS_PER_USER, user.id);

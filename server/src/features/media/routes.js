@@ -15,11 +15,14 @@ export function mediaRoutes({ db, rateLimits, settings }) {
     return membership?.businessId ?? null;
   }
 
-  async function upload(call) {
+  async function store(call) {
     await rateLimits.spend(UPLOADS_PER_USER, call.user.id);
     const bytes = await receiveFile(call, MAX_PICTURE_MEGABYTES);
     return { url: await storePicture(settings.mediaDir, bytes) };
   }
 
-  return [route(uploadPicture, upload, { businessOf: anyShopOf })];
+  // A picture is named after its bytes, so storing it again in a retry makes nothing new.
+  return [
+    route(uploadPicture, ({ prepared }) => prepared, { businessOf: anyShopOf, prepare: store }),
+  ];
 }

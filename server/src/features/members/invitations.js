@@ -9,8 +9,6 @@ import { findBusiness } from '../businesses/businesses.js';
 import { invitationMail } from './invitationMail.js';
 import { findMember, requireAuthorityOver } from './members.js';
 
-const INVITATIONS_PER_USER = { name: 'invitations', times: 300, perSeconds: 24 * 3600 };
-
 /** In the reader's language if they have an account, and otherwise in the inviter's. */
 async function queueInvitationMail(tx, { inviter, shop, inviteEmail, role, publicUrl }) {
   const reader = await tx.row(sql`select language from users where email = ${inviteEmail}`);
@@ -24,20 +22,17 @@ async function queueInvitationMail(tx, { inviter, shop, inviteEmail, role, publi
   await queueMail(tx, mail);
 }
 
-export async function invite({ db, rateLimits, settings }, { user, membership, body }) {
-  await rateLimits.spend(INVITATIONS_PER_USER, user.id);
-  return db.transaction(async (tx) => {
-    requireAuthorityOver(await lockBusinessAs(tx, membership, 'manageStaff'), body.role);
-    const shop = await findBusiness(tx, membership);
-    const invitation = await tx.row(sql`
+export async function invite({ tx, user, membership, body }, publicUrl) {
+  requireAuthorityOver(await lockBusinessAs(tx, membership, 'manageStaff'), body.role);
+  const shop = await findBusiness(tx, membership);
+  const invitation = await tx.row(sql`
       insert into memberships ${insertion({ ...body, businessId: shop.id })}
       on conflict do nothing returning id`);
-    if (!invitation) {
-      throw conflict('already_member', 'That address is already a member, or has been invited.');
-    }
-    await queueInvitationMail(tx, { ...body, inviter: user, shop, publicUrl: settings.publicUrl });
-    return findMember(tx, shop.id, invitation.id);
-  });
+  if (!invitation) {
+    throw conflict('already_member', 'That address is already a member, or has been invited.');
+  }
+  await queueInvitationMail(tx, { ...body, inviter: user, shop, publicUrl });
+  return findMember(tx, shop.id, invitation.id);
 }
 
 export async function listInvitations(db, email, page) {

@@ -1,5 +1,4 @@
 import * as api from '@lukluk/domain/quotes/endpoints';
-import { idempotencyKeyOf } from '../../plumbing/http/idempotencyKey.js';
 import { route } from '../../plumbing/http/route.js';
 import { decideOwnRequest } from './decisions.js';
 import { addQuotation } from './quotations.js';
@@ -17,11 +16,14 @@ export function quoteRoutes({ db, rateLimits, settings: { publicUrl } }) {
       commit(decideOwnRequest, { shopperId: user.id, ...params, ...body, action }, now);
 
   return [
-    route(api.sendRequest, async ({ user, body, request, now }) => {
-      const idempotencyKey = idempotencyKeyOf(request);
-      await rateLimits.spend(REQUESTS_PER_SHOPPER, user.id);
-      return commit(createRequest, { shopperId: user.id, asked: body, idempotencyKey }, now);
-    }),
+    route(
+      api.sendRequest,
+      ({ attempt, body, now }) => commit(createRequest, { attempt, asked: body }, now),
+      {
+        prepare: ({ user }) => rateLimits.spend(REQUESTS_PER_SHOPPER, user.id),
+        ownTransaction: true,
+      },
+    ),
     route(api.listMyRequests, ({ user, query, now }) =>
       readShopperRequests(db, user.id, query, now),
     ),
@@ -32,8 +34,8 @@ export function quoteRoutes({ db, rateLimits, settings: { publicUrl } }) {
     ),
     route(
       api.sendQuotation,
-      ({ params, body, now }) =>
-        commit(addQuotation, { ...params, reply: body }, now).then(asSeenByShop),
+      ({ tx, params, body, now }) =>
+        addQuotation(tx, { ...params, reply: body }, { now, publicUrl }).then(asSeenByShop),
       { businessOf: ({ params }) => businessOfRequest(db, params.requestId) },
     ),
     route(api.markQuotationRead, ({ user, params, body }) =>

@@ -1,8 +1,8 @@
-import { hash } from 'node:crypto';
-import { conflict } from '@lukluk/domain/api/problem';
+import { sendRequest } from '@lukluk/domain/quotes/endpoints';
 import { buildRequest } from '@lukluk/domain/quotes/requests';
 import sql from 'sql-template-tag';
 import { insertion, jsonb } from '../../plumbing/db/fragments.js';
+import { idsOnce } from '../../plumbing/db/once.js';
 import { lockUser } from '../accounts/users.js';
 import { holdBusiness } from '../businesses/access.js';
 import { findListedProducts } from '../catalog/products.js';
@@ -12,22 +12,11 @@ import { findRequest } from './requests.js';
 
 export const REQUESTS_PER_SHOPPER = { name: 'quote-requests', times: 1000, perSeconds: 3600 };
 
-// Prices are left out: a retry is the same request even if they have moved since.
-const fingerprintOf = ({ businessId, deliveryMethod, deliveryAddress, note, lines }) => {
+// Prices are left out: a retry is the same request even if they have moved since. Stored keys hold
+// a hash of this, so a change must leave it the same for the requests that they stand for.
+function identityOf({ businessId, deliveryMethod, deliveryAddress, note, lines }) {
   const items = lines.map(({ productId, name, qty }) => [productId ?? { name }, qty]);
-  return hash('sha256', JSON.stringify([businessId, deliveryMethod, deliveryAddress, note, items]));
-};
-
-async function findFirstTry(tx, { shopperId, idempotencyKey, fingerprint }) {
-  const first = await tx.row(sql`
-    select id, fingerprint from quote_requests
-    where shopper_id = ${shopperId} and idempotency_key = ${idempotencyKey}`);
-  if (first && first.fingerprint !== fingerprint) {
-    throw conflict('idempotency_key_reused', 'That key was used for a different request.', {
-      requestId: first.id,
-    });
-  }
-  return first;
+  return [businessId, deliveryMethod, deliveryAddress, note, items];
 }
 
 async function insertRequest(tx, { lines, shop, shopper, ...fields }) {
@@ -42,14 +31,7 @@ async function insertRequest(tx, { lines, shop, shopper, ...fields }) {
   return id;
 }
 
-/** Creates the request that `asked` (a parsed `newRequest`) describes, and tells the shop. */
-export async function createRequest(tx, { shopperId, asked, idempotencyKey }, { now, publicUrl }) {
-  // Two tries with one key take turns here, so the second finds what the first created.
-  const shopper = await lockUser(tx, shopperId);
-  const attempt = { shopperId, idempotencyKey, fingerprint: fingerprintOf(asked) };
-  const first = idempotencyKey && (await findFirstTry(tx, attempt));
-  if (first) return findRequest(tx, first.id, now);
-
+async function sendToShop(tx, { shopper, asked }, { now, publicUrl }) {
   // The shop's deletion must find this request in order to cancel it.
   await holdBusiness(tx, asked.businessId);
   const shop = await requireListedShop(tx, asked.businessId, now);
@@ -57,8 +39,21 @@ export async function createRequest(tx, { shopperId, asked, idempotencyKey }, { 
   const products = await findListedProducts(tx, productIds, now);
 
   const snapshot = buildRequest(asked, { shopper, shop, products, now });
-  const requestId = await insertRequest(tx, { ...snapshot, ...attempt, createdAt: now });
-  const request = await findRequest(tx, requestId, now);
-  await tellShop(tx, request, publicUrl);
-  return request;
+  const requestId = await insertRequest(tx, { ...snapshot, createdAt: now });
+  await tellShop(tx, await findRequest(tx, requestId, now), publicUrl);
+  return { requestId };
+}
+
+/**
+ * Creates the request that `asked` (a parsed `newRequest`) describes, and tells the shop. A phone
+ * may retry months later, and then gets the request as it stands.
+ */
+export async function createRequest(tx, { attempt, asked }, context) {
+  const shopper = await lockUser(tx, attempt.userId);
+  const { requestId } = await idsOnce(
+    tx,
+    { ...attempt, path: sendRequest.path, input: identityOf(asked) },
+    () => sendToShop(tx, { shopper, asked }, context),
+  );
+  return findRequest(tx, requestId, context.now);
 }

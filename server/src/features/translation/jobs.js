@@ -34,23 +34,22 @@ function planBatches(productIds, categoryIds) {
 }
 
 /** Starts a job over a shop's catalog or, for a retry, over `onlyProductIds` of it. */
-export const startJob = (db, { businessId, direction, scope }, onlyProductIds) =>
-  db.transaction(async (tx) => {
-    await holdBusiness(tx, businessId);
-    const job = await tx.row(sql`
+export async function startJob(tx, { businessId, direction, scope }, onlyProductIds) {
+  await holdBusiness(tx, businessId);
+  const job = await tx.row(sql`
       insert into translation_jobs ${insertion({ businessId, direction, scope })}
       on conflict do nothing returning *`);
-    if (!job) throw conflict('translation_running', 'This catalog is already being translated.');
+  if (!job) throw conflict('translation_running', 'This catalog is already being translated.');
 
-    const batches = planBatches(
-      await idsToTranslate(tx, job, 'products', onlyProductIds),
-      await idsToTranslate(tx, onlyProductIds ? { ...job, scope: 'missing' } : job, 'categories'),
-    ).map(([products = [], categories = []], number) => [job.id, number, products, categories]);
-    if (batches.length > 0) {
-      await tx.rows(sql`insert into translation_batches values ${bulk(batches)}`);
-    }
-    return advanceJob(tx, job, { totalBatches: batches.length });
-  });
+  const batches = planBatches(
+    await idsToTranslate(tx, job, 'products', onlyProductIds),
+    await idsToTranslate(tx, onlyProductIds ? { ...job, scope: 'missing' } : job, 'categories'),
+  ).map(([products = [], categories = []], number) => [job.id, number, products, categories]);
+  if (batches.length > 0) {
+    await tx.rows(sql`insert into translation_batches values ${bulk(batches)}`);
+  }
+  return advanceJob(tx, job, { totalBatches: batches.length });
+}
 
 /** Ends a job early. What it has saved stays; a job that has already ended is left as it is. */
 export const endJob = (db, jobId, status, failure) =>

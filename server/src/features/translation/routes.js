@@ -13,17 +13,15 @@ const JOBS_PER_SHOP = { name: 'translation-jobs', times: 60, perSeconds: 3600 };
 
 export function translationRoutes({ db, rateLimits }) {
   const jobOf = ({ params }) => findJob(db, params.jobId);
-  const jobRoute = (endpoint, handle) =>
-    route(endpoint, handle, { businessOf: async (call) => (await jobOf(call)).businessId });
-
-  async function start(settings, onlyProductIds) {
-    await rateLimits.spend(JOBS_PER_SHOP, settings.businessId);
-    return startJob(db, settings, onlyProductIds);
-  }
+  const businessOfJob = async (call) => (await jobOf(call)).businessId;
+  const jobRoute = (endpoint, handle, options) =>
+    route(endpoint, handle, { businessOf: businessOfJob, ...options });
+  const countJob = ({ membership }) => rateLimits.spend(JOBS_PER_SHOP, membership.businessId);
 
   return [
-    route(startTranslationJob, ({ body }) => start(body), {
+    route(startTranslationJob, ({ tx, body }) => startJob(tx, body), {
       businessOf: ({ body }) => body.businessId,
+      prepare: countJob,
     }),
     route(listTranslationJobs, ({ params, query }) => jobsOfShop(db, params.businessId, query)),
     jobRoute(getTranslationJob, jobOf),
@@ -31,9 +29,13 @@ export function translationRoutes({ db, rateLimits }) {
     jobRoute(listFailedProducts, async (call) =>
       failedProductsOf(db, await jobOf(call), call.query),
     ),
-    jobRoute(retryFailedProducts, async (call) => {
-      const job = await jobOf(call);
-      return start(job, job.failedProductIds);
-    }),
+    jobRoute(
+      retryFailedProducts,
+      async ({ tx, params }) => {
+        const job = await findJob(tx, params.jobId);
+        return startJob(tx, job, job.failedProductIds);
+      },
+      { prepare: countJob },
+    ),
   ];
 }

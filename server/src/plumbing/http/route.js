@@ -1,10 +1,13 @@
+import { hash } from 'node:crypto';
 import { promisify } from 'node:util';
-import { SERVER_TIME_HEADER } from '@lukluk/domain/api/endpoint';
+import { pathOf, SERVER_TIME_HEADER } from '@lukluk/domain/api/endpoint';
+import { IDEMPOTENCY_HEADER, idempotencyHeaders } from '@lukluk/domain/api/idempotency';
 import { invalidFields, notFound, signInRequired } from '@lukluk/domain/api/problem';
 import { PERMISSIONS } from '@lukluk/domain/businesses/roles';
 import { fieldFaults } from '@lukluk/domain/validation/fieldFaults';
 import { isId, isStorable } from '@lukluk/domain/validation/fields';
 import express from 'express';
+import { replyOnce } from '../db/once.js';
 
 const MAX_BODY_BYTES = 1024 * 1024;
 
@@ -16,16 +19,21 @@ const readJson = promisify(express.json({ limit: MAX_BODY_BYTES, type: () => tru
  * `{ params, query, body, now, token, user, membership, request, response }`, and returns the reply.
  * To send anything but JSON, it writes to `response` itself.
  *
- * A permission is checked in the shop `params.businessId`, unless `businessOf(call)` finds another.
+ * Where the endpoint `creates`, the handler runs once for each Idempotency-Key. The call then has
+ * `tx`, the transaction that stores the key, and the handler uses no other connection.
+ *
+ * @param {object} [options]
+ * @param {Function} [options.businessOf] `(call)`: the shop in which the permission is checked
+ * @param {Function} [options.prepare] `(call)`: what goes before that transaction, such as a rate
+ *   limit or an upload. Its result is `call.prepared`.
+ * @param {boolean} [options.ownTransaction] the call has an `attempt` in place of `tx`, for a handler
+ *   that takes it to db/once.js itself
  */
-export const route = (
+export const route = (endpoint, handle, options) => ({
   endpoint,
   handle,
-  { businessOf = ({ params }) => params.businessId } = {},
-) => ({
-  endpoint,
-  handle,
-  businessOf,
+  businessOf: ({ params }) => params.businessId,
+  ...options,
 });
 
 export function parseInput(schema, input) {
@@ -48,10 +56,31 @@ async function authenticate(guards, { request, now }) {
   return { token, user };
 }
 
+const attemptOf = (endpoint, { request, user, params, query, body, now }) => ({
+  userId: user.id,
+  key: parseInput(idempotencyHeaders, request.headers)[IDEMPOTENCY_HEADER],
+  path: pathOf(endpoint, params),
+  input: [query, body, request.file && hash('sha256', request.file.buffer)],
+  now,
+});
+
+function replyTo({ endpoint, handle, ownTransaction }, call, db) {
+  async function run(more) {
+    const result = await handle({ ...call, ...more });
+    // Parsing drops every field that the endpoint does not declare, so none leaks by accident.
+    return endpoint.reply?.parse(result);
+  }
+  if (!endpoint.creates) return run();
+  const attempt = attemptOf(endpoint, call);
+  if (ownTransaction) return run({ attempt });
+  return db.transaction((tx) => replyOnce(tx, attempt, () => run({ tx })));
+}
+
 /** The Express handler of a route: who is calling, what they sent, whether they may, the reply. */
 export const serve =
-  ({ endpoint, handle, businessOf }, guards, { clock }) =>
+  (served, guards, { clock, db }) =>
   async (request, response) => {
+    const { endpoint, businessOf, prepare } = served;
     const call = { request, response, now: clock.now() };
     const isPublic = endpoint.access === 'public';
     response.setHeader(SERVER_TIME_HEADER, call.now.toISOString());
@@ -78,8 +107,8 @@ export const serve =
     for (const step of pathNamesShop ? [authorize, readInput] : [readInput, authorize])
       await step();
 
-    const result = await handle(call);
-    // Parsing drops every field that the endpoint does not declare, so none leaks by accident.
-    if (endpoint.reply) response.status(endpoint.status).json(endpoint.reply.parse(result));
+    call.prepared = await prepare?.(call);
+    const reply = await replyTo(served, call, db);
+    if (endpoint.reply) response.status(endpoint.status).json(reply);
     else if (!response.headersSent) response.status(204).end();
   };

@@ -30,20 +30,20 @@ async function readOwnCategory(db, { businessId, categoryId }) {
   return category;
 }
 
-export const createCategory = (db, businessId, fields) =>
-  changeTree(db, businessId, async (tx) => {
-    const { count } = await tx.row(
-      sql`select count(*)::int from categories where business_id = ${businessId}`,
-    );
-    if (count >= MAX_CATEGORIES) {
-      const message = `A shop can have ${MAX_CATEGORIES} categories.`;
-      throw conflict('too_many_categories', message, { max: MAX_CATEGORIES });
-    }
-    const { id } = await tx.row(
-      sql`insert into categories ${insertion({ ...fields, businessId })} returning id`,
-    );
-    return readOwnCategory(tx, { businessId, categoryId: id });
-  });
+export async function createCategory(tx, businessId, fields) {
+  await lockCategories(tx, businessId);
+  const { count } = await tx.row(
+    sql`select count(*)::int from categories where business_id = ${businessId}`,
+  );
+  if (count >= MAX_CATEGORIES) {
+    const message = `A shop can have ${MAX_CATEGORIES} categories.`;
+    throw conflict('too_many_categories', message, { max: MAX_CATEGORIES });
+  }
+  const { id } = await tx
+    .row(sql`insert into categories ${insertion({ ...fields, businessId })} returning id`)
+    .catch(explainRefusal);
+  return readOwnCategory(tx, { businessId, categoryId: id });
+}
 
 export const updateCategory = (db, ids, changes) =>
   changeTree(db, ids.businessId, async (tx) => {

@@ -21,12 +21,12 @@ export async function readOwnProduct(db, ids, { lock = false } = {}) {
   return product;
 }
 
-export const createProduct = (db, businessId, fields, now) =>
-  db
-    .transaction((tx) =>
-      tx.row(sql`
+export const createProduct = (tx, businessId, fields, now) =>
+  tx
+    .row(
+      sql`
         insert into products as p ${insertion({ ...fields, businessId, updatedAt: now })}
-        returning ${ownProductColumns}`),
+        returning ${ownProductColumns}`,
     )
     .catch(explainRefusal);
 

@@ -16,8 +16,8 @@ export const inventoryRoutes = ({ db, searchIndex }) => [
     readOwnProducts({ db, searchIndex }, params.businessId, query),
   ),
   route(endpoints.getOwnProduct, ({ params }) => readOwnProduct(db, params)),
-  route(endpoints.createProduct, ({ params, body, now }) =>
-    createProduct(db, params.businessId, body, now),
+  route(endpoints.createProduct, ({ tx, params, body, now }) =>
+    createProduct(tx, params.businessId, body, now),
   ),
   route(endpoints.updateProduct, ({ params, body, now }) => updateProduct(db, params, body, now)),
   route(endpoints.deleteProduct, ({ params }) => deleteProduct(db, params)),
@@ -25,8 +25,8 @@ export const inventoryRoutes = ({ db, searchIndex }) => [
   route(endpoints.listOwnCategories, async ({ params, query }) =>
     slicePage(await readOwnCategories(db, params.businessId), query),
   ),
-  route(endpoints.createCategory, ({ params, body }) =>
-    createCategory(db, params.businessId, body),
+  route(endpoints.createCategory, ({ tx, params, body }) =>
+    createCategory(tx, params.businessId, body),
   ),
   route(endpoints.updateCategory, ({ params, body }) => updateCategory(db, params, body)),
   route(endpoints.deleteCategory, ({ params }) => deleteCategory(db, params)),

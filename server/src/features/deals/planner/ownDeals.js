@@ -56,16 +56,15 @@ function afterEdit(current, { productIds, prices, ...fields }) {
   return { columns: { ...fields, ...dates, percentOff: terms.percentOff }, terms };
 }
 
-export const createDeal = (db, businessId, fields, now) =>
-  db.transaction(async (tx) => {
-    await requireRoomForDeal(tx, businessId, now);
-    const { columns, terms } = afterEdit(NO_TERMS, fields);
-    const which = await tx.row(sql`
+export async function createDeal(tx, businessId, fields, now) {
+  await requireRoomForDeal(tx, businessId, now);
+  const { columns, terms } = afterEdit(NO_TERMS, fields);
+  const which = await tx.row(sql`
       insert into deals ${insertion({ ...columns, businessId })}
       returning business_id, id as deal_id`);
-    await linkProducts(tx, which, terms);
-    return requireOwnDeal(tx, which);
-  });
+  await linkProducts(tx, which, terms);
+  return requireOwnDeal(tx, which);
+}
 
 const saveColumns = (tx, current, columns) =>
   tx.rows(sql`update deals set ${versionedChanges(current, columns)} where id = ${current.id}`);

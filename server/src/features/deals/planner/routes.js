@@ -15,8 +15,8 @@ import { previewDeals, previewProducts } from './preview.js';
 export const plannerRoutes = ({ db, searchIndex }) => [
   route(endpoints.listOwnDeals, ({ params, query }) => readOwnDeals(db, params.businessId, query)),
   route(endpoints.getOwnDeal, ({ params }) => requireOwnDeal(db, params)),
-  route(endpoints.createDeal, ({ params, body, now }) =>
-    createDeal(db, params.businessId, body, now),
+  route(endpoints.createDeal, ({ tx, params, body, now }) =>
+    createDeal(tx, params.businessId, body, now),
   ),
   route(endpoints.updateDeal, ({ params, body }) => updateDeal(db, params, body)),
   route(endpoints.deleteDeal, ({ params }) => deleteDeal(db, params)),
