@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ApiContext } from './api/ApiContext';
 import { CrashBoundary } from './components/app/CrashBoundary';
@@ -7,13 +8,15 @@ import { QueryProvider } from './context/QueryProvider';
 import { ThemeProvider } from './context/ThemeContext';
 import { Navigation } from './navigation/Navigation';
 import { GestureRoot } from './platform/GestureRoot';
+import { creatingOnce } from './services/once';
 
 export function App({ api }) {
+  const apiWithKeys = useMemo(() => creatingOnce(api), [api]);
   return (
     <GestureRoot>
       <SafeAreaProvider>
         <StoresGate>
-          <ApiContext value={api}>
+          <ApiContext value={apiWithKeys}>
             <QueryProvider>
               <ThemeProvider>
                 <CrashBoundary>

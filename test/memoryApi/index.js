@@ -4,6 +4,7 @@ import { accountsHandlers } from './accounts';
 import { comparisonsHandlers } from './comparisons';
 import { dealsHandlers } from './deals';
 import { inventoryHandlers } from './inventory';
+import { createKeyLedger } from './keys';
 import { quotesHandlers } from './quotes';
 import { seed } from './seed';
 import { storefrontHandlers } from './storefront';
@@ -43,14 +44,16 @@ export function createMemoryApi() {
   const data = seed();
   const handlers = new Map(FEATURES.flatMap((handlersOver) => handlersOver(data)));
 
+  const once = createKeyLedger();
+
   async function call(endpoint, { params, query, body, headers } = {}) {
     if (!handlers.has(endpoint)) throw new Error(`No handler for ${endpoint.signature}`);
-    const reply = await handlers.get(endpoint)({
+    const input = {
       params,
-      headers,
       query: parseInput(endpoint.query, asQueryString(query)),
       body: parseInput(endpoint.body, body),
-    });
+    };
+    const reply = await once(endpoint, headers, input, handlers.get(endpoint));
     return endpoint.reply ? endpoint.reply.parse(overTheWire(reply)) : reply;
   }
 

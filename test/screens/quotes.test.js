@@ -1,9 +1,8 @@
 import * as quotes from '@lukluk/domain/quotes/endpoints';
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
-import { timedOut } from '../../app/src/api/failures';
 import { addToCart } from '../../app/src/stores/cart';
 import { createMemoryApi } from '../memoryApi';
-import { addRequest } from '../memoryApi/quotes';
+import { loseNextReply } from './support/lostReply';
 import { renderApp, setOnline } from './support/renderApp';
 
 const button = (name) => screen.findByRole('button', { name });
@@ -50,16 +49,30 @@ describe('Cart', () => {
 
   it('sends the same request again after a lost reply', async () => {
     const { api, user } = await renderCart();
-    api.handle(quotes.sendRequest, ({ body, headers }) => {
-      const isFirstTry = api.data.requests.length === 0;
-      const request = addRequest(api.data, body, headers['idempotency-key']);
-      if (isFirstTry) throw timedOut();
-      return request;
-    });
+    loseNextReply(api, quotes.sendRequest);
     await user.press(await button('Request quote'));
     await user.press(await button('Send again'));
     expect(await screen.findByText('Request sent')).toBeVisible();
     expect(api.data.requests).toHaveLength(1);
+  });
+
+  it.each([
+    ['12.5', 'Enter a whole number, with no decimals.'],
+    ['0', 'Enter 1 or more.'],
+    ['', 'Enter 1 or more.'],
+    ['2000000', /or less/],
+  ])('says what is wrong with a quantity of "%s", and sends nothing', async (typed, message) => {
+    const { api, user } = await renderCart();
+    await type('Quantity of Claw hammer', typed);
+    await user.press(await button('Request quote'));
+    expect(screen.getByLabelText('Quantity of Claw hammer')).toHaveDisplayValue(typed);
+    expect(screen.getByText(message)).toBeVisible();
+    expect(api.data.requests).toEqual([]);
+
+    await type('Quantity of Claw hammer', '1 200');
+    await user.press(await button('Request quote'));
+    await screen.findByText('Request sent');
+    expect(api.data.requests[0].lines[0].qty).toBe(1200);
   });
 
   it('stays readable offline, and says why it cannot send', async () => {

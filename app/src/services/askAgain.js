@@ -1,8 +1,11 @@
 import { getShop, listProductsById } from '@lukluk/domain/catalog/endpoints';
 import { linesToAskAgain } from '@lukluk/domain/quotes/askAgain';
-import { useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { useApi } from '../api/ApiContext';
+import { useAttempt } from '../stores/attempts';
 import { serverNow } from '../stores/serverClock';
+import { attemptNamed, sendUntilAnswered } from './once';
+import { useSendRequest } from './quotes';
 
 /** An old request's shop and lines as they are today: `{ shop, lines }`. */
 export function useRequestToday(request) {
@@ -20,4 +23,17 @@ export function useRequestToday(request) {
       return { shop, lines: linesToAskAgain(request, items, serverNow()) };
     },
   });
+}
+
+/**
+ * Takes the body of the request that follows an old one. While the mutation has an `unconfirmed`
+ * attempt, it sends that again instead.
+ */
+export function useAskAgain(oldRequestId) {
+  const { mutateAsync: send } = useSendRequest();
+  const name = `again/${oldRequestId}`;
+  const mutation = useMutation({
+    mutationFn: (request) => sendUntilAnswered(attemptNamed(name), { request }, send),
+  });
+  return { ...mutation, unconfirmed: useAttempt(name) };
 }

@@ -1,12 +1,12 @@
-import { keyForShop } from '@lukluk/domain/comparisons/askPlans';
+import { keyOfPart } from '@lukluk/domain/api/idempotency';
 import { askShops } from '@lukluk/domain/comparisons/endpoints';
 import { findStockists } from '@lukluk/domain/matching/endpoints';
-import { IDEMPOTENCY_HEADER } from '@lukluk/domain/quotes/inputs';
 import { keepPreviousData, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useState } from 'react';
 import { useApi } from '../api/ApiContext';
-import { newIdempotencyKey } from '../api/idempotencyKey';
-import { removeSentFromCart, setCartDetails } from '../stores/cart';
+import { useAttempt } from '../stores/attempts';
+import { removeSentFromCart, useCartGroup } from '../stores/cart';
+import { attemptOfGroup } from './cart';
+import { attemptNamed, sendUntilAnswered } from './once';
 import { QUOTES } from './quotes';
 
 export function useStockists({ items, askedShopIds }, includeShopIds) {
@@ -29,31 +29,55 @@ export function useStockists({ items, askedShopIds }, includeShopIds) {
   });
 }
 
+/** The cart keeps its own request as an attempt too, and so cannot send a second. */
+function togetherWithCart(home, { shop }) {
+  const group = attemptOfGroup(shop);
+  const partOf = ({ key, request }) => ({
+    key: keyOfPart(key, shop.id),
+    request: request.asks[0].request,
+  });
+  return {
+    ...home,
+    keep: (attempt) => Promise.all([home.keep(attempt), group.keep(partOf(attempt))]),
+    drop: (key, owner) => Promise.all([home.drop(key, owner), group.drop(key, owner)]),
+  };
+}
+
+/** An attempt from a cart is over once the cart has confirmed its request by itself. */
+function useUnconfirmed(name, cart) {
+  const attempt = useAttempt(name);
+  const cartsKey = useCartGroup(cart?.shop.id)?.attempt?.key;
+  const isOwn = !cart || cartsKey === keyOfPart(attempt?.key, cart.shop.id);
+  return isOwn ? { unconfirmed: attempt } : { waitsForCart: Boolean(cartsKey) };
+}
+
 /**
- * Takes the body of `askShops`. Every try of one screen has the same key, so each shop gets one
- * request. The `cart` group keeps its own as an attempt, and so cannot send a second either.
+ * Takes the body of `askShops` for a wanted list. While the mutation has an `unconfirmed` attempt,
+ * it sends that again instead. It `waitsForCart` while the cart has one that was not made here.
  */
-export function useAskShops(cart) {
+export function useAskShops({ cart, joins, askedShopIds }) {
   const api = useApi();
   const client = useQueryClient();
-  const [key] = useState(newIdempotencyKey);
-  const refresh = (name) => client.invalidateQueries({ queryKey: [name] });
-  const setAttempt = (attempt) => setCartDetails(cart.shop, { attempt });
+  const name = `ask/${JSON.stringify([joins, askedShopIds])}`;
+  const { unconfirmed, waitsForCart } = useUnconfirmed(name, cart);
+  const refresh = (queryName) => client.invalidateQueries({ queryKey: [queryName] });
 
-  return useMutation({
-    async mutationFn(body) {
-      if (cart) await setAttempt({ key: keyForShop(key, cart.shop.id), request: cart.request });
-      return api.call(askShops, { body, headers: { [IDEMPOTENCY_HEADER]: key } });
+  async function send({ key, request: body }) {
+    const outcome = await api.call(askShops, { body, key });
+    if (cart) await removeSentFromCart(outcome.requests[0]);
+    return outcome;
+  }
+
+  const mutation = useMutation({
+    mutationFn(request) {
+      const home = { ...attemptNamed(name), unconfirmed };
+      return sendUntilAnswered(cart ? togetherWithCart(home, cart) : home, { request }, send);
     },
-    onSuccess({ requests: [first] }) {
-      if (cart) removeSentFromCart(first);
+    onSuccess() {
       client.invalidateQueries({ queryKey: QUOTES });
     },
-    async onError({ status, code }) {
-      const wasNeverSent = [400, 404, 409].includes(status) && code !== 'idempotency_key_reused';
-      if (!wasNeverSent) return;
-      if (cart) await setAttempt(null);
-      await Promise.all(['stockists', 'catalog'].map(refresh));
-    },
+    onError: ({ status }) =>
+      [400, 404, 409].includes(status) && Promise.all(['stockists', 'catalog'].map(refresh)),
   });
+  return { ...mutation, unconfirmed, waitsForCart };
 }

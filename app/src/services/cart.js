@@ -2,16 +2,11 @@ import { withCatalog } from '@lukluk/domain/cart/groups';
 import { getShop, listProductsById } from '@lukluk/domain/catalog/endpoints';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useApi } from '../api/ApiContext';
-import { isRefusal } from '../api/failures';
-import { newIdempotencyKey } from '../api/idempotencyKey';
 import { changeCartGroup, findCartGroup, removeSentFromCart, setCartDetails } from '../stores/cart';
-import { currentOwner } from '../stores/session';
+import { sendUntilAnswered } from './once';
 import { useSendRequest } from './quotes';
 
 const CART = ['catalog', 'cart'];
-
-// The server gives these before it looks at the key, so they say nothing of an earlier try.
-const TURNED_AWAY = [401, 429];
 
 function unlessGone(error) {
   if (error.status !== 404) throw error;
@@ -42,24 +37,20 @@ export function useRefreshCart() {
   return () => client.invalidateQueries({ queryKey: CART });
 }
 
-/**
- * Returns a function that sends a group's request. The attempt is stored first and, until the server
- * has said yes or no, is sent again as it was: a lost reply neither doubles a request nor loses it.
- */
+/** A group is the home of its own attempt, and is locked for as long as it has one. */
+export const attemptOfGroup = (shop) => ({
+  unconfirmed: findCartGroup(shop.id)?.attempt,
+  keep: (attempt) => setCartDetails(shop, { attempt }),
+  drop: (key, owner) => setCartDetails(shop, { attempt: null }, owner),
+});
+
+/** Returns a function that sends a group's request, or the one that is still unconfirmed. */
 export function useSendCartGroup() {
   const { mutateAsync: send } = useSendRequest();
-  return async ({ shop, attempt: unconfirmed }, request) => {
-    const owner = currentOwner();
-    const attempt = unconfirmed ?? { key: newIdempotencyKey(), request };
-    await setCartDetails(shop, { attempt });
-    try {
+  return ({ shop }, request) =>
+    sendUntilAnswered(attemptOfGroup(shop), { request }, async (attempt) => {
       const sent = await send(attempt);
       await removeSentFromCart(sent);
       return sent;
-    } catch (error) {
-      const isInDoubt = !isRefusal(error) || (unconfirmed && TURNED_AWAY.includes(error.status));
-      if (!isInDoubt) await setCartDetails(shop, { attempt: null }, owner);
-      throw error;
-    }
-  };
+    });
 }

@@ -21,6 +21,7 @@ export function useImport(businessId, { dryRun }) {
         params: { businessId },
         query: { dryRun, defaultStock, columns: fields?.join() },
         body: await fileForm(file),
+        subject: [file.name, file.size],
         onProgress: setProgress,
       });
     },

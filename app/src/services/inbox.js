@@ -47,7 +47,8 @@ export function useSendQuotation({ businessId, id: requestId }) {
         return await api.call(endpoints.sendQuotation, { params: { requestId }, body });
       } catch (error) {
         if (error.code !== 'stale_revision') throw error;
-        throw staleVersion({ version: error.details.revision });
+        const current = await api.call(endpoints.getRequest, { params: { requestId } });
+        throw staleVersion({ ...current, version: current.quotation.revision });
       }
     },
     onSuccess: (request) => client.setQueryData(requestKey(businessId, requestId), request),

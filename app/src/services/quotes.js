@@ -1,5 +1,4 @@
 import * as endpoints from '@lukluk/domain/quotes/endpoints';
-import { IDEMPOTENCY_HEADER } from '@lukluk/domain/quotes/inputs';
 import { TRANSITIONS } from '@lukluk/domain/quotes/states';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
@@ -54,8 +53,7 @@ export function useSendRequest() {
   const client = useQueryClient();
   const refreshQuotes = useRefreshQuotes();
   return useMutation({
-    mutationFn: ({ key, request }) =>
-      api.call(endpoints.sendRequest, { body: request, headers: { [IDEMPOTENCY_HEADER]: key } }),
+    mutationFn: ({ key, request }) => api.call(endpoints.sendRequest, { body: request, key }),
     onSuccess(request) {
       client.setQueryData(requestKey(request.id), request);
       refreshQuotes();

@@ -10,7 +10,7 @@ function splitByAuthor({ drafts }) {
   return { byOwner };
 }
 
-/** Unsaved form edits, newest first, as `{ key, values, version }`. */
+/** Unsaved form edits, newest first, each a `key` and the Edit of components/form/useForm.js. */
 const store = privateStore(
   { name: 'drafts', version: 2, migrations: { 2: splitByAuthor } },
   { drafts: [] },

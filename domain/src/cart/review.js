@@ -28,14 +28,18 @@ export function deliveryBlock(delivery, address) {
   return needsAddress(delivery.method) && !address.trim() ? 'no_address' : null;
 }
 
-function blockOf({ lines, deliveryAddress }, delivery, now) {
+function blockOf({ lines, deliveryAddress }, delivery, now, mistyped) {
+  if (lines.some(({ productId }) => mistyped[productId])) return 'bad_quantity';
   if (lines.some((line) => blocksSending(flagOf(line, now)))) return 'unavailable_lines';
   if (lines.length > MAX_REQUEST_LINES) return 'too_many_lines';
   return deliveryBlock(delivery, deliveryAddress);
 }
 
-/** A group at the prices of `now`: its totals, what blocks it, and the request that it would send. */
-export function reviewGroup(group, now) {
+/**
+ * A group at the prices of `now`: its totals, what blocks it, and the request that it would send.
+ * `mistyped` marks, by product id, the lines whose field shows something other than their quantity.
+ */
+export function reviewGroup(group, now, mistyped = {}) {
   const { shop } = group;
   const delivery = chosenDelivery(shop, group.deliveryMethod);
   const linesAt = (priceOf) =>
@@ -52,7 +56,7 @@ export function reviewGroup(group, now) {
     delivery,
     totals,
     savingVt: totalsOf(linesAt(({ priceVt }) => priceVt)).totalVt - totals.totalVt,
-    block: blockOf(group, delivery, now),
+    block: blockOf(group, delivery, now, mistyped),
     request: {
       businessId: shop.id,
       deliveryMethod: delivery?.method,

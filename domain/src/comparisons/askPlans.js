@@ -102,6 +102,3 @@ export function toAskedShops({ cart, items, joins }, plans, details) {
     itemLineIds: items.map(({ lineId }) => lineId),
   };
 }
-
-/** The idempotency key of one shop's request among several that are sent under one key. */
-export const keyForShop = (key, shopId) => `${key}/${shopId}`;

@@ -1,14 +1,6 @@
 import { z } from 'zod';
 import { DELIVERY_METHODS, needsAddress } from '../businesses/delivery.js';
-import {
-  amount,
-  calendarDate,
-  fault,
-  id,
-  requiredText,
-  text,
-  wholeNumber,
-} from '../validation/fields.js';
+import { amount, calendarDate, fault, id, text, wholeNumber } from '../validation/fields.js';
 import {
   MAX_ADDRESS_LENGTH,
   MAX_ITEM_NAME_LENGTH,
@@ -16,10 +8,6 @@ import {
   MAX_QUANTITY,
   MAX_REQUEST_LINES,
 } from './limits.js';
-
-export const IDEMPOTENCY_HEADER = 'idempotency-key';
-
-export const requestHeaders = z.object({ [IDEMPOTENCY_HEADER]: requiredText(200).optional() });
 
 export const quantity = wholeNumber(1, MAX_QUANTITY);
 

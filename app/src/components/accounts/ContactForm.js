@@ -10,6 +10,7 @@ export function ContactForm({ user, submitLabel, onSaved }) {
   const form = useForm({
     schema: contactDetails,
     initialValues: { name: user.name, phone: formatPhone(user.phone) },
+    sendsAll: false,
     async onSubmit(details) {
       onSaved(await update.mutateAsync(details));
     },

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { TOUCH_SIZE } from '../../theme/tokens';
 import { TextField, useFormField } from '../form';
-import { Icon, makeStyles, Stack, Touchable } from '../kit';
+import { Icon, makeStyles, Stack, Text, Touchable } from '../kit';
 import { Swatches } from './Swatches';
 
 function Palette({ color, onChange }) {
@@ -40,6 +40,13 @@ export function ColorField({ name, label, hint }) {
   const { value, onChange } = useFormField(name);
   const [isPicking, setPicking] = useState(false);
   const color = readColor(value);
+  const show = (typed) =>
+    typed && (
+      <Stack gap="xxs">
+        <View style={[styles.sample, { backgroundColor: readColor(typed) }]} />
+        <Text variant="small">{typed}</Text>
+      </Stack>
+    );
   const opener = (
     <Touchable
       label={t('color.pick', { label })}
@@ -57,6 +64,7 @@ export function ColorField({ name, label, hint }) {
         name={name}
         label={label}
         hint={hint}
+        show={show}
         autoCapitalize="none"
         autoCorrect={false}
         trailing={opener}

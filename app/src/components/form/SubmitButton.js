@@ -1,39 +1,29 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { sumOf } from '@lukluk/domain/money/amounts';
 import { useTranslation } from 'react-i18next';
 import { useOnline } from '../../services/connection';
-import { useIsUploading } from '../../services/media';
 import { Button, Notice, Stack, Text } from '../kit';
+import { Dispute } from './Dispute';
 
-function StaleVersion({ form, current }) {
-  const { t } = useTranslation();
-  const queryClient = useQueryClient();
-
-  function saveOver() {
-    form.setStatus({ version: current.version });
-    form.submitForm();
-  }
-  async function loadTheirs() {
-    await queryClient.refetchQueries({ type: 'active' });
-    form.clearFailure();
-    form.resetForm();
-  }
-
+function FailedPictures({ uploads, count }) {
+  const { t } = useTranslation('inventory');
+  const forAll = (action) => () => uploads.forEach((field) => field[action]());
   return (
-    <Notice tone="warning" title={t('errors.stale_version')} message={t('form.staleHint')}>
-      <Button small needsNetwork label={t('form.saveMine')} onPress={saveOver} />
+    <Notice tone="danger" message={t('pictures.failed', { count })}>
+      <Button small label={t('pictures.sendAgain')} onPress={forAll('retry')} />
       <Button
         small
-        needsNetwork
         variant="secondary"
-        label={t('form.loadTheirs')}
-        onPress={loadTheirs}
+        label={t('pictures.leaveOut', { count })}
+        onPress={forAll('remove')}
       />
     </Notice>
   );
 }
 
-function WhyNotSaved({ form: { failure, submitCount, errors, errorText, draft } }) {
+function WhyNotSaved({ form }) {
   const { t } = useTranslation();
+  const { failure, submitCount, errors, errorText, draft, dirty, merging, uploads } = form;
+  const failedCount = sumOf(uploads.map((field) => field.failedCount));
   if (!useOnline()) {
     return (
       <Text variant="small" color="muted" align="center">
@@ -45,6 +35,9 @@ function WhyNotSaved({ form: { failure, submitCount, errors, errorText, draft } 
     // A fault of the input as a whole has no field to stand beside.
     return <Notice tone="danger" message={errorText(errors.input ?? { code: 'invalid_input' })} />;
   }
+  if (submitCount > 0 && failedCount > 0)
+    return <FailedPictures uploads={uploads} count={failedCount} />;
+  if (merging.pause && dirty) return <Notice tone="warning" message={t('form.review')} />;
   return failure && <Notice tone="danger" message={errorText(failure.error)} />;
 }
 
@@ -52,10 +45,13 @@ function WhyNotSaved({ form: { failure, submitCount, errors, errorText, draft } 
 export function SubmitButton({ form, label, grow, ...props }) {
   const { t } = useTranslation();
   // Saving now would leave out a picture that is on its way.
-  const isUploading = useIsUploading();
-  const error = form.failure?.error;
-  if (error?.code === 'stale_version') {
-    return <StaleVersion form={form} current={error.details.current} />;
+  const isUploading = form.uploads.some(({ isSending }) => isSending);
+  if (form.merging.pause && form.merging.disputes.length > 0) {
+    return (
+      <Stack gap="sm" grow={grow}>
+        <Dispute form={form} />
+      </Stack>
+    );
   }
   return (
     <Stack gap="sm" grow={grow}>

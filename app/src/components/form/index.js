@@ -9,6 +9,7 @@ export {
   TextField,
   TimeField,
 } from './fields';
+export { useFieldTraits } from './fieldTraits';
 export { DraftOffer, Form } from './Form';
 export { MomentInput } from './MomentInput';
 export { SubmitButton } from './SubmitButton';

@@ -1,18 +1,37 @@
 import { fieldFaults } from '@lukluk/domain/validation/fieldFaults';
 import { useFormik } from 'formik';
 import { useEffect, useRef, useState } from 'react';
+import { isRefusal } from '../../api/failures';
 import { useErrorText } from '../../i18n/errorText';
+import { newIdempotencyKey } from '../../services/once';
+import { useTraitsRecord } from './fieldTraits';
+import { isSameValue } from './mergeEdits';
 import { useDraft } from './useDraft';
+import { useMerging } from './useMerging';
+
+/**
+ * @typedef {object} Edit what a draft keeps. All but the first two are formik's `status`.
+ * @property {object} values
+ * @property {object} [base] the values that it started from
+ * @property {number} [version] of the object that those came from
+ * @property {string[][]} disputes the fields that someone else changed too, until the user decides
+ * @property {object[]} unconfirmed values that were sent and got no reply
+ * @property {string} [idempotencyKey] under which a new object is created
+ * @property {string} [createdId] of that object, once a try with a lost reply is found to have made it
+ */
+
+const statusAt = (version, more) => ({ version, disputes: [], unconfirmed: [], ...more });
 
 /** Takes fresher values from the server, but never over what is being typed. */
-function useFreshValues({ dirty, resetForm }, values, version) {
+function useFreshValues({ dirty, status, resetForm }, values, version) {
   const fresh = JSON.stringify([values, version]);
   const taken = useRef(fresh);
+  const isOlder = version < status.version;
   useEffect(() => {
-    if (dirty || taken.current === fresh) return;
+    if (dirty || isOlder || taken.current === fresh) return;
     taken.current = fresh;
-    resetForm({ values, status: { version } });
-  }, [dirty, fresh, resetForm, values, version]);
+    resetForm({ values, status: statusAt(version, { idempotencyKey: status.idempotencyKey }) });
+  });
 }
 
 /**
@@ -21,10 +40,14 @@ function useFreshValues({ dirty, resetForm }, values, version) {
  * @param {object} options
  * @param {object} options.schema zod schema of the input
  * @param {object} options.initialValues plain JSON, as the fields hold it
- * @param {Function} options.onSubmit `(input, values)`: gets the parsed input, with the `version`
- *   that the edit started from. It returns the saved object, or throws.
- * @param {Function} [options.toInput] turns the fields' values into what the schema reads
+ * @param {Function} options.onSubmit `(input, values)`: hands the parsed input, whole, to the api.
+ *   It returns the saved object, or throws.
+ * @param {Function} [options.toInput] `(values, base)`: what the schema reads
  * @param {number} [options.version] of the object that `initialValues` came from
+ * @param {Function} [options.valuesOf] the fields' values for a saved object. With it, the form
+ *   joins its edits with someone else's or, with no `version`, amends what a lost try created.
+ * @param {boolean} [options.sendsAll] fields, and not only the edited ones, as with no `version`
+ * @param {boolean} [options.reviewsMerges] shows someone else's changes before it saves with them
  * @param {string} [options.draftKey] under which unsaved edits are kept on the device
  * @param {string} [options.namespace] whose `errors` are tried first
  */
@@ -34,43 +57,96 @@ export function useForm({
   onSubmit,
   toInput = (values) => values,
   version,
+  valuesOf,
+  sendsAll = version === undefined,
+  reviewsMerges = false,
   draftKey,
   namespace,
 }) {
+  const isNew = version === undefined;
+  const newStatus = () => statusAt(undefined, valuesOf && { idempotencyKey: newIdempotencyKey() });
+  const [initialStatus] = useState(() => (isNew ? newStatus() : statusAt(version)));
   const [failure, setFailure] = useState(null);
+  // By field: `{ isSending, failedCount, retry, remove }`, while it has a picture that is not stored.
+  const [uploads, setUploads] = useState({});
+  const traits = useTraitsRecord();
 
   function validate(values) {
-    const { error } = schema.safeParse(toInput(values));
+    const { error } = schema.safeParse(toInput(values, formik.initialValues));
     return error ? fieldFaults(error) : {};
   }
 
-  async function save(values, { resetForm, setValues }) {
-    const startedFrom = formik.status.version;
-    const input = schema.parse(toInput(values));
+  function inputOf({ values, base, version, idempotencyKey, createdId }) {
+    const [given, before] = [toInput(values, base), toInput(base, base)];
+    const isSent = ([name]) => (sendsAll && !createdId) || !isSameValue(given[name], before[name]);
+    return Object.fromEntries([
+      ...Object.entries(schema.parse(given)).filter(isSent),
+      ...Object.entries({ version, idempotencyKey, createdId }).filter(
+        ([, value]) => value !== undefined,
+      ),
+    ]);
+  }
+
+  /** Goes on from a refusal that the form can mend by itself, and shows any other failure. */
+  function recover(error, edit) {
+    const { current, firstReply } = error.details ?? {};
+    const values = latestValues.current;
+    if (valuesOf && error.code === 'stale_version') {
+      merging.catchUp({ ...edit, values }, valuesOf(current), current.version, {
+        wasTypedIn: values !== edit.values,
+      });
+    } else if (edit.idempotencyKey && firstReply) {
+      merging.startFrom(
+        valuesOf(firstReply),
+        values,
+        statusAt(firstReply.version, { createdId: firstReply.id }),
+      );
+      merging.resubmit();
+    } else if (edit.createdId && error.code === 'not_found') {
+      merging.startFrom(initialValues, values, newStatus());
+      merging.resubmit();
+    } else {
+      if (isRefusal(error)) formik.setStatus(formik.status);
+      setFailure({ error, values: edit.values });
+    }
+  }
+
+  async function save(values, { resetForm, setStatus, setValues }) {
+    const { status, initialValues: base } = formik;
+    const edit = { ...status, base, values };
+    const isDisputed = merging.disputes.length > 0;
     setFailure(null);
+    merging.setPause(isDisputed ? 'disputes' : null);
+    if (isDisputed || Object.values(uploads).some(Boolean)) return;
+
+    if (status.version !== undefined) {
+      setStatus({ ...status, unconfirmed: [...new Set([...status.unconfirmed, values])] });
+    }
     try {
-      const versioned = startedFrom === undefined ? input : { ...input, version: startedFrom };
-      const saved = await onSubmit(versioned, values);
+      const saved = await onSubmit(inputOf(edit), values);
       const typedMeanwhile = latestValues.current;
-      const savedVersion = version === undefined ? undefined : (saved?.version ?? startedFrom);
       draft.discard();
-      resetForm({ values, status: { version: savedVersion } });
+      resetForm({
+        values,
+        status: isNew ? newStatus() : statusAt(saved?.version ?? status.version),
+      });
       setValues(typedMeanwhile);
     } catch (error) {
-      setFailure({ error, values });
+      recover(error, edit);
     }
   }
 
   const formik = useFormik({
     initialValues,
-    initialStatus: { version },
+    initialStatus,
     validate,
     // Formik's own check ends a tick later, and so draws the form twice for each key.
     validateOnChange: false,
     onSubmit: save,
   });
   const latestValues = useRef(formik.values);
-  const draft = useDraft(draftKey, formik);
+  const merging = useMerging(formik, traits, { reviewsMerges });
+  const draft = useDraft(draftKey, formik, merging.restore);
   useFreshValues(formik, initialValues, version);
   useEffect(() => {
     const { values, initialValues: resetValues, setErrors } = formik;
@@ -82,6 +158,10 @@ export function useForm({
   return {
     ...formik,
     draft,
+    merging,
+    traits,
+    uploads: Object.values(uploads).filter(Boolean),
+    setUploads,
     failure,
     clearFailure: () => setFailure(null),
     errorText: useErrorText(namespace),

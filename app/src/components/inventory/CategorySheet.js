@@ -8,6 +8,13 @@ import { Sheet, toast } from '../kit';
 import { useCategoryOptions, useOwnTree } from './hooks';
 import { NameFields } from './NameFields';
 
+const valuesOf = (category) => ({
+  nameEn: category?.nameEn ?? '',
+  nameFr: category?.nameFr ?? '',
+  parentId: category?.parentId ?? null,
+  visible: category?.visible ?? true,
+});
+
 /** The form of `category`, or of a new one. `save` is the mutation that takes its input. */
 export function CategorySheet({ businessId, category, save, onSaved, onClose, children }) {
   const { t } = useTranslation('inventory');
@@ -17,18 +24,14 @@ export function CategorySheet({ businessId, category, save, onSaved, onClose, ch
 
   /** A category goes last among siblings that it is new to. */
   function placeUnder(parentId) {
-    if (parentId === category?.parentId) return {};
+    if (parentId === undefined) return {};
     return { sortOrder: (childrenOf(tree, parentId).at(-1)?.sortOrder ?? 0) + 1 };
   }
 
   const form = useForm({
     schema: newCategory,
-    initialValues: {
-      nameEn: category?.nameEn ?? '',
-      nameFr: category?.nameFr ?? '',
-      parentId: category?.parentId ?? null,
-      visible: category?.visible ?? true,
-    },
+    initialValues: valuesOf(category),
+    valuesOf,
     version: category?.version,
     draftKey: `category/${businessId}/${category?.id ?? 'new'}`,
     async onSubmit(input) {

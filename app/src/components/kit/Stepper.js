@@ -1,32 +1,58 @@
-import { useState } from 'react';
+import { fieldFaults } from '@lukluk/domain/validation/fieldFaults';
+import { wholeNumber } from '@lukluk/domain/validation/fields';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { makeStyles } from '../../context/ThemeContext';
+import { useErrorText } from '../../i18n/errorText';
 import { systemFont } from '../../theme/font';
 import { TOUCH_SIZE } from '../../theme/tokens';
 import { IconButton } from './IconButton';
 
 const DIGIT_WIDTH = 11;
+const MOST_DIGITS_SHOWN = 9;
 
-/** A whole number from `min` to `max`, stepped or typed. `onChange` only ever gets a valid one. */
-export function Stepper({ label, value, onChange, min = 1, max = 99_999, disabled }) {
+/**
+ * A whole number from `min` to `max`, stepped or typed. `onChange` only ever gets a valid one.
+ * `onError` gets what is wrong with the text, or null: show it, and do not use `value` meanwhile.
+ */
+export function Stepper({ label, value, onChange, onError, min = 1, max = 99_999, disabled }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const [isBlank, setBlank] = useState(false);
+  const errorText = useErrorText();
+  const [typed, setTyped] = useState(null);
+  const [lastValue, setLastValue] = useState(value);
+  if (value !== lastValue) {
+    setLastValue(value);
+    // A number that comes from elsewhere replaces what was typed.
+    if (typed?.number !== value) setTyped(null);
+  }
+
+  const error = typed?.fault ? errorText(typed.fault) : null;
+  const report = useEffectEvent(onError);
+  useEffect(() => {
+    if (!error) return undefined;
+    report(error);
+    return () => report(null);
+  }, [error]);
 
   function change(number) {
-    setBlank(false);
-    onChange(Math.min(max, Math.max(min, number)));
+    setTyped(null);
+    onChange(number);
   }
   function type(text) {
-    const digits = text.replace(/\D/g, '');
-    if (digits === '' || Number(digits) < min) setBlank(true);
-    else change(Number(digits));
+    // A blank is told the same as a zero.
+    const { data: number, error: refusal } = wholeNumber(min, max).safeParse(
+      text.trim() || min - 1,
+    );
+    setTyped({ text, number, fault: refusal && fieldFaults(refusal).input });
+    if (!refusal) onChange(number);
   }
 
-  const width = Math.max(TOUCH_SIZE, (String(value).length + 1) * DIGIT_WIDTH);
+  const shown = typed?.text ?? String(value);
+  const width = Math.max(TOUCH_SIZE, (Math.min(shown.length, MOST_DIGITS_SHOWN) + 1) * DIGIT_WIDTH);
   return (
-    <View style={styles.stepper}>
+    <View style={[styles.stepper, error && styles.invalid]}>
       <IconButton
         icon="remove"
         label={t('stepper.decrease', { label })}
@@ -35,12 +61,13 @@ export function Stepper({ label, value, onChange, min = 1, max = 99_999, disable
       />
       <TextInput
         aria-label={label}
-        value={isBlank ? '' : String(value)}
+        aria-invalid={Boolean(error)}
+        value={shown}
         inputMode="numeric"
         selectTextOnFocus
         readOnly={disabled}
         onChangeText={type}
-        onBlur={() => setBlank(false)}
+        onBlur={() => error || setTyped(null)}
         style={[styles.number, disabled && styles.disabled, { width }]}
       />
       <IconButton
@@ -63,6 +90,7 @@ const useStyles = makeStyles(({ colors, radius }) => ({
     borderColor: colors.line,
     borderRadius: radius.md,
   },
+  invalid: { borderColor: colors.danger },
   number: {
     ...systemFont,
     height: TOUCH_SIZE,

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormField } from '../form';
 import { Field, IconButton, makeStyles, Picture, Row, Stack } from '../kit';
 import { PickButtons } from './PickButtons';
+import { pictureTraits } from './Thumbnails';
 import { UploadStatus } from './UploadStatus';
 import { usePictureUploads } from './usePictureUploads';
 
@@ -9,8 +10,8 @@ import { usePictureUploads } from './usePictureUploads';
 export function PictureField({ name, label, hint, shape = 'square' }) {
   const { t } = useTranslation('inventory');
   const styles = useStyles();
-  const { value: url, error, onChange } = useFormField(name);
-  const uploader = usePictureUploads(onChange);
+  const { value: url, error, onChange } = useFormField(name, pictureTraits(label));
+  const uploader = usePictureUploads(name, onChange);
   return (
     <Field label={label} hint={hint} error={error}>
       <Stack gap="sm">

@@ -5,6 +5,7 @@ import { movedTo } from '../../utils/lists';
 import { useFormField } from '../form';
 import { Field, IconButton, makeStyles, Picture, Row, Stack, Text, Touchable } from '../kit';
 import { PickButtons } from './PickButtons';
+import { pictureTraits } from './Thumbnails';
 import { UploadStatus } from './UploadStatus';
 import { usePictureUploads } from './usePictureUploads';
 
@@ -67,8 +68,8 @@ function Arrangement({ urls, onChange }) {
 /** A form's field that holds the addresses of up to `max` pictures, in order. */
 export function PicturesField({ name, label, max }) {
   const { t } = useTranslation('inventory');
-  const { value: urls, error, onChange } = useFormField(name);
-  const uploader = usePictureUploads((url) => onChange([...new Set([...urls, url])]));
+  const { value: urls, error, onChange } = useFormField(name, pictureTraits(label));
+  const uploader = usePictureUploads(name, (url) => onChange([...new Set([...urls, url])]));
   const room = max - urls.length - uploader.uploads.length;
   return (
     <Field label={label} hint={t('pictures.hint', { max })} error={error}>

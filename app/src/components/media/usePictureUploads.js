@@ -1,3 +1,4 @@
+import { useFormikContext } from 'formik';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { pickPictures } from '../../platform/pictures';
@@ -6,11 +7,35 @@ import { toast } from '../kit';
 
 const newUpload = (picture) => ({ picture, stopper: new AbortController(), progress: 0 });
 
+function useReportToForm(name, { uploads, retry, dismiss }) {
+  const { setUploads } = useFormikContext();
+  const failed = uploads.filter(({ error }) => error);
+  const failedCount = failed.length;
+  const isSending = uploads.length > failedCount;
+
+  const latest = useRef(null);
+  useEffect(() => {
+    latest.current = { failed, retry, dismiss };
+  });
+  useEffect(() => {
+    if (!isSending && failedCount === 0) return undefined;
+    const report = (state) => setUploads((byField) => ({ ...byField, [name]: state }));
+    report({
+      isSending,
+      failedCount,
+      retry: () => latest.current.retry(...latest.current.failed),
+      remove: () => latest.current.failed.forEach(latest.current.dismiss),
+    });
+    return () => report(null);
+  }, [name, isSending, failedCount, setUploads]);
+}
+
 /**
  * Picks pictures and sends them one by one, which keeps their order and suits a slow connection.
- * `uploads` are those not stored yet, each with its `progress` or `error`.
+ * `uploads` are those not stored yet, each with its `progress` or `error`. While the field `name`
+ * has any, its form does not save.
  */
-export function usePictureUploads(onStored) {
+export function usePictureUploads(name, onStored) {
   const { t } = useTranslation('inventory');
   const { mutateAsync: uploadPicture } = useUploadPicture();
   const [uploads, setUploads] = useState([]);
@@ -41,6 +66,10 @@ export function usePictureUploads(onStored) {
     }
   }
 
+  async function sendEach(...chosen) {
+    for (const upload of chosen) await send(upload);
+  }
+
   async function pick(source, limit) {
     const { isDenied, pictures } = await pickPictures(source, limit).catch(() => {
       toast(t('errors.unsupported_picture'), { failed: true });
@@ -51,8 +80,10 @@ export function usePictureUploads(onStored) {
     if (pictures.length > limit) toast(t('pictures.noRoom', { count: limit }), { failed: true });
     const added = pictures.slice(0, limit).map(newUpload);
     setUploads((all) => [...all, ...added]);
-    for (const upload of added) await send(upload);
+    await sendEach(...added);
   }
 
-  return { uploads, deniedSource, pick, retry: send, dismiss };
+  const uploader = { uploads, deniedSource, pick, retry: sendEach, dismiss };
+  useReportToForm(name, uploader);
+  return uploader;
 }

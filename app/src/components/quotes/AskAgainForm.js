@@ -2,15 +2,16 @@ import { chosenDelivery, deliveryBlock } from '@lukluk/domain/cart/review';
 import { documentTotals } from '@lukluk/domain/money/vat';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSendRequest } from '../../services/quotes';
+import { useAskAgain } from '../../services/askAgain';
 import { Button, ErrorNotice, Notice, OfflineReason, Stack, Text, toast } from '../kit';
 import { RequestDetailsFields } from './RequestDetailsFields';
 import { Totals } from './Totals';
+import { awaitsConfirmation, Unconfirmed } from './Unconfirmed';
 
 /** `shop` and `lines` are those of `request` as they are today. */
 export function AskAgainForm({ request, shop, lines, onSent }) {
   const { t } = useTranslation('quotes');
-  const sending = useSendRequest();
+  const sending = useAskAgain(request.id);
   const [details, setDetails] = useState({
     deliveryMethod: request.deliveryMethod,
     deliveryAddress: request.deliveryAddress,
@@ -21,24 +22,28 @@ export function AskAgainForm({ request, shop, lines, onSent }) {
   const document = { lines, deliveryFeeVt: delivery?.feeVt };
   const unpricedCount = lines.filter(({ productId }) => !productId).length;
 
-  function finish(requestId, isNew) {
-    toast(t(isNew ? 'cart.sentTo' : 'again.already', { shop: shop.name }));
-    onSent(requestId);
+  function finish({ id, state }) {
+    // An attempt may be confirmed so late that the shop has answered it.
+    toast(t(state === 'submitted' ? 'cart.sentTo' : 'again.already', { shop: shop.name }));
+    onSent(id);
   }
 
   function send() {
     const requestedTotalVt = documentTotals(document, shop).totalVt;
-    // With this key a request has one successor, whatever is lost on the way or asked twice.
-    const key = `again-${request.id}`;
     sending.mutate(
-      { key, request: { businessId: shop.id, ...details, lines, requestedTotalVt } },
-      {
-        onSuccess: ({ id, state }) => finish(id, state === 'submitted'),
-        onError: (error) => error.details?.requestId && finish(error.details.requestId, false),
-      },
+      { businessId: shop.id, ...details, lines, requestedTotalVt },
+      { onSuccess: finish },
     );
   }
 
+  if (awaitsConfirmation(sending)) {
+    return (
+      <Unconfirmed
+        busy={sending.isPending}
+        onPress={() => sending.mutate(null, { onSuccess: finish })}
+      />
+    );
+  }
   return (
     <Stack gap="lg">
       <Text color="muted">{t('again.intro', { count: lines.length })}</Text>
@@ -46,6 +51,7 @@ export function AskAgainForm({ request, shop, lines, onSent }) {
         shop={shop}
         details={details}
         block={block}
+        disabled={sending.isPending}
         onChange={(changes) => setDetails({ ...details, ...changes })}
       />
       <Totals document={document} vatSetup={shop} />

@@ -38,6 +38,7 @@ export function AppearanceScreen({ route, navigation }) {
   const form = useForm({
     schema: businessChanges,
     initialValues: lookOf(business),
+    valuesOf: lookOf,
     version: business.version,
     draftKey: `appearance/${businessId}`,
     async onSubmit(look) {

@@ -45,6 +45,7 @@ function useDealForm({ id: businessId, timezone }, deal) {
     ),
     toInput: (values) => inputOf(values, timezone),
     version: deal?.version,
+    valuesOf: (saved) => valuesOf(saved, timezone),
     draftKey: `deal/${businessId}/${deal?.id ?? 'new'}`,
     namespace: 'planner',
     async onSubmit(input) {

@@ -1,9 +1,10 @@
+import { dotted } from '@lukluk/domain/catalog/wording';
 import { dealOutline, MAX_PERCENT_OFF } from '@lukluk/domain/deals/planner/inputs';
 import { useFormikContext } from 'formik';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DealWarnings } from '../../../components/deals/DealWarnings';
-import { NumberField, SegmentedField } from '../../../components/form';
+import { NumberField, SegmentedField, useFieldTraits } from '../../../components/form';
 import { Button, Card, Notice, Section } from '../../../components/kit';
 import { useDealCheck } from '../../../services/planner';
 import { ChosenProducts } from './ChosenProducts';
@@ -13,11 +14,17 @@ import { useChosenProducts } from './useChosenProducts';
 
 function DiscountFields({ hasProducts }) {
   const { t } = useTranslation('planner');
-  const { discount } = useFormikContext().values;
+  const form = useFormikContext();
+  const { discount } = form.values;
+  const show = (kind, { percentOff }) =>
+    dotted(t(`discount.kinds.${kind}`), kind === 'percent' && `${percentOff} %`);
+  // For products whose page has not been opened.
+  useFieldTraits(form, 'prices.*', { label: t('products.price') });
   return (
     <>
       <SegmentedField
         name="discount"
+        traits={{ show, governs: ['percentOff', 'prices'] }}
         label={t('discount.label')}
         hint={t(`discount.hints.${discount}`, { max: MAX_PERCENT_OFF })}
         options={DISCOUNTS.map((value) => ({ value, label: t(`discount.kinds.${value}`) }))}

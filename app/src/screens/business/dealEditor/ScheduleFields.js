@@ -1,10 +1,16 @@
 import { phaseAt } from '@lukluk/domain/deals/phases';
-import { quickPicks } from '@lukluk/domain/deals/planner/schedule';
+import { datesOf, quickPicks } from '@lukluk/domain/deals/planner/schedule';
 import { formatShopTime, inShopTime } from '@lukluk/domain/time/shopTime';
 import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 import { useForeignZoneName, usePeriodOf } from '../../../components/deals/hooks';
-import { DateField, SwitchField, TimeField, useFormField } from '../../../components/form';
+import {
+  DateField,
+  SwitchField,
+  TimeField,
+  useFieldTraits,
+  useFormField,
+} from '../../../components/form';
 import {
   Card,
   Chip,
@@ -71,6 +77,13 @@ export function ScheduleFields({ timezone, input }) {
   const { t } = useTranslation('planner');
   const { value: hasTimes } = useFormField('schedule.hasTimes');
   const periodOf = usePeriodOf(timezone);
+  useFieldTraits(useFormikContext(), 'schedule', {
+    label: t('schedule.heading'),
+    show(schedule) {
+      const dates = datesOf(schedule, timezone);
+      return dates.startsAt && dates.endsAt && periodOf(dates);
+    },
+  });
   const period = hasDates(input) && periodOf(input);
   const isPast = period && phaseAt(input, serverNow()) === 'ended';
   const Days = useLayout().isWide ? Row : Stack;

@@ -6,7 +6,15 @@ import { toast } from '../../../components/kit';
 /** The form's products, the latest chosen first. */
 export function useChosenProducts() {
   const { t } = useTranslation('planner');
-  const { value: ids, error, onChange } = useFormField('productIds');
+  const {
+    value: ids,
+    error,
+    onChange,
+  } = useFormField('productIds', {
+    label: t('products.heading'),
+    show: ({ length: count }) => t('products.chosen', { count }),
+    isSet: true,
+  });
   return {
     ids,
     error,

@@ -12,6 +12,15 @@ import {
 import { Card, Divider, Notice, Screen, Text, toast } from '../../../components/kit';
 import { useBusiness, useSetDeliveryOptions } from '../../../services/businesses';
 
+const valuesOf = (business) => ({ items: business.deliveryOptions });
+
+// An option that is off keeps its saved fee and note, so that no hidden field can be at fault.
+const toInput = ({ items }, saved) => ({
+  items: items.map((option, index) =>
+    option.enabled ? option : { ...saved.items[index], enabled: false },
+  ),
+});
+
 function OptionCard({ name, option: { method, enabled }, business }) {
   const { t } = useTranslation('businesses');
   const title = t(`delivery.${method}`, { ns: 'storefront' });
@@ -24,12 +33,14 @@ function OptionCard({ name, option: { method, enabled }, business }) {
           <AmountField
             name={`${name}.feeVt`}
             label={t('delivery.fee')}
+            partOf={title}
             hint={t(addsVat(business) ? 'delivery.feeHintPlusVat' : 'delivery.feeHint')}
             selectTextOnFocus
           />
           <TextField
             name={`${name}.note`}
             label={t('delivery.note')}
+            partOf={title}
             placeholder={t(`delivery.examples.${method}`)}
           />
         </>
@@ -43,13 +54,12 @@ export function DeliveryScreen({ route, navigation }) {
   const { businessId } = route.params;
   const business = useBusiness(businessId).data;
   const save = useSetDeliveryOptions(businessId);
-  // An option that is off keeps its saved fee and note, so that no hidden field can be at fault.
-  const unlessHidden = (option, index) =>
-    option.enabled ? option : { ...business.deliveryOptions[index], enabled: false };
   const form = useForm({
     schema: deliveryChanges,
-    initialValues: { items: business.deliveryOptions },
-    toInput: ({ items }) => ({ items: items.map(unlessHidden) }),
+    initialValues: valuesOf(business),
+    valuesOf,
+    toInput,
+    sendsAll: true,
     version: business.version,
     draftKey: `delivery/${businessId}`,
     async onSubmit(input) {

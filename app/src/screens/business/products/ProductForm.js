@@ -36,6 +36,7 @@ export function ProductForm({ business, product, save }) {
     schema: newProduct,
     initialValues: valuesOf(product),
     version: product?.version,
+    valuesOf,
     draftKey: `product/${business.id}/${product?.id ?? 'new'}`,
     async onSubmit(input) {
       const saved = await save.mutateAsync(input);

@@ -1,10 +1,14 @@
 import { getIn } from 'formik';
 import { useCallback, useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useNameOf } from '../../../components/catalog/hooks';
+import { useFieldTraits } from '../../../components/form';
 import { Card, Section } from '../../../components/kit';
 import { useVatModeText } from '../../../components/quotes/hooks';
+import { sumText } from '../../../components/quotes/RequestLine';
 import { plainColumn } from '../../../platform/longRows';
 import { ReplyLine } from './ReplyLine';
+import { readLine } from './replyValues';
 
 /** A fault may be far down a long reply, so a refused send goes to the first registered input with one. */
 function useFocusOnFault({ errors, isSubmitting, submitCount }) {
@@ -22,6 +26,12 @@ export function ReplyLines({ request, form }) {
   const { t } = useTranslation('quotes');
   const { values, errors, touched, submitCount, errorText } = form;
   const registerInput = useFocusOnFault(form);
+  const nameOf = useNameOf();
+  useFieldTraits(form, 'lines.*', {
+    label: (index) => nameOf(request.lines[index]),
+    show: (line) =>
+      line.available ? readLine(line) && sumText(readLine(line)) : t('items.marks.unavailable'),
+  });
 
   const errorAt = (path) =>
     errors[path] && (submitCount > 0 || getIn(touched, path)) ? errorText(errors[path]) : undefined;

@@ -29,6 +29,10 @@ function useReplyForm(request) {
     initialValues: useMemo(() => startingValues(request, serverNow()), [request]),
     toInput,
     version: request.quotation?.revision ?? 0,
+    valuesOf: (current) => startingValues(current, serverNow()),
+    sendsAll: true,
+    // The shopper must get no total that the writer has not seen.
+    reviewsMerges: true,
     draftKey: `reply/${request.id}`,
     namespace: 'quotes',
     async onSubmit(reply) {

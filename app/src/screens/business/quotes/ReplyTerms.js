@@ -52,7 +52,11 @@ const Validity = memo(function Validity({ shop, value, error, onChange }) {
 
 export function ReplyTerms({ request: { shop, deliveryMethod, deliveryAddress } }) {
   const { t } = useTranslation('quotes');
-  const validUntil = useFormField('validUntil');
+  const timeText = useShopTimeText(shop);
+  const validUntil = useFormField('validUntil', {
+    label: t('reply.validUntil'),
+    show: (date) => date && timeText(date, 'date'),
+  });
   return (
     <Section title={t('reply.terms')}>
       <Card gap="lg">

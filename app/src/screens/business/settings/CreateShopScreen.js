@@ -4,6 +4,7 @@ import { Form, SubmitButton, useForm } from '../../../components/form';
 import { Card, Screen, Text, toast } from '../../../components/kit';
 import { useCreateBusiness } from '../../../services/businesses';
 import { DetailFields } from './DetailFields';
+import { detailsOf } from './shopValues';
 import { VatFields, withoutHiddenRate } from './VatFields';
 
 const BLANK_SHOP = {
@@ -22,6 +23,7 @@ export function CreateShopScreen({ navigation }) {
   const form = useForm({
     schema: newBusiness,
     initialValues: BLANK_SHOP,
+    valuesOf: detailsOf,
     toInput: withoutHiddenRate,
     draftKey: 'newShop',
     async onSubmit(input) {

@@ -1,5 +1,5 @@
 import { planOf, usualWeek, withPlan } from '@lukluk/domain/businesses/dayPlan';
-import { periodsText } from '@lukluk/domain/catalog/wording';
+import { dotted, periodsText } from '@lukluk/domain/catalog/wording';
 import { weekOfHours } from '@lukluk/domain/time/openingHours';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -24,9 +24,15 @@ function Periods({ periods }) {
 /** The week at a glance. Each day opens in a sheet, which leaves room for its times at any width. */
 export function HoursField() {
   const { t } = useTranslation('businesses');
-  const { value: hours, onChange } = useFormField('hours');
+  const language = useLanguage();
   const [edited, setEdited] = useState(null);
   const nameOf = ({ weekday }) => t(`weekdays.${weekday}`, { ns: 'storefront' });
+  const dayText = (day) =>
+    dotted(nameOf(day), periodsText(language, day.periods) || t('hours.closed'));
+  const { value: hours, onChange } = useFormField('hours', {
+    label: t('hours.title'),
+    show: (week) => (week.length > 0 ? weekOfHours(week).map(dayText).join('\n') : null),
+  });
 
   function apply(weekdays, plan) {
     onChange(withPlan(hours, weekdays, plan));

@@ -1,6 +1,5 @@
-import { formatPhone } from '@lukluk/domain/accounts/contact';
 import { can } from '@lukluk/domain/businesses/roles';
-import { businessChanges } from '@lukluk/domain/businesses/schemas';
+import { businessChanges, vatSetup } from '@lukluk/domain/businesses/schemas';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ColorField } from '../../../components/businesses/ColorField';
@@ -11,23 +10,9 @@ import { useBusiness, useUpdateBusiness } from '../../../services/businesses';
 import { DeleteShop } from './DeleteShop';
 import { DetailFields } from './DetailFields';
 import { HoursField } from './HoursField';
+import { settingsOf } from './shopValues';
 import { TimezoneField } from './TimezoneField';
 import { confirmVatChange, VatFields, withoutHiddenRate } from './VatFields';
-
-const valuesOf = (business) => ({
-  logoUrl: business.logoUrl,
-  name: business.name,
-  town: business.town,
-  address: business.address,
-  phone: formatPhone(business.phone),
-  hours: business.hours,
-  timezone: business.timezone,
-  vatRegistered: business.vatRegistered,
-  vatRate: String(business.vatRate),
-  pricesIncludeVat: business.pricesIncludeVat,
-  themeColor: business.themeColor,
-  bilingual: business.bilingual,
-});
 
 /** Scrolls to a section once, as soon as it has been laid out. */
 function useJumpToSection(isWanted) {
@@ -49,7 +34,8 @@ export function SettingsScreen({ route, navigation }) {
   const [scrollRef, jumpToHours] = useJumpToSection(section === 'hours');
   const form = useForm({
     schema: businessChanges,
-    initialValues: valuesOf(business),
+    initialValues: settingsOf(business),
+    valuesOf: settingsOf,
     toInput: withoutHiddenRate,
     version: business.version,
     draftKey: `settings/${businessId}`,
@@ -62,7 +48,8 @@ export function SettingsScreen({ route, navigation }) {
 
   async function save() {
     const { data: changes } = businessChanges.safeParse(withoutHiddenRate(form.values));
-    if (!changes || (await confirmVatChange(t, business, changes))) form.submitForm();
+    const before = vatSetup.parse(form.initialValues);
+    if (!changes || (await confirmVatChange(t, before, changes))) form.submitForm();
   }
 
   return (

@@ -1,9 +1,11 @@
 import { planAsk, suggestedShopIds, takesRequests } from '@lukluk/domain/comparisons/askPlans';
 import { useKeptState } from '../../../components/form/useKeptState';
 import { useStep } from '../../../components/kit';
+import { awaitsConfirmation } from '../../../components/quotes/Unconfirmed';
 import { useAskShops, useStockists } from '../../../services/askShops';
 import { ItemsStep } from './ItemsStep';
 import { ShopsStep } from './ShopsStep';
+import { UnconfirmedStep } from './UnconfirmedStep';
 
 function Steps({ list, draftKey }) {
   const [step, goTo, backToShops] = useStep('step');
@@ -14,7 +16,7 @@ function Steps({ list, draftKey }) {
     details: { deliveryAddress: list.deliveryAddress, note: '', name: '' },
   });
   const query = useStockists(list, addedIds);
-  const sending = useAskShops(list.cart);
+  const sending = useAskShops(list);
 
   const stockists = query.data?.filter(takesRequests) ?? [];
   const tickedIds = chosenIds ?? suggestedShopIds(stockists, list);
@@ -37,6 +39,9 @@ function Steps({ list, draftKey }) {
     choose({ edits: { ...edits, [shopId]: edited } });
   }
 
+  if (awaitsConfirmation(sending) || sending.waitsForCart) {
+    return <UnconfirmedStep list={list} sending={sending} onSent={forget} />;
+  }
   return step === 'items' && plans.length > 0 ? (
     <ItemsStep
       list={list}

@@ -2,7 +2,6 @@ import { needsAddress } from '@lukluk/domain/businesses/delivery';
 import { toAskedShops } from '@lukluk/domain/comparisons/askPlans';
 import { MAX_COMPARISON_NAME_LENGTH } from '@lukluk/domain/comparisons/limits';
 import { MAX_MESSAGE_LENGTH } from '@lukluk/domain/quotes/limits';
-import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -15,24 +14,12 @@ import {
   OfflineReason,
   Row,
   Screen,
-  toast,
 } from '../../../components/kit';
 import { DeliveryAddress } from '../../../components/quotes/DeliveryAddress';
 import { useSender } from '../../../components/quotes/useSender';
 import { useLanguage } from '../../../stores/preferences';
 import { PlanCard } from './PlanCard';
-
-function useOpenOutcome({ joins }, onSent) {
-  const { t } = useTranslation('quotes');
-  const navigation = useNavigation();
-  return ({ comparisonId, requests }) => {
-    onSent();
-    toast(t('cart.sentTitle', { count: requests.length }));
-    if (joins.comparisonId) navigation.popTo('Comparison', { comparisonId });
-    else if (comparisonId) navigation.replace('Comparison', { comparisonId });
-    else navigation.replace('Quote', { requestId: requests[0].id });
-  };
-}
+import { useOpenOutcome } from './useOpenOutcome';
 
 export function ItemsStep({ list, plans, details, sending, onEdit, onDetails, onSent, onBack }) {
   const { t } = useTranslation('comparisons');

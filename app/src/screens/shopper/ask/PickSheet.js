@@ -1,6 +1,7 @@
 import { BY_NAME, LEFT_OUT } from '@lukluk/domain/comparisons/askPlans';
 import { isCloseFit } from '@lukluk/domain/matching/fits';
 import { MAX_QUANTITY } from '@lukluk/domain/quotes/limits';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNameOf } from '../../../components/catalog/hooks';
 import { Button, Field, RadioGroup, Sheet, Stepper } from '../../../components/kit';
@@ -17,6 +18,7 @@ export function PickSheet({
 }) {
   const { t } = useTranslation('comparisons');
   const nameOf = useNameOf();
+  const [error, setError] = useState(null);
   const options = [
     ...matches.map((option) => ({
       value: option.productId,
@@ -37,16 +39,18 @@ export function PickSheet({
     <>
       <Field
         label={t('ask.quantity')}
+        error={error}
         hint={t('ask.quantityHint', { qty: wanted.qty, item: nameOf(wanted) })}
       >
         <Stepper
           label={t('ask.quantity')}
           value={qty}
           max={MAX_QUANTITY}
+          onError={setError}
           onChange={(changed) => onPick({ choice, qty: changed })}
         />
       </Field>
-      <Button label={t('actions.done')} onPress={onClose} />
+      <Button label={t('actions.done')} disabled={Boolean(error)} onPress={onClose} />
     </>
   );
   return (

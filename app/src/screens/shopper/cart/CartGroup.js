@@ -68,12 +68,12 @@ function AwaitingShop({ recheck }) {
   return <ErrorNotice error={recheck.error} onRetry={recheck.refetch} />;
 }
 
-export function CartGroup({ group, now, progress, ...actions }) {
+export function CartGroup({ group, now, progress, quantities, ...actions }) {
   const { t } = useTranslation('quotes');
   const styles = useStyles();
   const { isWide } = useLayout();
   const { shop, lines, attempt } = group;
-  const { request, totals, savingVt, block } = reviewGroup(group, now);
+  const { request, totals, savingVt, block } = reviewGroup(group, now, quantities.errors);
   const isLocked = attempt !== null;
   const recheck = useCartRecheck(shop.id);
   useRefreshOnFocus(recheck);
@@ -83,7 +83,13 @@ export function CartGroup({ group, now, progress, ...actions }) {
       <ShopBand shop={shop} count={lines.length} />
       <View role="list" aria-label={t('items.title')}>
         {lines.map((line) => (
-          <CartLine key={line.productId} line={line} isLocked={isLocked} />
+          <CartLine
+            key={line.productId}
+            line={line}
+            isLocked={isLocked}
+            error={quantities.errors[line.productId]}
+            onError={quantities.setError}
+          />
         ))}
       </View>
       <View style={[styles.checkout, isWide && styles.sideBySide]}>

@@ -37,7 +37,7 @@ function Warnings({ line, price }) {
 }
 
 /** Memoised, so that typing in a long cart draws one line again and not all. */
-export const CartLine = memo(function CartLine({ line, isLocked }) {
+export const CartLine = memo(function CartLine({ line, isLocked, error, onError }) {
   const { t } = useTranslation('quotes');
   const styles = useStyles();
   const { product, productId, qty } = line;
@@ -78,9 +78,12 @@ export const CartLine = memo(function CartLine({ line, isLocked }) {
           max={MAX_QUANTITY}
           disabled={isLocked}
           onChange={(next) => setCartLine({ ...line, qty: next })}
+          onError={(text) => onError(productId, text)}
         />
         <Stack gap="none" align="flex-end">
-          <Text variant="subheading">{formatVatu(lineAmount({ qty, ...price }))}</Text>
+          <Text variant="subheading">
+            {error ? '–' : formatVatu(lineAmount({ qty, ...price }))}
+          </Text>
           {addsVat(product.shop) && (
             <Text variant="small" color="muted">
               {t('cart.beforeVat')}
@@ -88,7 +91,8 @@ export const CartLine = memo(function CartLine({ line, isLocked }) {
           )}
         </Stack>
       </Row>
-      {!isLocked && <Warnings line={line} price={price} />}
+      {error && <Notice tone="danger" message={error} />}
+      {!isLocked && !error && <Warnings line={line} price={price} />}
     </Stack>
   );
 });

@@ -33,7 +33,7 @@ export function CartScreen() {
   const now = useServerNow(groups.flatMap(dealEnds));
   const refreshCart = useRefreshCart();
   const { whenReady, contactSheet } = useSender();
-  const { sent, send, showBlock, progressOf } = useCartSending();
+  const { sent, send, showBlock, quantities, progressOf } = useCartSending();
   const scrollRef = useRef(null);
 
   async function sendEach(chosen) {
@@ -71,6 +71,7 @@ export function CartScreen() {
             group={group}
             now={now}
             progress={progressOf(group)}
+            quantities={quantities}
             onSend={() => whenReady(() => sendEach([group]))}
             onBlocked={() => showBlock(group)}
           />

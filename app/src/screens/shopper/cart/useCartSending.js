@@ -5,9 +5,20 @@ import { useSendCartGroup } from '../../../services/cart';
 
 const IDLE = { isSending: false, showsBlock: false, error: null };
 
+/** What is wrong with the quantities that are being typed, in words, by product id. */
+function useTypedQuantities() {
+  const [errors, setErrors] = useState({});
+  const setError = useCallback(
+    (productId, error) => setErrors((others) => ({ ...others, [productId]: error })),
+    [],
+  );
+  return { errors, setError };
+}
+
 /** Sends groups, each on its own, and remembers how each fared for as long as the cart is in view. */
 export function useCartSending() {
   const sendGroup = useSendCartGroup();
+  const quantities = useTypedQuantities();
   const [progress, setProgress] = useState({});
   const [sent, setSent] = useState([]);
 
@@ -20,7 +31,7 @@ export function useCartSending() {
 
   /** Resolves to whether the shop now has the request. `now` is the time that priced the screen. */
   async function send(group, now) {
-    const { block, request } = reviewGroup(group, now);
+    const { block, request } = reviewGroup(group, now, quantities.errors);
     if (block && !group.attempt) {
       showBlock(group);
       return false;
@@ -37,5 +48,5 @@ export function useCartSending() {
     }
   }
 
-  return { sent, send, showBlock, progressOf: ({ shop }) => progress[shop.id] ?? IDLE };
+  return { sent, send, showBlock, quantities, progressOf: ({ shop }) => progress[shop.id] ?? IDLE };
 }

@@ -2,12 +2,13 @@ import { MAX_QUANTITY } from '@lukluk/domain/quotes/limits';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
-import { Button, Row, Stack, Stepper, Text } from '../../../components/kit';
+import { Button, Field, Row, Stack, Stepper, Text } from '../../../components/kit';
 import { addToCart, useCartQuantity } from '../../../stores/cart';
 
 export function AddToCart({ product }) {
   const { t } = useTranslation('storefront');
   const [qty, setQty] = useState(1);
+  const [error, setError] = useState(null);
   const inCart = useCartQuantity(product.id);
   const isSoldOut = product.stock === 0;
   const exceedsStock = !isSoldOut && Math.max(qty, inCart) > product.stock;
@@ -34,16 +35,24 @@ export function AddToCart({ product }) {
           to={{ screen: 'Cart' }}
         />
       )}
-      <Row>
-        <Stepper
-          label={t('product.quantity')}
-          value={qty}
-          max={MAX_QUANTITY}
-          onChange={setQty}
-          disabled={isSoldOut}
-        />
-        <Button grow label={t('product.add')} disabled={isSoldOut} onPress={add} />
-      </Row>
+      <Field error={error}>
+        <Row>
+          <Stepper
+            label={t('product.quantity')}
+            value={qty}
+            max={MAX_QUANTITY}
+            onChange={setQty}
+            onError={setError}
+            disabled={isSoldOut}
+          />
+          <Button
+            grow
+            label={t('product.add')}
+            disabled={isSoldOut || Boolean(error)}
+            onPress={add}
+          />
+        </Row>
+      </Field>
     </Stack>
   );
 }
