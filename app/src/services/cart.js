@@ -1,4 +1,3 @@
-import { withCatalog } from '@lukluk/domain/cart/groups';
 import { getShop, listProductsById } from '@lukluk/domain/catalog/endpoints';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useApi } from '../api/ApiContext';
@@ -20,13 +19,12 @@ export function useCartRecheck(shopId) {
     meta: { stored: false },
     async queryFn({ signal }) {
       const productIds = findCartGroup(shopId)?.lines.map(({ productId }) => productId) ?? [];
-      const [shop, { items: products }] = await Promise.all([
+      const [shop] = await Promise.all([
         api.call(getShop, { params: { idOrSlug: shopId }, signal }).catch(unlessGone),
+        // Like any reply about products, this one reaches the cart by itself.
         api.call(listProductsById, { query: { ids: productIds.join() }, signal }),
       ]);
-      changeCartGroup({ id: shopId }, (group) =>
-        withCatalog(group, { shop, productIds, products }),
-      );
+      if (shop) changeCartGroup(shop, (group) => ({ ...group, shop }));
       return null;
     },
   });

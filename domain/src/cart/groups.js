@@ -70,17 +70,6 @@ export function withProductFacts(group, factsById) {
   return { ...group, shop, lines };
 }
 
-/** Takes in what the catalog now says of `productIds`. Those it left out are no longer listed. */
-export function withCatalog(group, { shop, productIds, products }) {
-  const byId = new Map(products.map((product) => [product.id, product]));
-  const refreshed = (line) => {
-    const product = byId.get(line.productId);
-    if (product) return { ...line, product: copyOf(product), listed: true };
-    return productIds.includes(line.productId) ? { ...line, listed: false } : line;
-  };
-  return { ...group, shop: shop ?? group.shop, lines: group.lines.map(refreshed) };
-}
-
 /** What is left once a request is confirmed: only what was added while it was on its way. */
 export function withoutSent(group, sentLines) {
   const sent = new Map(sentLines.map(({ productId, qty }) => [productId, qty]));
