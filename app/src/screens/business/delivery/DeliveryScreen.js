@@ -1,3 +1,4 @@
+import { knownDelivery } from '@lukluk/domain/businesses/delivery';
 import { deliveryChanges } from '@lukluk/domain/businesses/schemas';
 import { addsVat } from '@lukluk/domain/money/vat';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +13,7 @@ import {
 import { Card, Divider, Notice, Screen, Text, toast } from '../../../components/kit';
 import { useBusiness, useSetDeliveryOptions } from '../../../services/businesses';
 
-const valuesOf = (business) => ({ items: business.deliveryOptions });
+const valuesOf = (business) => ({ items: knownDelivery(business) });
 
 // An option that is off keeps its saved fee and note, so that no hidden field can be at fault.
 const toInput = ({ items }, saved) => ({
