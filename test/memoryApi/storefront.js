@@ -1,5 +1,7 @@
 import { notFound } from '@lukluk/domain/api/problem';
 import * as catalog from '@lukluk/domain/catalog/endpoints';
+import { listElsewhere } from '@lukluk/domain/matching/endpoints';
+import { compareNames, readNames } from '@lukluk/domain/names/compareNames';
 import * as search from '@lukluk/domain/search/endpoints';
 import { fold } from '@lukluk/domain/text/fold';
 import { byId, onePage } from './replies';
@@ -41,6 +43,12 @@ export function storefrontHandlers(data) {
 
   const productsWith = (ids) => ids.flatMap((id) => listedProducts().filter((it) => it.id === id));
 
+  const elsewhere = (wanted) =>
+    listedProducts()
+      .filter(({ businessId }) => businessId !== wanted.businessId)
+      .map((product) => ({ ...product, ...compareNames(readNames(wanted), readNames(product)) }))
+      .filter(({ fit }) => fit);
+
   const towns = () => [...new Set(data.shops.map(({ town }) => town))].map((name) => ({ name }));
 
   return [
@@ -54,6 +62,7 @@ export function storefrontHandlers(data) {
     ],
     [catalog.listProductsById, ({ query }) => onePage(productsWith(query.ids))],
     [catalog.getProduct, ({ params }) => byId(listedProducts(), params.productId)],
+    [listElsewhere, ({ params }) => onePage(elsewhere(byId(listedProducts(), params.productId)))],
     [search.searchProducts, ({ query }) => onePage(findProducts(query))],
     [search.listCategoryNames, () => onePage(data.categories)],
   ];

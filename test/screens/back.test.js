@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, Linking, Modal, Platform } from 'react-native';
+import { DeviceEventEmitter, Modal, Platform } from 'react-native';
 import { ScreenStackItem } from 'react-native-screens';
 import { createMemoryApi } from '../memoryApi';
 import { addRequest } from '../memoryApi/quotes';
-import { renderApp } from './support/renderApp';
+import { followLink, renderApp } from './support/renderApp';
 
 const button = (name) => screen.findByRole('button', { name });
 const link = (name) => screen.findByRole('link', { name });
@@ -30,8 +30,7 @@ const goBack = () => act(async () => (Platform.OS === 'ios' ? swipeBack() : pres
 async function openOverHome(path, options) {
   const app = await renderApp('/', options);
   await button('Open now');
-  const [, onLink] = Linking.addEventListener.mock.lastCall;
-  await act(async () => onLink({ url: app.api.urlOf(path) }));
+  await followLink(app.api, path);
   return app;
 }
 

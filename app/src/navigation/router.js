@@ -25,12 +25,19 @@ function pushOtherSubject({ index, routes }, action) {
   return isSame ? action : { ...action, type: 'PUSH' };
 }
 
+/** A screen that a link opened has its `path`, which the stack leaves out when it pushes. */
+function withPathOnTop(state, path) {
+  const { routes } = state;
+  return { ...state, routes: [...routes.slice(0, -1), { ...routes.at(-1), path }] };
+}
+
 /** The stack's router, taught that every screen has a flat name and somewhere to go back to. */
 export const flatRouter = (stack) => ({
   getStateForAction(state, asked, options) {
     const { payload, ...action } = pushOtherSubject(state, backToParent(state, asked));
     const target = payload?.name ? { ...payload, ...inRootStack(payload) } : payload;
-    return stack.getStateForAction(state, { ...action, payload: target }, options);
+    const next = stack.getStateForAction(state, { ...action, payload: target }, options);
+    return action.type === 'PUSH' && payload.path ? withPathOnTop(next, payload.path) : next;
   },
 });
 

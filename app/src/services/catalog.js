@@ -1,9 +1,11 @@
 import { MAX_PAGE_SIZE } from '@lukluk/domain/api/paging';
 import { notFound } from '@lukluk/domain/api/problem';
 import * as endpoints from '@lukluk/domain/catalog/endpoints';
+import { listElsewhere } from '@lukluk/domain/matching/endpoints';
 import { listCategoryNames, searchProducts } from '@lukluk/domain/search/endpoints';
 import { useQueryClient } from '@tanstack/react-query';
 import { useLanguage } from '../stores/preferences';
+import { itemsOfPages } from './pageRefresh';
 import { productsOnDevice, useOrOnDevice } from './products/onDevice';
 import {
   itemsOf,
@@ -52,23 +54,36 @@ export const useShopCategories = (shopId) =>
     enabled: Boolean(shopId),
   });
 
+const withCorrections = (list) => ({
+  items: itemsOfPages(list),
+  corrections: list.pages[0].corrections,
+});
+
+/** A paged query of products that also has, for a search, the `corrections` to what was typed. */
+function useProductList(endpoint, options) {
+  const { data, ...list } = usePagedQuery(endpoint, {
+    ...options,
+    select: withCorrections,
+    placeholderData: useResultsMeanwhile(),
+  });
+  return { ...list, data: data?.items, corrections: data?.corrections };
+}
+
 /** A shop's catalog or, with `filters.q`, a search of it. */
 export function useShopProducts(shopId, filters) {
   const query = { ...filters, language: useLanguage() };
-  const list = usePagedQuery(filters.q ? searchProducts : endpoints.listShopProducts, {
+  const list = useProductList(filters.q ? searchProducts : endpoints.listShopProducts, {
     queryKey: catalogKeys.shopProducts(shopId, query),
     params: { shopId },
     query: filters.q ? { ...filters, shop: shopId } : query,
-    placeholderData: useResultsMeanwhile(),
   });
   return useOrOnDevice(list, { ...filters, shop: shopId });
 }
 
 export function useSearch(filters) {
-  const list = usePagedQuery(searchProducts, {
+  const list = useProductList(searchProducts, {
     queryKey: ['catalog', 'search', filters],
     query: filters,
-    placeholderData: useResultsMeanwhile(),
   });
   return useOrOnDevice(list, filters);
 }
@@ -92,6 +107,14 @@ export function useProduct(productId) {
   useRefreshOnFocus(query);
   return query.data?.isGone ? { ...query, error: notFound('product') } : query;
 }
+
+/** Each other shop's best match for a product. */
+export const useElsewhere = (productId) =>
+  useApiQuery(listElsewhere, {
+    queryKey: ['catalog', 'elsewhere', productId],
+    params: { productId },
+    select: itemsOf,
+  });
 
 /** Those of `ids` that are still listed, in the same order. */
 export const useProductsById = (ids) =>

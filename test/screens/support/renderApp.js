@@ -16,4 +16,10 @@ export async function renderApp(path = '/', { api = createMemoryApi(), signedIn 
   return { api, user: userEvent.setup() };
 }
 
+/** Hands the running app a link, as a tap in another app would. */
+export function followLink(api, path) {
+  const [, onLink] = Linking.addEventListener.mock.lastCall;
+  return act(async () => onLink({ url: api.urlOf(path) }));
+}
+
 export const setOnline = (isOnline) => act(async () => onlineManager.setOnline(isOnline));

@@ -1,5 +1,5 @@
 import { TILE_GAP } from '@lukluk/domain/catalog/layout';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { DISMISS_ON_DRAG } from '../../platform/keyboard';
@@ -14,22 +14,13 @@ import {
   usePaging,
   useRefresh,
 } from '../kit';
-import { inRowsOf, TileRow, TileSkeletons } from './TileRow';
+import { CloseMatchesHeading, Corrections } from './SearchNotes';
+import { TileRow, TileSkeletons } from './TileRow';
 import { useListPlace } from './useListPlace';
+import { LEADING_PARTS, useListRows } from './useListRows';
 import { useTiles } from './useTiles';
 
-const LEADING_PARTS = ['banner', 'pinned', 'header'];
 const STICKY_INDICES = [LEADING_PARTS.indexOf('pinned')];
-
-function usePartHeights() {
-  const [heights, setHeights] = useState(LEADING_PARTS.map(() => 0));
-  const measure = (index) => (event) => {
-    const { width, height } = event.nativeEvent.layout;
-    // On the web, a screen that is out of view measures nothing.
-    if (width > 0) setHeights((known) => known.map((old, at) => (at === index ? height : old)));
-  };
-  return [heights, measure];
-}
 
 /** A query's products, drawn in the background so that their arrival holds up no key press. */
 function useDrawnProducts(query) {
@@ -51,14 +42,6 @@ function PartialNotice() {
   );
 }
 
-const layoutOf = (partHeights, rowHeight) => (_, index) => ({
-  index,
-  length: partHeights[index] ?? rowHeight,
-  offset:
-    partHeights.slice(0, index).reduce((sum, height) => sum + height, 0) +
-    Math.max(0, index - partHeights.length) * rowHeight,
-});
-
 /**
  * An endless, virtualised list of a query's products, in the layout of `shop` if they are one
  * shop's. Above them scroll `banner`, then `renderPinned(isPinned)`, which stays at the top once the
@@ -77,19 +60,13 @@ export function ProductList({
 }) {
   const { contentWidth, gutter, height } = useLayout();
   const tiles = useTiles(shop, contentWidth - indent);
-  const [partHeights, measurePart] = usePartHeights();
-  const [bannerHeight] = partHeights;
+  const { products, areOutgoing, areLatest } = useDrawnProducts(query);
+  const { rows, getItemLayout, measurePart, bannerHeight } = useListRows(products, tiles);
   const [isPinned, setPinned] = useState(false);
   const [hasScrolled, setScrolled] = useState(false);
   const { listRef, rememberPlace } = useListPlace(subject, bannerHeight);
   const { pullControl } = useRefresh(onRefresh);
   const paging = usePaging(query);
-
-  const { products, areOutgoing, areLatest } = useDrawnProducts(query);
-  const items = useMemo(
-    () => [...LEADING_PARTS, ...inRowsOf(tiles.count, products ?? [])],
-    [products, tiles.count],
-  );
 
   const column = { paddingLeft: gutter + indent };
   const parts = {
@@ -100,17 +77,23 @@ export function ProductList({
         {header}
         <RefreshFailure query={query} />
         {query.isPartial && <PartialNotice />}
+        {products?.length > 0 && <Corrections corrections={query.corrections} />}
+      </Content>
+    ),
+    closeMatches: (
+      <Content style={[column, areOutgoing && styles.outgoing]}>
+        <CloseMatchesHeading followsFullMatches={products?.[0]?.match === 'full'} />
       </Content>
     ),
   };
 
-  const renderItem = ({ item, index }) =>
+  const renderItem = ({ item }) =>
     Array.isArray(item) ? (
       <Content style={[column, areOutgoing && styles.outgoing]}>
         <TileRow products={item} tiles={tiles} />
       </Content>
     ) : (
-      <View onLayout={measurePart(index)}>{parts[item]}</View>
+      <View onLayout={measurePart(item)}>{parts[item]}</View>
     );
 
   function followScroll(event) {
@@ -124,10 +107,10 @@ export function ProductList({
   return (
     <FlatList
       ref={listRef}
-      data={items}
+      data={rows}
       renderItem={renderItem}
       keyExtractor={(_, index) => String(index)}
-      getItemLayout={layoutOf(partHeights, tiles.height + TILE_GAP)}
+      getItemLayout={getItemLayout}
       stickyHeaderIndices={STICKY_INDICES}
       initialNumToRender={LEADING_PARTS.length + Math.ceil(height / tiles.height / 2)}
       maxToRenderPerBatch={4}

@@ -3,6 +3,7 @@ import { formatNumber, formatVatu } from '@lukluk/domain/money/format';
 import { withVat } from '@lukluk/domain/money/vat';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Differences } from '../../../components/catalog/Differences';
 import { useNameOf } from '../../../components/catalog/hooks';
 import {
   Badge,
@@ -27,9 +28,8 @@ function Suggestion({ shop, match, onConfirm }) {
     <Row style={styles.suggestion}>
       <Stack gap="none" grow>
         <Text variant="label">{nameOf(match)}</Text>
-        <Text variant="small" color="warning">
-          {`${t(`fits.${match.fit}`)} · ${priceText(match, shop)}`}
-        </Text>
+        <Text variant="small">{`${t(`fits.${match.fit}`)} · ${priceText(match, shop)}`}</Text>
+        <Differences match={match} />
       </Stack>
       <Button
         small
@@ -66,6 +66,7 @@ export function PlanLine({ shop, line, hasChanged, onOpen, onConfirm }) {
               {match ? t('ask.insteadOf', { item: wantedText }) : t(`ask.${choice}.done`)}
             </Text>
           )}
+          {match && <Differences match={match} />}
           {hasChanged && <Badge tone="warning" label={t('ask.priceChanged')} />}
         </Stack>
         {match && (

@@ -1,6 +1,7 @@
 import { suggestPairs } from '@lukluk/domain/comparisons/suggestions';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Differences } from '../../../components/catalog/Differences';
 import {
   Badge,
   Button,
@@ -48,6 +49,7 @@ export function SameItemPrompt() {
           <Text variant="small" color="muted" numberOfLines={2}>
             {shopsAskedFor(row)}
           </Text>
+          {row === first.other && <Differences match={first} />}
         </Stack>
       ))}
       <ErrorNotice error={rearrange.error} />

@@ -17,10 +17,12 @@ import {
 import { useProduct, useRefreshCatalog, useShop } from '../../../services/catalog';
 import { recordView } from '../../../stores/viewHistory';
 import { AddToCart } from './AddToCart';
+import { AtOtherShops } from './AtOtherShops';
 import { Gallery } from './Gallery';
 import { MoreProducts } from './MoreProducts';
 import { Description, ProductSummary } from './ProductSummary';
 import { ShopBar } from './ShopBar';
+import { useCameByLink } from './useCameByLink';
 
 function ProductDetail({ query }) {
   const styles = useStyles();
@@ -28,6 +30,8 @@ function ProductDetail({ query }) {
   const product = query.data;
   const name = useNameOf()(product);
   const shop = useShop(product.shop.slug).data;
+  // A shop that shares its link does not send its own customers to its rivals.
+  const showsOtherShops = !useCameByLink();
   useFocusEffect(useCallback(() => recordView(product.id), [product.id]));
 
   return (
@@ -50,6 +54,7 @@ function ProductDetail({ query }) {
             {shop && <DeliveryMethods shop={shop} />}
           </Stack>
         </Stack>
+        {showsOtherShops && <AtOtherShops product={product} />}
         {shop && <MoreProducts shop={shop} product={product} />}
       </Screen>
     </ShopTheme>

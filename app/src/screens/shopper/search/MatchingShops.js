@@ -20,7 +20,7 @@ function Shops({ q }) {
   );
 }
 
-/** One row of the shops whose own name holds the search. */
+/** One row of the shops whose own name was typed, or mistyped. */
 export function MatchingShops({ q }) {
   return q.length >= SHORTEST_NAME_SEARCH ? <Shops q={q} /> : null;
 }

@@ -1,5 +1,6 @@
 import { inTreeOrder } from '@lukluk/domain/catalog/categoryTree';
 import { fold } from '@lukluk/domain/text/fold';
+import { isId } from '@lukluk/domain/validation/fields';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNameOf } from '../../../components/catalog/hooks';
@@ -81,8 +82,31 @@ function CategoryNames({ q, renderSheet }) {
   );
 }
 
+const isNamed = ({ nameEn, nameFr }, name) =>
+  [nameEn, nameFr].some((own) => own && fold(own) === fold(name));
+
+/**
+ * The category that the address gives by id, or by its name in either language: its `name` for the
+ * reader, and the `value` of its option.
+ */
+function useChosenCategory({ shop, category }) {
+  const nameOf = useNameOf();
+  const ofShop = useShopCategories(useShop(shop).data?.id).data;
+  const ofAllShops = useCategoryNames().data ?? [];
+  const mayBeUnknownId = shop && !ofShop && isId(category);
+  if (!category || mayBeUnknownId) return { value: category };
+
+  const isIt = (one) => isNamed(one, category);
+  const own = ofShop?.find(({ id }) => id === category) ?? ofShop?.find(isIt);
+  const known = ofAllShops.find(isIt) ?? own;
+  const name = known ? nameOf(known) : category;
+  return { name, value: own?.id ?? name };
+}
+
 export function ShopFilter({ filters, onFilter }) {
   const { t } = useTranslation('storefront');
+  // An id means nothing to the next shop, so the category goes on by name.
+  const category = useChosenCategory(filters).name;
   return (
     <FilterChip
       title={t('filters.shop')}
@@ -91,7 +115,7 @@ export function ShopFilter({ filters, onFilter }) {
       icon="storefront-outline"
       Choices={Shops}
       value={filters.shop}
-      onChange={(shop) => onFilter({ shop, category: undefined })}
+      onChange={(shop) => onFilter({ shop, category })}
     />
   );
 }
@@ -99,18 +123,17 @@ export function ShopFilter({ filters, onFilter }) {
 /** One of the chosen shop's categories or, across all shops, a category's name. */
 export function CategoryFilter({ filters, onFilter }) {
   const { t } = useTranslation('storefront');
-  const nameOf = useNameOf();
   const shopId = useShop(filters.shop).data?.id;
-  const chosen = useShopCategories(shopId).data?.find(({ id }) => id === filters.category);
+  const { name, value } = useChosenCategory(filters);
   return (
     <FilterChip
       title={t('filters.category')}
       anyLabel={t('filters.anyCategory')}
-      chosenLabel={filters.shop ? chosen && nameOf(chosen) : filters.category}
+      chosenLabel={name}
       icon="grid-outline"
       Choices={shopId ? CategoriesOfShop : CategoryNames}
       shopId={shopId}
-      value={filters.category}
+      value={value}
       onChange={(category) => onFilter({ category })}
     />
   );

@@ -1,0 +1,93 @@
+import { pricePerUnit } from '@lukluk/domain/names/packs';
+import { useTranslation } from 'react-i18next';
+import { DealTag } from '../../../components/catalog/DealTag';
+import { Differences } from '../../../components/catalog/Differences';
+import { useNameOf, usePrice } from '../../../components/catalog/hooks';
+import { Price } from '../../../components/catalog/Price';
+import { ProductPicture } from '../../../components/catalog/ProductPicture';
+import { inRowsOf } from '../../../components/catalog/TileRow';
+import { useTiles } from '../../../components/catalog/useTiles';
+import {
+  Badge,
+  Card,
+  makeStyles,
+  Row,
+  Section,
+  ShopTheme,
+  Stack,
+  Text,
+  useLayout,
+} from '../../../components/kit';
+import { useElsewhere } from '../../../services/catalog';
+
+const packsOf = ({ differences }) => differences.find(({ kind }) => kind === 'pack');
+
+/** "29 VT per kg", or nothing for a `pack` whose content is unknown or costs under a Vatu. */
+function useUnitPriceText(product, pack) {
+  const { t } = useTranslation('storefront');
+  const unit = pricePerUnit(pack, usePrice(product).payableVt);
+  return unit?.priceVt > 0 ? t(`pricePer.${unit.per}`, unit) : undefined;
+}
+
+function Offer({ product, pack, width }) {
+  const styles = useStyles();
+  const nameOf = useNameOf();
+  const price = usePrice(product);
+  const unitPrice = useUnitPriceText(product, pack);
+  return (
+    <Card flush to={{ screen: 'Product', params: { productId: product.id } }} style={{ width }}>
+      <Row gap="md" align="flex-start" style={styles.offer}>
+        <ShopTheme shop={product.shop}>
+          <ProductPicture product={product} style={styles.picture} />
+        </ShopTheme>
+        <Stack gap="xxs" grow>
+          <Text variant="strong">{product.shop.name}</Text>
+          <Text variant="small" color="muted">
+            {nameOf(product)}
+          </Text>
+          <Differences match={product} />
+          <Price price={price} shop={product.shop} inline />
+          <Row wrap>
+            {unitPrice && <Badge label={unitPrice} />}
+            <DealTag price={price} />
+          </Row>
+        </Stack>
+      </Row>
+    </Card>
+  );
+}
+
+/** The product, or its like, at other shops. Once any pack differs, all are priced by the unit too. */
+export function AtOtherShops({ product }) {
+  const { t } = useTranslation('storefront');
+  const { count, width } = useTiles(null, useLayout().contentWidth);
+  const offers = useElsewhere(product.id).data ?? [];
+  const ownPack = offers.map(packsOf).find(Boolean)?.wanted;
+  const unitPrice = useUnitPriceText(product, ownPack);
+  if (offers.length === 0) return null;
+
+  return (
+    <Section
+      title={t('elsewhere.title')}
+      hint={unitPrice && t('elsewhere.here', { shop: product.shop.name, unitPrice })}
+    >
+      {inRowsOf(count, offers).map((row) => (
+        <Row key={row[0].id} gap="md" align="stretch">
+          {row.map((offer) => (
+            <Offer
+              key={offer.id}
+              product={offer}
+              pack={packsOf(offer) ? packsOf(offer).offered : ownPack}
+              width={width}
+            />
+          ))}
+        </Row>
+      ))}
+    </Section>
+  );
+}
+
+const useStyles = makeStyles(({ radius, space }) => ({
+  offer: { padding: space.md },
+  picture: { width: 66, height: 66, borderRadius: radius.sm },
+}));
