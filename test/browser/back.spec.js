@@ -289,6 +289,6 @@ test('a spoilt link opens its screen, or says that nothing is there', async ({ p
   for (const path of ['/shops/50%off', `/shops/${shop.slug}.Thanks`, '/no%where.html']) {
     await page.goto(path);
     await expect(page.getByText('Nothing here')).toBeVisible();
-    await expect(page).toHaveURL(encodeURI(path));
+    await expect(page).toHaveURL(encodeURI(path.toLowerCase()));
   }
 });
