@@ -31,6 +31,8 @@ const CREDIT = { respaced: 0.97, otherUnit: 0.9, beginning: 0.68, digits: 0.6 };
 const IMPORTANCE = { modelCode: 4, thing: 1.25, word: 1, measure: 0.7, optional: 0.1 };
 // Fewer letters begin too many words to mean much.
 const SHORTEST_BEGINNING = 3;
+// "With" and "pour" are in too many texts to be worth looking up, but "taille" is not.
+const LONGEST_IGNORED = 4;
 
 const asSkuPart = (text) => reading([text], 1, { source: 'skus', suffices: false });
 
@@ -135,13 +137,13 @@ export function readClues(text, { vocabulary }) {
   const name = readName(text);
   const required = requiredWords(name);
   const lastTyped = wordsOf(text).at(-1);
+  const optional = name.words.filter(
+    ({ role, text: word }) => role !== 'small' || word.length > LONGEST_IGNORED,
+  );
   const measures = name.measures.slice(0, MAX_MEASURES);
   const measureKeys = withRepeatsMarked(measures.map(keysToFind));
   const clues = [
-    ...union(
-      required,
-      name.words.filter(({ role }) => role !== 'small'),
-    )
+    ...union(required, optional)
       .slice(0, MAX_WORDS)
       .map((word) => {
         const [isRequired, isLast] = [required.includes(word), word.text === lastTyped];

@@ -20,6 +20,8 @@ const MOST_GUESSES = 6;
 // A likeness from which a word is taken as meant, shown as a close match, or only helps to rank.
 const LIKENESS = { meant: 0.72, close: 0.68, faint: 0.5, ofHalves: 0.85, ofSound: 0.72 };
 const AS_GOOD_AS_BEST = 0.08;
+const CREDIT_FOR_SECOND_BEST = 0.8;
+const COST_OF_ANOTHER_ENDING = 0.02;
 const CREDIT_FOR_RESEMBLING = 0.75;
 // One other character makes another model, where a missing ending is often only its colour.
 const CREDIT_FOR_SIBLING_CODE = 0.82;
@@ -42,7 +44,7 @@ const guessOf = (words, likeness, mayBeMeant = true) => ({
 function asLookalike(typed, word) {
   const spelt = Math.max(
     spellingLikeness(typed, word),
-    spellingLikeness(stemOf(typed), stemOf(word)) - 0.02,
+    spellingLikeness(stemOf(typed), stemOf(word)) - COST_OF_ANOTHER_ENDING,
   );
   const likeness = hasDigit(typed) ? spelt * CREDIT_FOR_SIBLING_CODE : spelt;
   const mayBeMeant = spelt >= LIKENESS.meant && !hasDigit(typed);
@@ -104,8 +106,9 @@ function readingsOfGuesses({ typed, joined }, isMisspelt, known) {
       (isMisspelt && mayBeMeant && likeness >= best - AS_GOOD_AS_BEST);
     if (isMeant) {
       const correction = { typed, meant };
+      const trust = likeness * (likeness < best ? CREDIT_FOR_SECOND_BEST : 1);
       return waysToSay(guess).map(({ keys, credit }) =>
-        reading(keys, credit * likeness, { correction }),
+        reading(keys, credit * trust, { correction }),
       );
     }
     const suffices = (isMisspelt || hasDigit(joined)) && likeness >= LIKENESS.close;

@@ -4,6 +4,7 @@ import { soundOf } from '@lukluk/domain/names/sounds';
 // The commonest mistakes cost less than a whole letter.
 const SWAP = 0.7;
 const DOUBLING = 0.5;
+const LEFT_OUT = 0.9;
 const OTHER_VOWEL = 0.8;
 const SAME_SOUND = 0.3;
 
@@ -31,7 +32,7 @@ function mistakesBetween(typed, known) {
         Math.min(
           last[k] + costOfChange(typed[t], known[k]),
           last[k + 1] + costOfLetter(typed, t),
-          row[k] + costOfLetter(known, k),
+          row[k] + LEFT_OUT * costOfLetter(known, k),
           isSwap ? older[k - 1] + SWAP : Infinity,
         ),
       );

@@ -58,7 +58,8 @@ export function createCatalogIndex() {
         const place = word === name.thing?.head ? PLACE.thing : PLACE.name;
         post(listOf(word.text), slot, place);
         const asSynonym = keyIn(name.language, word.stem);
-        if (asSynonym !== word.stem && word.role !== 'small')
+        // With an English name, a "clé plate" is known to be a spanner, and so is no key.
+        if (name === names[0] && asSynonym !== word.stem && word.role !== 'small')
           post(words.listOf(asSynonym), slot, place);
       }
       for (const keys of withRepeatsMarked(name.measures.map(keysOf)))
