@@ -107,7 +107,7 @@ test('a changed price is flagged, and a lost reply doubles no request', async ({
   await page.route('**/api/comparisons/ask', loseReply, { times: 1 });
   await button(page, 'Send 3 requests').click();
   await expect.poll(() => inboxOf(reef)).toHaveLength(1);
-  await button(page, 'Send 3 requests').click();
+  await button(page, 'Send again').click();
   await expect(main(page)).toContainText('0 of 4 shops replied');
   for (const shop of shops) expect(await inboxOf(shop)).toHaveLength(1);
 });

@@ -1,6 +1,8 @@
+import { updateMe } from '@lukluk/domain/accounts/endpoints';
 import { screen, waitFor } from '@testing-library/react-native';
 import { readToken } from '../../app/src/platform/tokenStorage';
 import { createMemoryApi } from '../memoryApi';
+import { loseNextReply } from './support/lostReply';
 import { renderApp, setOnline } from './support/renderApp';
 
 const button = (name) => screen.findByRole('button', { name });
@@ -63,4 +65,18 @@ test('the profile saves a name and a first password', async () => {
 
   await screen.findByText('Password saved');
   expect(api.data.user).toMatchObject({ name: 'Mere Tari', hasPassword: true });
+});
+
+test('a name that is typed back after a lost reply is the one that stays', async () => {
+  const { user, api } = await renderApp('/account/profile', { signedIn: true });
+  const { name } = api.data.user;
+  loseNextReply(api, updateMe);
+  await user.paste(await field('Your name'), 'Mere Tari');
+  await user.press(await button('Save'));
+  await screen.findByText(/taking too long/);
+  expect(api.data.user.name).toBe('Mere Tari');
+
+  await user.paste(await field('Your name'), name);
+  await user.press(await button('Save'));
+  await waitFor(() => expect(api.data.user.name).toBe(name));
 });

@@ -76,9 +76,12 @@ export function useForm({
     return error ? fieldFaults(error) : {};
   }
 
-  function inputOf({ values, base, version, idempotencyKey, createdId }) {
-    const [given, before] = [toInput(values, base), toInput(base, base)];
-    const isSent = ([name]) => (sendsAll && !createdId) || !isSameValue(given[name], before[name]);
+  function inputOf({ values, base, unconfirmed, version, idempotencyKey, createdId }) {
+    const [given, ...maybeSaved] = [values, base, ...unconfirmed].map((some) =>
+      toInput(some, base),
+    );
+    const isEdited = (name) => maybeSaved.some((saved) => !isSameValue(given[name], saved[name]));
+    const isSent = ([name]) => (sendsAll && !createdId) || isEdited(name);
     return Object.fromEntries([
       ...Object.entries(schema.parse(given)).filter(isSent),
       ...Object.entries({ version, idempotencyKey, createdId }).filter(
@@ -119,7 +122,7 @@ export function useForm({
     merging.setPause(isDisputed ? 'disputes' : null);
     if (isDisputed || Object.values(uploads).some(Boolean)) return;
 
-    if (status.version !== undefined) {
+    if (status.version !== undefined || !sendsAll) {
       setStatus({ ...status, unconfirmed: [...new Set([...status.unconfirmed, values])] });
     }
     try {
