@@ -110,6 +110,16 @@ describe('a cart group', () => {
     );
   });
 
+  it('sends a product whose price is on request as an unpriced line', () => {
+    const products = [product('1', { priceVt: null })];
+    const [{ shop }] = products;
+    const lines = [{ productId: '1', qty: 2 }];
+    const asked = newRequest.parse({ businessId: shop.id, ...DELIVERED, lines });
+    const shopper = { name: 'Mere Kalo', email: null, phone: '+6785551234' };
+    const [line] = buildRequest(asked, { shopper, shop, products, now: NOW }).lines;
+    assert.deepEqual([line.productId, line.unitPriceVt], ['1', null]);
+  });
+
   it('shows the total that the server stores', () => {
     const vatSetups = fc.record({
       vatRegistered: fc.boolean(),

@@ -5,7 +5,7 @@ import { compareOffers } from '../src/comparisons/compare.js';
 import { editRows } from '../src/comparisons/rowEdits.js';
 import { suggestPairs } from '../src/comparisons/suggestions.js';
 import { listOfComparison } from '../src/comparisons/wantedLists.js';
-import { documentTotals } from '../src/money/vat.js';
+import { documentTotals } from '../src/money/pricing.js';
 
 const day = (number) => `2027-01-${String(number).padStart(2, '0')}T00:00:00.000Z`;
 const NOW = new Date(day(10));
@@ -24,6 +24,7 @@ function offer(number, items, { shop = NO_VAT, feeVt: deliveryFeeVt = 0, ...fiel
   const quoted = items.map(([, wanted, unitPriceVt, qty = wanted], index) => ({
     id: lines[index].id,
     qty,
+    covers: qty,
     unitPriceVt,
     available: qty > 0,
   }));
@@ -60,6 +61,20 @@ const [coral, banyan, reef, tamtam] = ROOF;
 const compare = (requests, ...edits) =>
   compareOffers({ requests, rows: editRows({ requests, rows: [] }, edits) }, NOW);
 const pluck = (list, key) => list.map((item) => item[key]);
+
+test('a substitute counts for what it covers, and its smaller pack is not the lowest', () => {
+  const [small, large] = [offer(1, [['Paint', 2, 11_000, 4]]), offer(2, [['Paint', 2, 19_000]])];
+  Object.assign(small.quotation.lines[0], { instead: { name: 'Paint 10 L' }, covers: 2 });
+  const [{ cells }] = compare([small, large]).rows;
+  assert.deepEqual(pluck(cells, 'suppliedQty'), [2, 2]);
+  assert.deepEqual(
+    pluck(
+      cells.filter(({ lowest }) => lowest),
+      'requestId',
+    ),
+    [large.id],
+  );
+});
 
 describe('the worked example', () => {
   const { offers, verdict, rows, sameGoods } = compare(ROOF);

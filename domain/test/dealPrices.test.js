@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import fc from 'fast-check';
-import { priceAt, priceUnderDeal } from '../src/deals/prices.js';
+import { lineAt, priceAt, priceUnderDeal } from '../src/deals/prices.js';
+import { lineAmount } from '../src/money/pricing.js';
 
 const ADDS_VAT = { vatRegistered: true, vatRate: 15, pricesIncludeVat: false };
 const NOW = new Date('2027-01-08T00:00:00Z');
@@ -63,5 +64,25 @@ describe('a deal price', () => {
       return under([...deals, another]) <= under(deals) && under(deals) <= priceVt;
     };
     fc.assert(fc.property(anyAmount, fc.array(anyDeal), anyDeal, holds), { seed: 5 });
+  });
+});
+
+describe('a multi-buy', () => {
+  const threeFor500 = deal({ bundle: { qty: 3, priceVt: 500 } });
+  const sevenWith = (...deals) => lineAmount(lineAt({ priceVt: 200, deals }, 7, NOW));
+
+  it('prices whole bundles where they are cheaper, and the rest at the best single price', () => {
+    assert.equal(sevenWith(threeFor500), 1200);
+    assert.equal(sevenWith(threeFor500, deal({ percentOff: 10 })), 1180);
+    assert.equal(sevenWith(threeFor500, deal({ percentOff: 20 })), 1120);
+  });
+
+  it('gives way to one that makes the amount lower', () => {
+    assert.equal(sevenWith(threeFor500, deal({ bundle: { qty: 7, priceVt: 1190 } })), 1190);
+  });
+
+  it('leaves a price on request as it is', () => {
+    const { unitPriceVt, bundle } = lineAt({ priceVt: null, deals: [threeFor500] }, 7, NOW);
+    assert.deepEqual([unitPriceVt, bundle], [null, null]);
   });
 });

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { formatVatu } from '@lukluk/domain/money/format';
-import { documentTotals, withVat } from '@lukluk/domain/money/vat';
+import { documentTotals } from '@lukluk/domain/money/pricing';
+import { withVat } from '@lukluk/domain/money/vat';
 import fc from 'fast-check';
 
 const excluded = { vatRegistered: true, vatRate: 15, pricesIncludeVat: false };
@@ -36,6 +37,28 @@ describe('document totals', () => {
   it('counts unavailable and unpriced lines for nothing', () => {
     const lines = [line(1, 1000), { ...line(5, 900), available: false }, line(3, null)];
     assert.deepEqual(vatAndTotal(lines, excluded), [150, 1150]);
+    assert.equal(documentTotals({ lines }, excluded).unpricedCount, 1);
+  });
+
+  it("takes off a line's saving, but never below nothing", () => {
+    const lines = [
+      { ...line(7, 200), savingVt: 200 },
+      { ...line(1, 100), savingVt: 500 },
+    ];
+    assert.equal(documentTotals({ lines }, excluded).goodsVt, 1200);
+  });
+
+  it('rounds the discount once, half up, and spares the delivery', () => {
+    const lines = [line(1, 105), line(1, 105), line(1, 105)];
+    assert.deepEqual(documentTotals({ lines, discountPercent: 10, deliveryFeeVt: 500 }, excluded), {
+      goodsVt: 315,
+      discountVt: 32,
+      deliveryFeeVt: 500,
+      subtotalVt: 783,
+      vatVt: 117,
+      totalVt: 900,
+      unpricedCount: 0,
+    });
   });
 
   it('is exact for a rate with two decimals, where floating point rounds down', () => {

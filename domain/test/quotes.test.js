@@ -16,7 +16,7 @@ const line = (id, fields) => ({
   unitPriceVt: 1000,
   ...fields,
 });
-const offer = (id, fields) => line(id, { available: true, ...fields });
+const offer = (id, fields) => line(id, { available: true, covers: fields?.qty ?? 2, ...fields });
 
 const quotedWith = (...lines) => ({
   state: 'quoted',
@@ -104,7 +104,7 @@ describe('asking again', () => {
     ];
     const request = { lines: [line('1'), line('2'), line('3')] };
     assert.deepEqual(linesToAskAgain(request, products, MIDNIGHT), [
-      { productId: '1', qty: 2, unitPriceVt: 1200 },
+      { productId: '1', qty: 2, unitPriceVt: 1200, savingVt: 0 },
       { name: 'Item 2', qty: 2 },
       { name: 'Item 3', qty: 2 },
     ]);

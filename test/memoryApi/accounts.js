@@ -6,6 +6,8 @@ import { byId, nextId, onePage } from './replies';
 
 const createdAt = '2027-01-01T00:00:00.000Z';
 
+export const NO_PAPERWORK = { taxNumber: '', paymentDetails: '', terms: '' };
+
 function userHandlers(data) {
   Object.assign(data.user, { createdAt, hasPassword: false, phoneConfirmed: false });
   data.code = '482913';
@@ -27,7 +29,13 @@ function userHandlers(data) {
 }
 
 function businessHandlers(data) {
-  const asMember = (shop) => ({ ...shop, ownerId: data.user.id, createdAt, role: data.role });
+  const asMember = (shop) => ({
+    ...NO_PAPERWORK,
+    ...shop,
+    ownerId: data.user.id,
+    createdAt,
+    role: data.role,
+  });
 
   function create({ body }) {
     data.shops.push({ ...data.shops[0], ...body, id: nextId(data.shops) });

@@ -6,7 +6,7 @@ import { useSession } from '../stores/session';
 import { CACHE_LIFETIME_MS, isPublicQuery } from './queryClient';
 
 /** Raise this when the shape of a reply changes: stored replies are not parsed again. */
-const CACHE_VERSION = '1';
+const CACHE_VERSION = '2';
 
 // Android reads at most 2 MB a row and holds 6 MB in all, so the cart always has room.
 export const MAX_STORED_CHARACTERS = 900_000;

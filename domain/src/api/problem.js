@@ -20,6 +20,9 @@ export function invalidFields(fields) {
   return badRequest('invalid_input', summary.join('; '), { fields });
 }
 
+export const invalidField = (path, code, message, values) =>
+  invalidFields({ [path]: { code, message, ...values } });
+
 export const signInRequired = () => new Problem(401, 'sign_in_required', 'Sign in to continue.');
 
 export const accessDenied = () => new Problem(403, 'access_denied', 'Access denied.');

@@ -2,7 +2,15 @@ import { z } from 'zod';
 import { typedPhone } from '../accounts/schemas.js';
 import { shopShape } from '../catalog/shapes.js';
 import { isTimezone } from '../time/shopTime.js';
-import { amount, changesTo, fault, pictureUrl, requiredText, text } from '../validation/fields.js';
+import {
+  amount,
+  changesTo,
+  fault,
+  percentage,
+  pictureUrl,
+  requiredText,
+  text,
+} from '../validation/fields.js';
 import { DELIVERY_METHODS } from './delivery.js';
 import { ROLES } from './roles.js';
 import { weeklyHours } from './weeklyHours.js';
@@ -19,18 +27,6 @@ const hexColor = z
 /** A typed colour as it is stored, or undefined if it is not one. */
 export const readColor = (typed) => hexColor.safeParse(typed).data;
 
-const TYPED_RATE = /^\s*\d{1,3}([.,]\d{1,2})?\s*%?\s*$/;
-const readRate = (typed) => parseFloat(String(typed).replace(',', '.'));
-
-/** 12.5, or as people type it: "12,5", "15%". */
-const vatRate = z
-  .union([z.number(), text(12)])
-  .refine(
-    (typed) => TYPED_RATE.test(typed) && readRate(typed) <= 100,
-    fault('bad_rate', 'must be from 0 to 100, with two decimals at most'),
-  )
-  .transform(readRate);
-
 export const businessFields = {
   name: requiredText(120),
   tagline: text(160),
@@ -44,13 +40,16 @@ export const businessFields = {
   layout: shopShape.shape.layout,
   bilingual: z.boolean(),
   vatRegistered: z.boolean(),
-  vatRate,
+  vatRate: percentage,
   pricesIncludeVat: z.boolean(),
   timezone: requiredText(60).refine(
     isTimezone,
     fault('bad_timezone', 'must be a time zone such as Pacific/Efate'),
   ),
   hours: weeklyHours,
+  taxNumber: text(40),
+  paymentDetails: text(1000),
+  terms: text(4000),
 };
 
 export const vatSetup = z
@@ -82,6 +81,10 @@ export const deliveryChanges = changesTo({
 export const businessShape = shopShape.extend({
   role: z.enum(ROLES),
   ownerId: z.string(),
+  // Not public: shoppers read these three only on a quotation.
+  taxNumber: z.string(),
+  paymentDetails: z.string(),
+  terms: z.string(),
   version: z.number(),
   createdAt: z.string(),
 });

@@ -1,8 +1,7 @@
 import { needsAddress, offeredDelivery } from '../businesses/delivery.js';
-import { priceAt } from '../deals/prices.js';
-import { documentTotals } from '../money/vat.js';
+import { documentTotals } from '../money/pricing.js';
 import { MAX_REQUEST_LINES } from '../quotes/limits.js';
-import { recheckLine } from '../quotes/lines.js';
+import { lineToSend, recheckLine } from '../quotes/lines.js';
 
 const BLOCKING_FLAGS = ['unlisted', 'out_of_stock'];
 
@@ -42,20 +41,15 @@ function blockOf({ lines, deliveryAddress }, delivery, now, mistyped) {
 export function reviewGroup(group, now, mistyped = {}) {
   const { shop } = group;
   const delivery = chosenDelivery(shop, group.deliveryMethod);
-  const linesAt = (priceOf) =>
-    group.lines.map(({ productId, qty, product }) => ({
-      productId,
-      qty,
-      unitPriceVt: priceOf(product),
-    }));
   const totalsOf = (lines) => documentTotals({ lines, deliveryFeeVt: delivery?.feeVt }, shop);
 
-  const lines = linesAt((product) => priceAt(product, shop, now).unitPriceVt);
+  const lines = group.lines.map(({ product, qty }) => lineToSend(product, qty, now));
+  const regular = group.lines.map(({ product, qty }) => ({ qty, unitPriceVt: product.priceVt }));
   const totals = totalsOf(lines);
   return {
     delivery,
     totals,
-    savingVt: totalsOf(linesAt(({ priceVt }) => priceVt)).totalVt - totals.totalVt,
+    savingVt: totalsOf(regular).totalVt - totals.totalVt,
     block: blockOf(group, delivery, now, mistyped),
     request: {
       businessId: shop.id,

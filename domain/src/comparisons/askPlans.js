@@ -1,7 +1,7 @@
 // From a wanted list and a shop's matches to the request that the shop will get.
 import { needsAddress, offeredDelivery } from '../businesses/delivery.js';
 import { countStocked, isCloseFit } from '../matching/fits.js';
-import { documentTotals } from '../money/vat.js';
+import { documentTotals } from '../money/pricing.js';
 import { nameIn } from '../text/languages.js';
 import { MAX_OFFERS } from './limits.js';
 

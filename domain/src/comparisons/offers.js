@@ -3,7 +3,7 @@ import { withVat } from '../money/vat.js';
 import { cannotSupply } from '../quotes/states.js';
 import { shopDate } from '../time/shopTime.js';
 import { byAge } from './arrangement.js';
-import { cellOf } from './pricedRows.js';
+import { cellOf, costOfGoods } from './pricedRows.js';
 
 const DAY_MS = 86_400_000;
 
@@ -53,7 +53,7 @@ export function toOffer(request, rows) {
     shortfalls: shortfalls.map(toRemark),
     surpluses: wanted.filter(({ cell }) => cell.suppliedQty > cell.wantedQty).map(toRemark),
     extraRowIds: extras.map(({ row }) => row.id),
-    extrasVt: withVat(sumOf(extras.map(({ cell }) => cell.suppliedQty * cell.unitPriceVt)), shop),
+    extrasVt: priced ? costOfGoods(sumOf(extras.map(({ cell }) => cell.amountVt)), request) : 0,
     pricesLowered: wanted.filter((answer) => priceMove(answer) < 0).length,
     pricesRaised: wanted.filter((answer) => priceMove(answer) > 0).length,
   };

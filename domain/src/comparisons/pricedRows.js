@@ -1,14 +1,16 @@
+import { fractionOf } from '../money/amounts.js';
+import { lineAmount, totalsOfGoods } from '../money/pricing.js';
 import { withVat } from '../money/vat.js';
 
 function supplyOf(quoted, wantedQty) {
   if (!quoted) return 'unanswered';
   if (!quoted.available) return 'unavailable';
-  return quoted.qty < wantedQty ? 'short' : 'full';
+  return quoted.covers < wantedQty ? 'short' : 'full';
 }
 
 /**
  * What one offer makes of one row. `supply` is 'full', 'short', 'unavailable', 'unanswered' or
- * 'not_asked'. Quantities count the shop's own packs.
+ * 'not_asked'. Quantities count the packs that the shop was asked for.
  */
 function toCell({ request, line, quoted, sameAmount }, rowQty) {
   const wantedQty = sameAmount ? line.qty : rowQty;
@@ -19,24 +21,31 @@ function toCell({ request, line, quoted, sameAmount }, rowQty) {
     supply: line ? supplyOf(quoted, wantedQty) : 'not_asked',
     sameAmount,
     wantedQty,
-    suppliedQty: isPriced ? quoted.qty : 0,
+    suppliedQty: isPriced ? quoted.covers : 0,
+    amountVt: isPriced ? lineAmount(quoted) : 0,
     unitPriceVt: isPriced ? quoted.unitPriceVt : null,
     payableVt: isPriced ? withVat(quoted.unitPriceVt, request.shop) : null,
     lowest: false,
   };
 }
 
+/** What goods from a quoted request cost, after its discount and with VAT, but not delivered. */
+export const costOfGoods = (goodsVt, { quotation: { discountPercent }, shop }) =>
+  totalsOfGoods(goodsVt, { discountPercent }, shop).totalVt;
+
 /**
- * How to tell the cheaper of `cells`: by the unit prices shown or, where packs differ in size, by
- * the whole amount. That gets its VAT once, since a unit's rounding would be multiplied.
+ * How to tell the cheaper of `cells`: by the unit prices shown where they tell all, or else by the
+ * whole amount. That gets its VAT once, since a unit's rounding would be multiplied.
  */
 function costAmong(cells, entries) {
-  const samePacks = cells.every(({ wantedQty }) => wantedQty === cells[0].wantedQty);
-  if (samePacks) return ({ payableVt }) => payableVt;
-  const shopOf = (requestId) =>
-    entries.find(({ request }) => request.id === requestId).request.shop;
-  return ({ requestId, unitPriceVt, wantedQty }) =>
-    withVat(unitPriceVt * wantedQty, shopOf(requestId));
+  const entryOf = ({ requestId }) => entries.find(({ request }) => request.id === requestId);
+  const isPlain = ({ quoted, request }) =>
+    !quoted.instead && !quoted.savingVt && !request.quotation.discountPercent;
+  if (cells.every((cell) => cell.wantedQty === cells[0].wantedQty && isPlain(entryOf(cell)))) {
+    return ({ payableVt }) => payableVt;
+  }
+  return (cell) =>
+    costOfGoods(fractionOf(cell.amountVt, cell.wantedQty, cell.suppliedQty), entryOf(cell).request);
 }
 
 function priceRow(row, entries, isOpen) {

@@ -1,6 +1,5 @@
 import { fractionOf, sumOf } from '../money/amounts.js';
-import { withVat } from '../money/vat.js';
-import { cellOf } from './pricedRows.js';
+import { cellOf, costOfGoods } from './pricedRows.js';
 
 const byShareSupplied = (a, b) => a.suppliedQty * b.wantedQty - b.suppliedQty * a.wantedQty;
 
@@ -15,10 +14,11 @@ export function priceSameGoods(rows, open) {
   if (common.length === 0) return null;
 
   const amountAt = (requestId, { row, least }) => {
-    const { unitPriceVt, wantedQty } = cellOf(row, requestId);
-    return fractionOf(unitPriceVt * wantedQty, least.suppliedQty, least.wantedQty);
+    const { amountVt, wantedQty, suppliedQty } = cellOf(row, requestId);
+    return fractionOf(amountVt, wantedQty * least.suppliedQty, suppliedQty * least.wantedQty);
   };
-  const totalAt = ({ id, shop }) => withVat(sumOf(common.map((item) => amountAt(id, item))), shop);
+  const totalAt = (request) =>
+    costOfGoods(sumOf(common.map((item) => amountAt(request.id, item))), request);
   const totals = Object.fromEntries(open.map((request) => [request.id, totalAt(request)]));
   const lowestVt = Math.min(...Object.values(totals));
   const lowest = open.filter(({ id }) => totals[id] === lowestVt);

@@ -9,4 +9,10 @@ export function fractionOf(amountVt, numerator, denominator) {
   return Number((doubled + BigInt(denominator)) / (2n * BigInt(denominator)));
 }
 
+// Percentages have two decimals, so they are exact in hundredths of a percent.
+export const inHundredths = (percent) => Math.round(percent * 100);
+
+export const percentOf = (amountVt, percent) =>
+  fractionOf(amountVt, inHundredths(percent), inHundredths(100));
+
 export const sumOf = (amounts) => amounts.reduce((sum, amount) => sum + amount, 0);

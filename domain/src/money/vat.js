@@ -1,14 +1,13 @@
 // A VAT set-up is any object with `vatRegistered`, `vatRate` and `pricesIncludeVat`: a shop, or
 // the copy of one that a request keeps.
-import { fractionOf, sumOf } from './amounts.js';
-
-// Rates have two decimals, so they are exact in hundredths of a percent.
-const WHOLE = 10_000;
+import { fractionOf, inHundredths, percentOf } from './amounts.js';
 
 /** The VAT in or on a subtotal that is written in the shop's VAT mode, and the total to pay. */
-function applyVat(subtotalVt, { vatRegistered, vatRate, pricesIncludeVat }) {
-  const rate = vatRegistered ? Math.round(vatRate * 100) : 0;
-  const vatVt = fractionOf(subtotalVt, rate, pricesIncludeVat ? WHOLE + rate : WHOLE);
+export function applyVat(subtotalVt, { vatRegistered, vatRate, pricesIncludeVat }) {
+  const rate = vatRegistered ? vatRate : 0;
+  const vatVt = pricesIncludeVat
+    ? fractionOf(subtotalVt, inHundredths(rate), inHundredths(100 + rate))
+    : percentOf(subtotalVt, rate);
   return { subtotalVt, vatVt, totalVt: pricesIncludeVat ? subtotalVt : subtotalVt + vatVt };
 }
 
@@ -17,12 +16,3 @@ export const withVat = (amountVt, vatSetup) => applyVat(amountVt, vatSetup).tota
 
 /** Whether shoppers pay more than the prices that the shop enters. */
 export const addsVat = ({ vatRegistered, pricesIncludeVat }) => vatRegistered && !pricesIncludeVat;
-
-export const lineAmount = ({ qty, unitPriceVt, available = true }) =>
-  available ? qty * (unitPriceVt ?? 0) : 0;
-
-/** The totals of a cart group, request or quotation. Unavailable and unpriced lines add nothing. */
-export function documentTotals({ lines, deliveryFeeVt = 0 }, vatSetup) {
-  const goodsVt = sumOf(lines.map(lineAmount));
-  return { goodsVt, deliveryFeeVt, ...applyVat(goodsVt + deliveryFeeVt, vatSetup) };
-}

@@ -1,4 +1,4 @@
-import { priceAt } from '../deals/prices.js';
+import { lineToSend } from './lines.js';
 
 /**
  * A request's lines at the prices of `now`. What is not among the listed `products` any more, or is
@@ -8,7 +8,6 @@ export function linesToAskAgain(request, products, now) {
   const inStock = new Map(products.filter(({ stock }) => stock > 0).map((p) => [p.id, p]));
   return request.lines.map(({ productId, name, qty }) => {
     const product = inStock.get(productId);
-    if (!product) return { name, qty };
-    return { productId, qty, unitPriceVt: priceAt(product, product.shop, now).unitPriceVt };
+    return product ? lineToSend(product, qty, now) : { name, qty };
   });
 }

@@ -1,12 +1,15 @@
 import { conflict } from '../api/problem.js';
 import { allows, stateAt, TRANSITIONS } from './states.js';
 
-/**
- * Refuses an action that the request does not allow, or one based on another revision than the
- * latest. The 409 tells the loser of a race where things now stand.
- */
+/** The details of a 409, which tell the loser of a race where things now stand. */
+export const whereItStands = (request, now) => ({
+  state: stateAt(request, now),
+  revision: request.quotation?.revision ?? 0,
+});
+
+/** Refuses an action that the request does not allow, or one based on an earlier revision. */
 export function requireAllowed(request, { action, revision }, now) {
-  const current = { state: stateAt(request, now), revision: request.quotation?.revision ?? 0 };
+  const current = whereItStands(request, now);
   if (!TRANSITIONS[action].from.includes(current.state)) {
     throw conflict('wrong_state', `Cannot ${action} a request that is ${current.state}.`, current);
   }

@@ -1,13 +1,31 @@
 import { z } from 'zod';
 import { DELIVERY_METHODS, needsAddress } from '../businesses/delivery.js';
-import { amount, calendarDate, fault, id, text, wholeNumber } from '../validation/fields.js';
+import {
+  amount,
+  calendarDate,
+  fault,
+  id,
+  percentage,
+  requiredText,
+  text,
+  wholeNumber,
+} from '../validation/fields.js';
 import {
   MAX_ADDRESS_LENGTH,
+  MAX_EXTRAS,
   MAX_ITEM_NAME_LENGTH,
+  MAX_LINE_NOTE_LENGTH,
   MAX_MESSAGE_LENGTH,
+  MAX_ORDER_NUMBER_LENGTH,
+  MAX_ORGANISATION_LENGTH,
   MAX_QUANTITY,
   MAX_REQUEST_LINES,
+  MAX_WAIT_DAYS,
 } from './limits.js';
+import { REFUSAL_REASONS } from './states.js';
+import { SIDES } from './timeline.js';
+
+const MAX_QUOTED_LINES = MAX_REQUEST_LINES + MAX_EXTRAS;
 
 export const quantity = wholeNumber(1, MAX_QUANTITY);
 
@@ -15,22 +33,24 @@ export const revision = z.int32().nonnegative();
 
 const requiredAt = (field, message) => ({ path: [field], ...fault('required', message) });
 
-/** A product at the price that the shopper saw, or an item asked for by name. */
-const requestedLine = z
-  .object({
-    productId: id.nullish(),
-    unitPriceVt: amount.nullish(),
-    name: text(MAX_ITEM_NAME_LENGTH).optional(),
-    qty: quantity,
-  })
-  .refine((line) => line.productId || line.name, requiredAt('name', 'is needed with no productId'))
-  .refine(
-    (line) => !line.productId || Number.isInteger(line.unitPriceVt),
-    requiredAt('unitPriceVt', 'is needed with a productId'),
-  );
+const item = z.object({ productId: id.nullish(), name: text(MAX_ITEM_NAME_LENGTH).optional() });
+const namesItem = ({ productId, name }) => productId || name;
+const itemNeeded = requiredAt('name', 'is needed with no productId');
 
-export const newRequest = z
+/** A product at the price that the shopper saw, if it has one, or an item asked for by name. */
+const requestedLine = item
+  .extend({ unitPriceVt: amount.nullish(), qty: quantity })
+  .refine(namesItem, itemNeeded);
+
+export const buyer = z
   .object({
+    organisation: text(MAX_ORGANISATION_LENGTH),
+    orderNumber: text(MAX_ORDER_NUMBER_LENGTH),
+  })
+  .partial();
+
+export const newRequest = buyer
+  .extend({
     businessId: id,
     deliveryMethod: z.enum(DELIVERY_METHODS),
     deliveryAddress: text(MAX_ADDRESS_LENGTH).nullish(),
@@ -45,26 +65,58 @@ export const newRequest = z
     requiredAt('deliveryAddress', 'is needed for a delivery'),
   );
 
-/** A quantity or price that is left out stays as it was requested. */
-export const quotedLine = z
-  .object({
-    id,
+const unlessNull = (schema) => schema.nullish().transform((value) => value ?? undefined);
+
+/** With no `id` it is an extra. `quoteLines` fills in what is left out. */
+export const quotedLine = item
+  .extend({
+    id: id.nullish(),
+    instead: item.refine(namesItem, itemNeeded).nullish(),
+    covers: unlessNull(wholeNumber(0, MAX_QUANTITY)),
     qty: wholeNumber(0, MAX_QUANTITY).optional(),
-    unitPriceVt: amount.nullish(),
-    available: z.boolean().default(true),
+    unitPriceVt: unlessNull(amount),
+    savingVt: unlessNull(amount),
+    available: z.boolean().optional(),
+    readyInDays: unlessNull(wholeNumber(0, MAX_WAIT_DAYS)),
+    note: unlessNull(text(MAX_LINE_NOTE_LENGTH)),
   })
-  .refine(({ available, qty }) => !available || qty !== 0, {
+  .refine((line) => line.id || namesItem(line), itemNeeded)
+  .refine(({ available, qty }) => available === false || qty !== 0, {
     path: ['qty'],
     ...fault('too_small', 'must be at least 1, unless the line is unavailable', { min: 1 }),
   });
 
-const quotationTerms = z.object({
+export const newQuotation = z.object({
+  discountPercent: percentage.optional(),
   deliveryFeeVt: amount.optional(),
+  allowsPart: z.boolean().optional(),
   validUntil: calendarDate,
-  message: text(MAX_MESSAGE_LENGTH).default(''),
-});
-
-export const newQuotation = quotationTerms.extend({
-  lines: z.array(quotedLine).min(1).max(MAX_REQUEST_LINES),
+  message: text(MAX_MESSAGE_LENGTH).optional(),
+  lines: z.array(quotedLine).min(1).max(MAX_QUOTED_LINES),
   replacesRevision: revision.optional(),
 });
+
+/** Where none of the reasons fits, the message says why. */
+export const refusal = z
+  .object({
+    reason: z.enum(REFUSAL_REASONS).nullable().default(null),
+    message: text(MAX_MESSAGE_LENGTH).default(''),
+    replacesRevision: revision.optional(),
+  })
+  .refine(
+    ({ reason, message }) => reason || message,
+    requiredAt('message', 'is needed with no reason'),
+  );
+
+export const lineIds = z.array(id).min(1).max(MAX_QUOTED_LINES);
+
+export const acceptance = buyer.extend({ revision, lineIds: lineIds.optional() });
+
+/** Needed only by a member who has sent a request to their own shop. */
+export const forSide = z.object({ side: z.enum(SIDES).optional() });
+
+const messageText = requiredText(MAX_MESSAGE_LENGTH);
+
+export const newMessage = forSide.extend({ text: messageText });
+
+export const newQuestion = z.object({ text: messageText, qty: quantity.default(1) });

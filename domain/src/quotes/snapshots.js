@@ -4,7 +4,7 @@ import { z } from 'zod';
 
 export const shopperSnapshotShape = z.object({
   name: z.string(),
-  email: z.string(),
+  email: z.string().nullable(),
   phone: z.string(),
 });
 

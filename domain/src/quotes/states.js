@@ -21,6 +21,10 @@ export const stateAt = ({ state, expiresAt }, now) =>
 
 export const cannotSupply = (quotation) => !quotation.lines.some(({ available }) => available);
 
+export const isRefused = ({ quotation }) => quotation !== null && cannotSupply(quotation);
+
+export const REFUSAL_REASONS = ['out_of_stock', 'not_sold', 'cannot_deliver'];
+
 /** Whether one of TRANSITIONS can be made at `now`. */
 export const allows = (request, action, now) =>
   TRANSITIONS[action].from.includes(stateAt(request, now)) &&

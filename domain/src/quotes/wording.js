@@ -1,4 +1,8 @@
+// The words that a request's screens, notices and PDFs share.
+import { formatVatu } from '../money/format.js';
+import { documentTotals } from '../money/pricing.js';
 import { stringsIn } from '../text/i18n.js';
+import { nameIn } from '../text/languages.js';
 
 /** What a price breakdown calls its VAT, on screen and on paper. */
 export function vatLabel(language, { vatRegistered, vatRate, pricesIncludeVat }) {
@@ -6,4 +10,40 @@ export function vatLabel(language, { vatRegistered, vatRate, pricesIncludeVat })
   if (!vatRegistered) return t('totals.notRegistered');
   const rate = vatRate.toLocaleString(language);
   return t(pricesIncludeVat ? 'totals.vatIncluded' : 'totals.vat', { rate });
+}
+
+/** The rows under a document's lines, as `{ field, label, figure }`. The last is the total. */
+export function priceBreakdown(language, document, vatSetup) {
+  const t = stringsIn(language, 'quotes');
+  const totals = documentTotals(document, vatSetup);
+  const row = (field, label, sign = '') => ({
+    field,
+    label,
+    figure: sign + formatVatu(totals[field]),
+  });
+  const percent = document.discountPercent?.toLocaleString(language);
+  const adjustments = [
+    row('discountVt', t('totals.discount', { percent }), '−'),
+    row('deliveryFeeVt', t('totals.deliveryFee')),
+  ].filter(({ field }) => totals[field] > 0);
+  return [
+    ...(adjustments.length > 0 ? [row('goodsVt', t('items.title')), ...adjustments] : []),
+    row('subtotalVt', t('totals.subtotal')),
+    row('vatVt', vatLabel(language, vatSetup)),
+    row('totalVt', t('totals.total')),
+  ];
+}
+
+/** All that must be read with a quoted line's name and figures. An extra has no `requested` line. */
+export function lineRemarks(language, line, requested) {
+  const t = stringsIn(language, 'quotes');
+  const { available, instead, covers, extra, savingVt, readyInDays, note } = line;
+  const ofOffer = [
+    instead &&
+      t('remarks.instead', { covers, qty: requested.qty, item: nameIn(language, requested) }),
+    extra && t('remarks.extra'),
+    savingVt > 0 && t('remarks.saving', { saving: savingVt }),
+    readyInDays > 0 && t('remarks.wait', { count: readyInDays }),
+  ];
+  return [...(available ? ofOffer : []), note].filter(Boolean);
 }

@@ -59,6 +59,18 @@ export const wholeNumber = (min, max) => typedNumber(readWholeNumber, min, max);
 
 export const amount = typedNumber(readAmount, 0, MAX_AMOUNT_VT);
 
+const TYPED_RATE = /^\s*\d{1,3}([.,]\d{1,2})?\s*%?\s*$/;
+const readRate = (typed) => parseFloat(String(typed).replace(',', '.'));
+
+/** 12.5, or as people type it: "12,5", "15%". */
+export const percentage = z
+  .union([z.number(), text(12)])
+  .refine(
+    (typed) => TYPED_RATE.test(typed) && readRate(typed) <= 100,
+    fault('bad_rate', 'must be from 0 to 100, with two decimals at most'),
+  )
+  .transform(readRate);
+
 const isNearOurTime = (value) => value >= '1970' && value < '3000';
 const farDate = fault('bad_date', 'must be between the years 1970 and 2999');
 

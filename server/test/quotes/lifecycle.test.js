@@ -1,7 +1,14 @@
 import assert from 'node:assert/strict';
 import { after, beforeEach, describe, it } from 'node:test';
 import { addMember, addProduct, createShop, createUser } from '../../../test/support/factories.js';
-import { decideOn, lineFor, requestQuote, sendQuotation } from '../../../test/support/quotes.js';
+import { mailsAbout } from '../../../test/support/mail.js';
+import {
+  decideOn,
+  lineFor,
+  pathOfRequest,
+  requestQuote,
+  sendQuotation,
+} from '../../../test/support/quotes.js';
 import { startTestServer } from '../../../test/support/testServer.js';
 
 const server = await startTestServer();
@@ -193,24 +200,58 @@ describe('who may see and change a request', () => {
 describe('deleting', () => {
   beforeEach(submitRequest);
 
-  async function oneInEachOpenState() {
-    const quoted = await sendQuotation(shop, await ask());
-    const accepted = await decideOn(shopper, await sendQuotation(shop, await ask()), 'accept');
-    return [request, quoted, accepted];
+  /** Submitted, quoted and accepted; then two on which nobody waits: refused and handed over. */
+  async function oneOfEach() {
+    const answer = async (fields) => sendQuotation(shop, await ask(), fields);
+    const order = async () => decideOn(shopper, await answer(), 'accept');
+    return [
+      request,
+      await answer(),
+      await order(),
+      await answer({ lines: [{ available: false }] }),
+      await shop.owner.post(`${pathOfRequest(await order())}/handed-over`),
+    ];
   }
   const statesOf = (reader, requests) =>
     Promise.all(requests.map(async (each) => (await read(reader, each)).state));
 
-  it('a shop closes its requests, and leaves shoppers their documents', async () => {
-    const requests = await oneInEachOpenState();
+  async function assertToldOfLeaving(reader, requests) {
+    const noticeOn = async (each) =>
+      (await mailsAbout(server, reader, each)).find(({ subject }) => /has left/.test(subject));
+    const [submitted, quoted, order, ...settled] = await Promise.all(requests.map(noticeOn));
+    for (const { subject } of [submitted, quoted]) assert.match(subject, /is closed/);
+    assert.match(order.text, /order of 2\s300\sVT/);
+    assert.deepEqual(settled, [undefined, undefined]);
+    const { items } = await reader.get(`${pathOfRequest(requests[2])}/timeline`);
+    assert.equal(items.at(-1).kind, 'left');
+  }
+
+  it('a shop closes its requests, tells its shoppers and leaves them their documents', async () => {
+    const requests = await oneOfEach();
     await shop.owner.delete(shop.path);
-    assert.deepEqual(await statesOf(shopper, requests), ['cancelled', 'expired', 'accepted']);
-    assert.deepEqual((await read()).shop, request.shop);
+    assert.deepEqual(await statesOf(shopper, requests), [
+      'cancelled',
+      'expired',
+      'accepted',
+      'expired',
+      'accepted',
+    ]);
+    const { shop: ofItsDay, contacts } = await read();
+    assert.deepEqual([ofItsDay, contacts.shop], [request.shop, null]);
+    await assertToldOfLeaving(shopper, requests);
   });
 
-  it('an account closes its requests, and leaves shops their orders', async () => {
-    const requests = await oneInEachOpenState();
+  it('an account closes its requests, tells the shops and leaves them their orders', async () => {
+    const requests = await oneOfEach();
     await shopper.delete('/me');
-    assert.deepEqual(await statesOf(shop.owner, requests), ['cancelled', 'declined', 'accepted']);
+    assert.deepEqual(await statesOf(shop.owner, requests), [
+      'cancelled',
+      'declined',
+      'accepted',
+      'declined',
+      'accepted',
+    ]);
+    assert.equal((await read(shop.owner)).contacts.shopper, null);
+    await assertToldOfLeaving(shop.owner, requests);
   });
 });

@@ -1,7 +1,14 @@
 import assert from 'node:assert/strict';
 import { after, beforeEach, describe, it } from 'node:test';
+import { askBanyan } from '../../../test/support/banyan.js';
 import { addProduct, createShop, createUser } from '../../../test/support/factories.js';
-import { decideOn, lineFor, requestQuote, sendQuotation } from '../../../test/support/quotes.js';
+import {
+  decideOn,
+  lineFor,
+  pathOfRequest,
+  requestQuote,
+  sendQuotation,
+} from '../../../test/support/quotes.js';
 import { raceFor } from '../../../test/support/races.js';
 import { startTestServer } from '../../../test/support/testServer.js';
 
@@ -41,6 +48,46 @@ describe('changes to a request that race', async () => {
     request = await quote();
     const [, lost] = await race(decide('accept'), correct);
     assert.deepEqual(lost.details, { state: 'accepted', revision: 1 });
+  });
+
+  describe('over part of a quotation', () => {
+    beforeEach(async () => {
+      const banyan = await askBanyan(server);
+      ({ shop, shopper } = banyan);
+      request = await banyan.quote();
+    });
+
+    const take =
+      (...positions) =>
+      () =>
+        decideOn(shopper, request, 'accept', {
+          lineIds: positions.map((at) => request.lines[at].id),
+        });
+    const read = (more = '') => shop.owner.get(pathOfRequest(request) + more);
+
+    it('makes one order of two different parts', async () => {
+      const [won, lost] = await race(take(1, 2), take(0));
+      assert.deepEqual([won.order.totalVt, lost.code], [109_641, 'wrong_state']);
+      assert.deepEqual((await read()).order, won.order);
+    });
+
+    it('takes no part once the shop has said whole only', async () => {
+      const [, lost] = await race(() => quote({ allowsPart: false }), take(1, 2));
+      assert.deepEqual([lost.code, (await read()).order], ['stale_revision', null]);
+    });
+
+    it('keeps the discount of a part that was taken first', async () => {
+      const [, lost] = await race(take(1, 2), () => quote({ discountPercent: 0 }));
+      assert.deepEqual([lost.code, (await read()).order.totalVt], ['wrong_state', 109_641]);
+    });
+
+    it('marks its order ready once', async () => {
+      const markReady = () => shop.owner.post(`${pathOfRequest(request)}/ready`);
+      await take(1)();
+      await race(markReady, markReady);
+      const kinds = (await read('/timeline')).items.map(({ kind }) => kind);
+      assert.deepEqual(kinds, ['submitted', 'quoted', 'accepted', 'ready']);
+    });
   });
 
   it('never quotes what was cancelled', async () => {

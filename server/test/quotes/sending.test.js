@@ -49,7 +49,14 @@ describe('sending a request', () => {
     await shop.owner.patch(shop.path, { name: 'Renamed', vatRegistered: false });
     await shop.owner.put(`${shop.path}/delivery-options`, { items: deliveryFor(900) });
     await shopper.patch('/me', { name: 'Someone Else' });
-    assert.deepEqual(await shopper.get(`/quote-requests/${request.id}`), request);
+    const later = await shopper.get(`/quote-requests/${request.id}`);
+    assert.deepEqual({ ...later, contacts: request.contacts }, request);
+  });
+
+  it('needs the price that the shopper saw, where a product has one', async () => {
+    const line = { productId: hammer.id, qty: 1 };
+    await assert.rejects(send([line]), { status: 400, message: /unitPriceVt/ });
+    await assert.rejects(send([{ ...line, unitPriceVt: null }]), { code: 'request_changed' });
   });
 
   it('takes an item by name, unpriced', async () => {

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import sql from 'sql-template-tag';
 import { codeSentTo } from '../codes.js';
 import { addCategory, addDeal, addProduct } from '../factories.js';
-import { lineFor, requestQuote, sendQuotation } from '../quotes.js';
+import { decideOn, lineFor, requestQuote, sendQuotation } from '../quotes.js';
 import { fileForm, plainPicture } from '../uploads.js';
 
 export const product = async ({ shop }) => ({ productId: (await addProduct(shop)).id });
@@ -64,6 +64,18 @@ export async function quotedRequest(scene) {
   const { id, quotation } = await sendQuotation(scene.shop, await sendRequest(scene));
   return { requestId: id, body: { revision: quotation.revision } };
 }
+
+export const requestWith = (body) => async (scene) => ({
+  requestId: (await sendRequest(scene)).id,
+  body,
+});
+
+export async function order(scene) {
+  const quoted = await sendQuotation(scene.shop, await sendRequest(scene));
+  return { requestId: (await decideOn(scene.shopper, quoted, 'accept')).id };
+}
+
+export const question = async (scene) => ({ ...(await product(scene)), body: { text: 'Steel?' } });
 
 export const dealPlan = () => ({
   body: {

@@ -70,6 +70,23 @@ export const PERMISSION_TABLE = {
   'POST /quote-requests/:requestId/accept': [SHOPPER, given.quotedRequest],
   'POST /quote-requests/:requestId/decline': [SHOPPER, given.quotedRequest],
   'POST /quote-requests/:requestId/cancel': [SHOPPER, given.waitingRequest],
+  'PATCH /quote-requests/:requestId': [SHOPPER, given.requestWith({ orderNumber: 'LPO 118' })],
+  'POST /products/:productId/questions': [SIGNED_IN, given.question],
+  'GET /businesses/:businessId/quote-counts': [MEMBERS],
+  'GET /quote-requests/:requestId/reply-facts': [MEMBERS, given.quotedRequest],
+  'POST /quote-requests/:requestId/refusal': [MANAGERS, given.requestWith({ reason: 'not_sold' })],
+  'POST /quote-requests/:requestId/ready': [MANAGERS, given.order],
+  'POST /quote-requests/:requestId/handed-over': [MANAGERS, given.order],
+  'GET /quote-requests/:requestId/timeline': [[...SHOPPER, ...MEMBERS], given.quotedRequest],
+  'GET /quote-requests/:requestId/messages': [[...SHOPPER, ...MEMBERS], given.quotedRequest],
+  'POST /quote-requests/:requestId/messages': [
+    [...SHOPPER, ...MANAGERS],
+    given.requestWith({ text: 'Hello' }),
+  ],
+  'POST /quote-requests/:requestId/messages/read': [
+    [...SHOPPER, ...MANAGERS],
+    given.requestWith({ lastId: '1' }),
+  ],
 
   'GET /businesses/:businessId/deals': [MANAGERS],
   'POST /businesses/:businessId/deals': [MANAGERS, given.dealPlan],

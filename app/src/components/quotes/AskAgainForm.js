@@ -1,5 +1,5 @@
 import { chosenDelivery, deliveryBlock } from '@lukluk/domain/cart/review';
-import { documentTotals } from '@lukluk/domain/money/vat';
+import { documentTotals } from '@lukluk/domain/money/pricing';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAskAgain } from '../../services/askAgain';
@@ -20,7 +20,7 @@ export function AskAgainForm({ request, shop, lines, onSent }) {
   const delivery = chosenDelivery(shop, details.deliveryMethod);
   const block = deliveryBlock(delivery, details.deliveryAddress);
   const document = { lines, deliveryFeeVt: delivery?.feeVt };
-  const unpricedCount = lines.filter(({ productId }) => !productId).length;
+  const { totalVt, vatVt, unpricedCount } = documentTotals(document, shop);
 
   function finish({ id, state }) {
     // An attempt may be confirmed so late that the shop has answered it.
@@ -29,9 +29,8 @@ export function AskAgainForm({ request, shop, lines, onSent }) {
   }
 
   function send() {
-    const requestedTotalVt = documentTotals(document, shop).totalVt;
     sending.mutate(
-      { businessId: shop.id, ...details, lines, requestedTotalVt },
+      { businessId: shop.id, ...details, lines, requestedTotalVt: totalVt, requestedVatVt: vatVt },
       { onSuccess: finish },
     );
   }

@@ -1,5 +1,5 @@
 import { formatNumber, formatVatu } from '@lukluk/domain/money/format';
-import { lineAmount } from '@lukluk/domain/money/vat';
+import { lineAmount } from '@lukluk/domain/money/pricing';
 import { useTranslation } from 'react-i18next';
 import { useNameOf } from '../catalog/hooks';
 import { ProductPicture } from '../catalog/ProductPicture';

@@ -5,12 +5,18 @@ import { useNameOf } from '../catalog/hooks';
 import { Notice, Row, Stack, Text } from '../kit';
 import { useShopTimeText } from './hooks';
 
+const SWITCHED_OFF = { available: 'withdrawn', allowsPart: 'wholeOnly' };
+
 function Change({ change: { field, before, after }, shop }) {
   const { t } = useTranslation('quotes');
   const timeText = useShopTimeText(shop);
   const write = {
     qty: formatNumber,
+    covers: formatNumber,
+    readyInDays: formatNumber,
+    discountPercent: String,
     unitPriceVt: formatVatu,
+    savingVt: formatVatu,
     deliveryFeeVt: formatVatu,
     totalVt: formatVatu,
     validUntil: (date) => timeText(date, 'day'),
@@ -19,7 +25,7 @@ function Change({ change: { field, before, after }, shop }) {
   const variant = field === 'totalVt' ? 'label' : 'small';
   return (
     <Row wrap gap="xs" justify="space-between">
-      <Text variant={variant}>{t(`changes.${after === false ? 'withdrawn' : field}`)}</Text>
+      <Text variant={variant}>{t(`changes.${after === false ? SWITCHED_OFF[field] : field}`)}</Text>
       {figures && (
         <Text role="img" aria-label={t('changes.fromTo', figures)} variant={variant}>
           {figures.before} → {figures.after}
@@ -30,7 +36,7 @@ function Change({ change: { field, before, after }, shop }) {
 }
 
 /** What a shop corrected in its quotation. For a first quotation it draws nothing. */
-export function RevisionChanges({ request: { shop, lines, quotation, previousQuotation } }) {
+export function RevisionChanges({ request: { shop, quotation, previousQuotation } }) {
   const { t } = useTranslation('quotes');
   const nameOf = useNameOf();
   if (!previousQuotation) return null;
@@ -38,6 +44,7 @@ export function RevisionChanges({ request: { shop, lines, quotation, previousQuo
   const changes = quotationChanges(previousQuotation, quotation);
   if (changes.length === 0) return <Notice tone="neutral" message={t('changes.none')} />;
 
+  const lines = [...quotation.lines, ...previousQuotation.lines];
   // The changes to the quotation as a whole have no line, and come last.
   const lineIds = [...new Set(changes.map(({ lineId }) => lineId))];
   return (

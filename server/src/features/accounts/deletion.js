@@ -1,7 +1,7 @@
 import sql from 'sql-template-tag';
 import { lockBusiness } from '../businesses/access.js';
 import { keepAnOwner } from '../members/owners.js';
-import { closeRequestsOfShopper } from '../quotes/decisions.js';
+import { closeRequestsOfShopper } from '../quotes/leaving.js';
 import { lockUser } from './users.js';
 
 /** Nothing is deleted if a shop would be left without an owner. */

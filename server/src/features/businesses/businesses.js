@@ -7,7 +7,8 @@ import { insertion, jsonb } from '../../plumbing/db/fragments.js';
 import { oldestFirst, toPageById, wholeList } from '../../plumbing/db/paging.js';
 import { versionedChanges } from '../../plumbing/db/versions.js';
 import { lockUser } from '../accounts/users.js';
-import { closeRequestsOfShop } from '../quotes/decisions.js';
+import { closeRequestsOfShop } from '../quotes/leaving.js';
+import { asMember } from '../quotes/participants.js';
 import { lockBusiness, lockBusinessAs } from './access.js';
 import { reserveSlug, retireSlug } from './slugs.js';
 
@@ -15,7 +16,7 @@ const businessesOf = (userId) => sql`
   select b.id, b.slug, b.name, b.tagline, b.town, b.address, b.phone, b.logo_url, b.cover_url,
     b.theme_color, b.accent_color, b.layout, b.bilingual, b.vat_registered, b.vat_rate,
     b.prices_include_vat, b.timezone, b.hours, b.delivery_options, b.owner_id, b.version,
-    b.created_at, m.role
+    b.tax_number, b.payment_details, b.terms, b.created_at, m.role
   from memberships m join businesses b on b.id = m.business_id
   where m.user_id = ${userId} and m.enabled`;
 
@@ -83,12 +84,13 @@ export async function setDeliveryOptions(db, membership, { items, version }) {
   return wholeList(deliveryOptions);
 }
 
-export const deleteBusiness = (db, membership, now) =>
+export const deleteBusiness = ({ db, settings: { publicUrl } }, { user, membership, now }) =>
   db.transaction(async (tx) => {
     await lockBusinessAs(tx, membership, 'deleteBusiness');
-    await closeRequestsOfShop(tx, membership.businessId, now);
+    const { businessId } = membership;
+    await closeRequestsOfShop(tx, { businessId, author: asMember(user) }, { now, publicUrl });
     const { slug } = await tx.row(
-      sql`delete from businesses where id = ${membership.businessId} returning slug`,
+      sql`delete from businesses where id = ${businessId} returning slug`,
     );
     await retireSlug(tx, slug);
   });

@@ -12,7 +12,7 @@ import { readDashboard } from './dashboard.js';
 
 const NEW_SHOPS_PER_USER = { name: 'new-shops', times: 200, perSeconds: 24 * 3600 };
 
-export const businessRoutes = ({ db, rateLimits }) => [
+export const businessRoutes = ({ db, rateLimits, settings }) => [
   route(endpoints.listMyBusinesses, ({ user, query }) => listBusinesses(db, user.id, query)),
   route(endpoints.createBusiness, ({ tx, user, body }) => createBusiness(tx, user.id, body), {
     prepare: ({ user }) => rateLimits.spend(NEW_SHOPS_PER_USER, user.id),
@@ -22,6 +22,6 @@ export const businessRoutes = ({ db, rateLimits }) => [
   route(endpoints.setDeliveryOptions, ({ membership, body }) =>
     setDeliveryOptions(db, membership, body),
   ),
-  route(endpoints.deleteBusiness, ({ membership, now }) => deleteBusiness(db, membership, now)),
+  route(endpoints.deleteBusiness, (call) => deleteBusiness({ db, settings }, call)),
   route(endpoints.getDashboard, ({ params, now }) => readDashboard(db, params.businessId, now)),
 ];

@@ -45,3 +45,11 @@ export async function findListedProducts(db, ids, now) {
     order by array_position(${ids}::bigint[], p.id)`);
   return rows.map((row) => toProduct(row, now));
 }
+
+/** Those of `ids` that are the shop's own, hidden ones too, priced as of `now`. For its members. */
+export async function findShopProducts(db, businessId, ids, now) {
+  const rows = await db.rows(sql`
+    select ${productColumns(now)} from products p join businesses b on b.id = p.business_id
+    where p.business_id = ${businessId} and p.id = any(${ids}) order by p.id`);
+  return rows.map((row) => toProduct(row, now));
+}

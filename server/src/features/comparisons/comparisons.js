@@ -5,6 +5,7 @@ import { compareOffers } from '@lukluk/domain/comparisons/compare';
 import { stateAt } from '@lukluk/domain/quotes/states';
 import sql from 'sql-template-tag';
 import { newestFirst, toPageById } from '../../plumbing/db/paging.js';
+import { findQuotationsAsOf } from '../quotes/quotations.js';
 import { findRequests } from '../quotes/requests.js';
 
 /** The revisions that stood when the choice was made, where a shop has corrected one since. */
@@ -12,10 +13,8 @@ function findEarlierQuotations(db, requests) {
   const chosenAt = chosenAmong(requests)?.closedAt;
   const corrected = requests.filter(({ quotation }) => chosenAt && quotation?.sentAt > chosenAt);
   if (corrected.length === 0) return [];
-  return db.rows(sql`
-    select distinct on (request_id) * from quotations
-    where request_id = any(${corrected.map((request) => request.id)}) and sent_at <= ${chosenAt}
-    order by request_id, revision desc`);
+  const requestIds = corrected.map(({ id }) => id);
+  return findQuotationsAsOf(db, requestIds, chosenAt);
 }
 
 async function findStored(db, { shopperId, comparisonId }, now) {

@@ -2,7 +2,7 @@ import { formatPhone } from '@lukluk/domain/accounts/contact';
 import { paletteFor } from '@lukluk/domain/branding/palette';
 import { dotted } from '@lukluk/domain/catalog/wording';
 import { formatNumber, formatVatu } from '@lukluk/domain/money/format';
-import { lineAmount } from '@lukluk/domain/money/vat';
+import { lineAmount } from '@lukluk/domain/money/pricing';
 import { answeredLines } from '@lukluk/domain/quotes/lines';
 import { cannotSupply } from '@lukluk/domain/quotes/states';
 import { vatLabel } from '@lukluk/domain/quotes/wording';

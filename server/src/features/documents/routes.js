@@ -10,7 +10,7 @@ import { quotationPdf } from './quotationPdf.js';
 
 export const documentRoutes = ({ db, settings }) => [
   route(getQuotationPdf, async ({ params, query, user, now, response }) => {
-    const request = await readRequestAs(db, { userId: user.id, ...params }, now);
+    const request = await readRequestAs(db, { user, ...params }, now);
     if (!request.quotation) throw notFound('quotation');
     const logo = await readLogo(settings.mediaDir, request.shop);
     const pdf = quotationPdf(request, { language: query.language ?? user.language, logo });

@@ -1,25 +1,52 @@
+// What a shopper does with a request.
 import { notFound } from '@lukluk/domain/api/problem';
-import { requireAllowed } from '@lukluk/domain/quotes/guards';
-import { closingAction, TRANSITIONS } from '@lukluk/domain/quotes/states';
-import sql from 'sql-template-tag';
-import { tellShop } from './notices.js';
-import { lockRequests } from './requests.js';
+import { afterDecision } from '@lukluk/domain/quotes/decisions';
+import { availableLineIds } from '@lukluk/domain/quotes/orders';
+import { closingAction, isRefused } from '@lukluk/domain/quotes/states';
+import isMatch from 'lodash/isMatch.js';
+import { tell } from './notices.js';
+import { shopperOf } from './participants.js';
+import { lockRequests, updateRequest } from './requests.js';
+import { recordEvent } from './timeline.js';
 
-/** Accepts, declines or cancels a request that the caller has locked, and tells the shop. */
-export async function decide(tx, request, decision, { now, publicUrl }) {
-  requireAllowed(request, decision, now);
-  const state = TRANSITIONS[decision.action].to;
-  await tx.rows(
-    sql`update quote_requests set state = ${state}, closed_at = ${now} where id = ${request.id}`,
-  );
-  const decided = { ...request, state, closedAt: now.toISOString(), unread: false };
-  await tellShop(tx, decided, publicUrl);
+async function lockOwnRequest(tx, { shopperId, requestId }, now) {
+  const [request] = await lockRequests(tx, [requestId], now);
+  if (request?.shopperId !== shopperId) throw notFound('request');
+  return request;
+}
+
+/** Accepts, declines or cancels a request that the caller has locked, and tells nobody. */
+export async function storeDecision(tx, request, decision, now) {
+  const decided = afterDecision(request, decision, now);
+  const { state, closedAt, order, organisation, orderNumber } = decided;
+  await updateRequest(tx, request, {
+    state,
+    closedAt,
+    organisation,
+    orderNumber,
+    orderLineIds: order?.lineIds,
+    orderTotalVt: order?.totalVt,
+  });
+  await recordEvent(tx, decided, { kind: state, author: shopperOf(request) }, now);
+  return decided;
+}
+
+function noticeOf({ state, order, quotation }) {
+  const isPart = order && order.lineIds.length < availableLineIds(quotation).length;
+  return isPart ? 'acceptedPart' : state;
+}
+
+/** The same, and tells the shop, unless it refused the request and so waits for no answer. */
+export async function decide(tx, request, decision, context) {
+  const decided = await storeDecision(tx, request, decision, context.now);
+  if (!isRefused(request)) {
+    await tell(tx, decided, { side: 'shop', notice: noticeOf(decided) }, context);
+  }
   return decided;
 }
 
 export async function decideOwnRequest(tx, { shopperId, requestId, ...decision }, context) {
-  const [request] = await lockRequests(tx, [requestId], context.now);
-  if (request?.shopperId !== shopperId) throw notFound('request');
+  const request = await lockOwnRequest(tx, { shopperId, requestId }, context.now);
   return decide(tx, request, decision, context);
 }
 
@@ -31,24 +58,11 @@ export async function closeRequests(tx, requests, context) {
   }
 }
 
-/** Before an account is deleted: no shop is left waiting for its answer. */
-export async function closeRequestsOfShopper(tx, shopperId, context) {
-  await tx.rows(sql`select from users where id = ${shopperId} for update`);
-  const open = await tx.rows(sql`
-    select id from quote_requests
-    where shopper_id = ${shopperId} and state in ('submitted', 'quoted')`);
-  const ids = open.map(({ id }) => id);
-  await closeRequests(tx, await lockRequests(tx, ids, context.now), context);
-}
-
-/** Before a shop is deleted: cancels its submitted requests and expires its quoted ones. */
-export async function closeRequestsOfShop(tx, businessId, now) {
-  // Waits for requests that are being sent, and keeps out new ones.
-  await tx.rows(sql`select from businesses where id = ${businessId} for update`);
-  await tx.rows(sql`
-    update quote_requests set state = 'cancelled', closed_at = ${now}
-    where business_id = ${businessId} and state = 'submitted'`);
-  await tx.rows(sql`
-    update quote_requests set state = 'expired', expires_at = least(expires_at, ${now})
-    where business_id = ${businessId} and state = 'quoted'`);
+/** In any state, since an order number is often given out only after the purchase is agreed. */
+export async function nameBuyer(tx, { shopperId, requestId, ...buyer }, { now }) {
+  const request = await lockOwnRequest(tx, { shopperId, requestId }, now);
+  if (isMatch(request, buyer)) return request;
+  await updateRequest(tx, request, buyer);
+  await recordEvent(tx, request, { kind: 'buyer_named', author: shopperOf(request) }, now);
+  return { ...request, ...buyer };
 }

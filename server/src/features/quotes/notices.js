@@ -1,20 +1,32 @@
 import { PERMISSIONS } from '@lukluk/domain/businesses/roles';
 import sql from 'sql-template-tag';
-import { queueMail } from '../../plumbing/mail/mailQueue.js';
-import { mailToShop, mailToShopper } from './mails.js';
+import { sendNotice } from '../../plumbing/notices.js';
+import { USER_COLUMNS } from '../accounts/users.js';
+import { noticeFacts } from './noticeFacts.js';
 
-/** Tells the members who answer requests that one is new, or has been decided. */
-export async function tellShop(tx, request, publicUrl) {
-  const readers = await tx.rows(sql`
-    select u.email, u.language from memberships m join users u on u.id = m.user_id
-    where m.business_id = ${request.businessId} and m.enabled
-      and m.role = any(${PERMISSIONS.replyToQuotes})`);
-  for (const reader of readers) await queueMail(tx, mailToShop(reader, request, publicUrl));
-}
+const AUDIENCES = {
+  shopper: {
+    readers: ({ shopperId }) => sql`select ${USER_COLUMNS} from users u where id = ${shopperId}`,
+    page: ({ id }) => `/quotes/${id}`,
+  },
+  shop: {
+    readers: ({ businessId }) => sql`
+      select ${USER_COLUMNS} from memberships m join users u on u.id = m.user_id
+      where m.business_id = ${businessId} and m.enabled
+        and m.role = any(${PERMISSIONS.replyToQuotes})`,
+    page: ({ id, businessId }) => `/business/${businessId}/quotes/${id}`,
+  },
+};
 
-export async function tellShopper(tx, request, publicUrl) {
-  const reader = await tx.row(
-    sql`select email, language from users where id = ${request.shopperId}`,
-  );
-  await queueMail(tx, mailToShopper(reader, request, publicUrl));
+/**
+ * Sends one of the `quotes` notices to a side of a request: its shopper, or the members who can
+ * answer it. `text` is what the other side wrote.
+ */
+export async function tell(tx, request, { side, notice, text }, { publicUrl }) {
+  const { readers, page } = AUDIENCES[side];
+  const link = publicUrl + page(request);
+  for (const reader of await tx.rows(readers(request))) {
+    const facts = { ...noticeFacts(request, reader.language, text), link };
+    await sendNotice(tx, reader, `quotes.${notice}`, facts);
+  }
 }

@@ -1,29 +1,30 @@
-// Reading requests. Each comes out whole, with its state as of `now`.
-import { notFound } from '@lukluk/domain/api/problem';
+// Requests in the database. Each comes out whole, as its shopper sees it at `now`.
 import { stateAt } from '@lukluk/domain/quotes/states';
-import sql, { raw } from 'sql-template-tag';
+import sql from 'sql-template-tag';
+import { assignments } from '../../plumbing/db/fragments.js';
 import { dealIsLive } from '../catalog/listing.js';
+import { unreadBy } from './filters.js';
+import { LINE_FIELDS, quotationJson, toQuotation } from './quotations.js';
 
 const linesJson = (now) => sql`(
   select json_agg(line order by line.id::bigint) from (
-    select l.id::text, l.product_id::text as "productId", coalesce(l.name_en, l.name_fr) as name,
-      l.name_en as "nameEn", l.name_fr as "nameFr", l.sku, l.image_url as "imageUrl", l.qty,
-      l.unit_price_vt as "unitPriceVt", l.regular_price_vt as "regularPriceVt",
-      l.deal_id::text as "dealId",
-      (l.unit_price_vt < l.regular_price_vt) is true
+    select ${LINE_FIELDS}, l.regular_price_vt as "regularPriceVt", l.deal_id::text as "dealId",
+      case when l.bundle_qty is not null
+        then json_build_object('qty', l.bundle_qty, 'priceVt', l.bundle_price_vt) end as bundle,
+      (l.unit_price_vt < l.regular_price_vt or l.saving_vt > 0) is true
         and not exists (select from deals d where d.id = l.deal_id and ${dealIsLive('d', now)})
         as "dealEnded"
     from quote_request_lines l where l.request_id = r.id
   ) line)`;
 
-const quotationJson = (q) =>
-  raw(`case when ${q}.revision is not null then json_build_object(
-    'requestId', ${q}.request_id::text, 'revision', ${q}.revision, 'lines', ${q}.lines,
-    'deliveryFeeVt', ${q}.delivery_fee_vt, 'subtotalVt', ${q}.subtotal_vt, 'vatVt', ${q}.vat_vt,
-    'totalVt', ${q}.total_vt, 'validUntil', ${q}.valid_until, 'message', ${q}.message,
-    'sentAt', ${q}.sent_at) end`);
+const CONTACTS_JSON = sql`json_build_object(
+  'shopper', (select to_json(u) from (
+    select name, email, phone from users where id = r.shopper_id) u),
+  'shop', (select to_json(b) from (
+    select name, town, address, phone, timezone, hours from businesses where id = r.business_id) b))`;
 
-const toQuotation = (json) => json && { ...json, sentAt: new Date(json.sentAt).toISOString() };
+const COMPARED_REVISION = sql`(
+  select compared_with from quotations where (request_id, revision) = (r.id, r.revision))`;
 
 function toRequest(row, now) {
   const state = stateAt(row, now);
@@ -32,6 +33,7 @@ function toRequest(row, now) {
     state,
     quotation: toQuotation(row.quotation),
     previousQuotation: toQuotation(row.previousQuotation),
+    order: row.orderLineIds && { lineIds: row.orderLineIds, totalVt: row.orderTotalVt },
     unread: state === 'quoted' && row.readRevision < row.revision,
   };
 }
@@ -40,12 +42,12 @@ function toRequest(row, now) {
 export async function selectRequests(db, chosen, now, options) {
   const rows = await db.rows(
     sql`
-    select r.*, ${linesJson(now)} as lines,
-      ${quotationJson('latest')} as quotation, ${quotationJson('previous')} as previous_quotation
+    select r.*, ${linesJson(now)} as lines, ${CONTACTS_JSON} as contacts,
+      ${quotationJson(sql`r.id`, sql`r.revision`)} as quotation,
+      ${quotationJson(sql`r.id`, COMPARED_REVISION)} as previous_quotation,
+      (select count(*)::int from ${unreadBy('shopper')}) as unread_messages,
+      (select count(*)::int from ${unreadBy('shop')}) as messages_unread_by_shop
     from (${chosen}) r
-    left join quotations latest on (latest.request_id, latest.revision) = (r.id, r.revision)
-    left join quotations previous
-      on (previous.request_id, previous.revision) = (r.id, latest.compared_with)
     order by r.id desc`,
     options,
   );
@@ -73,11 +75,13 @@ export async function lockRequests(tx, ids, now) {
   return findRequests(tx, ids, now);
 }
 
-/** Whether the shopper has read a quotation is not the shop's to know. */
-export const asSeenByShop = (request) => ({ ...request, unread: false, previousQuotation: null });
+export const updateRequest = (tx, { id }, columns) =>
+  tx.rows(sql`update quote_requests set ${assignments(columns)} where id = ${id}`);
 
-export async function businessOfRequest(db, requestId) {
-  const row = await db.row(sql`select business_id from quote_requests where id = ${requestId}`);
-  if (!row) throw notFound('request');
-  return row.businessId;
-}
+/** What the shopper has read is not the shop's to know. */
+export const asSeenByShop = (request) => ({
+  ...request,
+  unread: false,
+  unreadMessages: request.messagesUnreadByShop,
+  previousQuotation: null,
+});

@@ -1,6 +1,6 @@
 import { dotted } from '@lukluk/domain/catalog/wording';
 import { formatVatu } from '@lukluk/domain/money/format';
-import { lineAmount } from '@lukluk/domain/money/vat';
+import { lineAmount } from '@lukluk/domain/money/pricing';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNameOf } from '../../../components/catalog/hooks';

@@ -1,6 +1,6 @@
 import { dotted } from '@lukluk/domain/catalog/wording';
 import { formatVatu } from '@lukluk/domain/money/format';
-import { documentTotals } from '@lukluk/domain/money/vat';
+import { documentTotals } from '@lukluk/domain/money/pricing';
 import { newQuotation } from '@lukluk/domain/quotes/inputs';
 import { cannotSupply } from '@lukluk/domain/quotes/states';
 import { useNavigation } from '@react-navigation/native';

@@ -1,4 +1,5 @@
 import { dotted } from '@lukluk/domain/catalog/wording';
+import { dateInDays } from '@lukluk/domain/quotes/quotations';
 import { isAwayFrom, shopDate } from '@lukluk/domain/time/shopTime';
 import { calendarDate } from '@lukluk/domain/validation/fields';
 import { memo } from 'react';
@@ -7,7 +8,6 @@ import { AmountField, MomentInput, TextField, useFormField } from '../../../comp
 import { Card, Chip, Row, Section, Stack } from '../../../components/kit';
 import { useShopTimeText } from '../../../components/quotes/hooks';
 import { useServerNow } from '../../../services/clock';
-import { dateInDays } from './replyValues';
 
 const QUICK_VALIDITY_DAYS = [1, 7, 30];
 

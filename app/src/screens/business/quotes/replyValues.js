@@ -1,16 +1,14 @@
 // Between a request, the reply form's fields and the quotation that they describe.
 import { quotedLine } from '@lukluk/domain/quotes/inputs';
 import { answeredLines } from '@lukluk/domain/quotes/lines';
-import { inShopTime } from '@lukluk/domain/time/shopTime';
+import { dateInDays, USUAL_VALIDITY_DAYS } from '@lukluk/domain/quotes/quotations';
+import { lastPriceOf } from '@lukluk/domain/quotes/quotedLines';
 import { amount } from '@lukluk/domain/validation/fields';
 
-const USUAL_VALIDITY_DAYS = 7;
-
-export const dateInDays = (days, { timezone }, now) =>
-  inShopTime(now, timezone).plus({ days }).toISODate();
-
 function lineValues({ quoted, ...requested }) {
-  const { id, qty, unitPriceVt } = quoted?.available ? quoted : requested;
+  const { id } = requested;
+  const qty = quoted?.qty || requested.qty;
+  const unitPriceVt = quoted ? lastPriceOf(quoted) : requested.unitPriceVt;
   const available = quoted?.available ?? true;
   return { id, qty: String(qty), unitPriceVt: String(unitPriceVt ?? ''), available };
 }

@@ -1,6 +1,7 @@
 import { blocksSending, flagOf } from '@lukluk/domain/cart/review';
 import { formatVatu } from '@lukluk/domain/money/format';
-import { addsVat, lineAmount, withVat } from '@lukluk/domain/money/vat';
+import { lineAmount } from '@lukluk/domain/money/pricing';
+import { addsVat, withVat } from '@lukluk/domain/money/vat';
 import { MAX_QUANTITY } from '@lukluk/domain/quotes/limits';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,0 +1,24 @@
+// What a line says of its item. It is a copy, which later edits to the catalog leave alone.
+import { nameIn } from '../text/languages.js';
+
+export const itemOfProduct = (product) => ({
+  productId: product.id,
+  name: nameIn('en', product),
+  nameEn: product.nameEn,
+  nameFr: product.nameFr,
+  sku: product.sku,
+  imageUrl: product.imageUrls[0] ?? null,
+});
+
+export const typedItem = (name) => ({
+  productId: null,
+  name,
+  nameEn: name,
+  nameFr: null,
+  sku: null,
+  imageUrl: null,
+});
+
+/** The same product or, where neither is one, the same typed name. */
+export const isSameItem = (a, b) =>
+  a.productId || b.productId ? a.productId === b.productId : a.name === b.name;

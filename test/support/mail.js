@@ -1,0 +1,13 @@
+import sql from 'sql-template-tag';
+import { eventually } from './eventually.js';
+
+export const queuedMail = ({ db }) =>
+  db.rows(sql`select last_error from graphile_worker.jobs where task_identifier = 'sendMail'`);
+
+/** What a user has been sent about a request, once the queue is empty. Mails may overtake each other. */
+export async function mailsAbout(server, { user }, { reference }, { messages } = server.mailer) {
+  await eventually(async () => (await queuedMail(server)).length === 0);
+  return messages.filter(
+    ({ to, subject }) => to.includes(user.email) && subject.includes(reference),
+  );
+}
