@@ -13,7 +13,9 @@ test('what differs is said in the words of the two names', () => {
     ['Cement 40 kg', 'Cement 40kg', ''],
     ['Cement 40 kg', 'Cement 25 kg', '25 kg instead of 40 kg'],
     ['Marine plywood 12 mm', 'Plywood 12 mm', 'Does not say “Marine”'],
-    ['Plywood 12 mm', 'Marine plywood 9 mm', 'Also says “Marine” · 9 mm instead of 12 mm'],
+    ['Plywood 12 mm', 'Marine plywood 9 mm', '9 mm instead of 12 mm · Also says “Marine”'],
+    ['Plywood', 'Marine plywood 9 mm', 'Also says “Marine, 9 mm”'],
+    ['Water tank 5000 L', 'Steel water tank stand', '“stand” instead of “Water tank”'],
     ['White paint 4 L', 'Red paint 4 L', '“Red” instead of “White”'],
   ];
   for (const [wanted, offered, text] of cases) {

@@ -112,6 +112,26 @@ test('a changed price is flagged, and a lost reply doubles no request', async ({
   for (const shop of shops) expect(await inboxOf(shop)).toHaveLength(1);
 });
 
+test('a near miss is never preselected, and says what differs', async ({ server, pageFor }) => {
+  const [tamtam] = await createRoofShops(server, {
+    'Reef Supplies': ['Roofing sheet 6 m', 'Roofing screws, box', 'Treated timber 100×50'],
+  });
+  const shopper = await createUser(server);
+  const request = await requestQuote(shopper, tamtam, roofLines(tamtam));
+  const page = await pageFor(shopper);
+  await page.goto(`/ask?requestId=${request.id}`);
+  await button(page, 'Continue with 3 shops').click();
+
+  const reef = page.getByRole('group', { name: 'Reef Supplies' });
+  await expect(button(reef, /VT each/)).toHaveText([/Roofing screws, box/]);
+  await expect(reef).toContainText(/Treated timber.*Likely match.*Also says “Treated”/);
+  await button(reef, /^Use this: Treated timber/).click();
+  await expect(button(reef, /Treated timber.*Also says “Treated”.*VT each/)).toBeVisible();
+
+  await button(reef, /Roofing sheet 3/).click();
+  await expect(page.getByRole('radio', { name: /6\sm instead of 3\sm/ })).not.toBeChecked();
+});
+
 test('ticked requests are compared, paired, trimmed and renamed', async ({ server, pageFor }) => {
   const shopper = await createUser(server);
   for (const shop of (await createRoofShops(server, WORDINGS)).slice(0, 2)) {

@@ -1,14 +1,25 @@
 import { dotted } from '../catalog/wording.js';
 import { stringsIn } from '../text/i18n.js';
 
-function phraseFor({ kind, wanted, offered }) {
-  if (!offered) return 'missing';
-  if (!wanted) return 'added';
-  return kind === 'size' || kind === 'pack' ? 'otherMeasure' : 'otherWord';
-}
-
 /** "25 kg instead of 40 kg · Does not say “marine”". A sure match has no differences, and no text. */
 export function differencesText(language, differences) {
   const t = stringsIn(language, 'storefront');
-  return dotted(...differences.map((one) => t(`differences.${phraseFor(one)}`, one)));
+  // Beside being another thing, its size and colour hardly matter.
+  const otherThing = differences.find(
+    ({ kind, wanted, offered }) => kind === 'thing' && wanted && offered,
+  );
+  if (otherThing) return t('differences.otherWord', otherThing);
+
+  const swapped = differences
+    .filter(({ wanted, offered }) => wanted && offered)
+    .map((one) =>
+      t(one.kind === 'word' ? 'differences.otherWord' : 'differences.otherMeasure', one),
+    );
+  const offered = differences.flatMap((one) => (one.wanted ? [] : one.offered)).join(', ');
+  const wanted = differences.flatMap((one) => (one.offered ? [] : one.wanted)).join(', ');
+  return dotted(
+    ...swapped,
+    offered && t('differences.added', { offered }),
+    wanted && t('differences.missing', { wanted }),
+  );
 }

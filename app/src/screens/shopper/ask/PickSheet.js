@@ -1,10 +1,13 @@
+import { dotted } from '@lukluk/domain/catalog/wording';
 import { BY_NAME, LEFT_OUT } from '@lukluk/domain/comparisons/askPlans';
 import { isCloseFit } from '@lukluk/domain/matching/fits';
+import { differencesText } from '@lukluk/domain/matching/wording';
 import { MAX_QUANTITY } from '@lukluk/domain/quotes/limits';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNameOf } from '../../../components/catalog/hooks';
 import { Button, Field, RadioGroup, Sheet, Stepper } from '../../../components/kit';
+import { useLanguage } from '../../../stores/preferences';
 import { priceText } from './PlanLine';
 
 const mayBeOtherSize = (match) => match && !isCloseFit(match);
@@ -17,13 +20,14 @@ export function PickSheet({
   onClose,
 }) {
   const { t } = useTranslation('comparisons');
+  const language = useLanguage();
   const nameOf = useNameOf();
   const [error, setError] = useState(null);
   const options = [
     ...matches.map((option) => ({
       value: option.productId,
       label: nameOf(option),
-      hint: t(`fits.${option.fit}`),
+      hint: dotted(t(`fits.${option.fit}`), differencesText(language, option.differences)),
       detail: priceText(option, shop),
     })),
     { value: BY_NAME, label: t('ask.by_name.action'), hint: t('ask.by_name.hint') },
