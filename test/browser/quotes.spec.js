@@ -35,7 +35,7 @@ test('acceptance check 7: a quotation is sent, seen and accepted, on both sides'
 
   const phone = await pageFor(shopper);
   await phone.goto('/quotes');
-  await expect(link(phone, 'Account, 1 new quotation')).toBeVisible();
+  await expect(link(phone, 'Account, 1 new reply')).toBeVisible();
   await expectAccessible(phone);
   await link(phone, /Banyan Hardware.*Quoted.*2\s070\sVT/).click();
   await expect(main(phone)).toContainText('until the end of 10 January 2027');
@@ -91,10 +91,8 @@ test('a shopper sees what a correction changed before accepting it', async ({
   await expect(desk.getByText('Revision 2')).toBeVisible();
 
   await button(phone, 'Accept quotation').click();
-  await expect(phone.getByRole('alert')).toContainText('The shop has just corrected its quotation');
-  await expect(main(phone)).toContainText('Claw hammerUnit price1 000 VT → 1 200 VT');
-  await button(phone, 'Accept').click();
-  await expect(phone.getByRole('dialog')).toContainText('Accept 2 760 VT?');
+  await expect(phone.getByRole('dialog')).toContainText('Claw hammerUnit price1 000 VT → 1 200 VT');
+  await expect(button(phone, 'Accept for 2 760 VT')).toBeDisabled();
 });
 
 test('a reply prices an item asked by name, notes an ended deal and survives as a draft', async ({

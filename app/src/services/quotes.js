@@ -4,7 +4,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { useApi } from '../api/ApiContext';
 import { useSignedIn } from '../stores/session';
-import { findListed, useApiQuery, usePagedQuery } from './queries';
+import { findListed, useApiMutation, useApiQuery, usePagedQuery } from './queries';
 
 /** Every query of the shopper's own requests and comparisons begins with this key. */
 export const QUOTES = ['quotes'];
@@ -24,14 +24,14 @@ export function useRefreshQuotes() {
   return useCallback(() => client.invalidateQueries({ queryKey: QUOTES }), [client]);
 }
 
-/** How many quotations the shopper has yet to read. */
+/** How many quotations and messages the shopper has yet to read. */
 export function useUnreadQuotes() {
   const isSignedIn = useSignedIn();
   const { data } = useApiQuery(endpoints.countUnreadQuotes, {
     queryKey: [...QUOTES, 'unread'],
     enabled: isSignedIn,
   });
-  return (isSignedIn && data?.count) || 0;
+  return isSignedIn && data ? data.count + data.messages : 0;
 }
 
 export const useMyRequests = (state) =>
@@ -47,40 +47,50 @@ export function useRequest(requestId) {
   });
 }
 
+/** Returns a function that shows a request as the server has just given it. */
+function useKeepRequest() {
+  const client = useQueryClient();
+  const refreshQuotes = useRefreshQuotes();
+  return (request) => {
+    client.setQueryData(requestKey(request.id), request);
+    refreshQuotes();
+  };
+}
+
 /** Takes `{ key, request }`. However often one key is sent, it makes one request. */
 export function useSendRequest() {
   const api = useApi();
   const client = useQueryClient();
-  const refreshQuotes = useRefreshQuotes();
   return useMutation({
     mutationFn: ({ key, request }) => api.call(endpoints.sendRequest, { body: request, key }),
-    onSuccess(request) {
-      client.setQueryData(requestKey(request.id), request);
-      refreshQuotes();
-    },
+    onSuccess: useKeepRequest(),
     // What the server found changed is on the screen by the time that its refusal is.
     onError: ({ status }) =>
       [404, 409].includes(status) && client.invalidateQueries({ queryKey: ['catalog'] }),
   });
 }
 
-/** Takes `{ action, revision }`, the revision being the one that the shopper has before them. */
+export const useAskAboutProduct = (productId) =>
+  useApiMutation(endpoints.askAboutProduct, { params: { productId }, onSuccess: useKeepRequest() });
+
+export const useNameBuyer = (requestId) =>
+  useApiMutation(endpoints.nameBuyer, { params: { requestId }, onSuccess: useKeepRequest() });
+
+/** Takes an `action` and its body, whose revision is the one that the shopper has before them. */
 export function useDecide(requestId) {
   const api = useApi();
-  const client = useQueryClient();
   const refreshQuotes = useRefreshQuotes();
   const params = { requestId };
   return useMutation({
-    mutationFn: ({ action, revision }) =>
-      api.call(DECISIONS[action], { params, body: { revision } }).catch((error) => {
+    mutationFn: ({ action, ...body }) =>
+      api.call(DECISIONS[action], { params, body }).catch((error) => {
         const wasDoneByEarlierTry = error.details?.state === TRANSITIONS[action].to;
         if (!wasDoneByEarlierTry) throw error;
         return api.call(endpoints.getRequest, { params });
       }),
-    onSuccess: (request) => client.setQueryData(requestKey(requestId), request),
-    onSettled() {
-      refreshQuotes();
-    },
+    onSuccess: useKeepRequest(),
+    // As above: the refusal waits for the request that explains it.
+    onError: ({ status }) => status === 409 && refreshQuotes(),
   });
 }
 

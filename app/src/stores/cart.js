@@ -14,12 +14,16 @@ import { privateStore } from './privateStore';
 import { serverNow } from './serverClock';
 import { currentOwner, GUEST } from './session';
 
+const fromVersion1 = (group) => ({ ...emptyGroup(group.shop), ...group });
+
 const useCart = privateStore(
   {
     name: 'cart',
     version: 2,
     // A cart that had no owner is taken over by whoever is signed in.
-    migrations: { 2: (cart) => ({ byOwner: { [GUEST]: cart } }) },
+    migrations: {
+      2: ({ groups }) => ({ byOwner: { [GUEST]: { groups: groups.map(fromVersion1) } } }),
+    },
     takeOver: withGuestCart,
     leaveOnExpiry: goodsLeftBy,
   },

@@ -4,7 +4,13 @@ import { priceAt } from '../deals/prices.js';
 import { MAX_QUANTITY } from '../quotes/limits.js';
 
 /** What only its author should see. `attempt` is a sending whose outcome is not known yet. */
-export const NO_PRIVATE_DETAILS = { deliveryAddress: '', note: '', attempt: null };
+export const NO_PRIVATE_DETAILS = {
+  deliveryAddress: '',
+  note: '',
+  organisation: '',
+  orderNumber: '',
+  attempt: null,
+};
 
 export const emptyGroup = (shop) => ({
   shop,
@@ -76,5 +82,5 @@ export function withoutSent(group, sentLines) {
   const lines = group.lines
     .map((line) => ({ ...line, qty: line.qty - (sent.get(line.productId) ?? 0) }))
     .filter(({ qty }) => qty > 0);
-  return { ...group, lines, note: '', attempt: null };
+  return { ...group, lines, note: '', orderNumber: '', attempt: null };
 }

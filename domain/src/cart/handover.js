@@ -25,6 +25,8 @@ const joinGroups = (own, guests) => ({
   deliveryMethod: guests.deliveryMethod ?? own.deliveryMethod,
   deliveryAddress: guests.deliveryAddress || own.deliveryAddress,
   note: guests.note || own.note,
+  organisation: guests.organisation || own.organisation,
+  orderNumber: guests.orderNumber || own.orderNumber,
 });
 
 function joinCarts(ownGroups, guestGroups) {

@@ -56,6 +56,8 @@ export function reviewGroup(group, now, mistyped = {}) {
       deliveryMethod: delivery?.method,
       deliveryAddress: group.deliveryAddress,
       note: group.note,
+      organisation: group.organisation,
+      orderNumber: group.orderNumber,
       lines,
       requestedTotalVt: totals.totalVt,
       requestedVatVt: totals.vatVt,

@@ -17,6 +17,9 @@ export function useKeptState(key, initialValues) {
   return [
     { ...initialValues, ...changed },
     (changes) => setChanged((before) => ({ ...before, ...changes })),
-    () => dropDraft(authorId, key),
+    function forget() {
+      setChanged(undefined);
+      dropDraft(authorId, key);
+    },
   ];
 }

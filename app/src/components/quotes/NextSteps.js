@@ -1,9 +1,10 @@
+import { latestContacts } from '@lukluk/domain/quotes/requests';
 import { useTranslation } from 'react-i18next';
 import { useOpeningStatus } from '../catalog/hooks';
 import { OpenBadge } from '../catalog/OpenBadge';
 import { ShopContact } from '../catalog/ShopDetails';
 import { WeekHours } from '../catalog/WeekHours';
-import { Card, makeStyles, Row, Section, Stack, Text } from '../kit';
+import { Card, makeStyles, Notice, Row, Section, Stack, Text } from '../kit';
 
 function Hours({ shop }) {
   const { t } = useTranslation('storefront');
@@ -22,10 +23,25 @@ function Hours({ shop }) {
   );
 }
 
+/** Nothing says that the shop still trades, so the shopper is sent nowhere. */
+function ShopGone({ request: { reference, shop } }) {
+  const { t } = useTranslation('quotes');
+  return (
+    <Section title={t('next.title')}>
+      <Notice tone="warning" message={t('next.shopGone', { shop: shop.name, reference })} />
+      <ShopContact shop={{ phone: shop.phone }} />
+    </Section>
+  );
+}
+
 /** What a shopper needs once they have accepted: payment and handover happen outside the app. */
-export function NextSteps({ request: { reference, shop, deliveryAddress } }) {
+export function NextSteps({ request }) {
   const { t } = useTranslation('quotes');
   const styles = useStyles();
+  const { reference, deliveryAddress, readyAt, handedOverAt, contacts } = request;
+  const { shop } = latestContacts(request);
+  if (handedOverAt) return null;
+  if (!contacts.shop) return <ShopGone request={request} />;
   return (
     <Section title={t('next.title')}>
       <Card>
@@ -41,6 +57,7 @@ export function NextSteps({ request: { reference, shop, deliveryAddress } }) {
           {t(deliveryAddress ? 'next.delivery' : 'next.collection', {
             shop: shop.name,
             address: deliveryAddress,
+            context: readyAt ? 'ready' : undefined,
           })}
         </Text>
         <Text variant="small" color="muted">

@@ -15,10 +15,10 @@ const MOST_ITEMS_NAMED = 6;
 export function RequestCard({ request, side, trailing, ...props }) {
   const { t } = useTranslation('quotes');
   const nameOf = useNameOf();
-  const { reference, shop, shopper, lines, createdAt, unread } = request;
+  const { reference, shop, shopper, lines, createdAt, order, unread, unreadMessages } = request;
   const timeText = useShopTimeText(shop);
   const totalVt = headlineTotal(request);
-  const isOffer = ['quoted', 'accepted'].includes(useRequestStatus(request).status);
+  const isOffer = useRequestStatus(request).status === 'quoted' || order !== null;
   const itemNames = lines.slice(0, MOST_ITEMS_NAMED).map(nameOf).join(', ');
   return (
     <Card gap="sm" {...props}>
@@ -37,11 +37,16 @@ export function RequestCard({ request, side, trailing, ...props }) {
         </Stack>
         {trailing}
       </Row>
-      <Row wrap>
-        <Row gap="xs">
-          <StateBadge request={request} side={side} />
-          {unread && <Badge tone="brand" label={t('myQuotes.unread')} />}
-        </Row>
+      <Row wrap gap="xs">
+        <StateBadge request={request} side={side} />
+        {unread && <Badge tone="brand" label={t('myQuotes.unread')} />}
+        {unreadMessages > 0 && (
+          <Badge
+            tone="brand"
+            icon="chatbubble"
+            label={t('timeline.unread', { count: unreadMessages })}
+          />
+        )}
         {totalVt !== null && (
           <Text variant="price" color={isOffer ? 'ink' : 'muted'} style={styles.total}>
             {formatVatu(totalVt)}

@@ -1,47 +1,11 @@
 import { needsAddress } from '@lukluk/domain/businesses/delivery';
 import { chosenDelivery } from '@lukluk/domain/cart/review';
-import { MAX_MESSAGE_LENGTH } from '@lukluk/domain/quotes/limits';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Input, Row } from '../kit';
 import { DeliveryAddress } from './DeliveryAddress';
 import { DeliveryPicker } from './DeliveryPicker';
+import { OptionalDetails } from './OptionalDetails';
 
-/** Most requests have no note, so its field takes no room until it is wanted. */
-function Note({ value, disabled, onChangeText }) {
-  const { t } = useTranslation('quotes');
-  const [isWanted, setWanted] = useState(false);
-  const open = () => setWanted(true);
-  if (!value && !isWanted) {
-    return (
-      <Row>
-        <Button
-          small
-          variant="secondary"
-          icon="chatbubble-outline"
-          label={t('cart.addNote')}
-          disabled={disabled}
-          onPress={open}
-        />
-      </Row>
-    );
-  }
-  return (
-    <Input
-      multiline
-      autoFocus={isWanted}
-      label={t('cart.note')}
-      placeholder={t('cart.notePlaceholder')}
-      maxLength={MAX_MESSAGE_LENGTH}
-      value={value}
-      disabled={disabled}
-      onFocus={open}
-      onChangeText={onChangeText}
-    />
-  );
-}
-
-/** A request's delivery method, address and note. A `block` shows beside the field that lifts it. */
+/** A request's delivery, note and buyer. A `block` shows beside the field that lifts it. */
 export function RequestDetailsFields({ shop, details, block, disabled, onChange }) {
   const { t } = useTranslation('quotes');
   const method = chosenDelivery(shop, details.deliveryMethod)?.method;
@@ -63,7 +27,7 @@ export function RequestDetailsFields({ shop, details, block, disabled, onChange 
           onChange={(deliveryAddress) => onChange({ deliveryAddress })}
         />
       )}
-      <Note value={details.note} disabled={disabled} onChangeText={(note) => onChange({ note })} />
+      <OptionalDetails details={details} disabled={disabled} onChange={onChange} />
     </>
   );
 }

@@ -1,5 +1,7 @@
-import { answeredLines } from '@lukluk/domain/quotes/lines';
-import { cannotSupply } from '@lukluk/domain/quotes/states';
+import { documentTotals } from '@lukluk/domain/money/pricing';
+import { headlineTotal, offeredExtras } from '@lukluk/domain/quotes/lines';
+import { availableLineIds, currentDocument, partOf } from '@lukluk/domain/quotes/orders';
+import { isRefused } from '@lukluk/domain/quotes/states';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, makeStyles, Section, Stack, Text } from '../kit';
@@ -7,46 +9,103 @@ import { useVatModeText } from './hooks';
 import { RequestLine } from './RequestLine';
 import { Totals } from './Totals';
 
-function Reckoning({ request }) {
+const askedAndOffered = (request) => [
+  ...request.lines.map((asked, index) => ({
+    id: asked.id,
+    asked,
+    offered: request.quotation?.lines[index],
+  })),
+  ...offeredExtras(request).map((offered) => ({ id: offered.id, offered })),
+];
+
+function Reckoning({ request, document, isWhole }) {
   const { t } = useTranslation('quotes');
-  const { quotation, lines, shop } = request;
-  if (quotation && cannotSupply(quotation)) return <Text color="muted">{t('items.noTotal')}</Text>;
-  const unpricedCount = quotation ? 0 : lines.filter(({ productId }) => !productId).length;
+  const { quotation, shop, requestedTotalVt } = request;
+  if (isRefused(request)) return <Text color="muted">{t('items.noTotal')}</Text>;
+  const { unpricedCount } = documentTotals(request, shop);
+  const isComparable = quotation && isWhole && unpricedCount === 0;
   return (
     <>
-      <Totals document={quotation ?? request} vatSetup={shop} />
-      {unpricedCount > 0 && (
+      {headlineTotal(request) !== null && <Totals document={document} vatSetup={shop} />}
+      {!quotation && unpricedCount > 0 && (
         <Text variant="small" color="muted">
           {t('items.unpriced', { count: unpricedCount })}
         </Text>
       )}
-      {quotation && quotation.totalVt !== request.requestedTotalVt && (
+      {isComparable && quotation.totalVt !== requestedTotalVt && (
         <Text variant="small" color="muted" align="right">
-          {t('items.requestedTotal', { total: request.requestedTotalVt })}
+          {t('items.requestedTotal', { total: requestedTotalVt })}
         </Text>
       )}
     </>
   );
 }
 
-/** The requested lines against the quoted ones, and what they come to. */
-export function RequestItems({ request, showsSku }) {
-  const { t } = useTranslation('quotes');
+function Lines({ title, hint, lines, takenIds, onToggle, showsSku, children }) {
   const styles = useStyles();
+  const taken = takenIds && new Set(takenIds);
   return (
-    <Section title={t('items.title')} hint={useVatModeText(request.shop)}>
+    <Section title={title} hint={hint}>
       <Card flush>
-        <View role="list" aria-label={t('items.title')}>
-          {answeredLines(request).map((line) => (
-            <RequestLine key={line.id} line={line} showsSku={showsSku} />
+        <View role="list" aria-label={title} style={!children && styles.overEdge}>
+          {lines.map(({ id, asked, offered }) => (
+            <RequestLine
+              key={id}
+              asked={asked}
+              offered={offered}
+              showsSku={showsSku}
+              isLeftOut={taken && !taken.has(id)}
+              onToggle={offered?.available ? onToggle : undefined}
+            />
           ))}
         </View>
-        <Stack gap="sm" style={styles.reckoning}>
-          <Reckoning request={request} />
-        </Stack>
+        {children}
       </Card>
     </Section>
   );
 }
 
-const useStyles = makeStyles(({ space }) => ({ reckoning: { padding: space.lg } }));
+/**
+ * What was asked against what is offered, and what that comes to. Once there is an order, its lines
+ * stand apart from the rest. `choice`, as `{ lineIds, toggle }`, lets the shopper untick lines.
+ */
+export function RequestItems({ request, choice, showsSku }) {
+  const { t } = useTranslation('quotes');
+  const styles = useStyles();
+  const { quotation, order, shop } = request;
+  const vatMode = useVatModeText(shop);
+  const takenIds = (order ?? choice)?.lineIds;
+  const lines = askedAndOffered(request);
+  const isShown = ({ id }) => !order || order.lineIds.includes(id);
+  const notOrdered = lines.filter((line) => !isShown(line));
+  const hints = [choice && t('items.untick'), headlineTotal(request) !== null && vatMode];
+  return (
+    <>
+      <Lines
+        title={t(order ? 'items.order' : 'items.title')}
+        hint={hints.filter(Boolean).join('\n')}
+        lines={lines.filter(isShown)}
+        takenIds={takenIds}
+        onToggle={choice?.toggle}
+        showsSku={showsSku}
+      >
+        <Stack gap="sm" style={styles.reckoning}>
+          <Reckoning
+            request={request}
+            document={choice ? partOf(quotation, takenIds) : currentDocument(request)}
+            isWhole={!takenIds || takenIds.length === availableLineIds(quotation).length}
+          />
+        </Stack>
+      </Lines>
+      {notOrdered.length > 0 && (
+        <Lines title={t('items.notOrdered')} lines={notOrdered} takenIds={takenIds} />
+      )}
+    </>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  reckoning: { padding: space.lg },
+  // The last line's rule would double the card's.
+  overEdge: { marginBottom: -1 },
+}));

@@ -1,33 +1,43 @@
 import { formatNumber, formatVatu } from '@lukluk/domain/money/format';
 import { lineAmount } from '@lukluk/domain/money/pricing';
+import { isSameItem } from '@lukluk/domain/quotes/items';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useNameOf } from '../catalog/hooks';
 import { ProductPicture } from '../catalog/ProductPicture';
-import { Badge, makeStyles, Row, Stack, Text } from '../kit';
+import { Badge, makeStyles, Row, Stack, Text, TickBox, Touchable } from '../kit';
 
 export const sumText = ({ qty, unitPriceVt }) =>
   unitPriceVt === null ? formatNumber(qty) : `${formatNumber(qty)} × ${formatVatu(unitPriceVt)}`;
 
-/** How the shop's answer departs from what was asked, as names under `items.marks`. */
-function departures({ qty, unitPriceVt, quoted }) {
-  if (!quoted) return [];
-  if (!quoted.available) return ['unavailable'];
-  const rise = quoted.unitPriceVt - (unitPriceVt ?? quoted.unitPriceVt);
+/** How the shop's answer departs from what was asked, as keys of MARKS. */
+function departures(asked, offered) {
+  if (!offered) return [];
+  if (!asked) return ['extra'];
+  if (!offered.available) return ['unavailable'];
+  const isShort = offered.covers < asked.qty;
+  // The price of another product or pack is neither higher nor lower.
+  if (offered.instead) return isShort ? ['instead', 'partly'] : ['instead'];
+  const rise = offered.unitPriceVt - (asked.unitPriceVt ?? offered.unitPriceVt);
   return [
-    quoted.qty < qty && 'fewer',
-    quoted.qty > qty && 'more',
+    isShort && 'fewer',
+    offered.qty > asked.qty && 'more',
     rise < 0 && 'cheaper',
     rise > 0 && 'dearer',
   ].filter(Boolean);
 }
 
-function origins({ productId, unitPriceVt, regularPriceVt }) {
-  if (!productId) return ['byName'];
+function origins({ productId, unitPriceVt, regularPriceVt }, isAnswered) {
+  if (!productId) return isAnswered ? [] : ['byName'];
   return unitPriceVt < regularPriceVt ? ['deal'] : [];
 }
 
 const MARKS = {
   unavailable: { tone: 'danger' },
+  instead: { tone: 'warning', icon: 'swap-horizontal' },
+  partly: { tone: 'warning' },
+  extra: { tone: 'info', icon: 'add' },
   fewer: { tone: 'warning' },
   more: { tone: 'warning' },
   cheaper: { tone: 'success', icon: 'arrow-down' },
@@ -36,67 +46,131 @@ const MARKS = {
   byName: { tone: 'neutral' },
 };
 
-function Sum({ line }) {
+const Aside = (props) => <Text variant="small" color="muted" {...props} />;
+
+function Marks({ asked, offered }) {
   const { t } = useTranslation('quotes');
+  const styles = useStyles();
+  const changes = departures(asked, offered);
+  const { available = true, qty, savingVt, readyInDays } = offered ?? asked;
+  const badges = [
+    ...(changes.length > 0 ? changes : origins(asked, Boolean(offered))).map((mark) => ({
+      ...MARKS[mark],
+      label: t(`items.marks.${mark}`, { qty }),
+    })),
+    available &&
+      savingVt > 0 && { ...MARKS.deal, label: t('remarks.saving', { saving: savingVt }) },
+    available &&
+      readyInDays > 0 && {
+        tone: 'warning',
+        icon: 'time-outline',
+        label: t('remarks.wait', { count: readyInDays }),
+      },
+  ].filter(Boolean);
+  if (badges.length === 0) return null;
+  return (
+    <Row wrap gap="xs" style={styles.marks}>
+      {badges.map((badge) => (
+        <Badge key={badge.label} {...badge} />
+      ))}
+    </Row>
+  );
+}
+
+function Sum({ line, isLeftOut }) {
+  const { t } = useTranslation('quotes');
+  const styles = useStyles();
   const isPriced = line.unitPriceVt !== null;
   return (
     <Row wrap justify="space-between" gap="xs">
       <Text color="muted">{isPriced ? sumText(line) : t('items.quantity', { qty: line.qty })}</Text>
-      <Text variant={isPriced ? 'strong' : 'small'} color={isPriced ? 'ink' : 'muted'}>
-        {isPriced ? formatVatu(lineAmount(line)) : t('items.toBePriced')}
-      </Text>
+      {isPriced ? (
+        <Text variant="strong" style={isLeftOut && styles.struck}>
+          {formatVatu(lineAmount(line))}
+        </Text>
+      ) : (
+        <Aside>{t('items.toBePriced')}</Aside>
+      )}
     </Row>
   );
 }
 
-/** One of `answeredLines`: what was quoted and, where that differs, what had been asked. */
-export function RequestLine({ line, showsSku }) {
+function AsAsked({ asked, offered }) {
+  const { t } = useTranslation('quotes');
+  const item = useNameOf()(asked);
+  const { available, instead, covers } = offered;
+  if (available && instead) {
+    return <Aside>{t('remarks.instead', { item, covers, qty: asked.qty })}</Aside>;
+  }
+  if (available && !isSameItem(asked, offered)) {
+    return <Aside>{t('items.requested', { sum: `${formatNumber(asked.qty)} × ${item}` })}</Aside>;
+  }
+  if (departures(asked, offered).length === 0) return null;
+  return <Aside>{t('items.requested', { sum: sumText(asked) })}</Aside>;
+}
+
+/**
+ * What the shop `offered`, under its own name, and what was `asked` where that differs. An extra was
+ * not asked for, and a new request has no offer. With `onToggle(lineId)` the line is a checkbox.
+ */
+export const RequestLine = memo(function RequestLine({
+  asked,
+  offered,
+  showsSku,
+  isLeftOut,
+  onToggle,
+}) {
   const { t } = useTranslation('quotes');
   const styles = useStyles();
   const nameOf = useNameOf();
-  const changes = departures(line);
-  const marks = changes.length > 0 ? changes : origins(line);
-  const isUnavailable = changes.includes('unavailable');
+  const isUnavailable = offered?.available === false;
+  const line = offered?.available ? offered : asked;
+  const Surface = onToggle ? Touchable : View;
+  const checkbox = onToggle && {
+    role: 'checkbox',
+    'aria-checked': !isLeftOut,
+    onPress: () => onToggle(line.id),
+  };
   return (
-    <Row role="listitem" gap="md" align="flex-start" style={styles.line}>
-      <ProductPicture
-        product={{ ...line, imageUrls: [line.imageUrl] }}
-        size="thumb"
-        style={styles.picture}
-      />
-      <Stack gap="xxs" grow>
-        <Text variant="strong" color={isUnavailable ? 'muted' : 'ink'}>
-          {nameOf(line)}
-        </Text>
-        {showsSku && line.sku ? (
-          <Text variant="small" color="muted">
-            {t('storefront:product.sku', { sku: line.sku })}
-          </Text>
-        ) : null}
-        {!isUnavailable && <Sum line={line.quoted ?? line} />}
-        {changes.length > 0 && (
-          <Text variant="small" color="muted">
-            {t('items.requested', { sum: sumText(line) })}
-          </Text>
-        )}
-        {marks.length > 0 && (
-          <Row wrap gap="xs" style={styles.marks}>
-            {marks.map((mark) => (
-              <Badge
-                key={mark}
-                label={t(`items.marks.${mark}`, { qty: line.quoted?.qty })}
-                {...MARKS[mark]}
-              />
-            ))}
+    <View role="listitem">
+      <Surface {...checkbox} style={styles.line}>
+        <ProductPicture
+          product={{ ...line, imageUrls: [line.imageUrl] }}
+          size="thumb"
+          style={styles.picture}
+        />
+        <Stack gap="xxs" grow>
+          <Row align="flex-start">
+            <Text variant="strong" color={isUnavailable || isLeftOut ? 'muted' : 'ink'} grow>
+              {nameOf(line)}
+            </Text>
+            {onToggle && <TickBox isTicked={!isLeftOut} />}
           </Row>
-        )}
-      </Stack>
-    </Row>
+          {showsSku && line.sku ? (
+            <Aside>{t('storefront:product.sku', { sku: line.sku })}</Aside>
+          ) : null}
+          {!isUnavailable && <Sum line={line} isLeftOut={isLeftOut} />}
+          {asked && offered && <AsAsked asked={asked} offered={offered} />}
+          {offered?.note ? (
+            <Text variant="small">{t('items.note', { note: offered.note })}</Text>
+          ) : null}
+          <Marks asked={asked} offered={offered} />
+        </Stack>
+      </Surface>
+    </View>
   );
-}
+});
 
 const useStyles = makeStyles(({ colors, radius, space }) => ({
-  line: { padding: space.lg, borderBottomWidth: 1, borderColor: colors.line },
+  line: {
+    flexDirection: 'row',
+    gap: space.md,
+    padding: space.lg,
+    borderBottomWidth: 1,
+    borderColor: colors.line,
+    outlineOffset: -4,
+  },
   picture: { width: 48, height: 48, borderRadius: radius.sm },
   marks: { marginTop: space.xs },
+  struck: { color: colors.muted, textDecorationLine: 'line-through' },
 }));

@@ -6,22 +6,36 @@ import { Card, makeStyles, Notice, Row, Stack, Text } from '../kit';
 import { useRequestStatus, useShopTimeText } from './hooks';
 import { StateBadge } from './StateBadge';
 
+// The statuses in which a shop that is deleted leaves its shopper.
+const LEFT_BY_SHOP = ['cancelled', 'expired', 'accepted', 'ready'];
+
+function standingKey({ contacts, order }, side, status) {
+  if (!contacts.shop && LEFT_BY_SHOP.includes(status)) return 'quote.shopGone';
+  if (!contacts.shopper && order && status !== 'handed_over') return 'quote.shopperGone';
+  return `standing.${side}.${status}`;
+}
+
+function totalKey({ order, quotation }) {
+  if (order) return 'quote.orderTotal';
+  return quotation ? 'quote.quotedTotal' : 'quote.estimate';
+}
+
 /** Where a request stands, for its 'shopper' or its 'shop': state, total and the shop's message. */
 export function RequestSummary({ request, side }) {
   const { t } = useTranslation('quotes');
   const styles = useStyles();
-  const { shop, shopper, quotation, closedAt } = request;
+  const { shop, shopper, quotation, closedAt, readyAt, handedOverAt } = request;
   const { status, can } = useRequestStatus(request);
   const timeText = useShopTimeText(shop);
   const totalVt = headlineTotal(request);
-  const shortCount = quotation && totalVt !== null ? shortLines(request).length : 0;
+  const shortCount = can('accept') ? shortLines(request).length : 0;
   const facts = {
     shop: shop.name,
     shopper: shopper.name,
     lastDay: quotation && timeText(quotation.validUntil, 'date'),
     closedOn: closedAt && timeText(closedAt, 'date'),
+    markedOn: (handedOverAt ?? readyAt) && timeText(handedOverAt ?? readyAt, 'date'),
   };
-  const wasClosedByShop = !request.businessId && ['cancelled', 'expired'].includes(status);
   return (
     <Card highlighted={side === 'shop' ? status === 'submitted' : can('accept')}>
       <Row wrap justify="space-between">
@@ -37,13 +51,16 @@ export function RequestSummary({ request, side }) {
           {side === 'shopper' && <ShopLogo shop={shop} />}
           <Stack gap="none" grow>
             <Text variant="label" color="muted">
-              {t(quotation ? 'quote.quotedTotal' : 'quote.estimate')}
+              {t(totalKey(request))}
             </Text>
             <Text variant="display">{formatVatu(totalVt)}</Text>
           </Stack>
         </Row>
       )}
-      <Text>{wasClosedByShop ? t('quote.shopGone') : t(`standing.${side}.${status}`, facts)}</Text>
+      <Text>{t(standingKey(request, side, status), facts)}</Text>
+      {status === 'cannotSupply' && quotation.refusalReason && (
+        <Text variant="strong">{t(`refusalReasons.${quotation.refusalReason}`)}</Text>
+      )}
       {side === 'shopper' && shortCount > 0 && (
         <Notice tone="warning" message={t('decisions.shortfall', { count: shortCount })} />
       )}

@@ -1,33 +1,51 @@
 import { formatNumber, formatVatu } from '@lukluk/domain/money/format';
 import { quotationChanges } from '@lukluk/domain/quotes/revisions';
+import { cannotSupply } from '@lukluk/domain/quotes/states';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useNameOf } from '../catalog/hooks';
 import { Notice, Row, Stack, Text } from '../kit';
 import { useShopTimeText } from './hooks';
 
-const SWITCHED_OFF = { available: 'withdrawn', allowsPart: 'wholeOnly' };
+// A refusal has these in the API, and never showed them.
+const UNSEEN_IN_REFUSAL = ['totalVt', 'validUntil', 'deliveryFeeVt', 'refusalReason'];
 
-function Change({ change: { field, before, after }, shop }) {
-  const { t } = useTranslation('quotes');
+function wordFor({ field, after }, line) {
+  if (field === 'allowsPart') return after ? 'allowsPart' : 'wholeOnly';
+  if (field !== 'available') return field;
+  if (line.extra) return after ? 'added' : 'removed';
+  return after ? 'available' : 'withdrawn';
+}
+
+function Change({ change, line, shop }) {
+  const { t, i18n } = useTranslation('quotes');
   const timeText = useShopTimeText(shop);
   const write = {
+    item: useNameOf(),
     qty: formatNumber,
     covers: formatNumber,
     readyInDays: formatNumber,
-    discountPercent: String,
+    discountPercent: (percent) => percent.toLocaleString(i18n.language),
     unitPriceVt: formatVatu,
     savingVt: formatVatu,
     deliveryFeeVt: formatVatu,
     totalVt: formatVatu,
     validUntil: (date) => timeText(date, 'day'),
-  }[field];
-  const figures = write && { before: write(before), after: write(after) };
-  const variant = field === 'totalVt' ? 'label' : 'small';
+  }[change.field];
+  const figures = write && { before: write(change.before), after: write(change.after) };
+  const variant = change.field === 'totalVt' ? 'label' : 'small';
   return (
     <Row wrap gap="xs" justify="space-between">
-      <Text variant={variant}>{t(`changes.${after === false ? SWITCHED_OFF[field] : field}`)}</Text>
+      <Text variant={variant} style={styles.wrapping}>
+        {t(`changes.${wordFor(change, line)}`)}
+      </Text>
       {figures && (
-        <Text role="img" aria-label={t('changes.fromTo', figures)} variant={variant}>
+        <Text
+          role="img"
+          aria-label={t('changes.fromTo', figures)}
+          variant={variant}
+          style={styles.wrapping}
+        >
           {figures.before} → {figures.after}
         </Text>
       )}
@@ -35,16 +53,22 @@ function Change({ change: { field, before, after }, shop }) {
   );
 }
 
-/** What a shop corrected in its quotation. For a first quotation it draws nothing. */
-export function RevisionChanges({ request: { shop, quotation, previousQuotation } }) {
+/**
+ * What a shop has corrected `since` an earlier revision, by default the last that the shopper read.
+ * For a first quotation, and for a refusal, it draws nothing.
+ */
+export function RevisionChanges({ request, since = request.previousQuotation }) {
   const { t } = useTranslation('quotes');
   const nameOf = useNameOf();
-  if (!previousQuotation) return null;
+  const { shop, quotation } = request;
+  if (!since || since.revision === quotation.revision || cannotSupply(quotation)) return null;
 
-  const changes = quotationChanges(previousQuotation, quotation);
+  const changes = quotationChanges(since, quotation).filter(
+    ({ field }) => !(cannotSupply(since) && UNSEEN_IN_REFUSAL.includes(field)),
+  );
   if (changes.length === 0) return <Notice tone="neutral" message={t('changes.none')} />;
 
-  const lines = [...quotation.lines, ...previousQuotation.lines];
+  const lines = new Map([...since.lines, ...quotation.lines].map((line) => [line.id, line]));
   // The changes to the quotation as a whole have no line, and come last.
   const lineIds = [...new Set(changes.map(({ lineId }) => lineId))];
   return (
@@ -52,11 +76,11 @@ export function RevisionChanges({ request: { shop, quotation, previousQuotation 
       <Stack gap="sm" grow>
         {lineIds.map((lineId) => (
           <Stack key={lineId ?? 'terms'} gap="xxs">
-            {lineId && <Text variant="label">{nameOf(lines.find(({ id }) => id === lineId))}</Text>}
+            {lineId && <Text variant="label">{nameOf(lines.get(lineId))}</Text>}
             {changes
               .filter((change) => change.lineId === lineId)
               .map((change) => (
-                <Change key={change.field} change={change} shop={shop} />
+                <Change key={change.field} change={change} line={lines.get(lineId)} shop={shop} />
               ))}
           </Stack>
         ))}
@@ -64,3 +88,5 @@ export function RevisionChanges({ request: { shop, quotation, previousQuotation 
     </Notice>
   );
 }
+
+const styles = StyleSheet.create({ wrapping: { flexShrink: 1 } });

@@ -7,6 +7,8 @@ const LOOKS = {
   quoted: { tone: 'info', icon: 'document-text-outline' },
   cannotSupply: { tone: 'danger' },
   accepted: { tone: 'success', icon: 'checkmark' },
+  ready: { tone: 'success', icon: 'cube-outline' },
+  handed_over: { tone: 'neutral', icon: 'checkmark-done' },
 };
 
 /** `side` is who reads it, 'shopper' or 'shop': what one waits for is new to the other. */

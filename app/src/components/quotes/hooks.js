@@ -1,20 +1,23 @@
-import { allows, cannotSupply, stateAt } from '@lukluk/domain/quotes/states';
+import { ORDER_MARKS, orderStage } from '@lukluk/domain/quotes/orders';
+import { allows, isRefused, stateAt } from '@lukluk/domain/quotes/states';
 import { formatShopTime, fromShopTime } from '@lukluk/domain/time/shopTime';
 import { useTranslation } from 'react-i18next';
 import { useServerNow } from '../../services/clock';
 import { useLanguage } from '../../stores/preferences';
 
+function statusOf(request, now) {
+  if (isRefused(request)) return 'cannotSupply';
+  const stage = orderStage(request);
+  return stage in ORDER_MARKS ? stage : stateAt(request, now);
+}
+
 /**
- * Where a request stands, kept current as its quotation expires. `status` is its state, except that
- * a quotation with nothing available is 'cannotSupply'.
+ * Where a request stands, kept current as its quotation expires. `status` is its state, an order's
+ * last mark ('ready' or 'handed_over'), or 'cannotSupply' for a refusal.
  */
 export function useRequestStatus(request) {
   const now = useServerNow([request.expiresAt]);
-  const state = stateAt(request, now);
-  return {
-    status: state === 'quoted' && cannotSupply(request.quotation) ? 'cannotSupply' : state,
-    can: (action) => allows(request, action, now),
-  };
+  return { status: statusOf(request, now), can: (action) => allows(request, action, now) };
 }
 
 /** Returns a function that writes a date or an instant, both ISO text, in the shop's time. */

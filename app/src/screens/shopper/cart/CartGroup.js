@@ -100,6 +100,8 @@ export function CartGroup({ group, now, progress, quantities, ...actions }) {
               deliveryMethod={group.deliveryMethod}
               deliveryAddress={group.deliveryAddress}
               note={group.note}
+              organisation={group.organisation}
+              orderNumber={group.orderNumber}
               block={progress.showsBlock && block}
               isLocked={isLocked}
             />

@@ -1,44 +1,66 @@
+import { formatVatu } from '@lukluk/domain/money/format';
+import { documentTotals } from '@lukluk/domain/money/pricing';
+import { partOf } from '@lukluk/domain/quotes/orders';
 import { useTranslation } from 'react-i18next';
-import { Button, OfflineReason, Row, Stack } from '../../../components/kit';
+import { Button, OfflineReason, Row, Stack, Text } from '../../../components/kit';
 import { AskAgainButton } from '../../../components/quotes/AskAgainButton';
 import { useRequestStatus } from '../../../components/quotes/hooks';
+import { callPhone } from '../../../platform/otherApps';
 
-function DecisionButton({ action, decision: { decide, pendingAction }, ...props }) {
+function ClosingButton({ action, closing, ...props }) {
   const { t } = useTranslation('quotes');
   return (
     <Button
+      grow
       needsNetwork
       label={t(`decisions.${action}.action`)}
-      busy={pendingAction === action}
-      disabled={pendingAction !== null}
-      onPress={() => decide(action)}
+      busy={closing.isPending}
+      onPress={() => closing.close(action)}
       {...props}
     />
   );
 }
 
-/** The footer of a quotation: its answer while it is valid, and a way on once it has expired. */
-export function DecisionBar({ request, decision }) {
-  const { status, can } = useRequestStatus(request);
+function PartTotal({ request: { quotation, shop }, choice: { lineIds, offeredCount } }) {
+  const { t } = useTranslation('quotes');
+  const count = lineIds.length;
+  const { totalVt } = documentTotals(partOf(quotation, lineIds), shop);
+  return (
+    <Row role="status">
+      <Text variant="label" grow>
+        {count > 0 ? t('confirm.part', { count, offered: offeredCount }) : t('confirm.noneTicked')}
+      </Text>
+      {count > 0 && <Text variant="price">{formatVatu(totalVt)}</Text>}
+    </Row>
+  );
+}
+
+/** The footer of a quotation that can be accepted. */
+export function DecisionBar({ request, choice, closing, onAccept }) {
+  const { t } = useTranslation('quotes');
   return (
     <>
+      {choice.isPart && <PartTotal request={request} choice={choice} />}
       <OfflineReason />
       <Row>
-        {can('decline') && (
-          <DecisionButton grow action="decline" decision={decision} variant="secondary" />
-        )}
-        {can('accept') && (
-          <DecisionButton grow action="accept" decision={decision} icon="checkmark" />
-        )}
-        {status === 'expired' && <AskAgainButton grow request={request} />}
+        <ClosingButton action="decline" closing={closing} variant="secondary" />
+        <Button
+          grow
+          needsNetwork
+          icon="checkmark"
+          label={t('decisions.accept.action')}
+          disabled={closing.isPending || choice.lineIds.length === 0}
+          onPress={onAccept}
+        />
       </Row>
     </>
   );
 }
 
-export function OtherActions({ request, decision }) {
+export function OtherActions({ request, closing }) {
   const { t } = useTranslation('quotes');
   const { can } = useRequestStatus(request);
+  const phone = request.contacts.shop?.phone;
   return (
     <Stack gap="sm">
       <Button
@@ -47,6 +69,15 @@ export function OtherActions({ request, decision }) {
         to={{ screen: 'AskOtherShops', params: { requestId: request.id } }}
       />
       <Row wrap>
+        {phone ? (
+          <Button
+            grow
+            variant="secondary"
+            icon="call-outline"
+            label={t('quote.callShop')}
+            onPress={() => callPhone(phone)}
+          />
+        ) : null}
         {request.businessId && (
           <Button
             grow
@@ -56,9 +87,7 @@ export function OtherActions({ request, decision }) {
           />
         )}
         {request.closedAt && <AskAgainButton grow request={request} variant="secondary" />}
-        {can('cancel') && (
-          <DecisionButton grow action="cancel" decision={decision} variant="danger" />
-        )}
+        {can('cancel') && <ClosingButton action="cancel" closing={closing} variant="danger" />}
       </Row>
       {(can('cancel') || request.closedAt) && <OfflineReason />}
     </Stack>

@@ -1,8 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ErrorNotice, ShopTheme } from '../../../components/kit';
+import { StyleSheet } from 'react-native';
+import { ErrorNotice, Row, ShopTheme, Stack, useLayout } from '../../../components/kit';
+import { AskAgainButton } from '../../../components/quotes/AskAgainButton';
 import { useRequestStatus } from '../../../components/quotes/hooks';
+import { Messages } from '../../../components/quotes/Messages';
 import { NextSteps } from '../../../components/quotes/NextSteps';
 import { RequestDetails } from '../../../components/quotes/RequestDetails';
 import { RequestGate } from '../../../components/quotes/RequestGate';
@@ -12,9 +15,12 @@ import { RequestSummary } from '../../../components/quotes/RequestSummary';
 import { RevisionChanges } from '../../../components/quotes/RevisionChanges';
 import { useMe } from '../../../services/account';
 import { useOnline } from '../../../services/connection';
-import { useMarkRead, useRequest } from '../../../services/quotes';
+import { useMarkRead, useRefreshQuotes, useRequest } from '../../../services/quotes';
+import { AcceptQuotation } from './AcceptQuotation';
+import { BuyerRow } from './BuyerRow';
 import { DecisionBar, OtherActions } from './QuoteActions';
-import { useDecision } from './useDecision';
+import { useClosing } from './useClosing';
+import { useLineChoice } from './useLineChoice';
 
 function useReadReceipt({ id: requestId, unread, quotation }) {
   const { mutate: markRead } = useMarkRead();
@@ -25,33 +31,79 @@ function useReadReceipt({ id: requestId, unread, quotation }) {
   }, [markRead, requestId, revision]);
 }
 
+/** True from the first unread message on, so that reading it does not move it out of view. */
+function useHadNews({ unreadMessages }) {
+  const [hadNews, setHadNews] = useState(false);
+  if (unreadMessages > 0 && !hadNews) setHadNews(true);
+  return hadNews;
+}
+
 function Quote({ query }) {
   const request = query.data;
   const scrollRef = useRef(null);
+  const { isWide } = useLayout();
   const { status, can } = useRequestStatus(request);
+  const choice = useLineChoice(request);
+  const [isAccepting, setAccepting] = useState(false);
   // The outcome of a decision, or the reason why it failed, is at the top.
-  const decision = useDecision(request, () => scrollRef.current?.scrollTo({ y: 0 }));
+  const showOutcome = () => scrollRef.current?.scrollTo({ y: 0 });
+  const closing = useClosing(request, showOutcome);
+  const hadNews = useHadNews(request);
+  const refreshQuotes = useRefreshQuotes();
   useReadReceipt(request);
+
+  const footer = can('accept') ? (
+    <DecisionBar
+      request={request}
+      choice={choice}
+      closing={closing}
+      onAccept={() => setAccepting(true)}
+    />
+  ) : (
+    status === 'expired' && request.businessId && <AskAgainButton request={request} />
+  );
+  const messages = <Messages request={request} side="shopper" />;
+  const areMessagesFirst = hadNews && !isWide;
+  const Panes = isWide ? Row : Stack;
 
   return (
     <ShopTheme shop={request.shop}>
       <RequestScreen
         query={query}
         title={request.shop.name}
+        width={isWide ? 'wide' : 'regular'}
         scrollRef={scrollRef}
-        footer={
-          (can('decline') || (status === 'expired' && request.businessId)) && (
-            <DecisionBar request={request} decision={decision} />
-          )
-        }
+        footer={footer}
+        onRefresh={refreshQuotes}
       >
-        <ErrorNotice error={decision.error} namespace="quotes" />
-        <RequestSummary request={request} side="shopper" />
-        {can('decline') && <RevisionChanges request={request} />}
-        {status === 'accepted' && <NextSteps request={request} />}
-        <RequestItems request={request} />
-        <RequestDetails request={request} side="shopper" />
-        <OtherActions request={request} decision={decision} />
+        <ErrorNotice error={closing.error} namespace="quotes" />
+        <Panes gap={isWide ? 'xl' : 'lg'} align="stretch">
+          <Stack gap="lg" grow={isWide}>
+            <RequestSummary request={request} side="shopper" />
+            {can('accept') && <RevisionChanges request={request} />}
+            {areMessagesFirst && messages}
+            {request.order && <NextSteps request={request} />}
+            <RequestItems
+              request={request}
+              choice={can('accept') && choice.isAllowed ? choice : undefined}
+            />
+          </Stack>
+          <Stack gap="lg" style={isWide && styles.aside}>
+            {!areMessagesFirst && messages}
+            <RequestDetails request={request} side="shopper">
+              <BuyerRow request={request} />
+            </RequestDetails>
+            <OtherActions request={request} closing={closing} />
+          </Stack>
+        </Panes>
+        {isAccepting && (
+          <AcceptQuotation
+            request={request}
+            choice={choice}
+            onAccepted={showOutcome}
+            onClose={() => setAccepting(false)}
+          />
+        )}
       </RequestScreen>
     </ShopTheme>
   );
@@ -68,3 +120,5 @@ export function QuoteScreen({ route }) {
     </RequestGate>
   );
 }
+
+const styles = StyleSheet.create({ aside: { width: '38%' } });

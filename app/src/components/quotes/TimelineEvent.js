@@ -1,0 +1,46 @@
+import { dotted } from '@lukluk/domain/catalog/wording';
+import { useTranslation } from 'react-i18next';
+import { makeStyles, Stack, Text } from '../kit';
+import { useShopTimeText } from './hooks';
+
+/** A message in a bubble, on the right if `side` wrote it. Any other event is a quiet line. */
+export function TimelineEvent({ event, request, side }) {
+  const { t } = useTranslation('quotes');
+  const styles = useStyles();
+  const time = useShopTimeText(request.shop)(event.createdAt, 'dayAndTime');
+  const author = event.isMine ? t('timeline.you') : event.authorName;
+
+  if (event.kind !== 'message') {
+    const kind = event.kind === 'quoted' && event.revision > 1 ? 'corrected' : event.kind;
+    return (
+      <Stack role="listitem">
+        <Text variant="small" color="muted" align="center">
+          {dotted(t(`timeline.events.${kind}`), author, time)}
+        </Text>
+      </Stack>
+    );
+  }
+  return (
+    <Stack
+      role="listitem"
+      gap="xxs"
+      style={[styles.bubble, event.side === side ? styles.ours : styles.theirs]}
+    >
+      <Text selectable>{event.text}</Text>
+      <Text variant="small" color="muted">
+        {dotted(author, time)}
+      </Text>
+    </Stack>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, space }) => ({
+  bubble: {
+    maxWidth: '88%',
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.md,
+  },
+  ours: { alignSelf: 'flex-end', backgroundColor: colors.brandSoft, borderBottomRightRadius: 4 },
+  theirs: { alignSelf: 'flex-start', backgroundColor: colors.well, borderBottomLeftRadius: 4 },
+}));

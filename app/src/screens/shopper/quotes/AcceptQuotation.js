@@ -1,0 +1,74 @@
+import { shortLines } from '@lukluk/domain/quotes/lines';
+import { partOf } from '@lukluk/domain/quotes/orders';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Notice, Row, Text, toast } from '../../../components/kit';
+import { BuyerFields } from '../../../components/quotes/BuyerFields';
+import { ConfirmOrders } from '../../../components/quotes/ConfirmOrders';
+import { Totals } from '../../../components/quotes/Totals';
+import { useDecide } from '../../../services/quotes';
+
+/** How an order falls short of the request, or goes beyond it. */
+function Cautions({ request, lines }) {
+  const { t } = useTranslation('quotes');
+  const counts = {
+    'decisions.shortfall': shortLines(request).length,
+    'confirm.substitutes': lines.filter(({ instead }) => instead).length,
+    'confirm.extras': lines.filter(({ extra }) => extra).length,
+    'confirm.wait': Math.max(...lines.map(({ readyInDays }) => readyInDays)),
+  };
+  const cautions = Object.entries(counts).flatMap(([key, count]) =>
+    count > 0 ? t(key, { count }) : [],
+  );
+  return cautions.length > 0 && <Notice tone="warning" message={cautions.join(' ')} />;
+}
+
+/** Confirms the order that `choice`, from `useLineChoice`, makes of a quotation. */
+export function AcceptQuotation({ request, choice, onAccepted, onClose }) {
+  const { t } = useTranslation('quotes');
+  const { shop, quotation, organisation, orderNumber } = request;
+  const accepting = useDecide(request.id);
+  const [buyer, setBuyer] = useState(null);
+  const order = partOf(quotation, choice.lineIds);
+
+  function finish(accepted) {
+    toast(t('decisions.accept.done', { total: accepted.order.totalVt }));
+    onAccepted();
+    onClose();
+  }
+
+  const accept = ([{ revision, lineIds }]) =>
+    accepting.mutate({ action: 'accept', revision, lineIds, ...buyer }, { onSuccess: finish });
+
+  return (
+    <ConfirmOrders
+      orders={[{ request, lineIds: choice.lineIds }]}
+      accepting={accepting}
+      confirmLabel={choice.isPart ? undefined : t('decisions.accept.confirm')}
+      onConfirm={accept}
+      onClose={onClose}
+    >
+      {choice.isPart && (
+        <Text variant="strong">
+          {t('confirm.part', { count: order.lines.length, offered: choice.offeredCount })}
+        </Text>
+      )}
+      <Totals document={order} vatSetup={shop} />
+      <Cautions request={request} lines={order.lines} />
+      <Text color="muted">{t('decisions.accept.message', { shop: shop.name })}</Text>
+      {buyer ? (
+        <BuyerFields buyer={buyer} onChange={(changes) => setBuyer({ ...buyer, ...changes })} />
+      ) : (
+        <Row>
+          <Button
+            small
+            variant="secondary"
+            icon="business-outline"
+            label={t('buyer.edit')}
+            onPress={() => setBuyer({ organisation, orderNumber })}
+          />
+        </Row>
+      )}
+    </ConfirmOrders>
+  );
+}
