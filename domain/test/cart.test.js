@@ -1,9 +1,17 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import fc from 'fast-check';
-import { emptyGroup, withoutSent, withProduct, withProductFacts } from '../src/cart/groups.js';
+import {
+  emptyGroup,
+  withoutSent,
+  withProduct,
+  withProductFacts,
+  withShop,
+  withDetails,
+} from '../src/cart/groups.js';
 import { goodsLeftBy, withGuestCart } from '../src/cart/handover.js';
 import { flagOf, reviewGroup } from '../src/cart/review.js';
+import { payableWhenAdded } from '../src/cart/terms.js';
 import { newRequest } from '../src/quotes/inputs.js';
 import { buildRequest } from '../src/quotes/requests.js';
 
@@ -99,6 +107,31 @@ describe('a cart group', () => {
     assert.equal(flagOf(group.lines[0], NOW), null);
     assert.equal(reviewGroup(group, DEAL_END).totals.totalVt, 2300);
     assert.equal(flagOf(group.lines[0], DEAL_END), 'deal_ended');
+  });
+
+  it('flags new VAT and fees by what is paid, whichever way the entered price moved', () => {
+    const inclusive = { ...banyan, pricesIncludeVat: true };
+    const added = withProduct(
+      emptyGroup(inclusive),
+      product('1', { priceVt: 1150, shop: inclusive }),
+      1,
+      NOW,
+    );
+    const today = { ...banyan, deliveryOptions: [COLLECTION, { ...DELIVERY, feeVt: 480 }] };
+    const reopenedAt = (priceVt) =>
+      withProductFacts(
+        withShop(withDetails(added, DELIVERED), today),
+        new Map([['1', { priceVt, shop: today }]]),
+      );
+
+    assert.equal(flagOf(reopenedAt(1000).lines[0], NOW), null);
+    assert.equal(flagOf(reopenedAt(1150).lines[0], NOW), 'price_changed');
+    assert.equal(payableWhenAdded(reopenedAt(1100).lines[0]), 1150);
+    assert.deepEqual(reviewGroup(reopenedAt(1100), NOW).changes, [
+      { flag: 'vat_changed' },
+      { flag: 'fee_changed', before: 500, after: 552 },
+    ]);
+    assert.equal(reviewGroup(withDetails(reopenedAt(1100), DELIVERED), NOW).changes.length, 1);
   });
 
   it('keeps what was added while its request was on the way', () => {

@@ -50,6 +50,7 @@ test('acceptance check 2: Request quote leads a guest to sign in, and back to th
 
   await expect(page).toHaveURL('/cart');
   await expect(page.getByRole('textbox', { name: 'Quantity of Claw hammer' })).toHaveValue('2');
+  await expect(page.getByText('Your request has not been sent yet')).toBeInViewport();
   await button(page, 'Request quote').click();
   await page.getByRole('link', { name: /Q-1001/ }).click();
   await expect(page.getByText('Banyan Hardware has your request.')).toBeVisible();

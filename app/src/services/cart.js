@@ -1,3 +1,4 @@
+import { withShop } from '@lukluk/domain/cart/groups';
 import { getShop, listProductsById } from '@lukluk/domain/catalog/endpoints';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useApi } from '../api/ApiContext';
@@ -24,7 +25,7 @@ export function useCartRecheck(shopId) {
         // Like any reply about products, this one reaches the cart by itself.
         api.call(listProductsById, { query: { ids: productIds.join() }, signal }),
       ]);
-      if (shop) changeCartGroup(shop, (group) => ({ ...group, shop }));
+      if (shop) changeCartGroup(shop, (group) => withShop(group, shop));
       return null;
     },
   });

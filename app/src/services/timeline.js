@@ -5,7 +5,8 @@ import { itemsOf, useApiMutation, useApiQuery, useRefreshOnFocus } from './queri
 import { QUOTES } from './quotes';
 
 /** Whatever refreshes a side's requests and badges refreshes its timelines too. */
-const keyOfSide = ({ businessId }, side) => (side === 'shop' ? businessKey(businessId) : QUOTES);
+const keyOfSide = ({ businessId }, side) =>
+  side === 'shop' ? [...businessKey(businessId), 'inbox'] : QUOTES;
 
 /** A request's events and messages, oldest first, as its 'shopper' or its 'shop' reads them. */
 export function useTimeline(request, side) {

@@ -1,6 +1,7 @@
 import {
   emptyGroup,
   findLine,
+  withDetails,
   withLine,
   withoutLine,
   withoutSent,
@@ -8,13 +9,18 @@ import {
   withProductFacts,
 } from '@lukluk/domain/cart/groups';
 import { goodsLeftBy, withGuestCart } from '@lukluk/domain/cart/handover';
+import { vatSetupOf } from '@lukluk/domain/cart/terms';
 import { sumOf } from '@lukluk/domain/money/amounts';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { privateStore } from './privateStore';
 import { serverNow } from './serverClock';
 import { currentOwner, GUEST } from './session';
 
-const fromVersion1 = (group) => ({ ...emptyGroup(group.shop), ...group });
+const fromVersion1 = (group) => ({
+  ...emptyGroup(group.shop),
+  ...group,
+  lines: group.lines.map((line) => ({ ...line, vatSnapshot: vatSetupOf(line.product.shop) })),
+});
 
 const useCart = privateStore(
   {
@@ -84,9 +90,9 @@ export function removeCartLine(line) {
   return () => changeCartGroup(before.shop, putBack, owner);
 }
 
-/** Sets any of `deliveryMethod`, `deliveryAddress`, `note` and `attempt`. */
+/** Sets the `deliveryMethod`, or any of a group's private details. */
 export const setCartDetails = (shop, details, owner) =>
-  changeCartGroup(shop, (group) => ({ ...group, ...details }), owner);
+  changeCartGroup(shop, (group) => withDetails(group, details), owner);
 
 export const removeSentFromCart = ({ shop, lines }) =>
   changeCartGroup(shop, (group) => withoutSent(group, lines));

@@ -2,20 +2,26 @@
 // of each product, so that it can be read offline whatever else the device has forgotten.
 import { priceAt } from '../deals/prices.js';
 import { MAX_QUANTITY } from '../quotes/limits.js';
+import { payableFees, vatSetupOf } from './terms.js';
 
-/** What only its author should see. `attempt` is a sending whose outcome is not known yet. */
+/**
+ * What only its author should see. `attempt` is a sending whose outcome is not known yet,
+ * and `wasHeldUp` says that signing in interrupted one.
+ */
 export const NO_PRIVATE_DETAILS = {
   deliveryAddress: '',
   note: '',
   organisation: '',
   orderNumber: '',
   attempt: null,
+  wasHeldUp: false,
 };
 
 export const emptyGroup = (shop) => ({
   shop,
   lines: [],
   deliveryMethod: null,
+  feesSnapshot: payableFees(shop),
   ...NO_PRIVATE_DETAILS,
 });
 
@@ -56,12 +62,27 @@ export function withProduct(group, product, qty, now) {
       productId: product.id,
       qty: Math.min(MAX_QUANTITY, qty + (findLine(group, product.id)?.qty ?? 0)),
       priceVtSnapshot: unitPriceVt,
+      vatSnapshot: vatSetupOf(product.shop),
       wasOnDeal: dealPriceVt !== null,
       product: copyOf(product),
       listed: true,
     },
   );
 }
+
+/** Takes in the shop as it is today. The fees that the shopper first saw are remembered. */
+export const withShop = (group, shop) => ({
+  ...group,
+  shop,
+  feesSnapshot: group.feesSnapshot ?? payableFees(shop),
+});
+
+/** Whoever chooses a delivery method is looking at today's fees. */
+export const withDetails = (group, details) => ({
+  ...group,
+  ...details,
+  ...(details.deliveryMethod && { feesSnapshot: payableFees(group.shop) }),
+});
 
 /** Takes in a Map of what is known of products, by id: any of their fields, or that one `isGone`. */
 export function withProductFacts(group, factsById) {
@@ -82,5 +103,5 @@ export function withoutSent(group, sentLines) {
   const lines = group.lines
     .map((line) => ({ ...line, qty: line.qty - (sent.get(line.productId) ?? 0) }))
     .filter(({ qty }) => qty > 0);
-  return { ...group, lines, note: '', orderNumber: '', attempt: null };
+  return { ...group, lines, note: '', orderNumber: '', attempt: null, wasHeldUp: false };
 }

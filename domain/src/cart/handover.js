@@ -23,6 +23,8 @@ const joinGroups = (own, guests) => ({
   ...guests.lines.reduce(withLine, own),
   shop: { ...own.shop, ...guests.shop },
   deliveryMethod: guests.deliveryMethod ?? own.deliveryMethod,
+  feesSnapshot: guests.feesSnapshot ?? own.feesSnapshot,
+  wasHeldUp: guests.wasHeldUp,
   deliveryAddress: guests.deliveryAddress || own.deliveryAddress,
   note: guests.note || own.note,
   organisation: guests.organisation || own.organisation,

@@ -1,16 +1,21 @@
 import { needsAddress, offeredDelivery } from '../businesses/delivery.js';
+import { priceAt } from '../deals/prices.js';
 import { documentTotals } from '../money/pricing.js';
 import { MAX_REQUEST_LINES } from '../quotes/limits.js';
 import { lineToSend, recheckLine } from '../quotes/lines.js';
+import { changedTerms, payableWhenAdded } from './terms.js';
 
 const BLOCKING_FLAGS = ['unlisted', 'out_of_stock'];
 
 /** What has changed about a line since it was added: a reason of `recheckLine`, or 'deal_ended'. */
-export function flagOf({ product, listed, priceVtSnapshot, wasOnDeal }, now) {
+export function flagOf(line, now) {
+  const { product, listed, priceVtSnapshot, wasOnDeal } = line;
   const change = recheckLine(priceVtSnapshot, listed ? product : undefined, now);
-  const isBackToRegular = wasOnDeal && change?.unitPriceVt === product.priceVt;
-  if (change?.reason === 'price_changed' && isBackToRegular) return 'deal_ended';
-  return change?.reason ?? null;
+  if (blocksSending(change?.reason)) return change.reason;
+  // By what is paid, since a change of VAT may undo or outweigh one in the entered price.
+  const { payableVt, dealPriceVt } = priceAt(product, product.shop, now);
+  if (payableVt === payableWhenAdded(line)) return null;
+  return wasOnDeal && dealPriceVt === null ? 'deal_ended' : 'price_changed';
 }
 
 export const blocksSending = (flag) => BLOCKING_FLAGS.includes(flag);
@@ -50,6 +55,7 @@ export function reviewGroup(group, now, mistyped = {}) {
     delivery,
     totals,
     savingVt: totalsOf(regular).totalVt - totals.totalVt,
+    changes: changedTerms(group, delivery),
     block: blockOf(group, delivery, now, mistyped),
     request: {
       businessId: shop.id,

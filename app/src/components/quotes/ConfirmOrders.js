@@ -54,7 +54,15 @@ function WhatChanged({ opened, orders }) {
  * @param {Function} props.onConfirm takes the parts, each `{ requestId, revision, lineIds }`
  * @param {string} [props.confirmLabel] for as long as nothing has changed
  */
-export function ConfirmOrders({ orders, accepting, confirmLabel, onConfirm, onClose, children }) {
+export function ConfirmOrders({
+  orders,
+  accepting,
+  confirmLabel,
+  disabled,
+  onConfirm,
+  onClose,
+  children,
+}) {
   const { t } = useTranslation('quotes');
   const now = useServerNow(orders.map(({ request }) => request.expiresAt));
   const [opened] = useState(orders);
@@ -92,7 +100,7 @@ export function ConfirmOrders({ orders, accepting, confirmLabel, onConfirm, onCl
         needsNetwork
         label={(!hasChanged && confirmLabel) || t('confirm.acceptFor', { total })}
         busy={accepting.isPending}
-        disabled={agreedTerms !== terms}
+        disabled={disabled || agreedTerms !== terms}
         onPress={() => onConfirm(partsOf(orders))}
       />
       {/* The second tap of a double tap on the screen's own Accept lands here. */}

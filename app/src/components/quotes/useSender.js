@@ -8,8 +8,8 @@ import { ContactForm } from '../accounts/ContactForm';
 import { Sheet, Text } from '../kit';
 
 /**
- * A shop must know who is asking. `whenReady(send)` leads a guest to sign in, and asks for a missing
- * name or phone in `contactSheet`, which the caller draws, before it sends.
+ * A shop must know who is asking. `whenReady(send, onHeldUp)` asks for a missing name or phone in
+ * `contactSheet`, which the caller draws, and then sends. A guest is led to sign in, and sends nothing.
  */
 export function useSender() {
   const { t } = useTranslation('quotes');
@@ -18,9 +18,11 @@ export function useSender() {
   const { data: me } = useMe();
   const [waiting, setWaiting] = useState(null);
 
-  function whenReady(send) {
-    if (!isSignedIn) navigation.navigate('SignIn');
-    else if (me && !hasContact(me)) setWaiting({ send });
+  function whenReady(send, onHeldUp) {
+    if (!isSignedIn) {
+      onHeldUp?.();
+      navigation.navigate('SignIn');
+    } else if (me && !hasContact(me)) setWaiting({ send });
     else send();
   }
 

@@ -73,7 +73,7 @@ export function CartGroup({ group, now, progress, quantities, ...actions }) {
   const styles = useStyles();
   const { isWide } = useLayout();
   const { shop, lines, attempt } = group;
-  const { request, totals, savingVt, block } = reviewGroup(group, now, quantities.errors);
+  const { request, totals, savingVt, changes, block } = reviewGroup(group, now, quantities.errors);
   const isLocked = attempt !== null;
   const recheck = useCartRecheck(shop.id);
   useRefreshOnFocus(recheck);
@@ -110,6 +110,10 @@ export function CartGroup({ group, now, progress, quantities, ...actions }) {
           )}
         </Stack>
         <Stack grow={isWide}>
+          {!isLocked &&
+            changes.map(({ flag, ...fees }) => (
+              <Notice key={flag} tone="warning" message={t(`cart.flags.${flag}`, fees)} />
+            ))}
           <Totals document={{ ...totals, lines: request.lines }} vatSetup={shop} />
           {savingVt > 0 && (
             <Badge

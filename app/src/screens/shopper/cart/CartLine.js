@@ -1,7 +1,8 @@
 import { blocksSending, flagOf } from '@lukluk/domain/cart/review';
+import { payableWhenAdded } from '@lukluk/domain/cart/terms';
 import { formatVatu } from '@lukluk/domain/money/format';
 import { lineAmount } from '@lukluk/domain/money/pricing';
-import { addsVat, withVat } from '@lukluk/domain/money/vat';
+import { addsVat } from '@lukluk/domain/money/vat';
 import { MAX_QUANTITY } from '@lukluk/domain/quotes/limits';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,9 +26,9 @@ import { serverNow } from '../../../stores/serverClock';
 
 function Warnings({ line, price }) {
   const { t } = useTranslation('quotes');
-  const { stock, shop } = line.product;
+  const { stock } = line.product;
   const flag = flagOf(line, serverNow());
-  const prices = { before: withVat(line.priceVtSnapshot, shop), after: price.payableVt };
+  const prices = { before: payableWhenAdded(line), after: price.payableVt };
   if (blocksSending(flag)) return <Notice tone="danger" message={t(`cart.flags.${flag}`)} />;
   return (
     <>

@@ -2,10 +2,11 @@ import { dealEnds } from '@lukluk/domain/cart/review';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, Screen, ShopTheme, toast } from '../../../components/kit';
+import { StillUnsent } from '../../../components/quotes/StillUnsent';
 import { useSender } from '../../../components/quotes/useSender';
 import { useRefreshCart } from '../../../services/cart';
 import { useServerNow } from '../../../services/clock';
-import { useCartGroups } from '../../../stores/cart';
+import { setCartDetails, useCartGroups } from '../../../stores/cart';
 import { useSignedIn } from '../../../stores/session';
 import { CartGroup } from './CartGroup';
 import { SendAll } from './SendAll';
@@ -41,17 +42,28 @@ export function CartScreen() {
     if (outcomes.includes(true)) scrollRef.current?.scrollTo({ y: 0 });
     // A group says in place why it stayed, but it may be out of sight.
     const stayed = chosen.filter((_, index) => !outcomes[index]).map(({ shop }) => shop.name);
-    if (chosen.length > 1 && stayed.length > 0) {
+    if ((chosen.length > 1 || chosen[0].wasHeldUp) && stayed.length > 0) {
       toast(t('cart.notSent', { shops: stayed.join(', ') }), { failed: true });
     }
   }
+
+  function holdUp(chosen) {
+    for (const { shop } of chosen) setCartDetails(shop, { wasHeldUp: true });
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }
+  const request = (chosen) =>
+    whenReady(
+      () => sendEach(chosen),
+      () => holdUp(chosen),
+    );
+  const heldUp = groups.filter(({ wasHeldUp, attempt }) => wasHeldUp && !attempt);
 
   const sendAll = groups.length > 1 && (
     <SendAll
       groups={groups}
       now={now}
       busy={groups.some((group) => progressOf(group).isSending)}
-      onPress={() => whenReady(() => sendEach(groups))}
+      onPress={() => request(groups)}
     />
   );
 
@@ -63,6 +75,11 @@ export function CartScreen() {
       scrollRef={scrollRef}
       onRefresh={groups.length > 0 ? refreshCart : undefined}
     >
+      {heldUp.length > 0 && (
+        <StillUnsent>
+          <Button small needsNetwork label={t('cart.sendNow')} onPress={() => request(heldUp)} />
+        </StillUnsent>
+      )}
       {sent.length > 0 && <SentRequests requests={sent} />}
       {sent.length === 0 && groups.length === 0 && <EmptyCart />}
       {groups.map((group) => (
@@ -72,7 +89,7 @@ export function CartScreen() {
             now={now}
             progress={progressOf(group)}
             quantities={quantities}
-            onSend={() => whenReady(() => sendEach([group]))}
+            onSend={() => request([group])}
             onBlocked={() => showBlock(group)}
           />
         </ShopTheme>
