@@ -27,8 +27,18 @@ const LANGUAGE_TABLE = {
   message: 'Wording belongs in domain/src/strings. If this is data, disable the rule and say so.',
 };
 
+// Metro cannot leave out what zod 4 is not asked for, and the two versions' schemas do not mix.
+const USE_ZOD_3 = 'Use zod/v3, and validation/fields.js: zod 4 adds 75 KB to the first script.';
+const ZOD_4_ONLY = {
+  selector: [
+    "MemberExpression[object.name='z'][property.name=/^(int|int32|iso|url|email|uuid|stringbool|regexes|looseObject|partialRecord)$/]",
+    "CallExpression[callee.property.name='refine'] > ObjectExpression > Property[key.name=/^(when|abort|error)$/]",
+  ].join(),
+  message: USE_ZOD_3,
+};
+
 export default defineConfig([
-  globalIgnores(['app/dist', 'app/dist-phone', 'app/.expo', 'data', 'test-results']),
+  globalIgnores(['app/dist*', 'app/.expo', 'data', 'test-results']),
   js.configs.recommended,
   expo,
   {
@@ -49,7 +59,11 @@ export default defineConfig([
   },
   {
     files: ['{app,domain,server}/src/**'],
-    rules: { 'no-restricted-syntax': ['error', LANGUAGE_TABLE] },
+    ignores: ['server/src/settings.js'],
+    rules: {
+      'no-restricted-imports': ['error', { name: 'zod', message: USE_ZOD_3 }],
+      'no-restricted-syntax': ['error', LANGUAGE_TABLE, ZOD_4_ONLY],
+    },
   },
   { files: ['test/screens/**'], languageOptions: { globals: globals.jest } },
   { files: ['**/*.test.js', '**/*.spec.js'], rules: { 'max-lines': ['error', 450] } },

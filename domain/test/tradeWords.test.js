@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { readdirSync, readFileSync } from 'node:fs';
 import { test } from 'node:test';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 const FOLDER = new URL('../src/names/words/', import.meta.url);
 

@@ -1,6 +1,6 @@
 // An installed app meets a server that was released after it.
 import { httpHandlers } from '@lukluk/server/features/index';
-import { z } from 'zod';
+import { zodToJsonSchema } from 'zod-to-json-schema';
 import { FIRST_RELEASE } from '../releases/index.js';
 import { addProduct, createShop, createUser } from '../support/factories.js';
 import { expect, expectAccessible, test } from './fixtures.js';
@@ -14,7 +14,8 @@ function enumsByField({ services }) {
     return schema;
   }
   for (const { endpoint } of httpHandlers(services).routes) {
-    if (endpoint.reply) JSON.stringify(z.toJSONSchema(endpoint.reply, { io: 'input' }), collect);
+    if (endpoint.reply)
+      JSON.stringify(zodToJsonSchema(endpoint.reply, { $refStrategy: 'none' }), collect);
   }
   return enums;
 }

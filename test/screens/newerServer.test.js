@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { Linking, Platform } from 'react-native';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { readReply } from '../../app/src/api/readReply';
 import { requireUpdate } from '../../app/src/stores/appUpdate';
 import { renderApp } from './support/renderApp';

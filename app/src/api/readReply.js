@@ -7,10 +7,10 @@ const valueAt = (body, path) => path.reduce((value, key) => value[key], body);
 const isIndex = (key) => typeof key === 'number';
 
 const isNewKind = ({ code, path }, body) =>
-  code === 'invalid_union' && valueAt(body, path) !== undefined;
+  code.startsWith('invalid_union') && valueAt(body, path) !== undefined;
 
 const isNewValue = ({ code, path }, body) =>
-  code === 'invalid_value' && typeof valueAt(body, path) === 'string';
+  code === 'invalid_enum_value' && typeof valueAt(body, path) === 'string';
 
 /**
  * Checks a reply against its schema. An enum value that this version does not know becomes

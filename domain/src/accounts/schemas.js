@@ -1,20 +1,20 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { LANGUAGES } from '../text/languages.js';
-import { email, fault, text } from '../validation/fields.js';
+import { email, fault, requiredText, text, tidied } from '../validation/fields.js';
 
 export const CODE_DIGITS = 6;
 export const CODE_MINUTES = 10;
 export const MIN_PASSWORD_LENGTH = 8;
-
-const personName = text(100);
+const MAX_NAME_LENGTH = 100;
+const MAX_PHONE_LENGTH = 40;
 
 /** The server reads it with `normalizePhone`, and reports a fault like any other field's. */
-export const typedPhone = text(40);
+export const typedPhone = text(MAX_PHONE_LENGTH);
+const requiredPhone = requiredText(MAX_PHONE_LENGTH);
 
 const language = z.enum(LANGUAGES);
 
-const code = text(20)
-  .min(1)
+const code = requiredText(20)
   .transform((typed) => typed.replace(/[\s-]/g, ''))
   .refine(
     (digits) => digits.length === CODE_DIGITS && /^\d+$/.test(digits),
@@ -22,18 +22,26 @@ const code = text(20)
   );
 
 // Keyboards differ in how they encode an accent, which must not make it another password.
-const password = z.string().normalize('NFKC').min(1).max(200);
+const passwordOf = (min) =>
+  tidied((typed) => typed.normalize('NFKC'), z.string().min(min).max(200));
 
-export const newPassword = password.min(MIN_PASSWORD_LENGTH);
+const password = passwordOf(1);
 
-export const profileChanges = z.object({ name: personName, phone: typedPhone, language }).partial();
+export const newPassword = passwordOf(MIN_PASSWORD_LENGTH);
+
+export const profileChanges = z
+  .object({ name: text(MAX_NAME_LENGTH), phone: typedPhone, language })
+  .partial();
 
 /** What a shop needs to know of whoever asks it for a quote. */
-export const contactDetails = z.object({ name: personName.min(1), phone: typedPhone.min(1) });
+export const contactDetails = z.object({
+  name: requiredText(MAX_NAME_LENGTH),
+  phone: requiredPhone,
+});
 
 const addressed = (fields) =>
   z
-    .object({ email, phone: typedPhone.min(1), language })
+    .object({ email, phone: requiredPhone, language })
     .partial()
     .extend(fields)
     .refine(

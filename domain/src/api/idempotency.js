@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { requiredText } from '../validation/fields.js';
 import { conflict } from './problem.js';
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { text, wholeNumber } from '../validation/fields.js';
 
 export const PAGE_SIZE = 24;

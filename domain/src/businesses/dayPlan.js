@@ -1,5 +1,5 @@
 // One day's hours as an owner thinks of them: when the shop opens and closes, and any break.
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { fault } from '../validation/fields.js';
 
 const USUAL_DAY = { opens: '08:00', closes: '17:00', breakStarts: '11:30', breakEnds: '13:30' };

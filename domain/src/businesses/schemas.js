@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { typedPhone } from '../accounts/schemas.js';
 import { shopShape } from '../catalog/shapes.js';
 import { isTimezone } from '../time/shopTime.js';

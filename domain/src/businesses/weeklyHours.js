@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { fault } from '../validation/fields.js';
 
 const PERIODS_A_DAY = 2;
@@ -16,7 +16,7 @@ const timeOfDay = z
 
 const period = z
   .object({
-    weekday: z.int().min(0).max(6),
+    weekday: z.number().int().min(0).max(6),
     opens: timeOfDay,
     closes: timeOfDay,
     closed: z.boolean().default(false),

@@ -1,8 +1,8 @@
 // The filters in the address of a catalog or a search. Links get cut and retyped, so a filter that
 // cannot be read is dropped, and the page still opens.
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { id } from '../validation/fields.js';
-import { CATALOG_SORTS, dealFilter, SEARCH_SORTS, searchText } from './filters.js';
+import { CATALOG_SORTS, dealFilter, flag, SEARCH_SORTS, searchText } from './filters.js';
 
 const ifReadable = (schema) =>
   schema
@@ -14,7 +14,7 @@ const catalogFilters = z.object({
   q: ifReadable(searchText),
   category: ifReadable(id),
   deal: ifReadable(dealFilter),
-  inStock: ifReadable(z.union([z.boolean(), z.stringbool()])),
+  inStock: ifReadable(flag),
   sort: ifReadable(z.enum(CATALOG_SORTS.filter((sort) => SEARCH_SORTS.includes(sort)))),
 });
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { endpoint } from '../api/endpoint.js';
 import { pageOf, pageQuery, wholeListQuery } from '../api/paging.js';
 import { catalogQuery, idList, searchText } from './filters.js';

@@ -1,5 +1,5 @@
 // What the query strings of product lists are made of.
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { pageQuery } from '../api/paging.js';
 import { LANGUAGES } from '../text/languages.js';
 import { id } from '../validation/fields.js';
@@ -18,7 +18,12 @@ export const optionalId = unlessBlank(id.optional());
 /** The products of one live deal, or of any. */
 export const dealFilter = unlessBlank(z.union([z.literal('any'), id]).optional());
 
-export const flag = unlessBlank(z.stringbool().default(false));
+const YES = ['true', '1', 'yes', 'on', 'y', 'enabled'];
+const NO = ['false', '0', 'no', 'off', 'n', 'disabled'];
+
+export const flag = z
+  .preprocess((value) => String(value || false).toLowerCase(), z.enum([...YES, ...NO]))
+  .transform((word) => YES.includes(word));
 
 /** The first choice is the default. */
 export const oneOf = (choices) => unlessBlank(z.enum(choices).default(choices[0]));

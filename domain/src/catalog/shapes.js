@@ -1,5 +1,5 @@
 // Shops, categories and products as shoppers get them.
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { DELIVERY_METHODS } from '../businesses/delivery.js';
 
 const optionalText = z.string().nullable();

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { endpoint } from '../api/endpoint.js';
 import { pageOf, pageQuery } from '../api/paging.js';
 import { requestShape } from '../quotes/shapes.js';

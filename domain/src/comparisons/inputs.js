@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { newRequest, revision } from '../quotes/inputs.js';
 import { MAX_REQUEST_LINES } from '../quotes/limits.js';
 import { changesTo, fault, id, requiredText, text } from '../validation/fields.js';
@@ -7,8 +7,8 @@ import { MAX_COMPARISON_NAME_LENGTH, MAX_OFFERS, MIN_OFFERS } from './limits.js'
 const areDistinct = (values) => new Set(values).size === values.length;
 const repeated = fault('invalid', 'must not name the same one twice');
 
-const someRequestIds = z.array(id).max(MAX_OFFERS).refine(areDistinct, repeated);
-const requestIds = someRequestIds.min(MIN_OFFERS);
+const requestIdsFrom = (min) => z.array(id).min(min).max(MAX_OFFERS).refine(areDistinct, repeated);
+const requestIds = requestIdsFrom(MIN_OFFERS);
 const optionalName = text(MAX_COMPARISON_NAME_LENGTH).optional();
 
 export const comparisonName = z.object({ name: requiredText(MAX_COMPARISON_NAME_LENGTH) });
@@ -36,7 +36,12 @@ const ask = z
   .object({
     request: newRequest,
     matches: z
-      .array(z.object({ item: z.int().nonnegative(), sameAmount: z.boolean().default(false) }))
+      .array(
+        z.object({
+          item: z.number().int().safe().nonnegative(),
+          sameAmount: z.boolean().default(false),
+        }),
+      )
       .refine((matches) => areDistinct(matches.map(({ item }) => item)), repeated),
   })
   .refine(
@@ -54,7 +59,7 @@ export const askedShops = z
     itemLineIds: z.array(id.nullable()).max(MAX_REQUEST_LINES),
     // The new requests join a comparison, or start one with `requestIds`.
     comparisonId: id.optional(),
-    requestIds: someRequestIds.default([]),
+    requestIds: requestIdsFrom(0).default([]),
     name: optionalName,
   })
   .refine(

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { quotationShape, requestShape } from '../quotes/shapes.js';
 import { shopSnapshotShape } from '../quotes/snapshots.js';
 import { STANDINGS } from './offers.js';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { endpoint } from '../api/endpoint.js';
 import { oneOf } from '../catalog/filters.js';
 import { LANGUAGES } from '../text/languages.js';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { flag } from '../catalog/filters.js';
 import { productFields } from '../catalog/inventory/inputs.js';
 import { fault } from '../validation/fields.js';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { ROLES } from '../businesses/roles.js';
 import { shopShape } from '../catalog/shapes.js';
 import { changesTo, email } from '../validation/fields.js';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 /**
  * One way in which an offered name differs from the wanted one, in the words of each. A side is null

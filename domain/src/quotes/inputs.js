@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { DELIVERY_METHODS, needsAddress } from '../businesses/delivery.js';
 import {
   amount,
@@ -7,6 +7,7 @@ import {
   id,
   percentage,
   requiredText,
+  storedCount,
   text,
   wholeNumber,
 } from '../validation/fields.js';
@@ -29,7 +30,7 @@ const MAX_QUOTED_LINES = MAX_REQUEST_LINES + MAX_EXTRAS;
 
 export const quantity = wholeNumber(1, MAX_QUANTITY);
 
-export const revision = z.int32().nonnegative();
+export const revision = storedCount;
 
 const requiredAt = (field, message) => ({ path: [field], ...fault('required', message) });
 
@@ -56,9 +57,9 @@ export const newRequest = buyer
     deliveryAddress: text(MAX_ADDRESS_LENGTH).nullish(),
     note: text(MAX_MESSAGE_LENGTH).default(''),
     lines: z.array(requestedLine).min(1).max(MAX_REQUEST_LINES),
-    requestedTotalVt: z.int().nonnegative().optional(),
+    requestedTotalVt: z.number().int().safe().nonnegative().optional(),
     // Where prices include VAT, a new rate leaves the total as it was.
-    requestedVatVt: z.int().nonnegative().optional(),
+    requestedVatVt: z.number().int().safe().nonnegative().optional(),
   })
   .refine(
     ({ deliveryMethod, deliveryAddress }) => deliveryAddress || !needsAddress(deliveryMethod),

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { DELIVERY_METHODS } from '../businesses/delivery.js';
 import { shopperSnapshotShape, shopSnapshotShape } from './snapshots.js';
 import { REFUSAL_REASONS, REQUEST_STATES } from './states.js';

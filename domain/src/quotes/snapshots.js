@@ -1,6 +1,6 @@
 // What a request keeps of its two sides, as JSON that is never rewritten. These shapes read what
 // every release stored, so they borrow nothing from the live ones, and a new field needs a default.
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 export const shopperSnapshotShape = z.object({
   name: z.string(),

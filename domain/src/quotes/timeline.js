@@ -1,5 +1,5 @@
 // Who did what to a request, and when. Its messages are events too.
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 export const SIDES = ['shopper', 'shop'];
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { id } from '../validation/fields.js';
 import { ACTIVE_STATUSES, DIRECTIONS, SCOPES } from './jobs.js';
 

@@ -3,10 +3,10 @@ const MOST_REPORTED = 250;
 const ABOVE_LIMIT = { string: 'too_long', array: 'too_many' };
 const BELOW_LIMIT = { string: 'too_short', array: 'too_few' };
 
-function describe({ code, origin, minimum, maximum, params }) {
-  if (code === 'too_big') return { code: ABOVE_LIMIT[origin] ?? 'too_big', max: maximum };
-  if (code === 'too_small' && origin === 'string' && minimum === 1) return { code: 'required' };
-  if (code === 'too_small') return { code: BELOW_LIMIT[origin] ?? 'too_small', min: minimum };
+function describe({ code, type, minimum, maximum, params }) {
+  if (code === 'too_big') return { code: ABOVE_LIMIT[type] ?? 'too_big', max: maximum };
+  if (code === 'too_small' && type === 'string' && minimum === 1) return { code: 'required' };
+  if (code === 'too_small') return { code: BELOW_LIMIT[type] ?? 'too_small', min: minimum };
   return params ?? { code: 'invalid' };
 }
 

@@ -1,5 +1,5 @@
 // The kinds of input that every form and request body is made of.
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { PICTURE_URL_PATTERN } from '../media/pictures.js';
 import { MAX_AMOUNT_VT } from '../money/amounts.js';
 import { readAmount, readWholeNumber } from './typedNumbers.js';
@@ -17,15 +17,17 @@ export const id = z.string().refine(isId, fault('invalid', 'is not an id'));
 // PostgreSQL can store neither a NUL nor half of a surrogate pair.
 export const isStorable = (value) => !/[\0\ud800-\udfff]/u.test(value);
 
-export const text = (max) =>
-  z
-    .string()
-    .trim()
-    .normalize()
-    .max(max)
-    .refine(isStorable, fault('bad_character', 'has a character that cannot be stored'));
+/** A string that is put through `tidy` before `schema` measures it. */
+export const tidied = (tidy, schema) =>
+  z.preprocess((value) => (typeof value === 'string' ? tidy(value) : value), schema);
 
-export const requiredText = (max) => text(max).min(1);
+export const text = (max, min = 0) =>
+  tidied((typed) => typed.trim().normalize(), z.string().min(min).max(max)).refine(
+    isStorable,
+    fault('bad_character', 'has a character that cannot be stored'),
+  );
+
+export const requiredText = (max) => text(max, 1);
 
 /** Text that is null when left blank. */
 export const nullableText = (max) =>
@@ -33,9 +35,14 @@ export const nullableText = (max) =>
     .transform((value) => value || null)
     .nullable();
 
+const emailSpelling = z.string().email();
+
 export const email = requiredText(254)
-  .toLowerCase()
-  .refine((value) => z.regexes.email.test(value), fault('bad_email', 'is not an e-mail address'));
+  .refine(
+    (value) => emailSpelling.safeParse(value).success,
+    fault('bad_email', 'is not an e-mail address'),
+  )
+  .transform((value) => value.toLowerCase());
 
 const NUMBER_FAULTS = {
   required: 'is required',
@@ -52,7 +59,7 @@ const typedNumber = (read, min, max) =>
     const { value, fault: code } = read(input);
     if (code) context.addIssue({ code: 'custom', ...fault(code, NUMBER_FAULTS[code]) });
     return value;
-  }, z.int().min(min).max(max));
+  }, z.number().int().min(min).max(max));
 
 /** A number, or text that spells one. */
 export const wholeNumber = (min, max) => typedNumber(readWholeNumber, min, max);
@@ -71,20 +78,38 @@ export const percentage = z
   )
   .transform(readRate);
 
+/** What PostgreSQL's `integer` holds, from 0 up. */
+export const storedCount = z
+  .number()
+  .int()
+  .min(0)
+  .max(2 ** 31 - 1);
+
 const isNearOurTime = (value) => value >= '1970' && value < '3000';
 const farDate = fault('bad_date', 'must be between the years 1970 and 2999');
 
-export const instant = z.iso.datetime({ offset: true }).refine(isNearOurTime, farDate);
+export const instant = z
+  .string()
+  .datetime({ offset: true })
+  // zod takes any digits for an offset.
+  .refine((value) => !Number.isNaN(Date.parse(value)))
+  .refine(isNearOurTime, farDate);
 
-export const calendarDate = z.iso.date().refine(isNearOurTime, farDate);
+export const calendarDate = z.string().date().refine(isNearOurTime, farDate);
 
 export const pictureUrl = z
   .string()
   .regex(PICTURE_URL_PATTERN, 'must be an address that POST /media returned');
 
 /**
- * The body of a PATCH: any of `fields`, and the version that the edit started from. Give those
- * fields no zod default, or leaving one out would reset it.
+ * Like `schema.refine`, but `holds` gets the input as it came, and is asked even while other fields
+ * are wrong. So a form shows all of its faults at once.
  */
-export const changesTo = (fields) =>
-  z.object({ ...fields, version: z.int32().nonnegative() }).partial();
+export const refinedAtOnce = (schema, holds, issue) =>
+  z.preprocess((input, context) => {
+    if (input && !holds(input)) context.addIssue({ code: 'custom', ...issue });
+    return input;
+  }, schema);
+
+/** The body of a PATCH: any of `fields`, and the version that the edit started from. */
+export const changesTo = (fields) => z.object({ ...fields, version: storedCount }).partial();

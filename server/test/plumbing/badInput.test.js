@@ -7,7 +7,7 @@ import fc from 'fast-check';
 import cloneDeep from 'lodash/cloneDeep.js';
 import mapValues from 'lodash/mapValues.js';
 import set from 'lodash/set.js';
-import { z } from 'zod';
+import { zodToJsonSchema } from 'zod-to-json-schema';
 import { addDeal, addProduct } from '../../../test/support/factories.js';
 import { createScene } from '../../../test/support/permissions/scene.js';
 import { PERMISSION_TABLE } from '../../../test/support/permissions/table.js';
@@ -54,9 +54,7 @@ const oddValue = fc.oneof(
 );
 
 const fieldsOf = (schema) =>
-  schema
-    ? Object.keys(z.toJSONSchema(schema, { io: 'input', unrepresentable: 'any' }).properties ?? {})
-    : [];
+  schema ? Object.keys(zodToJsonSchema(schema, { $refStrategy: 'none' }).properties ?? {}) : [];
 
 const pathsIn = (value, path) => [
   path,

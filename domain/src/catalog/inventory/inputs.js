@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import {
   amount,
   changesTo,
@@ -6,6 +6,7 @@ import {
   id,
   nullableText,
   pictureUrl,
+  refinedAtOnce,
   wholeNumber,
 } from '../../validation/fields.js';
 
@@ -40,12 +41,13 @@ const categoryFields = {
 
 export const NAME_MISSING = { code: 'required', message: 'is required in English or French' };
 
+const hasAName = ({ nameEn, nameFr }) =>
+  [nameEn, nameFr].some((name) => (typeof name === 'string' ? name.trim() : name));
+
 const withAName = (schema) =>
-  schema.refine(({ nameEn, nameFr }) => nameEn || nameFr, {
-    ...fault(NAME_MISSING.code, NAME_MISSING.message),
+  refinedAtOnce(schema, hasAName, {
     path: ['nameEn'],
-    // A form shows this fault together with the others, not after they are mended.
-    when: ({ value }) => Boolean(value),
+    ...fault(NAME_MISSING.code, NAME_MISSING.message),
   });
 
 export const newProduct = withAName(z.object(productFields).partial().extend({ priceVt: amount }));

@@ -1,5 +1,5 @@
 // Products and categories as the members of their shop get them, hidden ones included.
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { countedCategoryShape, productDetailShape } from '../shapes.js';
 
 // `visible` is the item's own switch. `listed` is false too if a category above it is hidden.

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import {
   amount,
   changesTo,
@@ -7,6 +7,7 @@ import {
   instant,
   nullableText,
   pictureUrl,
+  refinedAtOnce,
   requiredText,
   text,
   wholeNumber,
@@ -34,12 +35,13 @@ export const dealFields = {
 
 const hasSetPrices = ({ prices }) => Object.keys(prices ?? {}).length > 0;
 
-// `when` has a form show this fault while other fields are still wrong.
+const endsAfterStart = ({ startsAt, endsAt }) =>
+  [startsAt, endsAt].some((at) => !instant.safeParse(at).success) ||
+  new Date(endsAt) > new Date(startsAt);
+
 const withEndAfterStart = (schema) =>
-  schema.refine(({ startsAt, endsAt }) => new Date(endsAt) > new Date(startsAt), {
+  refinedAtOnce(schema, endsAfterStart, {
     path: ['endsAt'],
-    when: ({ value }) =>
-      [value?.startsAt, value?.endsAt].every((at) => instant.safeParse(at).success),
     ...fault('end_not_after_start', 'must be later than startsAt'),
   });
 

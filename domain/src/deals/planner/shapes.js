@@ -1,5 +1,5 @@
 // Deals as the managers of their shop get them, scheduled and ended ones included.
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { dealContentShape } from '../shapes.js';
 
 export const ownDealShape = dealContentShape.extend({

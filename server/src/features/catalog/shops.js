@@ -2,7 +2,7 @@ import { notFound } from '@lukluk/domain/api/problem';
 import { fold } from '@lukluk/domain/text/fold';
 import { id, isId, isStorable } from '@lukluk/domain/validation/fields';
 import sql, { empty } from 'sql-template-tag';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { readCursor, toPage, wholeList } from '../../plumbing/db/paging.js';
 import { dealIsLive, shopIsListed } from './listing.js';
 

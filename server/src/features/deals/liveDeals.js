@@ -2,13 +2,19 @@ import { phaseAt } from '@lukluk/domain/deals/phases';
 import { fold } from '@lukluk/domain/text/fold';
 import { id } from '@lukluk/domain/validation/fields';
 import sql, { empty } from 'sql-template-tag';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { readCursor, toPage } from '../../plumbing/db/paging.js';
 import { dealIsLive, productIsListed, shopIsListed } from '../catalog/listing.js';
 import { shopIsAt } from '../catalog/shops.js';
 
 /** A place in a list of deals that is ordered by one of their dates. */
-export const datePosition = z.tuple([z.iso.datetime().transform((at) => new Date(at)), id]);
+export const datePosition = z.tuple([
+  z
+    .string()
+    .datetime()
+    .transform((at) => new Date(at)),
+  id,
+]);
 
 // Given a join in place of the array, PostgreSQL may scan all products for each deal.
 const selectDeals = sql`

@@ -1,7 +1,7 @@
 // Filters and orders the engine's matches, and reads one page of them from the database.
 import { phaseAt } from '@lukluk/domain/deals/phases';
 import sql from 'sql-template-tag';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { readCursor, toPage } from '../../plumbing/db/paging.js';
 import { productIsListed } from '../catalog/listing.js';
 import { checkedInTurn, opaque, WITH_PRODUCT_AND_SHOP } from '../catalog/lists/fragments.js';

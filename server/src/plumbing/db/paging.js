@@ -1,7 +1,7 @@
 import { badRequest } from '@lukluk/domain/api/problem';
 import { id } from '@lukluk/domain/validation/fields';
 import sql, { empty, raw } from 'sql-template-tag';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 /** The position that a cursor holds, checked against `schema`; undefined for the first page. */
 export function readCursor(cursor, schema) {
@@ -25,7 +25,7 @@ export const wholeList = (items) => ({ items, nextCursor: null });
 
 /** What a `wholeListQuery` asks for of a list that has been read whole. */
 export function slicePage(items, { cursor, limit = items.length }) {
-  const start = readCursor(cursor, z.int().nonnegative()) ?? 0;
+  const start = readCursor(cursor, z.number().int().safe().nonnegative()) ?? 0;
   return toPage(items.slice(start), limit, () => start + limit);
 }
 

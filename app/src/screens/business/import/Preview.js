@@ -1,7 +1,7 @@
 import { productFields } from '@lukluk/domain/catalog/inventory/inputs';
 import { addsVat } from '@lukluk/domain/money/vat';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { Form, NumberField, SubmitButton, useForm } from '../../../components/form';
 import { Button, Card, Notice, Screen } from '../../../components/kit';
 import { ColumnsCard } from './ColumnsCard';

@@ -1,6 +1,6 @@
-import { id, isStorable } from '@lukluk/domain/validation/fields';
+import { id, isStorable, storedCount } from '@lukluk/domain/validation/fields';
 import sql, { raw } from 'sql-template-tag';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { dealIsLive } from '../listing.js';
 import { opaque } from './fragments.js';
 
@@ -16,7 +16,7 @@ import { opaque } from './fragments.js';
  */
 
 const namePosition = z.object({ key: z.string().refine(isStorable), id });
-const pricePosition = z.object({ key: z.int32(), id });
+const pricePosition = z.object({ key: storedCount, id });
 
 /** @returns {Order} */
 export function byName(language) {

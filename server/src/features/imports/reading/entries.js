@@ -5,7 +5,7 @@ import { MAX_CATEGORY_NAME_LENGTH, productFields } from '@lukluk/domain/catalog/
 import { fold } from '@lukluk/domain/text/fold';
 import { fieldFaults } from '@lukluk/domain/validation/fieldFaults';
 import { fault, text } from '@lukluk/domain/validation/fields';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { stringsIn } from '../../../plumbing/strings.js';
 import { namesInPath } from '../categoryPaths.js';
 import { plainText } from '../formulas.js';

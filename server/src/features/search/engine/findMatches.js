@@ -1,7 +1,7 @@
 // The engine's one entry, for shoppers' and owners' searches and for matching.
 import maxBy from 'lodash/maxBy.js';
 import uniqBy from 'lodash/uniqBy.js';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { slotOf } from '../index/postings.js';
 import { MAX_CLUES, readClues } from './clues.js';
 import { addGuesses } from './guesses.js';
@@ -13,8 +13,8 @@ import { scoreProducts } from './scoring.js';
  * clues were misspelt. A cursor carries it, so that edits between two pages move no other product.
  */
 export const basisSchema = z.object({
-  weights: z.array(z.int().min(1).max(1000)).max(MAX_CLUES),
-  misspelt: z.array(z.int()).max(MAX_CLUES).optional(),
+  weights: z.array(z.number().int().min(1).max(1000)).max(MAX_CLUES),
+  misspelt: z.array(z.number().int().safe()).max(MAX_CLUES).optional(),
 });
 
 /** The corrections that one product was found by. */
