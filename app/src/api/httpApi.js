@@ -1,9 +1,10 @@
 import { APP_VERSION_HEADER } from '@lukluk/domain/api/appVersion';
 import { pathOf, SERVER_TIME_HEADER } from '@lukluk/domain/api/endpoint';
 import { Problem, unavailable } from '@lukluk/domain/api/problem';
-import axios from 'axios';
-import { needsNewerApp, timedOut, unreachable } from './failures';
+import { queryStringOf } from '@lukluk/domain/api/queryString';
+import { needsNewerApp, unreachable } from './failures';
 import { readReply } from './readReply';
+import { sendRequest } from './sendRequest';
 
 const TIMEOUT_MS = 20_000;
 // A photo or a price list takes minutes on a slow connection.
@@ -24,10 +25,7 @@ function readJson(buffer) {
   }
 }
 
-const withoutBlanks = (query = {}) =>
-  Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
-
-const fileNameOf = (headers) => /filename="?([^";]+)/.exec(headers['content-disposition'])?.[1];
+const fileNameOf = (header) => /filename="?([^";]+)/.exec(header('content-disposition'))?.[1];
 
 /** The app's only way to the server. Every failure is thrown as a Problem. */
 export function createHttpApi({
@@ -39,25 +37,16 @@ export function createHttpApi({
   onServerTime,
   onNoReply,
 }) {
-  const client = axios.create({
-    baseURL: `${serverUrl}/api`,
-    headers: { [APP_VERSION_HEADER]: appVersion },
-    validateStatus: null,
-    paramsSerializer: { indexes: null },
-    transitional: { clarifyTimeoutError: true },
-  });
-
   async function exchange(request) {
     const startedAt = performance.now();
     try {
-      const response = await client.request(request);
-      const serverTime = response.headers[SERVER_TIME_HEADER];
+      const response = await sendRequest(request);
+      const serverTime = response.header(SERVER_TIME_HEADER);
       if (serverTime) onServerTime(Date.parse(serverTime), performance.now() - startedAt);
       return response;
     } catch (error) {
-      if (axios.isCancel(error)) throw error;
-      onNoReply();
-      throw error.code === 'ETIMEDOUT' ? timedOut() : unreachable();
+      if (error instanceof Problem) onNoReply();
+      throw error;
     }
   }
 
@@ -66,20 +55,20 @@ export function createHttpApi({
     const token = endpoint.access === 'public' ? null : getToken();
     const isUpload = body instanceof FormData;
     const isDownload = responseType !== 'json';
+    const queryString = queryStringOf(query);
     const response = await exchange({
       method: endpoint.method,
-      url: pathOf(endpoint, params),
-      params: withoutBlanks(query),
-      data: body,
+      url: `${serverUrl}/api${pathOf(endpoint, params)}${queryString && `?${queryString}`}`,
+      body,
       headers: {
-        ...(token && { authorization: `Bearer ${token}` }),
-        ...(isUpload && { 'content-type': 'multipart/form-data' }),
+        [APP_VERSION_HEADER]: appVersion,
+        authorization: token && `Bearer ${token}`,
         ...headers,
       },
       signal,
       responseType,
       timeout: isUpload || isDownload ? FILE_TIMEOUT_MS : TIMEOUT_MS,
-      onUploadProgress: onProgress && (({ progress = 0 }) => onProgress(progress)),
+      onProgress,
     });
     // A private reply must not reach the next user. For its caller it is a reply that was lost.
     if (token && token !== getToken()) throw unreachable();
@@ -107,9 +96,9 @@ export function createHttpApi({
 
     /** Calls an endpoint that replies with a file, and returns `{ name, type, bytes }`. */
     async download(endpoint, options) {
-      const { data, headers } = await send(endpoint, options, 'arraybuffer');
-      const [type] = headers['content-type'].split(';');
-      return { name: fileNameOf(headers), type, bytes: new Uint8Array(data) };
+      const { data, header } = await send(endpoint, options, 'arraybuffer');
+      const [type] = header('content-type').split(';');
+      return { name: fileNameOf(header), type, bytes: new Uint8Array(data) };
     },
 
     /** The full address of a path on the server. An address that is full already is kept. */
