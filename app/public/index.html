@@ -22,6 +22,36 @@
       #root {
         display: flex;
       }
+      /* The server's drawing lies over the app, and shows the taps that wait for it. */
+      #first-screen:not([hidden]) {
+        position: fixed;
+        inset: 0;
+        z-index: 1;
+        display: flex;
+        color-scheme: light;
+      }
+      #first-screen[data-scheme='dark'] {
+        color-scheme: dark;
+      }
+      #first-screen form {
+        display: contents;
+      }
+      #first-screen [data-pressed] {
+        opacity: 0.6;
+      }
+      #first-screen [data-added]::after {
+        content: '+' attr(data-added);
+        position: absolute;
+        top: -8px;
+        right: -4px;
+        padding: 0 5px;
+        border-radius: 10px;
+        font:
+          700 12px/20px system-ui,
+          sans-serif;
+        color: Canvas;
+        background: CanvasText;
+      }
       /* The splash while the script loads, unless the server has drawn a first screen. */
       #root:empty:not(#first-screen ~ *)::before {
         content: 'lukluk';

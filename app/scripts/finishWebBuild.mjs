@@ -1,8 +1,11 @@
-// Runs after `expo export`: adds the service worker, then compresses each file once for all visitors.
+// Runs after `expo export`: bundles the screens for the server, adds the service worker, then
+// compresses each file once for all visitors.
 import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
+import { finishAppPage } from './appPage.mjs';
+import { bundlePages } from './bundlePages.mjs';
 import { writeServiceWorker } from './serviceWorker.mjs';
 
 const FOLDER = 'dist';
@@ -12,14 +15,6 @@ const COMPRESSORS = { br: promisify(brotliCompress), gz: promisify(gzip) };
 const filesLike = async (pattern) =>
   (await readdir(FOLDER, { recursive: true })).filter((file) => pattern.test(file));
 
-/** The font would otherwise be asked for only once the app has drawn its first icon. */
-async function preloadIconFont() {
-  const [font] = await filesLike(/\.ttf$/);
-  const link = `<link rel="preload" href="/${font}" as="font" fetchpriority="low" crossorigin>`;
-  const page = join(FOLDER, 'index.html');
-  await writeFile(page, (await readFile(page, 'utf8')).replace('</head>', `${link}</head>`));
-}
-
 async function precompress(file) {
   const bytes = await readFile(file);
   for (const [ending, compress] of Object.entries(COMPRESSORS)) {
@@ -27,6 +22,7 @@ async function precompress(file) {
   }
 }
 
-await preloadIconFont();
+await bundlePages('dist-pages');
+await finishAppPage(FOLDER);
 await writeServiceWorker(FOLDER);
 await Promise.all((await filesLike(COMPRESSIBLE)).map((file) => precompress(join(FOLDER, file))));

@@ -58,7 +58,10 @@ const SETTINGS = {
 
 /** Reads the settings from environment variables, and names every one that is wrong. */
 export function readSettings(env, names = Object.keys(SETTINGS)) {
-  const settings = { webDir: resolve(PROJECT_DIR, 'app/dist') };
+  const settings = {
+    webDir: resolve(PROJECT_DIR, 'app/dist'),
+    pagesDir: resolve(PROJECT_DIR, 'app/dist-pages'),
+  };
   const faults = [];
   for (const name of names) {
     const [variable, schema] = SETTINGS[name];

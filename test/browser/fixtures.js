@@ -4,6 +4,19 @@ import { startTestServer } from '../support/testServer.js';
 
 export { expect };
 
+/** Has `goto` and `reload` wait for the app to replace the server's drawing, unless given `waitUntil`. */
+function waitingForApp(page) {
+  for (const method of ['goto', 'reload']) {
+    const load = page[method].bind(page);
+    page[method] = async (...args) => {
+      const response = await load(...args);
+      if (!args.at(-1)?.waitUntil) await expect(page.locator('#first-screen')).toHaveCount(0);
+      return response;
+    };
+  }
+  return page;
+}
+
 export const test = base.extend({
   /** Options for `startTestServer`; set them with `test.use`. */
   serverOptions: [{}, { option: true }],
@@ -18,7 +31,7 @@ export const test = base.extend({
   baseURL: ({ server }, provide) => provide(server.url),
 
   async page({ page }, provide) {
-    await provide(page);
+    await provide(waitingForApp(page));
     expect(await page.pageErrors()).toEqual([]);
   },
 
@@ -35,7 +48,7 @@ export const test = base.extend({
       const context = await browser.newContext({ storageState, ...contextOptions });
       const page = await context.newPage();
       pages.push(page);
-      return page;
+      return waitingForApp(page);
     });
     for (const page of pages) {
       expect.soft(await page.pageErrors()).toEqual([]);

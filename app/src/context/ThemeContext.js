@@ -1,6 +1,7 @@
 import { createContext, useContext, useEffect } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { applyAppearance } from '../platform/appearance';
+import { ViewerContext } from '../platform/ViewerContext';
 import { usePreferences } from '../stores/preferences';
 import { themeFor } from '../theme/themeFor';
 
@@ -12,7 +13,8 @@ export const useTheme = () => useContext(ThemeContext);
 export function ThemeProvider({ children }) {
   const chosen = usePreferences(({ colorScheme }) => colorScheme);
   const deviceScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const theme = themeFor(chosen === 'system' ? deviceScheme : chosen);
+  const viewer = useContext(ViewerContext);
+  const theme = themeFor(viewer?.scheme ?? (chosen === 'system' ? deviceScheme : chosen));
 
   useEffect(() => applyAppearance(chosen, theme), [chosen, theme]);
 

@@ -71,12 +71,15 @@ function useNavigationTheme() {
   );
 }
 
-/** One stack that is the user's history. A set of tabs is a step in it like any other screen. */
-export function Navigation() {
+/**
+ * One stack that is the user's history. A set of tabs is a step in it like any other screen.
+ * The server, which has no history, gives the `path` to draw.
+ */
+export function Navigation({ path }) {
   const api = useApi();
   const linking = useMemo(() => linkingFor(api), [api]);
   const navigation = useNavigationContainerRef();
-  const initialState = useBrowserHistory(navigation);
+  const initialState = useBrowserHistory(navigation, path);
   return (
     <NavigationContainer
       ref={navigation}

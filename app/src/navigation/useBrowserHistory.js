@@ -34,9 +34,9 @@ function showEntry(navigation, { depth, path, state }) {
 }
 
 /** Ties the container in `navigation` to the browser's history, and gives the state to start from. */
-export function useBrowserHistory(navigation) {
+export function useBrowserHistory(navigation, path) {
   const [initialState] = useState(() => {
-    const entry = browserHistory?.entry();
+    const entry = path ? { path } : browserHistory?.entry();
     return entry && (entry.state ?? stateOfPath(entry.path));
   });
 

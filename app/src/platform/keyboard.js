@@ -8,7 +8,9 @@ function subscribe(notify) {
   return () => listeners.forEach((listener) => listener.remove());
 }
 
-export const useKeyboardShown = () => useSyncExternalStore(subscribe, () => Keyboard.isVisible());
+const isShown = () => Keyboard.isVisible();
+
+export const useKeyboardShown = () => useSyncExternalStore(subscribe, isShown, isShown);
 
 /** For a list's `keyboardDismissMode`. In a browser, any scroll would take the focus away. */
 export const DISMISS_ON_DRAG = Platform.OS === 'web' ? 'none' : 'on-drag';

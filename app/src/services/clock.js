@@ -30,9 +30,10 @@ export function useServerNow(instants = []) {
   const times = [...new Set(instants.filter(Boolean).map((at) => new Date(at).getTime()))];
   const timesKey = JSON.stringify(times);
   const subscribe = useCallback((notify) => watchTimes(JSON.parse(timesKey), notify), [timesKey]);
-  useSyncExternalStore(subscribe, () => {
+  function countPassed() {
     const now = serverNow().getTime();
     return times.filter((time) => time <= now).length;
-  });
+  }
+  useSyncExternalStore(subscribe, countPassed, countPassed);
   return serverNow();
 }

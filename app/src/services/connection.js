@@ -36,4 +36,6 @@ export function watchConnection(api) {
 
 const subscribe = (notify) => onlineManager.subscribe(notify);
 
-export const useOnline = () => useSyncExternalStore(subscribe, () => onlineManager.isOnline());
+const isOnline = () => onlineManager.isOnline();
+
+export const useOnline = () => useSyncExternalStore(subscribe, isOnline, isOnline);

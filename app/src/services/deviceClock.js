@@ -23,4 +23,5 @@ function watchMinutes(notify) {
 }
 
 /** The start of this minute, in milliseconds. The component renders again at the next. */
-export const useDeviceMinute = () => useSyncExternalStore(watchMinutes, currentMinute);
+export const useDeviceMinute = () =>
+  useSyncExternalStore(watchMinutes, currentMinute, currentMinute);

@@ -1,34 +1,52 @@
+import { listProductsById } from '@lukluk/domain/catalog/endpoints';
+import { useQueryClient } from '@tanstack/react-query';
 import { useLayoutEffect } from 'react';
-import { firstScreenData, removeFirstScreen } from '../platform/firstScreen';
+import { useApi } from '../api/ApiContext';
+import {
+  firstScreenData,
+  keepEarlyAdds,
+  removeFirstScreen,
+  takeEarlyAdds,
+} from '../platform/firstScreen';
+import { addToCart } from '../stores/cart';
 import { syncServerClock } from '../stores/serverClock';
-import { catalogKeys } from './catalog';
-import { dealKeys } from './deals';
+import { reportCrash } from './crashReports';
 import { factsIn } from './products/knownProducts';
-
-const asFirstPage = (page) => ({ pages: [page], pageParams: [null] });
+import { productsOnDevice } from './products/onDevice';
 
 /** Starts the app from what the server drew, so that it takes over with nothing left to load. */
 export function seedFirstScreen(client) {
-  const data = firstScreenData();
-  if (!data) return;
-  const { now, shop, product, catalog } = data;
-  syncServerClock(Date.parse(now), performance.now());
-  client.knownProducts.learn(factsIn(data));
-  client.setQueryData(catalogKeys.shop(shop.slug), shop);
-  if (product) client.setQueryData(catalogKeys.product(product.id), product);
-  if (catalog) {
-    client.setQueryData(catalogKeys.categories(shop.id), catalog.categories);
-    client.setQueryData(dealKeys.list({ shop: shop.id }), asFirstPage(catalog.deals));
-    client.setQueryData(
-      catalogKeys.shopProducts(shop.id, catalog.filters),
-      asFirstPage(catalog.products),
-    );
+  const drawn = firstScreenData();
+  if (!drawn) return;
+  syncServerClock(Date.parse(drawn.now), performance.now());
+  client.knownProducts.learn(factsIn(drawn.queries));
+  for (const { queryKey, data } of drawn.queries) client.setQueryData(queryKey, data);
+}
+
+/** Puts into the cart what was added before the app ran, on this page or an earlier one. */
+async function finishEarlyAdds(api, client) {
+  const waiting = takeEarlyAdds();
+  function add(product) {
+    addToCart(product, waiting[product.id]);
+    delete waiting[product.id];
   }
+
+  productsOnDevice(client, ({ id }) => id in waiting).forEach(add);
+  const ids = Object.keys(waiting).join();
+  if (!ids) return;
+  await api.call(listProductsById, { query: { ids } }).then(
+    ({ items }) => items.forEach(add),
+    () => keepEarlyAdds(waiting),
+  );
 }
 
 /** Whichever screen the app starts on: Back may have left the drawn one while the script loaded. */
 export function useTakeOverFirstScreen() {
+  const api = useApi();
+  const client = useQueryClient();
   useLayoutEffect(() => {
-    removeFirstScreen();
-  }, []);
+    removeFirstScreen()
+      .then(() => finishEarlyAdds(api, client))
+      .catch(reportCrash);
+  }, [api, client]);
 }

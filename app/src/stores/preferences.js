@@ -1,5 +1,7 @@
 import { LANGUAGES } from '@lukluk/domain/text/languages';
 import { getLocales } from 'expo-localization';
+import { useContext } from 'react';
+import { ViewerContext } from '../platform/ViewerContext';
 import { persistedStore } from './persistedStore';
 
 const deviceLanguage = () =>
@@ -23,7 +25,10 @@ export const usePreferences = persistedStore(
   }),
 );
 
-export const useLanguage = () => usePreferences(({ language }) => language);
+export function useLanguage() {
+  const stored = usePreferences(({ language }) => language);
+  return useContext(ViewerContext)?.language ?? stored;
+}
 
 export const setLanguage = (language) => usePreferences.setState({ language });
 

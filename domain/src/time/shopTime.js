@@ -20,9 +20,9 @@ export const shopDate = (instant, timezone) => inShopTime(instant, timezone).toI
 export const endOfShopDay = (date, timezone) =>
   fromShopTime(date, timezone).plus({ days: 1 }).startOf('day').toJSDate();
 
-/** Whether this device's wall clock differs from the shop's. */
-export const isAwayFrom = (timezone, now) =>
-  inShopTime(now, timezone).offset !== -now.getTimezoneOffset();
+/** Whether the shop's wall clock differs from this device's, or from one at `utcOffset` minutes. */
+export const isAwayFrom = (timezone, now, utcOffset = -now.getTimezoneOffset()) =>
+  inShopTime(now, timezone).offset !== utcOffset;
 
 // Luxon's tokens for names need `formatToParts`, which on an iPhone finds no month or weekday.
 const month = (time, length) => time.toLocaleString({ month: length });

@@ -49,15 +49,18 @@ export const apiRoutes = (services) =>
     documentRoutes,
   ].flatMap((routesOf) => routesOf(services));
 
-export const httpHandlers = (services) => ({
-  routes: apiRoutes(services),
-  guards: {
-    findUser: (token, now) => findSessionUser(services.db, token, now),
-    requirePermission: (asked) => requirePermission(services.db, asked),
-  },
-  media: mediaFiles(services),
-  pages: webApp(services),
-});
+export function httpHandlers(services) {
+  const routes = apiRoutes(services);
+  return {
+    routes,
+    guards: {
+      findUser: (token, now) => findSessionUser(services.db, token, now),
+      requirePermission: (asked) => requirePermission(services.db, asked),
+    },
+    media: mediaFiles(services),
+    pages: webApp(services, routes),
+  };
+}
 
 export const jobLanes = (services) => [
   mailLane(services),

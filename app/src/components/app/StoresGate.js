@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 import { i18n } from '../../i18n';
+import { describeViewer } from '../../platform/firstScreen';
 import { onStoredElsewhere } from '../../platform/otherWindows';
 import { hideSplash } from '../../platform/splash';
 import { TOKEN_KEY } from '../../platform/tokenStorage';
@@ -9,9 +10,10 @@ import { usePreferences } from '../../stores/preferences';
 import { restoreSession } from '../../stores/session';
 import { useUnreadableRowNotice } from './useUnreadableRowNotice';
 
-function followLanguage({ language }) {
+function followPreferences({ language, colorScheme }) {
   if (language !== i18n.language) i18n.changeLanguage(language);
   if (Platform.OS === 'web') document.documentElement.lang = language;
+  describeViewer({ language, colorScheme });
 }
 
 /** Two tabs share one cart and one session, instead of writing over each other's. */
@@ -20,7 +22,7 @@ const followOtherTab = (key) => (key === TOKEN_KEY ? restoreSession() : rehydrat
 async function restoreDevice() {
   await hydrateStores();
   await restoreSession();
-  followLanguage(usePreferences.getState());
+  followPreferences(usePreferences.getState());
 }
 
 /** Holds the app back for the moment that it takes to read the session, the cart and the language. */
@@ -30,7 +32,7 @@ export function StoresGate({ children }) {
 
   useEffect(() => {
     restoreDevice().then(() => setRestored(true));
-    return usePreferences.subscribe(followLanguage);
+    return usePreferences.subscribe(followPreferences);
   }, []);
 
   useEffect(() => onStoredElsewhere(followOtherTab), []);

@@ -25,6 +25,7 @@ export function Breadcrumb({ trail, currentId, onChoose }) {
             )}
             <Touchable
               {...currentPageState(isCurrent)}
+              setsParams={{ category: id }}
               onPress={() => onChoose(id)}
               style={styles.step}
             >

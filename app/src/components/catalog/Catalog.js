@@ -1,6 +1,5 @@
 import { categoryLevel } from '@lukluk/domain/catalog/browsing';
 import { pathTo } from '@lukluk/domain/catalog/categoryTree';
-import { SIDEBAR_WIDTH } from '@lukluk/domain/catalog/layout';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AsOfContext } from '../../context/AsOfContext';
@@ -9,6 +8,7 @@ import { Breadcrumb } from './Breadcrumb';
 import { PinnedSearch, Sidebar } from './CatalogSearch';
 import { CategoryChips } from './CategoryChips';
 import { FilterBar } from './FilterBar';
+import { SIDEBAR_WIDTH } from './measures';
 import { isNarrowed, NoMatches } from './NoMatches';
 import { ProductList } from './ProductList';
 import { ShopHeader } from './ShopHeader';

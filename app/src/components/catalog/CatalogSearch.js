@@ -1,11 +1,11 @@
 // The part of a catalog that stays in view while its products scroll.
-import { SIDEBAR_WIDTH } from '@lukluk/domain/catalog/layout';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { BAR_HEIGHT } from '../../theme/tokens';
 import { BackButton, Content, makeStyles, Row, SearchBar, Stack, useLayout } from '../kit';
 import { BrandBand } from './BrandBand';
 import { CategoryTree } from './CategoryTree';
+import { SIDEBAR_WIDTH } from './measures';
 import { ShopLogo } from './ShopLogo';
 
 function ShopSearchBar({ filters, onFilter, style }) {

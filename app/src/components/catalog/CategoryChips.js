@@ -15,6 +15,7 @@ export function CategoryChips({ categories, categoryId, onChoose }) {
       <Chip
         label={t('categories.all')}
         selected={categoryId === parent?.id}
+        setsParams={{ category: parent?.id }}
         onPress={() => onChoose(parent?.id)}
       />
       {choices.slice(0, MOST_CATEGORY_CHIPS).map((category) => (
@@ -23,6 +24,7 @@ export function CategoryChips({ categories, categoryId, onChoose }) {
           label={nameOf(category)}
           trailingIcon={category.hasChildren ? 'chevron-forward' : undefined}
           selected={categoryId === category.id}
+          setsParams={{ category: category.id }}
           onPress={() => onChoose(category.id)}
         />
       ))}

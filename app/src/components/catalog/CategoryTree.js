@@ -10,13 +10,14 @@ import { useNameOf } from './hooks';
 
 const BRANCHES_AT_ONCE = 80;
 
-function Branch({ name, count, depth = 0, isCurrent, onPress }) {
+function Branch({ id, name, count, depth = 0, isCurrent, onChoose }) {
   const { space } = useTheme();
   const styles = useStyles();
   return (
     <Touchable
       {...currentPageState(isCurrent)}
-      onPress={onPress}
+      setsParams={{ category: id }}
+      onPress={() => onChoose(id)}
       style={[styles.branch, isCurrent && styles.current, { paddingLeft: (depth + 1) * space.md }]}
     >
       <Text
@@ -46,19 +47,16 @@ export function CategoryTree({ categories, categoryId, onChoose }) {
   return (
     <Card flush role="navigation" aria-label={t('categories.title')} style={styles.card}>
       <ScrollView nestedScrollEnabled contentContainerStyle={styles.branches}>
-        <Branch
-          name={t('categories.allProducts')}
-          isCurrent={!categoryId}
-          onPress={() => onChoose()}
-        />
+        <Branch name={t('categories.allProducts')} isCurrent={!categoryId} onChoose={onChoose} />
         {branches.slice(0, shown).map((category) => (
           <Branch
             key={category.id}
+            id={category.id}
             name={nameOf(category)}
             count={category.productCount}
             depth={category.depth}
             isCurrent={category.id === categoryId}
-            onPress={() => onChoose(category.id)}
+            onChoose={onChoose}
           />
         ))}
         {branches.length > shown && (

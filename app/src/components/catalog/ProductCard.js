@@ -1,4 +1,3 @@
-import { cardTextHeight, PRODUCT_CARD } from '@lukluk/domain/catalog/layout';
 import { addsVat } from '@lukluk/domain/money/vat';
 import { memo } from 'react';
 import { View } from 'react-native';
@@ -6,6 +5,7 @@ import { TOUCH_SIZE } from '../../theme/tokens';
 import { makeStyles, Stack, Text, useTheme } from '../kit';
 import { DealTag } from './DealTag';
 import { useNameOf, usePrice } from './hooks';
+import { cardTextHeight, PRODUCT_CARD } from './measures';
 import { Price } from './Price';
 import { ProductPicture } from './ProductPicture';
 import { ProductTile } from './ProductTile';

@@ -1,9 +1,9 @@
-import { PRODUCT_LINE } from '@lukluk/domain/catalog/layout';
 import { memo } from 'react';
 import { TOUCH_SIZE } from '../../theme/tokens';
 import { makeStyles, Row, Stack, Text } from '../kit';
 import { DealTag } from './DealTag';
 import { useNameOf, usePrice } from './hooks';
+import { PRODUCT_LINE } from './measures';
 import { Price } from './Price';
 import { ProductPicture } from './ProductPicture';
 import { ProductTile } from './ProductTile';

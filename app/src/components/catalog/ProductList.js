@@ -1,8 +1,9 @@
-import { TILE_GAP } from '@lukluk/domain/catalog/layout';
 import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { isOnServer, rowsAtFirst } from '../../platform/firstScreen';
 import { DISMISS_ON_DRAG } from '../../platform/keyboard';
+import { drawnOnlyInView } from '../../platform/longRows';
 import {
   Content,
   hasContent,
@@ -14,6 +15,7 @@ import {
   usePaging,
   useRefresh,
 } from '../kit';
+import { TILE_GAP } from './measures';
 import { CloseMatchesHeading, Corrections } from './SearchNotes';
 import { TileRow, TileSkeletons } from './TileRow';
 import { useListPlace } from './useListPlace';
@@ -81,15 +83,17 @@ export function ProductList({
       </Content>
     ),
     closeMatches: (
-      <Content style={[column, areOutgoing && styles.outgoing]}>
+      <Content style={[column,  areOutgoing && styles.outgoing]}>
         <CloseMatchesHeading followsFullMatches={products?.[0]?.match === 'full'} />
       </Content>
     ),
   };
 
+  // The server draws every row, whose pictures would hold up the app's script.
+  const lazyRow = isOnServer && drawnOnlyInView(tiles.height + TILE_GAP);
   const renderItem = ({ item }) =>
     Array.isArray(item) ? (
-      <Content style={[column, areOutgoing && styles.outgoing]}>
+      <Content style={[column, lazyRow, areOutgoing && styles.outgoing]}>
         <TileRow products={item} tiles={tiles} />
       </Content>
     ) : (
@@ -112,7 +116,7 @@ export function ProductList({
       keyExtractor={(_, index) => String(index)}
       getItemLayout={getItemLayout}
       stickyHeaderIndices={STICKY_INDICES}
-      initialNumToRender={LEADING_PARTS.length + Math.ceil(height / tiles.height / 2)}
+      initialNumToRender={LEADING_PARTS.length + rowsAtFirst(Math.ceil(height / tiles.height) - 1)}
       maxToRenderPerBatch={4}
       // Until the shopper scrolls, few pictures are fetched ahead: data is prepaid.
       windowSize={hasScrolled ? 5 : 2}

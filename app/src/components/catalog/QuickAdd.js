@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { addsEarly } from '../../platform/firstScreen';
 import { addToCart, useCartQuantity } from '../../stores/cart';
 import { TOUCH_SIZE } from '../../theme/tokens';
 import { Icon, makeStyles, Text, Touchable } from '../kit';
@@ -18,6 +19,7 @@ export function QuickAdd({ product, style }) {
       label={count > 0 ? t('quickAdd.another', { name, count }) : t('quickAdd.first', { name })}
       disabled={product.stock === 0}
       onPress={() => addToCart(product)}
+      {...addsEarly(product)}
       style={[styles.button, style]}
     >
       <Icon name="add" size={24} color="onAccent" />

@@ -1,8 +1,8 @@
-import { SHOP_HEADER } from '@lukluk/domain/catalog/layout';
 import { dotted } from '@lukluk/domain/catalog/wording';
 import { StyleSheet, View } from 'react-native';
 import { BackButton, Content, makeStyles, Picture, Row, Stack, Text, useLayout } from '../kit';
 import { BrandBand } from './BrandBand';
+import { SHOP_HEADER } from './measures';
 import { ShopActions } from './ShopActions';
 import { ShopHours } from './ShopHours';
 import { ShopLogo } from './ShopLogo';

@@ -1,6 +1,6 @@
-import { logoMeasures } from '@lukluk/domain/catalog/layout';
 import { initialsOf } from '@lukluk/domain/catalog/wording';
 import { makeStyles, Picture, ShopTheme, Text } from '../kit';
+import { logoMeasures } from './measures';
 
 function Tile({ shop, size, onBrand }) {
   const styles = useStyles();

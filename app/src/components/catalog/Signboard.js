@@ -1,8 +1,8 @@
-import { SHOP_HEADER } from '@lukluk/domain/catalog/layout';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 import { Picture, useTheme } from '../kit';
 import { BrandBand, LEFT_TO_RIGHT } from './BrandBand';
+import { SHOP_HEADER } from './measures';
 
 /** A wide band in a shop's colour, whose last `coverShare` fades into its cover if it has one. */
 export function Signboard({ shop, coverShare, coverSize, children }) {

@@ -1,7 +1,7 @@
-import { TILE_GAP } from '@lukluk/domain/catalog/layout';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Skeleton } from '../kit';
+import { TILE_GAP } from './measures';
 
 const SKELETON_FADES = [1, 0.6, 0.3];
 

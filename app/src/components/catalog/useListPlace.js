@@ -1,19 +1,13 @@
 import { useEffect, useRef } from 'react';
-import { firstScreenOffset } from '../../platform/firstScreen';
 import { jumpTo, useScrollPlace } from '../kit/useScrollPlace';
 
 /**
- * Keeps a list's place: it goes on from the server's first screen, Back returns to it, and a list
- * with a new `subject` starts over, no higher than `startOffset`.
+ * Keeps a list's place: Back returns to it, and a list with a new `subject` starts over,
+ * no higher than `startOffset`.
  */
 export function useListPlace(subject, startOffset) {
   const listRef = useRef(null);
   const shown = useRef({ subject, offset: 0 });
-
-  useEffect(() => {
-    const offset = firstScreenOffset();
-    if (offset > 0) jumpTo(listRef.current, offset);
-  }, []);
 
   useEffect(() => {
     if (shown.current.subject !== subject && shown.current.offset > startOffset) {

@@ -1,5 +1,5 @@
-import { TILE_GAP } from '@lukluk/domain/catalog/layout';
 import { useMemo, useState } from 'react';
+import { TILE_GAP } from './measures';
 import { inRowsOf } from './TileRow';
 
 export const LEADING_PARTS = ['banner', 'pinned', 'header'];

@@ -1,13 +1,8 @@
-import {
-  cardTextHeight,
-  columnsIn,
-  PRODUCT_CARD,
-  PRODUCT_LINE,
-} from '@lukluk/domain/catalog/layout';
 import { addsVat } from '@lukluk/domain/money/vat';
 import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { LARGEST_FONT_SCALE } from '../../theme/tokens';
+import { cardTextHeight, columnsIn, PRODUCT_CARD, PRODUCT_LINE } from './measures';
 import { ProductCard } from './ProductCard';
 import { ProductLine } from './ProductLine';
 import { PRODUCT_ROW, ProductRow } from './ProductRow';

@@ -1,11 +1,13 @@
-import { TILE_GAP } from '@lukluk/domain/catalog/layout';
-import { bannersInView, bannerSpan } from '@lukluk/domain/deals/banner';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { TOUCH_SIZE } from '../../theme/tokens';
+import { TILE_GAP } from '../catalog/measures';
 import { IconButton, useLayout, usePaging } from '../kit';
 import { DealBanner, linkToDeal } from './DealBanner';
+
+/** How much of the next banner shows on a phone, to say that the row scrolls. */
+const PEEK = 24;
 
 /** A mouse cannot swipe, so a wide window gets these. */
 function Arrow({ toward, icon, onPress }) {
@@ -29,10 +31,10 @@ export function BannerRow({ query, deals, width, namesShop, onChoose }) {
   const paging = usePaging(query);
   if (deals.length === 0) return null;
 
-  const { share, inset } = bannerSpan(deals.length, isWide);
-  const bannerWidth = width * share - inset;
+  const inView = Math.min(deals.length, isWide ? 2 : 1);
+  const peek = deals.length > inView && !isWide ? PEEK : 0;
+  const bannerWidth = (width - (inView - 1) * TILE_GAP - peek) / inView;
   const stride = bannerWidth + TILE_GAP;
-  const inView = bannersInView(isWide);
   const bleed = isWide ? 0 : gutter;
   const scrollBy = (count) => list.current.scrollToOffset({ offset: (first + count) * stride });
 

@@ -1,4 +1,3 @@
-import { DEAL_BANNER, SMALL_BANNER } from '@lukluk/domain/deals/banner';
 import { kindText } from '@lukluk/domain/deals/wording';
 import { View } from 'react-native';
 import { makeStyles } from '../../context/ThemeContext';
@@ -8,6 +7,11 @@ import { DealArt } from './DealArt';
 import { DealSurface } from './DealSurface';
 import { EndsBadge } from './EndsBadge';
 import { useTitleOf } from './hooks';
+
+const DEAL_BANNER = { height: 128, art: 96, titleSize: 19, titleLine: 23 };
+
+/** In a window up to `maxWindow` wide, the picture and the letters give way to the title's words. */
+const SMALL_BANNER = { maxWindow: 359, art: 76, titleSize: 16 };
 
 export const linkToDeal = ({ id }) => ({ screen: 'Deal', params: { dealId: id } });
 

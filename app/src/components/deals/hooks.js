@@ -1,6 +1,8 @@
 import { periodText, titleIn } from '@lukluk/domain/deals/wording';
 import { DEFAULT_TIMEZONE, isAwayFrom } from '@lukluk/domain/time/shopTime';
+import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ViewerContext } from '../../platform/ViewerContext';
 import { useLanguage } from '../../stores/preferences';
 import { serverNow } from '../../stores/serverClock';
 import { useShareLink } from '../kit';
@@ -14,7 +16,8 @@ export function useTitleOf() {
 /** "Vanuatu time", or nothing on a device that keeps the shop's time itself. */
 export function useForeignZoneName(timezone) {
   const { t } = useTranslation('deals');
-  if (!isAwayFrom(timezone, serverNow())) return undefined;
+  const viewer = useContext(ViewerContext);
+  if (!isAwayFrom(timezone, serverNow(), viewer?.utcOffset)) return undefined;
   return t(timezone === DEFAULT_TIMEZONE ? 'vanuatuTime' : 'shopTime');
 }
 

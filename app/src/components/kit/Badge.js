@@ -1,6 +1,6 @@
-import { TONES } from '@lukluk/domain/branding/tones';
 import { View } from 'react-native';
 import { makeStyles, useTheme } from '../../context/ThemeContext';
+import { TONES } from '../../theme/tones';
 import { Icon } from './Icon';
 import { Text } from './Text';
 

@@ -1,7 +1,7 @@
-import { TONES } from '@lukluk/domain/branding/tones';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { Ionicons } from '../../theme/Ionicons';
+import { TONES } from '../../theme/tones';
 
 /** An Ionicon in a colour of the palette. It keeps its place while the font loads. */
 export function Icon({ name, size = 20, color = 'ink', style }) {

@@ -1,7 +1,7 @@
-import { TONES } from '@lukluk/domain/branding/tones';
 import { useTranslation } from 'react-i18next';
 import { makeStyles, useTheme } from '../../context/ThemeContext';
 import { useOnline } from '../../services/connection';
+import { TONES } from '../../theme/tones';
 import { Icon } from './Icon';
 import { Row, Stack } from './layout';
 import { Text } from './Text';

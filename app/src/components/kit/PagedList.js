@@ -2,6 +2,7 @@ import { useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList } from 'react-native';
 import { makeStyles, useTheme } from '../../context/ThemeContext';
+import { rowsAtFirst } from '../../platform/firstScreen';
 import { DISMISS_ON_DRAG } from '../../platform/keyboard';
 import { Button } from './Button';
 import { ErrorNotice } from './ErrorState';
@@ -10,6 +11,8 @@ import { Notice } from './Notice';
 import { hasContent, QueryPlaceholder, RefreshFailure } from './QueryState';
 import { useRefresh } from './useRefresh';
 import { useScrollPlace } from './useScrollPlace';
+
+const FIRST_ROWS = 10;
 
 /** Waits for a refresh that is under way, which it would otherwise cancel. */
 async function fetchNextPage(query) {
@@ -120,6 +123,7 @@ export function PagedList({
       {...paging}
       onEndReachedThreshold={1}
       windowSize={7}
+      initialNumToRender={rowsAtFirst(FIRST_ROWS)}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={DISMISS_ON_DRAG}
       refreshControl={pullControl}

@@ -1,5 +1,6 @@
-import { useLinkProps } from '@react-navigation/native';
+import { useLinkProps, useRoute } from '@react-navigation/native';
 import { Platform, Pressable, StyleSheet } from 'react-native';
+import { isOnServer } from '../../platform/firstScreen';
 
 const SPACE_BAR_ROLES = ['checkbox', 'radio', 'tab'];
 
@@ -39,8 +40,18 @@ function Link({ to, onPress, ...props }) {
   return <Surface {...props} {...link} onPress={follow} />;
 }
 
-/** Anything that can be pressed. With `to={{ screen, params }}` it is a link, on the web an anchor. */
-export function Touchable({ to, ...props }) {
+function LinkWithin({ setsParams, ...props }) {
+  const { name, params } = useRoute();
+  const to = { screen: name, params: { ...params, ...setsParams } };
+  return <Link {...props} to={to} aria-pressed={undefined} />;
+}
+
+/**
+ * Anything that can be pressed. With `to={{ screen, params }}` it is a link, on the web an anchor.
+ * Where `onPress` only changes the address, `setsParams` says how: until the app runs, it is a link.
+ */
+export function Touchable({ to, setsParams, ...props }) {
+  if (setsParams && isOnServer) return <LinkWithin setsParams={setsParams} {...props} />;
   return to && !props.disabled ? <Link to={to} {...props} /> : <Surface {...props} />;
 }
 

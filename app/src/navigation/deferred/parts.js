@@ -28,8 +28,6 @@ export { TranslateScreen } from '../../screens/business/translate/TranslateScree
 export { AskOtherShopsScreen } from '../../screens/shopper/ask/AskOtherShopsScreen';
 export { CartScreen } from '../../screens/shopper/cart/CartScreen';
 export { ComparisonScreen } from '../../screens/shopper/comparison/ComparisonScreen';
-export { DealScreen } from '../../screens/shopper/deals/DealScreen';
-export { DealsScreen } from '../../screens/shopper/deals/DealsScreen';
 export { MyQuotesScreen } from '../../screens/shopper/quotes/MyQuotesScreen';
 export { QuoteScreen } from '../../screens/shopper/quotes/QuoteScreen';
 export { RecentlyViewedScreen } from '../../screens/shopper/recent/RecentlyViewedScreen';

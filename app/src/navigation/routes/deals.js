@@ -1,11 +1,14 @@
+import { DealScreen } from '../../screens/shopper/deals/DealScreen';
+import { DealsScreen } from '../../screens/shopper/deals/DealsScreen';
 import { deferred } from '../deferred/load';
 
 export const dealsRoutes = [
-  { name: 'Deals', path: '/deals', screen: deferred('DealsScreen') },
+  { name: 'Deals', path: '/deals', screen: DealsScreen, drawnOnServer: true },
   {
     name: 'Deal',
     path: '/deals/:dealId',
-    screen: deferred('DealScreen'),
+    screen: DealScreen,
+    drawnOnServer: true,
     parent: 'Deals',
     tabBar: true,
     steps: ['category'],

@@ -6,6 +6,7 @@
 //   access   'user', or the permission needed in the shop `params.businessId`; public if left out
 //   tabBar   whether a phone keeps the tabs at the foot of this screen
 //   steps    the params whose changes are steps, which Back undoes: see `useStep` in the kit
+//   drawnOnServer  whether its page arrives drawn; for public screens of the first script
 import { NotFoundScreen } from '../../screens/app/NotFoundScreen';
 import { accountsRoutes } from './accounts';
 import { comparisonsRoutes } from './comparisons';

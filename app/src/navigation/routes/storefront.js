@@ -5,12 +5,19 @@ import { ShopScreen } from '../../screens/shopper/shop/ShopScreen';
 import { deferred } from '../deferred/load';
 
 export const storefrontRoutes = [
-  { name: 'Home', path: '/', screen: HomeScreen },
-  { name: 'Search', path: '/search', screen: SearchScreen, steps: ['shop', 'category'] },
+  { name: 'Home', path: '/', screen: HomeScreen, drawnOnServer: true },
+  {
+    name: 'Search',
+    path: '/search',
+    screen: SearchScreen,
+    drawnOnServer: true,
+    steps: ['shop', 'category'],
+  },
   {
     name: 'Shop',
     path: '/shops/:slug',
     screen: ShopScreen,
+    drawnOnServer: true,
     parent: 'Home',
     tabBar: true,
     steps: ['category'],
@@ -19,6 +26,7 @@ export const storefrontRoutes = [
     name: 'Product',
     path: '/products/:productId',
     screen: ProductScreen,
+    drawnOnServer: true,
     parent: 'Home',
     tabBar: true,
     steps: ['view'],

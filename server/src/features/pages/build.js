@@ -1,6 +1,9 @@
-import { readFile } from 'node:fs/promises';
+import { existsSync, readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
 import { basename, join } from 'node:path';
 import expressStaticGzip from 'express-static-gzip';
+
+const require = createRequire(import.meta.url);
 
 const CONTENT_HASH = /[.-][0-9a-f]{32}[.@]/;
 
@@ -21,9 +24,14 @@ export const buildFiles = (webDir) =>
     serveStatic: { index: false, redirect: false, setHeaders: setCaching },
   });
 
-/** The page that starts the app, or null if the app has not been built. */
-export const readAppPage = (webDir) =>
-  readFile(join(webDir, 'index.html'), 'utf8').catch((error) => {
-    if (error.code === 'ENOENT') return null;
-    throw error;
-  });
+const readIfBuilt = (path) => (existsSync(path) ? readFileSync(path, 'utf8') : null);
+
+/**
+ * What `npm run build` made: the page that starts the app (null without a build), the script that a
+ * drawn page carries inline, and app/pages/drawPage.js, which is loaded when it is first needed.
+ */
+export const readBuild = ({ webDir, pagesDir }) => ({
+  appPage: readIfBuilt(join(webDir, 'index.html')),
+  inlineScript: readIfBuilt(join(pagesDir, 'beforeApp.js')),
+  drawPage: async (visit) => require(join(pagesDir, 'drawPage.cjs')).drawPage(visit),
+});

@@ -22,11 +22,8 @@ const unindented = (strings) => ({ raw: strings.map((part) => part.replace(/\n\s
 export const html = (strings, ...values) =>
   new Markup(String.raw(unindented(strings), ...values.map(toText)));
 
-/** A style sheet. Nothing in it is escaped, so it takes our own measures and colours only. */
-export const css = (strings, ...values) => new Markup(String.raw(unindented(strings), ...values));
+/** Goes into a template as it is: only for what React has escaped, or the build has made. */
+export const trusted = (text) => new Markup(text);
 
-/** Data for the app to read. With no "<" left in it, no text can end the element early. */
-export function jsonBlock(id, data) {
-  const json = JSON.stringify(data).replaceAll('<', '\\u003c');
-  return new Markup(`<script type="application/json" id="${id}">${json}</script>`);
-}
+/** The content of a <script> of data. With no "<" left in it, no text can end the element early. */
+export const json = (data) => new Markup(JSON.stringify(data).replaceAll('<', '\\u003c'));

@@ -1,22 +1,15 @@
 import { mendLink } from '@lukluk/domain/sharing/mendLink';
-import { LANGUAGES } from '@lukluk/domain/text/languages';
 import express from 'express';
 import { DatabaseUnavailable } from '../../plumbing/db/database.js';
-import { buildFiles, readAppPage } from './build.js';
-import { readDealPage } from './dealPage.js';
+import { guestCalls } from '../../plumbing/http/guestCalls.js';
+import { securityHeaders } from '../../plumbing/http/securityHeaders.js';
+import { buildFiles, readBuild } from './build.js';
 import { fillPage } from './fillPage.js';
-import { readProductPage } from './productPage.js';
-import { readShopPage } from './shopPage.js';
+import { previewDeal, previewProduct, previewShop, previewSite } from './previews.js';
+import { sitemaps } from './sitemap.js';
+import { readViewer, VIEWER_HEADERS } from './viewer.js';
 
 const NOT_BUILT = 'The API is running, but the web app is not built. Run `npm run build`.\n';
-
-const PLAIN_PAGE = {};
-
-/** With the database down, the app can still show what the device has kept. */
-function plainIfUnavailable(error) {
-  if (error instanceof DatabaseUnavailable) return PLAIN_PAGE;
-  throw error;
-}
 
 const FILE_PATH = /^[^%]+\.\w+$/;
 
@@ -33,30 +26,45 @@ function skipMissingFiles({ path, headers }, response, next) {
   next(isFile ? 'router' : undefined);
 }
 
-/** Serves the web build, and the app's page at every address that is not a file. */
-export function webApp({ settings: { webDir, publicUrl }, db, searchIndex, clock }) {
-  /** `readPage` gives what `fillPage` takes, or nothing for what is not listed. */
-  const servePage = (readPage) => async (request, response) => {
-    response.set('cache-control', 'no-cache').vary('Accept-Language');
-    const appPage = await readAppPage(webDir);
+/** Serves the web build, and the app's page at every other address, read from the API's `routes`. */
+export function webApp(services, routes) {
+  const { settings, clock, logger } = services;
+  const { publicUrl } = settings;
+  const { appPage, inlineScript, drawPage } = readBuild(settings);
+  const callsAt = guestCalls(routes);
+
+  /** Whatever fails, the visitor gets the app, which explains it or shows what the device has kept. */
+  async function readPage(readPreview, visit) {
+    let preview;
+    try {
+      preview = await readPreview(visit);
+      return { status: 200, preview, drawing: await drawPage(visit) };
+    } catch (error) {
+      if (error.status === 404) return { status: 404 };
+      if (!(error instanceof DatabaseUnavailable)) logger.error({ err: error }, 'page not drawn');
+      return { status: 200, preview };
+    }
+  }
+
+  const servePage = (readPreview) => async (request, response) => {
+    response.set('cache-control', 'no-cache').vary(VIEWER_HEADERS);
     if (!appPage) return response.status(404).type('text').send(NOT_BUILT);
 
-    const language = request.acceptsLanguages(LANGUAGES) || LANGUAGES[0];
-    const visit = { params: request.params, query: request.query, language, now: clock.now() };
-    const page = await readPage({ db, searchIndex }, visit).catch(plainIfUnavailable);
-    return response
-      .status(page ? 200 : 404)
-      .send(fillPage(appPage, page ?? PLAIN_PAGE, { language, publicUrl }));
+    const { url: path, params } = request;
+    const viewer = readViewer(request);
+    const { language } = viewer;
+    const now = clock.now();
+    const visit = { path, params, viewer, language, now, publicUrl, call: callsAt(now) };
+    const { status, ...page } = await readPage(readPreview, visit);
+    return response.status(status).send(fillPage(appPage, page, { ...visit, inlineScript }));
   };
 
   return express
     .Router()
-    .use(redirectSpoiltLinks, buildFiles(webDir), skipMissingFiles)
-    .get('/shops/:slug', servePage(readShopPage))
-    .get('/products/:productId', servePage(readProductPage))
-    .get('/deals/:dealId', servePage(readDealPage))
-    .get(
-      '/{*path}',
-      servePage(async () => PLAIN_PAGE),
-    );
+    .use(sitemaps(services), redirectSpoiltLinks, buildFiles(settings.webDir), skipMissingFiles)
+    .use(securityHeaders(settings, inlineScript))
+    .get('/shops/:slug', servePage(previewShop))
+    .get('/products/:productId', servePage(previewProduct))
+    .get('/deals/:dealId', servePage(previewDeal))
+    .get('/{*path}', servePage(previewSite));
 }

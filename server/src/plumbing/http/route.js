@@ -42,7 +42,7 @@ export function parseInput(schema, input) {
   return data;
 }
 
-function checkParams(params) {
+export function checkParams(params) {
   for (const [name, value] of Object.entries(params)) {
     if (!(name.endsWith('Id') ? isId(value) : isStorable(value))) throw notFound();
   }

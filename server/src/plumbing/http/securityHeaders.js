@@ -1,6 +1,10 @@
+import { hash } from 'node:crypto';
 import helmet from 'helmet';
 
-export function securityHeaders({ publicUrl, sentryDsn }) {
+const byHash = (script) => `'sha256-${hash('sha256', script, 'base64')}'`;
+
+/** No script may run but our own files and, if it is given, exactly this `inlineScript`. */
+export function securityHeaders({ publicUrl, sentryDsn }, inlineScript) {
   const isHttps = publicUrl.startsWith('https:');
   return helmet({
     contentSecurityPolicy: {
@@ -9,7 +13,8 @@ export function securityHeaders({ publicUrl, sentryDsn }) {
         connectSrc: ["'self'", 'blob:', 'data:', ...(sentryDsn ? [new URL(sentryDsn).origin] : [])],
         imgSrc: ["'self'", 'blob:', 'data:'],
         fontSrc: ["'self'"],
-        // react-native-web writes its styles at run time. Scripts stay limited to our own files.
+        scriptSrc: ["'self'", ...(inlineScript ? [byHash(inlineScript)] : [])],
+        // react-native-web writes its styles at run time.
         styleSrc: ["'self'", "'unsafe-inline'"],
         upgradeInsecureRequests: isHttps ? [] : null,
       },

@@ -1,6 +1,6 @@
-import { columnsIn } from '@lukluk/domain/catalog/layout';
 import { useTranslation } from 'react-i18next';
 import { ShopSwitcher } from '../../../components/businesses/ShopSwitcher';
+import { columnsIn } from '../../../components/catalog/measures';
 import {
   Button,
   EmptyState,

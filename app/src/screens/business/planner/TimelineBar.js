@@ -1,7 +1,7 @@
-import { TONES } from '@lukluk/domain/branding/tones';
 import { View } from 'react-native';
 import { useTitleOf } from '../../../components/deals/hooks';
 import { makeStyles, Text, useLayout, useTheme } from '../../../components/kit';
+import { TONES } from '../../../theme/tones';
 
 const PHASE_TONES = { live: TONES.deal, scheduled: TONES.dealSoft, ended: TONES.neutral };
 

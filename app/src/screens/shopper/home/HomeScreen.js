@@ -1,5 +1,5 @@
-import { columnsIn } from '@lukluk/domain/catalog/layout';
 import { useTranslation } from 'react-i18next';
+import { columnsIn } from '../../../components/catalog/measures';
 import { LargeShopCard, ShopCard } from '../../../components/catalog/ShopCard';
 import { inRowsOf } from '../../../components/catalog/TileRow';
 import { TownChip } from '../../../components/catalog/TownChip';

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { Button, Field, Row, Stack, Stepper, Text } from '../../../components/kit';
+import { addsEarly } from '../../../platform/firstScreen';
 import { addToCart, useCartQuantity } from '../../../stores/cart';
 
 export function AddToCart({ product }) {
@@ -50,6 +51,7 @@ export function AddToCart({ product }) {
             label={t('product.add')}
             disabled={isSoldOut || Boolean(error)}
             onPress={add}
+            {...addsEarly(product)}
           />
         </Row>
       </Field>

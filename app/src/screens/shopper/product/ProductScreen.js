@@ -1,7 +1,7 @@
-import { galleryBox } from '@lukluk/domain/catalog/layout';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useNameOf } from '../../../components/catalog/hooks';
+import { galleryBox } from '../../../components/catalog/measures';
 import { ShopCard } from '../../../components/catalog/ShopCard';
 import { DeliveryMethods } from '../../../components/catalog/ShopDetails';
 import {

@@ -1,6 +1,6 @@
-import { PRODUCT_PAGE } from '@lukluk/domain/catalog/layout';
 import { BrandBand, BrandStatusBar } from '../../../components/catalog/BrandBand';
 import { useNameOf } from '../../../components/catalog/hooks';
+import { PRODUCT_PAGE } from '../../../components/catalog/measures';
 import { LanguageSwitch, ShareButton } from '../../../components/catalog/ShopActions';
 import { ShopLogo } from '../../../components/catalog/ShopLogo';
 import {

@@ -1,6 +1,3 @@
-// The measures of a catalog. The app and the server's first screen both draw from these, so that
-// nothing moves when the app takes over.
-
 export const SHOP_HEADER = {
   narrow: { logo: 64, cover: 124 },
   wide: { logo: 84, height: 136, heightWithCover: 176, coverShare: 0.5, fadeShare: 0.45 },
@@ -30,7 +27,7 @@ export const PRODUCT_PAGE = {
   emptyGallery: { wideShare: 0.3, ratio: 0.9, maxHeight: 132 },
 };
 
-export const galleryMeasures = ({ imageUrls }) =>
+const galleryMeasures = ({ imageUrls }) =>
   imageUrls.length > 0 ? PRODUCT_PAGE.gallery : PRODUCT_PAGE.emptyGallery;
 
 export function galleryBox(product, contentWidth, isWide) {
@@ -44,6 +41,3 @@ export function columnsIn(width, { minWidth, minColumns = 1 }) {
   const count = Math.max(minColumns, Math.floor((width + TILE_GAP) / (minWidth + TILE_GAP)));
   return { count, width: (width - (count - 1) * TILE_GAP) / count };
 }
-
-/** The elements in which the server's page holds its first screen. */
-export const FIRST_SCREEN_IDS = { drawing: 'first-screen', data: 'first-screen-data' };

@@ -1,0 +1,53 @@
+import { FIRST_SCREEN_IDS } from '@lukluk/domain/pages/firstScreen';
+
+export const BUTTON = 'button, [role=radio], [role=tab], [role=checkbox]';
+
+/** The attribute of a button that waits for the app to press it. */
+export const PRESSED = 'data-pressed';
+
+export const findDrawing = () => document.getElementById(FIRST_SCREEN_IDS.drawing);
+
+const all = (screen, selector) => [...screen.querySelectorAll(selector)];
+
+const labelOf = (element) => element.getAttribute('aria-label') ?? element.textContent;
+
+const scrolls = (element) => /auto|scroll/.test(getComputedStyle(element).overflow);
+
+/** The element that has the same place in `to`, among those of its kind, as `element` in `from`. */
+const twinOf = (element, { from, to }, ofItsKind) =>
+  ofItsKind(to)[ofItsKind(from).indexOf(element)];
+
+const namesakeOf = (element, screens) =>
+  twinOf(element, screens, (screen) =>
+    all(screen, element.tagName).filter((other) => labelOf(other) === labelOf(element)),
+  );
+
+function carryScroll(screens) {
+  const scrollers = (screen) => all(screen, 'div').filter(scrolls);
+  for (const element of all(screens.from, 'div')) {
+    const { scrollLeft, scrollTop } = element;
+    const twin = (scrollLeft || scrollTop) && twinOf(element, screens, scrollers);
+    if (twin) Object.assign(twin, { scrollLeft, scrollTop });
+  }
+}
+
+function carryTyping(screens) {
+  for (const field of all(screens.from, 'input')) {
+    const twin = namesakeOf(field, screens);
+    if (field === document.activeElement) twin?.focus();
+    if (twin && field.value !== field.defaultValue) {
+      twin.setRangeText(field.value, 0, twin.value.length, 'end');
+      twin.dispatchEvent(new Event('input', { bubbles: true }));
+    }
+  }
+}
+
+/** Replaces one drawing of a screen by another, with what was scrolled, typed and pressed in it. */
+export function carryOver(from, to) {
+  const pressed = from.querySelector(`[${PRESSED}]`);
+  const toPress = pressed && namesakeOf(pressed, { from, to });
+  carryScroll({ from, to });
+  carryTyping({ from, to });
+  from.remove();
+  toPress?.click();
+}

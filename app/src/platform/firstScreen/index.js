@@ -1,0 +1,17 @@
+// Only a web page arrives with a first screen from the server: see index.web.js.
+
+export const isOnServer = false;
+
+export const addsEarly = () => null;
+
+export const rowsAtFirst = (usual) => usual;
+
+export const firstScreenData = () => null;
+
+export const takeEarlyAdds = () => ({});
+
+export function keepEarlyAdds() {}
+
+export function describeViewer() {}
+
+export async function removeFirstScreen() {}

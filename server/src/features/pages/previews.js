@@ -1,0 +1,65 @@
+// What a chat or a search engine shows of a page. Each reader takes the API's `call`, so it tells no
+// more than the API does, and is refused in the same way for what is not listed.
+import { getProduct, getShop } from '@lukluk/domain/catalog/endpoints';
+import { dotted } from '@lukluk/domain/catalog/wording';
+import { getDeal } from '@lukluk/domain/deals/endpoints';
+import { descriptionIn, periodText, titleIn } from '@lukluk/domain/deals/wording';
+import { formatVatu } from '@lukluk/domain/money/format';
+import { dealPath, productPath, shopPath } from '@lukluk/domain/sharing/links';
+import { inLanguage, nameIn } from '@lukluk/domain/text/languages';
+import { stringsIn } from '../../plumbing/strings.js';
+import { productData } from './productData.js';
+
+/**
+ * @typedef {object} Preview
+ * @property {string} [title]
+ * @property {string} [description]
+ * @property {string} [path] the page's own address, without filters
+ * @property {string} [pictureUrl]
+ * @property {object} [linkedData] schema.org's description of it
+ */
+
+export async function previewShop({ call, params: { slug } }) {
+  const shop = await call(getShop, { params: { idOrSlug: slug } });
+  return {
+    title: shop.name,
+    description: dotted(shop.tagline, shop.town),
+    path: shopPath(shop),
+    pictureUrl: shop.coverUrl ?? shop.logoUrl,
+  };
+}
+
+export async function previewProduct({ call, params, language, now, publicUrl }) {
+  const product = await call(getProduct, { params });
+  const shop = await call(getShop, { params: { idOrSlug: product.shop.slug } });
+  const description = inLanguage(language, product.descEn, product.descFr);
+  return {
+    title: nameIn(language, product),
+    description: dotted(formatVatu(product.payableVt), shop.name, description),
+    path: productPath(product),
+    pictureUrl: product.imageUrls[0] ?? shop.logoUrl,
+    linkedData: productData(product, { language, now, publicUrl }),
+  };
+}
+
+export async function previewDeal({ call, params, language, now }) {
+  const deal = await call(getDeal, { params });
+  const shop = await call(getShop, { params: { idOrSlug: deal.shop.slug } });
+  const page = { title: titleIn(language, deal), path: dealPath(deal) };
+  if (deal.phase === 'ended') {
+    return {
+      ...page,
+      description: dotted(stringsIn(language, 'deals')('ended'), shop.name),
+      pictureUrl: shop.logoUrl,
+    };
+  }
+  // Dates rather than "Ends Sunday", since a chat keeps a preview for good.
+  const period = periodText(deal, { language, timezone: shop.timezone, now });
+  return {
+    ...page,
+    description: dotted(shop.name, period, descriptionIn(language, deal)),
+    pictureUrl: deal.imageUrl ?? shop.logoUrl,
+  };
+}
+
+export const previewSite = async () => ({});
