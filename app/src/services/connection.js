@@ -2,6 +2,7 @@ import { getHealth } from '@lukluk/domain/api/health';
 import NetInfo from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
+import { Platform } from 'react-native';
 
 // Data is prepaid, so a working connection is seldom probed: a failed call asks for a probe at once.
 const PROBE_WHILE_ONLINE_MS = 30 * 60_000;
@@ -32,6 +33,8 @@ export function watchConnection(api) {
   focusManager.subscribe((isFocused) => {
     if (isFocused && !onlineManager.isOnline()) recheckConnection();
   });
+  // In Chromium, NetInfo waits for another event, which does not always come.
+  if (Platform.OS === 'web') addEventListener('online', recheckConnection);
 }
 
 const subscribe = (notify) => onlineManager.subscribe(notify);

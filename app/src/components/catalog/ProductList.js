@@ -83,7 +83,7 @@ export function ProductList({
       </Content>
     ),
     closeMatches: (
-      <Content style={[column,  areOutgoing && styles.outgoing]}>
+      <Content style={[column, areOutgoing && styles.outgoing]}>
         <CloseMatchesHeading followsFullMatches={products?.[0]?.match === 'full'} />
       </Content>
     ),
