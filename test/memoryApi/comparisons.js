@@ -1,16 +1,23 @@
+import { requireBoughtOnce, rivalsOf } from '@lukluk/domain/comparisons/buyingOnce';
+import { joinsAsChoice } from '@lukluk/domain/comparisons/choice';
 import { compareOffers } from '@lukluk/domain/comparisons/compare';
 import * as api from '@lukluk/domain/comparisons/endpoints';
+import { partsOf } from '@lukluk/domain/comparisons/parts';
 import { addMatchedLines, editRows } from '@lukluk/domain/comparisons/rowEdits';
 import { findStockists } from '@lukluk/domain/matching/endpoints';
 import { compareNames, readNames } from '@lukluk/domain/names/compareNames';
+import { afterDecision } from '@lukluk/domain/quotes/decisions';
+import { acceptQuotation } from '@lukluk/domain/quotes/endpoints';
 import { closingAction } from '@lukluk/domain/quotes/states';
 import { addRequest, decide } from './quotes';
 import { byId, nextId, onePage } from './replies';
 
-export function addComparison(data, requests, { name, rows = [] } = {}) {
+export function addComparison(data, requests, { name, neededBy = null, rows = [] } = {}) {
   const comparison = {
     id: nextId(data.comparisons),
     name: name || requests[0].lines[0].name,
+    neededBy,
+    chosenRequestIds: requests.filter((each) => joinsAsChoice(each, requests)).map(({ id }) => id),
     version: 1,
     createdAt: new Date().toISOString(),
     earlierQuotations: [],
@@ -33,21 +40,41 @@ export function comparisonsHandlers(data) {
     return judged(named(call));
   }
 
-  function accept(call) {
-    const { requestId, revision, closeOthers } = call.body;
-    decide(byId(data.requests, requestId), { action: 'accept', revision });
-    for (const request of named(call).requests) {
-      const action = closeOthers && closingAction(request, new Date());
+  const holding = (requestIds) =>
+    data.comparisons.filter(({ requests }) => requests.some(({ id }) => requestIds.includes(id)));
+
+  function placeOrders(parts, { closeOthers, buyTwice, ...buyer }) {
+    const now = new Date();
+    const comparisons = holding(parts.map(({ requestId }) => requestId));
+    const each = (apply) =>
+      parts.map((part) =>
+        apply(byId(data.requests, part.requestId), { ...buyer, ...part, action: 'accept' }, now),
+      );
+    const accepted = each(afterDecision);
+    if (!buyTwice) requireBoughtOnce(comparisons, accepted, now);
+    for (const { id } of each(decide)) {
+      for (const { chosenRequestIds } of holding([id])) chosenRequestIds.push(id);
+    }
+    for (const request of comparisons.flatMap(({ requests }) => requests)) {
+      const action = closeOthers && closingAction(request, now);
       if (action) decide(request, { action });
     }
+    return accepted;
+  }
+
+  function accept(call) {
+    placeOrders(partsOf(named(call), call.body, new Date()), call.body);
     return judged(named(call));
   }
+
+  const rivals = ({ params: { requestId } }) =>
+    rivalsOf(byId(data.requests, requestId), holding([requestId]), new Date());
 
   function ask({ body }) {
     const start = { requests: requestsOf(body), rows: [] };
     const sent = body.asks.map((asked) => ({ ...asked, request: addRequest(data, asked.request) }));
     const requests = sent.map(({ request }) => request);
-    const rows = addMatchedLines(start, sent, body.itemLineIds);
+    const rows = addMatchedLines(start, sent, body);
     const { id } = addComparison(data, [...start.requests, ...requests], { ...body, rows });
     return { comparisonId: id, requests };
   }
@@ -76,6 +103,8 @@ export function comparisonsHandlers(data) {
     [api.getComparison, (call) => judged(named(call))],
     [api.rearrangeComparison, rearrange],
     [api.acceptOffer, accept],
+    [acceptQuotation, ({ params, body }) => placeOrders([params], body)[0]],
+    [api.getRivals, rivals],
     [api.askShops, ask],
     [findStockists, stockists],
   ];

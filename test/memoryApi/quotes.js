@@ -118,7 +118,6 @@ function shopperHandlers(data, named) {
     [api.nameBuyer, (call) => Object.assign(named(call), call.body)],
     [api.countUnreadQuotes, countUnread],
     [api.markQuotationRead, markRead],
-    [api.acceptQuotation, decision('accept')],
     [api.declineQuotation, decision('decline')],
     [api.cancelRequest, decision('cancel')],
   ];

@@ -4,20 +4,37 @@ import { fold } from '../text/fold.js';
 /** Orders ids, which are decimal text, from the oldest. */
 export const byAge = (a, b) => a.length - b.length || Number(a > b) - Number(a < b);
 
+/** A row as it is stored. `rowShape` explains the fields. */
 export const newRow = (lineIds) => ({
+  item: null,
   lineIds,
   sameAmountLineIds: [],
+  packsNeeded: {},
+  refusedNames: {},
   unlikeLineIds: [],
   dropped: false,
 });
 
-/** The row with only the lines that `isKept`. */
-export const keepLines = (row, isKept) => ({
-  lineIds: row.lineIds.filter(isKept),
-  sameAmountLineIds: row.sameAmountLineIds.filter(isKept),
-  unlikeLineIds: row.unlikeLineIds,
-  dropped: row.dropped,
-});
+/** The row with other lines in place of its own. `replace(lineId)` gives an id, or [] for none. */
+export function replaceLines(row, replace) {
+  const rekeyed = (byLineId) =>
+    Object.fromEntries(
+      Object.entries(byLineId).flatMap(([lineId, value]) =>
+        [lineId].flatMap(replace).map((id) => [id, value]),
+      ),
+    );
+  return {
+    item: row.item,
+    lineIds: row.lineIds.flatMap(replace),
+    sameAmountLineIds: row.sameAmountLineIds.flatMap(replace),
+    packsNeeded: rekeyed(row.packsNeeded),
+    refusedNames: rekeyed(row.refusedNames),
+    unlikeLineIds: row.unlikeLineIds.flatMap(replace),
+    dropped: row.dropped,
+  };
+}
+
+export const keepLines = (row, isKept) => replaceLines(row, (id) => (isKept(id) ? id : []));
 
 export const requestIdsByLine = (requests) =>
   new Map(requests.flatMap(({ id, lines }) => lines.map((line) => [line.id, id])));
@@ -62,13 +79,15 @@ function placeByName(rows, lines, requestIdOf) {
  */
 export function arrangeRows({ requests, rows: stored }) {
   const requestIdOf = requestIdsByLine(requests);
-  const rows = stored.map((row) => keepLines(row, (lineId) => requestIdOf.has(lineId)));
-  if (rows.flatMap(({ lineIds }) => lineIds).length < requestIdOf.size) {
-    const lines = requests.flatMap((request) => request.lines);
-    placeByName(rows, lines, requestIdOf);
-  }
-  for (const { lineIds } of rows) lineIds.sort(byAge);
-  return rows
-    .filter(({ lineIds }) => lineIds.length > 0)
-    .sort((a, b) => byAge(a.lineIds[0], b.lineIds[0]));
+  const rows = stored
+    .map((row) => keepLines(row, (lineId) => requestIdOf.has(lineId)))
+    .filter(({ lineIds }) => lineIds.length > 0);
+  if (rows.flatMap(({ lineIds }) => lineIds).length === requestIdOf.size) return rows;
+
+  const keptCount = rows.length;
+  const lines = requests.flatMap((request) => request.lines);
+  placeByName(rows, lines, requestIdOf);
+  const started = rows.splice(keptCount);
+  for (const { lineIds } of started) lineIds.sort(byAge);
+  return [...rows, ...started.sort((a, b) => byAge(a.lineIds[0], b.lineIds[0]))];
 }

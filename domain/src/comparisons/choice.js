@@ -2,25 +2,32 @@ import { stateAt } from '../quotes/states.js';
 import { byAge } from './arrangement.js';
 
 /**
- * The accepted request that settled a comparison. One accepted before another was even sent, such
- * as last month's order, settles nothing.
+ * Whether a request that joins a comparison is its choice already. One accepted before another was
+ * even sent, such as last month's order, settles nothing.
  */
-export const chosenAmong = (requests) =>
-  requests
-    .filter(({ state }) => state === 'accepted')
-    .filter(({ closedAt }) => requests.every(({ createdAt }) => createdAt <= closedAt))
-    .sort((a, b) => new Date(a.closedAt) - new Date(b.closedAt) || byAge(a.id, b.id))[0];
+export const joinsAsChoice = ({ state, closedAt }, requests) =>
+  state === 'accepted' && requests.every(({ createdAt }) => createdAt <= closedAt);
 
-/** A request just before `chosen` was accepted. `earlierQuotations` have been corrected since. */
+/** A comparison's chosen requests, in the order in which they were accepted. */
+export const chosenIn = ({ requests, chosenRequestIds }) =>
+  requests
+    .filter(({ id }) => chosenRequestIds.includes(id))
+    .sort((a, b) => new Date(a.closedAt) - new Date(b.closedAt) || byAge(a.id, b.id));
+
+export const orderedLineIds = (comparison) =>
+  new Set(chosenIn(comparison).flatMap(({ order }) => order.lineIds));
+
+/** A request just before the first of `chosen` was accepted. `earlierQuotations` were corrected since. */
 export function asItStood(request, chosen, earlierQuotations) {
-  if (request === chosen) return { ...request, state: 'quoted' };
-  if (request.closedAt && request.closedAt < chosen.closedAt) return request;
+  if (chosen.includes(request)) return { ...request, state: 'quoted' };
+  const chosenAt = chosen[0].closedAt;
+  if (request.closedAt && request.closedAt < chosenAt) return request;
 
   const quotation = [request.quotation, ...earlierQuotations].find(
-    (sent) => sent?.requestId === request.id && sent.sentAt <= chosen.closedAt,
+    (sent) => sent?.requestId === request.id && sent.sentAt <= chosenAt,
   );
   if (!quotation) return { ...request, state: 'submitted', quotation: null };
   // Only a quotation that had not expired can have been corrected, so the later expiry serves.
-  const state = stateAt({ ...request, state: 'quoted' }, new Date(chosen.closedAt));
+  const state = stateAt({ ...request, state: 'quoted' }, new Date(chosenAt));
   return { ...request, state, quotation };
 }

@@ -1,46 +1,53 @@
 import { stateAt } from '../quotes/states.js';
 import { arrangeRows, byAge } from './arrangement.js';
-import { asItStood, chosenAmong } from './choice.js';
-import { inOfferOrder, isOpen, toOffer } from './offers.js';
-import { cellOf, priceRows } from './pricedRows.js';
+import { asItStood, chosenIn, orderedLineIds } from './choice.js';
+import { canAccept, headingOf, inOfferOrder, isOpen, toOffer } from './offers.js';
+import { cellOf, priceRows, wantedRows } from './pricedRows.js';
+import { purchaseOf } from './purchases.js';
 import { priceSameGoods } from './sameGoods.js';
+import { findSplit } from './split.js';
 import { verdictOn } from './verdict.js';
 
-/**
- * Sets a comparison's requests side by side as of `now` or, once one is chosen, as they stood then.
- * Offers come in the order in which they are shown, and each row has a cell for each, in that order.
- */
-export function compareOffers({ requests, rows: stored, earlierQuotations = [] }, now) {
-  const chosen = chosenAmong(requests);
-  const judged = requests
-    .map((request) =>
-      chosen
-        ? asItStood(request, chosen, earlierQuotations)
-        : { ...request, state: stateAt(request, now) },
-    )
-    .sort((a, b) => byAge(a.id, b.id));
-  const open = judged.filter(isOpen);
-
-  const arranged = arrangeRows({ requests, rows: stored });
-  const rows = priceRows(arranged, judged, (requestId) => open.some(({ id }) => id === requestId));
-  const wanted = rows.filter(({ dropped }) => !dropped);
-  const sameGoods = priceSameGoods(wanted, open);
-  const offers = judged
-    .map((request) => ({
-      ...toOffer(request, rows),
-      sameGoodsVt: sameGoods?.totals[request.id] ?? null,
-    }))
+/** Offers come in the order in which they are shown, and each row has a cell for each, in turn. */
+function judge(comparison, now) {
+  const requests = [...comparison.requests].sort((a, b) => byAge(a.id, b.id));
+  const openIds = requests.filter(isOpen).map(({ id }) => id);
+  const rows = priceRows({ ...comparison, requests, rows: arrangeRows(comparison) }, openIds, now);
+  const wanted = wantedRows(rows);
+  const offers = requests
+    .map((request) => ({ ...toOffer(request, wanted), heading: headingOf(request, requests) }))
     .sort(inOfferOrder);
+  const sameGoods = priceSameGoods(wanted, offers.filter(canAccept));
+  for (const offer of offers) offer.sameGoodsVt = sameGoods?.totals[offer.requestId] ?? null;
   for (const row of rows) row.cells = offers.map(({ requestId }) => cellOf(row, requestId));
-  const verdict = verdictOn(offers);
+  return { itemCount: wanted.length, verdict: verdictOn(offers), offers, rows, sameGoods };
+}
 
+/** A comparison's offers and rows as they are at `now`, whether or not it has been chosen from. */
+export function offersAt(comparison, now) {
+  const requests = comparison.requests.map((each) => ({ ...each, state: stateAt(each, now) }));
+  return judge({ ...comparison, requests }, now);
+}
+
+function offersAsTheyStood(comparison, chosen) {
+  const { earlierQuotations } = comparison;
+  const requests = comparison.requests.map((each) => asItStood(each, chosen, earlierQuotations));
+  return judge({ ...comparison, requests }, new Date(chosen[0].closedAt));
+}
+
+/**
+ * Sets a comparison's requests side by side as of `now` or, after a choice, as they stood then.
+ * `split` and `choice` are Purchases, or null.
+ */
+export function compareOffers(comparison, now) {
+  const chosen = chosenIn(comparison);
+  const isChosen = chosen.length > 0;
+  const judged = isChosen ? offersAsTheyStood(comparison, chosen) : offersAt(comparison, now);
   return {
-    chosenRequestId: chosen?.id ?? null,
-    bestRequestIds: verdict.requestIds,
-    itemCount: wanted.length,
-    verdict,
-    offers,
-    rows,
-    sameGoods,
+    ...judged,
+    bestRequestIds: judged.verdict.requestIds,
+    split: findSplit(judged),
+    chosenRequestId: chosen[0]?.id ?? null,
+    choice: isChosen ? purchaseOf(judged, orderedLineIds(comparison)) : null,
   };
 }

@@ -3,7 +3,7 @@ import { endpoint } from '../api/endpoint.js';
 import { pageOf, pageQuery } from '../api/paging.js';
 import { requestShape } from '../quotes/shapes.js';
 import { askedShops, choice, comparisonChanges, newComparison, rowEdits } from './inputs.js';
-import { comparisonShape, comparisonSummaryShape } from './shapes.js';
+import { comparisonShape, comparisonSummaryShape, rivalsShape } from './shapes.js';
 
 const ownComparison = { access: 'user', reply: comparisonShape };
 
@@ -46,6 +46,12 @@ export const acceptOffer = endpoint('POST /comparisons/:comparisonId/accept', {
   ...ownComparison,
   creates: false,
   body: choice,
+});
+
+/** What accepting a quotation on its own would mean for the comparisons that hold it. */
+export const getRivals = endpoint('GET /quote-requests/:requestId/rivals', {
+  access: 'user',
+  reply: rivalsShape,
 });
 
 export const deleteComparison = endpoint('DELETE /comparisons/:comparisonId', { access: 'user' });

@@ -1,7 +1,15 @@
 import { z } from 'zod/v3';
-import { newRequest, revision } from '../quotes/inputs.js';
-import { MAX_REQUEST_LINES } from '../quotes/limits.js';
-import { changesTo, fault, id, requiredText, text } from '../validation/fields.js';
+import { buyer, lineIds, newRequest, quantity, revision } from '../quotes/inputs.js';
+import { MAX_ITEM_NAME_LENGTH, MAX_REQUEST_LINES } from '../quotes/limits.js';
+import {
+  calendarDate,
+  changesTo,
+  fault,
+  id,
+  nullableText,
+  requiredText,
+  text,
+} from '../validation/fields.js';
 import { MAX_COMPARISON_NAME_LENGTH, MAX_OFFERS, MIN_OFFERS } from './limits.js';
 
 const areDistinct = (values) => new Set(values).size === values.length;
@@ -10,12 +18,13 @@ const repeated = fault('invalid', 'must not name the same one twice');
 const requestIdsFrom = (min) => z.array(id).min(min).max(MAX_OFFERS).refine(areDistinct, repeated);
 const requestIds = requestIdsFrom(MIN_OFFERS);
 const optionalName = text(MAX_COMPARISON_NAME_LENGTH).optional();
+const neededBy = calendarDate.nullish();
 
 export const comparisonName = z.object({ name: requiredText(MAX_COMPARISON_NAME_LENGTH) });
 
-export const newComparison = z.object({ name: optionalName, requestIds });
+export const newComparison = z.object({ name: optionalName, neededBy, requestIds });
 
-export const comparisonChanges = changesTo({ ...comparisonName.shape, requestIds });
+export const comparisonChanges = changesTo({ ...comparisonName.shape, neededBy, requestIds });
 
 const edit = (type, fields) => z.object({ type: z.literal(type), lineId: id, ...fields });
 
@@ -25,11 +34,43 @@ const rowEdit = z.discriminatedUnion('type', [
   edit('keepApart', { otherLineId: id }),
   edit('setDropped', { dropped: z.boolean() }),
   edit('setSameAmount', { sameAmount: z.boolean() }),
+  edit('setPacksNeeded', { qty: quantity.nullable() }),
+  edit('setRefused', { refused: z.boolean() }),
 ]);
 
 export const rowEdits = z.object({ edits: z.array(rowEdit).min(1).max(MAX_REQUEST_LINES) });
 
-export const choice = z.object({ requestId: id, revision, closeOthers: z.boolean().default(true) });
+const part = z.object({ requestId: id, revision, lineIds: lineIds.optional() });
+
+/** Several `parts`, or the fields of one. */
+export const choice = buyer
+  .extend({
+    ...part.partial().shape,
+    parts: z
+      .array(part)
+      .min(1)
+      .max(MAX_OFFERS)
+      .refine((parts) => areDistinct(parts.map(({ requestId }) => requestId)), repeated)
+      .optional(),
+    closeOthers: z.boolean().default(true),
+    buyTwice: z.boolean().optional(),
+  })
+  .refine(({ parts, requestId }) => !parts !== !requestId, {
+    path: ['requestId'],
+    ...fault('required', 'or else parts is needed, but not both'),
+  })
+  .refine((body) => body.parts || body.revision !== undefined, {
+    path: ['revision'],
+    ...fault('required', 'is needed with a requestId'),
+  })
+  .transform((body) => ({ ...body, buyTwice: body.buyTwice ?? !body.parts }));
+
+const itemName = nullableText(MAX_ITEM_NAME_LENGTH).default(null);
+
+/** A row of the list, in the shopper's own words. */
+const wantedItem = z
+  .object({ nameEn: itemName, nameFr: itemName, qty: quantity })
+  .refine(({ nameEn, nameFr }) => nameEn || nameFr, fault('required', 'needs a name'));
 
 /** A request, and for each of its lines the position of the item that it stands for. */
 const ask = z
@@ -57,6 +98,8 @@ export const askedShops = z
       .max(MAX_OFFERS)
       .refine((asks) => areDistinct(asks.map(({ request }) => request.businessId)), repeated),
     itemLineIds: z.array(id.nullable()).max(MAX_REQUEST_LINES),
+    items: z.array(wantedItem).max(MAX_REQUEST_LINES).optional(),
+    neededBy,
     // The new requests join a comparison, or start one with `requestIds`.
     comparisonId: id.optional(),
     requestIds: requestIdsFrom(0).default([]),
@@ -66,4 +109,8 @@ export const askedShops = z
     ({ asks, itemLineIds }) =>
       asks.every(({ matches }) => matches.every(({ item }) => item < itemLineIds.length)),
     { path: ['itemLineIds'], ...fault('invalid', 'must have an entry for each item') },
-  );
+  )
+  .refine(({ items, itemLineIds }) => !items || items.length === itemLineIds.length, {
+    path: ['items'],
+    ...fault('invalid', 'must have an entry for each of itemLineIds'),
+  });

@@ -1,21 +1,37 @@
 import { sumOf } from '../money/amounts.js';
+import { documentTotals } from '../money/pricing.js';
 import { withVat } from '../money/vat.js';
+import { availableLineIds, partOf } from '../quotes/orders.js';
 import { cannotSupply } from '../quotes/states.js';
-import { shopDate } from '../time/shopTime.js';
 import { byAge } from './arrangement.js';
+import { daysUntil } from './days.js';
 import { cellOf, costOfGoods } from './pricedRows.js';
 
-const DAY_MS = 86_400_000;
-
-/** Offers are listed in this order. The first two can still be accepted. */
+/** Offers are listed in this order. */
 export const STANDINGS = ['complete', 'incomplete', 'waiting', 'closed'];
 
 export const isOpen = ({ state, quotation }) => state === 'quoted' && !cannotSupply(quotation);
 
-function standingOf(request, complete) {
-  if (isOpen(request)) return complete ? 'complete' : 'incomplete';
+/** Whether an offer is open, and has something to buy. */
+export const canAccept = ({ standing }) => standing === 'complete' || standing === 'incomplete';
+
+function standingOf(request, { isPriced, complete }) {
+  if (isPriced && isOpen(request)) return complete ? 'complete' : 'incomplete';
   return request.state === 'submitted' ? 'waiting' : 'closed';
 }
+
+/** What must be taken of a quotation to get the lines wanted of it, and its totals. */
+export function takeFrom({ quotation, shop }, wantedLineIds) {
+  const taken = quotation.allowsPart ? wantedLineIds : availableLineIds(quotation);
+  const part = partOf(quotation, taken);
+  return { lineIds: availableLineIds(part), ...documentTotals(part, shop) };
+}
+
+/** What a buyer must know of some cells before choosing them. */
+export const drawbacksOf = (cells) => ({
+  substituteCount: cells.filter(({ quoted }) => quoted.instead).length,
+  longestWaitDays: Math.max(0, ...cells.map(({ quoted }) => quoted.readyInDays)),
+});
 
 const toRemark = ({ row, cell: { supply, suppliedQty, wantedQty } }) => ({
   rowId: row.id,
@@ -25,37 +41,48 @@ const toRemark = ({ row, cell: { supply, suppliedQty, wantedQty } }) => ({
 });
 
 /** Against the catalog price that the request was sent with. */
-const priceMove = ({ cell: { line, unitPriceVt } }) =>
-  unitPriceVt === null || line.unitPriceVt === null ? 0 : unitPriceVt - line.unitPriceVt;
+const priceMove = ({ line, quoted }) =>
+  quoted.instead || line.unitPriceVt === null ? 0 : quoted.unitPriceVt - line.unitPriceVt;
 
-/** One request as an offer. Its amounts are null unless the shop has priced something. */
-export function toOffer(request, rows) {
+/** The shop's name, and the reference too where that tells two requests apart. */
+export function headingOf({ shop: { name }, reference }, requests) {
+  const namesakes = requests.filter(({ shop }) => shop.name === name);
+  return namesakes.length > 1 ? `${name} (${reference})` : name;
+}
+
+/** One request as an offer for the `wanted` rows. `offerShape` explains the main fields. */
+export function toOffer(request, wanted) {
   const { id, quotation, shop } = request;
-  const answers = quotation ? rows.map((row) => ({ row, cell: cellOf(row, id) })) : [];
-  const wanted = answers.filter(({ row }) => !row.dropped);
-  const extras = answers.filter(({ row, cell }) => row.dropped && cell.suppliedQty > 0);
-  const shortfalls = wanted.filter(({ cell }) => cell.supply !== 'full');
-  const priced = quotation && !cannotSupply(quotation) ? quotation : null;
-  const complete = Boolean(priced) && shortfalls.length === 0;
+  const answers = quotation ? wanted.map((row) => ({ row, cell: cellOf(row, id) })) : [];
+  const supplied = answers.flatMap(({ cell }) => (cell.suppliedQty > 0 ? cell : []));
+  const suppliedIds = supplied.map(({ line }) => line.id);
+  const suppliedVt = sumOf(supplied.map(({ amountVt }) => amountVt));
+  const shortfalls = answers.filter(({ cell }) => cell.supply !== 'full');
+  const taken = quotation ? takeFrom(request, suppliedIds) : { lineIds: [] };
+  const isPriced = taken.lineIds.length > 0;
+  const complete = isPriced && shortfalls.length === 0;
 
   return {
     requestId: id,
+    reference: request.reference,
     shop,
     state: request.state,
-    standing: standingOf(request, complete),
+    standing: standingOf(request, { isPriced, complete }),
     complete,
     quotation,
-    totalVt: priced && priced.totalVt,
-    vatVt: priced && priced.vatVt,
+    lineIds: taken.lineIds,
+    totalVt: isPriced ? taken.totalVt : null,
+    vatVt: isPriced ? taken.vatVt : null,
     deliveryMethod: request.deliveryMethod,
-    deliveryVt: priced && withVat(priced.deliveryFeeVt, shop),
-    rowsInFull: wanted.length - shortfalls.length,
+    deliveryVt: isPriced ? withVat(quotation.deliveryFeeVt, shop) : null,
+    extrasVt: isPriced ? costOfGoods(taken.goodsVt - suppliedVt, request) : 0,
+    rowsInFull: answers.length - shortfalls.length,
     shortfalls: shortfalls.map(toRemark),
-    surpluses: wanted.filter(({ cell }) => cell.suppliedQty > cell.wantedQty).map(toRemark),
-    extraRowIds: extras.map(({ row }) => row.id),
-    extrasVt: priced ? costOfGoods(sumOf(extras.map(({ cell }) => cell.amountVt)), request) : 0,
-    pricesLowered: wanted.filter((answer) => priceMove(answer) < 0).length,
-    pricesRaised: wanted.filter((answer) => priceMove(answer) > 0).length,
+    surpluses: answers.filter(({ cell }) => cell.suppliedQty > cell.wantedQty).map(toRemark),
+    pricesLowered: supplied.filter((cell) => priceMove(cell) < 0).length,
+    pricesRaised: supplied.filter((cell) => priceMove(cell) > 0).length,
+    unwantedCount: taken.lineIds.length - supplied.length,
+    ...drawbacksOf(supplied),
   };
 }
 
@@ -64,6 +91,5 @@ export const inOfferOrder = (a, b) =>
   (a.totalVt ?? Number.MAX_VALUE) - (b.totalVt ?? Number.MAX_VALUE) ||
   byAge(a.requestId, b.requestId);
 
-/** The days after today on which an offer can be accepted, by its shop's calendar. */
-export const daysLeft = ({ quotation, shop }, now) =>
-  (Date.parse(quotation.validUntil) - Date.parse(shopDate(now, shop.timezone))) / DAY_MS;
+/** The days after today on which an offer can be accepted. */
+export const daysLeft = ({ quotation, shop }, now) => daysUntil(quotation.validUntil, shop, now);

@@ -1,97 +1,116 @@
-import { fractionOf } from '../money/amounts.js';
 import { lineAmount, totalsOfGoods } from '../money/pricing.js';
 import { withVat } from '../money/vat.js';
-
-function supplyOf(quoted, wantedQty) {
-  if (!quoted) return 'unanswered';
-  if (!quoted.available) return 'unavailable';
-  return quoted.covers < wantedQty ? 'short' : 'full';
-}
+import { daysUntil } from './days.js';
 
 /**
- * What one offer makes of one row. `supply` is 'full', 'short', 'unavailable', 'unanswered' or
- * 'not_asked'. Quantities count the packs that the shop was asked for.
+ * @typedef {object} Cell What one offer makes of one row.
+ * @property {string} requestId
+ * @property {?object} line the request's
+ * @property {?object} quoted the quotation's, if it is available
+ * @property {'full'|'short'|'late'|'refused'|'unavailable'|'unanswered'|'not_asked'} supply
+ * @property {string} note the shop's
+ * @property {boolean} otherPack the shop was asked for another pack size than the row's
+ * @property {number} wantedQty in the packs that the shop was asked for
+ * @property {number} suppliedQty in the same packs. A late or refused line supplies none.
+ * @property {number} amountVt the line's, as quoted
+ * @property {?number} costVt the same after the discount, with VAT
+ * @property {boolean} lowest
  */
-function toCell({ request, line, quoted, sameAmount }, rowQty) {
-  const wantedQty = sameAmount ? line.qty : rowQty;
-  const isPriced = Boolean(quoted?.available);
-  return {
-    requestId: request.id,
-    line: line ?? null,
-    supply: line ? supplyOf(quoted, wantedQty) : 'not_asked',
-    sameAmount,
-    wantedQty,
-    suppliedQty: isPriced ? quoted.covers : 0,
-    amountVt: isPriced ? lineAmount(quoted) : 0,
-    unitPriceVt: isPriced ? quoted.unitPriceVt : null,
-    payableVt: isPriced ? withVat(quoted.unitPriceVt, request.shop) : null,
-    lowest: false,
-  };
-}
 
 /** What goods from a quoted request cost, after its discount and with VAT, but not delivered. */
 export const costOfGoods = (goodsVt, { quotation: { discountPercent }, shop }) =>
   totalsOfGoods(goodsVt, { discountPercent }, shop).totalVt;
 
-/**
- * How to tell the cheaper of `cells`: by the unit prices shown where they tell all, or else by the
- * whole amount. That gets its VAT once, since a unit's rounding would be multiplied.
- */
-function costAmong(cells, entries) {
-  const entryOf = ({ requestId }) => entries.find(({ request }) => request.id === requestId);
-  const isPlain = ({ quoted, request }) =>
-    !quoted.instead && !quoted.savingVt && !request.quotation.discountPercent;
-  if (cells.every((cell) => cell.wantedQty === cells[0].wantedQty && isPlain(entryOf(cell)))) {
-    return ({ payableVt }) => payableVt;
-  }
-  return (cell) =>
-    costOfGoods(fractionOf(cell.amountVt, cell.wantedQty, cell.suppliedQty), entryOf(cell).request);
+/** How many of a line's own packs the row takes, if they are not the row's. */
+const ownPacksOf = (row, line) =>
+  row.sameAmountLineIds.includes(line.id) ? line.qty : row.packsNeeded[line.id];
+
+/** A row's names and quantity: the list's own, or else those of its `lines`. */
+export function wantedIn(row, lines) {
+  const alike = lines.filter((line) => !ownPacksOf(row, line));
+  if (alike.length === 0) alike.push({ ...lines[0], qty: ownPacksOf(row, lines[0]) });
+  const sources = row.item ? [row.item] : alike;
+  const firstGiven = (field) => sources.find((source) => source[field])?.[field] ?? null;
+  const [nameEn, nameFr] = [firstGiven('nameEn'), firstGiven('nameFr')];
+  const wantedQty = Math.max(...sources.map(({ qty }) => qty));
+  return { name: nameEn ?? nameFr, nameEn, nameFr, wantedQty };
 }
 
-function priceRow(row, entries, isOpen) {
-  const asked = entries.filter(({ line }) => line);
-  const inOwnUnits = asked.filter(({ sameAmount }) => !sameAmount);
-  const measured = inOwnUnits.length > 0 ? inOwnUnits : asked.slice(0, 1);
-  const wantedQty = Math.max(...measured.map(({ line }) => line.qty));
-  const cells = entries.map((entry) => toCell(entry, wantedQty));
+function supplyOf(answer, { wantedQty, refusedName, daysToSpare }) {
+  if (!answer) return 'unanswered';
+  if (!answer.available) return 'unavailable';
+  if (answer.instead && answer.instead.name === refusedName) return 'refused';
+  if (answer.readyInDays > daysToSpare) return 'late';
+  return answer.covers < wantedQty ? 'short' : 'full';
+}
 
-  const contending = cells.filter(({ requestId }) => isOpen(requestId));
-  const priced = contending.filter(({ suppliedQty }) => suppliedQty > 0);
-  const costOf = costAmong(priced, entries);
-  const lowestCost = Math.min(...priced.map(costOf));
-  const pricesDiffer = priced.some((cell) => costOf(cell) > lowestCost);
-  for (const cell of priced) cell.lowest = pricesDiffer && costOf(cell) === lowestCost;
+/** @returns {Cell} */
+function toCell(row, rowQty, { request, daysToSpare, line = null, answer }) {
+  const ownPacks = line && ownPacksOf(row, line);
+  const wantedQty = ownPacks ?? rowQty;
+  const supply = line
+    ? supplyOf(answer, { wantedQty, daysToSpare, refusedName: row.refusedNames[line.id] })
+    : 'not_asked';
+  const quoted = answer?.available ? answer : null;
+  const amountVt = quoted ? lineAmount(quoted) : 0;
+  return {
+    requestId: request.id,
+    line,
+    quoted,
+    supply,
+    note: answer?.note ?? '',
+    otherPack: Boolean(ownPacks),
+    sameAmount: Boolean(ownPacks),
+    wantedQty,
+    suppliedQty: supply === 'full' || supply === 'short' ? quoted.covers : 0,
+    amountVt,
+    costVt: quoted && costOfGoods(amountVt, request),
+    payableVt: quoted && withVat(quoted.unitPriceVt, request.shop),
+    lowest: false,
+  };
+}
 
-  const { name, nameEn, nameFr } = measured[0].line;
-  const differs = pricesDiffer || contending.some((cell) => cell.suppliedQty !== cell.wantedQty);
-  // Not a spread, which is several times slower, and there may be thousands of rows.
-  return Object.assign(
-    { id: row.lineIds[0], name, nameEn, nameFr, wantedQty, differs, cells },
-    row,
-  );
+const isAsWanted = ({ suppliedQty, wantedQty, quoted }) =>
+  suppliedQty === wantedQty && !quoted.instead && !quoted.readyInDays;
+
+/** Lines are taken whole, so the wanted amount costs what a line that supplies it does. */
+function markLowest(cells) {
+  const full = cells.filter(({ supply }) => supply === 'full');
+  const lowestVt = Math.min(...full.map(({ costVt }) => costVt));
+  const costsDiffer = full.some(({ costVt }) => costVt > lowestVt);
+  for (const cell of full) cell.lowest = costsDiffer && cell.costVt === lowestVt;
 }
 
 /** Arranged rows with their names, wanted quantities and a cell for each of `requests`, in turn. */
-export function priceRows(rows, requests, isOpen) {
-  const places = new Map();
-  requests.forEach(({ lines }, column) => {
-    lines.forEach(({ id }, position) => places.set(id, { column, position }));
-  });
+export function priceRows({ rows, requests, neededBy }, openIds, now) {
+  const columns = requests.map((request) => ({
+    request,
+    // A wait runs from the day of ordering. What is ready now is never late.
+    daysToSpare: neededBy ? Math.max(0, daysUntil(neededBy, request.shop, now)) : Infinity,
+  }));
+  const entriesById = new Map();
+  for (const { request, daysToSpare } of columns) {
+    request.lines.forEach((line, position) => {
+      const answer = request.quotation?.lines[position];
+      entriesById.set(line.id, { request, daysToSpare, line, answer });
+    });
+  }
 
   return rows.map((row) => {
-    const entries = requests.map((request) => ({ request, sameAmount: false }));
-    for (const lineId of row.lineIds) {
-      const { column, position } = places.get(lineId);
-      const request = requests[column];
-      entries[column] = {
-        request,
-        sameAmount: row.sameAmountLineIds.includes(lineId),
-        line: request.lines[position],
-        quoted: request.quotation?.lines[position],
-      };
-    }
-    return priceRow(row, entries, isOpen);
+    const entries = row.lineIds.map((lineId) => entriesById.get(lineId));
+    const lines = entries.map(({ line }) => line);
+    const wanted = wantedIn(row, lines);
+    const cells = columns
+      .map((column) => entries.find(({ request }) => request === column.request) ?? column)
+      .map((entry) => toCell(row, wanted.wantedQty, entry));
+    const contending = cells.filter(({ requestId }) => openIds.includes(requestId));
+    markLowest(contending);
+    const differs = contending.some((cell) => cell.lowest || !isAsWanted(cell));
+    // Not a spread, which is several times slower, and there may be thousands of rows.
+    return Object.assign({ id: row.lineIds[0], differs, cells }, wanted, row);
   });
 }
 
 export const cellOf = (row, requestId) => row.cells.find((cell) => cell.requestId === requestId);
+
+export const wantedRows = (rows) => rows.filter(({ dropped }) => !dropped);

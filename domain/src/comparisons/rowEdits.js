@@ -1,6 +1,8 @@
 // An edit names rows by their lines, so it means the same when repeated or sent from a stale screen.
 import { badRequest, conflict } from '../api/problem.js';
-import { arrangeRows, keepLines, newRow, requestIdsByLine } from './arrangement.js';
+import { arrangeRows, keepLines, newRow, replaceLines, requestIdsByLine } from './arrangement.js';
+import { otherPacksFor } from './packs.js';
+import { wantedIn } from './pricedRows.js';
 
 function rowOf(rows, lineId) {
   const row = rows.find(({ lineIds }) => lineIds.includes(lineId));
@@ -22,8 +24,11 @@ function pair(rows, { lineId, otherLineId }, requests) {
     throw conflict('same_request', 'Two lines of one request cannot be the same item.');
   }
   return changeRow(rows, row, {
+    item: row.item ?? other.item,
     lineIds,
     sameAmountLineIds: union(row.sameAmountLineIds, other.sameAmountLineIds),
+    packsNeeded: { ...row.packsNeeded, ...other.packsNeeded },
+    refusedNames: { ...row.refusedNames, ...other.refusedNames },
     unlikeLineIds: union(row.unlikeLineIds, other.unlikeLineIds),
     dropped: row.dropped && other.dropped,
   }).filter((kept) => kept !== other);
@@ -57,7 +62,28 @@ function setSameAmount(rows, { lineId, sameAmount }) {
   return changeRow(rows, row, { sameAmountLineIds: sameAmount ? [...others, lineId] : others });
 }
 
-const EDITS = { pair, unpair, keepApart, setDropped, setSameAmount };
+const withEntry = (byLineId, lineId, value) =>
+  Object.fromEntries(Object.entries({ ...byLineId, [lineId]: value }).filter(([, kept]) => kept));
+
+function setPacksNeeded(rows, { lineId, qty }) {
+  const row = rowOf(rows, lineId);
+  return changeRow(rows, row, {
+    sameAmountLineIds: row.sameAmountLineIds.filter((id) => id !== lineId),
+    packsNeeded: withEntry(row.packsNeeded, lineId, qty),
+  });
+}
+
+/** A substitute is refused by its name, so the shop can still offer another. */
+function setRefused(rows, { lineId, refused }, requests) {
+  const row = rowOf(rows, lineId);
+  const quoted = requests.flatMap(({ quotation }) => quotation?.lines ?? []);
+  const name = quoted.find(({ id }) => id === lineId)?.instead?.name;
+  if (refused && !name) throw conflict('no_substitute', 'That line offers no substitute.');
+  const refusedNames = withEntry(row.refusedNames, lineId, refused && name);
+  return changeRow(rows, row, { refusedNames });
+}
+
+const EDITS = { pair, unpair, keepApart, setDropped, setSameAmount, setPacksNeeded, setRefused };
 
 /** The comparison's rows after `edits`, each a `rowEdit`. */
 export function editRows({ requests, rows }, edits) {
@@ -65,24 +91,42 @@ export function editRows({ requests, rows }, edits) {
   return arrangeRows({ requests, rows: edits.reduce(apply, arrangeRows({ requests, rows })) });
 }
 
+/** So that 20 bags of 20 kg are never taken for 20 of 40 kg. */
+function notePacks(row, lines, added) {
+  const wanted = wantedIn(row, lines);
+  for (const line of added.filter(({ id }) => !row.sameAmountLineIds.includes(id))) {
+    row.packsNeeded = withEntry(row.packsNeeded, line.id, otherPacksFor(wanted, line));
+  }
+}
+
 /**
  * The rows with the lines of newly sent requests put where the shopper meant them. `sent` holds
- * `{ request, matches }`, with a match for each line; `itemLineIds` has, for each item, a line that
- * stands for it in the comparison already, if one does.
+ * `{ request, matches }`, with a match for each line. For each item of the list, `itemLineIds` has a
+ * line that stands for it in the comparison already, if one does, and `items` may say what is wanted.
  */
-export function addMatchedLines(comparison, sent, itemLineIds) {
+export function addMatchedLines(comparison, sent, { itemLineIds, items = [] }) {
   const rows = arrangeRows(comparison);
   const itemRows = itemLineIds.map((lineId) => (lineId ? rowOf(rows, lineId) : newRow([])));
   if (new Set(itemRows).size < itemRows.length) {
     throw conflict('same_request', 'Two of those items are one row of the comparison.');
   }
+  const added = itemRows.map(() => []);
   for (const { request, matches } of sent) {
     matches.forEach(({ item, sameAmount }, position) => {
-      const lineId = request.lines[position].id;
-      itemRows[item].lineIds.push(lineId);
-      if (sameAmount) itemRows[item].sameAmountLineIds.push(lineId);
+      const line = request.lines[position];
+      added[item].push(line);
+      itemRows[item].lineIds.push(line.id);
+      if (sameAmount) itemRows[item].sameAmountLineIds.push(line.id);
     });
   }
+
+  const requests = [...comparison.requests, ...sent.map(({ request }) => request)];
+  const linesById = new Map(requests.flatMap(({ lines }) => lines.map((line) => [line.id, line])));
+  itemRows.forEach((row, item) => {
+    row.item = items[item] ?? row.item;
+    const lines = row.lineIds.map((lineId) => linesById.get(lineId));
+    if (lines.length > 0) notePacks(row, lines, added[item]);
+  });
   return union(rows, itemRows);
 }
 
@@ -105,11 +149,5 @@ export function rowsAfterSwap(comparison, requests) {
     const earlier = removed.find((request) => repeats(added, request));
     earlier?.lines.forEach(({ id }, position) => heirs.set(id, added.lines[position].id));
   }
-  const inherit = (lineIds) => lineIds.map((lineId) => heirs.get(lineId) ?? lineId);
-  return comparison.rows.map((row) => ({
-    ...row,
-    lineIds: inherit(row.lineIds),
-    sameAmountLineIds: inherit(row.sameAmountLineIds),
-    unlikeLineIds: inherit(row.unlikeLineIds),
-  }));
+  return comparison.rows.map((row) => replaceLines(row, (lineId) => heirs.get(lineId) ?? lineId));
 }

@@ -15,6 +15,8 @@ export function verdictOn(offers) {
   const next = complete[best.length];
   const [closest] = [...incomplete].sort((a, b) => b.rowsInFull - a.rowsInFull);
   const delivered = [...complete, ...incomplete].map((offer) => needsAddress(offer.deliveryMethod));
+  const named = best.length > 0 ? best : incomplete.filter((offer) => offer === closest);
+  const mostOf = (field) => Math.max(0, ...named.map((offer) => offer[field]));
 
   return {
     code: codeOf({ best, complete, incomplete, waiting }),
@@ -22,6 +24,8 @@ export function verdictOn(offers) {
     totalVt: best[0]?.totalVt ?? null,
     savingVt: next ? next.totalVt - best[0].totalVt : null,
     closestRequestId: best.length === 0 && closest ? closest.requestId : null,
+    substituteCount: mostOf('substituteCount'),
+    longestWaitDays: mostOf('longestWaitDays'),
     waitingCount: waiting.length,
     mixesDelivery: new Set(delivered).size > 1,
   };

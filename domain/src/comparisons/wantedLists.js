@@ -1,6 +1,8 @@
 // What other shops are asked for. A list has `items`, the shops that have it already, the terms to
 // start from, and in `joins` what the new requests will be compared with.
 import { MAX_REQUEST_LINES } from '../quotes/limits.js';
+import { chosenIn } from './choice.js';
+import { stillMissing } from './purchases.js';
 
 const toItem = ({ nameEn, nameFr }, qty, lineId = null) => ({ nameEn, nameFr, qty, lineId });
 
@@ -26,14 +28,11 @@ export const listOfRequest = (request) => ({
   joins: { requestIds: [request.id] },
 });
 
-function listOfMissing({ chosenRequestId, requests, offers, rows }) {
-  const request = requests.find(({ id }) => id === chosenRequestId);
-  const { shortfalls } = offers.find(({ requestId }) => requestId === chosenRequestId);
-  const items = shortfalls.map(({ rowId, suppliedQty, wantedQty }) => {
-    const row = rows.find(({ id }) => id === rowId);
-    return toItem(row, Math.ceil((row.wantedQty * (wantedQty - suppliedQty)) / wantedQty));
-  });
-  return { ...termsOf(request), items, askedShopIds: [request.shop.id], joins: {} };
+function listOfMissing(comparison) {
+  const chosen = chosenIn(comparison);
+  const items = stillMissing(comparison).map(({ row, qty }) => toItem(row, qty));
+  const askedShopIds = chosen.map(({ shop }) => shop.id);
+  return { ...termsOf(chosen[0]), items, askedShopIds, joins: {} };
 }
 
 /** Of a comparison with the results of `compareOffers`: its items or, after a choice, what lacks. */

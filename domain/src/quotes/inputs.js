@@ -111,7 +111,13 @@ export const refusal = z
 
 export const lineIds = z.array(id).min(1).max(MAX_QUOTED_LINES);
 
-export const acceptance = buyer.extend({ revision, lineIds: lineIds.optional() });
+export const acceptance = buyer.extend({
+  revision,
+  lineIds: lineIds.optional(),
+  // These two concern the comparisons that hold the request.
+  closeOthers: z.boolean().default(false),
+  buyTwice: z.boolean().default(true),
+});
 
 /** Needed only by a member who has sent a request to their own shop. */
 export const forSide = z.object({ side: z.enum(SIDES).optional() });

@@ -27,20 +27,21 @@ async function sendEach(tx, { asks, attempt }, context) {
 }
 
 /** A comparison's requests and rows, once it has all that were `sent`. */
-function withSent(comparison, sent, itemLineIds) {
+function withSent(comparison, sent, list) {
   const added = sent.filter(
     ({ request }) => !comparison.requests.some(({ id }) => id === request.id),
   );
   return {
     requests: [...comparison.requests, ...added.map(({ request }) => request)],
-    rows: addMatchedLines(comparison, added, itemLineIds),
+    rows: addMatchedLines(comparison, added, list),
   };
 }
 
 /** The id of a new comparison, or of the one that an earlier try made, whichever shops it asked. */
 async function startComparison(tx, input, { shopper, sent }, now) {
   const start = { rows: [], requests: await requireOwnRequests(tx, input, now) };
-  const comparison = { name: input.name, ...withSent(start, sent, input.itemLineIds) };
+  const { name, neededBy } = input;
+  const comparison = { name, neededBy, ...withSent(start, sent, input) };
   if (comparison.requests.length < MIN_OFFERS) return null;
   const attempt = { ...attemptAt('comparison', input.attempt), input: null };
   const { comparisonId } = await idsOnce(tx, attempt, async () => ({
@@ -49,9 +50,9 @@ async function startComparison(tx, input, { shopper, sent }, now) {
   return comparisonId;
 }
 
-async function joinComparison(tx, { shopperId, comparisonId, itemLineIds }, sent, now) {
+async function joinComparison(tx, { shopperId, comparisonId, neededBy, ...list }, sent, now) {
   const current = await lockComparison(tx, { shopperId, comparisonId }, now);
-  const joined = withSent(current, sent, itemLineIds);
+  const joined = { neededBy, ...withSent(current, sent, list) };
   if (joined.requests.length > current.requests.length) await saveComparison(tx, current, joined);
 }
 

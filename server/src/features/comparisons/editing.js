@@ -1,5 +1,6 @@
 import { conflict, notFound } from '@lukluk/domain/api/problem';
 import { arrangeRows } from '@lukluk/domain/comparisons/arrangement';
+import { joinsAsChoice } from '@lukluk/domain/comparisons/choice';
 import { MAX_OFFERS } from '@lukluk/domain/comparisons/limits';
 import { editRows, rowsAfterSwap } from '@lukluk/domain/comparisons/rowEdits';
 import { nameIn } from '@lukluk/domain/text/languages';
@@ -18,13 +19,12 @@ export const COMPARISONS_PER_SHOPPER = { name: 'comparisons', times: 1000, perSe
 const DEFAULT_NAME_LENGTH = 60;
 
 /** "Roofing sheet 3 m and 2 more": the first item, and how many follow it. */
-function defaultName([{ lines }], language) {
-  const item = truncate(nameIn(language, lines[0]), {
-    length: DEFAULT_NAME_LENGTH,
-    omission: '…',
-  });
-  if (lines.length === 1) return item;
-  return stringsIn(language, 'comparisons')('defaultName', { item, others: lines.length - 1 });
+function defaultName({ requests, rows }, language) {
+  const listed = rows.flatMap(({ item }) => item ?? []);
+  const [first, ...others] = listed.length > 0 ? listed : requests[0].lines;
+  const item = truncate(nameIn(language, first), { length: DEFAULT_NAME_LENGTH, omission: '…' });
+  if (others.length === 0) return item;
+  return stringsIn(language, 'comparisons')('defaultName', { item, others: others.length });
 }
 
 export async function requireOwnRequests(db, { shopperId, requestIds }, now) {
@@ -40,17 +40,23 @@ async function setRequests(tx, comparisonId, requests) {
       max: MAX_OFFERS,
     });
   }
-  await tx.rows(sql`delete from comparison_requests where comparison_id = ${comparisonId}`);
+  const ids = requests.map(({ id }) => id);
+  const areChosen = requests.map((request) => joinsAsChoice(request, requests));
   await tx.rows(sql`
-    insert into comparison_requests
-    select ${comparisonId}, unnest(${requests.map(({ id }) => id)}::bigint[])`);
+    delete from comparison_requests
+    where comparison_id = ${comparisonId} and request_id <> all(${ids})`);
+  await tx.rows(sql`
+    insert into comparison_requests (comparison_id, request_id, chosen)
+    select ${comparisonId}, * from unnest(${ids}::bigint[], ${areChosen}::boolean[])
+    on conflict do nothing`);
 }
 
 /** Stores a new comparison for a shopper whom the caller has locked, and returns its id. */
-export async function insertComparison(tx, shopper, { name, requests, rows }, now) {
+export async function insertComparison(tx, shopper, { name, neededBy, requests, rows }, now) {
   const columns = {
     shopperId: shopper.id,
-    name: name || defaultName(requests, shopper.language),
+    name: name || defaultName({ requests, rows }, shopper.language),
+    neededBy,
     rows: jsonb(arrangeRows({ requests, rows })),
     createdAt: now,
   };
@@ -59,11 +65,13 @@ export async function insertComparison(tx, shopper, { name, requests, rows }, no
   return id;
 }
 
-/** Changes any of the name, requests and rows of a comparison that the caller has locked. */
+/** Changes any of the name, day, requests and rows of a comparison that the caller has locked. */
 export async function saveComparison(tx, current, changes) {
-  const { requests = current.requests, rows = current.rows, name, version } = changes;
-  const assignments = versionedChanges(pick(current, 'id', 'name', 'requestIds', 'version'), {
+  const { requests = current.requests, rows = current.rows, name, neededBy, version } = changes;
+  const saved = pick(current, 'id', 'name', 'neededBy', 'requestIds', 'version');
+  const assignments = versionedChanges(saved, {
     name,
+    neededBy,
     version,
     rows: jsonb(arrangeRows({ requests, rows })),
   });
@@ -71,17 +79,17 @@ export async function saveComparison(tx, current, changes) {
   if (requests !== current.requests) await setRequests(tx, current.id, requests);
 }
 
-export async function createComparison(tx, { shopperId, name, requestIds }, { now }) {
+export async function createComparison(tx, { shopperId, requestIds, ...fields }, { now }) {
   const shopper = await lockUser(tx, shopperId);
   const requests = await requireOwnRequests(tx, { shopperId, requestIds }, now);
-  return insertComparison(tx, shopper, { name, requests, rows: [] }, now);
+  return insertComparison(tx, shopper, { ...fields, requests, rows: [] }, now);
 }
 
-export async function updateComparison(tx, { name, version, ...which }, { now }) {
+export async function updateComparison(tx, { name, neededBy, version, ...which }, { now }) {
   const current = await lockComparison(tx, which, now);
   const requests = which.requestIds && (await requireOwnRequests(tx, which, now));
   const rows = requests && rowsAfterSwap(current, requests);
-  await saveComparison(tx, current, { name, version, requests, rows });
+  await saveComparison(tx, current, { name, neededBy, version, requests, rows });
 }
 
 export async function rearrangeComparison(tx, { edits, ...which }, { now }) {

@@ -1,8 +1,9 @@
 import * as api from '@lukluk/domain/comparisons/endpoints';
+import * as quotesApi from '@lukluk/domain/quotes/endpoints';
 import { route } from '../../plumbing/http/route.js';
 import { REQUESTS_PER_SHOPPER } from '../quotes/sending.js';
 import { askShops } from './asking.js';
-import { acceptOffer } from './choosing.js';
+import { acceptOffer, acceptQuotation } from './choosing.js';
 import { readComparison, readComparisons } from './comparisons.js';
 import {
   COMPARISONS_PER_SHOPPER,
@@ -44,6 +45,7 @@ export function comparisonRoutes({ db, rateLimits, settings: { publicUrl } }) {
     route(api.updateComparison, commitAndRead(updateComparison)),
     route(api.rearrangeComparison, commitAndRead(rearrangeComparison)),
     route(api.acceptOffer, commitAndRead(acceptOffer)),
+    route(quotesApi.acceptQuotation, (call) => commit(acceptQuotation, call)),
     route(api.deleteComparison, (call) => deleteComparison(db, whose(call))),
   ];
 }

@@ -34,7 +34,6 @@ function shopperRoutes({ db, rateLimits }, commit) {
     route(api.countUnreadQuotes, ({ user, now }) => countUnread(db, user.id, now)),
     route(api.markQuotationRead, (call) => markRead(db, inputOf(call))),
     route(api.nameBuyer, act(nameBuyer)),
-    route(api.acceptQuotation, act(decideOwnRequest, { action: 'accept' })),
     route(api.declineQuotation, act(decideOwnRequest, { action: 'decline' })),
     route(api.cancelRequest, act(decideOwnRequest, { action: 'cancel' })),
   ];

@@ -13,7 +13,7 @@ export function useOfferWords(offer) {
   const nameOf = useNameOf();
   const timeText = useShopTimeText(offer.shop);
   const { rowOf } = useShownComparison();
-  const { shop, quotation, shortfalls, surpluses, extraRowIds } = offer;
+  const { shop, quotation, shortfalls, surpluses, unwantedCount } = offer;
 
   const itemOf = ({ rowId }) => nameOf(rowOf(rowId));
   const counted = (key, count) => count > 0 && t(key, { count, amount: offer.extrasVt });
@@ -34,7 +34,7 @@ export function useOfferWords(offer) {
     lacks: () => shortfalls.map((gap) => t(`lacks.${gap.supply}`, { ...gap, item: itemOf(gap) })),
     changes: [
       ...surpluses.map((surplus) => t('changed.more', { ...surplus, item: itemOf(surplus) })),
-      counted('changed.extras', extraRowIds.length),
+      counted('changed.extras', unwantedCount),
       counted('changed.lowered', offer.pricesLowered),
       counted('changed.raised', offer.pricesRaised),
     ].filter(Boolean),

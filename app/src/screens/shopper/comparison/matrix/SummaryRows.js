@@ -12,8 +12,8 @@ import { GridRow, useIsRoomy } from './grid';
 
 const Footnote = (props) => <Text variant="small" color="muted" {...props} />;
 
-const hasRemarks = ({ quotation, surpluses, extraRowIds, pricesLowered, pricesRaised }) =>
-  quotation?.message || surpluses.length + extraRowIds.length + pricesLowered + pricesRaised > 0;
+const hasRemarks = ({ quotation, surpluses, unwantedCount, pricesLowered, pricesRaised }) =>
+  quotation?.message || surpluses.length + unwantedCount + pricesLowered + pricesRaised > 0;
 
 function Delivery({ offer }) {
   const { t } = useTranslation('quotes');

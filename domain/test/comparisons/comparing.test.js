@@ -1,49 +1,26 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import fc from 'fast-check';
-import { compareOffers } from '../src/comparisons/compare.js';
-import { editRows } from '../src/comparisons/rowEdits.js';
-import { suggestPairs } from '../src/comparisons/suggestions.js';
-import { listOfComparison } from '../src/comparisons/wantedLists.js';
-import { documentTotals } from '../src/money/pricing.js';
-
-const day = (number) => `2027-01-${String(number).padStart(2, '0')}T00:00:00.000Z`;
-const NOW = new Date(day(10));
-
-const NO_VAT = { vatRegistered: false, vatRate: 15, pricesIncludeVat: true };
-const EXCL = { vatRegistered: true, vatRate: 15, pricesIncludeVat: false };
-const INCL = { ...EXCL, pricesIncludeVat: true };
-
-/** A quoted request. Each item is `[name, qty, unit price, quantity supplied]`. */
-function offer(number, items, { shop = NO_VAT, feeVt: deliveryFeeVt = 0, ...fields } = {}) {
-  const id = String(number);
-  const lines = items.map(([name, qty, unitPriceVt], index) => {
-    const [nameEn, nameFr = null] = name.split(' = ');
-    return { id: String(number * 100 + index), name: nameEn, nameEn, nameFr, qty, unitPriceVt };
-  });
-  const quoted = items.map(([, wanted, unitPriceVt, qty = wanted], index) => ({
-    id: lines[index].id,
-    qty,
-    covers: qty,
-    unitPriceVt,
-    available: qty > 0,
-  }));
-  const totals = documentTotals({ lines: quoted, deliveryFeeVt }, shop);
-  return {
-    id,
-    shop,
-    lines,
-    state: 'quoted',
-    deliveryMethod: 'business_delivery',
-    quotation: { requestId: id, lines: quoted, sentAt: day(2), ...totals },
-    createdAt: day(1),
-    expiresAt: day(20),
-    closedAt: null,
-    ...fields,
-  };
-}
-
-const WAITING = { state: 'submitted', quotation: null, expiresAt: null };
+import { joinsAsChoice } from '../../src/comparisons/choice.js';
+import { pairingEdits } from '../../src/comparisons/packs.js';
+import { stillMissing } from '../../src/comparisons/purchases.js';
+import { addMatchedLines, rowsAfterSwap } from '../../src/comparisons/rowEdits.js';
+import { suggestPairs } from '../../src/comparisons/suggestions.js';
+import {
+  accepted,
+  compare,
+  comparisonOf,
+  day,
+  EXCL,
+  INCL,
+  instead,
+  NO_VAT,
+  NOW,
+  offer,
+  pluck,
+  ROOF_AND_SLAB,
+  WAITING,
+} from './offers.js';
 
 const roof = (sheet, screws, timber) => [
   ['Sheet', 40, ...sheet],
@@ -58,35 +35,67 @@ const ROOF = [
 ];
 const [coral, banyan, reef, tamtam] = ROOF;
 
-const compare = (requests, ...edits) =>
-  compareOffers({ requests, rows: editRows({ requests, rows: [] }, edits) }, NOW);
-const pluck = (list, key) => list.map((item) => item[key]);
+const judgement = ({ verdict, offers, rows, split }) => ({ verdict, offers, rows, split });
 
-test('a substitute counts for what it covers, and its smaller pack is not the lowest', () => {
-  const [small, large] = [offer(1, [['Paint', 2, 11_000, 4]]), offer(2, [['Paint', 2, 19_000]])];
-  Object.assign(small.quotation.lines[0], { instead: { name: 'Paint 10 L' }, covers: 2 });
-  const [{ cells }] = compare([small, large]).rows;
-  assert.deepEqual(pluck(cells, 'suppliedQty'), [2, 2]);
+describe('a substitute', () => {
+  const offering = (name) => offer(1, [['Paint 20 L', 2, 9000, instead(name, 4, 2)]]);
+  const plain = (price) => offer(2, [['Paint 20 L', 2, price]]);
+
+  test('counts for what it covers, and its smaller pack is not the lowest', () => {
+    const { rows, bestRequestIds } = compare([offering('Paint 10 L'), plain(17_000)]);
+    assert.deepEqual(bestRequestIds, ['2']);
+    assert.deepEqual(pluck(rows[0].cells, 'suppliedQty'), [2, 2]);
+    assert.deepEqual(pluck(rows[0].cells, 'lowest'), [true, false]);
+  });
+
+  test('is missing once refused, until the shop offers another', () => {
+    const refuse = { type: 'setRefused', lineId: '100', refused: true };
+    const { rows, offers } = compare([offering('Paint 10 L'), plain(19_000)], refuse);
+    assert.deepEqual(pluck(offers, 'standing'), ['complete', 'incomplete']);
+    const corrected = comparisonOf([offering('Gloss 10 L'), plain(19_000)], { rows });
+    assert.deepEqual(corrected.bestRequestIds, ['1']);
+    assert.throws(() => compare(ROOF, refuse), { code: 'no_substitute' });
+  });
+});
+
+test('a line that is ready after the day needed is missing, and left out of the total', () => {
+  const banyanBy = (neededBy) =>
+    comparisonOf(ROOF_AND_SLAB, { neededBy }).offers.find(({ requestId }) => requestId === '1');
+  assert.equal(banyanBy('2027-01-24').complete, true);
+  for (const neededBy of ['2027-01-23', '2027-01-01']) {
+    const { complete, lineIds } = banyanBy(neededBy);
+    assert.deepEqual([complete, lineIds], [false, ['100', '101', '102']]);
+  }
+});
+
+test('extras and dropped rows count against an offer only where it must be taken whole', () => {
+  const items = (price) => ['Rice', 'Oil'].map((name) => [name, 1, price]);
+  const extras = [['Bag', 1, 50]];
+  const requests = [
+    offer(1, items(100), { extras }),
+    offer(2, items(200), { extras, allowsPart: true }),
+  ];
+  const { offers } = compare(requests, { type: 'setDropped', lineId: '101', dropped: true });
   assert.deepEqual(
-    pluck(
-      cells.filter(({ lowest }) => lowest),
-      'requestId',
-    ),
-    [large.id],
+    offers.map(({ totalVt, extrasVt, lineIds }) => [totalVt, extrasVt, lineIds]),
+    [
+      [200, 0, ['200']],
+      [250, 150, ['100', '101', '102']],
+    ],
   );
 });
 
-describe('the worked example', () => {
+describe('four whole-only offers', () => {
   const { offers, verdict, rows, sameGoods } = compare(ROOF);
 
-  test('gives its totals and its Same goods, complete offers first', () => {
+  test('give their totals and their Same goods, complete offers first', () => {
     assert.deepEqual(pluck(offers, 'totalVt'), [196_900, 201_710, 153_870, 170_200]);
     assert.deepEqual(pluck(offers, 'sameGoodsVt'), [111_900, 114_885, 115_920, 115_200]);
     assert.deepEqual(pluck(offers, 'deliveryVt'), [4000, 2300, 3450, 5000]);
     assert.deepEqual(pluck(sameGoods.items, 'qty'), [30, 6]);
   });
 
-  test('names the best offer, the saving and the shortfalls', () => {
+  test('name the best offer, the saving and the shortfalls', () => {
     assert.deepEqual([verdict.code, verdict.requestIds, verdict.savingVt], ['best', ['4'], 4810]);
     assert.deepEqual(pluck(offers, 'shortfalls').flat(), [
       { rowId: '102', supply: 'unavailable', suppliedQty: 0, wantedQty: 20 },
@@ -94,8 +103,8 @@ describe('the worked example', () => {
     ]);
   });
 
-  test('marks the lowest unit price with VAT', () => {
-    assert.deepEqual(pluck(rows[1].cells, 'payableVt'), [2150, 2185, 2070, 2200]);
+  test('mark the lowest amount with VAT', () => {
+    assert.deepEqual(pluck(rows[1].cells, 'costVt'), [12_900, 13_110, 12_420, 13_200]);
     assert.deepEqual(pluck(rows[1].cells, 'lowest'), [false, false, true, false]);
   });
 });
@@ -171,8 +180,33 @@ describe('rows', () => {
       sameAmount: true,
     });
     assert.deepEqual([marked.rows[0].wantedQty, marked.bestRequestIds], [5, ['1']]);
-    assert.deepEqual(pluck(marked.rows[0].cells, 'lowest'), [true, false]);
+    assert.deepEqual(pluck(marked.rows[0].cells, 'supply'), ['full', 'short']);
     assert.deepEqual(pluck(marked.offers, 'sameGoodsVt'), [8550, 9000]);
+  });
+
+  test('never take half the cement for all of it, whether it was asked for or paired', () => {
+    const requests = [
+      offer(1, [['Cement 40 kg', 20, 1200]]),
+      offer(2, [['Cement 20 kg', 20, 700]]),
+    ];
+    const sent = requests.map((request) => ({ request, matches: [{ item: 0 }] }));
+    const rows = addMatchedLines({ requests: [], rows: [] }, sent, { itemLineIds: [null] });
+    const edits = pairingEdits(...compare(requests).rows);
+    for (const made of [comparisonOf(requests, { rows }), comparisonOf(requests, { edits })]) {
+      assert.deepEqual(made.bestRequestIds, ['1']);
+      assert.deepEqual(made.offers[1].shortfalls, [
+        { rowId: '100', supply: 'short', suppliedQty: 20, wantedQty: 40 },
+      ]);
+    }
+  });
+
+  test('keep their name in each language, when paired and when a shop is asked again', () => {
+    const [{ nameEn, nameFr }] = compare(named(' = Riz', 'Rice'), pair).rows;
+    assert.deepEqual([nameEn, nameFr], ['Rice', 'Riz']);
+
+    const [english, french, again] = named('Rice', 'Riz', 'Rice');
+    const rows = rowsAfterSwap(compare([english, french], pair), [french, again]);
+    assert.deepEqual(pluck(comparisonOf([french, again], { rows }).rows, 'name'), ['Rice']);
   });
 
   test('mark the cheaper of two pack sizes without multiplying a rounded price', () => {
@@ -202,36 +236,36 @@ describe('rows', () => {
 });
 
 describe('after a choice', () => {
-  const LATER = new Date(day(30));
+  const LATER = { now: new Date(day(30)) };
   const choose = (chosen) =>
-    ROOF.map((r) => ({ ...r, state: r === chosen ? 'accepted' : 'declined', closedAt: day(10) }));
+    ROOF.map((r) => (r === chosen ? accepted(r) : { ...r, state: 'declined', closedAt: day(10) }));
 
   test('the offers are shown as they stood, long after they would have expired', () => {
-    const after = compareOffers({ requests: choose(reef), rows: [] }, LATER);
-    assert.deepEqual(after, { ...compare(ROOF), chosenRequestId: reef.id });
+    const after = comparisonOf(choose(reef), LATER);
+    assert.deepEqual(judgement(after), judgement(compare(ROOF)));
+    assert.equal(after.chosenRequestId, reef.id);
   });
 
   test('an offer that was declined earlier, or sent later, did not stand', () => {
     const requests = choose(reef);
     requests[3].closedAt = day(5);
     requests[0] = { ...coral, quotation: { ...coral.quotation, sentAt: day(11) } };
-    const { offers } = compareOffers({ requests, rows: [] }, LATER);
+    const { offers } = comparisonOf(requests, LATER);
     assert.deepEqual(pluck(offers, 'standing'), ['complete', 'incomplete', 'waiting', 'closed']);
   });
 
   test('an order from before the other requests is no choice', () => {
-    const lastMonth = { ...tamtam, state: 'accepted', closedAt: day(3) };
-    const { chosenRequestId, bestRequestIds } = compare([
-      lastMonth,
-      { ...reef, createdAt: day(4) },
-    ]);
-    assert.deepEqual([chosenRequestId, bestRequestIds], [null, [reef.id]]);
+    const order = accepted(tamtam);
+    assert.equal(joinsAsChoice(order, [order, reef]), true);
+    assert.equal(joinsAsChoice(order, [order, { ...reef, createdAt: day(11) }]), false);
   });
 
   test('only what is missing is asked for', () => {
-    const requests = choose(coral);
-    const { items } = listOfComparison({ requests, ...compare(requests) });
-    assert.deepEqual(items, [{ nameEn: 'Sheet', nameFr: null, qty: 10, lineId: null }]);
+    const missing = stillMissing(compare(choose(coral)));
+    assert.deepEqual(
+      missing.map(({ row, qty }) => [row.name, qty]),
+      [['Sheet', 10]],
+    );
   });
 });
 
@@ -280,10 +314,7 @@ describe('for any offers', () => {
         fc.shuffledSubarray(requests, { minLength: requests.length }),
       );
     holds(anyRequests.chain(withShuffle), ([requests, shuffled]) => {
-      const expected = compare(requests);
-      assert.deepEqual(compare(shuffled), expected);
-      const rows = expected.rows.toReversed();
-      assert.deepEqual(compareOffers({ requests: shuffled, rows }, NOW), expected);
+      assert.deepEqual(judgement(compare(shuffled)), judgement(compare(requests)));
     });
   });
 

@@ -1,0 +1,49 @@
+import { sumOf } from '../money/amounts.js';
+import { takeFrom } from './offers.js';
+import { wantedRows } from './pricedRows.js';
+
+/**
+ * @typedef {object} Purchase One way to buy a comparison's rows, from one shop or several.
+ * @property {{ requestId, revision, lineIds, totalVt }[]} parts the order that each shop gets
+ * @property {Set<string>} lineIds those of all the parts
+ * @property {number} totalVt
+ * @property {number} rowsInFull
+ * @property {?number} savingVt against the best offer, where both are complete
+ */
+
+/** The cells of a row that are among `lineIds`, a set. */
+export const takenIn = (row, lineIds) => row.cells.filter(({ quoted }) => lineIds.has(quoted?.id));
+
+/** The cell by which `lineIds` supply a row in full, if they do. */
+export const supplierOf = (row, lineIds) =>
+  takenIn(row, lineIds).find(({ supply }) => supply === 'full');
+
+/** @returns {Purchase} the lines wanted, with whatever a whole-only offer brings along */
+export function purchaseOf({ offers, rows, itemCount, verdict }, wantedLineIds) {
+  const wanted = new Set(wantedLineIds);
+  const parts = offers
+    .filter(({ quotation }) => quotation?.lines.some(({ id }) => wanted.has(id)))
+    .map((offer) => {
+      const { lineIds, totalVt } = takeFrom(offer, wanted);
+      return { requestId: offer.requestId, revision: offer.quotation.revision, lineIds, totalVt };
+    });
+  const lineIds = new Set(parts.flatMap((part) => part.lineIds));
+  const totalVt = sumOf(parts.map((part) => part.totalVt));
+  const rowsInFull = wantedRows(rows).filter((row) => supplierOf(row, lineIds)).length;
+  const hasRival = rowsInFull === itemCount && verdict.totalVt !== null;
+  const savingVt = hasRival ? verdict.totalVt - totalVt : null;
+  return { parts, lineIds, totalVt, rowsInFull, savingVt };
+}
+
+/** What a purchase leaves to be found elsewhere, as `{ row, qty }`. */
+export const missingFrom = ({ lineIds }, rows) =>
+  wantedRows(rows).flatMap((row) => {
+    const bought = takenIn(row, lineIds)
+      .filter(({ supply }) => supply !== 'refused')
+      .map(({ quoted, wantedQty }) => Math.floor((row.wantedQty * quoted.covers) / wantedQty));
+    const qty = row.wantedQty - sumOf(bought);
+    return qty > 0 ? { row, qty } : [];
+  });
+
+/** What the orders of a comparison that was chosen from do not supply. */
+export const stillMissing = ({ choice, rows }) => missingFrom(choice, rows);

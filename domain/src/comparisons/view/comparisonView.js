@@ -1,0 +1,71 @@
+// A comparison in words and figures, which its screen and its PDF only have to lay out.
+import { dotted } from '../../catalog/wording.js';
+import { stringsIn } from '../../text/i18n.js';
+import { nameIn } from '../../text/languages.js';
+import { DEFAULT_TIMEZONE, formatShopTime, fromShopTime, inShopTime } from '../../time/shopTime.js';
+import { chosenIn } from '../choice.js';
+import { cellWriter } from './cellView.js';
+import { columnViews } from './columnView.js';
+import { footRows } from './footRows.js';
+import { purchaseView } from './purchaseView.js';
+import { headingsOf, verdictSentences } from './reasons.js';
+
+/** Each cell is a CellView, and `isCounted` if its offer's total holds it. */
+function rowViews(language, { rows, offers }) {
+  const { cellView } = cellWriter(language);
+  const counted = new Set(offers.flatMap(({ lineIds }) => lineIds));
+  return rows.map((row) => ({
+    id: row.id,
+    name: nameIn(language, row),
+    qty: row.wantedQty,
+    dropped: row.dropped,
+    differs: row.differs,
+    cells: row.cells.map((cell) =>
+      Object.assign(cellView(row, cell), { isCounted: counted.has(cell.line?.id) }),
+    ),
+  }));
+}
+
+/** What could still overturn the verdict. */
+function caveatsOn(t, { verdict, offers, choice }) {
+  const waiting = offers.filter(({ standing }) => standing === 'waiting');
+  const isAwaited = waiting.length > 0 && verdict.code !== 'waiting' && !choice;
+  return [
+    verdict.mixesDelivery && t('caveats.delivery'),
+    isAwaited && t('caveats.waiting', { count: waiting.length, shops: headingsOf(waiting) }),
+  ].filter(Boolean);
+}
+
+function choiceView(language, comparison) {
+  const [{ closedAt, shop }] = chosenIn(comparison);
+  return {
+    ...purchaseView(language, comparison, comparison.choice),
+    title: stringsIn(language, 'comparisons')('choice.badge'),
+    day: formatShopTime(inShopTime(closedAt, shop.timezone), 'date', language),
+  };
+}
+
+/** Takes a stored comparison together with all that `compareOffers` makes of it. */
+export function comparisonView(language, comparison) {
+  const t = stringsIn(language, 'comparisons');
+  const { name, neededBy, itemCount, offers, split, choice } = comparison;
+  const rows = rowViews(language, comparison);
+  const replyCount = offers.filter(({ quotation }) => quotation).length;
+  const dayText = (date) => formatShopTime(fromShopTime(date, DEFAULT_TIMEZONE), 'date', language);
+  return {
+    title: name,
+    subtitle: dotted(
+      t('quotes:items.count', { count: itemCount }),
+      t('replied', { count: replyCount, total: offers.length }),
+    ),
+    neededBy: neededBy && t('neededBy.day', { day: dayText(neededBy) }),
+    verdict: verdictSentences(language, comparison),
+    caveats: caveatsOn(t, comparison),
+    amountsNote: t('rows.amounts'),
+    columns: columnViews(language, comparison),
+    rows,
+    footRows: footRows(language, comparison, rows),
+    split: split && purchaseView(language, comparison, split),
+    choice: choice && choiceView(language, comparison),
+  };
+}
