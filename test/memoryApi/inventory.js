@@ -1,11 +1,16 @@
 import * as endpoints from '@lukluk/domain/catalog/inventory/endpoints';
 import { uploadPicture } from '@lukluk/domain/media/endpoints';
 import { fold } from '@lukluk/domain/text/fold';
-import { byId, nextId, onePage } from './replies';
+import { byId, counted, nextId, onePage } from './replies';
 
 export const UPLOADED_URL = `/media/${'a'.repeat(32)}/full.webp`;
 
 const asOwnProduct = (product) => ({
+  unit: null,
+  featured: false,
+  group: null,
+  optionValues: null,
+  deals: [],
   ...product,
   listed: product.visible,
   translationStatus: 'none',
@@ -13,12 +18,14 @@ const asOwnProduct = (product) => ({
 });
 
 const passes =
-  ({ q, category, hidden, outOfStock, ids }) =>
+  ({ q, category, hidden, outOfStock, noPhoto, featured, ids }) =>
   (product) =>
     fold(product.nameEn).includes(fold(q)) &&
     (!category || product.categoryId === category) &&
     (!ids || ids.includes(product.id)) &&
     (!hidden || !product.visible) &&
+    (!noPhoto || !(product.imageUrls[0] ?? product.group?.imageUrl)) &&
+    (!featured || product.featured) &&
     (!outOfStock || product.stock === 0);
 
 const ofShop = (items, params) =>
@@ -33,15 +40,19 @@ const change = (item, changes) => Object.assign(item, changes, { version: item.v
 
 export function inventoryHandlers({ products, categories }) {
   const asOwnCategory = (category) => ({
-    ...category,
+    imageUrl: null,
+    ...counted(category, products),
     listed: category.visible,
-    productCount: products.filter(({ categoryId }) => categoryId === category.id).length,
   });
   return [
     [
       endpoints.listOwnProducts,
       ({ params, query }) =>
         onePage(ofShop(products, params).filter(passes(query)).map(asOwnProduct)),
+    ],
+    [
+      endpoints.countOwnProducts,
+      ({ params, query }) => ({ count: ofShop(products, params).filter(passes(query)).length }),
     ],
     [endpoints.getOwnProduct, ({ params }) => asOwnProduct(byId(products, params.productId))],
     [

@@ -3,6 +3,8 @@ const shop = (fields) => ({
   town: 'Port Vila',
   address: 'Lini Highway',
   phone: '+67822333',
+  whatsapp: '',
+  facebook: '',
   logoUrl: null,
   coverUrl: null,
   accentColor: null,
@@ -36,6 +38,10 @@ const product = (seller, fields) => ({
   descFr: null,
   sku: null,
   stock: 50,
+  unit: null,
+  featured: false,
+  group: null,
+  optionValues: null,
   imageUrls: [],
   dealPriceVt: null,
   deals: [],
@@ -70,7 +76,7 @@ export function seed() {
     },
     role: 'owner',
     shops: [banyan, reef],
-    categories: [{ ...tools, sortOrder: 0, visible: true, version: 1 }],
+    categories: [{ ...tools, sortOrder: 0, imageUrl: null, visible: true, version: 1 }],
     products: [
       product(banyan, {
         id: '1',

@@ -1,12 +1,12 @@
 import { notFound } from '@lukluk/domain/api/problem';
 import * as catalog from '@lukluk/domain/catalog/endpoints';
+import { narrowProducts } from '@lukluk/domain/catalog/narrowing';
+import { groupDetailOf } from '@lukluk/domain/catalog/variants/optionValues';
 import { listElsewhere } from '@lukluk/domain/matching/endpoints';
 import { compareNames, readNames } from '@lukluk/domain/names/compareNames';
 import * as search from '@lukluk/domain/search/endpoints';
 import { fold } from '@lukluk/domain/text/fold';
-import { byId, onePage } from './replies';
-
-const PRICE_ORDERS = { price: 1, '-price': -1 };
+import { byId, counted, countsOf, onePage } from './replies';
 
 const holds = (text, typed = '') => fold(text).includes(fold(typed));
 
@@ -24,22 +24,27 @@ export function storefrontHandlers(data) {
     return asListed(shop);
   }
 
-  const findProducts = ({ q, shop, category, deal, inStock, sort }) =>
-    listedProducts()
-      .filter(({ nameEn, nameFr }) => holds([nameEn, nameFr].join(' '), q))
-      .filter(({ businessId }) => !shop || businessId === findShop(shop).id)
-      .filter(({ categoryId }) => !category || categoryId === category)
-      .filter(({ deals }) => !deal || deals.some(({ id }) => [id, 'any'].includes(deal)))
-      .filter(({ stock }) => !inStock || stock > 0)
-      .sort((a, b) => (PRICE_ORDERS[sort] ?? 0) * (a.payableVt - b.payableVt));
+  const productsOf = (shop) =>
+    listedProducts().filter(({ businessId }) => !shop || businessId === findShop(shop).id);
+
+  // A test that wants a deal ended takes it off its products.
+  const findProducts = ({ shop, ...filters }) =>
+    narrowProducts(productsOf(shop), filters, { categories: data.categories, now: new Date(0) });
+
+  function findGroup(id) {
+    const variants = listedProducts().filter(({ group }) => group?.id === id);
+    if (variants.length === 0) throw notFound('group');
+    return groupDetailOf(variants);
+  }
 
   const findShops = ({ q, town }) =>
     data.shops.filter((shop) => holds(shop.name, q) && holds(shop.town, town)).map(asListed);
 
-  const categoriesOf = (shopId) =>
-    data.categories
-      .filter(({ businessId }) => businessId === shopId)
-      .map((each) => ({ ...each, productCount: findProducts({ category: each.id }).length }));
+  function categoriesOf(shopId) {
+    const categories = data.categories.filter(({ businessId }) => businessId === shopId);
+    const products = productsOf(shopId);
+    return { ...onePage(categories.map((each) => counted(each, products))), ...countsOf(products) };
+  }
 
   const productsWith = (ids) => ids.flatMap((id) => listedProducts().filter((it) => it.id === id));
 
@@ -55,13 +60,14 @@ export function storefrontHandlers(data) {
     [catalog.listShops, ({ query }) => onePage(findShops(query))],
     [catalog.listTowns, () => onePage(towns())],
     [catalog.getShop, ({ params }) => findShop(params.idOrSlug)],
-    [catalog.listShopCategories, ({ params }) => onePage(categoriesOf(params.shopId))],
+    [catalog.listShopCategories, ({ params }) => categoriesOf(params.shopId)],
     [
       catalog.listShopProducts,
       ({ params, query }) => onePage(findProducts({ ...query, shop: params.shopId })),
     ],
     [catalog.listProductsById, ({ query }) => onePage(productsWith(query.ids))],
     [catalog.getProduct, ({ params }) => byId(listedProducts(), params.productId)],
+    [catalog.getGroup, ({ params }) => findGroup(params.groupId)],
     [listElsewhere, ({ params }) => onePage(elsewhere(byId(listedProducts(), params.productId)))],
     [search.searchProducts, ({ query }) => onePage(findProducts(query))],
     [search.listCategoryNames, () => onePage(data.categories)],

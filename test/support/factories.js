@@ -35,6 +35,14 @@ export const addProduct = (shop, fields) =>
     ...fields,
   });
 
+export const addGroup = (shop, fields) =>
+  shop.owner.post(`${shop.path}/product-groups`, {
+    nameEn: 'Gloves',
+    optionNames: ['Size'],
+    variants: ['M', 'L'].map((size) => ({ optionValues: [size], priceVt: 500, stock: 10 })),
+    ...fields,
+  });
+
 /** A deal that is live unless its dates are given. */
 export const addDeal = (shop, fields) =>
   shop.owner.post(`${shop.path}/deals`, {

@@ -33,6 +33,8 @@ export const businessFields = {
   town: text(60),
   address: text(300),
   phone: typedPhone,
+  whatsapp: text(500),
+  facebook: text(500),
   logoUrl: pictureUrl.nullable(),
   coverUrl: pictureUrl.nullable(),
   themeColor: hexColor,

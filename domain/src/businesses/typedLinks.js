@@ -26,6 +26,7 @@ export function normalizeFacebook(typed) {
   if (!typed) return typed;
   const isOnFacebook = FACEBOOK.test(typed) || !ANOTHER_SITE.test(typed);
   const page = isOnFacebook && PAGE.exec(typed.replace(FACEBOOK, '').replace(/^@/, ''))?.[0];
-  if (!page) throw invalidField('facebook', 'bad_facebook', 'is not the address of a Facebook page');
+  if (!page)
+    throw invalidField('facebook', 'bad_facebook', 'is not the address of a Facebook page');
   return `https://www.facebook.com/${page}`;
 }

@@ -1,4 +1,6 @@
 // A shop's categories travel as one flat list, with siblings in their sort order.
+import { fold } from '../text/fold.js';
+import { nameIn } from '../text/languages.js';
 
 export const MAX_CATEGORIES = 5000;
 export const MAX_CATEGORY_DEPTH = 8;
@@ -36,4 +38,22 @@ export function possibleParents(categories, categoryId) {
   return inTreeOrder(categories).filter(
     ({ id, depth }) => !moved.has(id) && depth + levelsMoved < MAX_CATEGORY_DEPTH,
   );
+}
+
+/**
+ * The name fields of a category that would show it as a sibling's twin, in either language. A name
+ * that it had `before`, in the same place, is not taken.
+ */
+export function takenNames(categories, category, before) {
+  const siblings = childrenOf(categories, category.parentId).filter(({ id }) => id !== category.id);
+  const shownAs = (language, named) => fold(nameIn(language, named)).replace(/\s+/g, ' ');
+  function isTaken(language) {
+    const isTwin = (other) => shownAs(language, other) === shownAs(language, category);
+    const isAsBefore = before?.parentId === category.parentId && isTwin(before);
+    return !isAsBefore && siblings.some(isTwin);
+  }
+  return [
+    isTaken('en') && (category.nameEn ? 'nameEn' : 'nameFr'),
+    isTaken('fr') && (category.nameFr ? 'nameFr' : 'nameEn'),
+  ].filter(Boolean);
 }

@@ -4,7 +4,10 @@ import { pageOf, pageQuery, wholeListQuery } from '../api/paging.js';
 import { catalogQuery, idList, searchText } from './filters.js';
 import {
   countedCategoryShape,
+  countsShape,
+  groupDetailShape,
   listedShopShape,
+  listItemShape,
   productDetailShape,
   productShape,
 } from './shapes.js';
@@ -25,16 +28,17 @@ export const getShop = endpoint('GET /shops/:idOrSlug', {
   reply: listedShopShape,
 });
 
+/** The counts beside `items` are those of the whole shop. */
 export const listShopCategories = endpoint('GET /shops/:shopId/categories', {
   access: 'public',
   query: wholeListQuery,
-  reply: pageOf(countedCategoryShape),
+  reply: pageOf(countedCategoryShape).merge(countsShape),
 });
 
 export const listShopProducts = endpoint('GET /shops/:shopId/products', {
   access: 'public',
   query: catalogQuery,
-  reply: pageOf(productShape),
+  reply: pageOf(listItemShape),
 });
 
 export const listProductsById = endpoint('GET /products', {
@@ -46,4 +50,9 @@ export const listProductsById = endpoint('GET /products', {
 export const getProduct = endpoint('GET /products/:productId', {
   access: 'public',
   reply: productDetailShape,
+});
+
+export const getGroup = endpoint('GET /product-groups/:groupId', {
+  access: 'public',
+  reply: groupDetailShape,
 });

@@ -11,7 +11,7 @@ const MAX_IDS_AT_ONCE = 500;
 const MAX_SEARCH_LENGTH = 200;
 
 /** A filter that a cleared form may send empty. */
-const unlessBlank = (schema) => z.preprocess((value) => value || undefined, schema);
+export const unlessBlank = (schema) => z.preprocess((value) => value || undefined, schema);
 
 export const optionalId = unlessBlank(id.optional());
 
@@ -50,6 +50,8 @@ export const catalogQuery = pageQuery({
   category: optionalId,
   deal: dealFilter,
   inStock: flag,
+  featured: flag,
+  grouped: flag,
   sort: oneOf(CATALOG_SORTS),
   language: oneOf(LANGUAGES),
 });

@@ -4,6 +4,7 @@ import { FILLERS, SMALL_WORDS } from '../names/smallWords.js';
 import { stemOf } from '../names/stems.js';
 import { fold, wordsOf } from '../text/fold.js';
 import { nameIn } from '../text/languages.js';
+import { compareKeys, sortKeyOf } from '../text/sortKey.js';
 import { pathTo } from './categoryTree.js';
 
 const PRICE_DIRECTIONS = { price: 1, '-price': -1 };
@@ -34,29 +35,60 @@ function hasWords(product, path, typedWords) {
   return typedWords.every((typed) => words.some((word) => answers(word, typed)));
 }
 
-function inOrder(products, { sort, language }, now) {
+/** Each group's cheapest product, in place of all of its variants. */
+function oneOfEachGroup(products, priceOf) {
+  const leaders = new Map();
+  const isCheaper = (a, b) => (priceOf(a) ?? Infinity) < (priceOf(b) ?? Infinity);
+  for (const product of products) {
+    const { id } = product.group ?? product;
+    if (!leaders.has(id) || isCheaper(product, leaders.get(id))) leaders.set(id, product);
+  }
+  return [...leaders.values()];
+}
+
+function inOrder(items, { sort, language, grouped }, priceOf) {
   const direction = PRICE_DIRECTIONS[sort];
-  const keyOf = (product) =>
-    direction ? priceAt(product, product.shop, now).payableVt : fold(nameIn(language, product));
-  const compare = (a, b) => (a.key > b.key) - (a.key < b.key) || a.product.id - b.product.id;
-  return products
-    .map((product) => ({ product, key: keyOf(product) }))
-    .sort((a, b) => (direction ?? 1) * compare(a, b))
-    .map(({ product }) => product);
+  function placeOf(item) {
+    const shown = (grouped && item.group) || item;
+    return {
+      item,
+      id: shown.id,
+      key: direction ? priceOf(item) : sortKeyOf(nameIn(language, shown)),
+    };
+  }
+  const compare = (a, b) => (direction ?? 1) * (compareKeys(a.key, b.key) || a.id - b.id);
+  return items
+    .map(placeOf)
+    .sort((a, b) => (a.key === null) - (b.key === null) || compare(a, b))
+    .map(({ item }) => item);
 }
 
 /** `categories` are those of the products' shops. With no `sort`, the order is by name. */
 export function narrowProducts(products, filters, { categories, now }) {
-  const { q = '', category, deal, inStock } = filters;
+  const { q = '', category, deal, inStock, featured, grouped } = filters;
   const typedWords = wantedWords(q);
   const categoryIds = new Set(products.map(({ categoryId }) => categoryId));
   const paths = new Map([...categoryIds].map((id) => [id, pathTo(categories, id)]));
-  const matches = products.filter(
+  const priceOf = (product) => priceAt(product, product.shop, now).payableVt;
+  const passing = products.filter(
     (product) =>
       (!inStock || product.stock !== 0) &&
+      (!featured || product.featured) &&
       (!deal || isOnDeal(product, deal, now)) &&
-      (!category || isInCategory(paths.get(product.categoryId), category)) &&
-      (!q || hasWords(product, paths.get(product.categoryId), typedWords)),
+      (!category || isInCategory(paths.get(product.categoryId), category)),
   );
-  return inOrder(matches, filters, now);
+  const isMatch = (product) => !q || hasWords(product, paths.get(product.categoryId), typedWords);
+  const matches = passing.filter(isMatch);
+  if (!grouped) return inOrder(matches, filters, priceOf);
+
+  // A text that leaves some variants out has asked for one of the others, and not for the group.
+  const narrowed = new Set(
+    passing.filter((product) => product.group && !isMatch(product)).map(({ group }) => group.id),
+  );
+  const items = oneOfEachGroup(matches, priceOf).map((product) =>
+    product.group?.variantCount > 1 && !narrowed.has(product.group.id)
+      ? { ...product, standsForGroup: true }
+      : product,
+  );
+  return inOrder(items, filters, priceOf);
 }

@@ -4,6 +4,8 @@ import { DELIVERY_METHODS } from '../businesses/delivery.js';
 
 const optionalText = z.string().nullable();
 
+export const namesShape = z.object({ nameEn: optionalText, nameFr: optionalText });
+
 const vatSetupShape = z.object({
   vatRegistered: z.boolean(),
   vatRate: z.number(),
@@ -30,6 +32,8 @@ export const shopShape = shopSummaryShape.extend({
   town: z.string(),
   address: z.string(),
   phone: z.string(),
+  whatsapp: z.string(),
+  facebook: z.string(),
   logoUrl: optionalText,
   coverUrl: optionalText,
   accentColor: optionalText,
@@ -53,10 +57,28 @@ export const categoryShape = z.object({
   sortOrder: z.number(),
 });
 
-/** `productCount` includes the products of its subcategories. */
-export const countedCategoryShape = categoryShape.extend({ productCount: z.number() });
+/** `photoCount` is how many of the products show a photo, their own or their group's. */
+export const countsShape = z.object({ productCount: z.number(), photoCount: z.number() });
 
-/** A product in a list. Screens price it with `priceAt`, which follows the clock. */
+/** The counts include its subcategories. `tileImageUrl` is its owner's picture, or a product's. */
+export const countedCategoryShape = categoryShape
+  .merge(countsShape)
+  .extend({ tileImageUrl: optionalText });
+
+/** What a card says of a group's listed variants. An option's `count` is that of its values. */
+const groupShape = namesShape.extend({
+  id: z.string(),
+  options: z.array(z.object({ name: z.string(), count: z.number() })),
+  variantCount: z.number(),
+  inStock: z.boolean(),
+  pricesVary: z.boolean(),
+  imageUrl: optionalText,
+});
+
+/**
+ * Screens price a product with `priceAt`, which follows the clock. A null price is on request, and
+ * a null stock is not counted.
+ */
 export const productShape = z.object({
   id: z.string(),
   businessId: z.string(),
@@ -64,11 +86,15 @@ export const productShape = z.object({
   nameEn: optionalText,
   nameFr: optionalText,
   sku: optionalText,
-  stock: z.number(),
+  stock: z.number().nullable(),
+  unit: optionalText,
+  featured: z.boolean(),
   imageUrls: z.array(z.string()),
-  priceVt: z.number(),
+  group: groupShape.nullable(),
+  optionValues: z.array(z.string()).nullable(),
+  priceVt: z.number().nullable(),
   dealPriceVt: z.number().nullable(),
-  payableVt: z.number(),
+  payableVt: z.number().nullable(),
   deals: z.array(
     z.object({
       id: z.string(),
@@ -78,6 +104,17 @@ export const productShape = z.object({
     }),
   ),
   shop: shopSummaryShape,
+});
+
+/** An item that `standsForGroup` is the cheapest variant that passes the list's filters. */
+export const listItemShape = productShape.extend({ standsForGroup: z.boolean().optional() });
+
+export const groupDetailShape = namesShape.extend({
+  id: z.string(),
+  options: z.array(
+    z.object({ name: z.string(), values: z.array(namesShape.extend({ value: z.string() })) }),
+  ),
+  variants: z.array(productShape),
 });
 
 export const productDetailShape = productShape.extend({

@@ -4,9 +4,18 @@ import { withVat } from '../money/vat.js';
 
 /** What one deal makes of an entered price. An announcement leaves it, and no deal raises it. */
 export function priceUnderDeal(priceVt, { percentOff, setPriceVt }) {
+  if (priceVt === null) return null;
   if (percentOff) return fractionOf(priceVt, 100 - percentOff, 100);
   return Math.min(priceVt, setPriceVt ?? priceVt);
 }
+
+const ON_REQUEST = {
+  deal: null,
+  dealPriceVt: null,
+  unitPriceVt: null,
+  payableVt: null,
+  regularPayableVt: null,
+};
 
 const stillLive = (deals, now) => deals.filter(({ endsAt }) => now < new Date(endsAt));
 
@@ -26,6 +35,7 @@ function bestSinglePrice(priceVt, deals) {
  * loses a deal on time, offline too.
  */
 export function priceAt({ priceVt, deals }, vatSetup, now) {
+  if (priceVt === null) return ON_REQUEST;
   const { deal, unitPriceVt } = bestSinglePrice(priceVt, stillLive(deals, now));
   return {
     deal,

@@ -17,7 +17,7 @@ const matchShape = verdictShape.extend({
   productId: z.string(),
   nameEn: z.string().nullable(),
   nameFr: z.string().nullable(),
-  unitPriceVt: z.number(),
+  unitPriceVt: z.number().nullable(),
 });
 
 const stockistShape = z.object({

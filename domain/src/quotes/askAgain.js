@@ -5,7 +5,7 @@ import { lineToSend } from './lines.js';
  * sold out, is asked for by name, so that no item is dropped in silence.
  */
 export function linesToAskAgain(request, products, now) {
-  const inStock = new Map(products.filter(({ stock }) => stock > 0).map((p) => [p.id, p]));
+  const inStock = new Map(products.filter(({ stock }) => stock !== 0).map((p) => [p.id, p]));
   return request.lines.map(({ productId, name, qty }) => {
     const product = inStock.get(productId);
     return product ? lineToSend(product, qty, now) : { name, qty };

@@ -2,7 +2,7 @@ import { z } from 'zod/v3';
 import { endpoint } from '../api/endpoint.js';
 import { pageOf, pageQuery } from '../api/paging.js';
 import { dealFilter, flag, oneOf, SEARCH_SORTS, searchText } from '../catalog/filters.js';
-import { categoryShape, productShape } from '../catalog/shapes.js';
+import { categoryShape, listItemShape } from '../catalog/shapes.js';
 import { resultsOf } from './shapes.js';
 
 /** `shop` is an id or a slug. `category` is an id, or a name that any shop may have used. */
@@ -14,9 +14,10 @@ export const searchProducts = endpoint('GET /search', {
     category: searchText,
     deal: dealFilter,
     inStock: flag,
+    grouped: flag,
     sort: oneOf(SEARCH_SORTS),
   }),
-  reply: resultsOf(productShape),
+  reply: resultsOf(listItemShape),
 });
 
 /** The choices of the category filter while no shop is chosen, the most used first. */

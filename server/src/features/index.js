@@ -10,6 +10,7 @@ import { requirePermission } from './businesses/access.js';
 import { businessRoutes } from './businesses/routes.js';
 import { inventoryRoutes } from './catalog/inventory/routes.js';
 import { catalogRoutes } from './catalog/routes.js';
+import { variantRoutes } from './catalog/variants/routes.js';
 import { comparisonRoutes } from './comparisons/routes.js';
 import { plannerRoutes } from './deals/planner/routes.js';
 import { dealRoutes } from './deals/routes.js';
@@ -39,6 +40,7 @@ export const apiRoutes = (services) =>
     businessRoutes,
     memberRoutes,
     inventoryRoutes,
+    variantRoutes,
     plannerRoutes,
     mediaRoutes,
     importRoutes,

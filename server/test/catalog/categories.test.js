@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { MAX_CATEGORY_DEPTH } from '@lukluk/domain/catalog/categoryTree';
-import { addCategory, addProduct, createShop } from '../../../test/support/factories.js';
+import sql from 'sql-template-tag';
+import { addCategory, addGroup, addProduct, createShop } from '../../../test/support/factories.js';
 import { namesAt } from '../../../test/support/lists.js';
 import { startTestServer } from '../../../test/support/testServer.js';
 
@@ -75,7 +76,9 @@ test('a cycle is refused', async () => {
 test('of concurrent moves that together make a cycle, one is refused', async () => {
   const shop = await createShop(server);
   for (let round = 0; round < 5; round++) {
-    const ring = await Promise.all([1, 2, 3].map(() => addCategory(shop)));
+    const ring = await Promise.all(
+      ['A', 'B', 'C'].map((name) => addCategory(shop, { nameEn: name + round })),
+    );
     const moves = await Promise.allSettled(
       ring.map((category, at) => edit(shop, category, { parentId: ring.at(at - 1).id })),
     );
@@ -106,6 +109,72 @@ test('only an empty category can be deleted', async () => {
   await shop.owner.patch(`${shop.path}/products/${product.id}`, { categoryId: null });
   await remove(shop, child);
   await remove(shop, parent);
+});
+
+test('a category that is deleted can leave its products and subcategories to another', async () => {
+  const shop = await createShop(server);
+  const [tools, saws] = await addChain(shop, ['Tools', 'Saws']);
+  const [garden] = await addChain(shop, ['Garden']);
+  const [timber] = await addChain(shop, ['Timber', 'Saws']);
+  const foreign = await addCategory(await createShop(server));
+  const drill = await addProduct(shop, { categoryId: tools.id });
+  const empty = ({ id }, moveTo) =>
+    shop.owner.delete(`${shop.path}/categories/${id}?moveTo=${moveTo}`);
+
+  await assert.rejects(empty(tools, saws.id), { code: 'category_cycle' });
+  await assert.rejects(empty(tools, timber.id), { code: 'category_name_taken' });
+  for (const { id } of [tools, foreign]) await assert.rejects(empty(tools, id), { status: 400 });
+  await empty(tools, garden.id);
+  assert.equal((await guest.get(`/products/${drill.id}`)).categoryId, garden.id);
+  await empty(garden, 'none');
+  assert.equal((await guest.get(`/products/${drill.id}`)).categoryId, null);
+  assert.equal((await edit(shop, saws, {})).parentId, null);
+});
+
+test('two siblings cannot get one name, by a new one, a new name or a move', async () => {
+  const shop = await createShop(server);
+  await addCategory(shop, { nameEn: 'Electrical', nameFr: 'Électricité' });
+  const [paint, inner] = await addChain(shop, ['Paint', 'Electrical']);
+  const taken = { status: 409, code: 'category_name_taken' };
+  await assert.rejects(addCategory(shop, { nameEn: 'ELECTRICAL' }), taken);
+  await assert.rejects(edit(shop, paint, { nameFr: 'electricite' }), taken);
+  await assert.rejects(edit(shop, inner, { parentId: null }), taken);
+  await edit(shop, paint, { nameEn: 'PAINT' });
+});
+
+test('twins from before that rule can be edited', async () => {
+  const shop = await createShop(server);
+  const [twin] = await server.db.rows(sql`
+    insert into categories (business_id, name_en)
+    values (${shop.id}, 'Tools'), (${shop.id}, 'Tools') returning id`);
+  await edit(shop, twin, { nameEn: 'Tools', nameFr: 'Outils', parentId: null, visible: false });
+  assert.equal((await edit(shop, twin, { nameEn: 'Old tools' })).nameEn, 'Old tools');
+});
+
+test("a category's tile has its owner's picture or a listed product's, and shared photos count", async () => {
+  const shop = await createShop(server);
+  const [own, secret, shown] = ['a', 'b', 'c'].map((name) => `/media/${name.repeat(32)}/full.webp`);
+  const [safety, gloves] = await addChain(shop, ['Safety', 'Gloves']);
+  await addProduct(shop, { categoryId: safety.id, imageUrls: [secret], visible: false });
+  await addProduct(shop);
+  const variants = [[shown], []].map((imageUrls, at) => ({
+    optionValues: [`${at}`],
+    priceVt: 1,
+    categoryId: gloves.id,
+    imageUrls,
+  }));
+  await addGroup(shop, { variants });
+  await edit(shop, gloves, { imageUrl: own });
+
+  const { items, productCount, photoCount } = await guest.get(`/shops/${shop.id}/categories`);
+  assert.deepEqual([productCount, photoCount], [3, 2]);
+  assert.deepEqual(
+    items.map((tile) => [tile.photoCount, tile.tileImageUrl]),
+    [
+      [2, own],
+      [2, shown],
+    ],
+  );
 });
 
 test('categories come in pages when a limit is given', async () => {

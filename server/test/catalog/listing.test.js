@@ -50,7 +50,7 @@ for (const [name, turn] of Object.entries(SWITCHES)) {
 test('a category that is made or moved under a hidden one is hidden too', async () => {
   const shop = await createShop(server);
   const hidden = await addCategory(shop, { visible: false });
-  const moved = await addCategory(shop);
+  const moved = await addCategory(shop, { nameEn: 'Paint' });
   await addCategory(shop, { parentId: hidden.id });
   await shop.owner.patch(`${shop.path}/categories/${moved.id}`, { parentId: hidden.id });
   assert.deepEqual(await namesAt(guest, `/shops/${shop.id}/categories`), []);

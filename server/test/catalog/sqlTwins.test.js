@@ -4,6 +4,7 @@ import { priceUnderDeal } from '@lukluk/domain/deals/prices';
 import { MAX_AMOUNT_VT } from '@lukluk/domain/money/amounts';
 import { withVat } from '@lukluk/domain/money/vat';
 import { fold } from '@lukluk/domain/text/fold';
+import { sortKeyOf } from '@lukluk/domain/text/sortKey';
 import { isStorable } from '@lukluk/domain/validation/fields';
 import fc from 'fast-check';
 import sql from 'sql-template-tag';
@@ -57,5 +58,22 @@ test('SQL folds text as the domain does', () =>
     fc.asyncProperty(fc.string({ unit: characters, size: 'medium' }), async (text) => {
       assert.deepEqual(await db.row(sql`select fold_text(${text})`), { foldText: fold(text) });
     }),
+    RUNS,
+  ));
+
+const numberPieces = fc.constantFrom(...'0112348 ,.-/lx½', '16', '000', ' 500', '1/2', '3/32');
+
+test('SQL orders names as the domain does', () =>
+  fc.assert(
+    fc.asyncProperty(
+      fc.string({
+        unit: fc.oneof(characters, { arbitrary: numberPieces, weight: 9 }),
+        size: 'medium',
+      }),
+      async (text) =>
+        assert.deepEqual(await db.row(sql`select sort_key_of(${text})`), {
+          sortKeyOf: sortKeyOf(text),
+        }),
+    ),
     RUNS,
   ));

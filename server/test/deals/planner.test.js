@@ -151,7 +151,7 @@ describe('the planner', () => {
   });
 
   it('warns of overlaps and of hidden and sold-out products, before saving and after', async () => {
-    const backRoom = await addCategory(shop, { visible: false });
+    const backRoom = await addCategory(shop, { nameEn: 'Back room', visible: false });
     const hidden = await addProduct(shop, { categoryId: backRoom.id });
     const soldOut = await addProduct(shop, { stock: 0 });
     const rival = await addDeal(shop, { title: 'Saws', productIds: [saw.id], ...january(17, 20) });

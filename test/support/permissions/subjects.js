@@ -2,17 +2,35 @@
 import { randomUUID } from 'node:crypto';
 import sql from 'sql-template-tag';
 import { codeSentTo } from '../codes.js';
-import { addCategory, addDeal, addProduct } from '../factories.js';
+import { addCategory, addDeal, addGroup, addProduct } from '../factories.js';
 import { decideOn, lineFor, requestQuote, sendQuotation } from '../quotes.js';
 import { fileForm, plainPicture } from '../uploads.js';
 
 export const product = async ({ shop }) => ({ productId: (await addProduct(shop)).id });
 
-export const category = async ({ shop }) => ({ categoryId: (await addCategory(shop)).id });
+export const newCategory = () => ({ body: { nameEn: randomUUID() } });
 
-export const categoryOrder = async ({ shop }) => ({
-  body: { ids: [(await addCategory(shop)).id] },
+export const category = async ({ shop }) => ({
+  categoryId: (await addCategory(shop, newCategory().body)).id,
 });
+
+export const categoryOrder = async (scene) => ({
+  body: { ids: [(await category(scene)).categoryId] },
+});
+
+export const group = async ({ shop }) => ({ groupId: (await addGroup(shop)).id });
+
+export const productsToGroup = async ({ shop }) => ({
+  body: { productIds: [(await addProduct(shop)).id, (await addProduct(shop)).id] },
+});
+
+export async function newGroup(scene) {
+  const { productIds } = (await productsToGroup(scene)).body;
+  const variants = productIds.map((productId, at) => ({ productId, optionValues: [`${at}`] }));
+  return { body: { nameEn: 'Hammer', optionNames: ['Size'], variants } };
+}
+
+export const newGroups = async (scene) => ({ body: { groups: [(await newGroup(scene)).body] } });
 
 export const invitee = () => ({ body: { inviteEmail: `${randomUUID()}@example.com` } });
 

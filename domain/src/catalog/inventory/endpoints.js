@@ -5,23 +5,40 @@ import { resultsOf } from '../../search/shapes.js';
 import { LANGUAGES } from '../../text/languages.js';
 import { id } from '../../validation/fields.js';
 import { MAX_CATEGORIES } from '../categoryTree.js';
-import { flag, idList, oneOf, optionalId, searchText } from '../filters.js';
+import { flag, idList, oneOf, optionalId, searchText, unlessBlank } from '../filters.js';
 import { categoryChanges, newCategory, newProduct, productChanges } from './inputs.js';
-import { ownCategoryShape, ownProductShape } from './shapes.js';
+import { ownCategoryShape, ownListItemShape, ownProductShape } from './shapes.js';
 
 const access = 'editCatalog';
+
+export const OWN_COLUMNS = ['name', 'sku', 'category', 'price', 'stock', 'visible'];
+
+export const ownProductFilters = {
+  q: searchText,
+  category: optionalId,
+  hidden: flag,
+  outOfStock: flag,
+  noPhoto: flag,
+  featured: flag,
+  ids: idList.optional(),
+};
 
 export const listOwnProducts = endpoint('GET /businesses/:businessId/products', {
   access,
   query: pageQuery({
-    q: searchText,
-    category: optionalId,
-    hidden: flag,
-    outOfStock: flag,
-    ids: idList.optional(),
+    ...ownProductFilters,
+    grouped: flag,
+    sort: unlessBlank(z.enum(OWN_COLUMNS.flatMap((column) => [column, `-${column}`])).optional()),
     language: oneOf(LANGUAGES),
   }),
-  reply: resultsOf(ownProductShape),
+  reply: resultsOf(ownListItemShape),
+});
+
+/** How many products "all that match" is. A text counts only its full, uncorrected matches. */
+export const countOwnProducts = endpoint('GET /businesses/:businessId/product-count', {
+  access,
+  query: z.object(ownProductFilters),
+  reply: z.object({ count: z.number() }),
 });
 
 export const getOwnProduct = endpoint('GET /businesses/:businessId/products/:productId', {
@@ -69,8 +86,10 @@ export const createCategory = endpoint('POST /businesses/:businessId/categories'
   status: 201,
 });
 
+/** `moveTo` is where its products and subcategories go: a category, or 'none' for the top level. */
 export const deleteCategory = endpoint('DELETE /businesses/:businessId/categories/:categoryId', {
   access,
+  query: z.object({ moveTo: unlessBlank(z.union([z.literal('none'), id]).optional()) }),
 });
 
 /** Numbers these categories in the order given, and returns all of the shop's. */

@@ -14,6 +14,7 @@ export const MAX_PRODUCT_PICTURES = 8;
 export const MAX_NAME_LENGTH = 300;
 export const MAX_DESCRIPTION_LENGTH = 10_000;
 const MAX_SKU_LENGTH = 64;
+const MAX_UNIT_LENGTH = 40;
 const MAX_STOCK = 1_000_000_000;
 export const MAX_CATEGORY_NAME_LENGTH = 120;
 const MAX_SORT_ORDER = 1_000_000;
@@ -23,9 +24,12 @@ export const productFields = {
   nameFr: nullableText(MAX_NAME_LENGTH),
   descEn: nullableText(MAX_DESCRIPTION_LENGTH),
   descFr: nullableText(MAX_DESCRIPTION_LENGTH),
-  priceVt: amount,
+  // A null price is on request, and a null stock is not counted. A blank is neither.
+  priceVt: amount.nullable(),
   sku: nullableText(MAX_SKU_LENGTH),
-  stock: wholeNumber(0, MAX_STOCK),
+  stock: wholeNumber(0, MAX_STOCK).nullable(),
+  unit: nullableText(MAX_UNIT_LENGTH),
+  featured: z.boolean(),
   categoryId: id.nullable(),
   imageUrls: z.array(pictureUrl).max(MAX_PRODUCT_PICTURES),
   visible: z.boolean(),
@@ -35,6 +39,7 @@ const categoryFields = {
   nameEn: nullableText(MAX_CATEGORY_NAME_LENGTH),
   nameFr: nullableText(MAX_CATEGORY_NAME_LENGTH),
   parentId: id.nullable(),
+  imageUrl: pictureUrl.nullable(),
   sortOrder: wholeNumber(-MAX_SORT_ORDER, MAX_SORT_ORDER),
   visible: z.boolean(),
 };
@@ -44,13 +49,15 @@ export const NAME_MISSING = { code: 'required', message: 'is required in English
 const hasAName = ({ nameEn, nameFr }) =>
   [nameEn, nameFr].some((name) => (typeof name === 'string' ? name.trim() : name));
 
-const withAName = (schema) =>
+export const withAName = (schema) =>
   refinedAtOnce(schema, hasAName, {
     path: ['nameEn'],
     ...fault(NAME_MISSING.code, NAME_MISSING.message),
   });
 
-export const newProduct = withAName(z.object(productFields).partial().extend({ priceVt: amount }));
+export const newProduct = withAName(
+  z.object(productFields).partial().extend({ priceVt: productFields.priceVt }),
+);
 
 export const productChanges = changesTo(productFields);
 

@@ -2,6 +2,7 @@ import { normalizePhone } from '@lukluk/domain/accounts/phone';
 import { accessDenied } from '@lukluk/domain/api/problem';
 import { DELIVERY_METHODS } from '@lukluk/domain/businesses/delivery';
 import { knownSpelling } from '@lukluk/domain/businesses/towns';
+import { normalizeFacebook, normalizeWhatsapp } from '@lukluk/domain/businesses/typedLinks';
 import sql from 'sql-template-tag';
 import { insertion, jsonb } from '../../plumbing/db/fragments.js';
 import { oldestFirst, toPageById, wholeList } from '../../plumbing/db/paging.js';
@@ -16,7 +17,7 @@ const businessesOf = (userId) => sql`
   select b.id, b.slug, b.name, b.tagline, b.town, b.address, b.phone, b.logo_url, b.cover_url,
     b.theme_color, b.accent_color, b.layout, b.bilingual, b.vat_registered, b.vat_rate,
     b.prices_include_vat, b.timezone, b.hours, b.delivery_options, b.owner_id, b.version,
-    b.tax_number, b.payment_details, b.terms, b.created_at, m.role
+    b.tax_number, b.payment_details, b.terms, b.whatsapp, b.facebook, b.created_at, m.role
   from memberships m join businesses b on b.id = m.business_id
   where m.user_id = ${userId} and m.enabled`;
 
@@ -42,6 +43,8 @@ const toColumns = async (db, fields, businessId) => ({
   ...fields,
   town: await spellTown(db, fields.town, businessId),
   phone: normalizePhone(fields.phone),
+  whatsapp: normalizeWhatsapp(fields.whatsapp),
+  facebook: normalizeFacebook(fields.facebook),
   hours: jsonb(fields.hours),
   deliveryOptions: jsonb(fields.deliveryOptions),
 });

@@ -1,30 +1,67 @@
 import sql from 'sql-template-tag';
+import { slicePage } from '../../plumbing/db/paging.js';
 import { categoryIsListed, productIsListed } from './listing.js';
 
-/**
- * The categories `c` of one shop that meet `which`, in their sort order. Each counts the products
- * `p` that meet `counting`, in it and below it.
- */
-export const selectCountedCategories = (businessId, { which, counting }) => sql`
-  with shelves as (
-    select business_id, category_id, visible, count(*) as products
-    from products where business_id = ${businessId} group by 1, 2, 3
-  ), totals as (
-    select unnest(c.path) as id, sum(p.products) as products
-    from shelves p join categories c on c.id = p.category_id
-    where c.business_id = ${businessId} and ${counting} group by 1
-  )
-  select c.id, c.business_id, c.parent_id, c.name_en, c.name_fr, c.sort_order, c.visible, c.listed,
-    c.version, coalesce(totals.products, 0) as product_count
-  from categories c left join totals using (id)
-  where c.business_id = ${businessId} and ${which}
-  order by c.sort_order, fold_text(coalesce(c.name_en, c.name_fr)) collate "C", c.id`;
+const countShelves = (businessId, condition) => sql`
+  from products where business_id = ${businessId} and ${condition} group by 1, 2, 3`;
 
-export const findListedCategories = (db, shopId) =>
-  db.rows(
-    selectCountedCategories(shopId, {
-      which: categoryIsListed('c'),
-      counting: productIsListed('p'),
-    }),
+/**
+ * How many products `p` that meet `counting` each category has, in it and below it, how many of
+ * them show a photo, and one such photo. The row with a null id is for the whole shop.
+ */
+const selectTotals = (businessId, counting) => sql`
+  with shelves (business_id, category_id, visible, products, photos, pictured_id) as (
+    select business_id, category_id, visible, count(*), 0, null::bigint
+    ${countShelves(businessId, sql`true`)}
+    union all
+    select business_id, category_id, visible, 0, count(*), min(id)
+    ${countShelves(businessId, sql`image_urls <> '{}'`)}
+    union all
+    select business_id, category_id, visible, 0, count(*), null
+    ${countShelves(
+      businessId,
+      sql`image_urls = '{}' and group_id is not null and (group_id in (
+        select group_id from group_summaries where business_id = ${businessId} and has_photo
+      )) is true`,
+    )}
+  ), totals as (
+    select unnest(c.path || null::bigint) as id, sum(products) as product_count,
+      sum(photos) as photo_count, min(pictured_id) as pictured_id
+    from shelves p left join categories c on c.id = p.category_id and c.business_id = ${businessId}
+    where ${counting} group by 1
+  )
+  select id, product_count, photo_count,
+    (select image_urls[1] from products where id = pictured_id) as product_image_url
+  from totals`;
+
+/**
+ * The categories `c` of one shop that meet `showing`, as `items` in their sort order. They, and the
+ * shop as a whole, count the products `p` that meet `counting`.
+ */
+export async function readCountedCategories(db, businessId, { showing, counting }) {
+  const categories = await db.rows(
+    sql`
+      select id, business_id, parent_id, name_en, name_fr, sort_order, image_url, visible, listed,
+        version
+      from categories c where business_id = ${businessId} and ${showing}
+      order by sort_order, sort_key_of(coalesce(name_en, name_fr)) collate "C", id`,
     { prepared: true },
   );
+  const totals = await db.rows(selectTotals(businessId, counting), { prepared: true });
+  const totalsById = new Map(totals.map(({ id, ...counts }) => [id, counts]));
+  const totalsOf = (id) => ({ productCount: 0, photoCount: 0, ...totalsById.get(id) });
+  const items = categories.map((category) => {
+    const { productImageUrl = null, ...counts } = totalsOf(category.id);
+    return { ...category, ...counts, tileImageUrl: category.imageUrl ?? productImageUrl };
+  });
+  return { ...totalsOf(null), items };
+}
+
+/** The reply of `listShopCategories`. */
+export async function readListedCategories(db, shopId, query = {}) {
+  const counted = await readCountedCategories(db, shopId, {
+    showing: categoryIsListed('c'),
+    counting: productIsListed('p'),
+  });
+  return { ...counted, ...slicePage(counted.items, query) };
+}

@@ -2,28 +2,40 @@ import { priceAt } from '@lukluk/domain/deals/prices';
 import sql from 'sql-template-tag';
 import { dealIsLive, productIsListed } from './listing.js';
 
-/** What `toProduct` needs of a product `p` and its shop `b`. pg reads JSON faster than arrays. */
-export const productColumns = (now) => sql`
-  p.id, p.business_id, p.category_id, p.name_en, p.name_fr, p.sku, p.stock, p.price_vt,
-  to_json(p.image_urls) as image_urls,
-  b.slug, b.name, b.theme_color, b.vat_registered, b.vat_rate, b.prices_include_vat,
-  (
-    select json_agg(json_build_object(
+/** What shoppers and members alike get of a product `p`. pg reads JSON faster than arrays. */
+export const COMMON_COLUMNS = sql`
+  p.id, p.business_id, p.category_id, p.name_en, p.name_fr, p.sku, p.stock, p.price_vt, p.unit,
+  p.featured, to_json(p.image_urls) as image_urls, to_json(p.option_values) as option_values,
+  (select summary from group_summaries where group_id = p.group_id) as "group"`;
+
+export const liveDealsColumn = (now) => sql`
+  to_json(array(
+    select json_build_object(
       'id', deal_id::text, 'percentOff', percent_off, 'setPriceVt', set_price_vt,
       'endsAt', to_char(ends_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
-    ))
-    from deal_prices dp where dp.product_id = p.id and ${dealIsLive('dp', now)}
-  ) as deals`;
+    )
+    from deal_prices dp where dp.product_id = p.id and ${dealIsLive('dp', now)} order by deal_id
+  )) as deals`;
+
+/** What `toProduct` needs of a product `p` and its shop `b`. */
+export const productColumns = (now) => sql`
+  ${COMMON_COLUMNS}, ${liveDealsColumn(now)},
+  b.slug, b.name, b.theme_color, b.vat_registered, b.vat_rate, b.prices_include_vat`;
 
 /** Completes the row in place, since copying a page of rows took a tenth of a request's time. */
 export function toProduct(row, now) {
   const { businessId, slug, name, themeColor, vatRegistered, vatRate, pricesIncludeVat } = row;
   row.shop = { id: businessId, slug, name, themeColor, vatRegistered, vatRate, pricesIncludeVat };
-  row.deals ??= [];
   const { dealPriceVt, payableVt } = priceAt(row, row.shop, now);
   row.dealPriceVt = dealPriceVt;
   row.payableVt = payableVt;
   return row;
+}
+
+/** The only listed variant of a group stands for nothing but itself. */
+export function toListItem(row, now, leadsItsGroup) {
+  row.standsForGroup = (leadsItsGroup && row.group?.variantCount > 1) || undefined;
+  return toProduct(row, now);
 }
 
 const selectListedProducts = (now) => sql`
@@ -36,6 +48,13 @@ export async function findListedProduct(db, productId, now) {
     prepared: true,
   });
   return row && toProduct(row, now);
+}
+
+export async function findListedVariants(db, groupId, now) {
+  const rows = await db.rows(sql`${selectListedProducts(now)} and p.group_id = ${groupId}`, {
+    prepared: true,
+  });
+  return rows.map((row) => toProduct(row, now));
 }
 
 /** Those of `ids` that are listed, in the order given, priced as of `now`. */

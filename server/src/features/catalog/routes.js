@@ -1,8 +1,8 @@
 import { notFound } from '@lukluk/domain/api/problem';
 import * as endpoints from '@lukluk/domain/catalog/endpoints';
-import { slicePage, wholeList } from '../../plumbing/db/paging.js';
+import { wholeList } from '../../plumbing/db/paging.js';
 import { route } from '../../plumbing/http/route.js';
-import { findListedCategories } from './categories.js';
+import { readListedCategories } from './categories.js';
 import { findListedProduct, findListedProducts } from './products.js';
 import { readShopProducts } from './shopProducts.js';
 import { readTowns, requireListedShop } from './shops.js';
@@ -20,9 +20,7 @@ export function catalogRoutes({ db }) {
     route(endpoints.getShop, ({ params, now }) => requireListedShop(db, params.idOrSlug, now)),
     route(
       endpoints.listShopCategories,
-      ofListedShop(async ({ params, query }) =>
-        slicePage(await findListedCategories(db, params.shopId), query),
-      ),
+      ofListedShop(({ params, query }) => readListedCategories(db, params.shopId, query)),
     ),
     route(
       endpoints.listShopProducts,

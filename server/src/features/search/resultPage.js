@@ -5,9 +5,11 @@ import { z } from 'zod/v3';
 import { readCursor, toPage } from '../../plumbing/db/paging.js';
 import { productIsListed } from '../catalog/listing.js';
 import { checkedInTurn, opaque, WITH_PRODUCT_AND_SHOP } from '../catalog/lists/fragments.js';
+import { ON_REQUEST } from '../catalog/lists/orders.js';
 import { basisSchema, findMatches } from './engine/findMatches.js';
 import { isInSight } from './engine/lookUp.js';
 import { Shortlist } from './engine/shortlist.js';
+import { groupLeaders } from './groupLeaders.js';
 
 /**
  * @typedef {object} Search
@@ -17,6 +19,7 @@ import { Shortlist } from './engine/shortlist.js';
  * @property {string} [deal] the id of a live deal, or 'any'
  * @property {(slot: number) => boolean} passes any other filters
  * @property {'relevance' | 'price' | '-price'} sort
+ * @property {boolean} [grouped] one product for each group
  * @property {boolean} [nearFollowsFull] otherwise near matches are given only if there is no full one
  * @property {object} columns what to select of the product `p` and its shop `b`
  * @property {Date} [now] needed with a deal, and by price
@@ -60,23 +63,31 @@ function pricesAt(now, { deals, regularPayableVt }) {
 }
 
 /** The first `size` of `slots`, or of all products in sight, that pass the filters and follow `after`. */
-function pickFirst({ products }, search, { slots, scoreOf, size, after }) {
-  const { sight, shelves, deal, passes, sort, now } = search;
+function pickFirst({ products }, search, matches, { size, after }) {
+  const { sight, shelves, deal, grouped, sort, now } = search;
+  const { slots, scoreOf } = matches;
   const { payableVt, isOnDeal } = pricesAt(now, products);
   const byPrice = sort !== 'relevance';
   const direction = sort === '-price' ? -1 : 1;
-  const first = new Shortlist(size, after);
+  const priceKey = (price) => (price === ON_REQUEST ? price : direction * price);
 
-  for (let at = 0, { length } = slots ?? products.id; at < length; at++) {
-    const slot = slots ? slots[at] : at;
-    const id = products.id[slot];
-    const key = byPrice ? direction * payableVt(slot) : -scoreOf(slot);
-    const tieBreak = byPrice ? direction * id : shuffled(id);
-    if (!first.hasRoomFor(key, tieBreak)) continue;
+  function passes(slot) {
     const shelf = products.shelf[slot];
     const isInPlace = isInSight(shelf, sight) && (!shelves || shelves.has(shelf));
-    if (isInPlace && passes(slot) && (!deal || isOnDeal(slot, deal)))
-      first.add({ key, tieBreak, slot, id });
+    return isInPlace && search.passes(slot) && (!deal || isOnDeal(slot, deal));
+  }
+
+  const leaderOf = grouped && groupLeaders(products, matches, { passes, payableVt, byPrice });
+  const first = new Shortlist(size, after);
+  for (let at = 0, { length } = slots ?? products.id; at < length; at++) {
+    const slot = slots ? slots[at] : at;
+    const group = grouped && products.group[slot];
+    const cardId = group ? group.id : products.id[slot];
+    const key = byPrice ? priceKey(payableVt(slot)) : -scoreOf(slot);
+    const tieBreak = byPrice ? direction * cardId : shuffled(cardId);
+    if (!first.hasRoomFor(key, tieBreak) || !passes(slot)) continue;
+    const leader = group ? leaderOf(group) : { slot };
+    if (leader.slot === slot) first.add({ key, tieBreak, id: products.id[slot], ...leader });
   }
   return first.entries;
 }
@@ -92,15 +103,16 @@ function matchAll(index, { shelves, sight: { shopId } }) {
 /** Up to `limit + 1` entries from a position on: full matches, and then near ones. */
 function pickPage(index, search, { full, near, scoreOf }, position) {
   const entries = [];
-  function add(match, slots) {
+  function add(match, slots, better) {
     const size = search.limit + 1 - entries.length;
     const after = position?.match === match ? position : undefined;
-    for (const entry of pickFirst(index, search, { slots, scoreOf, size, after }))
+    for (const entry of pickFirst(index, search, { slots, better, scoreOf }, { size, after }))
       entries.push({ match, ...entry });
   }
-  if (position?.match !== 'near') add('full', full);
+  if (position?.match !== 'near') add('full', full, []);
   const hasFull = entries.length > 0 || position?.match === 'full';
-  if (entries.length <= search.limit && (search.nearFollowsFull || !hasFull)) add('near', near());
+  if (entries.length <= search.limit && (search.nearFollowsFull || !hasFull))
+    add('near', near(), full);
   return entries;
 }
 
@@ -118,7 +130,7 @@ async function readRows(db, entries, { columns, sight }) {
   const byId = new Map(rows.map((row) => [Number(row.id), row]));
   return entries
     .filter(({ id }) => byId.has(id))
-    .map(({ id, match }) => Object.assign(byId.get(id), { match }));
+    .map(({ id, match, standsForGroup }) => Object.assign(byId.get(id), { match, standsForGroup }));
 }
 
 /**

@@ -1,14 +1,14 @@
 import { isId } from '@lukluk/domain/validation/fields';
 import { wholeList } from '../../plumbing/db/paging.js';
 import { opaque } from '../catalog/lists/fragments.js';
-import { productColumns, toProduct } from '../catalog/products.js';
+import { productColumns, toListItem } from '../catalog/products.js';
 import { findListedShop } from '../catalog/shops.js';
 import { shelvesOfCategory } from './categoryFilter.js';
 import { readResultPage } from './resultPage.js';
 
 /** A page of the listed products that match, priced as of `now`. */
 export async function searchProducts({ db, searchIndex }, query, now) {
-  const { q, shop, category, deal, inStock, sort, cursor, limit } = query;
+  const { q, shop, category, deal, inStock, grouped, sort, cursor, limit } = query;
   const shopId = !shop || isId(shop) ? shop : (await findListedShop(db, shop, now))?.id;
   if (shop && !shopId) return wholeList([]);
 
@@ -20,11 +20,12 @@ export async function searchProducts({ db, searchIndex }, query, now) {
     deal,
     passes: (slot) => !inStock || index.products.inStock[slot],
     sort,
+    grouped,
     nearFollowsFull: sort === 'relevance',
     columns: productColumns(opaque(now, 'timestamptz')),
     now,
     cursor,
     limit,
   });
-  return { ...page, items: page.items.map((row) => toProduct(row, now)) };
+  return { ...page, items: page.items.map((row) => toListItem(row, now, row.standsForGroup)) };
 }

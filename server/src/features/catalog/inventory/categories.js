@@ -1,10 +1,10 @@
-import { conflict, notFound } from '@lukluk/domain/api/problem';
-import { MAX_CATEGORIES } from '@lukluk/domain/catalog/categoryTree';
+import { conflict, invalidFields, notFound } from '@lukluk/domain/api/problem';
+import { childrenOf, MAX_CATEGORIES, takenNames } from '@lukluk/domain/catalog/categoryTree';
 import sql from 'sql-template-tag';
 import { insertion } from '../../../plumbing/db/fragments.js';
 import { versionedChanges } from '../../../plumbing/db/versions.js';
-import { selectCountedCategories } from '../categories.js';
-import { explainRefusal } from './refusals.js';
+import { readCountedCategories } from '../categories.js';
+import { explainRefusal, fieldConflict, UNKNOWN_CATEGORY } from './refusals.js';
 
 const ALL = sql`true`;
 
@@ -20,25 +20,35 @@ const changeTree = (db, businessId, change) =>
     })
     .catch(explainRefusal);
 
-export const readOwnCategories = (db, businessId) =>
-  db.rows(selectCountedCategories(businessId, { which: ALL, counting: ALL }));
+export const readOwnCategories = async (db, businessId, showing = ALL) =>
+  (await readCountedCategories(db, businessId, { showing, counting: ALL })).items;
 
 async function readOwnCategory(db, { businessId, categoryId }) {
-  const which = sql`c.id = ${categoryId}`;
-  const category = await db.row(selectCountedCategories(businessId, { which, counting: ALL }));
+  const [category] = await readOwnCategories(db, businessId, sql`c.id = ${categoryId}`);
   if (!category) throw notFound('category');
   return category;
 }
 
+const readTree = (tx, businessId) =>
+  tx.rows(
+    sql`select id, parent_id, name_en, name_fr from categories where business_id = ${businessId}`,
+  );
+
+// This is no constraint, since shops have twins from before the rule, and may go on editing them.
+function refuseTwin(tree, changes, before) {
+  const [field] = takenNames(tree, { parentId: null, ...before, ...changes }, before);
+  if (field)
+    throw fieldConflict(field, 'category_name_taken', 'A category there already has this name.');
+}
+
 export async function createCategory(tx, businessId, fields) {
   await lockCategories(tx, businessId);
-  const { count } = await tx.row(
-    sql`select count(*)::int from categories where business_id = ${businessId}`,
-  );
-  if (count >= MAX_CATEGORIES) {
+  const tree = await readTree(tx, businessId);
+  if (tree.length >= MAX_CATEGORIES) {
     const message = `A shop can have ${MAX_CATEGORIES} categories.`;
     throw conflict('too_many_categories', message, { max: MAX_CATEGORIES });
   }
+  refuseTwin(tree, fields);
   const { id } = await tx
     .row(sql`insert into categories ${insertion({ ...fields, businessId })} returning id`)
     .catch(explainRefusal);
@@ -48,9 +58,9 @@ export async function createCategory(tx, businessId, fields) {
 export const updateCategory = (db, ids, changes) =>
   changeTree(db, ids.businessId, async (tx) => {
     const current = await readOwnCategory(tx, ids);
-    await tx.rows(
-      sql`update categories set ${versionedChanges(current, changes)} where id = ${current.id}`,
-    );
+    const edit = versionedChanges(current, changes);
+    refuseTwin(await readTree(tx, ids.businessId), changes, current);
+    await tx.rows(sql`update categories set ${edit} where id = ${current.id}`);
     return readOwnCategory(tx, ids);
   });
 
@@ -65,8 +75,26 @@ export const orderCategories = (db, businessId, categoryIds) =>
     return readOwnCategories(tx, businessId);
   });
 
-export const deleteCategory = (db, { businessId, categoryId }) =>
+/** Moves a category's products and subcategories into another, or with null to the top level. */
+async function emptyInto(tx, { businessId, categoryId }, targetId, now) {
+  const others = (await readTree(tx, businessId)).filter(({ id }) => id !== categoryId);
+  if (targetId && !others.some(({ id }) => id === targetId)) {
+    throw invalidFields({ moveTo: UNKNOWN_CATEGORY });
+  }
+  for (const child of childrenOf(others, categoryId))
+    refuseTwin(others, { parentId: targetId }, child);
+  await tx.rows(sql`
+    update categories set parent_id = ${targetId}, version = version + 1
+    where business_id = ${businessId} and parent_id = ${categoryId}`);
+  await tx.rows(sql`
+    update products set category_id = ${targetId}, version = version + 1, updated_at = ${now}
+    where business_id = ${businessId} and category_id = ${categoryId}`);
+}
+
+export const deleteCategory = (db, { businessId, categoryId }, { moveTo }, now) =>
   changeTree(db, businessId, async (tx) => {
+    if (moveTo)
+      await emptyInto(tx, { businessId, categoryId }, moveTo === 'none' ? null : moveTo, now);
     const deleted = await tx
       .row(
         sql`delete from categories where id = ${categoryId} and business_id = ${businessId} returning id`,

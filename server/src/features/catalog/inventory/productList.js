@@ -1,43 +1,83 @@
+import keyBy from 'lodash/keyBy.js';
 import sql from 'sql-template-tag';
-import { shelvesUnder } from '../../search/categoryFilter.js';
 import { readResultPage } from '../../search/resultPage.js';
-import { productIsListed } from '../listing.js';
+import { opaque } from '../lists/fragments.js';
 import { byName } from '../lists/orders.js';
 import { readProductPage } from '../lists/page.js';
+import { liveDealsColumn } from '../products.js';
+import { readByColumn } from './columnOrders.js';
+import { checksOf, findShownIds, passesFilters } from './productFilters.js';
 import { ownProductColumns } from './products.js';
 
-const listByName = (db, shopId, { category, hidden, outOfStock, ids, language, cursor, limit }) =>
-  readProductPage(db, {
-    columns: ownProductColumns,
-    order: byName(language),
+const columnsAt = (now) =>
+  sql`${ownProductColumns}, ${liveDealsColumn(opaque(now, 'timestamptz'))}`;
+
+function readSorted(db, shopId, { sort = 'name', ...query }, now) {
+  const { ids, category, featured, grouped, language, cursor, limit } = query;
+  const columns = columnsAt(now);
+  if (ids || !sort.endsWith('name')) return readByColumn(db, shopId, { ...query, sort }, columns);
+  return readProductPage(db, {
+    columns,
+    order: { ...byName(language), descending: sort === '-name' },
     shopId,
     categoryId: category,
-    ids,
-    checks: [outOfStock && sql`not i.in_stock`, hidden && sql`not ${productIsListed('i')}`],
-    cursor,
-    limit,
-  });
-
-async function listByRelevance({ db, searchIndex }, shopId, query) {
-  const { q, category, hidden, outOfStock, ids, cursor, limit } = query;
-  const index = await searchIndex.current(shopId);
-  const { id, shelf, inStock } = index.products;
-  const wantedIds = ids && new Set(ids.map(Number));
-  return readResultPage(db, index, {
-    text: q,
-    sight: { shopId, withUnlisted: true },
-    shelves: category && shelvesUnder(index, shopId, category),
-    passes: (slot) =>
-      !(outOfStock && inStock[slot]) &&
-      !(hidden && shelf[slot].listed) &&
-      (!wantedIds || wantedIds.has(id[slot])),
-    sort: 'relevance',
-    columns: ownProductColumns,
+    featured,
+    grouped,
+    checks: checksOf(shopId, query),
+    now,
     cursor,
     limit,
   });
 }
 
-/** A page of all the shop's products, hidden ones too: by name, or by relevance to `q`. */
-export const readOwnProducts = (services, shopId, query) =>
-  query.q ? listByRelevance(services, shopId, query) : listByName(services.db, shopId, query);
+async function readByRelevance({ db, searchIndex }, shopId, query, now) {
+  const { q, ids, grouped, cursor, limit } = query;
+  const index = await searchIndex.current(shopId);
+  const passing = new Set(ids.map(Number));
+  return readResultPage(db, index, {
+    text: q,
+    sight: { shopId, withUnlisted: true },
+    passes: (slot) => passing.has(index.products.id[slot]),
+    sort: 'relevance',
+    grouped,
+    columns: columnsAt(now),
+    now,
+    cursor,
+    limit,
+  });
+}
+
+/** By group id, the `variants` of each row that stands for several products. */
+async function readVariantTotals(db, shopId, filters, items) {
+  const groupIds = items.flatMap(({ group }) => group?.id ?? []);
+  if (groupIds.length === 0) return {};
+  const rows = await db.rows(sql`
+    select group_id, json_agg(p.id::text order by p.id) as ids,
+      min(price_vt) as min_price_vt, max(price_vt) as max_price_vt, sum(stock)::numeric as stock,
+      count(*) filter (where p.visible)::int as visible_count,
+      (
+        select image_urls[1] from products
+        where group_id = p.group_id and image_urls <> '{}' order by id + 0 limit 1
+      ) as image_url
+    from products p join product_index i on i.product_id = p.id
+    where group_id = any (${groupIds}) and ${passesFilters(shopId, filters)}
+    group by group_id having count(*) > 1`);
+  return keyBy(rows, 'groupId');
+}
+
+/** A page of all the shop's products, hidden ones too. A text orders it, unless a `sort` does. */
+export async function readOwnProducts(services, shopId, asked, now) {
+  const { db } = services;
+  const { match, ids = asked.ids } = asked.q ? await findShownIds(services, shopId, asked) : {};
+  const query = { ...asked, ids };
+  const page = await (query.q && !query.sort
+    ? readByRelevance(services, shopId, query, now)
+    : readSorted(db, shopId, query, now));
+
+  const totals = query.grouped ? await readVariantTotals(db, shopId, query, page.items) : {};
+  const items = page.items.map((item) => {
+    const variants = totals[item.group?.id];
+    return { match, ...item, variants, standsForGroup: variants && true };
+  });
+  return { ...page, items };
+}

@@ -3,11 +3,11 @@ import sql, { empty } from 'sql-template-tag';
 import { insertion } from '../../../plumbing/db/fragments.js';
 import { versionedChanges } from '../../../plumbing/db/versions.js';
 import { productIsListed } from '../listing.js';
+import { COMMON_COLUMNS } from '../products.js';
 import { explainRefusal } from './refusals.js';
 
 export const ownProductColumns = sql`
-  p.id, p.business_id, p.category_id, p.name_en, p.name_fr, p.desc_en, p.desc_fr, p.price_vt, p.sku,
-  p.stock, p.visible, p.image_urls, p.translation_status, p.version, p.updated_at,
+  ${COMMON_COLUMNS}, p.desc_en, p.desc_fr, p.visible, p.translation_status, p.version, p.updated_at,
   ${productIsListed('p')} as listed`;
 
 const isProduct = ({ businessId, productId }) =>
@@ -30,15 +30,18 @@ export const createProduct = (tx, businessId, fields, now) =>
     )
     .catch(explainRefusal);
 
+/** Edits `current`, which the caller has locked. */
+export async function changeProduct(tx, current, changes, now) {
+  const edit = versionedChanges(current, { ...changes, updatedAt: now });
+  await tx.rows(sql`update products set ${edit} where id = ${current.id}`).catch(explainRefusal);
+  // `returning` would give its group as it was before the triggers ran.
+  return readOwnProduct(tx, { businessId: current.businessId, productId: current.id });
+}
+
 export const updateProduct = (db, ids, changes, now) =>
-  db
-    .transaction(async (tx) => {
-      const current = await readOwnProduct(tx, ids, { lock: true });
-      return tx.row(sql`
-        update products p set ${versionedChanges(current, { ...changes, updatedAt: now })}
-        where ${isProduct(ids)} returning ${ownProductColumns}`);
-    })
-    .catch(explainRefusal);
+  db.transaction(async (tx) =>
+    changeProduct(tx, await readOwnProduct(tx, ids, { lock: true }), changes, now),
+  );
 
 export const deleteProduct = (db, ids) =>
   db.transaction(async (tx) => {

@@ -3,9 +3,12 @@ import { conflict, invalidFields, notFound } from '@lukluk/domain/api/problem';
 import { MAX_CATEGORY_DEPTH } from '@lukluk/domain/catalog/categoryTree';
 import { NAME_MISSING } from '@lukluk/domain/catalog/inventory/inputs';
 
-const UNKNOWN_CATEGORY = { code: 'unknown_category', message: 'is not a category of this shop' };
+export const UNKNOWN_CATEGORY = {
+  code: 'unknown_category',
+  message: 'is not a category of this shop',
+};
 
-const fieldConflict = (field, code, message) =>
+export const fieldConflict = (field, code, message) =>
   conflict(code, message, { fields: { [field]: { code, message } } });
 
 const REFUSALS = {
@@ -13,6 +16,8 @@ const REFUSALS = {
   products_category: () => invalidFields({ categoryId: UNKNOWN_CATEGORY }),
   products_sku_key: () => fieldConflict('sku', 'sku_taken', 'Another product has this SKU.'),
   products_business_id_fkey: () => notFound('shop'),
+  product_groups_named: () => invalidFields({ nameEn: NAME_MISSING }),
+  product_groups_business_id_fkey: () => notFound('shop'),
   categories_named: () => invalidFields({ nameEn: NAME_MISSING }),
   categories_parent: () => invalidFields({ parentId: UNKNOWN_CATEGORY }),
   categories_acyclic: () =>

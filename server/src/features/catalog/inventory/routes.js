@@ -8,13 +8,17 @@ import {
   readOwnCategories,
   updateCategory,
 } from './categories.js';
+import { findOwnProductIds } from './productFilters.js';
 import { readOwnProducts } from './productList.js';
 import { createProduct, deleteProduct, readOwnProduct, updateProduct } from './products.js';
 
 export const inventoryRoutes = ({ db, searchIndex }) => [
-  route(endpoints.listOwnProducts, ({ params, query }) =>
-    readOwnProducts({ db, searchIndex }, params.businessId, query),
+  route(endpoints.listOwnProducts, ({ params, query, now }) =>
+    readOwnProducts({ db, searchIndex }, params.businessId, query, now),
   ),
+  route(endpoints.countOwnProducts, async ({ params, query }) => ({
+    count: (await findOwnProductIds({ db, searchIndex }, params.businessId, query)).length,
+  })),
   route(endpoints.getOwnProduct, ({ params }) => readOwnProduct(db, params)),
   route(endpoints.createProduct, ({ tx, params, body, now }) =>
     createProduct(tx, params.businessId, body, now),
@@ -29,7 +33,9 @@ export const inventoryRoutes = ({ db, searchIndex }) => [
     createCategory(tx, params.businessId, body),
   ),
   route(endpoints.updateCategory, ({ params, body }) => updateCategory(db, params, body)),
-  route(endpoints.deleteCategory, ({ params }) => deleteCategory(db, params)),
+  route(endpoints.deleteCategory, ({ params, query, now }) =>
+    deleteCategory(db, params, query, now),
+  ),
   route(endpoints.orderCategories, async ({ params, body }) =>
     wholeList(await orderCategories(db, params.businessId, body.ids)),
   ),

@@ -90,8 +90,9 @@ export const endDeal = (db, which, now) =>
     return requireOwnDeal(tx, which);
   });
 
-export async function deleteDeal(db, { businessId, dealId }) {
-  const deleted = await db.row(sql`
-    delete from deals where id = ${dealId} and business_id = ${businessId} returning id`);
-  if (!deleted) throw notFound('deal');
-}
+export const deleteDeal = (db, { businessId, dealId }) =>
+  db.transaction(async (tx) => {
+    const deleted = await tx.row(sql`
+      delete from deals where id = ${dealId} and business_id = ${businessId} returning id`);
+    if (!deleted) throw notFound('deal');
+  });

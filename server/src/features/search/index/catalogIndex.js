@@ -2,6 +2,7 @@
 import { keysOf } from '@lukluk/domain/names/compareMeasures';
 import { readNames } from '@lukluk/domain/names/compareNames';
 import { remembering } from '@lukluk/domain/names/remember';
+import pull from 'lodash/pull.js';
 import { createPostings, PLACE, post } from './postings.js';
 import { createShelves } from './shelves.js';
 import { createSkus } from './skus.js';
@@ -28,11 +29,12 @@ export function createCatalogIndex() {
   const vocabulary = createVocabulary();
   const shelves = createShelves(vocabulary);
   const [words, measures, skus] = [createPostings(), createPostings(), createSkus()];
-  const slotsById = new Map();
+  const [slotsById, groupsById] = [new Map(), new Map()];
   // A list for each field, with a slot for each product: objects would be several times slower.
   const products = {
     id: [],
     shelf: [],
+    group: [],
     inStock: [],
     regularPayableVt: [],
     deals: [],
@@ -78,6 +80,12 @@ export function createCatalogIndex() {
     if (!slotsById.delete(id)) return;
     products.shelf[slot].slots.delete(slot);
     products.shelf[slot] = null;
+    pull(products.group[slot]?.slots, slot);
+  }
+
+  function groupWith(id) {
+    if (!groupsById.has(id)) groupsById.set(id, { id, slots: [] });
+    return groupsById.get(id);
   }
 
   function put(row) {
@@ -88,6 +96,8 @@ export function createCatalogIndex() {
     slotsById.set(id, slot);
     products.shelf[slot] = shelves.shelfFor(row);
     products.shelf[slot].slots.add(slot);
+    products.group[slot] = row.groupId && groupWith(Number(row.groupId));
+    products.group[slot]?.slots.push(slot);
     products.inStock[slot] = row.inStock;
     products.regularPayableVt[slot] = row.regularPayableVt;
     products.deals[slot] = row.deals;

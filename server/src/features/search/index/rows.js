@@ -21,7 +21,7 @@ export const readProducts = (db, ids) =>
       p.name_en, p.name_fr, p.desc_en, p.desc_fr, p.sku,
       hashtextextended(row(p.name_en, p.name_fr, p.desc_en, p.desc_fr, p.sku)::text, 0)::float8
         as wording_hash,
-      i.in_stock, i.regular_payable_vt,
+      i.in_stock, i.regular_payable_vt, p.group_id,
       (
         select json_agg(json_build_object(
           'id', deal_id, 'payableVt', payable_vt,

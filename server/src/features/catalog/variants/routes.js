@@ -1,0 +1,36 @@
+import { notFound } from '@lukluk/domain/api/problem';
+import { getGroup } from '@lukluk/domain/catalog/endpoints';
+import * as endpoints from '@lukluk/domain/catalog/variants/endpoints';
+import { groupDetailOf } from '@lukluk/domain/catalog/variants/optionValues';
+import { slicePage } from '../../../plumbing/db/paging.js';
+import { route } from '../../../plumbing/http/route.js';
+import { findListedVariants } from '../products.js';
+import { saveGroups } from './groups.js';
+import { dissolveGroup, readOwnGroup, saveOwnGroup, updateGroup } from './ownGroup.js';
+import { proposeGroup, suggestGroups } from './suggestions.js';
+
+export const variantRoutes = ({ db }) => [
+  route(getGroup, async ({ params, now }) => {
+    const variants = await findListedVariants(db, params.groupId, now);
+    if (variants.length === 0) throw notFound('group');
+    return groupDetailOf(variants);
+  }),
+
+  route(endpoints.getOwnGroup, ({ params }) => readOwnGroup(db, params)),
+  route(endpoints.createGroup, ({ tx, params, body, now }) =>
+    saveOwnGroup(tx, params.businessId, body, now),
+  ),
+  route(endpoints.createGroups, async ({ tx, params, body, now }) => ({
+    ids: await saveGroups(tx, params.businessId, body.groups, now),
+  })),
+  route(endpoints.updateGroup, ({ params, body, now }) => updateGroup(db, params, body, now)),
+  route(endpoints.dissolveGroup, ({ params, now }) => dissolveGroup(db, params, now)),
+
+  route(endpoints.proposeGroup, ({ params, body }) =>
+    proposeGroup(db, params.businessId, body.productIds),
+  ),
+  route(endpoints.listGroupSuggestions, async ({ params, query }) => {
+    const suggestions = await suggestGroups(db, params.businessId);
+    return { ...slicePage(suggestions, query), total: suggestions.length };
+  }),
+];

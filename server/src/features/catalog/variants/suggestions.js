@@ -1,0 +1,41 @@
+import { setImmediate } from 'node:timers/promises';
+import { notFound } from '@lukluk/domain/api/problem';
+import { familyOf, proposalFor, suggestionFor } from '@lukluk/domain/catalog/variants/proposals';
+import sortBy from 'lodash/sortBy.js';
+import sql from 'sql-template-tag';
+
+const LONGEST_TURN_MS = 5;
+
+/** Goes through `items`, and lets other requests be answered meanwhile. */
+async function inTurns(items, visit) {
+  let turnEnds = performance.now() + LONGEST_TURN_MS;
+  for (const item of items) {
+    visit(item);
+    if (performance.now() < turnEnds) continue;
+    await setImmediate();
+    turnEnds = performance.now() + LONGEST_TURN_MS;
+  }
+}
+
+const readNames = (db, businessId, condition) =>
+  db.rows(sql`
+    select id, category_id, name_en, name_fr from products
+    where business_id = ${businessId} and ${condition} order by id`);
+
+export async function suggestGroups(db, businessId) {
+  const families = new Map();
+  await inTurns(await readNames(db, businessId, sql`group_id is null`), (product) => {
+    const family = familyOf(product);
+    if (family && !families.has(family)) families.set(family, []);
+    families.get(family)?.push(product);
+  });
+  const suggestions = [];
+  await inTurns(families.values(), (family) => suggestions.push(suggestionFor(family)));
+  return sortBy(suggestions.filter(Boolean), ({ variants }) => -variants.length);
+}
+
+export async function proposeGroup(db, businessId, productIds) {
+  const products = await readNames(db, businessId, sql`id = any (${productIds})`);
+  if (products.length < new Set(productIds).size) throw notFound('product');
+  return proposalFor(products);
+}
