@@ -52,7 +52,9 @@ export const importReportShape = z.object({
   newCategories: z.number(),
   createdWithoutStock: z.number(),
   errors: z.array(rowErrorShape),
-  firstCreated: z.array(exampleShape.extend({ sku: z.string().nullable(), priceVt: z.number() })),
+  firstCreated: z.array(
+    exampleShape.extend({ sku: z.string().nullable(), priceVt: z.number().nullable() }),
+  ),
   firstUpdated: z.array(
     exampleShape.extend({ changes: z.array(z.object({ field, from: value, to: value })) }),
   ),

@@ -21,6 +21,7 @@ describe('an export', async () => {
   const wide = await addCategory(shop, { nameEn: 'Pipes > 50 mm', parentId: tools.id });
   const products = [
     { sku: '0042', nameEn: '=HYPERLINK("x")', nameFr: 'Thé', categoryId: wide.id, visible: false },
+    { nameEn: 'Aggregate', priceVt: null, stock: null },
     ...fc
       .sample(awkwardText, { seed: 6, numRuns: 60 })
       .map((text, index) => ({ sku: `-${index}`, nameEn: text, descEn: text })),
@@ -54,6 +55,20 @@ describe('an export', async () => {
       );
     });
   }
+
+  it('takes a price and a count away only where it says so', async () => {
+    const other = await createShop(server);
+    for (const nameEn of ['Sand', 'Saw']) await addProduct(other, { nameEn });
+    await importFile(other, 'Name,Price,Stock\nSand,ON REQUEST,\nSaw,,non compte');
+    const { items } = await other.owner.get(`${other.path}/products`);
+    assert.deepEqual(
+      items.map(({ priceVt, stock }) => [priceVt, stock]),
+      [
+        [null, 50],
+        [1000, null],
+      ],
+    );
+  });
 
   it('imports back unchanged when products share a name and have no SKU', async () => {
     const untidy = await createShop(server);

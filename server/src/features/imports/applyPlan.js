@@ -8,7 +8,7 @@ const ROWS_A_STATEMENT = 10_000;
 const asTable = (products) => sql`
   jsonb_to_recordset(${jsonb(products)}) as given (
     id bigint, "categoryId" bigint, sku text, "nameEn" text, "nameFr" text, "descEn" text,
-    "descFr" text, "priceVt" integer, stock integer, visible boolean
+    "descFr" text, "priceVt" integer, stock integer, visible boolean, fields text[]
   )`;
 
 /** Stores categories after their siblings, in the file's order, and gives each its `id`. */
@@ -41,8 +41,8 @@ const updateProducts = (tx, changes, { now }) =>
       name_fr = coalesce(given."nameFr", p.name_fr),
       desc_en = coalesce(given."descEn", p.desc_en),
       desc_fr = coalesce(given."descFr", p.desc_fr),
-      price_vt = coalesce(given."priceVt", p.price_vt),
-      stock = coalesce(given.stock, p.stock),
+      price_vt = case when 'priceVt' = any (fields) then given."priceVt" else p.price_vt end,
+      stock = case when 'stock' = any (fields) then given.stock else p.stock end,
       visible = coalesce(given.visible, p.visible),
       version = p.version + 1,
       updated_at = ${now}
@@ -53,6 +53,7 @@ export async function applyPlan(tx, plan, { defaults, ...context }) {
   await insertCategories(tx, context.businessId, plan.newCategories);
   const toRecord = ({ values, category, product }) => ({
     ...values,
+    fields: Object.keys(values),
     id: product?.id,
     categoryId: category?.id,
   });

@@ -14,6 +14,7 @@ export async function exportPriceList(db, { businessId, language, now }) {
   const { products } = await readCatalog(db, businessId);
   const t = stringsIn(language, 'exports');
   const [yes, no] = [t('yes'), t('no')];
+  const unstated = t('unstated', { returnObjects: true });
   const delimiter = delimiterFor(language);
 
   function toCell(value) {
@@ -22,7 +23,7 @@ export async function exportPriceList(db, { businessId, language, now }) {
   }
 
   const rows = [t('headings', { returnObjects: true }), ...products].map((row) =>
-    IMPORT_FIELDS.map((field) => toCell(row[field])),
+    IMPORT_FIELDS.map((field) => toCell(row[field] ?? unstated[field])),
   );
   return {
     name: `${slug}-${shopDate(now, timezone)}.csv`,

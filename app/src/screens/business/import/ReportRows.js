@@ -56,6 +56,14 @@ export function RefusedRows({ report }) {
   );
 }
 
+function written(t, field, value) {
+  if (field === 'priceVt') return value === null ? t('storefront:onRequest') : formatVatu(value);
+  if (field === 'stock')
+    return value === null ? t('inventory:products.notCounted') : formatNumber(value);
+  if (field === 'visible') return t(value ? 'rows.yes' : 'rows.no');
+  return value;
+}
+
 export function CreatedRows({ report }) {
   const { t } = useTranslation('imports');
   return (
@@ -66,7 +74,7 @@ export function CreatedRows({ report }) {
       total={report.created}
       describe={({ name, sku, priceVt }) => ({
         title: name,
-        subtitle: dotted(formatVatu(priceVt), sku),
+        subtitle: dotted(written(t, 'priceVt', priceVt), sku),
       })}
     />
   );
@@ -75,18 +83,11 @@ export function CreatedRows({ report }) {
 export function UpdatedRows({ report }) {
   const { t } = useTranslation('imports');
 
-  function written(field, value) {
-    if (field === 'priceVt') return formatVatu(value);
-    if (field === 'stock') return formatNumber(value);
-    if (field === 'visible') return t(value ? 'rows.yes' : 'rows.no');
-    return value;
-  }
-
   const describeChange = ({ field, from, to }) =>
     t(from === null ? 'rows.addition' : 'rows.change', {
       field: t(`fields.${field}`),
-      from: written(field, from),
-      to: written(field, to),
+      from: written(t, field, from),
+      to: written(t, field, to),
     });
 
   return (

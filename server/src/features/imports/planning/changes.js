@@ -7,7 +7,7 @@ const withPlainBreaks = (value) =>
 
 function isAsStored(product, values, field) {
   const [given, stored] = [values[field], product[field]];
-  if (stored === null) return false;
+  if (stored === null) return given === null;
   // What a product was found by is not respelled.
   if (field === 'sku') return true;
   if (field.startsWith('name') && !values.sku) return nameKey(given) === nameKey(stored);

@@ -3,6 +3,7 @@
 import { MAX_CATEGORY_DEPTH } from '@lukluk/domain/catalog/categoryTree';
 import { MAX_CATEGORY_NAME_LENGTH, productFields } from '@lukluk/domain/catalog/inventory/inputs';
 import { fold } from '@lukluk/domain/text/fold';
+import { LANGUAGES } from '@lukluk/domain/text/languages';
 import { fieldFaults } from '@lukluk/domain/validation/fieldFaults';
 import { fault, text } from '@lukluk/domain/validation/fields';
 import { z } from 'zod/v3';
@@ -43,6 +44,13 @@ const NO = [
 // What Excel saves of a barcode that it took for a number: 9.31007E+12.
 const ROUNDED_NUMBER = /^\d([.,]\d+)?E\+\d\d$/i;
 
+// How an export spells a price on request and a stock that is not counted.
+const UNSTATED = LANGUAGES.map((language) =>
+  stringsIn(language, 'exports')('unstated', { returnObjects: true }),
+);
+const isUnstated = (field, cell) =>
+  UNSTATED.some((words) => field in words && fold(words[field]) === fold(cell));
+
 const yesOrNo = z
   .string()
   .transform(fold)
@@ -78,7 +86,7 @@ function readEntry({ row, cells, isShifted }, fields) {
   const given = {};
   fields.forEach((field, column) => {
     const cell = field && plainText(cells[column] ?? '').trim();
-    if (cell) given[field] = cell;
+    if (cell) given[field] = isUnstated(field, cell) ? null : cell;
   });
   if (ROUNDED_NUMBER.test(given.sku)) {
     return { row, fault: rowFault('rounded_sku', { value: excerpt(given.sku) }) };
