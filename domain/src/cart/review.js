@@ -7,7 +7,7 @@ import { changedTerms, payableWhenAdded } from './terms.js';
 
 const BLOCKING_FLAGS = ['unlisted', 'out_of_stock'];
 
-/** What has changed about a line since it was added: a reason of `recheckLine`, or 'deal_ended'. */
+/** What has changed about a line since it was added: a reason of `recheckLine`, or how its price has. */
 export function flagOf(line, now) {
   const { product, listed, priceVtSnapshot, wasOnDeal } = line;
   const change = recheckLine(priceVtSnapshot, listed ? product : undefined, now);
@@ -15,6 +15,8 @@ export function flagOf(line, now) {
   // By what is paid, since a change of VAT may undo or outweigh one in the entered price.
   const { payableVt, dealPriceVt } = priceAt(product, product.shop, now);
   if (payableVt === payableWhenAdded(line)) return null;
+  if (payableVt === null) return 'price_withdrawn';
+  if (line.priceVtSnapshot === null) return 'price_given';
   return wasOnDeal && dealPriceVt === null ? 'deal_ended' : 'price_changed';
 }
 

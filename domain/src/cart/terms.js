@@ -15,7 +15,7 @@ export function payableFees(shop) {
 
 /** The price of one with VAT, as it was shown when the line was added. */
 export const payableWhenAdded = ({ priceVtSnapshot, vatSnapshot }) =>
-  priceVtSnapshot === null ? null : withVat(priceVtSnapshot, vatSnapshot);
+  withVat(priceVtSnapshot, vatSnapshot);
 
 const isSameVat = (a, b) =>
   a.vatRegistered && b.vatRegistered

@@ -1,3 +1,4 @@
+import { formatVatu } from '../money/format.js';
 import { stringsIn } from '../text/i18n.js';
 import { lastsAllDay } from '../time/openingHours.js';
 import { formatShopTime } from '../time/shopTime.js';
@@ -45,6 +46,10 @@ export function hoursLines(language, status) {
   return lines.length > 0 ? lines : [t('shop.about')];
 }
 
+/** "1 250 VT", or "Price on request". */
+export const priceText = (language, priceVt) =>
+  priceVt === null ? stringsIn(language, 'storefront')('onRequest') : formatVatu(priceVt);
+
 /** "−20%", or "Deal" where there is no saving to speak of. `price` is what `priceAt` gives. */
 export function dealTagText(language, { deal, dealPriceVt, payableVt, regularPayableVt }) {
   const t = stringsIn(language, 'deals');
@@ -63,6 +68,7 @@ export const openBadge = (language, { state }) => ({
 /** A stock level as a badge: `{ label, tone }`. */
 export function stockBadge(language, stock) {
   const t = stringsIn(language, 'storefront');
+  if (stock === null) return { label: t('stock.notCounted'), tone: 'neutral' };
   if (stock === 0) return { label: t('stock.out'), tone: 'neutral' };
   if (stock <= FEW_IN_STOCK) return { label: t('stock.few', { stock }), tone: 'warning' };
   return { label: t('stock.in'), tone: 'success' };

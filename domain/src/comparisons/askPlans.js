@@ -25,12 +25,12 @@ export const suggestedShopIds = (stockists, list) =>
     .slice(0, Math.min(SHOPS_SUGGESTED, roomForShops(list)))
     .map(({ shop }) => shop.id);
 
-/** What the items that a shop seems to stock would cost, with VAT and without delivery. */
+/** The totals of the items that a shop seems to stock, without delivery. */
 export function estimateAt({ shop, matches }, list) {
   const lines = matches.flatMap(([best], item) =>
     isCloseFit(best) ? { unitPriceVt: best.unitPriceVt, qty: list.items[item].qty } : [],
   );
-  return documentTotals({ lines }, shop).totalVt;
+  return documentTotals({ lines }, shop);
 }
 
 /** The method asked for, else the nearest: a delivery should be set against a delivery. */

@@ -9,15 +9,9 @@ export function priceUnderDeal(priceVt, { percentOff, setPriceVt }) {
   return Math.min(priceVt, setPriceVt ?? priceVt);
 }
 
-const ON_REQUEST = {
-  deal: null,
-  dealPriceVt: null,
-  unitPriceVt: null,
-  payableVt: null,
-  regularPayableVt: null,
-};
-
-const stillLive = (deals, now) => deals.filter(({ endsAt }) => now < new Date(endsAt));
+/** A price on request takes no deal. */
+const dealsAt = ({ priceVt, deals }, now) =>
+  deals.filter(({ endsAt }) => priceVt !== null && now < new Date(endsAt));
 
 /** The lowest price wins, then the longest lasting. */
 function bestSinglePrice(priceVt, deals) {
@@ -35,8 +29,7 @@ function bestSinglePrice(priceVt, deals) {
  * loses a deal on time, offline too.
  */
 export function priceAt({ priceVt, deals }, vatSetup, now) {
-  if (priceVt === null) return ON_REQUEST;
-  const { deal, unitPriceVt } = bestSinglePrice(priceVt, stillLive(deals, now));
+  const { deal, unitPriceVt } = bestSinglePrice(priceVt, dealsAt({ priceVt, deals }, now));
   return {
     deal,
     dealPriceVt: unitPriceVt < priceVt ? unitPriceVt : null,
@@ -48,10 +41,10 @@ export function priceAt({ priceVt, deals }, vatSetup, now) {
 
 /**
  * A line of `qty` of a product at `now`: its best single price and, of the deals that have a `bundle`
- * of `{ qty, priceVt }`, the one that saves most. A product with no price takes no deal.
+ * of `{ qty, priceVt }`, the one that saves most.
  */
 export function lineAt({ priceVt, deals }, qty, now) {
-  const live = priceVt === null ? [] : stillLive(deals, now);
+  const live = dealsAt({ priceVt, deals }, now);
   const { deal, unitPriceVt } = bestSinglePrice(priceVt, live);
   const [multiBuy] = live
     .filter(({ bundle }) => bundle)

@@ -12,7 +12,8 @@ export function applyVat(subtotalVt, { vatRegistered, vatRate, pricesIncludeVat 
 }
 
 /** One amount with its VAT, to show or sort. Never sum these: a document rounds its VAT once. */
-export const withVat = (amountVt, vatSetup) => applyVat(amountVt, vatSetup).totalVt;
+export const withVat = (amountVt, vatSetup) =>
+  amountVt === null ? null : applyVat(amountVt, vatSetup).totalVt;
 
 /** Whether shoppers pay more than the prices that the shop enters. */
 export const addsVat = ({ vatRegistered, pricesIncludeVat }) => vatRegistered && !pricesIncludeVat;

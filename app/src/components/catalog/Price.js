@@ -10,6 +10,13 @@ import { Text } from '../kit';
  */
 export function Price({ price, shop, variant = 'price', inline }) {
   const { t } = useTranslation('storefront');
+  if (price.payableVt === null) {
+    return (
+      <Text variant={variant === 'display' ? 'heading' : 'label'} color="muted">
+        {t('onRequest')}
+      </Text>
+    );
+  }
   const isReduced = price.dealPriceVt !== null;
   return (
     <View style={styles.prices}>

@@ -3,9 +3,9 @@ import { documentTotals } from '@lukluk/domain/money/pricing';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAskAgain } from '../../services/askAgain';
-import { Button, ErrorNotice, Notice, OfflineReason, Stack, Text, toast } from '../kit';
+import { Button, ErrorNotice, OfflineReason, Stack, Text, toast } from '../kit';
 import { RequestDetailsFields } from './RequestDetailsFields';
-import { Totals } from './Totals';
+import { RequestedTotals } from './Totals';
 import { awaitsConfirmation, Unconfirmed } from './Unconfirmed';
 
 /** `shop` and `lines` are those of `request` as they are today. */
@@ -20,7 +20,7 @@ export function AskAgainForm({ request, shop, lines, onSent }) {
   const delivery = chosenDelivery(shop, details.deliveryMethod);
   const block = deliveryBlock(delivery, details.deliveryAddress);
   const document = { lines, deliveryFeeVt: delivery?.feeVt };
-  const { totalVt, vatVt, unpricedCount } = documentTotals(document, shop);
+  const { totalVt, vatVt } = documentTotals(document, shop);
 
   function finish({ id, state }) {
     // An attempt may be confirmed so late that the shop has answered it.
@@ -53,8 +53,7 @@ export function AskAgainForm({ request, shop, lines, onSent }) {
         disabled={sending.isPending}
         onChange={(changes) => setDetails({ ...details, ...changes })}
       />
-      <Totals document={document} vatSetup={shop} />
-      {unpricedCount > 0 && <Notice message={t('items.unpriced', { count: unpricedCount })} />}
+      <RequestedTotals document={document} vatSetup={shop} />
       <ErrorNotice error={sending.error} namespace="quotes" />
       <OfflineReason />
       <Button

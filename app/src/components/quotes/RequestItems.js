@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { Card, makeStyles, Section, Stack, Text } from '../kit';
 import { useVatModeText } from './hooks';
 import { RequestLine } from './RequestLine';
-import { Totals } from './Totals';
+import { RequestedTotals, Totals } from './Totals';
 
 const askedAndOffered = (request) => [
   ...request.lines.map((asked, index) => ({
@@ -22,16 +22,12 @@ function Reckoning({ request, document, isWhole }) {
   const { t } = useTranslation('quotes');
   const { quotation, shop, requestedTotalVt } = request;
   if (isRefused(request)) return <Text color="muted">{t('items.noTotal')}</Text>;
+  if (!quotation) return <RequestedTotals document={document} vatSetup={shop} />;
   const { unpricedCount } = documentTotals(request, shop);
-  const isComparable = quotation && isWhole && unpricedCount === 0;
+  const isComparable = isWhole && unpricedCount === 0;
   return (
     <>
-      {headlineTotal(request) !== null && <Totals document={document} vatSetup={shop} />}
-      {!quotation && unpricedCount > 0 && (
-        <Text variant="small" color="muted">
-          {t('items.unpriced', { count: unpricedCount })}
-        </Text>
-      )}
+      <Totals document={document} vatSetup={shop} />
       {isComparable && quotation.totalVt !== requestedTotalVt && (
         <Text variant="small" color="muted" align="right">
           {t('items.requestedTotal', { total: requestedTotalVt })}

@@ -1,3 +1,4 @@
+import { documentTotals } from '@lukluk/domain/money/pricing';
 import { priceBreakdown } from '@lukluk/domain/quotes/wording';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../stores/preferences';
@@ -24,5 +25,21 @@ export function Totals({ document, vatSetup }) {
         <Figure key={field} {...row} isTotal={field === 'totalVt'} />
       ))}
     </Stack>
+  );
+}
+
+/** The same for lines that the shop has not answered. It says how many of them have no price. */
+export function RequestedTotals({ document, vatSetup }) {
+  const { t } = useTranslation('quotes');
+  const { unpricedCount } = documentTotals(document, vatSetup);
+  return (
+    <>
+      {unpricedCount < document.lines.length && <Totals document={document} vatSetup={vatSetup} />}
+      {unpricedCount > 0 && (
+        <Text variant="small" color="muted">
+          {t('items.unpriced', { count: unpricedCount })}
+        </Text>
+      )}
+    </>
   );
 }

@@ -1,10 +1,9 @@
 // What a chat or a search engine shows of a page. Each reader takes the API's `call`, so it tells no
 // more than the API does, and is refused in the same way for what is not listed.
 import { getProduct, getShop } from '@lukluk/domain/catalog/endpoints';
-import { dotted } from '@lukluk/domain/catalog/wording';
+import { dotted, priceText } from '@lukluk/domain/catalog/wording';
 import { getDeal } from '@lukluk/domain/deals/endpoints';
 import { descriptionIn, periodText, titleIn } from '@lukluk/domain/deals/wording';
-import { formatVatu } from '@lukluk/domain/money/format';
 import { dealPath, productPath, shopPath } from '@lukluk/domain/sharing/links';
 import { inLanguage, nameIn } from '@lukluk/domain/text/languages';
 import { stringsIn } from '../../plumbing/strings.js';
@@ -35,9 +34,9 @@ export async function previewProduct({ call, params, language, now, publicUrl })
   const description = inLanguage(language, product.descEn, product.descFr);
   return {
     title: nameIn(language, product),
-    description: dotted(formatVatu(product.payableVt), shop.name, description),
+    description: dotted(priceText(language, product.payableVt), shop.name, description),
     path: productPath(product),
-    pictureUrl: product.imageUrls[0] ?? shop.logoUrl,
+    pictureUrl: product.imageUrls[0] ?? product.group?.imageUrl ?? shop.logoUrl,
     linkedData: productData(product, { language, now, publicUrl }),
   };
 }

@@ -13,14 +13,17 @@ export function productData(product, { language, now, publicUrl }) {
     description: inLanguage(language, product.descEn, product.descFr) || undefined,
     sku: product.sku ?? undefined,
     image: product.imageUrls.map((url) => publicUrl + url),
-    offers: {
-      '@type': 'Offer',
-      url: publicUrl + productPath(product),
-      price: payableVt,
-      priceCurrency: 'VUV',
-      priceValidUntil: dealPriceVt === null ? undefined : deal.endsAt,
-      availability: `https://schema.org/${product.stock === 0 ? 'OutOfStock' : 'InStock'}`,
-      seller: { '@type': 'Organization', name: shop.name, url: publicUrl + shopPath(shop) },
-    },
+    offers:
+      payableVt === null
+        ? undefined
+        : {
+            '@type': 'Offer',
+            url: publicUrl + productPath(product),
+            price: payableVt,
+            priceCurrency: 'VUV',
+            priceValidUntil: dealPriceVt === null ? undefined : deal.endsAt,
+            availability: `https://schema.org/${product.stock === 0 ? 'OutOfStock' : 'InStock'}`,
+            seller: { '@type': 'Organization', name: shop.name, url: publicUrl + shopPath(shop) },
+          },
   };
 }

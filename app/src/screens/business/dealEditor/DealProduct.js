@@ -1,4 +1,4 @@
-import { dotted } from '@lukluk/domain/catalog/wording';
+import { dotted, priceText } from '@lukluk/domain/catalog/wording';
 import { priceUnderDeal } from '@lukluk/domain/deals/prices';
 import { formatVatu } from '@lukluk/domain/money/format';
 import { addsVat } from '@lukluk/domain/money/vat';
@@ -8,12 +8,14 @@ import { ProductPicture } from '../../../components/catalog/ProductPicture';
 import { StockBadge } from '../../../components/catalog/StockBadge';
 import { AmountField, useFormField } from '../../../components/form';
 import { Badge, makeStyles, Row, Stack, Text } from '../../../components/kit';
+import { useLanguage } from '../../../stores/preferences';
 
 /** An `offeredProduct` with its entered price, and what the deal makes of that. */
 export function DealProduct({ product, isChosen }) {
   const { t } = useTranslation('planner');
   const styles = useStyles();
   const nameOf = useNameOf();
+  const language = useLanguage();
   const dealPriceVt = priceUnderDeal(product.priceVt, product.deals[0]);
   return (
     <Row gap="md" grow>
@@ -24,7 +26,7 @@ export function DealProduct({ product, isChosen }) {
         </Text>
         <Row wrap gap="xs">
           <Text variant="small" color="muted">
-            {dotted(product.sku, formatVatu(product.priceVt))}
+            {dotted(product.sku, priceText(language, product.priceVt))}
           </Text>
           {isChosen && dealPriceVt < product.priceVt && (
             <Text variant="label" color="dealText">{`→ ${formatVatu(dealPriceVt)}`}</Text>
@@ -42,7 +44,7 @@ export function SetPriceField({ product }) {
   const { t } = useTranslation('planner');
   const nameOf = useNameOf();
   const { value: discount } = useFormField('discount');
-  if (discount !== 'prices') return null;
+  if (discount !== 'prices' || product.priceVt === null) return null;
   const [{ setPriceVt }] = product.deals;
   return (
     <AmountField

@@ -14,7 +14,11 @@ export const OwnProductRow = memo(function OwnProductRow({ product }) {
   const styles = useStyles();
   const name = useNameOf()(product);
   const update = useUpdateProduct(businessId, productId);
-  const facts = dotted(sku, stock > 0 && t('products.inStock', { stock }));
+  const facts = dotted(
+    sku,
+    stock > 0 && t('products.inStock', { stock }),
+    stock === null && t('products.notCounted'),
+  );
   return (
     <Card flush style={styles.card}>
       <Touchable
@@ -32,7 +36,9 @@ export const OwnProductRow = memo(function OwnProductRow({ product }) {
             </Text>
           ) : null}
           <Row wrap style={styles.priceLine}>
-            <Text variant="strong">{formatVatu(priceVt)}</Text>
+            <Text variant="strong">
+              {priceVt === null ? t('products.onRequest') : formatVatu(priceVt)}
+            </Text>
             {stock === 0 && <Badge tone="warning" label={t('products.outOfStock')} />}
             <HiddenBadge item={product} />
           </Row>

@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { useNameOf } from '../../../components/catalog/hooks';
 import { Button, Field, RadioGroup, Sheet, Stepper } from '../../../components/kit';
 import { useLanguage } from '../../../stores/preferences';
-import { priceText } from './PlanLine';
+import { usePriceOf } from './PlanLine';
 
 const mayBeOtherSize = (match) => match && !isCloseFit(match);
 
@@ -22,13 +22,14 @@ export function PickSheet({
   const { t } = useTranslation('comparisons');
   const language = useLanguage();
   const nameOf = useNameOf();
+  const priceOf = usePriceOf(shop);
   const [error, setError] = useState(null);
   const options = [
     ...matches.map((option) => ({
       value: option.productId,
       label: nameOf(option),
       hint: dotted(t(`fits.${option.fit}`), differencesText(language, option.differences)),
-      detail: priceText(option, shop),
+      detail: priceOf(option),
     })),
     { value: BY_NAME, label: t('ask.by_name.action'), hint: t('ask.by_name.hint') },
     { value: LEFT_OUT, label: t('ask.left_out.action') },

@@ -40,7 +40,7 @@ export function PlanCard({ plan, changedLines = [], onEdit }) {
 
   const shown = showsAll ? lines : lines.slice(0, LINES_AT_FIRST);
   const likely = shown.filter(({ suggestion }) => suggestion?.fit === 'likely');
-  const byNameCount = asked.filter(({ match }) => !match).length;
+  const unpricedCount = asked.filter(({ match }) => !match || match.unitPriceVt === null).length;
   const confirmSuggestions = (confirmed) =>
     onEdit({
       picks: Object.fromEntries(
@@ -58,8 +58,8 @@ export function PlanCard({ plan, changedLines = [], onEdit }) {
           </Text>
           <Text variant="small" color="muted">
             {dotted(
-              byNameCount < asked.length && t('ask.aboutInAll', { total: totalVt }),
-              byNameCount > 0 && t('ask.toBePriced', { count: byNameCount }),
+              unpricedCount < asked.length && t('ask.aboutInAll', { total: totalVt }),
+              unpricedCount > 0 && t('ask.toBePriced', { count: unpricedCount }),
             )}
           </Text>
         </Stack>

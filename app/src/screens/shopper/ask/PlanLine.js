@@ -1,5 +1,6 @@
+import { priceText } from '@lukluk/domain/catalog/wording';
 import { BY_NAME, LEFT_OUT } from '@lukluk/domain/comparisons/askPlans';
-import { formatNumber, formatVatu } from '@lukluk/domain/money/format';
+import { formatNumber } from '@lukluk/domain/money/format';
 import { withVat } from '@lukluk/domain/money/vat';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -15,20 +16,25 @@ import {
   Text,
   Touchable,
 } from '../../../components/kit';
+import { useLanguage } from '../../../stores/preferences';
 
 const ICONS = { [BY_NAME]: 'chatbubble-ellipses-outline', [LEFT_OUT]: 'remove-circle-outline' };
 
-export const priceText = ({ unitPriceVt }, shop) => formatVatu(withVat(unitPriceVt, shop));
+export function usePriceOf(shop) {
+  const language = useLanguage();
+  return ({ unitPriceVt }) => priceText(language, withVat(unitPriceVt, shop));
+}
 
 function Suggestion({ shop, match, onConfirm }) {
   const { t } = useTranslation('comparisons');
   const styles = useStyles();
   const nameOf = useNameOf();
+  const priceOf = usePriceOf(shop);
   return (
     <Row style={styles.suggestion}>
       <Stack gap="none" grow>
         <Text variant="label">{nameOf(match)}</Text>
-        <Text variant="small">{`${t(`fits.${match.fit}`)} · ${priceText(match, shop)}`}</Text>
+        <Text variant="small">{`${t(`fits.${match.fit}`)} · ${priceOf(match)}`}</Text>
         <Differences match={match} />
       </Stack>
       <Button
@@ -46,6 +52,7 @@ export function PlanLine({ shop, line, hasChanged, onOpen, onConfirm }) {
   const { t } = useTranslation('comparisons');
   const styles = useStyles();
   const nameOf = useNameOf();
+  const priceOf = usePriceOf(shop);
   const { wanted, match, choice, qty, suggestion } = line;
   const wantedText = `${formatNumber(wanted.qty)} × ${nameOf(wanted)}`;
   const askedText = `${formatNumber(qty)} × ${nameOf(match ?? wanted)}`;
@@ -71,10 +78,12 @@ export function PlanLine({ shop, line, hasChanged, onOpen, onConfirm }) {
         </Stack>
         {match && (
           <Stack gap="none" align="flex-end">
-            <Text variant="label">{priceText(match, shop)}</Text>
-            <Text variant="small" color="muted">
-              {t('ask.each')}
-            </Text>
+            <Text variant="label">{priceOf(match)}</Text>
+            {match.unitPriceVt !== null && (
+              <Text variant="small" color="muted">
+                {t('ask.each')}
+              </Text>
+            )}
           </Stack>
         )}
         <Icon name="chevron-forward" size={16} color="muted" />

@@ -9,7 +9,11 @@ export function StockistCard({ stockist, list, isTicked, ...props }) {
   const { t } = useTranslation('comparisons');
   const { shop } = stockist;
   const [stocked, count] = [countStocked(stockist), list.items.length];
-  const estimate = stocked > 0 && t('ask.about', { total: estimateAt(stockist, list) });
+  const { totalVt, unpricedCount } = estimateAt(stockist, list);
+  const estimate = dotted(
+    unpricedCount < stocked && t('ask.about', { total: totalVt }),
+    unpricedCount > 0 && t('ask.toBePriced', { count: unpricedCount }),
+  );
   return (
     <Card role="checkbox" aria-checked={isTicked} highlighted={isTicked} {...props}>
       <Row gap="md">

@@ -19,7 +19,7 @@ import {
   useLayout,
 } from '../../../components/kit';
 import { RequestDetailsFields } from '../../../components/quotes/RequestDetailsFields';
-import { Totals } from '../../../components/quotes/Totals';
+import { RequestedTotals } from '../../../components/quotes/Totals';
 import { useCartRecheck } from '../../../services/cart';
 import { useRefreshOnFocus } from '../../../services/queries';
 import { setCartDetails } from '../../../stores/cart';
@@ -114,7 +114,7 @@ export function CartGroup({ group, now, progress, quantities, ...actions }) {
             changes.map(({ flag, ...fees }) => (
               <Notice key={flag} tone="warning" message={t(`cart.flags.${flag}`, fees)} />
             ))}
-          <Totals document={{ ...totals, lines: request.lines }} vatSetup={shop} />
+          <RequestedTotals document={{ ...totals, lines: request.lines }} vatSetup={shop} />
           {savingVt > 0 && (
             <Badge
               tone="dealSoft"

@@ -33,7 +33,9 @@ function Warnings({ line, price }) {
   return (
     <>
       {flag && <Notice tone="warning" message={t(`cart.flags.${flag}`, prices)} />}
-      {line.qty > stock && <Notice tone="warning" message={t('cart.overStock', { stock })} />}
+      {stock !== null && line.qty > stock && (
+        <Notice tone="warning" message={t('cart.overStock', { stock })} />
+      )}
     </>
   );
 }
@@ -82,16 +84,18 @@ export const CartLine = memo(function CartLine({ line, isLocked, error, onError 
           onChange={(next) => setCartLine({ ...line, qty: next })}
           onError={(text) => onError(productId, text)}
         />
-        <Stack gap="none" align="flex-end">
-          <Text variant="subheading">
-            {error ? '–' : formatVatu(lineAmount({ qty, ...price }))}
-          </Text>
-          {addsVat(product.shop) && (
-            <Text variant="small" color="muted">
-              {t('cart.beforeVat')}
+        {price.unitPriceVt !== null && (
+          <Stack gap="none" align="flex-end">
+            <Text variant="subheading">
+              {error ? '–' : formatVatu(lineAmount({ qty, ...price }))}
             </Text>
-          )}
-        </Stack>
+            {addsVat(product.shop) && (
+              <Text variant="small" color="muted">
+                {t('cart.beforeVat')}
+              </Text>
+            )}
+          </Stack>
+        )}
       </Row>
       {error && <Notice tone="danger" message={error} />}
       {!isLocked && !error && <Warnings line={line} price={price} />}

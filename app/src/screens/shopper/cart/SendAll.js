@@ -8,7 +8,9 @@ import { Button, Row, Text } from '../../../components/kit';
 /** The footer of a cart with several shops. Other props go to its button. */
 export function SendAll({ groups, now, ...props }) {
   const { t } = useTranslation('quotes');
-  const totalVt = sumOf(groups.map((group) => reviewGroup(group, now).totals.totalVt));
+  const totals = groups.map((group) => reviewGroup(group, now).totals);
+  const totalVt = sumOf(totals.map((ofShop) => ofShop.totalVt));
+  const unpricedCount = sumOf(totals.map((ofShop) => ofShop.unpricedCount));
   return (
     <Row gap="lg" justify="space-between">
       <View accessible>
@@ -16,6 +18,11 @@ export function SendAll({ groups, now, ...props }) {
           {t('cart.allShops')}
         </Text>
         <Text variant="price">{formatVatu(totalVt)}</Text>
+        {unpricedCount > 0 && (
+          <Text variant="small" color="muted">
+            {t('cart.leftOut', { count: unpricedCount })}
+          </Text>
+        )}
       </View>
       <Button
         needsNetwork

@@ -12,7 +12,7 @@ export function AddToCart({ product }) {
   const [error, setError] = useState(null);
   const inCart = useCartQuantity(product.id);
   const isSoldOut = product.stock === 0;
-  const exceedsStock = !isSoldOut && Math.max(qty, inCart) > product.stock;
+  const exceedsStock = product.stock > 0 && Math.max(qty, inCart) > product.stock;
 
   function add() {
     addToCart(product, qty);
