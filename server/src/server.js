@@ -8,6 +8,7 @@ import { createApp } from './plumbing/http/app.js';
 import { createHttpServer } from './plumbing/http/httpServer.js';
 import { createRateLimits } from './plumbing/http/rateLimits.js';
 import { startJobRunner } from './plumbing/jobs/runner.js';
+import { createWorkerPool } from './plumbing/workers/pool.js';
 
 const IDLE_SWEEP_MS = 50;
 
@@ -34,7 +35,8 @@ export async function startServer({ settings, logger, clock = systemClock, ...ou
 
   const rateLimits = createRateLimits(db);
   const searchIndex = startSearchIndex({ db, logger });
-  const services = { settings, logger, clock, db, rateLimits, searchIndex, ...outside };
+  const workers = createWorkerPool(settings);
+  const services = { settings, logger, clock, db, rateLimits, searchIndex, workers, ...outside };
   const httpServer = createHttpServer(createApp(services, httpHandlers(services))).listen(
     settings.port,
   );
@@ -49,6 +51,7 @@ export async function startServer({ settings, logger, clock = systemClock, ...ou
     async stop({ graceMs = 25_000 } = {}) {
       await finishRequests(httpServer, graceMs);
       await Promise.all(runners.map((runner) => runner.stop()));
+      await workers.stop();
       searchIndex.stop();
       await db.close();
     },
