@@ -31,7 +31,12 @@ export const writeServiceWorker = (folder) =>
     inlineWorkboxRuntime: true,
     sourcemap: false,
     runtimeCaching: [
-      { urlPattern: ({ request }) => request.mode === 'navigate', handler: pageOrBareApp },
+      {
+        // A PDF's address is no page, and may take longer than one.
+        urlPattern: ({ request, url }) =>
+          request.mode === 'navigate' && !url.pathname.startsWith('/api/'),
+        handler: pageOrBareApp,
+      },
       {
         urlPattern: ({ url }) => url.pathname.startsWith('/media/'),
         handler: 'CacheFirst',

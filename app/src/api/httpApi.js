@@ -51,7 +51,7 @@ export function createHttpApi({
   }
 
   async function send(endpoint, options = {}, responseType = 'json') {
-    const { params, query, body, headers, signal, onProgress } = options;
+    const { params, query, body, headers, signal, onProgress, isSlow } = options;
     const token = endpoint.access === 'public' ? null : getToken();
     const isUpload = body instanceof FormData;
     const isDownload = responseType !== 'json';
@@ -67,7 +67,7 @@ export function createHttpApi({
       },
       signal,
       responseType,
-      timeout: isUpload || isDownload ? FILE_TIMEOUT_MS : TIMEOUT_MS,
+      timeout: isUpload || isDownload || isSlow ? FILE_TIMEOUT_MS : TIMEOUT_MS,
       onProgress,
     });
     // A private reply must not reach the next user. For its caller it is a reply that was lost.
@@ -87,7 +87,8 @@ export function createHttpApi({
   return {
     /**
      * Calls an endpoint with `{ params, query, body, headers, signal, onProgress }`, and returns
-     * its parsed reply. A FormData body is an upload, whose progress runs from 0 to 1.
+     * its parsed reply. A FormData body is an upload, whose progress runs from 0 to 1. With
+     * `isSlow`, it waits as long as for a file.
      */
     async call(endpoint, options) {
       const response = await send(endpoint, options);

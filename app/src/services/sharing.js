@@ -2,6 +2,7 @@ import { pathOf } from '@lukluk/domain/api/endpoint';
 import { getShopPoster, getShopQrCode } from '@lukluk/domain/sharing/endpoints';
 import { shopPath } from '@lukluk/domain/sharing/links';
 import { useApi } from '../api/ApiContext';
+import { useSaveDocument } from './documents';
 import { useDownload } from './downloads';
 
 export const useShopLink = (shop) => useApi().urlOf(shopPath(shop));
@@ -10,4 +11,4 @@ export const qrCodePath = ({ slug }) => `/api${pathOf(getShopQrCode, { idOrSlug:
 
 export const useSaveQrCode = ({ slug }) => useDownload(getShopQrCode, { idOrSlug: slug });
 
-export const useSavePoster = ({ id }) => useDownload(getShopPoster, { businessId: id });
+export const useSavePoster = ({ id }) => useSaveDocument(getShopPoster, { businessId: id });

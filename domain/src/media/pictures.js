@@ -19,5 +19,5 @@ export const pictureUrlAt = (url, size) => url.replace(/full\.webp$/, `${size}.w
 
 export const PREVIEW_FILE = 'preview.jpg';
 
-/** The picture as a JPEG on white, for link previews and PDFs, which cannot show WebP. */
+/** The picture as a JPEG on white, for link previews, which cannot show WebP. */
 export const previewUrlOf = (url) => url.replace(/full\.webp$/, PREVIEW_FILE);

@@ -14,6 +14,7 @@ import { variantRoutes } from './catalog/variants/routes.js';
 import { comparisonRoutes } from './comparisons/routes.js';
 import { plannerRoutes } from './deals/planner/routes.js';
 import { dealRoutes } from './deals/routes.js';
+import { deleteExpiredDownloads } from './documents/downloads.js';
 import { documentRoutes } from './documents/routes.js';
 import { healthRoutes } from './health/routes.js';
 import { importRoutes } from './imports/routes.js';
@@ -72,6 +73,7 @@ export const jobLanes = (services) => [
     deleteExpiredCodes,
     deleteExpiredReplies,
     deleteExpiredCounts,
+    deleteExpiredDownloads,
     deleteOldChanges,
   ]),
 ];

@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import QRCode from 'qrcode';
 import sharp from 'sharp';
-import { extractText } from 'unpdf';
 import { createShop } from '../../../test/support/factories.js';
+import { assertInOrder, pagesOf } from '../../../test/support/pdfs.js';
 import { startTestServer } from '../../../test/support/testServer.js';
 
 const server = await startTestServer();
@@ -45,7 +45,7 @@ test('the poster gives the name, link and contacts, in both languages', async ()
     town: 'Port Vila',
     phone: '22345',
   });
-  const [page] = (await extractText(await download(shop.owner, `${shop.path}/poster`))).text;
+  const [page] = await pagesOf(shop.owner, `${shop.path}/poster`);
   for (const words of [
     'Café du Port',
     'lukluk.test/shops/cafe-du-port',
@@ -60,10 +60,11 @@ test('the poster gives the name, link and contacts, in both languages', async ()
 test('the longest texts and a lost logo still make one page', async () => {
   const shop = await createShop(server, {
     name: 'W'.repeat(120),
-    tagline: 'W'.repeat(160),
+    tagline: '货'.repeat(160),
     address: 'Road\n'.repeat(60),
     logoUrl: `/media/${'0'.repeat(32)}/full.webp`,
   });
-  const { totalPages } = await extractText(await download(shop.owner, `${shop.path}/poster`));
-  assert.equal(totalPages, 1);
+  const pages = await pagesOf(shop.owner, `${shop.path}/poster`);
+  assert.equal(pages.length, 1);
+  assertInOrder(pages[0], [shop.name, '货'.repeat(160), 'Road, '.repeat(59)]);
 });

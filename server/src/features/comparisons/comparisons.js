@@ -51,9 +51,14 @@ async function findStored(db, { shopperId, comparisonId }, now) {
 }
 
 /** A shopper's comparison with its `requests`, and all that `compareOffers` makes of them. */
-export async function readComparison(db, which, now) {
+/** All that `compareOffers` takes. */
+export async function readUnjudged(db, which, now) {
   const stored = await findStored(db, which, now);
-  stored.earlierQuotations = await findEarlierQuotations(db, stored);
+  return { ...stored, earlierQuotations: await findEarlierQuotations(db, stored) };
+}
+
+export async function readComparison(db, which, now) {
+  const stored = await readUnjudged(db, which, now);
   return { ...stored, ...compareOffers(stored, now) };
 }
 

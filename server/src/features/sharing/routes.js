@@ -3,28 +3,31 @@ import { shopPath } from '@lukluk/domain/sharing/links';
 import { route } from '../../plumbing/http/route.js';
 import { findBusiness } from '../businesses/businesses.js';
 import { requireListedShop } from '../catalog/shops.js';
+import { documentHandler } from '../documents/drawing.js';
 import { readLogo } from '../documents/logos.js';
-import { sendPdf } from '../documents/pdf.js';
-import { posterPdf } from './posterPdf.js';
 import { qrCodePng } from './qrCode.js';
 
-export function sharingRoutes({ db, settings }) {
+export function sharingRoutes(services) {
+  const { db, settings } = services;
   const linkTo = (shop) => `${settings.publicUrl}${shopPath(shop)}`;
-  const qrCodeOf = (shop) => qrCodePng(linkTo(shop));
 
+  async function readPoster({ membership }) {
+    const shop = await findBusiness(db, membership);
+    const link = linkTo(shop);
+    const [png, logo] = await Promise.all([qrCodePng(link), readLogo(settings.mediaDir, shop)]);
+    const qrCode = `data:image/png;base64,${png.toString('base64')}`;
+    return { name: `${shop.slug}-poster.pdf`, input: { shop, link, qrCode, logo } };
+  }
+
+  const module = import.meta.resolve('./posterPdf.js');
   return [
     route(getShopQrCode, async ({ params, now, response }) => {
       const shop = await requireListedShop(db, params.idOrSlug, now);
-      response.attachment(`${shop.slug}-qr.png`).send(await qrCodeOf(shop));
+      response.attachment(`${shop.slug}-qr.png`).send(await qrCodePng(linkTo(shop)));
     }),
-    route(getShopPoster, async ({ membership, response }) => {
-      const shop = await findBusiness(db, membership);
-      const [qrCode, logo] = await Promise.all([qrCodeOf(shop), readLogo(settings.mediaDir, shop)]);
-      await sendPdf(
-        response,
-        `${shop.slug}-poster`,
-        posterPdf(shop, { link: linkTo(shop), qrCode, logo }),
-      );
-    }),
+    route(
+      getShopPoster,
+      documentHandler(services, { module, task: 'posterPdf', read: readPoster }),
+    ),
   ];
 }

@@ -10,6 +10,7 @@ import { useBusiness, useUpdateBusiness } from '../../../services/businesses';
 import { DeleteShop } from './DeleteShop';
 import { DetailFields } from './DetailFields';
 import { HoursField } from './HoursField';
+import { QuotationFields } from './QuotationFields';
 import { settingsOf } from './shopValues';
 import { TimezoneField } from './TimezoneField';
 import { confirmVatChange, VatFields, withoutHiddenRate } from './VatFields';
@@ -73,6 +74,11 @@ export function SettingsScreen({ route, navigation }) {
         <Section title={t('vat.title')}>
           <Card gap="lg">
             <VatFields />
+          </Card>
+        </Section>
+        <Section title={t('settings.quotations.title')} hint={t('settings.quotations.hint')}>
+          <Card gap="lg">
+            <QuotationFields />
           </Card>
         </Section>
         <Section title={t('settings.catalog')}>

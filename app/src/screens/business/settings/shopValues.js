@@ -18,4 +18,7 @@ export const settingsOf = (business) => ({
   timezone: business.timezone,
   themeColor: business.themeColor,
   bilingual: business.bilingual,
+  taxNumber: business.taxNumber,
+  paymentDetails: business.paymentDetails,
+  terms: business.terms,
 });

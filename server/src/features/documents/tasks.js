@@ -1,0 +1,11 @@
+// What runs in the worker pool.
+import '../../plumbing/strings.js';
+import { comparisonPaper } from '@lukluk/domain/documents/comparisonPaper';
+import { quotationPaper } from '@lukluk/domain/documents/quotationPaper';
+import { paperPdf } from './pdf/paperPdf.js';
+
+const PAPERS = { quotation: quotationPaper, comparison: comparisonPaper };
+
+const paperOf = ({ kind, language, subject, now }) => PAPERS[kind](language, subject, now);
+
+export const pdf = (input) => paperPdf(paperOf(input), input.logos);
