@@ -1,15 +1,12 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import {
   DefaultTheme,
   NavigationContainer,
   useNavigationContainerRef,
 } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
-import { Platform } from 'react-native';
-import { enableScreens } from 'react-native-screens';
 import { useApi } from '../api/ApiContext';
 import { useTheme } from '../context/ThemeContext';
+import { createStack, createTabs } from '../platform/navigators';
 import { AppFrame } from './AppFrame';
 import { BottomBar } from './bars/bars';
 import { linkingFor } from './linking';
@@ -21,11 +18,8 @@ import { stepRouter } from './steps';
 import { TAB_SETS, tabSetOf } from './tabs';
 import { useBrowserHistory } from './useBrowserHistory';
 
-// Phones have this on already. It keeps the keyboard from reaching a tab that is out of view.
-if (Platform.OS === 'web') enableScreens();
-
-const Stack = createNativeStackNavigator();
-const Tabs = createBottomTabNavigator();
+const Stack = createStack();
+const Tabs = createTabs();
 
 const STACKED_ROUTES = ROUTES.filter(({ name }) => !tabSetOf(name));
 

@@ -2,8 +2,8 @@
 import { pathOf } from '@lukluk/domain/api/endpoint';
 import { IDEMPOTENCY_HEADER } from '@lukluk/domain/api/idempotency';
 import { hashKey } from '@tanstack/react-query';
-import { getRandomBytes } from 'expo-crypto';
 import { isRefusal } from '../api/failures';
+import { getRandomBytes } from '../platform/randomBytes';
 import { dropAttempts, findAttempt, keepAttempt } from '../stores/attempts';
 import { currentOwner } from '../stores/session';
 

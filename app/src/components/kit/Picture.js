@@ -1,9 +1,9 @@
 import { pictureUrlAt, sizesInPlaceOf } from '@lukluk/domain/media/pictures';
-import { Image } from 'expo-image';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useApi } from '../../api/ApiContext';
 import { makeStyles } from '../../context/ThemeContext';
+import { Image } from '../../platform/Image';
 import { useOnline } from '../../services/connection';
 import { Icon } from './Icon';
 
@@ -26,7 +26,7 @@ function usePictureSource(url, size) {
  * A stored picture in one of PICTURE_SIZES, or a local one, in a box that `style` sizes. With no
  * `url`, or one that fails, it shows `fallback`. Without a `label` it counts as decoration.
  */
-export function Picture({ url, size = 'card', fit = 'cover', label, fallback, style, ...props }) {
+export function Picture({ url, size = 'card', fit = 'cover', label, fallback, style }) {
   const api = useApi();
   const styles = useStyles();
   const { source, onError } = usePictureSource(url, size);
@@ -41,7 +41,6 @@ export function Picture({ url, size = 'card', fit = 'cover', label, fallback, st
           recyclingKey={url}
           onError={onError}
           style={StyleSheet.absoluteFill}
-          {...props}
         />
       ) : (
         (fallback ?? <Icon name="image-outline" size={28} color="outline" />)

@@ -1,0 +1,1 @@
+export const getRandomBytes = (count) => crypto.getRandomValues(new Uint8Array(count));
