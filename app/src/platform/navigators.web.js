@@ -27,7 +27,12 @@ const navigatorWith = (router) =>
       <>
         <View style={styles.scenes}>
           {state.routes.map(({ key }, index) => (
-            <Scene key={key} isTab={state.type === 'tab'} isInView={index === state.index} descriptor={descriptors[key]} />
+            <Scene
+              key={key}
+              isTab={state.type === 'tab'}
+              isInView={index === state.index}
+              descriptor={descriptors[key]}
+            />
           ))}
         </View>
         {tabBar?.({ state })}

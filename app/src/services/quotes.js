@@ -3,11 +3,10 @@ import { TRANSITIONS } from '@lukluk/domain/quotes/states';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { useApi } from '../api/ApiContext';
-import { useSignedIn } from '../stores/session';
 import { findListed, useApiMutation, useApiQuery, usePagedQuery } from './queries';
+import { QUOTES } from './unreadQuotes';
 
-/** Every query of the shopper's own requests and comparisons begins with this key. */
-export const QUOTES = ['quotes'];
+export { QUOTES };
 
 const MY_REQUESTS = [...QUOTES, 'requests'];
 
@@ -22,16 +21,6 @@ const DECISIONS = {
 export function useRefreshQuotes() {
   const client = useQueryClient();
   return useCallback(() => client.invalidateQueries({ queryKey: QUOTES }), [client]);
-}
-
-/** How many quotations and messages the shopper has yet to read. */
-export function useUnreadQuotes() {
-  const isSignedIn = useSignedIn();
-  const { data } = useApiQuery(endpoints.countUnreadQuotes, {
-    queryKey: [...QUOTES, 'unread'],
-    enabled: isSignedIn,
-  });
-  return isSignedIn && data ? data.count + data.messages : 0;
 }
 
 export const useMyRequests = (state) =>

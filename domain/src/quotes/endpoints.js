@@ -49,10 +49,7 @@ export const askAboutProduct = endpoint('POST /products/:productId/questions', {
 
 export const listMyRequests = endpoint('GET /quote-requests', { access: 'user', ...requestList });
 
-export const countUnreadQuotes = endpoint('GET /me/unread-quotes', {
-  access: 'user',
-  reply: z.object({ count: z.number(), messages: z.number() }),
-});
+export { countUnreadQuotes } from './unread.js';
 
 export const listInbox = endpoint('GET /businesses/:businessId/quote-requests', {
   access: 'viewQuotes',

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Badge, Button, confirm, ListGroup, ListRow, Screen } from '../../../components/kit';
-import { useUnreadQuotes } from '../../../services/quotes';
+import { useUnreadQuotes } from '../../../services/unreadQuotes';
 import { useSignOut } from '../../../services/signIn';
 import { useSignedIn } from '../../../stores/session';
 import { GuestCard, UserCard } from './IdentityCards';
