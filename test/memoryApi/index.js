@@ -3,6 +3,7 @@ import { fieldFaults } from '@lukluk/domain/validation/fieldFaults';
 import { accountsHandlers } from './accounts';
 import { comparisonsHandlers } from './comparisons';
 import { dealsHandlers } from './deals';
+import { deskHandlers } from './desk';
 import { inventoryHandlers } from './inventory';
 import { createKeyLedger } from './keys';
 import { quotesHandlers } from './quotes';
@@ -16,6 +17,7 @@ const FEATURES = [
   inventoryHandlers,
   dealsHandlers,
   quotesHandlers,
+  deskHandlers,
   comparisonsHandlers,
   translationHandlers,
 ];

@@ -7,6 +7,8 @@ import businessesEn from '@lukluk/domain/strings/en/businesses.json';
 import businessesFr from '@lukluk/domain/strings/fr/businesses.json';
 import comparisonsEn from '@lukluk/domain/strings/en/comparisons.json';
 import comparisonsFr from '@lukluk/domain/strings/fr/comparisons.json';
+import deskEn from '@lukluk/domain/strings/en/desk.json';
+import deskFr from '@lukluk/domain/strings/fr/desk.json';
 import documentsEn from '@lukluk/domain/strings/en/documents.json';
 import documentsFr from '@lukluk/domain/strings/fr/documents.json';
 import importsEn from '@lukluk/domain/strings/en/imports.json';
@@ -26,6 +28,7 @@ export function addDeferredStrings() {
   addStrings('appearance', appearanceEn, appearanceFr);
   addStrings('businesses', businessesEn, businessesFr);
   addStrings('comparisons', comparisonsEn, comparisonsFr);
+  addStrings('desk', deskEn, deskFr);
   addStrings('documents', documentsEn, documentsFr);
   addStrings('imports', importsEn, importsFr);
   addStrings('inventory', inventoryEn, inventoryFr);

@@ -1,23 +1,43 @@
 import { staleVersion } from '@lukluk/domain/api/problem';
+import { findProductsToOffer, listOwnMatches } from '@lukluk/domain/quotes/desk/endpoints';
 import * as endpoints from '@lukluk/domain/quotes/endpoints';
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { useApi } from '../api/ApiContext';
 import { businessKey } from './businesses';
-import { findListed, useApiQuery, usePagedQuery } from './queries';
+import {
+  findListed,
+  itemsOf,
+  useApiMutation,
+  useApiQuery,
+  usePagedQuery,
+  useResultsMeanwhile,
+} from './queries';
 
-const inboxKey = (businessId) => [...businessKey(businessId), 'inbox'];
+// Matching a long list is slow work, and the catalog seldom changes while one reply is written.
+const MATCHES_FRESH_MS = 5 * 60_000;
+const SEARCH_FRESH_MS = 30_000;
 
-const requestKey = (businessId, requestId) => [...businessKey(businessId), 'request', requestId];
+const MARK_ENDPOINTS = { ready: endpoints.markReady, handed_over: endpoints.markHandedOver };
 
-export const useInbox = (businessId, state) =>
+const inboxKey = (businessId, ...rest) => [...businessKey(businessId), 'inbox', ...rest];
+
+export const useInbox = (businessId, filters, options) =>
   usePagedQuery(endpoints.listInbox, {
-    queryKey: [...inboxKey(businessId), state],
+    queryKey: inboxKey(businessId, 'lists', filters),
     params: { businessId },
-    query: { state },
+    query: filters,
+    placeholderData: useResultsMeanwhile(),
+    ...options,
   });
 
-/** Returns a function that refreshes the inbox, and its count on the tab. */
+export const useInboxCounts = (businessId) =>
+  useApiQuery(endpoints.countInbox, {
+    queryKey: inboxKey(businessId, 'counts'),
+    params: { businessId },
+  });
+
+/** Returns a function that refreshes the inbox, and its counts on the tab and the dashboard. */
 export function useRefreshInbox(businessId) {
   const client = useQueryClient();
   return useCallback(
@@ -29,31 +49,84 @@ export function useRefreshInbox(businessId) {
 export function useInboxRequest({ businessId, requestId }) {
   const client = useQueryClient();
   return useApiQuery(endpoints.getRequest, {
-    queryKey: requestKey(businessId, requestId),
+    queryKey: inboxKey(businessId, 'request', requestId),
     params: { requestId },
-    initialData: () => findListed(client, requestId, { queryKey: inboxKey(businessId) }),
+    query: { side: 'shop' },
+    initialData: () => findListed(client, requestId, { queryKey: inboxKey(businessId, 'lists') }),
   });
 }
 
-/** To the reply form, the revision that it started from is the version of what it edits. */
-export function useSendQuotation({ businessId, id: requestId }) {
+export const useReplyFacts = ({ businessId, id: requestId }) =>
+  useApiQuery(endpoints.getReplyFacts, {
+    queryKey: inboxKey(businessId, 'facts', requestId),
+    params: { requestId },
+  });
+
+/** The shop's likeliest products for each line that was asked for by name. */
+export const useOwnMatches = ({ businessId, id: requestId, lines }) =>
+  useApiQuery(listOwnMatches, {
+    queryKey: [...businessKey(businessId), 'matches', requestId],
+    params: { requestId },
+    enabled: lines.some(({ productId }) => !productId),
+    staleTime: MATCHES_FRESH_MS,
+    select: itemsOf,
+  });
+
+/** The products that `q` finds. `searchNow(text)` is for a choice made before its results show. */
+export function useProductsToOffer(businessId, q) {
   const api = useApi();
   const client = useQueryClient();
+  const searchFor = (text) => ({
+    queryKey: [...businessKey(businessId), 'toOffer', text],
+    queryFn: () => api.call(findProductsToOffer, { params: { businessId }, query: { q: text } }),
+    staleTime: SEARCH_FRESH_MS,
+    meta: { stored: false },
+  });
+  const query = useQuery({
+    ...searchFor(q),
+    enabled: q !== '',
+    select: itemsOf,
+    placeholderData: useResultsMeanwhile(),
+  });
+  return { query, searchNow: (text) => client.fetchQuery(searchFor(text)).then(itemsOf) };
+}
+
+/** Options for a mutation that replies with the changed request. */
+function useShowingChange({ businessId, id: requestId }) {
+  const client = useQueryClient();
   const refreshInbox = useRefreshInbox(businessId);
+  return {
+    onSuccess: (request) =>
+      client.setQueryData(inboxKey(businessId, 'request', requestId), request),
+    onSettled() {
+      refreshInbox();
+    },
+  };
+}
+
+/** To the reply form, the revision that it started from is the version of what it edits. */
+export function useSendQuotation(request) {
+  const api = useApi();
+  const params = { requestId: request.id };
   return useMutation({
     async mutationFn({ version, ...reply }) {
       const body = { ...reply, replacesRevision: version };
       try {
-        return await api.call(endpoints.sendQuotation, { params: { requestId }, body });
+        return await api.call(endpoints.sendQuotation, { params, body });
       } catch (error) {
         if (error.code !== 'stale_revision') throw error;
-        const current = await api.call(endpoints.getRequest, { params: { requestId } });
+        const current = await api.call(endpoints.getRequest, { params, query: { side: 'shop' } });
         throw staleVersion({ ...current, version: current.quotation.revision });
       }
     },
-    onSuccess: (request) => client.setQueryData(requestKey(businessId, requestId), request),
-    onSettled() {
-      refreshInbox();
-    },
+    ...useShowingChange(request),
   });
 }
+
+const useRequestChange = (endpoint, request) =>
+  useApiMutation(endpoint, { params: { requestId: request.id }, ...useShowingChange(request) });
+
+export const useRefuseRequest = (request) => useRequestChange(endpoints.refuseRequest, request);
+
+/** `mark` is 'ready' or 'handed_over'. */
+export const useMarkOrder = (request, mark) => useRequestChange(MARK_ENDPOINTS[mark], request);

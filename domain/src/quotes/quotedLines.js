@@ -40,15 +40,22 @@ function offerAfresh(answer, { productId, name }, qty, { products, now }) {
 export const lastPriceOf = ({ available, unitPriceVt }) =>
   available ? unitPriceVt : unitPriceVt || null;
 
+const isPricedAs = (line, other) =>
+  isSameItem(line, other) && line.unitPriceVt === other.unitPriceVt;
+
+/** The multi-buy that a request kept holds while the line has the same product at the same price. */
+export const savingAsRequested = (line, requested) =>
+  requested && isPricedAs(line, requested) ? bundleSaving(line, requested.bundle) : 0;
+
 function savingOf(line, answer, start, requested) {
   if (answer.savingVt !== undefined) {
     const max = lineAmount({ qty: line.qty, unitPriceVt: line.unitPriceVt });
     if (answer.savingVt <= max) return answer.savingVt;
     throw refuse(answer, 'savingVt', 'too_big', "cannot be more than the line's amount", { max });
   }
-  const isPricedAs = (other) => isSameItem(line, other) && line.unitPriceVt === other.unitPriceVt;
-  if ('savingVt' in start && isPricedAs(start) && line.qty === start.qty) return start.savingVt;
-  return requested && isPricedAs(requested) ? bundleSaving(line, requested.bundle) : 0;
+  if ('savingVt' in start && isPricedAs(line, start) && line.qty === start.qty)
+    return start.savingVt;
+  return savingAsRequested(line, requested);
 }
 
 /** `start`, with whatever the answer gives. To give a figure is to offer the line. */

@@ -82,6 +82,8 @@ export const PERMISSION_TABLE = {
   'POST /products/:productId/questions': [SIGNED_IN, given.question],
   'GET /businesses/:businessId/quote-counts': [MEMBERS],
   'GET /quote-requests/:requestId/reply-facts': [MEMBERS, given.quotedRequest],
+  'GET /quote-requests/:requestId/matches': [MANAGERS, given.quotedRequest],
+  'GET /businesses/:businessId/products-to-offer': [MANAGERS],
   'POST /quote-requests/:requestId/refusal': [MANAGERS, given.requestWith({ reason: 'not_sold' })],
   'POST /quote-requests/:requestId/ready': [MANAGERS, given.order],
   'POST /quote-requests/:requestId/handed-over': [MANAGERS, given.order],

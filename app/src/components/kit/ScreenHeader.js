@@ -25,7 +25,7 @@ export function BackButton(props) {
 }
 
 /** The web has no pull gesture. */
-function RefreshButton({ onRefresh }) {
+export function RefreshButton({ onRefresh }) {
   const { t } = useTranslation();
   const { isRefreshing, refresh } = useRefresh(onRefresh);
   return (

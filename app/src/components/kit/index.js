@@ -21,7 +21,7 @@ export { Picture } from './Picture';
 export { ProgressBar } from './ProgressBar';
 export { hasContent, QueryPlaceholder, QueryState, RefreshFailure } from './QueryState';
 export { Screen } from './Screen';
-export { BackButton } from './ScreenHeader';
+export { BackButton, RefreshButton } from './ScreenHeader';
 export { SearchBar } from './SearchBar';
 export { Segmented } from './Segmented';
 export { OptionSheet, Select, SelectChip } from './Select';

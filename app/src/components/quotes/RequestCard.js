@@ -11,11 +11,11 @@ import { StateBadge } from './StateBadge';
 
 const MOST_ITEMS_NAMED = 6;
 
-/** A request in the list of its 'shopper' or its 'shop'. Other props go to the card. */
-export function RequestCard({ request, side, trailing, ...props }) {
+/** A request in its shopper's list. Other props go to the card. */
+export function RequestCard({ request, trailing, ...props }) {
   const { t } = useTranslation('quotes');
   const nameOf = useNameOf();
-  const { reference, shop, shopper, lines, createdAt, order, unread, unreadMessages } = request;
+  const { reference, shop, lines, createdAt, order, unread, unreadMessages } = request;
   const timeText = useShopTimeText(shop);
   const totalVt = headlineTotal(request);
   const isOffer = useRequestStatus(request).status === 'quoted' || order !== null;
@@ -23,10 +23,10 @@ export function RequestCard({ request, side, trailing, ...props }) {
   return (
     <Card gap="sm" {...props}>
       <Row gap="md">
-        {side === 'shopper' && <ShopLogo shop={shop} />}
+        <ShopLogo shop={shop} />
         <Stack gap="none" grow>
           <Text variant="subheading" numberOfLines={2}>
-            {side === 'shop' ? shopper.name : shop.name}
+            {shop.name}
           </Text>
           <Text variant="small" color="muted">
             {dotted(reference, timeText(createdAt, 'dayAndTime'))}
@@ -38,7 +38,7 @@ export function RequestCard({ request, side, trailing, ...props }) {
         {trailing}
       </Row>
       <Row wrap gap="xs">
-        <StateBadge request={request} side={side} />
+        <StateBadge request={request} />
         {unread && <Badge tone="brand" label={t('myQuotes.unread')} />}
         {unreadMessages > 0 && (
           <Badge

@@ -9,7 +9,7 @@ export function useStateFilter() {
   return REQUEST_STATES.find((state) => state === params?.state);
 }
 
-export function StateFilter({ side }) {
+export function StateFilter() {
   const { t } = useTranslation('quotes');
   const navigation = useNavigation();
   const chosen = useStateFilter();
@@ -18,7 +18,7 @@ export function StateFilter({ side }) {
       {[undefined, ...REQUEST_STATES].map((state) => (
         <Chip
           key={state ?? 'all'}
-          label={t(`states.${state ?? 'all'}`, { context: side })}
+          label={t(`states.${state ?? 'all'}`)}
           selected={state === chosen}
           onPress={() => navigation.setParams({ state })}
         />

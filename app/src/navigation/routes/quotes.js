@@ -22,6 +22,7 @@ export const quotesRoutes = [
     path: '/business/:businessId/quotes',
     screen: deferred('InboxScreen'),
     access: 'viewQuotes',
+    steps: ['open'],
   },
   {
     name: 'InboxRequest',

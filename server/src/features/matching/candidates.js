@@ -7,13 +7,14 @@ import { Shortlist } from '../search/engine/shortlist.js';
 const MOST_FROM_A_SHOP = 20;
 const LEAST_SCORE = 0.1;
 
-function shortlistShops(index, name) {
+function shortlistShops(index, name, ownShopId) {
   const { id, shelf, inStock } = index.products;
-  const { full, near, scoreOf } = findMatches(index, name, {}, { alwaysGuess: true });
+  const sight = ownShopId ? { shopId: ownShopId, withUnlisted: true } : {};
+  const { full, near, scoreOf } = findMatches(index, name, sight, { alwaysGuess: true });
   const byShop = new Map();
   for (const slot of full.concat(near())) {
     const score = scoreOf(slot);
-    if (score < LEAST_SCORE || !inStock[slot]) continue;
+    if (score < LEAST_SCORE || !(inStock[slot] || ownShopId)) continue;
     const { shopId } = shelf[slot];
     let best = byShop.get(shopId);
     if (!best) byShop.set(shopId, (best = new Shortlist(MOST_FROM_A_SHOP)));
@@ -23,11 +24,14 @@ function shortlistShops(index, name) {
   return byShop;
 }
 
-/** By shop id, the `id` and `searchScore` of the listed products in stock most like an item. */
-export function findCandidates(index, { nameEn, nameFr }) {
+/**
+ * By shop id, the `id` and `searchScore` of the listed products in stock most like an item. With
+ * `ownShopId` they are that shop's alone, hidden and sold-out ones too.
+ */
+export function findCandidates(index, { nameEn, nameFr }, ownShopId) {
   const byShop = {};
   for (const name of new Set([nameEn, nameFr].filter(Boolean))) {
-    for (const [shopId, { entries }] of shortlistShops(index, name)) {
+    for (const [shopId, { entries }] of shortlistShops(index, name, ownShopId)) {
       const found = entries.map(({ id, key }) => ({ id, searchScore: -key }));
       const all = sortBy([...(byShop[shopId] ?? []), ...found], ({ searchScore }) => -searchScore);
       byShop[shopId] = uniqBy(all, 'id');

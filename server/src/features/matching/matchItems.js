@@ -71,6 +71,15 @@ function judge(item, products) {
   return orderBy(matches, [({ fit }) => fit === 'sure', 'score'], ['desc', 'desc']);
 }
 
+async function judgeEach(db, items, candidates) {
+  const rows = await db.rows(sql`
+    select id, business_id, name_en, name_fr from products
+    where id = any (${candidates.flat().map(({ id }) => id)})`);
+  const products = keyBy(rows, 'id');
+  const withNames = ({ id, searchScore }) => (products[id] ? { ...products[id], searchScore } : []);
+  return mapInTurns(items, (item, at) => judge(item, candidates[at].flatMap(withNames)));
+}
+
 /**
  * The shops likeliest to sell the items, each as its `shopId` and its `matches` for each item.
  *
@@ -81,18 +90,19 @@ export async function matchItems({ db, searchIndex }, items, shops) {
   const found = await mapInTurns(items, (item) => findCandidates(index, item));
   const shopIds = likeliestShops(found, shops);
   const candidates = found.map((byShop) => shareOut(byShop, shopIds));
-
-  const rows = await db.rows(sql`
-    select id, business_id, name_en, name_fr from products
-    where id = any (${candidates.flat().map(({ id }) => id)})`);
-  const products = keyBy(rows, 'id');
-  const withNames = ({ id, searchScore }) => (products[id] ? { ...products[id], searchScore } : []);
-  const matches = await mapInTurns(items, (item, at) =>
-    judge(item, candidates[at].flatMap(withNames)),
-  );
-
+  const matches = await judgeEach(db, items, candidates);
   return shopIds.map((shopId) => ({
     shopId,
     matches: matches.map((ofItem) => ofItem.filter(({ businessId }) => businessId === shopId)),
   }));
+}
+
+/** For each item, its Matches among all of one shop's products. For that shop's members. */
+export async function matchInOwnShop({ db, searchIndex }, items, shopId) {
+  const index = await searchIndex.current(shopId);
+  const candidates = await mapInTurns(
+    items,
+    (item) => findCandidates(index, item, shopId)[shopId] ?? [],
+  );
+  return judgeEach(db, items, candidates);
 }

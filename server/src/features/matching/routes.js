@@ -1,6 +1,10 @@
 import * as endpoints from '@lukluk/domain/matching/endpoints';
+import * as desk from '@lukluk/domain/quotes/desk/endpoints';
 import { route } from '../../plumbing/http/route.js';
+import { findParties } from '../quotes/participants.js';
+import { findRequest } from '../quotes/requests.js';
 import { findElsewhere } from './elsewhere.js';
+import { findProductsToOffer, matchNamedLines } from './ownCatalog.js';
 import { findStockists } from './stockists.js';
 
 // A carrier puts a whole town behind one IP address, so this only stops floods.
@@ -15,5 +19,17 @@ export const matchingRoutes = (services) => [
   }),
   route(endpoints.listElsewhere, ({ params, now }) =>
     findElsewhere(services, params.productId, now),
+  ),
+  route(
+    desk.listOwnMatches,
+    async ({ params, now }) =>
+      matchNamedLines(services, await findRequest(services.db, params.requestId, now), now),
+    {
+      businessOf: async ({ params }) =>
+        (await findParties(services.db, params.requestId)).businessId,
+    },
+  ),
+  route(desk.findProductsToOffer, ({ params, query, now }) =>
+    findProductsToOffer(services, params.businessId, query.q, now),
   ),
 ];

@@ -1,71 +1,55 @@
-import { formatPhone } from '@lukluk/domain/accounts/contact';
-import { can } from '@lukluk/domain/businesses/roles';
+import { isRefused } from '@lukluk/domain/quotes/states';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ListGroup, ListRow, Section, Text } from '../../../components/kit';
-import { useRequestStatus } from '../../../components/quotes/hooks';
+import { Button, Row } from '../../../components/kit';
+import { Messages } from '../../../components/quotes/Messages';
 import { RequestDetails } from '../../../components/quotes/RequestDetails';
 import { RequestItems } from '../../../components/quotes/RequestItems';
 import { RequestScreen } from '../../../components/quotes/RequestScreen';
 import { RequestSummary } from '../../../components/quotes/RequestSummary';
-import { callPhone, writeEmail } from '../../../platform/otherApps';
-import { useBusiness } from '../../../services/businesses';
 import { InboxGate } from './InboxGate';
+import { CannotSupply } from './request/CannotSupply';
+import { ManagersOnly, useNextStep } from './request/nextStep';
+import { OrderMarks } from './request/OrderMarks';
+import { ShopperContact } from './request/ShopperContact';
 
-function ShopperContact({ shopper: { name, phone, email } }) {
-  const { t } = useTranslation('quotes');
+function ReplyButtons({ request }) {
+  const { t } = useTranslation('desk');
+  const { id: requestId, businessId, quotation } = request;
   return (
-    <Section title={t('inbox.contact')}>
-      <ListGroup>
-        <ListRow
-          icon="call-outline"
-          title={t('inbox.call', { name })}
-          subtitle={formatPhone(phone)}
-          onPress={() => callPhone(phone)}
-        />
-        <ListRow
-          icon="mail-outline"
-          title={t('inbox.write')}
-          subtitle={email}
-          onPress={() => writeEmail(email)}
-        />
-      </ListGroup>
-    </Section>
+    <Row wrap>
+      {!isRefused(request) && <CannotSupply grow request={request} />}
+      <Button
+        grow
+        variant={quotation ? 'soft' : 'primary'}
+        label={t(quotation ? 'request.correct' : 'request.reply')}
+        to={{ screen: 'Reply', params: { businessId, requestId } }}
+      />
+    </Row>
   );
 }
 
-function ReplyButton({ request: { id: requestId, businessId, quotation } }) {
-  const { t } = useTranslation('quotes');
-  const { role } = useBusiness(businessId).data;
-  if (!can(role, 'replyToQuotes')) {
-    return (
-      <Text variant="small" color="muted" align="center">
-        {t('inbox.managersOnly')}
-      </Text>
-    );
-  }
-  return (
-    <Button
-      icon="create-outline"
-      variant={quotation ? 'soft' : 'primary'}
-      label={t(quotation ? 'inbox.correct' : 'inbox.reply')}
-      to={{ screen: 'Reply', params: { businessId, requestId } }}
-    />
-  );
-}
+const FOOTERS = { reply: ReplyButtons, mark: OrderMarks, askManager: ManagersOnly };
 
 function InboxRequest({ query }) {
   const request = query.data;
-  const isOpen = useRequestStatus(request).can('quote');
+  const Footer = FOOTERS[useNextStep(request)];
+  // Opening a request marks its messages read, so new ones must not lie below a long list.
+  const [hadUnread, setHadUnread] = useState(false);
+  if (request.unreadMessages > 0 && !hadUnread) setHadUnread(true);
+  const messages = <Messages request={request} side="shop" />;
   return (
     <RequestScreen
       query={query}
       title={request.shopper.name}
-      footer={isOpen && <ReplyButton request={request} />}
+      footer={Footer && <Footer request={request} />}
     >
       <RequestSummary request={request} side="shop" />
-      <ShopperContact shopper={request.shopper} />
+      {hadUnread && messages}
+      <ShopperContact request={request} />
       <RequestDetails request={request} side="shop" />
       <RequestItems request={request} showsSku />
+      {!hadUnread && messages}
     </RequestScreen>
   );
 }

@@ -1,52 +1,62 @@
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ShopSwitcher } from '../../../components/businesses/ShopSwitcher';
-import { Button, EmptyState, PagedList, Screen } from '../../../components/kit';
-import { NoneInState } from '../../../components/quotes/NoneInState';
-import { RequestCard } from '../../../components/quotes/RequestCard';
-import { StateFilter, useStateFilter } from '../../../components/quotes/StateFilter';
-import { useInbox, useRefreshInbox } from '../../../services/inbox';
+import { Card, PagedList, Screen, useStep } from '../../../components/kit';
+import { useRefreshInbox } from '../../../services/inbox';
 import { useRefreshOnFocus } from '../../../services/queries';
+import { Desk } from './desk/Desk';
+import { useHasDesk } from './desk/useHasDesk';
+import { EmptyInbox } from './inbox/EmptyInbox';
+import { InboxEntry } from './inbox/InboxEntry';
+import { InboxSearch, InboxViews } from './inbox/InboxFilters';
+import { useFilteredInbox } from './inbox/views';
 
-function NoRequests({ businessId }) {
-  const { t } = useTranslation('quotes');
-  return (
-    <EmptyState
-      icon="receipt-outline"
-      title={t('inbox.emptyTitle')}
-      message={t('inbox.emptyMessage')}
-    >
-      <Button label={t('inbox.share')} to={{ screen: 'ShareShop', params: { businessId } }} />
-    </EmptyState>
-  );
+/** A link from a computer, or a window made narrow, names the request that was open on the desk. */
+function useOwnScreenForOpen(businessId) {
+  const navigation = useNavigation();
+  const [requestId, , leave] = useStep('open');
+  useFocusEffect(() => {
+    if (!requestId) return;
+    leave();
+    navigation.navigate('InboxRequest', { businessId, requestId });
+  });
 }
 
-export function InboxScreen({ route }) {
-  const { t } = useTranslation('quotes');
-  const { businessId } = route.params;
-  const state = useStateFilter();
-  const requests = useInbox(businessId, state);
-  const refreshInbox = useRefreshInbox(businessId);
-  useRefreshOnFocus({ isEnabled: true, refetch: refreshInbox });
+function PhoneInbox({ businessId, requests, onRefresh }) {
+  const { t } = useTranslation('desk');
+  useOwnScreenForOpen(businessId);
   return (
     <Screen
       eyebrow={<ShopSwitcher businessId={businessId} />}
       title={t('inbox.title')}
       scroll={false}
-      onRefresh={refreshInbox}
+      onRefresh={onRefresh}
     >
       <PagedList
         query={requests}
-        onRefresh={refreshInbox}
-        header={<StateFilter side="shop" />}
-        empty={state ? <NoneInState /> : <NoRequests businessId={businessId} />}
+        onRefresh={onRefresh}
+        header={
+          <>
+            <InboxSearch />
+            <InboxViews businessId={businessId} />
+          </>
+        }
+        empty={<EmptyInbox businessId={businessId} />}
         renderItem={({ item }) => (
-          <RequestCard
-            request={item}
-            side="shop"
-            to={{ screen: 'InboxRequest', params: { businessId, requestId: item.id } }}
-          />
+          <Card to={{ screen: 'InboxRequest', params: { businessId, requestId: item.id } }}>
+            <InboxEntry request={item} namesItems />
+          </Card>
         )}
       />
     </Screen>
   );
+}
+
+export function InboxScreen({ route }) {
+  const { businessId } = route.params;
+  const requests = useFilteredInbox(businessId);
+  const refreshInbox = useRefreshInbox(businessId);
+  useRefreshOnFocus({ isEnabled: true, refetch: refreshInbox });
+  const Layout = useHasDesk() ? Desk : PhoneInbox;
+  return <Layout businessId={businessId} requests={requests} onRefresh={refreshInbox} />;
 }

@@ -16,7 +16,7 @@ export function SentRequests({ requests }) {
         <RequestCard
           key={request.id}
           request={request}
-          side="shopper"
+
           to={{ screen: 'Quote', params: { requestId: request.id } }}
         />
       ))}

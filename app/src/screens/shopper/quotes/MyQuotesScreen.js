@@ -37,7 +37,7 @@ function ListHeader({ isTicking, onToggleTicking }) {
     <>
       <ComparisonList />
       <Section title={t('myQuotes.requests')} action={toggle}>
-        <StateFilter side="shopper" />
+        <StateFilter />
       </Section>
     </>
   );
@@ -61,7 +61,7 @@ export function MyQuotesScreen() {
     ) : (
       <RequestCard
         request={item}
-        side="shopper"
+
         to={{ screen: 'Quote', params: { requestId: item.id } }}
       />
     );

@@ -12,7 +12,7 @@ export function TickableRequest({ request, tickedIds, onChange }) {
   return (
     <RequestCard
       request={request}
-      side="shopper"
+
       role="checkbox"
       aria-checked={isTicked}
       highlighted={isTicked}

@@ -1,19 +1,19 @@
-import { dotted } from '@lukluk/domain/catalog/wording';
 import { dateInDays } from '@lukluk/domain/quotes/quotations';
 import { isAwayFrom, shopDate } from '@lukluk/domain/time/shopTime';
 import { calendarDate } from '@lukluk/domain/validation/fields';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AmountField, MomentInput, TextField, useFormField } from '../../../components/form';
-import { Card, Chip, Row, Section, Stack } from '../../../components/kit';
-import { useShopTimeText } from '../../../components/quotes/hooks';
-import { useServerNow } from '../../../services/clock';
+import { MomentInput, TextField, useFormField } from '../../../../components/form';
+import { Checkbox, Chip, Row, Stack } from '../../../../components/kit';
+import { useShopTimeText } from '../../../../components/quotes/hooks';
+import { useServerNow } from '../../../../services/clock';
+import { useReplyFacts } from '../../../../services/inbox';
 
 const QUICK_VALIDITY_DAYS = [1, 7, 30];
 
 /** Memoised, since time-zone arithmetic is too slow to repeat at each key press. */
 const Validity = memo(function Validity({ shop, value, error, onChange }) {
-  const { t } = useTranslation('quotes');
+  const { t } = useTranslation('desk');
   const now = useServerNow();
   const timeText = useShopTimeText(shop);
   const isAway = isAwayFrom(shop.timezone, now);
@@ -50,30 +50,32 @@ const Validity = memo(function Validity({ shop, value, error, onChange }) {
   );
 });
 
-export function ReplyTerms({ request: { shop, deliveryMethod, deliveryAddress } }) {
-  const { t } = useTranslation('quotes');
-  const timeText = useShopTimeText(shop);
+function PartChoice({ request }) {
+  const { t } = useTranslation('desk');
+  const label = t('reply.allowsPart');
+  const { value, onChange } = useFormField('allowsPart', { label });
+  const lastChoice = useReplyFacts(request).data?.allowsPart ?? true;
+  return <Checkbox label={label} value={value ?? lastChoice} onChange={onChange} />;
+}
+
+/** The terms of a reply that leave its total alone. */
+export function ReplyTerms({ request }) {
+  const { t } = useTranslation('desk');
+  const timeText = useShopTimeText(request.shop);
   const validUntil = useFormField('validUntil', {
     label: t('reply.validUntil'),
     show: (date) => date && timeText(date, 'date'),
   });
   return (
-    <Section title={t('reply.terms')}>
-      <Card gap="lg">
-        <AmountField
-          name="deliveryFeeVt"
-          label={t('totals.deliveryFee')}
-          hint={dotted(t(`delivery.${deliveryMethod}`), deliveryAddress)}
-          selectTextOnFocus
-        />
-        <Validity shop={shop} {...validUntil} />
-        <TextField
-          multiline
-          name="message"
-          label={t('reply.message')}
-          placeholder={t('reply.messagePlaceholder')}
-        />
-      </Card>
-    </Section>
+    <>
+      <PartChoice request={request} />
+      <Validity shop={request.shop} {...validUntil} />
+      <TextField
+        multiline
+        name="message"
+        label={t('reply.message')}
+        placeholder={t('reply.messagePlaceholder')}
+      />
+    </>
   );
 }

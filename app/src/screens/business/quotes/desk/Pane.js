@@ -1,0 +1,22 @@
+import { ScrollView } from 'react-native';
+import { Card, makeStyles, Stack } from '../../../../components/kit';
+
+/** The frame of the open request: a body that scrolls, between a header and a footer that stay. */
+export function Pane({ header, footer, children }) {
+  const styles = useStyles();
+  return (
+    <Stack gap="sm" grow style={styles.pane}>
+      {header}
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+        {children}
+      </ScrollView>
+      {footer ? <Card style={styles.footer}>{footer}</Card> : null}
+    </Stack>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  pane: { paddingTop: space.md, paddingBottom: space.sm },
+  body: { gap: space.md },
+  footer: { padding: space.sm },
+}));

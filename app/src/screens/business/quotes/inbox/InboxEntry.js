@@ -1,0 +1,78 @@
+import { dotted } from '@lukluk/domain/catalog/wording';
+import { formatVatu } from '@lukluk/domain/money/format';
+import { headlineTotal } from '@lukluk/domain/quotes/lines';
+import { currentDocument, orderStage } from '@lukluk/domain/quotes/orders';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useNameOf } from '../../../../components/catalog/hooks';
+import { Badge, Row, Stack, Text } from '../../../../components/kit';
+import { useShopTimeText } from '../../../../components/quotes/hooks';
+import { StateBadge } from '../../../../components/quotes/StateBadge';
+import { Waited } from './Waited';
+
+const MOST_ITEMS_NAMED = 6;
+
+/** Since when it has been the shop's turn, if it is. */
+function waitingSince(request) {
+  if (request.state === 'submitted') return request.createdAt;
+  return orderStage(request) === 'to_prepare' ? request.closedAt : null;
+}
+
+/** A request in the inbox. */
+export function InboxEntry({ request, namesItems }) {
+  const { t } = useTranslation('desk');
+  const nameOf = useNameOf();
+  const { reference, shop, shopper, organisation, deliveryMethod, unreadMessages } = request;
+  const timeText = useShopTimeText(shop);
+  const { lines } = request.order ? currentDocument(request) : request;
+  const byName = request.quotation ? 0 : lines.filter(({ productId }) => !productId).length;
+  const since = waitingSince(request);
+  const totalVt = headlineTotal(request);
+  return (
+    <Stack gap="xxs">
+      <Row>
+        <Text variant="strong" numberOfLines={2} grow>
+          {dotted(shopper.name, organisation)}
+        </Text>
+        {since ? (
+          <Waited since={since} />
+        ) : (
+          <Text variant="small" color="muted">
+            {timeText(request.createdAt, 'day')}
+          </Text>
+        )}
+      </Row>
+      <Text variant="small" color="muted">
+        {dotted(
+          namesItems && reference,
+          t('inbox.items', { count: lines.length }) + (byName ? t('inbox.byName', { byName }) : ''),
+          t(deliveryMethod === 'collection' ? 'inbox.collection' : 'inbox.delivery'),
+        )}
+      </Text>
+      {namesItems && (
+        <Text variant="small" color="muted" numberOfLines={1}>
+          {lines.slice(0, MOST_ITEMS_NAMED).map(nameOf).join(', ')}
+        </Text>
+      )}
+      <Row wrap gap="xs" style={styles.standing}>
+        <StateBadge request={request} side="shop" />
+        {unreadMessages > 0 && (
+          <Badge
+            role="img"
+            aria-label={t('inbox.unread', { count: unreadMessages })}
+            tone="brand"
+            icon="chatbubble"
+            label={String(unreadMessages)}
+          />
+        )}
+        {totalVt !== null && (
+          <Text variant="label" style={styles.total}>
+            {formatVatu(totalVt)}
+          </Text>
+        )}
+      </Row>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({ standing: { marginTop: 2 }, total: { marginLeft: 'auto' } });

@@ -1,0 +1,140 @@
+import { MAX_LINE_NOTE_LENGTH } from '@lukluk/domain/quotes/limits';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  Checkbox,
+  Chip,
+  Input,
+  Row,
+  Sheet,
+  Stack,
+  useLayout,
+} from '../../../../components/kit';
+import { ItemSearch } from './ItemSearch';
+import { isInstead } from './lineValues';
+import { useLine } from './useLine';
+
+const USUAL_WAITS = ['', '7', '14'];
+
+function Wait({ value = '', error, onChange }) {
+  const { t } = useTranslation('desk');
+  return (
+    <Stack gap="sm">
+      <Input
+        label={t('line.readyInDays')}
+        placeholder={t('line.now')}
+        inputMode="numeric"
+        value={value}
+        error={error}
+        onChangeText={onChange}
+      />
+      <Row wrap gap="xs">
+        {USUAL_WAITS.map((days) => (
+          <Chip
+            key={days}
+            label={days ? t('wait.days', { count: Number(days) }) : t('line.now')}
+            selected={value === days}
+            onPress={() => onChange(days)}
+          />
+        ))}
+      </Row>
+    </Stack>
+  );
+}
+
+function LineOptions({ row, line, onSearch, onClose }) {
+  const { t } = useTranslation('desk');
+  const { index, values, requested, actions } = row;
+  const andClose = (act) => () => {
+    onClose();
+    act();
+  };
+  return (
+    <>
+      <Input
+        label={t('line.note')}
+        placeholder={t('line.notePlaceholder')}
+        autoFocus={useLayout().isWide}
+        maxLength={MAX_LINE_NOTE_LENGTH}
+        value={values.note ?? ''}
+        onChangeText={line.set('note')}
+        onSubmitEditing={onClose}
+      />
+      {values.available && (
+        <Wait
+          value={values.readyInDays}
+          error={line.errors.readyInDays}
+          onChange={line.set('readyInDays')}
+        />
+      )}
+      {requested?.productId === null && values.item?.productId && (
+        <Checkbox
+          label={t('line.isInstead')}
+          value={isInstead(values)}
+          onChange={(isOn) =>
+            actions.edit(index, { covers: isOn ? '' : undefined, qty: values.qty })
+          }
+        />
+      )}
+      <Stack gap="sm">
+        {requested && (
+          <Button
+            variant="secondary"
+            icon="swap-horizontal"
+            label={t('line.offerOther')}
+            onPress={onSearch}
+          />
+        )}
+        {requested && values.item && (
+          <Button
+            variant="secondary"
+            label={t('line.backToAsked')}
+            onPress={andClose(() => actions.offer(index, requested))}
+          />
+        )}
+        {!requested && (
+          <Button
+            variant="danger"
+            label={t('line.remove')}
+            onPress={andClose(() => actions.remove(index))}
+          />
+        )}
+      </Stack>
+    </>
+  );
+}
+
+/** What few lines need: another item, a wait or a note. `onClose` hears if an item was chosen. */
+export function LineSheet({ businessId, row, startsAtSearch = false, onClose }) {
+  const { t } = useTranslation('desk');
+  const line = useLine(row);
+  const [isSearching, setSearching] = useState(startsAtSearch);
+  const { isWide } = useLayout();
+  const close = () => onClose({ hasChosen: false });
+
+  function choose(offer) {
+    row.actions.offer(row.index, offer);
+    onClose({ hasChosen: true });
+  }
+
+  return (
+    <Sheet
+      title={isSearching ? t('search.titleFor', { item: line.name }) : line.name}
+      footer={!isSearching && <Button label={t('common:actions.done')} onPress={close} />}
+      onClose={close}
+    >
+      {isSearching ? (
+        <ItemSearch
+          businessId={businessId}
+          like={row.requested}
+          label={t('search.label')}
+          autoFocus={isWide}
+          onChoose={choose}
+        />
+      ) : (
+        <LineOptions row={row} line={line} onSearch={() => setSearching(true)} onClose={close} />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,60 @@
+import { dotted } from '@lukluk/domain/catalog/wording';
+import { lineAmount } from '@lukluk/domain/money/pricing';
+import { quantity } from '@lukluk/domain/quotes/inputs';
+import { useTranslation } from 'react-i18next';
+import { useNameOf } from '../../../../components/catalog/hooks';
+import { isInstead, readLine } from './lineValues';
+
+/** What a row of the table and a phone's card both make of a ReplyRow. */
+export function useLine({ index, values, requested, product, errors = {}, actions, inputs }) {
+  const { t } = useTranslation('desk');
+  const nameOf = useNameOf();
+  const { item = requested, available, savingVt } = values;
+  const name = nameOf(requested ?? item);
+  const figures = available ? readLine(values) : undefined;
+  const stock = product?.stock ?? null;
+  const listPriceVt = product?.priceVt ?? null;
+  const labelOf = (field) => t('line.ofItem', { field: t(`line.${field}`), item: name });
+  const set = (field) => (value) => actions.edit(index, { [field]: value });
+  const mark = isInstead(values) ? 'instead' : !requested && 'extra';
+
+  return {
+    name,
+    offeredName: nameOf(item),
+    isUnmatched: available && !values.item && !requested.productId,
+    badge: mark && { label: t(`line.${mark}`), tone: mark === 'extra' ? 'info' : 'warning' },
+    details: dotted(
+      item.sku,
+      listPriceVt !== null &&
+        listPriceVt !== figures?.unitPriceVt &&
+        t('line.listPrice', { price: listPriceVt }),
+      savingVt && t('quotes:remarks.saving', { saving: savingVt }),
+    ),
+    stock,
+    isShort: stock !== null && stock < (quantity.safeParse(values.qty).data ?? 1),
+    amountVt: figures && lineAmount(figures),
+    endedDeal: available &&
+      !values.item &&
+      requested.dealEnded && {
+        message: t('line.dealEnded', { price: requested.regularPriceVt }),
+        isDropped: figures?.unitPriceVt === requested.regularPriceVt && !savingVt,
+        drop: () =>
+          actions.edit(index, { unitPriceVt: String(requested.regularPriceVt), savingVt: 0 }),
+      },
+    errors: {
+      ...errors,
+      ...(errors.covers && { covers: t('line.badCovers', { count: requested.qty }) }),
+    },
+    labelOf,
+    set,
+    numberInput: (field) => ({
+      ref: (input) => inputs.register(index, field, input),
+      'aria-label': labelOf(field),
+      inputMode: 'numeric',
+      selectTextOnFocus: true,
+      value: values[field] ?? '',
+      onChangeText: set(field),
+      onBlur: () => inputs.leave(index, field),
+    }),
+  };
+}

@@ -1,0 +1,128 @@
+import { dotted } from '@lukluk/domain/catalog/wording';
+import { MAX_EXTRAS } from '@lukluk/domain/quotes/limits';
+import keyBy from 'lodash/keyBy';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useNameOf } from '../../../../components/catalog/hooks';
+import { useFieldTraits } from '../../../../components/form';
+import { sumText } from '../../../../components/quotes/RequestLine';
+import { useOwnMatches, useReplyFacts } from '../../../../services/inbox';
+import { editLine, extraLine, offerOnLine, readLine } from './lineValues';
+import { offerOfProduct } from './offers';
+import { allLines } from './replyValues';
+import { lineErrors, useLineInputs } from './useLineInputs';
+
+/**
+ * @typedef {object} ReplyRow The props of one line. They stay the same while another is typed in.
+ * @property {number} index
+ * @property {import('./lineValues').LineValues} values
+ * @property {object} [requested] an extra has none
+ * @property {object} [product] today's stock and price of what is offered
+ * @property {object[]} [matches] for a line asked for by name
+ * @property {object} [errors] words, by field
+ * @property {object} actions
+ * @property {object} inputs
+ */
+
+/** Puts a line into words, for when a colleague has changed it too. */
+function useLineTraits(request, form) {
+  const { t } = useTranslation('desk');
+  const nameOf = useNameOf();
+  const show = (line) =>
+    line.available
+      ? dotted(
+          line.item && nameOf(line.item),
+          readLine(line) && sumText(readLine(line)),
+          line.readyInDays && t('quotes:remarks.wait', { count: Number(line.readyInDays) }),
+          line.note,
+        )
+      : t('line.unavailable');
+  useFieldTraits(form, 'lines.*', { label: (index) => nameOf(request.lines[index]), show });
+  useFieldTraits(form, 'extras', {
+    label: t('line.extras'),
+    show: (extras) => extras.map(show).join('\n'),
+  });
+}
+
+/** Each starts from the values last drawn, so one press must call only one of them. */
+function useLineActions({ lines: requested }, { setValues }, onProductChosen) {
+  return useMemo(() => {
+    function changeLines(change) {
+      setValues((values) => {
+        const lines = change(allLines(values));
+        const count = requested.length;
+        return { ...values, lines: lines.slice(0, count), extras: lines.slice(count) };
+      });
+    }
+    const remember = (offers) =>
+      onProductChosen((earlier) => [...earlier, ...offers.flatMap(({ product }) => product ?? [])]);
+
+    function offerEach(byIndex) {
+      remember(Object.values(byIndex));
+      changeLines((lines) =>
+        lines.map((line, at) =>
+          byIndex[at] ? offerOnLine(line, requested[at], byIndex[at]) : line,
+        ),
+      );
+    }
+
+    return {
+      edit: (index, changes) =>
+        changeLines((lines) =>
+          lines.map((line, at) => (at === index ? editLine(line, requested[at], changes) : line)),
+        ),
+      offer: (index, offer) => offerEach({ [index]: offer }),
+      offerEach,
+      add(offer) {
+        remember([offer]);
+        changeLines((lines) => [...lines, extraLine(offer)]);
+      },
+      remove: (index) => changeLines((lines) => lines.filter((line, at) => at !== index)),
+    };
+  }, [requested, setValues, onProductChosen]);
+}
+
+/** The lines of a reply, as `rows` for a table or for cards. */
+export function useReplyLines(request, form) {
+  const facts = useReplyFacts(request).data;
+  const matched = useOwnMatches(request).data;
+  const [chosen, setChosen] = useState([]);
+  const actions = useLineActions(request, form, setChosen);
+  const inputs = useLineInputs(form);
+  useLineTraits(request, form);
+
+  const products = useMemo(
+    () => keyBy([...chosen, ...(facts?.products ?? [])], 'id'),
+    [chosen, facts],
+  );
+  const matchedLines = useMemo(() => keyBy(matched, 'lineId'), [matched]);
+  const errors = lineErrors(form);
+  const rows = allLines(form.values).map((values, index) => {
+    const requested = request.lines[index];
+    return {
+      index,
+      values,
+      requested,
+      product: products[(values.item ?? requested).productId],
+      matches: matchedLines[values.id]?.matches,
+      errors: errors[index],
+      actions,
+      inputs,
+    };
+  });
+
+  const sureOffers = rows
+    .filter(
+      ({ values, matches }) =>
+        matches?.[0]?.fit === 'sure' && values.available && !values.item && !values.unitPriceVt,
+    )
+    .map(({ index, matches }) => [index, offerOfProduct(matches[0])]);
+  return {
+    rows,
+    actions,
+    inputs,
+    canAdd: form.values.extras.length < MAX_EXTRAS,
+    sureCount: sureOffers.length,
+    takeSure: () => actions.offerEach(Object.fromEntries(sureOffers)),
+  };
+}

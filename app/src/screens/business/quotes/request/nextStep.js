@@ -1,0 +1,23 @@
+import { can } from '@lukluk/domain/businesses/roles';
+import { useTranslation } from 'react-i18next';
+import { Text } from '../../../../components/kit';
+import { useRequestStatus } from '../../../../components/quotes/hooks';
+import { useBusiness } from '../../../../services/businesses';
+
+/** What this member can do next with a request: 'reply', 'mark', 'askManager', or null. */
+export function useNextStep(request) {
+  const role = useBusiness(request.businessId).data?.role;
+  const isOpen = useRequestStatus(request).can('quote');
+  if (!isOpen && (!request.order || request.handedOverAt)) return null;
+  if (!can(role, 'replyToQuotes')) return 'askManager';
+  return isOpen ? 'reply' : 'mark';
+}
+
+export function ManagersOnly({ request }) {
+  const { t } = useTranslation('desk');
+  return (
+    <Text variant="small" color="muted" align="center">
+      {t(request.order ? 'order.managersOnly' : 'request.managersOnly')}
+    </Text>
+  );
+}
