@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { createHttpApi } from './src/api/httpApi';
 import { App } from './src/App';
+import { drawListsPromptly } from './src/platform/listDrawing';
 import { keepOfflineCopy } from './src/platform/offlineCopy';
 import { serverUrl } from './src/platform/serverUrl';
 import { holdSplash } from './src/platform/splash';
@@ -25,5 +26,6 @@ holdSplash();
 startCrashReports(Constants.expoConfig.extra.sentryDsn);
 watchConnection(api);
 keepOfflineCopy();
+drawListsPromptly();
 
 registerRootComponent(() => <App api={api} />);
