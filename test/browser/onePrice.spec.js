@@ -129,6 +129,40 @@ for (const [list, pathOf] of Object.entries(LONG_LISTS)) {
   });
 }
 
+test('a list draws rows beyond its first in a browser that is never idle', async ({
+  server,
+  pageFor,
+}) => {
+  const shop = await createShop(server);
+  await addHammers(server.db, shop, 20);
+  const page = await pageFor(shop.owner);
+  await page.addInitScript('requestIdleCallback = () => 1');
+  await page.goto(`/business/${shop.id}/products`);
+  await expect(products(page)).toHaveCount(20);
+});
+
+test('a list with Show more refreshes only what is looked at', async ({ server, pageFor }) => {
+  const shop = await createShop(server);
+  for (let count = 0; count < 80; count++) await addDeal(shop, { title: 'Paint week' });
+  const page = await pageFor(shop.owner);
+  const cards = page.getByRole('group', { name: /(Paint|Tool) week/ });
+  await page.goto(`/business/${shop.id}/deals`);
+  for (const shown of [48, 72, 80]) {
+    await button(page, 'Show more').click();
+    await expect(cards).toHaveCount(shown);
+  }
+  await link(page, 'See my catalog on another day').click();
+  await expect(page).toHaveURL(/preview/);
+
+  await server.db.rows(sql`update deals set title = 'Tool week'`);
+  await page.goBack();
+  await expect(cards.first()).toContainText('Tool week');
+  const onSecondPage = cards.nth(30);
+  await expect(onSecondPage).toContainText('Paint week');
+  await onSecondPage.scrollIntoViewIfNeeded();
+  await expect(onSecondPage).toContainText('Tool week');
+});
+
 test('offline, a catalog is narrowed from what the device has', async ({ page, server }) => {
   const shop = await createShop(server, { bilingual: true });
   const tools = await addCategory(shop);

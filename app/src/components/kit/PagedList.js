@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, FlatList } from 'react-native';
+import { ActivityIndicator, Dimensions, FlatList, View } from 'react-native';
 import { makeStyles, useTheme } from '../../context/ThemeContext';
 import { rowsAtFirst } from '../../platform/firstScreen';
 import { DISMISS_ON_DRAG } from '../../platform/keyboard';
@@ -10,7 +10,7 @@ import { Content } from './layout';
 import { Notice } from './Notice';
 import { hasContent, QueryPlaceholder, RefreshFailure } from './QueryState';
 import { useRefresh } from './useRefresh';
-import { useScrollPlace } from './useScrollPlace';
+import { onScreenScroll, useScrollPlace } from './useScrollPlace';
 
 const FIRST_ROWS = 10;
 
@@ -55,19 +55,39 @@ export function NextPageState({ query }) {
   return <ActivityIndicator aria-label={t('loading')} color={colors.brandText} />;
 }
 
-/** Pages a list that is drawn whole, beside others. Other props go to the button. */
+/** Lies unseen over a list that is drawn whole, and tells its query which part is on screen. */
+function PartInView({ query: { data: items, setItemsInView } }) {
+  const styles = useStyles();
+  const cover = useRef(null);
+  useEffect(() => {
+    const report = () =>
+      cover.current?.measureInWindow((left, top, width, height) => {
+        if (!items || !height) return;
+        // Rows differ in height, so a screenful on either side counts too.
+        const screenful = Dimensions.get('window').height;
+        const indexAt = (y) => Math.max(0, Math.round(((y - top) / height) * items.length));
+        setItemsInView(items.slice(indexAt(-screenful), indexAt(2 * screenful)));
+      });
+    report();
+    return onScreenScroll(report);
+  });
+  return <View ref={cover} collapsable={false} style={styles.cover} />;
+}
+
+/** Pages a list that is drawn whole, in the same section. Other props go to the button. */
 export function NextPageButton({ query, ...props }) {
-  useEffect(() => query.setItemsInView(query.data ?? []), [query]);
-  if (!query.hasNextPage) return null;
   return (
     <>
+      <PartInView query={query} />
       {query.isFetchNextPageError && <ErrorNotice error={query.error} />}
-      <Button
-        needsNetwork
-        busy={query.isFetchingNextPage}
-        onPress={() => fetchNextPage(query)}
-        {...props}
-      />
+      {query.hasNextPage && (
+        <Button
+          needsNetwork
+          busy={query.isFetchingNextPage}
+          onPress={() => fetchNextPage(query)}
+          {...props}
+        />
+      )}
     </>
   );
 }
@@ -134,6 +154,7 @@ export function PagedList({
 }
 
 const useStyles = makeStyles(({ space }) => ({
+  cover: { position: 'absolute', top: 0, bottom: 0, width: 1, pointerEvents: 'none' },
   header: { gap: space.md, paddingTop: space.xs },
   row: { paddingBottom: space.md },
   footer: { gap: space.md, paddingBottom: space.lg },

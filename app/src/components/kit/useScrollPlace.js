@@ -7,6 +7,14 @@ const GROWING_MS = 1000;
 // By step of the history. They outlive the screens that are unmounted for lying deep in it.
 const offsets = new Map();
 
+const scrollListeners = new Set();
+
+/** Calls `listener` as any screen scrolls. Returns a function that stops it. */
+export function onScreenScroll(listener) {
+  scrollListeners.add(listener);
+  return () => scrollListeners.delete(listener);
+}
+
 const stepKeyOf = ({ key, steps }) => steps?.at(-1)?.key ?? key;
 
 export function jumpTo(view, offset) {
@@ -58,6 +66,7 @@ export function useScrollPlace(ref) {
       if (layoutMeasurement.height === 0) return;
       offset.current = contentOffset.y;
       if (step === latestStep) offsets.set(step, contentOffset.y);
+      for (const listener of scrollListeners) listener();
     },
     onContentSizeChange() {
       const { left, until } = mounting.current ?? {};
