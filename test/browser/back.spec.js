@@ -286,9 +286,18 @@ test('a spoilt link opens its screen, or says that nothing is there', async ({ p
   await expect(page).toHaveURL(`/shops/${shop.slug}`);
   await expect(button(page, 'Add Claw hammer to the cart')).toBeVisible();
 
-  for (const path of ['/shops/50%off', `/shops/${shop.slug}.Thanks`, '/no%where.html']) {
+  for (const path of [
+    '/shops/50%off',
+    `/shops/${shop.slug}.Thanks`,
+    '/no%where.html',
+    '/media/ab/fu',
+  ]) {
     await page.goto(path);
     await expect(page.getByText('Nothing here')).toBeVisible();
     await expect(page).toHaveURL(encodeURI(path.toLowerCase()));
   }
+
+  const picture = await uploadPicture(shop.owner, drawIcon('hammer'));
+  const opened = await page.request.get(`${picture}.`, { headers: { accept: 'text/html' } });
+  expect(opened.headers()['content-type']).toBe('image/webp');
 });

@@ -15,6 +15,10 @@ function refuseUnknown() {
   throw notFound();
 }
 
+/** A person who opens a picture's spoilt address gets a page, as for any other link. */
+const refuseAllButPeople = ({ headers }, response, next) =>
+  headers.accept?.includes('text/html') ? next() : refuseUnknown();
+
 /** Serves the API's `routes` behind their `guards`, then the `media` files and the web `pages`. */
 export function createApp(services, { routes, guards, media, pages }) {
   const { settings, logger } = services;
@@ -32,7 +36,7 @@ export function createApp(services, { routes, guards, media, pages }) {
   }
   app.use('/api', refuseUnknown);
 
-  app.use('/media', media, refuseUnknown);
+  app.use('/media', media, refuseAllButPeople);
   app.use(pages, refuseUnknown);
   app.use(replyWithError(logger));
   return app;
