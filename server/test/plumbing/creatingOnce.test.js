@@ -138,6 +138,16 @@ describe('an Idempotency-Key', () => {
     await assert.rejects(addSaw(shop, {}, staff), { status: 403 });
   });
 
+  it('gives a reply that an earlier release kept in today’s shape', async () => {
+    const shop = await createShop(server);
+    const first = await addSaw(shop);
+    const kept = JSON.stringify({ firstReply: { ...first, withdrawnField: 1 } });
+    await db.rows(
+      sql`update idempotency_keys set result = ${kept} where user_id = ${shop.owner.user.id}`,
+    );
+    assert.deepEqual(await addSaw(shop), first);
+  });
+
   it('is forgotten with its reply after 30 days, unless it sent a request', async () => {
     const shop = await createShop(server);
     await addSaw(shop);

@@ -64,7 +64,7 @@ const attemptOf = (endpoint, { request, user, params, query, body, now }) => ({
   now,
 });
 
-function replyTo({ endpoint, handle, ownTransaction }, call, db) {
+async function replyTo({ endpoint, handle, ownTransaction }, call, db) {
   async function run(more) {
     const result = await handle({ ...call, ...more });
     // Parsing drops every field that the endpoint does not declare, so none leaks by accident.
@@ -73,7 +73,9 @@ function replyTo({ endpoint, handle, ownTransaction }, call, db) {
   if (!endpoint.creates) return run();
   const attempt = attemptOf(endpoint, call);
   if (ownTransaction) return run({ attempt });
-  return db.transaction((tx) => replyOnce(tx, attempt, () => run({ tx })));
+  const reply = await db.transaction((tx) => replyOnce(tx, attempt, () => run({ tx })));
+  // A reply that an earlier release kept gains today's defaults. One that cannot goes as it was.
+  return endpoint.reply?.safeParse(reply).data ?? reply;
 }
 
 /** The Express handler of a route: who is calling, what they sent, whether they may, the reply. */
