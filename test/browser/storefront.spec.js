@@ -66,7 +66,13 @@ test('acceptance check 6: a hidden product leaves the catalog, its link and Rece
   const shop = await createShop(server);
   const hammer = await addProduct(shop);
   const bucket = await addProduct(shop, { nameEn: 'Bucket' });
-  for (const { id } of [bucket, hammer]) await open(page, `/products/${id}`);
+  for (const { id } of [bucket, hammer]) {
+    await page.goto(`/products/${id}`);
+    // The server's drawing shows the product before the app can record the view.
+    await expect
+      .poll(() => page.evaluate(() => localStorage.getItem('lukluk.viewHistory.v2') ?? ''))
+      .toContain(`"productId":"${id}"`);
+  }
   await page.goto('/recently-viewed');
   await expect(products(page)).toHaveText([/Claw hammer/, /Bucket/]);
   await expectAccessible(page);
