@@ -43,6 +43,21 @@ test('the cart, its unconfirmed request and the history are as they were left', 
   await expect(main(page)).toContainText(/22\s770\sVT.*behind the school.*Treated timber only/);
 });
 
+test('a cart with nobody signed in shows its goods, and its details only to who claims them', async ({
+  page,
+}) => {
+  await page.addInitScript(() => localStorage.removeItem('lukluk.token'));
+  await switchToEnglish(page);
+  await page.goto('/cart');
+  const group = groupOf(page, 'Banyan');
+  await expect(group).toContainText(/22\s770\sVT/);
+  await expect(field(group, 'Delivery address')).toBeEmpty();
+
+  await button(page, 'They are mine').click();
+  await expect(field(group, 'Delivery address')).toHaveValue(/behind the school/);
+  await expect(button(group, 'Send again')).toBeVisible();
+});
+
 test('screens open over the replies that were kept for offline use', async ({ page }) => {
   await page.goto('/quotes');
   await expect(link(page, /Church roof/)).toBeVisible();

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { writeToken } from '../../app/src/platform/tokenStorage';
 import { findCartGroup } from '../../app/src/stores/cart';
 import { useUnreadableRow } from '../../app/src/stores/deviceRow';
 import { findDraft } from '../../app/src/stores/drafts';
@@ -32,6 +33,7 @@ test('the rows of 1.0.0 come through whole, for their owner alone', async () => 
   const { userId } = released('session');
   const { groups } = released('cart');
   await AsyncStorage.multiSet(Object.entries(releasedRows));
+  await writeToken(releasedRows['lukluk.token']);
   await hydrateStores();
   await signInAs(userId);
 

@@ -1,6 +1,7 @@
 import {
   emptyGroup,
   findLine,
+  NO_PRIVATE_DETAILS,
   withDetails,
   withLine,
   withoutLine,
@@ -12,6 +13,7 @@ import { goodsLeftBy, withGuestCart } from '@lukluk/domain/cart/handover';
 import { vatSetupOf } from '@lukluk/domain/cart/terms';
 import { sumOf } from '@lukluk/domain/money/amounts';
 import { replaceEqualDeep } from '@tanstack/react-query';
+import { readToken } from '../platform/tokenStorage';
 import { privateStore } from './privateStore';
 import { serverNow } from './serverClock';
 import { currentOwner, GUEST } from './session';
@@ -22,14 +24,31 @@ const fromVersion1 = (group) => ({
   lines: group.lines.map((line) => ({ ...line, vatSnapshot: vatSetupOf(line.product.shop) })),
 });
 
+function withDetailsUnclaimed(group) {
+  const given = Object.entries(group).filter(
+    ([name, value]) => name in NO_PRIVATE_DETAILS && value,
+  );
+  if (given.length === 0) return group;
+  return { ...group, ...NO_PRIVATE_DETAILS, unclaimed: Object.fromEntries(given) };
+}
+
+/**
+ * Version 1 had no owners, so whoever is signed in takes the cart over. If nobody is, its details
+ * may be a guest's, or those of a user whose session ended.
+ */
+async function withOwner(cart) {
+  const isSignedIn = await readToken().catch(() => null);
+  const groups = cart.groups.map(fromVersion1);
+  return {
+    byOwner: { [GUEST]: { groups: isSignedIn ? groups : groups.map(withDetailsUnclaimed) } },
+  };
+}
+
 const useCart = privateStore(
   {
     name: 'cart',
     version: 2,
-    // A cart that had no owner is taken over by whoever is signed in.
-    migrations: {
-      2: ({ groups }) => ({ byOwner: { [GUEST]: { groups: groups.map(fromVersion1) } } }),
-    },
+    migrations: { 2: withOwner },
     takeOver: withGuestCart,
     leaveOnExpiry: goodsLeftBy,
   },

@@ -15,11 +15,12 @@ async function findNewestRow(name, version) {
   return text === null ? findNewestRow(name, version - 1) : { key, text };
 }
 
-function migrate(row, { version, migrations }) {
+async function migrate(row, { version, migrations }) {
   if (row.version === version) return row;
   const next = row.version + 1;
   if (!migrations[next]) throw new Error(`Version ${row.version} cannot become ${version}.`);
-  return migrate({ version: next, state: migrations[next](row.state) }, { version, migrations });
+  const state = await migrations[next](row.state);
+  return migrate({ version: next, state }, { version, migrations });
 }
 
 async function setAside({ key, text }, cause) {
@@ -46,7 +47,7 @@ export function deviceRow(layout) {
 
   async function open(found) {
     try {
-      return migrate(JSON.parse(found.text), layout);
+      return await migrate(JSON.parse(found.text), layout);
     } catch (error) {
       await setAside(found, error);
       return null;

@@ -11,6 +11,7 @@ import { useSignedIn } from '../../../stores/session';
 import { CartGroup } from './CartGroup';
 import { SendAll } from './SendAll';
 import { SentRequests } from './SentRequests';
+import { UnclaimedDetails } from './UnclaimedDetails';
 import { useCartSending } from './useCartSending';
 
 function EmptyCart() {
@@ -75,6 +76,7 @@ export function CartScreen() {
       scrollRef={scrollRef}
       onRefresh={groups.length > 0 ? refreshCart : undefined}
     >
+      <UnclaimedDetails groups={groups} />
       {heldUp.length > 0 && (
         <StillUnsent>
           <Button small needsNetwork label={t('cart.sendNow')} onPress={() => request(heldUp)} />
