@@ -6,6 +6,7 @@ import { signInByCode } from './signIn.js';
 const button = (within, name) => within.getByRole('button', { name, exact: true });
 const field = (page, name) => page.getByRole('textbox', { name });
 const main = (page) => page.getByRole('main');
+const tab = (page, name) => page.getByRole('navigation').getByRole('link', { name, exact: true });
 
 /** A user who has viewed a hammer and put it in the cart, with an address and a note. */
 async function shopAsMere({ server, pageFor }) {
@@ -29,11 +30,15 @@ async function signIn(page, server, { user }) {
   await expect(button(page, 'Sign out')).toBeVisible();
 }
 
-async function signOut(page) {
-  await page.goto('/account');
+async function pressSignOut(page) {
   await button(page, 'Sign out').click();
   await button(page.getByRole('dialog'), 'Sign out').click();
   await expect(page.getByRole('link', { name: 'Sign in' })).toBeVisible();
+}
+
+async function signOut(page) {
+  await page.goto('/account');
+  await pressSignOut(page);
 }
 
 async function expectNothingLeft(page) {
@@ -41,6 +46,13 @@ async function expectNothingLeft(page) {
   await expect(main(page)).toContainText('Your cart is empty');
   await page.goto('/recently-viewed');
   await expect(main(page)).toContainText('Nothing viewed yet');
+}
+
+async function expectErased(page, { user }) {
+  await expect
+    .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
+    .not.toMatch(new RegExp(`Freswota|Blue gate|viewedAt|${user.email}`));
+  await expectNothingLeft(page);
 }
 
 test('what a user leaves on signing out waits for them, unseen by others', async ({
@@ -123,9 +135,34 @@ test('deleting an account erases what the device holds of it', async ({ server, 
   await button(page, 'Delete my account').click();
   await button(page, 'Delete for good').click();
   await expect(page.getByText('Your account is deleted')).toBeVisible();
+  await expectErased(page, mere);
+});
 
-  await expect
-    .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
-    .not.toMatch(new RegExp(`Freswota|Blue gate|viewedAt|${mere.user.email}`));
-  await expectNothingLeft(page);
+test('an account that was deleted from another device is erased on this one', async ({
+  server,
+  pageFor,
+}) => {
+  const { page, mere } = await shopAsMere({ server, pageFor });
+  await mere.delete('/me');
+  await button(page, 'Request quote').click();
+  await expect(main(page)).toContainText('Your cart is empty');
+  await expectErased(page, mere);
+});
+
+test('signing out leaves no search in a tab, and no trail for Back', async ({
+  server,
+  pageFor,
+}) => {
+  await addProduct(await createShop(server));
+  const page = await pageFor(await createUser(server));
+  await page.goto('/search?q=hammer');
+  await tab(page, 'Account').click();
+  await pressSignOut(page);
+
+  await tab(page, 'Search').click();
+  await expect(page.getByRole('searchbox')).toHaveValue('');
+  await page.goBack();
+  await expect(page).toHaveURL('/account');
+  await page.goBack();
+  await expect(page).toHaveURL('about:blank');
 });

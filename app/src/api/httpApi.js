@@ -77,7 +77,7 @@ export function createHttpApi({
     if (status < 400) return response;
 
     const problem = problemOf({ status, data: isDownload ? readJson(data) : data });
-    if (token && problem.code === 'sign_in_required') onTokenRefused(token);
+    if (token && problem.code === 'sign_in_required') onTokenRefused(token, problem.details);
     if (problem.code !== 'update_required') throw problem;
     // Not a refusal of the call itself, so whatever waits to be sent is kept for the newer app.
     onVersionRefused();

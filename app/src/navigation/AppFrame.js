@@ -10,7 +10,7 @@ import { useTakeOverFirstScreen } from '../services/firstScreen';
 import { TopBar } from './bars/bars';
 import { StackedRoutesContext } from './bars/useLinkToTab';
 import { screenInView } from './router';
-import { useSignInOnExpiry } from './useSignInOnExpiry';
+import { useSessionEnd } from './useSessionEnd';
 
 /** Tells what is below a bar that the bar has already cleared the status bar. */
 function Below({ bar, children }) {
@@ -33,7 +33,7 @@ export function AppFrame({ state, navigation, children }) {
   const { isWide } = useLayout();
   const isOnline = useOnline();
   useTakeOverFirstScreen();
-  useSignInOnExpiry(navigation);
+  useSessionEnd(navigation);
   useDealWatcher();
 
   return (

@@ -1,5 +1,6 @@
 import { useContext, useMemo } from 'react';
 import { ScreenContext } from '../context/ScreenContext';
+import { useTurnAtDevice } from '../stores/session';
 import { BottomBar } from './bars/bars';
 import { deferred } from './deferred/load';
 import { routeNamed, subjectOf } from './routes';
@@ -32,13 +33,14 @@ export function ScreenFrame({ route, children }) {
     }),
     [route, tabBar],
   );
+  const turn = useTurnAtDevice();
   if (useContext(BuriedContext)) return null;
 
-  // Another shop's tab starts from a fresh screen, so that nothing of the last one shows.
+  // Another shop or another person starts from a fresh screen, so that nothing of the last shows.
   const subject = subjectOf(name, params);
   return (
     <ScreenContext value={chrome}>
-      <Access key={subject} access={access} businessId={params?.businessId}>
+      <Access key={`${subject} ${turn}`} access={access} businessId={params?.businessId}>
         {children}
       </Access>
     </ScreenContext>

@@ -25,6 +25,13 @@ export const useOwner = () => useSession(ownerOf);
 
 export const currentOwner = () => ownerOf(useSession.getState());
 
+/** Rises each time that a user leaves. What a screen holds in memory lasts for one such turn. */
+export const useTurnAtDevice = create(() => 0);
+
+useSession.subscribe(({ userId }, before) => {
+  if (before.userId && userId !== before.userId) useTurnAtDevice.setState((turn) => turn + 1);
+});
+
 export const isDeletedUser = (userId) => stored.getState().deletedUserIds.includes(userId);
 
 export async function restoreSession() {
@@ -55,7 +62,8 @@ export function forgetDeletedUser() {
   return signOut();
 }
 
-/** The server no longer knows this token. */
-export async function expireSession(refusedToken) {
-  if (refusedToken === currentToken()) await changeSession({ hasExpired: true });
+/** The server has refused this token. Its account may have been deleted from another device. */
+export async function expireSession(refusedToken, { accountDeleted } = {}) {
+  if (refusedToken !== currentToken()) return;
+  await (accountDeleted ? forgetDeletedUser() : changeSession({ hasExpired: true }));
 }

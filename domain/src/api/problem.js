@@ -23,7 +23,8 @@ export function invalidFields(fields) {
 export const invalidField = (path, code, message, values) =>
   invalidFields({ [path]: { code, message, ...values } });
 
-export const signInRequired = () => new Problem(401, 'sign_in_required', 'Sign in to continue.');
+export const signInRequired = (details) =>
+  new Problem(401, 'sign_in_required', 'Sign in to continue.', details);
 
 export const accessDenied = () => new Problem(403, 'access_denied', 'Access denied.');
 

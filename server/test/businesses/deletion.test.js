@@ -69,7 +69,7 @@ test('deleting an account closes its requests, ends its sessions and frees its a
     items.map(({ state }) => state),
     ['cancelled', 'declined'],
   );
-  await assert.rejects(shopper.get('/me'), { status: 401 });
+  await assert.rejects(shopper.get('/me'), { status: 401, details: { accountDeleted: true } });
   const newcomer = await createUser(server, { email: shopper.user.email });
   assert.deepEqual((await newcomer.get('/quote-requests')).items, []);
 });

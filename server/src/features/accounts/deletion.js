@@ -2,6 +2,7 @@ import sql from 'sql-template-tag';
 import { lockBusiness } from '../businesses/access.js';
 import { keepAnOwner } from '../members/owners.js';
 import { closeRequestsOfShopper } from '../quotes/leaving.js';
+import { markSessionsErased } from './sessions.js';
 import { lockUser } from './users.js';
 
 /** Nothing is deleted if a shop would be left without an owner. */
@@ -18,5 +19,6 @@ export const deleteAccount = ({ db, settings }, userId, now) =>
       if (left) await keepAnOwner(tx, businessId);
     }
     await closeRequestsOfShopper(tx, userId, { now, publicUrl: settings.publicUrl });
+    await markSessionsErased(tx, userId);
     await tx.rows(sql`delete from users where id = ${userId}`);
   });

@@ -1,4 +1,5 @@
 import { hash, randomBytes } from 'node:crypto';
+import { signInRequired } from '@lukluk/domain/api/problem';
 import sql from 'sql-template-tag';
 import { USER_COLUMNS } from './users.js';
 
@@ -13,14 +14,26 @@ export async function createSession(db, userId, now) {
   return token;
 }
 
-export const findSessionUser = (db, token, now) =>
-  db.row(
+/** The session of a deleted account is refused as such, so that its device erases what it holds. */
+export async function findSessionUser(db, token, now) {
+  const key = sessionKey(token);
+  const user = await db.row(
     sql`
       select ${USER_COLUMNS}
       from sessions s join users u on u.id = s.user_id
-      where s.token_hash = ${sessionKey(token)} and s.expires_at > ${now}`,
+      where s.token_hash = ${key} and s.expires_at > ${now}`,
     { prepared: true },
   );
+  const erased = sql`select from erased_sessions where token_hash = ${key}`;
+  if (!user && (await db.row(erased))) throw signInRequired({ accountDeleted: true });
+  return user;
+}
+
+/** Call before the account is deleted, which takes its sessions with it. */
+export const markSessionsErased = (tx, userId) =>
+  tx.rows(sql`
+    insert into erased_sessions
+    select token_hash, expires_at from sessions where user_id = ${userId}`);
 
 export const endSession = (db, token) =>
   db.rows(sql`delete from sessions where token_hash = ${sessionKey(token)}`);
@@ -30,5 +43,7 @@ export const endOtherSessions = (db, userId, token) =>
     sql`delete from sessions where user_id = ${userId} and token_hash <> ${sessionKey(token)}`,
   );
 
-export const deleteExpiredSessions = (db, now) =>
-  db.rows(sql`delete from sessions where expires_at < ${now}`);
+export async function deleteExpiredSessions(db, now) {
+  await db.rows(sql`delete from sessions where expires_at < ${now}`);
+  await db.rows(sql`delete from erased_sessions where expires_at < ${now}`);
+}
