@@ -8,9 +8,12 @@ import { accountRoutes } from './accounts/routes.js';
 import { deleteExpiredSessions, findSessionUser } from './accounts/sessions.js';
 import { requirePermission } from './businesses/access.js';
 import { businessRoutes } from './businesses/routes.js';
+import { bulkEditRoutes } from './catalog/bulk/routes.js';
 import { inventoryRoutes } from './catalog/inventory/routes.js';
 import { catalogRoutes } from './catalog/routes.js';
 import { variantRoutes } from './catalog/variants/routes.js';
+import { deleteExpiredChanges } from './changes/recentChanges.js';
+import { changeRoutes } from './changes/routes.js';
 import { comparisonRoutes } from './comparisons/routes.js';
 import { plannerRoutes } from './deals/planner/routes.js';
 import { dealRoutes } from './deals/routes.js';
@@ -42,6 +45,8 @@ export const apiRoutes = (services) =>
     memberRoutes,
     inventoryRoutes,
     variantRoutes,
+    bulkEditRoutes,
+    changeRoutes,
     plannerRoutes,
     mediaRoutes,
     importRoutes,
@@ -74,6 +79,7 @@ export const jobLanes = (services) => [
     deleteExpiredReplies,
     deleteExpiredCounts,
     deleteExpiredDownloads,
+    deleteExpiredChanges,
     deleteOldChanges,
   ]),
 ];

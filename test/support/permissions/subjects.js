@@ -1,6 +1,7 @@
 // Each takes a scene, makes something for a route to act on, and returns its params, query or body.
 import { randomUUID } from 'node:crypto';
 import sql from 'sql-template-tag';
+import { editInBulk, previewed } from '../changes.js';
 import { codeSentTo } from '../codes.js';
 import { addCategory, addDeal, addGroup, addProduct } from '../factories.js';
 import { decideOn, lineFor, requestQuote, sendQuotation } from '../quotes.js';
@@ -31,6 +32,16 @@ export async function newGroup(scene) {
 }
 
 export const newGroups = async (scene) => ({ body: { groups: [(await newGroup(scene)).body] } });
+
+const RAISE = { kind: 'prices', direction: 'raise', percent: 5, roundToVt: 10 };
+
+export const bulkEdit = async ({ shop }) => ({
+  body: await previewed(shop, { ids: [(await addProduct(shop)).id] }, { ...RAISE }),
+});
+
+export const change = async ({ shop }) => ({
+  changeId: (await editInBulk(shop, [await addProduct(shop)], RAISE)).id,
+});
 
 export const invitee = () => ({ body: { inviteEmail: `${randomUUID()}@example.com` } });
 

@@ -13,6 +13,8 @@ const access = 'editCatalog';
 
 export const OWN_COLUMNS = ['name', 'sku', 'category', 'price', 'stock', 'visible'];
 
+export const OWN_SORTS = OWN_COLUMNS.flatMap((column) => [column, `-${column}`]);
+
 export const ownProductFilters = {
   q: searchText,
   category: optionalId,
@@ -28,7 +30,7 @@ export const listOwnProducts = endpoint('GET /businesses/:businessId/products', 
   query: pageQuery({
     ...ownProductFilters,
     grouped: flag,
-    sort: unlessBlank(z.enum(OWN_COLUMNS.flatMap((column) => [column, `-${column}`])).optional()),
+    sort: unlessBlank(z.enum(OWN_SORTS).optional()),
     language: oneOf(LANGUAGES),
   }),
   reply: resultsOf(ownListItemShape),
@@ -37,8 +39,8 @@ export const listOwnProducts = endpoint('GET /businesses/:businessId/products', 
 /** How many products "all that match" is. A text counts only its full, uncorrected matches. */
 export const countOwnProducts = endpoint('GET /businesses/:businessId/product-count', {
   access,
-  query: z.object(ownProductFilters),
-  reply: z.object({ count: z.number() }),
+  query: z.object({ ...ownProductFilters, withIds: flag }),
+  reply: z.object({ count: z.number(), ids: z.array(z.string()).optional() }),
 });
 
 export const getOwnProduct = endpoint('GET /businesses/:businessId/products/:productId', {

@@ -1,6 +1,7 @@
 import { z } from 'zod/v3';
 import { endpoint } from '../../api/endpoint.js';
 import { pageOf, wholeListQuery } from '../../api/paging.js';
+import { changeShape } from '../../changes/shapes.js';
 import { groupChanges, newGroup, newGroups, productsToGroup } from './inputs.js';
 import { ownGroupShape, proposedGroupShape } from './shapes.js';
 
@@ -31,7 +32,7 @@ export const createGroups = endpoint('POST /businesses/:businessId/product-group
   access,
   creates: true,
   body: newGroups,
-  reply: z.object({ ids: z.array(z.string()) }),
+  reply: z.object({ ids: z.array(z.string()), change: changeShape }),
   status: 201,
 });
 

@@ -16,9 +16,10 @@ export const inventoryRoutes = ({ db, searchIndex }) => [
   route(endpoints.listOwnProducts, ({ params, query, now }) =>
     readOwnProducts({ db, searchIndex }, params.businessId, query, now),
   ),
-  route(endpoints.countOwnProducts, async ({ params, query }) => ({
-    count: (await findOwnProductIds({ db, searchIndex }, params.businessId, query)).length,
-  })),
+  route(endpoints.countOwnProducts, async ({ params, query }) => {
+    const ids = await findOwnProductIds({ db, searchIndex }, params.businessId, query);
+    return { count: ids.length, ids: query.withIds ? ids : undefined };
+  }),
   route(endpoints.getOwnProduct, ({ params }) => readOwnProduct(db, params)),
   route(endpoints.createProduct, ({ tx, params, body, now }) =>
     createProduct(tx, params.businessId, body, now),

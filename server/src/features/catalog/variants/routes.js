@@ -2,9 +2,12 @@ import { notFound } from '@lukluk/domain/api/problem';
 import { getGroup } from '@lukluk/domain/catalog/endpoints';
 import * as endpoints from '@lukluk/domain/catalog/variants/endpoints';
 import { groupDetailOf } from '@lukluk/domain/catalog/variants/optionValues';
+import pick from 'lodash/pick.js';
 import { slicePage } from '../../../plumbing/db/paging.js';
 import { route } from '../../../plumbing/http/route.js';
 import { findListedVariants } from '../products.js';
+import { readChange } from '../../changes/recentChanges.js';
+import { recordIn, startChange } from '../../changes/recording.js';
 import { saveGroups } from './groups.js';
 import { dissolveGroup, readOwnGroup, saveOwnGroup, updateGroup } from './ownGroup.js';
 import { proposeGroup, suggestGroups } from './suggestions.js';
@@ -20,9 +23,14 @@ export const variantRoutes = ({ db }) => [
   route(endpoints.createGroup, ({ tx, params, body, now }) =>
     saveOwnGroup(tx, params.businessId, body, now),
   ),
-  route(endpoints.createGroups, async ({ tx, params, body, now }) => ({
-    ids: await saveGroups(tx, params.businessId, body.groups, now),
-  })),
+  route(endpoints.createGroups, async ({ tx, membership, body: { groups }, now }) => {
+    const details = groups.length === 1 ? pick(groups[0], 'nameEn', 'nameFr') : {};
+    const changeId = await startChange(tx, { ...membership, kind: 'group', details, now });
+    const ids = await recordIn(tx, changeId, () =>
+      saveGroups(tx, membership.businessId, groups, now),
+    );
+    return { ids, change: await readChange(tx, changeId) };
+  }),
   route(endpoints.updateGroup, ({ params, body, now }) => updateGroup(db, params, body, now)),
   route(endpoints.dissolveGroup, ({ params, now }) => dissolveGroup(db, params, now)),
 

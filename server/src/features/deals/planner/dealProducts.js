@@ -3,6 +3,11 @@ import { MAX_DEAL_PRODUCTS } from '@lukluk/domain/deals/planner/inputs';
 import sql, { empty } from 'sql-template-tag';
 import { productIsInCategory } from '../../catalog/listing.js';
 
+const tooManyForDeal = () =>
+  conflict('too_many_for_deal', 'These are more products than one deal can take.', {
+    max: MAX_DEAL_PRODUCTS,
+  });
+
 /** The lock keeps the products from being deleted before they are linked. */
 async function requireOwnProducts(tx, businessId, productIds) {
   const found = await tx.rows(sql`
@@ -31,6 +36,20 @@ export async function linkProducts(tx, { businessId, dealId }, { productIds, pri
     where link.set_price_vt is distinct from excluded.set_price_vt`);
 }
 
+export async function requireRoomOnDeal(tx, dealId, wanted) {
+  const { count } = await tx.row(
+    sql`select count(*)::int from deal_products where deal_id = ${dealId}`,
+  );
+  if (count + wanted > MAX_DEAL_PRODUCTS) throw tooManyForDeal();
+}
+
+/** The caller has locked the deal and these products of its shop, which are not yet on it. */
+export async function addToDeal(tx, dealId, productIds) {
+  await tx.rows(sql`update deals set version = version + 1 where id = ${dealId}`);
+  await tx.rows(sql`
+    insert into deal_products (deal_id, product_id) select ${dealId}, unnest(${productIds}::bigint[])`);
+}
+
 export async function readPickableIds(db, businessId, { category }) {
   const { productIds } = await db.row(sql`
     select array(
@@ -39,7 +58,5 @@ export async function readPickableIds(db, businessId, { category }) {
       order by p.id limit ${MAX_DEAL_PRODUCTS + 1}
     ) as product_ids`);
   if (productIds.length <= MAX_DEAL_PRODUCTS) return { productIds };
-  throw conflict('too_many_for_deal', 'These are more products than one deal can take.', {
-    max: MAX_DEAL_PRODUCTS,
-  });
+  throw tooManyForDeal();
 }

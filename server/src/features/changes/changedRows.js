@@ -1,0 +1,44 @@
+// Reads what a change did to one of tables.js. `r` is the record, and `t` the row as it is today.
+import sql, { join, raw } from 'sql-template-tag';
+
+export const isRecordOf = (change, { name }) =>
+  sql`r.change_id = ${change.id} and r.table_name = ${name}`;
+
+export const isRecordedRow = ({ key }) =>
+  join(
+    key.map((column, at) => raw(`t.${column} = r.key[${at + 1}]`)),
+    ' and ',
+  );
+
+/** Deletes the rows that a change made, but not those that have been edited or used since. */
+export async function removeNewRows(tx, change, table) {
+  const { count } = await tx.row(sql`
+    with removed as (
+      delete from ${raw(table.name)} t using changed_rows r
+      where ${isRecordOf(change, table)} and ${isRecordedRow(table)} and r.before is null
+        and r.after is not null and differing_columns(r.after, to_jsonb(t)) = '{}'
+        and (${table.isInUse ?? sql`false`}) is false
+      returning 1
+    ) select count(*)::int from removed`);
+  return count;
+}
+
+/** After an undo: how many `fields` are not as they were before the change, and `newRows` stay. */
+export function countKept(tx, change, table) {
+  const fieldOf = Object.fromEntries(
+    table.rules.flatMap(({ columns }) => columns.map((column) => [column, columns[0]])),
+  );
+  return tx.row(sql`
+    select count(*) filter (where before is null and not is_gone)::int as new_rows,
+      coalesce(sum(
+        case when is_gone then 1 when differing <> '{}' then (
+          select count(distinct coalesce(${fieldOf}::jsonb ->> name, name)) from unnest(differing) name
+        ) end
+      ) filter (where before is not null), 0) as fields
+    from (
+      select before, t is null as is_gone,
+        differing_columns(before - bookkeeping_columns(), to_jsonb(t)) as differing
+      from changed_rows r left join ${raw(table.name)} t on ${isRecordedRow(table)}
+      where ${isRecordOf(change, table)} offset 0
+    ) compared`);
+}
