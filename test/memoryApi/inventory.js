@@ -1,6 +1,7 @@
 import * as endpoints from '@lukluk/domain/catalog/inventory/endpoints';
 import { uploadPicture } from '@lukluk/domain/media/endpoints';
 import { fold } from '@lukluk/domain/text/fold';
+import { changesHandlers } from './changes';
 import { byId, counted, nextId, onePage } from './replies';
 
 export const UPLOADED_URL = `/media/${'a'.repeat(32)}/full.webp`;
@@ -54,6 +55,16 @@ export function inventoryHandlers({ products, categories }) {
       endpoints.countOwnProducts,
       ({ params, query }) => ({ count: ofShop(products, params).filter(passes(query)).length }),
     ],
+    [
+      endpoints.countOwnProducts,
+      ({ params, query }) => {
+        const ids = ofShop(products, params)
+          .filter(passes(query))
+          .map(({ id }) => id);
+        return { count: ids.length, ids };
+      },
+    ],
+    ...changesHandlers(products),
     [endpoints.getOwnProduct, ({ params }) => asOwnProduct(byId(products, params.productId))],
     [
       endpoints.createProduct,

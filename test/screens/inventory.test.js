@@ -36,6 +36,26 @@ test('a product is hidden from the list, and found by the filter', async () => {
   expect(await screen.findByText('Ladder')).toBeOnTheScreen();
 });
 
+test('a selected price is raised after a preview, and put back from Recent changes', async () => {
+  const { user, api } = await renderApp('/business/1/products', { signedIn: true });
+  const ladder = api.data.products.find(({ nameEn }) => nameEn === 'Ladder');
+  const { priceVt } = ladder;
+  await user.press(await button('Select'));
+  await user.press(await screen.findByRole('checkbox', { name: /Ladder/ }));
+  await user.press(await button('Choose an action'));
+  await user.press(await button('Change prices'));
+  await user.paste(await screen.findByLabelText('Percentage'), '100');
+  await user.press(await button('Change 1 price'));
+  await screen.findByText('Raised 1 price by 100%');
+  expect(ladder.priceVt).toBe(2 * priceVt);
+
+  await user.press(screen.getByRole('link', { name: 'Recent changes' }));
+  await user.press(await button('Undo: Raised 1 price by 100%'));
+  await user.press(await button('Undo it'));
+  await screen.findByText(/Undone · Mere Kalo/);
+  expect(ladder.priceVt).toBe(priceVt);
+});
+
 test('a photo from the camera is shrunk to 1600 px and saved with the product', async () => {
   const photo = { uri: 'file:///photo.heic', width: 3000, height: 4000, mimeType: 'image/heic' };
   const image = { saveAsync: jest.fn(async () => ({ uri: 'file:///small' })), release() {} };

@@ -11,3 +11,10 @@ export const drawnOnlyInView = (height) =>
 
 /** A style for what holds such rows. A flex column would measure them all at each key press. */
 export const plainColumn = Platform.select({ web: { display: 'block' } });
+
+/**
+ * A style for a paged list under a sticky head, which must not cover the row in focus. Nor may the
+ * browser follow the list's end as pages arrive, since each would then ask for the next.
+ */
+export const scrollingUnder = (headHeight) =>
+  Platform.select({ web: { scrollPaddingTop: headHeight, overflowAnchor: 'none' } });

@@ -60,7 +60,7 @@ const withCorrections = (list) => ({
 });
 
 /** A paged query of products that also has, for a search, the `corrections` to what was typed. */
-function useProductList(endpoint, options) {
+export function useProductList(endpoint, options) {
   const { data, ...list } = usePagedQuery(endpoint, {
     ...options,
     select: withCorrections,

@@ -1,15 +1,12 @@
 import { pathOf } from '@lukluk/domain/api/endpoint';
 import * as endpoints from '@lukluk/domain/catalog/inventory/endpoints';
-import { useQueryClient } from '@tanstack/react-query';
+import { getOwnGroup } from '@lukluk/domain/catalog/variants/endpoints';
+import { useMutation, useQueries, useQueryClient } from '@tanstack/react-query';
+import { useApi } from '../api/ApiContext';
 import { businessKey, refreshBusiness } from './businesses';
-import {
-  findListed,
-  itemsOf,
-  useApiMutation,
-  useApiQuery,
-  usePagedQuery,
-  useResultsMeanwhile,
-} from './queries';
+import { useProductList } from './catalog';
+import { factsIn } from './products/knownProducts';
+import { findListed, itemsOf, useApiMutation, useApiQuery, useRefreshOnFocus } from './queries';
 import { isPublicQuery } from './queryClient';
 
 const PRODUCTS = 'products';
@@ -19,13 +16,49 @@ const productKey = (businessId, productId) => [...businessKey(businessId), PRODU
 const categoriesKey = (businessId) => [...businessKey(businessId), 'categories'];
 
 export const useOwnProducts = (businessId, filters, options) =>
-  usePagedQuery(endpoints.listOwnProducts, {
+  useProductList(endpoints.listOwnProducts, {
     queryKey: [...productListsKey(businessId), filters],
     params: { businessId },
     query: filters,
-    placeholderData: useResultsMeanwhile(),
     ...options,
   });
+
+/** How many products "Select all" reaches. */
+export function useMatchCount(businessId, filters) {
+  const query = useApiQuery(endpoints.countOwnProducts, {
+    queryKey: [...businessKey(businessId), 'matchCount', filters],
+    params: { businessId },
+    query: filters,
+  });
+  useRefreshOnFocus(query);
+  return query;
+}
+
+/** A mutation that takes filters, and gives the `ids` of those products. */
+export function useMatchingIds(businessId) {
+  const api = useApi();
+  return useMutation({
+    mutationFn: (filters) =>
+      api.call(endpoints.countOwnProducts, {
+        params: { businessId },
+        query: { ...filters, withIds: true },
+      }),
+  });
+}
+
+const dataOfEach = (queries) => queries.map(({ data }) => data);
+
+/** Each is undefined until it has loaded. */
+export function useOwnGroups(businessId, groupIds) {
+  const api = useApi();
+  return useQueries({
+    queries: groupIds.map((groupId) => ({
+      queryKey: [...businessKey(businessId), 'groups', groupId],
+      queryFn: ({ signal }) => api.call(getOwnGroup, { params: { businessId, groupId }, signal }),
+    })),
+    combine: dataOfEach,
+  });
+}
 
 /** Starts from a list's copy, so that the form opens at once, and offline too. */
 export function useOwnProduct(businessId, productId) {
@@ -45,12 +78,15 @@ export const useOwnCategories = (businessId) =>
     select: itemsOf,
   });
 
-/** The reply itself corrects the product in the shop's lists, where it so keeps its place. */
-function refreshAroundProduct(client, { businessId }) {
+/**
+ * The reply itself corrects the product in the shop's lists, where it so keeps its place. Only a
+ * group's totals must be read again.
+ */
+function refreshAroundProduct(client, { businessId }, saved) {
   client.invalidateQueries({ predicate: isPublicQuery });
   client.invalidateQueries({
     queryKey: businessKey(businessId),
-    predicate: ({ queryKey }) => !queryKey.includes(PRODUCTS),
+    predicate: ({ queryKey }) => Boolean(saved?.group) || !queryKey.includes(PRODUCTS),
   });
 }
 
@@ -81,8 +117,29 @@ export const useCreateProduct = (businessId) =>
 export const useUpdateProduct = (businessId, productId) =>
   useEdit(endpoints.updateProduct, { businessId, productId }, refreshAroundProduct);
 
+/** Gives `save(product, field, value)`, which is refused if someone has just changed that field. */
+export function useSaveProductField() {
+  const api = useApi();
+  const client = useQueryClient();
+  return async function save(product, field, value) {
+    const params = { businessId: product.businessId, productId: product.id };
+    const body = { [field]: value, version: product.version };
+    try {
+      const saved = await api.call(endpoints.updateProduct, { params, body });
+      refreshAroundProduct(client, params, saved);
+      return saved;
+    } catch (error) {
+      if (error.code !== 'stale_version') throw error;
+      const { current } = error.details;
+      client.knownProducts.learn(factsIn(current));
+      if (![product[field], value].includes(current[field])) throw error;
+      return save(current, field, value);
+    }
+  };
+}
+
 export const useDeleteProduct = (businessId, productId) =>
-  useEdit(endpoints.deleteProduct, { businessId, productId }, refreshAroundProduct);
+  useEdit(endpoints.deleteProduct, { businessId, productId }, refreshAll);
 
 export const useCreateCategory = (businessId) =>
   useEdit(endpoints.createCategory, { businessId }, refreshTree);

@@ -48,11 +48,12 @@ export function Toggle({ label, hideLabel, hint, value, onChange, disabled }) {
   );
 }
 
-/** The box alone, for a row or a card that is the checkbox. */
+/** The box alone, for a row or a card that is the checkbox. 'mixed' means that some of it is ticked. */
 export function TickBox({ isTicked, size = 24, color = 'brandText' }) {
+  const tick = isTicked === 'mixed' ? 'remove-circle' : 'checkbox';
   return (
     <Icon
-      name={isTicked ? 'checkbox' : 'square-outline'}
+      name={isTicked ? tick : 'square-outline'}
       size={size}
       color={isTicked ? color : 'muted'}
     />
@@ -65,7 +66,7 @@ export function Checkbox({ label, hideLabel, hint, value, onChange, style, ...pr
     <Touchable
       role="checkbox"
       label={label}
-      aria-checked={Boolean(value)}
+      aria-checked={value === 'mixed' ? value : Boolean(value)}
       onPress={() => onChange(!value)}
       style={[styles.row, style]}
       {...props}

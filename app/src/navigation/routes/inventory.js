@@ -16,6 +16,13 @@ export const inventoryRoutes = [
     access: 'editCatalog',
   },
   {
+    name: 'RecentChanges',
+    path: '/business/:businessId/changes',
+    screen: deferred('RecentChangesScreen'),
+    parent: 'Products',
+    access: 'editCatalog',
+  },
+  {
     name: 'Categories',
     path: '/business/:businessId/categories',
     screen: deferred('CategoriesScreen'),

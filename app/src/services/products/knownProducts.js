@@ -9,7 +9,7 @@ import { copiesIn, holdsRealReply, isOwnCopy, withCopies } from './copies';
 /**
  * @typedef {object} ProductFacts A product's `id` and any of its other fields, with:
  * @property {boolean} isGone shoppers cannot get it
- * @property {boolean} [isDeleted] nor can its shop
+ * @property {boolean} [isDeleted] nor can its shop, until an undo brings it back
  */
 
 // Any other field, such as a search's `match`, belongs to the list that it came in.
@@ -25,7 +25,7 @@ export const factsIn = (reply) =>
       ...ON_SHOW,
       ...Object.fromEntries(fields.map((field) => [field, copy[field]])),
     };
-    return { ...facts, isGone: !facts.listed };
+    return { ...facts, isGone: !facts.listed, isDeleted: false };
   });
 
 /** A copy keeps its own set of fields, and so does a record inside it, such as its shop. */

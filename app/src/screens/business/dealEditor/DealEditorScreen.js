@@ -1,3 +1,5 @@
+import { idList } from '@lukluk/domain/catalog/filters';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasContent, QueryPlaceholder, Screen } from '../../../components/kit';
 import { useBusiness } from '../../../services/businesses';
@@ -16,8 +18,9 @@ function ExistingDeal({ business, dealId }) {
 }
 
 export function DealEditorScreen({ route }) {
-  const { businessId, dealId } = route.params;
+  const { businessId, dealId, products } = route.params;
+  const productIds = useMemo(() => idList.safeParse(products).data ?? [], [products]);
   const business = useBusiness(businessId).data;
-  if (dealId === 'new') return <DealForm business={business} />;
+  if (dealId === 'new') return <DealForm business={business} productIds={productIds} />;
   return <ExistingDeal business={business} dealId={dealId} />;
 }

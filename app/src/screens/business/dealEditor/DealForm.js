@@ -33,15 +33,15 @@ function DeleteDeal({ deal, timezone }) {
   );
 }
 
-function useDealForm({ id: businessId, timezone }, deal) {
+function useDealForm({ id: businessId, timezone }, deal, productIds) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const save = useSaveDeal({ businessId, id: deal?.id });
   return useForm({
     schema: newDeal,
     initialValues: useMemo(
-      () => (deal ? valuesOf(deal, timezone) : newValues(timezone, serverNow())),
-      [deal, timezone],
+      () => (deal ? valuesOf(deal, timezone) : { ...newValues(timezone, serverNow()), productIds }),
+      [deal, productIds, timezone],
     ),
     toInput: (values) => inputOf(values, timezone),
     version: deal?.version,
@@ -57,11 +57,12 @@ function useDealForm({ id: businessId, timezone }, deal) {
   });
 }
 
-export function DealForm({ business, deal }) {
+/** The form of `deal`, or of a new one that starts with `productIds`. */
+export function DealForm({ business, deal, productIds }) {
   const { t } = useTranslation('planner');
   const styles = useStyles();
   const { isWide, contentWidth, gutter } = useLayout('wide');
-  const form = useDealForm(business, deal);
+  const form = useDealForm(business, deal, productIds);
   const input = inputOf(form.values, business.timezone);
   const phase = phaseAt(input, serverNow());
   const column = [styles.column, { paddingHorizontal: gutter }];

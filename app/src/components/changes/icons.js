@@ -1,0 +1,13 @@
+export const CHANGE_ICONS = {
+  import: 'cloud-upload-outline',
+  translation: 'language-outline',
+  prices: 'cash-outline',
+  move: 'folder-open-outline',
+  hide: 'eye-off-outline',
+  show: 'eye-outline',
+  group: 'layers-outline',
+  feature: 'star',
+  unfeature: 'star-outline',
+  deal: 'pricetag-outline',
+  delete: 'trash-outline',
+};
