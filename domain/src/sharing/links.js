@@ -5,5 +5,8 @@ export const productPath = ({ id }) => `/products/${id}`;
 
 export const dealPath = ({ id }) => `/deals/${id}`;
 
+/** The page of a quotation or comparison that its shopper has shared. */
+export const sharedPath = ({ token }) => `/shared/${token}`;
+
 /** A link as it is read out or typed. */
 export const withoutScheme = (link) => link.replace(/^https?:\/\//, '');

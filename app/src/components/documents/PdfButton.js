@@ -1,39 +1,64 @@
 import { LANGUAGES } from '@lukluk/domain/text/languages';
+import { useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSavePdf } from '../../services/documents';
-import { Button, ErrorNotice, IconButton, OfflineReason, Sheet, Stack } from '../kit';
+import { Button, ErrorNotice, IconButton, OfflineReason, Row, Section, Sheet, Stack } from '../kit';
+import { ReadOnlyLink } from './ReadOnlyLink';
 
-/** Saves or shares a quotation or a comparison as a PDF, in either language. */
-export function PdfButton({ requestId, comparisonId, iconOnly, ...props }) {
+function PdfChoices({ save, onSaved }) {
   const { t, i18n } = useTranslation('documents');
-  const [isChoosing, setChoosing] = useState(false);
-  const save = useSavePdf({ requestId, comparisonId });
-  const close = () => setChoosing(false);
-  const opener = { icon: 'download-outline', onPress: () => setChoosing(true), ...props };
+  return (
+    <Section title={t('pdf')}>
+      <Row wrap>
+        {LANGUAGES.map((language) => (
+          <Button
+            key={language}
+            grow
+            needsNetwork
+            icon="download-outline"
+            variant={language === i18n.language ? 'primary' : 'secondary'}
+            label={t(`inLanguage.${language}`)}
+            busy={save.isPending && save.variables === language}
+            onPress={() => save.mutate(language, { onSuccess: onSaved })}
+          />
+        ))}
+      </Row>
+      <ErrorNotice error={save.error} />
+    </Section>
+  );
+}
+
+/** Saves a quotation or a comparison as a PDF. On a shopper's screen, it also shares it by link. */
+export function PdfButton({ requestId, comparisonId, iconOnly, ...props }) {
+  const { t } = useTranslation('documents');
+  const isShopsScreen = Boolean(useRoute().params?.businessId);
+  const [isOpen, setOpen] = useState(false);
+  const subject = { requestId, comparisonId };
+  const save = useSavePdf(subject);
+  const close = () => setOpen(false);
+  const icon = isShopsScreen ? 'download-outline' : 'share-social-outline';
+  const opener = { icon, onPress: () => setOpen(true), ...props };
   return (
     <>
       {iconOnly ? (
         <IconButton label={t('title')} {...opener} />
       ) : (
-        <Button variant="secondary" label={t('button')} {...opener} />
+        <Button
+          variant="secondary"
+          label={t(isShopsScreen ? 'button' : 'buttonWithLink')}
+          {...opener}
+        />
       )}
-      <Sheet visible={isChoosing} title={t('title')} onClose={close}>
-        <Stack gap="sm">
-          {LANGUAGES.map((language) => (
-            <Button
-              key={language}
-              needsNetwork
-              variant={language === i18n.language ? 'primary' : 'secondary'}
-              label={t(`inLanguage.${language}`)}
-              busy={save.isPending && save.variables === language}
-              onPress={() => save.mutate(language, { onSuccess: close })}
-            />
-          ))}
-          <ErrorNotice error={save.error} />
-          <OfflineReason />
-        </Stack>
-      </Sheet>
+      {isOpen && (
+        <Sheet title={t('title')} onClose={close}>
+          <Stack gap="xl">
+            <PdfChoices save={save} onSaved={close} />
+            {!isShopsScreen && <ReadOnlyLink subject={subject} />}
+            <OfflineReason />
+          </Stack>
+        </Sheet>
+      )}
     </>
   );
 }

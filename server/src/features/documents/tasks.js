@@ -2,6 +2,7 @@
 import '../../plumbing/strings.js';
 import { comparisonPaper } from '@lukluk/domain/documents/comparisonPaper';
 import { quotationPaper } from '@lukluk/domain/documents/quotationPaper';
+import { paperPage } from './page/paperPage.js';
 import { paperPdf } from './pdf/paperPdf.js';
 
 const PAPERS = { quotation: quotationPaper, comparison: comparisonPaper };
@@ -9,3 +10,5 @@ const PAPERS = { quotation: quotationPaper, comparison: comparisonPaper };
 const paperOf = ({ kind, language, subject, now }) => PAPERS[kind](language, subject, now);
 
 export const pdf = (input) => paperPdf(paperOf(input), input.logos);
+
+export const page = (input) => paperPage(paperOf(input), input.token);

@@ -3,6 +3,7 @@ import express from 'express';
 import { DatabaseUnavailable } from '../../plumbing/db/database.js';
 import { guestCalls } from '../../plumbing/http/guestCalls.js';
 import { securityHeaders } from '../../plumbing/http/securityHeaders.js';
+import { serveSharedPage } from '../documents/visits.js';
 import { buildFiles, readBuild } from './build.js';
 import { fillPage } from './fillPage.js';
 import { previewDeal, previewProduct, previewShop, previewSite } from './previews.js';
@@ -66,5 +67,6 @@ export function webApp(services, routes) {
     .get('/shops/:slug', servePage(previewShop))
     .get('/products/:productId', servePage(previewProduct))
     .get('/deals/:dealId', servePage(previewDeal))
+    .get('/shared/:token', serveSharedPage(services))
     .get('/{*path}', servePage(previewSite));
 }
