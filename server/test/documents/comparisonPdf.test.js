@@ -116,6 +116,8 @@ describe("a comparison's PDF", async () => {
   });
 
   it("gives back every cell in both languages, with each shop's own names and quantities", async () => {
+    const { owner, path: shopPath, products } = shops[1];
+    await owner.patch(`${shopPath}/products/${products[1].id}`, { nameEn: 'Clear PVC sheet 3 m' });
     const { shopper, requests, path } = await compareRoofAndSlab(server, shops);
     const extras = [{ name: '水泥钉', qty: 3, unitPriceVt: 333 }];
     await shops[0].reply(requests[0], { extras, discountPercent: 3.33 });
@@ -138,6 +140,7 @@ describe("a comparison's PDF", async () => {
     const [, cement, sheets, paint, timber] = tables.en;
     assert.equal(cement[3], squeezed('17 250 VT 15 × 1 150 VT Only 15 More in May'));
     assert.equal(timber[2], squeezed('75 600 VT 36 × 2 100 VT 6 more'));
+    assert.equal(sheets[2], squeezed('79 200 VT 24 × 3 300 VT Clear PVC sheet 3 m'));
     assertInOrder(sheets[1], ['Lowest']);
     assertInOrder(paint[1], ['4 ×', 'Roof paint 10 L']);
     assert.equal(paint[3], squeezed('Not available'));

@@ -149,7 +149,7 @@ tr {
 .figure {
   text-align: right;
 }
-.folding .figure {
+:not(.dense) > table .figure {
   overflow-wrap: normal;
 }
 .dense {
@@ -158,13 +158,6 @@ tr {
 }
 .dense th {
   min-width: 112px;
-}
-.dense .words {
-  position: sticky;
-  left: 0;
-}
-.dense td.words {
-  background: var(--card);
 }
 
 .strong,
@@ -185,28 +178,12 @@ p.success {
 }
 
 @media (max-width: 640px) {
-  .folding thead {
-    display: none;
-  }
-  .folding tr {
-    display: flex;
-    flex-wrap: wrap;
-    justify-content: space-between;
-    gap: 4px 12px;
-    padding: 8px 0;
-  }
-  .folding td {
-    padding: 0;
-  }
-  .folding .words {
-    width: 100%;
-  }
-  .folding .figure:not(:last-child) {
-    text-align: left;
-  }
-  .folding .figure::before {
-    color: var(--muted);
-    content: attr(data-label);
-    font-size: 12px;
-  }
+  .folding tr { display: flex; flex-wrap: wrap; justify-content: space-between; gap: 4px 12px; padding: 8px 0; }
+  .folding :is(th, td) { min-width: 0; padding: 0; background: none; }
+  .folding .words { grid-column: 1 / -1; width: 100%; }
+  .folding td.figure::before { display: block; overflow: hidden; text-overflow: ellipsis; white-space: nowrap; color: var(--muted); content: attr(data-label); font-size: 12px; }
+  .folding:not(.dense) thead { display: none; }
+  .folding .figure:not(:last-child), .dense .figure { text-align: left; }
+  .dense tr { display: grid; grid-template-columns: repeat(auto-fill, minmax(96px, 1fr)); gap: 8px; }
+  .dense .words p:first-child { font-size: 15px; font-weight: 700; }
 }

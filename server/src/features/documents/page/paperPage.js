@@ -11,17 +11,17 @@ import { framed } from './frame.js';
 const phrasesOf = ({ phrases }) =>
   phrases.map(({ text, look }) => html`<p class="${look}">${text}</p>`);
 
-/** On a phone a dense table scrolls sideways, and any other folds each row, with its labels. */
+/** On a phone, a row of several figures folds under its name, and each figure gets its label. */
 function table({ title, columns, head, rows, isDense }) {
   const classOf = (index) => (columns[index].isFigure ? 'figure' : 'words');
   const heading = (cell, index) => html`<th class="${classOf(index)}">${phrasesOf(cell)}</th>`;
-  const labelOf = (index) => !isDense && html`data-label="${head[index].phrases[0].text}"`;
+  const labelOf = (index) => html`data-label="${head[index].phrases[0].text}"`;
   const data = (cell, index) =>
     html`<td class="${classOf(index)} ${cell.isLit && 'lit'}" ${labelOf(index)}>
       ${phrasesOf(cell)}
     </td>`;
   return html`<div
-    class="${isDense ? 'dense' : 'folding'}"
+    class="${isDense && 'dense'} ${columns.length > 2 && 'folding'}"
     role="group"
     aria-label="${title}"
     tabindex="0"
