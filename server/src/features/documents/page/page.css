@@ -178,12 +178,45 @@ p.success {
 }
 
 @media (max-width: 640px) {
-  .folding tr { display: flex; flex-wrap: wrap; justify-content: space-between; gap: 4px 12px; padding: 8px 0; }
-  .folding :is(th, td) { min-width: 0; padding: 0; background: none; }
-  .folding .words { grid-column: 1 / -1; width: 100%; }
-  .folding td.figure::before { display: block; overflow: hidden; text-overflow: ellipsis; white-space: nowrap; color: var(--muted); content: attr(data-label); font-size: 12px; }
-  .folding:not(.dense) thead { display: none; }
-  .folding .figure:not(:last-child), .dense .figure { text-align: left; }
-  .dense tr { display: grid; grid-template-columns: repeat(auto-fill, minmax(96px, 1fr)); gap: 8px; }
-  .dense .words p:first-child { font-size: 15px; font-weight: 700; }
+  .folding tr {
+    display: flex;
+    flex-wrap: wrap;
+    justify-content: space-between;
+    gap: 4px 12px;
+    padding: 8px 0;
+  }
+  .folding :is(th, td) {
+    min-width: 0;
+    padding: 0;
+    background: none;
+  }
+  .folding .words {
+    grid-column: 1 / -1;
+    width: 100%;
+  }
+  .folding td.figure::before {
+    display: block;
+    overflow: hidden;
+    text-overflow: ellipsis;
+    white-space: nowrap;
+    color: var(--muted);
+    content: attr(data-label);
+    font-size: 12px;
+  }
+  .folding:not(.dense) thead {
+    display: none;
+  }
+  .folding .figure:not(:last-child),
+  .dense .figure {
+    text-align: left;
+  }
+  .dense tr {
+    display: grid;
+    grid-template-columns: repeat(auto-fill, minmax(96px, 1fr));
+    gap: 8px;
+  }
+  .dense .words p:first-child {
+    font-size: 15px;
+    font-weight: 700;
+  }
 }
