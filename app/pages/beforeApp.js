@@ -32,6 +32,17 @@ function keepTap({ target }) {
   else button.setAttribute(PRESSED, '');
 }
 
+const pictureWatcher = new IntersectionObserver((boxes) => {
+  for (const { target, isIntersecting } of boxes) if (isIntersecting) target.dataset.seen = '';
+});
+
+/** Browsers fetch pictures well ahead of the window, which would hold up the app's script. */
+function showPicturesInView() {
+  for (const picture of findDrawing()?.querySelectorAll('img') ?? []) {
+    pictureWatcher.observe(picture.parentElement);
+  }
+}
+
 async function redraw() {
   const reply = await fetch(location.href);
   const page = new DOMParser().parseFromString(await reply.text(), 'text/html');
@@ -39,6 +50,7 @@ async function redraw() {
   if (!guess || !drawing) return;
   guess.after(drawing);
   carryOver(guess, drawing);
+  showPicturesInView();
   showAdds();
 }
 
@@ -57,4 +69,6 @@ const noteScroll = () => findDrawing()?.setAttribute('data-scrolled', true);
 
 document.addEventListener('click', keepTap);
 document.addEventListener('scroll', noteScroll, { capture: true });
+document.addEventListener('readystatechange', showPicturesInView, { once: true });
+document.documentElement.dataset.picturesWait = '';
 fitToViewer();

@@ -33,6 +33,9 @@
       #first-screen[data-scheme='dark'] {
         color-scheme: dark;
       }
+      [data-pictures-wait] #first-screen :not([data-seen]) > img {
+        display: none;
+      }
       #first-screen form {
         display: contents;
       }

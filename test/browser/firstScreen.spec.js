@@ -115,6 +115,21 @@ test('the app goes on from what was scrolled, typed or pressed', async ({ page, 
   await expect(page).toHaveURL('/?open=now');
 });
 
+test('until the script has come, a picture is fetched only once it is in view', async ({
+  page,
+  server,
+}) => {
+  const shop = await createShop(server);
+  for (const size of [1, 2, 3, 4, 5, 6]) await addProduct(shop, { nameEn: `Bolt ${size}` });
+  await addProduct(shop, { imageUrls: [await uploadPicture(shop.owner, drawIcon('coral'))] });
+  await openEarly(page, `/shops/${shop.slug}`);
+  await page.evaluate(() => document.fonts.load('20px lukluk-icons'));
+  await expect(page.locator('img')).toHaveJSProperty('naturalWidth', 0);
+  await page.getByText('Claw hammer').scrollIntoViewIfNeeded();
+  await expect(page.locator('img')).toBeVisible();
+  await expect(page.locator('img')).not.toHaveJSProperty('naturalWidth', 0);
+});
+
 test('a page arrives in the language that was chosen in the app', async ({ page, server }) => {
   const { hammer } = await stockShop(server, 0);
   await page.goto('/account');

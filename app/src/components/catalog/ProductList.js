@@ -89,7 +89,7 @@ export function ProductList({
     ),
   };
 
-  // The server draws every row, whose pictures would hold up the app's script.
+  // The server draws every row, and a slow phone must not wait to lay them all out.
   const lazyRow = isOnServer && drawnOnlyInView(tiles.height + TILE_GAP);
   const renderItem = ({ item }) =>
     Array.isArray(item) ? (

@@ -46,7 +46,7 @@ function carryTyping(screens) {
 export function carryOver(from, to) {
   const pressed = from.querySelector(`[${PRESSED}]`);
   const toPress = pressed && namesakeOf(pressed, { from, to });
-  carryScroll({ from, to });
+  if (from.dataset.scrolled) carryScroll({ from, to });
   carryTyping({ from, to });
   from.remove();
   toPress?.click();
