@@ -28,6 +28,7 @@ export function DeskReply({ request, header, beside, takesFocus, openNext }) {
   const soFar = readSoFar(form.values);
   const sendLabel = t(quotation ? 'reply.sendCorrection' : 'reply.send');
   const movesOn = openNext && !quotation;
+  const isDisputed = form.merging.pause && form.merging.disputes.length > 0;
 
   function send(thenDo) {
     if (form.isSubmitting || !isOnline) return;
@@ -64,7 +65,7 @@ export function DeskReply({ request, header, beside, takesFocus, openNext }) {
   );
 
   return (
-    <Pane header={header} footer={footer}>
+    <Pane header={header} footer={isDisputed ? <SubmitButton form={form} /> : footer}>
       <DraftOffer form={form} />
       <ShoppersWords request={request} />
       <SendsOnCtrlEnter onSend={sendAndMoveOn}>
