@@ -1,4 +1,4 @@
 import { createContext } from 'react';
 
-/** What the navigator tells a <Screen>: whether it is a tab, and any tab bar to draw at its foot. */
-export const ScreenContext = createContext({ isTab: false, tabBar: null });
+/** What the navigator tells a <Screen>: if it is a tab, and what goes over its title and at its foot. */
+export const ScreenContext = createContext({ isTab: false, eyebrow: null, tabBar: null });

@@ -3,20 +3,27 @@ import { useBusiness } from '../../services/businesses';
 import { TOUCH_SIZE } from '../../theme/tokens';
 import { Icon, makeStyles, Text, Touchable } from '../kit';
 
-/** Names the shop above the title of each business tab, and leads to the user's other shops. */
+export function ShopName({ businessId }) {
+  return (
+    <Text variant="label" color="muted" numberOfLines={1} style={useStyles().name}>
+      {useBusiness(businessId).data?.name}
+    </Text>
+  );
+}
+
+/** Names the shop that is being run, and leads to the user's other shops. */
 export function ShopSwitcher({ businessId }) {
   const { t } = useTranslation('businesses');
   const styles = useStyles();
   const name = useBusiness(businessId).data?.name;
+  if (!name) return null;
   return (
     <Touchable
       to={{ screen: 'Businesses' }}
       label={t('switcher.label', { name })}
       style={styles.pill}
     >
-      <Text variant="label" color="muted" numberOfLines={1} style={styles.name}>
-        {name}
-      </Text>
+      <ShopName businessId={businessId} />
       <Icon name="chevron-down" size={14} color="muted" />
     </Touchable>
   );

@@ -39,11 +39,11 @@ export function RefreshButton({ onRefresh }) {
   );
 }
 
-export function ScreenHeader({ eyebrow, title, subtitle, actions, onRefresh }) {
+export function ScreenHeader({ title, subtitle, actions, onRefresh }) {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const { isWide } = useLayout();
-  const { isTab } = useContext(ScreenContext);
+  const { isTab, eyebrow } = useContext(ScreenContext);
   return (
     <Content style={{ paddingTop: top }}>
       <Row gap="xs" style={[styles.bar, isWide && styles.wideBar]}>

@@ -4,6 +4,7 @@ export { Button } from './Button';
 export { Card, Divider } from './Card';
 export { Chip, ChipRow } from './Chip';
 export { Checkbox, RadioGroup, TickBox, Toggle } from './choices';
+export { Column, Columns, FooterActions } from './Columns';
 export { confirm } from './confirm';
 export { EmptyState } from './EmptyState';
 export { ErrorNotice, ErrorState } from './ErrorState';

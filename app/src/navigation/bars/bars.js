@@ -1,7 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Content, makeStyles, Row, Touchable, useLayout, Wordmark } from '../../components/kit';
+import {
+  Content,
+  makeStyles,
+  Row,
+  Stack,
+  Touchable,
+  useLayout,
+  Wordmark,
+} from '../../components/kit';
 import { useKeyboardShown } from '../../platform/keyboard';
 import { useSignedIn } from '../../stores/session';
 import { BAR_HEIGHT, TOUCH_SIZE } from '../../theme/tokens';
@@ -12,11 +20,14 @@ import { ShoppingTabLinks } from './ShoppingTabLinks';
 import { useLinkToTab } from './useLinkToTab';
 
 const BusinessTabLinks = deferred('BusinessTabLinks', () => null);
+const ShopSwitcher = deferred('ShopSwitcher', () => null);
 
 /** The tabs that go with a screen: a shop's own while running it, and otherwise the shopper's. */
+const useTabSet = (screen) => (useSignedIn() ? tabSetOf(tabAbove(screen.name)) : 'Shopping');
+
 function TabLinks({ screen }) {
   const activeTab = tabAbove(screen.name);
-  const tabSet = useSignedIn() ? tabSetOf(activeTab) : 'Shopping';
+  const tabSet = useTabSet(screen);
   const tabs = TAB_SETS[tabSet].map((tab) => ({ ...tab, access: routeNamed(tab.name).access }));
   return tabSet === 'Business' ? (
     <BusinessTabLinks tabs={tabs} activeTab={activeTab} businessId={screen.params.businessId} />
@@ -49,12 +60,18 @@ export function TopBar({ screen }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
+  const isRunningShop = useTabSet(screen) === 'Business';
   return (
     <View role="navigation" aria-label={t('menu')} style={[styles.top, { paddingTop: top }]}>
       <Content style={styles.topLinks}>
         <Touchable to={useLinkToTab('Home')} label="Lukluk" style={styles.home}>
           <Wordmark />
         </Touchable>
+        {isRunningShop && (
+          <Stack grow style={styles.shop}>
+            <ShopSwitcher businessId={screen.params.businessId} />
+          </Stack>
+        )}
         <Row gap="xs">
           <TabLinks screen={screen} />
         </Row>
@@ -63,7 +80,7 @@ export function TopBar({ screen }) {
   );
 }
 
-const useStyles = makeStyles(({ colors }) => ({
+const useStyles = makeStyles(({ colors, space }) => ({
   bottom: { backgroundColor: colors.card, borderTopWidth: 1, borderColor: colors.line },
   bottomLinks: { height: BAR_HEIGHT, flexDirection: 'row' },
   top: { backgroundColor: colors.card, borderBottomWidth: 1, borderColor: colors.line },
@@ -73,5 +90,6 @@ const useStyles = makeStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
+  shop: { paddingLeft: space.xl, paddingRight: space.sm },
   home: { minHeight: TOUCH_SIZE, justifyContent: 'center' },
 }));

@@ -1,5 +1,6 @@
 // All that the first script leaves out. It is one script because Metro moves whatever two lazy
 // scripts share back into the first load.
+export { ShopSwitcher } from '../../components/businesses/ShopSwitcher';
 export { addDeferredStrings } from '../../i18n/deferredStrings';
 export { AccountScreen } from '../../screens/account/account/AccountScreen';
 export { ProfileScreen } from '../../screens/account/profile/ProfileScreen';

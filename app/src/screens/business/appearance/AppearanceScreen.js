@@ -2,7 +2,15 @@ import { businessChanges, readColor } from '@lukluk/domain/businesses/schemas';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { Form, SubmitButton, useForm } from '../../../components/form';
-import { Content, IconButton, makeStyles, Screen, toast, useLayout } from '../../../components/kit';
+import {
+  Content,
+  FooterActions,
+  IconButton,
+  makeStyles,
+  Screen,
+  toast,
+  useLayout,
+} from '../../../components/kit';
 import { useBusiness, useUpdateBusiness } from '../../../services/businesses';
 import { ColorFields, HeaderFields, LayoutField } from './AppearanceFields';
 import { PreviewStage } from './PreviewStage';
@@ -51,7 +59,6 @@ export function AppearanceScreen({ route, navigation }) {
   return (
     <Screen
       title={t('title')}
-      subtitle={business.name}
       width="wide"
       scroll={false}
       actions={
@@ -63,7 +70,11 @@ export function AppearanceScreen({ route, navigation }) {
           />
         )
       }
-      footer={<SubmitButton form={form} style={isWide && styles.saveBeside} />}
+      footer={
+        <FooterActions>
+          <SubmitButton form={form} />
+        </FooterActions>
+      }
     >
       <Content style={[styles.editor, isWide && styles.sideBySide]}>
         <PreviewStage
@@ -89,5 +100,4 @@ const useStyles = makeStyles(({ space }) => ({
   stageBeside: { flex: 7, marginBottom: space.lg },
   fields: { flexGrow: 5, flexBasis: 0 },
   form: { paddingBottom: space.lg },
-  saveBeside: { alignSelf: 'flex-end', minWidth: 240 },
 }));

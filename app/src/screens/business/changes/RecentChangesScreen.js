@@ -13,12 +13,7 @@ export function RecentChangesScreen({ route }) {
   const latest = changes.data?.find(({ undoneAt }) => !undoneAt);
   const about = t('recent.about', { days: UNDO_DAYS });
   return (
-    <Screen
-      scroll={false}
-      title={t('recent.title')}
-      subtitle={business.name}
-      onRefresh={changes.refetch}
-    >
+    <Screen scroll={false} title={t('recent.title')} onRefresh={changes.refetch}>
       <PagedList
         query={changes}
         renderItem={({ item }) => (

@@ -1,7 +1,6 @@
 import { can } from '@lukluk/domain/businesses/roles';
 import { useTranslation } from 'react-i18next';
 import { BusinessMenu } from '../../../components/businesses/BusinessMenu';
-import { ShopSwitcher } from '../../../components/businesses/ShopSwitcher';
 import { ShopLogo } from '../../../components/catalog/ShopLogo';
 import { QueryState, Screen, Section } from '../../../components/kit';
 import { useBusiness, useDashboard } from '../../../services/businesses';
@@ -22,7 +21,6 @@ export function DashboardScreen({ route }) {
   return (
     <Screen
       title={t('dashboard.title')}
-      eyebrow={<ShopSwitcher businessId={businessId} />}
       actions={<ShopLogo shop={business} size={44} />}
       onRefresh={dashboard.refetch}
     >

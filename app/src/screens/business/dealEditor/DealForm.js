@@ -73,7 +73,6 @@ export function DealForm({ business, deal, productIds }) {
   return (
     <Screen
       title={t(deal ? 'editDeal' : 'newDeal')}
-      subtitle={business.name}
       width="wide"
       scroll={false}
       footer={

@@ -10,7 +10,17 @@ import {
   TextField,
   useForm,
 } from '../../../components/form';
-import { Card, Divider, Notice, Screen, Text, toast } from '../../../components/kit';
+import {
+  Card,
+  Column,
+  Columns,
+  Divider,
+  FooterActions,
+  Notice,
+  Screen,
+  Text,
+  toast,
+} from '../../../components/kit';
 import { useBusiness, useSetDeliveryOptions } from '../../../services/businesses';
 
 const valuesOf = (business) => ({ items: knownDelivery(business) });
@@ -74,19 +84,22 @@ export function DeliveryScreen({ route, navigation }) {
   return (
     <Screen
       title={t('delivery.title')}
-      subtitle={business.name}
-      footer={<SubmitButton form={form} />}
+      width="wide"
+      footer={
+        <FooterActions>
+          <SubmitButton form={form} />
+        </FooterActions>
+      }
     >
       <Form form={form}>
         <Text color="muted">{t('delivery.intro')}</Text>
-        {items.map((option, index) => (
-          <OptionCard
-            key={option.method}
-            name={`items.${index}`}
-            option={option}
-            business={business}
-          />
-        ))}
+        <Columns>
+          {items.map((option, index) => (
+            <Column key={option.method}>
+              <OptionCard name={`items.${index}`} option={option} business={business} />
+            </Column>
+          ))}
+        </Columns>
         {!items.some(({ enabled }) => enabled) && (
           <Notice tone="warning" message={t('delivery.noneOffered')} />
         )}

@@ -51,7 +51,7 @@ export function ImportScreen({ route }) {
     );
   }
   return (
-    <Screen title={t('title')} subtitle={business.name}>
+    <Screen title={t('title')}>
       <ErrorNotice
         title={chosen?.file.name}
         error={preview.error}

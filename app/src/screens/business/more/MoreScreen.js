@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { BusinessMenu } from '../../../components/businesses/BusinessMenu';
-import { ShopSwitcher } from '../../../components/businesses/ShopSwitcher';
 import { Badge, Screen } from '../../../components/kit';
 import { useBusiness } from '../../../services/businesses';
 import { useRefreshOnFocus } from '../../../services/queries';
@@ -20,7 +19,6 @@ export function MoreScreen({ route }) {
   return (
     <Screen
       title={t('menu.title')}
-      eyebrow={<ShopSwitcher businessId={businessId} />}
       actions={<Badge tone="info" label={t(`roles.${business.data.role}`)} />}
     >
       {MENUS.map((screens) => (

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { ShopSwitcher } from '../../../components/businesses/ShopSwitcher';
 import { columnsIn } from '../../../components/catalog/measures';
 import {
   Button,
@@ -78,7 +77,6 @@ export function DealPlannerScreen({ route }) {
   return (
     <Screen
       title={t('tabs.DealPlanner')}
-      eyebrow={<ShopSwitcher businessId={businessId} />}
       actions={<Button small icon="add" label={t('newDealBriefly')} to={newDeal} />}
       width="wide"
       onRefresh={plan.query.refetch}

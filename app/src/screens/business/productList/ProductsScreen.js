@@ -1,7 +1,6 @@
 import { OWN_SORTS } from '@lukluk/domain/catalog/inventory/endpoints';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ShopSwitcher } from '../../../components/businesses/ShopSwitcher';
 import { useAddressFilters } from '../../../components/catalog/useAddressFilters';
 import { useUndo } from '../../../components/changes/useUndo';
 import { useLayout } from '../../../components/kit';
@@ -65,7 +64,6 @@ export function ProductsScreen({ route }) {
     <>
       <Layout
         heading={{
-          eyebrow: <ShopSwitcher businessId={businessId} />,
           title: t('products.title'),
           onRefresh: products.refetch,
         }}

@@ -54,7 +54,6 @@ export function ProductForm({ business, product, save }) {
   return (
     <Screen
       title={t(product ? 'editor.title' : 'editor.newTitle')}
-      subtitle={business.name}
       footer={<SubmitButton form={form} />}
     >
       <Form form={form}>

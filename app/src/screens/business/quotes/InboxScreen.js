@@ -1,6 +1,5 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ShopSwitcher } from '../../../components/businesses/ShopSwitcher';
 import { Card, PagedList, Screen, useStep } from '../../../components/kit';
 import { useRefreshInbox } from '../../../services/inbox';
 import { useRefreshOnFocus } from '../../../services/queries';
@@ -26,12 +25,7 @@ function PhoneInbox({ businessId, requests, onRefresh }) {
   const { t } = useTranslation('desk');
   useOwnScreenForOpen(businessId);
   return (
-    <Screen
-      eyebrow={<ShopSwitcher businessId={businessId} />}
-      title={t('inbox.title')}
-      scroll={false}
-      onRefresh={onRefresh}
-    >
+    <Screen title={t('inbox.title')} scroll={false} onRefresh={onRefresh}>
       <PagedList
         query={requests}
         onRefresh={onRefresh}

@@ -4,12 +4,21 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ColorField } from '../../../components/businesses/ColorField';
 import { Form, SubmitButton, SwitchField, useForm } from '../../../components/form';
-import { Card, Screen, Section, toast } from '../../../components/kit';
+import {
+  Card,
+  Column,
+  Columns,
+  FooterActions,
+  Screen,
+  Section,
+  toast,
+} from '../../../components/kit';
 import { PictureField } from '../../../components/media/PictureField';
 import { useBusiness, useUpdateBusiness } from '../../../services/businesses';
 import { DeleteShop } from './DeleteShop';
 import { DetailFields } from './DetailFields';
 import { HoursField } from './HoursField';
+import { LinkFields } from './LinkFields';
 import { QuotationFields } from './QuotationFields';
 import { settingsOf } from './shopValues';
 import { TimezoneField } from './TimezoneField';
@@ -56,42 +65,53 @@ export function SettingsScreen({ route, navigation }) {
   return (
     <Screen
       title={t('settings.title')}
-      subtitle={business.name}
       scrollRef={scrollRef}
-      footer={<SubmitButton form={form} onPress={save} />}
+      width="wide"
+      footer={
+        <FooterActions>
+          <SubmitButton form={form} onPress={save} />
+        </FooterActions>
+      }
     >
-      <Form form={form} gap="xl">
-        <Section title={t('details.title')}>
-          <Card gap="lg">
-            <PictureField name="logoUrl" label={t('details.logo')} />
-            <DetailFields />
-          </Card>
-        </Section>
-        <Section title={t('hours.title')} onLayout={jumpToHours}>
-          <HoursField />
-          <TimezoneField saved={business.timezone} />
-        </Section>
-        <Section title={t('vat.title')}>
-          <Card gap="lg">
-            <VatFields />
-          </Card>
-        </Section>
-        <Section title={t('settings.quotations.title')} hint={t('settings.quotations.hint')}>
-          <Card gap="lg">
-            <QuotationFields />
-          </Card>
-        </Section>
-        <Section title={t('settings.catalog')}>
-          <Card gap="lg">
-            <ColorField name="themeColor" label={t('color.theme', { ns: 'appearance' })} />
-            <SwitchField
-              name="bilingual"
-              label={t('settings.bilingual')}
-              hint={t('settings.bilingualHint')}
-            />
-          </Card>
-        </Section>
-        {can(business.role, 'deleteBusiness') && <DeleteShop business={business} />}
+      <Form form={form}>
+        <Columns gap="xl">
+          <Column gap="xl">
+            <Section title={t('details.title')}>
+              <Card gap="lg">
+                <PictureField name="logoUrl" label={t('details.logo')} />
+                <DetailFields />
+                <LinkFields />
+              </Card>
+            </Section>
+            <Section title={t('hours.title')} onLayout={jumpToHours}>
+              <HoursField />
+              <TimezoneField saved={business.timezone} />
+            </Section>
+          </Column>
+          <Column gap="xl">
+            <Section title={t('vat.title')}>
+              <Card gap="lg">
+                <VatFields />
+              </Card>
+            </Section>
+            <Section title={t('settings.quotations.title')} hint={t('settings.quotations.hint')}>
+              <Card gap="lg">
+                <QuotationFields />
+              </Card>
+            </Section>
+            <Section title={t('settings.catalog')}>
+              <Card gap="lg">
+                <ColorField name="themeColor" label={t('color.theme', { ns: 'appearance' })} />
+                <SwitchField
+                  name="bilingual"
+                  label={t('settings.bilingual')}
+                  hint={t('settings.bilingualHint')}
+                />
+              </Card>
+            </Section>
+            {can(business.role, 'deleteBusiness') && <DeleteShop business={business} />}
+          </Column>
+        </Columns>
       </Form>
     </Screen>
   );

@@ -14,6 +14,8 @@ export const detailsOf = (business) => ({
 export const settingsOf = (business) => ({
   logoUrl: business.logoUrl,
   ...detailsOf(business),
+  whatsapp: formatPhone(business.whatsapp),
+  facebook: business.facebook,
   hours: business.hours,
   timezone: business.timezone,
   themeColor: business.themeColor,

@@ -27,7 +27,6 @@ export function StaffScreen({ route }) {
   return (
     <Screen
       title={t('staff.title')}
-      subtitle={business.name}
       scroll={false}
       onRefresh={members.refetch}
       footer={

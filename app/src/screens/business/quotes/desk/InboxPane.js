@@ -1,7 +1,6 @@
 import { useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
-import { ShopSwitcher } from '../../../../components/businesses/ShopSwitcher';
 import {
   Card,
   hasContent,
@@ -30,12 +29,9 @@ export function InboxPane({ businessId, requests, openId, onRefresh, style }) {
   return (
     <Stack gap="sm" style={[styles.pane, style]}>
       <Row>
-        <Stack gap="none" grow>
-          <ShopSwitcher businessId={businessId} />
-          <Text variant="heading" level={1}>
-            {t('inbox.title')}
-          </Text>
-        </Stack>
+        <Text variant="heading" level={1} grow>
+          {t('inbox.title')}
+        </Text>
         <RefreshButton onRefresh={onRefresh} />
       </Row>
       <InboxSearch />
