@@ -28,14 +28,19 @@ const REPLIES = {
   },
 };
 
-export async function sendRequest(shopper, shop, wanted, fields) {
-  const lines = await Promise.all(
+/** Takes `[name, qty]`. What the shop does not list is asked for by name. */
+export const linesFor = (shopper, shop, wanted) =>
+  Promise.all(
     wanted.map(async ([name, qty]) => {
-      const { id } = shop.products.find(({ nameEn }) => nameEn === name);
-      const { priceVt, dealPriceVt } = await shopper.get(`/products/${id}`);
-      return { productId: id, qty, unitPriceVt: dealPriceVt ?? priceVt };
+      const product = shop.products.find(({ nameEn }) => nameEn === name);
+      if (!product) return { name, qty };
+      const { priceVt, dealPriceVt } = await shopper.get(`/products/${product.id}`);
+      return { productId: product.id, qty, unitPriceVt: dealPriceVt ?? priceVt };
     }),
   );
+
+export async function sendRequest(shopper, shop, wanted, fields) {
+  const lines = await linesFor(shopper, shop, wanted);
   return shopper.post('/quote-requests', { businessId: shop.id, lines, ...fields });
 }
 

@@ -1,6 +1,7 @@
 import sql from 'sql-template-tag';
 import { createAccount } from '../apiClient.js';
 import { DEMO_PASSWORD, DEMO_PEOPLE } from './people.js';
+import { seedRoofAndSlab } from './roofAndSlab.js';
 import { seedRoofRepair, sendRequest } from './roofRepair.js';
 import { seedShop } from './seedShop.js';
 import { DEMO_SHOPS } from './shops/index.js';
@@ -47,5 +48,7 @@ export async function seedDemo(server) {
     ],
     { deliveryMethod: 'collection', note: 'For the school working bee on Saturday.' },
   );
-  return { people, shops, comparison: await seedRoofRepair(people.shopper, shops, now) };
+  const comparison = await seedRoofRepair(people.shopper, shops, now);
+  await seedRoofAndSlab(people.shopper, shops, now);
+  return { people, shops, comparison };
 }

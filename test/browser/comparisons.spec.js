@@ -146,13 +146,15 @@ test('ticked requests are compared, paired, trimmed and renamed', async ({ serve
 
   await expect(main(page)).toContainText(/Same item\?.*3 to check.*No offer has everything/);
   await button(page, 'Yes, the same').click();
-  await button(page, 'Pair all 2 close matches').click();
+  await button(page, 'See all 2 close matches').click();
+  await expect(sheet(page).getByRole('checkbox', { checked: true })).toHaveCount(2);
+  await button(page, 'Pair 2 items').click();
   await expect(main(page)).toContainText(/Best offer.*Tamtam Traders/);
 
   await button(page, /^Timber 100×50/).click();
   await expectAccessible(page);
   await button(page, 'I no longer need this').click();
-  await expect(main(page)).toContainText('Includes 48 000 VT for an item you dropped');
+  await expect(main(page)).toContainText('Includes 48 000 VT for an item that is not wanted');
 
   await button(page, 'More actions').click();
   await button(page, 'Rename').click();
@@ -175,12 +177,15 @@ test('a correction stops an accept, and missing items are asked for elsewhere', 
   await page.goto(path);
   await button(page, /^Coral Builders/).click();
   await button(sheet(page), /Accept this offer/).click();
-  await expect(sheet(page)).toContainText('Roofing sheet 3 m: only 30 of 40');
+  await expect(sheet(page)).toContainText(/still to find.*10\s×\sRoofing sheet/);
 
   await shops[3].reply(requests[3], { deliveryFeeVt: 6000 });
-  await button(page, /Accept for 170\s200\sVT/).click();
+  await button(page, /Accept for 170\s200\sVT/).dblclick({ delay: 200 });
   await expect(sheet(page)).toContainText(/corrected.*Delivery fee.*5\s000\sVT.*6\s000\sVT/);
+  await expect(button(page, /Accept for 171\s200\sVT/)).toBeDisabled();
+  await page.getByRole('checkbox', { name: /171\s200\sVT/ }).click();
   await button(page, /Accept for 171\s200\sVT/).click();
+  await expect(sheet(page)).toContainText('Your order comes to 171 200 VT');
   await button(page, 'Done').click();
 
   await link(page, 'Ask for the missing items').click();

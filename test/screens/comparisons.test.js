@@ -15,14 +15,14 @@ const request = (data, businessId, names) =>
     lines: names.map((name) => ({ name, qty: 2 })),
   });
 
-function quoted(data, businessId, prices) {
+function quoted(data, businessId, prices, terms) {
   const sent = request(data, businessId, Object.keys(prices));
   const lines = sent.lines.map(({ id, name }) => ({
     id,
     unitPriceVt: prices[name],
     available: true,
   }));
-  addQuotation(sent, { lines, validUntil: '2099-01-01', message: '' });
+  addQuotation(sent, { lines, validUntil: '2099-01-01', message: '', ...terms });
   return sent;
 }
 
@@ -35,6 +35,44 @@ async function renderComparison(reefNails = 'Galvanised nails') {
   ]);
   return renderApp('/comparisons/1', { api, signedIn: true });
 }
+
+/** Banyan's paint is a cheaper substitute that takes a month, and Reef's cement is cheaper. */
+function renderSplit(fields) {
+  const api = createMemoryApi();
+  const banyan = quoted(api.data, '1', { Paint: 1000, Cement: 3000 }, { allowsPart: true });
+  const reef = quoted(api.data, '2', { Paint: 2000, Cement: 2000 }, { allowsPart: true });
+  const [paint, cement] = banyan.lines.map(({ id }) => ({ id }));
+  const lines = [
+    { ...paint, instead: { name: 'Whitewash' }, covers: 2, unitPriceVt: 1000, readyInDays: 30 },
+    cement,
+  ];
+  addQuotation(banyan, { lines, validUntil: '2099-01-01' });
+  addComparison(api.data, [banyan, reef], fields);
+  return renderApp('/comparisons/1', { api, signedIn: true });
+}
+
+describe('A split', () => {
+  it('makes an order at each shop', async () => {
+    const { api, user } = await renderSplit();
+    await user.press(await button('Review 2 orders'));
+    await user.press(await button('Accept for 6 300 VT'));
+    expect(await screen.findByText('Your orders come to 6 300 VT.')).toBeVisible();
+    expect(api.data.requests.map(({ order }) => order.totalVt)).toEqual([4000, 2300]);
+  });
+
+  it('gives way to the best offer once its substitute is refused', async () => {
+    const { user } = await renderSplit();
+    await user.press(await button(/Whitewash/));
+    await user.press(await button('Refuse this substitute'));
+    expect(await screen.findByText('the only complete offer')).toBeVisible();
+  });
+
+  it('does without what would come too late', async () => {
+    await renderSplit({ neededBy: new Date().toISOString().slice(0, 10) });
+    expect(await screen.findByText('Too late: 30 days')).toBeVisible();
+    expect(screen.queryByRole('button', { name: /^Review/ })).toBeNull();
+  });
+});
 
 describe('Comparison', () => {
   const phone = Dimensions.get('window');
@@ -53,6 +91,21 @@ describe('Comparison', () => {
     expect(await screen.findByText('No offer has everything,')).toBeVisible();
     await user.press(await button('Yes, the same'));
     expect(await screen.findByText('Best offer')).toBeVisible();
+  });
+
+  it('asks how many are needed before pairing sizes that cannot be compared', async () => {
+    const api = createMemoryApi();
+    addComparison(api.data, [
+      quoted(api.data, '1', { 'Roofing sheet 3 m': 3000 }),
+      quoted(api.data, '2', { 'Roofing sheet 2.4 m': 2000 }),
+    ]);
+    const { user } = await renderApp('/comparisons/1', { api, signedIn: true });
+    await user.press(await button(/^Roofing sheet 3/));
+    await user.press(await button('Pair with another item'));
+    await user.press(await button('Roofing sheet 2.4 m'));
+    await user.type(screen.getByLabelText('Quantity needed'), '3');
+    await user.press(await button('Save'));
+    expect(await screen.findByText('Only 2')).toBeVisible();
   });
 
   it('shows only the differences on request, in a tablet’s matrix', async () => {

@@ -22,6 +22,12 @@ export const useComparison = (comparisonId) =>
     params: { comparisonId },
   });
 
+export const useRivals = (requestId) =>
+  useApiQuery(endpoints.getRivals, {
+    queryKey: [...COMPARISONS, 'rivals', requestId],
+    params: { requestId },
+  });
+
 /** A mutation that takes an endpoint's body, and stores the comparison that it answers with. */
 function useComparisonChange(endpoint, comparisonId, options) {
   const client = useQueryClient();

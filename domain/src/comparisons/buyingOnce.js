@@ -12,9 +12,11 @@ import { cheapestLineIds } from './split.js';
  * Those of `lineIds` whose row has an order already, or is supplied by another of them. Each comes
  * as a `boughtShape`, which names the other line.
  */
-function boughtTwice(comparison, lineIds, now) {
-  const { rows, offers } = offersAt(comparison, now);
+export function boughtTwice(comparison, lineIds, now) {
   const [ordered, wanted] = [orderedLineIds(comparison), new Set(lineIds)];
+  const sells = ({ lines }) => lines.some(({ id }) => ordered.has(id) || wanted.has(id));
+  if (comparison.requests.filter(sells).length < 2) return [];
+  const { rows, offers } = offersAt(comparison, now);
 
   function otherThan(cell, row) {
     const supplier = !row.dropped && cell.supply === 'full' && supplierOf(row, wanted);
@@ -62,12 +64,11 @@ export function rivalsOf(request, comparisons, now) {
 }
 
 /**
- * After a choice, the cheapest way to get the other rows from the offers still open, with no row
- * bought again: `{ judged, purchase }`, or null.
+ * The cheapest Purchase of the rows that the `ordered` lines leave out, from the offers still open
+ * and with no row bought again. Null if none of them can be had.
  */
-export function restToBuy(comparison, now) {
+export function restToBuy(comparison, now, ordered = orderedLineIds(comparison)) {
   const judged = offersAt(comparison, now);
-  const ordered = orderedLineIds(comparison);
   const isBought = (row) => takenIn(row, ordered).length > 0;
   const bought = judged.rows.filter(isBought);
   const sparesBought = ({ requestId, quotation }) =>
@@ -75,5 +76,5 @@ export function restToBuy(comparison, now) {
 
   const rest = wantedRows(judged.rows).filter((row) => !isBought(row));
   const lineIds = cheapestLineIds(rest, judged.offers.filter(canAccept).filter(sparesBought));
-  return lineIds.length > 0 ? { judged, purchase: purchaseOf(judged, lineIds) } : null;
+  return lineIds.length > 0 ? purchaseOf(judged, lineIds) : null;
 }

@@ -22,6 +22,10 @@ const neededBy = calendarDate.nullish();
 
 export const comparisonName = z.object({ name: requiredText(MAX_COMPARISON_NAME_LENGTH) });
 
+export const neededDay = z.object({ neededBy: calendarDate });
+
+export const packCount = z.object({ qty: quantity });
+
 export const newComparison = z.object({ name: optionalName, neededBy, requestIds });
 
 export const comparisonChanges = changesTo({ ...comparisonName.shape, neededBy, requestIds });

@@ -16,48 +16,47 @@ export function canMix({ split, offers, itemCount }) {
   return Boolean(split) || (allowsPart && useful.length > 1 && itemCount > 1);
 }
 
-/**
- * The purchase with one row moved. A whole-only offer comes with all its rows, and goes with all of
- * them: each to the cheapest shop already in use, or else to the cheapest of any.
- */
-export function afterMove(judged, purchase, lineId) {
-  const { offers, rows } = judged;
-  const moved = rows.find(({ lineIds }) => lineIds.includes(lineId));
-  const target = moved && optionsFor(moved, offers).find(({ line }) => line.id === lineId);
-  if (!target || purchase.lineIds.has(lineId)) return purchase;
+/** Each wanted row's cell in the split or, with none, in the offer that the verdict names. */
+function firstSuppliers({ split, verdict, offers, rows }) {
+  const namedId = verdict.requestIds[0] ?? verdict.closestRequestId;
+  const lineIds = new Set((split ?? offers.find(({ requestId }) => requestId === namedId)).lineIds);
+  return new Map(wantedRows(rows).map((row) => [row, supplierOf(row, lineIds)]));
+}
 
+/**
+ * Gives a row to the `target` cell's offer. A whole-only offer comes with all its rows, and goes with
+ * all of them: each to the cheapest shop already in use, or else to the cheapest of any.
+ */
+function moveRow(suppliers, offers, { row: moved, target }) {
   const isWhole = ({ requestId }) =>
     !offers.find((offer) => offer.requestId === requestId).quotation.allowsPart;
-  const comesAlong = (row) => isWhole(target) && cellOf(row, target.requestId).supply === 'full';
-  const arriving = new Set([moved, ...wantedRows(rows).filter(comesAlong)]);
-  const displaced = [...arriving].flatMap((row) => supplierOf(row, purchase.lineIds) ?? []);
+  const rowsWhere = (test) => [...suppliers.keys()].filter(test);
+  const arriving = isWhole(target)
+    ? rowsWhere((row) => cellOf(row, target.requestId).supply === 'full')
+    : [moved];
+  const displaced = arriving.flatMap((row) => suppliers.get(row) ?? []);
   const leaving = new Set(displaced.filter(isWhole).map(({ requestId }) => requestId));
-  const inUse = new Set([target, ...purchase.parts].map(({ requestId }) => requestId));
+  for (const row of arriving) suppliers.set(row, cellOf(row, target.requestId));
+  if (leaving.size === 0) return;
 
-  function newSupplierOf(row) {
-    if (arriving.has(row)) return cellOf(row, target.requestId);
-    const supplier = supplierOf(row, purchase.lineIds);
-    if (!leaving.has(supplier?.requestId)) return supplier;
-    return optionsFor(row, offers)
+  const inUse = new Set([...suppliers.values()].map((cell) => cell?.requestId));
+  for (const row of rowsWhere((each) => leaving.has(suppliers.get(each)?.requestId))) {
+    const [cheapest] = optionsFor(row, offers)
       .filter((cell) => !isWhole(cell))
-      .sort((a, b) => inUse.has(b.requestId) - inUse.has(a.requestId) || a.costVt - b.costVt)[0];
+      .sort((a, b) => inUse.has(b.requestId) - inUse.has(a.requestId) || a.costVt - b.costVt);
+    suppliers.set(row, cheapest);
   }
-  return purchaseOf(
-    judged,
-    wantedRows(rows).flatMap((row) => newSupplierOf(row)?.line.id ?? []),
-  );
 }
 
-/** Where mixing starts: the split or, with none, the rows of the offer that the verdict names. */
-function firstMix(judged) {
-  const { split, verdict, rows } = judged;
-  if (split) return split;
-  const requestId = verdict.requestIds[0] ?? verdict.closestRequestId;
-  const cells = wantedRows(rows).map((row) => cellOf(row, requestId));
-  const lineIds = cells.flatMap(({ supply, line }) => (supply === 'full' ? line.id : []));
+/** The Purchase after the shopper's `moves`. It skips any that a shop has since ruled out. */
+export function mixAfter(judged, moves) {
+  const { offers, rows } = judged;
+  const suppliers = firstSuppliers(judged);
+  for (const lineId of moves) {
+    const row = rows.find(({ lineIds }) => lineIds.includes(lineId));
+    const target = row && optionsFor(row, offers).find(({ line }) => line.id === lineId);
+    if (target && target !== suppliers.get(row)) moveRow(suppliers, offers, { row, target });
+  }
+  const lineIds = [...suppliers.values()].flatMap((cell) => cell?.line.id ?? []);
   return purchaseOf(judged, lineIds);
 }
-
-/** The mix after the shopper's `moves`, of which it skips any that a shop has since ruled out. */
-export const mixAfter = (judged, moves) =>
-  moves.reduce((purchase, lineId) => afterMove(judged, purchase, lineId), firstMix(judged));

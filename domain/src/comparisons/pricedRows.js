@@ -1,5 +1,4 @@
 import { lineAmount, totalsOfGoods } from '../money/pricing.js';
-import { withVat } from '../money/vat.js';
 import { daysUntil } from './days.js';
 
 /**
@@ -60,12 +59,10 @@ function toCell(row, rowQty, { request, daysToSpare, line = null, answer }) {
     supply,
     note: answer?.note ?? '',
     otherPack: Boolean(ownPacks),
-    sameAmount: Boolean(ownPacks),
     wantedQty,
     suppliedQty: supply === 'full' || supply === 'short' ? quoted.covers : 0,
     amountVt,
     costVt: quoted && costOfGoods(amountVt, request),
-    payableVt: quoted && withVat(quoted.unitPriceVt, request.shop),
     lowest: false,
   };
 }

@@ -4,7 +4,7 @@ import uniq from 'lodash/uniq.js';
 import { dotted } from '../catalog/wording.js';
 import { compareOffers } from '../comparisons/compare.js';
 import { comparisonView } from '../comparisons/view/comparisonView.js';
-import { qtyAndName } from '../comparisons/view/footRows.js';
+import { qtyAndName } from '../comparisons/view/cellView.js';
 import { plainText } from '../comparisons/view/sentences.js';
 import { formatNumber, formatVatu } from '../money/format.js';
 import { stringsIn } from '../text/i18n.js';

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import fc from 'fast-check';
 import { joinsAsChoice } from '../../src/comparisons/choice.js';
-import { pairingEdits } from '../../src/comparisons/packs.js';
+import { pairingOf } from '../../src/comparisons/packs.js';
 import { stillMissing } from '../../src/comparisons/purchases.js';
 import { addMatchedLines, rowsAfterSwap } from '../../src/comparisons/rowEdits.js';
 import { suggestPairs } from '../../src/comparisons/suggestions.js';
@@ -191,7 +191,7 @@ describe('rows', () => {
     ];
     const sent = requests.map((request) => ({ request, matches: [{ item: 0 }] }));
     const rows = addMatchedLines({ requests: [], rows: [] }, sent, { itemLineIds: [null] });
-    const edits = pairingEdits(...compare(requests).rows);
+    const edits = pairingOf(...compare(requests).rows).edits();
     for (const made of [comparisonOf(requests, { rows }), comparisonOf(requests, { edits })]) {
       assert.deepEqual(made.bestRequestIds, ['1']);
       assert.deepEqual(made.offers[1].shortfalls, [

@@ -157,7 +157,7 @@ describe('moving a row', () => {
 
   test('does nothing where the line does not supply the row, or is gone', () => {
     const judged = compare(ROOF_AND_SLAB);
-    assert.equal(mixAfter(judged, ['302', '999']), judged.split);
+    assert.deepEqual(mixAfter(judged, ['302', '999']), judged.split);
   });
 
   test('brings all of a whole-only offer, or sends all of it away', () => {
@@ -170,7 +170,7 @@ describe('moving a row', () => {
 
 test('after a choice, the rest comes from open offers that would sell nothing twice', () => {
   const restWith = (...rivals) => restToBuy(compare([accepted(coral), ...rivals]), NOW);
-  assert.deepEqual(linesOf(restWith(banyan, tamtam).purchase), ['102']);
+  assert.deepEqual(linesOf(restWith(banyan, tamtam)), ['102']);
   const wholeOnly = { ...tamtam, quotation: { ...tamtam.quotation, allowsPart: false } };
   assert.equal(restWith(wholeOnly), null);
 });

@@ -39,7 +39,8 @@ test('a cell has the name and quantity that its own shop gave', () => {
   const paint = viewOf(ROOF_AND_SLAB).rows[2].cells[1];
   assert.deepEqual([paint.qty, paint.name, paint.amountVt], [4, 'Roof paint 10 L', 32_775]);
   assert.deepEqual(marksOf(paint), ['Other pack', 'Lowest']);
-  assert.deepEqual(paint.remarks, ['Instead of 2 × Roof paint 20 L. Same amount.']);
+  const [, inSplit] = viewOf(ROOF_AND_SLAB).split.orders[1].lines;
+  assert.deepEqual(inSplit.remarks, ['Instead of 2 × Roof paint 20 L. Same amount.']);
 
   const answers = [30, 36, instead('Bamboo pole', 30, 30), 15];
   const requests = answers.map((answer, i) => offer(i + 1, [['Timber', 30, 100 + 50 * i, answer]]));
@@ -56,7 +57,7 @@ test('a cell has the name and quantity that its own shop gave', () => {
 
 test('the verdict mentions substitutes and the longest wait', () => {
   const { verdict } = viewOf([banyan, coral]);
-  assert.match(said(verdict), /One item is a substitute\. The longest wait is 14 days\.$/);
+  assert.match(said(verdict), /It has a substitute\. The longest wait is 14 days\.$/);
 });
 
 test('a verdict stresses its total, whatever the name of the shop holds', () => {

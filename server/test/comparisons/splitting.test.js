@@ -117,7 +117,14 @@ describe('a list that three shops have priced', async () => {
   });
 
   describe('accepted from a quotation', () => {
+    const rivalsOf = (request) => shopper.get(`${pathOfRequest(request)}/rivals`);
+
     it('can close the rest', async () => {
+      assert.deepEqual(await rivalsOf(coral), {
+        comparisons: [{ id: comparison.id, name: 'Roof and slab' }],
+        open: { quoted: 2, submitted: 0 },
+        bought: [],
+      });
       await decideOn(shopper, coral, 'accept', { closeOthers: true });
       assert.deepEqual(await states(), ['declined', 'declined', 'accepted']);
     });
@@ -128,6 +135,7 @@ describe('a list that three shops have priced', async () => {
         { lineId: tamtam.lines[0].id, ...SLAB_ITEMS[0], nameFr: null, shopName: 'Coral Builders' },
       ];
       const refusal = { status: 409, code: 'already_bought', details: { bought } };
+      assert.deepEqual((await rivalsOf(tamtam)).bought, bought);
       await assert.rejects(decideOn(shopper, tamtam, 'accept', { buyTwice: false }), refusal);
       await assert.rejects(acceptSplit(), refusal);
 

@@ -129,4 +129,5 @@ export const PERMISSION_TABLE = {
   'DELETE /comparisons/:comparisonId': [SHOPPER, given.comparison],
   'POST /comparisons/:comparisonId/row-edits': [SHOPPER, given.comparison],
   'POST /comparisons/:comparisonId/accept': [SHOPPER, given.comparison],
+  'GET /quote-requests/:requestId/rivals': [SHOPPER, given.quotedRequest],
 };

@@ -4,12 +4,18 @@ import { useServerNow } from '../../services/clock';
 import { ShopLogo } from '../catalog/ShopLogo';
 import { Badge, Card, Icon, makeStyles, Row, Stack, Text } from '../kit';
 
-function Progress({ requests }) {
+const shopsOf = (requests) => requests.map(({ shop }) => shop.name).join(', ');
+
+function Progress({ requests, chosenRequestIds }) {
   const { t } = useTranslation('comparisons');
   const now = useServerNow(requests.map(({ expiresAt }) => expiresAt));
   const inState = (state) => requests.find((request) => stateAt(request, now) === state);
-  const chosen = inState('accepted');
-  if (chosen) return <Badge tone="success" icon="checkmark" label={t('youChose', chosen)} />;
+  const chosen = requests.filter(({ id }) => chosenRequestIds.includes(id));
+  if (chosen.length > 0) {
+    return (
+      <Badge tone="success" icon="checkmark" label={t('youChose', { shops: shopsOf(chosen) })} />
+    );
+  }
   if (!inState('quoted') && !inState('submitted')) return <Badge label={t('list.closed')} />;
 
   const count = requests.filter(({ expiresAt }) => expiresAt).length;
@@ -21,7 +27,7 @@ function Progress({ requests }) {
   );
 }
 
-export function ComparisonCard({ comparison: { id, name, requests } }) {
+export function ComparisonCard({ comparison: { id, name, requests, chosenRequestIds } }) {
   const { t } = useTranslation('comparisons');
   const styles = useStyles();
   const unreadCount = requests.filter(({ unread }) => unread).length;
@@ -33,7 +39,7 @@ export function ComparisonCard({ comparison: { id, name, requests } }) {
             {name}
           </Text>
           <Text variant="small" color="muted" numberOfLines={1}>
-            {requests.map(({ shop }) => shop.name).join(', ')}
+            {shopsOf(requests)}
           </Text>
         </Stack>
         {unreadCount > 0 && <Badge tone="brand" label={t('list.unread', { count: unreadCount })} />}
@@ -45,7 +51,7 @@ export function ComparisonCard({ comparison: { id, name, requests } }) {
             <ShopLogo key={request.id} shop={request.shop} size={32} />
           ))}
         </Row>
-        <Progress requests={requests} />
+        <Progress requests={requests} chosenRequestIds={chosenRequestIds} />
       </Row>
     </Card>
   );

@@ -1,4 +1,5 @@
 import { fractionOf } from '../../money/amounts.js';
+import { formatNumber } from '../../money/format.js';
 import { lineAmount } from '../../money/pricing.js';
 import { compareNames, readNames } from '../../names/compareNames.js';
 import { packRatio } from '../../names/comparePacks.js';
@@ -27,6 +28,8 @@ const TONES = {
   notCounted: 'neutral',
   dropped: 'neutral',
 };
+
+export const qtyAndName = ({ qty, name }) => `${formatNumber(qty)}\u00a0× ${name}`;
 
 function differsOnlyInPack({ line, quoted }) {
   const differences = compareNames(readNames(line), readNames(quoted))?.differences ?? [];
@@ -65,11 +68,16 @@ export function cellWriter(language) {
     ].filter(Boolean);
   }
 
-  function insteadRemark(cell) {
+  function insteadRemark(cell, isUnderRow) {
     const { line, quoted } = cell;
     const facts = { item: nameIn(language, line), qty: line.qty, covers: quoted.covers };
     if (quoted.covers < line.qty) return t('quotes:remarks.instead', facts);
-    return t(isSameAmount(cell) ? 'remarks.sameAmount' : 'remarks.instead', facts);
+    return [
+      !isUnderRow && t('remarks.instead', facts),
+      isSameAmount(cell) && t('remarks.sameAmount'),
+    ]
+      .filter(Boolean)
+      .join(' ');
   }
 
   const packRemark = (row, { wantedQty }) =>
@@ -84,12 +92,12 @@ export function cellWriter(language) {
 
   return {
     mark,
-    /** @returns {CellView} */
-    cellView: (row, cell) =>
+    /** @returns {CellView} Under its row's name, a substitute need not say what it replaces. */
+    cellView: (row, cell, { isUnderRow } = {}) =>
       Object.assign(priced(cell.quoted ?? cell.line, cell.costVt), {
         marks: marksOf(cell).filter(({ kind }) => !row.dropped || kind === 'substitute'),
         remarks: [
-          cell.quoted?.instead && insteadRemark(cell),
+          cell.quoted?.instead && insteadRemark(cell, isUnderRow),
           cell.otherPack && packRemark(row, cell),
           cell.note,
         ].filter(Boolean),

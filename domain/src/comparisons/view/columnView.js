@@ -1,3 +1,4 @@
+import { availableLineIds } from '../../quotes/orders.js';
 import { stringsIn } from '../../text/i18n.js';
 import { nameIn } from '../../text/languages.js';
 import { canAccept, isOpen } from '../offers.js';
@@ -38,12 +39,14 @@ function standingMarks(t, offer, { isBest, shortfalls }) {
 }
 
 function remarksOn(t, offer, surpluses) {
+  const offeredCount = offer.totalVt === null ? 0 : availableLineIds(offer.quotation).length;
   const counted = (key, count) => count > 0 && t(key, { count, amount: offer.extrasVt });
   return [
     counted('changed.substitutes', offer.substituteCount),
     counted('changed.wait', offer.longestWaitDays),
     ...surpluses.map((surplus) => t('changed.more', surplus)),
     counted('changed.unwanted', offer.unwantedCount),
+    counted('changed.leftOut', offeredCount - offer.lineIds.length),
     counted('changed.lowered', offer.pricesLowered),
     counted('changed.raised', offer.pricesRaised),
     offer.lineIds.length > 1 && !offer.quotation.allowsPart && t('changed.wholeOnly'),

@@ -21,7 +21,9 @@ function rowViews(language, { rows, offers }) {
     dropped: row.dropped,
     differs: row.differs,
     cells: row.cells.map((cell) =>
-      Object.assign(cellView(row, cell), { isCounted: counted.has(cell.line?.id) }),
+      Object.assign(cellView(row, cell, { isUnderRow: true }), {
+        isCounted: counted.has(cell.line?.id),
+      }),
     ),
   }));
 }

@@ -1,17 +1,14 @@
 // The rows under the items. With them, each column adds up to its total.
 import { sumOf } from '../../money/amounts.js';
-import { formatNumber } from '../../money/format.js';
 import { stringsIn } from '../../text/i18n.js';
 import { nameIn } from '../../text/languages.js';
 import { formatShopTime, fromShopTime } from '../../time/shopTime.js';
-import { cellWriter } from './cellView.js';
+import { cellWriter, qtyAndName } from './cellView.js';
 
 const MOST_GOODS_NAMED = 2;
 const BLANK = { amountVt: null, text: '', marks: [] };
 
 export const amountOf = (lines) => sumOf(lines.map(({ amountVt }) => amountVt));
-
-export const qtyAndName = ({ qty, name }) => `${formatNumber(qty)}\u00a0× ${name}`;
 
 function sameGoodsHint(language, { sameGoods: { items }, rows }) {
   const t = stringsIn(language, 'comparisons');

@@ -23,11 +23,11 @@ function orderView(language, { offers, rows }, { requestId, lineIds, totalVt }) 
   }
   const lines = [...rows.flatMap(linesFor), ...extraViews(offer).filter(({ id }) => taken.has(id))];
 
-  const charge = (kind, amountVt) => ({ kind, label: t(`charges.${kind}`), amountVt });
   const roundingVt = totalVt - deliveryVt - amountOf(lines);
+  const handover = needsAddress(deliveryMethod) ? 'charges.delivery' : 'charges.collection';
   const charges = [
-    charge(needsAddress(deliveryMethod) ? 'delivery' : 'collection', deliveryVt),
-    roundingVt && charge('rounding', roundingVt),
+    { kind: 'delivery', label: t(handover), amountVt: deliveryVt },
+    roundingVt && { kind: 'rounding', label: t('foot.rounding'), amountVt: roundingVt },
   ].filter(Boolean);
   return { requestId, shop, heading, reference, totalVt, lines, charges };
 }

@@ -3,7 +3,7 @@ import * as quotesApi from '@lukluk/domain/quotes/endpoints';
 import { route } from '../../plumbing/http/route.js';
 import { REQUESTS_PER_SHOPPER } from '../quotes/sending.js';
 import { askShops } from './asking.js';
-import { acceptOffer, acceptQuotation } from './choosing.js';
+import { acceptOffer, acceptQuotation, readRivals } from './choosing.js';
 import { readComparison, readComparisons } from './comparisons.js';
 import {
   COMPARISONS_PER_SHOPPER,
@@ -46,6 +46,7 @@ export function comparisonRoutes({ db, rateLimits, settings: { publicUrl } }) {
     route(api.rearrangeComparison, commitAndRead(rearrangeComparison)),
     route(api.acceptOffer, commitAndRead(acceptOffer)),
     route(quotesApi.acceptQuotation, (call) => commit(acceptQuotation, call)),
+    route(api.getRivals, (call) => readRivals(db, whose(call), call.now)),
     route(api.deleteComparison, (call) => deleteComparison(db, whose(call))),
   ];
 }

@@ -1,4 +1,3 @@
-import { dotted } from '@lukluk/domain/catalog/wording';
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +11,8 @@ import { CardsLayout } from './cards/CardsLayout';
 import { ComparisonContext, useJudged } from './ComparisonContext';
 import { useMatrixFits } from './matrix/grid';
 import { MatrixLayout } from './matrix/MatrixLayout';
+import { MixContext, useMixOf } from './mix/MixContext';
+import { MixBar } from './mix/mixParts';
 import { OpenSheet } from './sheets/OpenSheet';
 
 function useReadReceipts(requests) {
@@ -29,39 +30,39 @@ function Comparison({ query }) {
   const [sheet, setSheet] = useState(null);
   const open = useCallback((name, props) => setSheet({ name, ...props }), []);
   const comparison = useJudged(query.data, open);
-  const { id, name, itemCount, offers, requests, chosenRequestId } = comparison;
+  const mix = useMixOf(comparison);
+  const { id, view, offers, requests, chosenRequestId } = comparison;
   const isMatrix = useMatrixFits(offers.length);
   const Layout = isMatrix ? MatrixLayout : CardsLayout;
   useReadReceipts(requests);
 
-  const replyCount = offers.filter(({ quotation }) => quotation).length;
   return (
     <ComparisonContext value={comparison}>
-      <Screen
-        title={name}
-        subtitle={dotted(
-          t('items.count', { ns: 'quotes', count: itemCount }),
-          t('replied', { count: replyCount, total: offers.length }),
-        )}
-        width={isMatrix ? 'wide' : 'regular'}
-        scroll={false}
-        onRefresh={isMatrix ? query.refetch : undefined}
-        actions={
-          <>
-            {isMatrix && <AskAnotherButton />}
-            <PdfButton comparisonId={id} iconOnly={!isMatrix} />
-            <IconButton
-              icon="ellipsis-horizontal"
-              label={t('menu.title')}
-              onPress={() => open('menu')}
-            />
-          </>
-        }
-      >
-        {/* A choice starts the page afresh, at the top, where its outcome is. */}
-        <Layout key={chosenRequestId} query={query} />
-      </Screen>
-      {sheet && <OpenSheet {...sheet} onClose={() => setSheet(null)} />}
+      <MixContext value={mix}>
+        <Screen
+          title={view.title}
+          subtitle={view.subtitle}
+          footer={mix.isMixing && <MixBar />}
+          width={isMatrix ? 'wide' : 'regular'}
+          scroll={false}
+          onRefresh={isMatrix ? query.refetch : undefined}
+          actions={
+            <>
+              {isMatrix && <AskAnotherButton />}
+              <PdfButton comparisonId={id} iconOnly={!isMatrix} />
+              <IconButton
+                icon="ellipsis-horizontal"
+                label={t('menu.title')}
+                onPress={() => open('menu')}
+              />
+            </>
+          }
+        >
+          {/* A choice starts the page afresh, at the top, where its outcome is. */}
+          <Layout key={chosenRequestId} query={query} />
+        </Screen>
+        {sheet && <OpenSheet {...sheet} onClose={() => setSheet(null)} />}
+      </MixContext>
     </ComparisonContext>
   );
 }

@@ -1,5 +1,4 @@
-import { suggestPairs } from '@lukluk/domain/comparisons/suggestions';
-import { useMemo } from 'react';
+import { pairingOf } from '@lukluk/domain/comparisons/packs';
 import { useTranslation } from 'react-i18next';
 import { Differences } from '../../../components/catalog/Differences';
 import {
@@ -12,29 +11,33 @@ import {
   Stack,
   Text,
 } from '../../../components/kit';
-import { useRearrange } from '../../../services/comparisons';
 import { useShownComparison } from './ComparisonContext';
+import { Footnote } from './lineParts';
 import { ItemName, useShopsAskedFor } from './rowParts';
+import { useRowEditor } from './sheets/rowEditing';
 
-const editOf = (type, { row, other }) => ({ type, lineId: row.id, otherLineId: other.id });
+/** Two rows that may be one, each with the shops that were asked for it. */
+export function NearMatch({ pair }) {
+  const shopsAskedFor = useShopsAskedFor();
+  return [pair.row, pair.other].map((row) => (
+    <Stack key={row.id} gap="none">
+      <ItemName row={row} />
+      <Footnote numberOfLines={2}>{shopsAskedFor(row)}</Footnote>
+      {row === pair.other && <Differences match={pair} />}
+    </Stack>
+  ));
+}
 
 /** Asks about one near match at a time. Until they are paired, each shop seems to lack an item. */
 export function SameItemPrompt() {
   const { t } = useTranslation('comparisons');
-  const { id, rows } = useShownComparison();
-  const shopsAskedFor = useShopsAskedFor();
-  const rearrange = useRearrange(id);
-  const pairs = useMemo(() => suggestPairs(rows), [rows]);
+  const { nearMatches: pairs, open } = useShownComparison();
+  const { apply, disabled, error } = useRowEditor();
   if (pairs.length === 0) return null;
 
-  const [first] = pairs;
+  const [{ row, other }] = pairs;
   const sure = pairs.filter(({ fit }) => fit === 'sure');
-  const answer = (type, answered) => ({
-    small: true,
-    needsNetwork: true,
-    disabled: rearrange.isPending,
-    onPress: () => rearrange.mutate({ edits: answered.map((pair) => editOf(type, pair)) }),
-  });
+  const answer = { small: true, disabled };
   return (
     <Card>
       <Row>
@@ -43,24 +46,26 @@ export function SameItemPrompt() {
         </Text>
         <Badge tone="warning" label={t('sameItem.toCheck', { count: pairs.length })} />
       </Row>
-      {[first.row, first.other].map((row) => (
-        <Stack key={row.id} gap="none">
-          <ItemName row={row} />
-          <Text variant="small" color="muted" numberOfLines={2}>
-            {shopsAskedFor(row)}
-          </Text>
-          {row === first.other && <Differences match={first} />}
-        </Stack>
-      ))}
-      <ErrorNotice error={rearrange.error} />
+      <NearMatch pair={pairs[0]} />
+      <ErrorNotice error={error} />
       <Row wrap>
-        <Button label={t('sameItem.yes')} {...answer('pair', [first])} />
-        <Button variant="secondary" label={t('sameItem.no')} {...answer('keepApart', [first])} />
+        <Button
+          {...answer}
+          label={t('sameItem.yes')}
+          onPress={() => apply(pairingOf(row, other).edits())}
+        />
+        <Button
+          {...answer}
+          variant="secondary"
+          label={t('sameItem.no')}
+          onPress={() => apply([{ type: 'keepApart', lineId: row.id, otherLineId: other.id }])}
+        />
         {sure.length > 1 && (
           <Button
+            {...answer}
             variant="ghost"
             label={t('sameItem.all', { count: sure.length })}
-            {...answer('pair', sure)}
+            onPress={() => open('pairAll', { pairs: sure })}
           />
         )}
       </Row>

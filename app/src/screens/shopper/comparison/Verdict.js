@@ -1,38 +1,40 @@
-import { shopNames, verdictParts } from '@lukluk/domain/comparisons/wording';
 import { useTranslation } from 'react-i18next';
-import { Notice, Text } from '../../../components/kit';
-import { useLanguage } from '../../../stores/preferences';
+import { Button, Notice, Row, Text } from '../../../components/kit';
 import { useShownComparison } from './ComparisonContext';
 
-export function Verdict({ onCard }) {
-  const parts = verdictParts(useLanguage(), useShownComparison(), { onCard });
+export function Sentences({ parts }) {
   return (
     <Text>
-      {parts.map((part, index) => (
-        <Text key={index} variant={index % 2 ? 'strong' : 'body'}>
-          {part}
+      {parts.map(({ text, strong }, index) => (
+        <Text key={index} variant={strong ? 'strong' : 'body'}>
+          {text}
         </Text>
       ))}
     </Text>
   );
 }
 
-/** What could still overturn the verdict. */
 export function Caveats() {
+  const { caveats } = useShownComparison().view;
+  return caveats.map((caveat) => <Notice key={caveat} tone="neutral" message={caveat} />);
+}
+
+/** The list's day, which is worth asking for only once a shop has a wait. */
+export function NeededBy() {
   const { t } = useTranslation('comparisons');
-  const { verdict, offers, chosenRequestId } = useShownComparison();
-  const waiting = offers.filter(({ standing }) => standing === 'waiting');
-  const isAwaited = waiting.length > 0 && verdict.code !== 'waiting' && !chosenRequestId;
+  const { view, offers, choice, open } = useShownComparison();
+  const hasWait = offers.some(({ longestWaitDays }) => longestWaitDays > 0);
+  if (choice) return view.neededBy && <Text color="muted">{view.neededBy}</Text>;
+  if (!view.neededBy && !hasWait) return null;
   return (
-    <>
-      {verdict.mixesDelivery && <Notice icon="car-outline" message={t('caveats.delivery')} />}
-      {isAwaited && (
-        <Notice
-          tone="neutral"
-          icon="time-outline"
-          message={t('caveats.waiting', { count: waiting.length, shops: shopNames(waiting) })}
-        />
-      )}
-    </>
+    <Row>
+      <Button
+        small
+        variant="secondary"
+        icon="calendar-outline"
+        label={view.neededBy ?? t('neededBy.ask')}
+        onPress={() => open('neededBy')}
+      />
+    </Row>
   );
 }

@@ -1,5 +1,5 @@
 import { MAX_OFFERS } from '@lukluk/domain/comparisons/limits';
-import { isOpen } from '@lukluk/domain/comparisons/offers';
+import { canAccept } from '@lukluk/domain/comparisons/offers';
 import { useTranslation } from 'react-i18next';
 import { Button, toast } from '../../../components/kit';
 import { AskAgainButton } from '../../../components/quotes/AskAgainButton';
@@ -42,13 +42,13 @@ export function OfferButton({ offer, brief, ...props }) {
   const { chosenRequestId, open } = useShownComparison();
   if (chosenRequestId) return null;
   if (offer.state === 'expired') return <RenewButton offer={offer} {...props} />;
-  if (!isOpen(offer)) return null;
+  if (!canAccept(offer)) return null;
   const label = t(brief ? 'accept.brief' : 'accept.action');
   return (
     <Button
       needsNetwork
       label={label}
-      aria-label={`${label}: ${offer.shop.name}`}
+      aria-label={`${label}: ${offer.heading}`}
       onPress={() => open('accept', { requestId: offer.requestId })}
       {...props}
     />

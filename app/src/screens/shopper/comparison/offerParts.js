@@ -1,19 +1,20 @@
+import { needsAddress } from '@lukluk/domain/businesses/delivery';
 import { dotted } from '@lukluk/domain/catalog/wording';
 import { formatVatu } from '@lukluk/domain/money/format';
 import { useTranslation } from 'react-i18next';
 import { ShopLogo } from '../../../components/catalog/ShopLogo';
 import { Icon, makeStyles, Notice, Row, Stack, Text } from '../../../components/kit';
 import { useShownComparison } from './ComparisonContext';
-import { useOfferWords } from './useOfferWords';
+import { Footnote } from './lineParts';
 
-export function OfferHeadline({ offer: { shop, totalVt }, hasChevron }) {
+export function OfferHeadline({ offer: { shop, heading, totalVt }, hasChevron }) {
   return (
     <Row gap="md">
       <ShopLogo shop={shop} />
       <Stack gap="none" grow>
         <Row>
           <Text variant="subheading" grow>
-            {shop.name}
+            {heading}
           </Text>
           {hasChevron && <Icon name="chevron-forward" size={18} color="muted" />}
         </Row>
@@ -30,17 +31,15 @@ export function OfferHeadline({ offer: { shop, totalVt }, hasChevron }) {
 /** What a shop changed, and its message. `numberOfLines` cuts each short. */
 export function OfferRemarks({ offer, numberOfLines }) {
   const { t } = useTranslation('comparisons');
-  const { changes } = useOfferWords(offer);
+  const { remarks, message } = useShownComparison().columnOf(offer);
   return (
     <>
-      {changes.length > 0 && (
-        <Text variant="small" color="muted" numberOfLines={numberOfLines}>
-          {dotted(...changes)}
-        </Text>
+      {remarks.length > 0 && (
+        <Footnote numberOfLines={numberOfLines}>{dotted(...remarks)}</Footnote>
       )}
-      {offer.quotation?.message ? (
+      {message ? (
         <Text variant="small" numberOfLines={numberOfLines}>
-          {t('offer.message', { message: offer.quotation.message })}
+          {t('offer.message', { message })}
         </Text>
       ) : null}
     </>
@@ -48,16 +47,17 @@ export function OfferRemarks({ offer, numberOfLines }) {
 }
 
 export function OfferTerms({ offer, numberOfLines, children }) {
+  const { t } = useTranslation('comparisons');
   const styles = useStyles();
-  const { delivery, vat } = useOfferWords(offer);
+  const { shop, deliveryMethod, deliveryVt: fee, vatVt: vat } = offer;
+  const handover = needsAddress(deliveryMethod) ? 'offer.delivery' : 'offer.collection';
   return (
     <Stack gap="xxs">
       <Row wrap gap="none" style={styles.terms}>
-        {(offer.totalVt === null ? [] : [delivery, vat('brief')]).map((term) => (
-          <Text key={term} variant="small" color="muted">
-            {term}
-          </Text>
-        ))}
+        <Footnote>{t(handover, { fee, context: fee ? undefined : 'free' })}</Footnote>
+        <Footnote>
+          {t(shop.vatRegistered ? 'offer.vat' : 'offer.noVat', { vat, context: 'brief' })}
+        </Footnote>
         {children}
       </Row>
       <OfferRemarks offer={offer} numberOfLines={numberOfLines} />
@@ -65,19 +65,17 @@ export function OfferTerms({ offer, numberOfLines, children }) {
   );
 }
 
-export function Shortfalls({ offer, children }) {
+export function Shortfalls({ offer }) {
   const { t } = useTranslation('comparisons');
-  const { itemCount } = useShownComparison();
-  const { lacks } = useOfferWords(offer);
-  if (offer.shortfalls.length === 0) return null;
+  const { itemCount, columnOf } = useShownComparison();
+  const { shortfalls } = columnOf(offer);
+  if (shortfalls.length === 0) return null;
   return (
     <Notice
       tone="warning"
       title={t('offer.inFull', { rowsInFull: offer.rowsInFull, count: itemCount })}
-      message={lacks().join('\n')}
-    >
-      {children}
-    </Notice>
+      message={shortfalls.map((gap) => t(`lacks.${gap.supply}`, gap)).join('\n')}
+    />
   );
 }
 

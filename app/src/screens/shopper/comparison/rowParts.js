@@ -1,20 +1,20 @@
 import { formatNumber } from '@lukluk/domain/money/format';
-import { useState } from 'react';
+import { fold } from '@lukluk/domain/text/fold';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useNameOf } from '../../../components/catalog/hooks';
-import { Text, Toggle } from '../../../components/kit';
+import { Button, SearchBar, Text, Toggle } from '../../../components/kit';
 import { useShownComparison } from './ComparisonContext';
 
-const MOST_GOODS_NAMED = 2;
 // With more rows than these, what follows them is out of sight.
 const MOST_ROWS_IN_VIEW = 5;
+const MOST_ROWS_UNSEARCHED = 20;
 
 export function ItemName({ row, ...props }) {
-  const nameOf = useNameOf();
+  const { name, qty } = useShownComparison().viewOfRow(row);
   return (
     <Text variant="strong" color={row.dropped ? 'muted' : 'ink'} {...props}>
-      {nameOf(row)}
-      <Text color="muted">{` ×\u00a0${formatNumber(row.wantedQty)}`}</Text>
+      {name}
+      <Text color="muted">{` ×\u00a0${formatNumber(qty)}`}</Text>
     </Text>
   );
 }
@@ -23,36 +23,60 @@ export function ItemName({ row, ...props }) {
 export function useShopsAskedFor() {
   const { offers } = useShownComparison();
   return ({ cells }) =>
-    offers.flatMap(({ shop }, column) => (cells[column].line ? shop.name : [])).join(', ');
+    offers.flatMap(({ heading }, column) => (cells[column].line ? heading : [])).join(', ');
 }
 
-/** The rows to show, the dropped ones last, and the "Differences only" switch that filters them. */
+const plain = (text) => fold(text).toLowerCase();
+
+function hasWords({ name, cells }, search) {
+  const names = plain([name, ...cells.map((cell) => cell.name)].join(' '));
+  return plain(search)
+    .split(' ')
+    .every((word) => names.includes(word));
+}
+
+/** The rows to show, the dropped ones last, and the `search` and the `filter` that narrow them. */
 export function useShownRows() {
   const { t } = useTranslation('comparisons');
-  const { rows, offers } = useShownComparison();
+  const { rows, offers, view } = useShownComparison();
   const [isFiltered, setFiltered] = useState(false);
+  const [search, setSearch] = useState('');
+  const found = useMemo(
+    () => (search ? rows.filter((_, index) => hasWords(view.rows[index], search)) : rows),
+    [rows, view, search],
+  );
   return {
-    rows: rows
+    rows: found
       .filter(({ differs, dropped }) => !isFiltered || (differs && !dropped))
       .sort((a, b) => a.dropped - b.dropped),
+    foundIds: search ? new Set(found.map(({ id }) => id)) : undefined,
+    emptyText: t(found.length === 0 ? 'rows.noneFound' : 'rows.noDifferences'),
     isLong: rows.length > MOST_ROWS_IN_VIEW,
+    search: (search || rows.length > MOST_ROWS_UNSEARCHED) && (
+      <SearchBar value={search} placeholder={t('rows.find')} onSearch={setSearch} />
+    ),
     filter: offers.some(({ quotation }) => quotation) && (
       <Toggle label={t('rows.differencesOnly')} value={isFiltered} onChange={setFiltered} />
     ),
   };
 }
 
-/** What the Same goods figure prices, in words. Null unless two offers have goods in common. */
-export function useSameGoodsText() {
+/** A long list a batch at a time, with the button for `more`. What `mustShow` never waits. */
+export function useBatches(items, size, mustShow = () => false) {
   const { t } = useTranslation('comparisons');
-  const nameOf = useNameOf();
-  const { sameGoods, rowOf } = useShownComparison();
-  if (!sameGoods || Object.keys(sameGoods.totals).length < 2) return null;
-
-  const { items } = sameGoods;
-  if (items.length > MOST_GOODS_NAMED || items.some(({ qty }) => !Number.isInteger(qty))) {
-    return t('sameGoods.counted', { count: items.length });
-  }
-  const goods = items.map(({ rowId, qty }) => `${formatNumber(qty)} × ${nameOf(rowOf(rowId))}`);
-  return t('sameGoods.named', { goods: goods.join(' + ') });
+  const [limit, setLimit] = useState(size);
+  const shown = items.filter((item, index) => index < limit || mustShow(item));
+  const left = items.length - shown.length;
+  return {
+    shown,
+    more: left > 0 && (
+      <Button
+        small
+        variant="ghost"
+        icon="chevron-down"
+        label={t('rows.showMore', { left })}
+        onPress={() => setLimit(limit * 3)}
+      />
+    ),
+  };
 }

@@ -1,12 +1,15 @@
 import { shortLines } from '@lukluk/domain/quotes/lines';
 import { partOf } from '@lukluk/domain/quotes/orders';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Notice, Row, Text, toast } from '../../../components/kit';
-import { BuyerFields } from '../../../components/quotes/BuyerFields';
+import { useListTerms } from '../../../components/comparisons/useListTerms';
+import { Notice, Text, toast } from '../../../components/kit';
 import { ConfirmOrders } from '../../../components/quotes/ConfirmOrders';
 import { Totals } from '../../../components/quotes/Totals';
+import { useBuyerFields } from '../../../components/quotes/useBuyerFields';
+import { useRivals } from '../../../services/comparisons';
 import { useDecide } from '../../../services/quotes';
+
+const NO_RIVALS = { open: { quoted: 0, submitted: 0 }, bought: [] };
 
 /** How an order falls short of the request, or goes beyond it. */
 function Cautions({ request, lines }) {
@@ -26,9 +29,16 @@ function Cautions({ request, lines }) {
 /** Confirms the order that `choice`, from `useLineChoice`, makes of a quotation. */
 export function AcceptQuotation({ request, choice, onAccepted, onClose }) {
   const { t } = useTranslation('quotes');
-  const { shop, quotation, organisation, orderNumber } = request;
+  const { shop, quotation } = request;
   const accepting = useDecide(request.id);
-  const [buyer, setBuyer] = useState(null);
+  const buyer = useBuyerFields(request);
+  const { data: rivals = NO_RIVALS, isLoading } = useRivals(request.id);
+  const terms = useListTerms({
+    open: rivals.open,
+    bought: rivals.bought.filter(({ lineId }) => choice.lineIds.includes(lineId)),
+    error: accepting.error,
+    closesAtFirst: !choice.isPart && shortLines(request).length === 0,
+  });
   const order = partOf(quotation, choice.lineIds);
 
   function finish(accepted) {
@@ -38,13 +48,17 @@ export function AcceptQuotation({ request, choice, onAccepted, onClose }) {
   }
 
   const accept = ([{ revision, lineIds }]) =>
-    accepting.mutate({ action: 'accept', revision, lineIds, ...buyer }, { onSuccess: finish });
+    accepting.mutate(
+      { action: 'accept', revision, lineIds, ...terms.body, ...buyer.body },
+      { onSuccess: finish },
+    );
 
   return (
     <ConfirmOrders
       orders={[{ request, lineIds: choice.lineIds }]}
       accepting={accepting}
       confirmLabel={choice.isPart ? undefined : t('decisions.accept.confirm')}
+      disabled={isLoading || terms.isBlocked}
       onConfirm={accept}
       onClose={onClose}
     >
@@ -53,22 +67,11 @@ export function AcceptQuotation({ request, choice, onAccepted, onClose }) {
           {t('confirm.part', { count: order.lines.length, offered: choice.offeredCount })}
         </Text>
       )}
+      {terms.fields}
       <Totals document={order} vatSetup={shop} />
       <Cautions request={request} lines={order.lines} />
       <Text color="muted">{t('decisions.accept.message', { shop: shop.name })}</Text>
-      {buyer ? (
-        <BuyerFields buyer={buyer} onChange={(changes) => setBuyer({ ...buyer, ...changes })} />
-      ) : (
-        <Row>
-          <Button
-            small
-            variant="secondary"
-            icon="business-outline"
-            label={t('buyer.edit')}
-            onPress={() => setBuyer({ organisation, orderNumber })}
-          />
-        </Row>
-      )}
+      {buyer.fields}
     </ConfirmOrders>
   );
 }

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { ComparisonLinks } from '../../../components/comparisons/ComparisonLinks';
 import { ErrorNotice, Row, ShopTheme, Stack, useLayout } from '../../../components/kit';
 import { AskAgainButton } from '../../../components/quotes/AskAgainButton';
 import { useRequestStatus } from '../../../components/quotes/hooks';
@@ -81,6 +82,7 @@ function Quote({ query }) {
           <Stack gap="lg" grow={isWide}>
             <RequestSummary request={request} side="shopper" />
             {can('accept') && <RevisionChanges request={request} />}
+            <ComparisonLinks requestId={request.id} />
             {areMessagesFirst && messages}
             {request.order && <NextSteps request={request} />}
             <RequestItems

@@ -1,9 +1,11 @@
+import { verdictSentences } from '@lukluk/domain/comparisons/view/reasons';
 import { Card, IconTile, OfflineReason, Row, Stack, Touchable } from '../../../../components/kit';
+import { useLanguage } from '../../../../stores/preferences';
 import { OfferButton } from '../actions';
 import { OfferBadges, Validity } from '../badges';
 import { useShownComparison } from '../ComparisonContext';
 import { OfferHeadline, OfferTerms } from '../offerParts';
-import { Verdict } from '../Verdict';
+import { Sentences } from '../Verdict';
 
 const VERDICT_TILES = {
   tie: { name: 'git-compare-outline', tone: 'info' },
@@ -35,7 +37,9 @@ function BestOffer({ offer, children }) {
 
 /** The verdict: on the best offer's card, or on one of its own where there is no single best. */
 export function BestOffers() {
-  const { verdict, offers, isBest } = useShownComparison();
+  const language = useLanguage();
+  const comparison = useShownComparison();
+  const { verdict, view, offerOf } = comparison;
   const tile = VERDICT_TILES[verdict.code];
   return (
     <>
@@ -44,14 +48,14 @@ export function BestOffers() {
           <Row gap="md">
             <IconTile size={44} {...tile} />
             <Stack grow>
-              <Verdict />
+              <Sentences parts={view.verdict} />
             </Stack>
           </Row>
         </Card>
       )}
-      {offers.filter(isBest).map((offer) => (
+      {verdict.requestIds.map(offerOf).map((offer) => (
         <BestOffer key={offer.requestId} offer={offer}>
-          {!tile && <Verdict onCard />}
+          {!tile && <Sentences parts={verdictSentences(language, comparison, { onCard: true })} />}
         </BestOffer>
       ))}
     </>

@@ -3,46 +3,94 @@ import { Notice, PagedList, Section } from '../../../../components/kit';
 import { AskAnotherButton } from '../actions';
 import { Choice } from '../Choice';
 import { useShownComparison } from '../ComparisonContext';
+import { useMix } from '../mix/MixContext';
+import { MixHeadline, MixNotes, UndoMoves } from '../mix/mixParts';
+import { WaySwitch } from '../mix/WaySwitch';
+import { OrderCard } from '../purchaseParts';
 import { useShownRows } from '../rowParts';
 import { SameItemPrompt } from '../SameItemPrompt';
-import { Caveats } from '../Verdict';
+import { Caveats, NeededBy } from '../Verdict';
 import { BestOffers } from './BestOffers';
 import { ItemCard, SameGoodsCard } from './ItemCard';
 import { OtherOffers } from './OtherOffers';
 
-const renderItem = ({ item }) => <ItemCard row={item} />;
-
-/** The comparison as one column of cards, which needs no sideways scrolling however many shops. */
-export function CardsLayout({ query }) {
+/** The list's props for the whole offers, and under them a card for each item. */
+function useOfferCards({ rows, search, filter, isLong, emptyText }) {
   const { t } = useTranslation('comparisons');
-  const { chosenRequestId } = useShownComparison();
-  const { rows, filter, isLong } = useShownRows();
+  const { amountsNote } = useShownComparison().view;
   const afterword = (
     <>
       <SameGoodsCard />
       <AskAnotherButton />
     </>
   );
+  return {
+    items: rows,
+    renderItem: ({ item }) => <ItemCard row={item} />,
+    header: (
+      <>
+        <BestOffers />
+        <Caveats />
+        <OtherOffers />
+        <NeededBy />
+        {isLong && afterword}
+        <Section title={t('rows.title')} hint={amountsNote} gap="none">
+          {filter}
+        </Section>
+        {search}
+      </>
+    ),
+    footer: !isLong && afterword,
+    empty: <Notice tone="neutral" message={emptyText} />,
+  };
+}
+
+/** The list's props for buying from several shops, with a card for each order. */
+function useOrderCards({ search, foundIds }) {
+  const { open } = useShownComparison();
+  const { view } = useMix();
+  return {
+    items: view?.orders,
+    keyExtractor: ({ requestId }) => `order-${requestId}`,
+    renderItem: ({ item }) => (
+      <OrderCard order={item} rowIds={foundIds} onMove={(lineId) => open('move', { lineId })} />
+    ),
+    header: (
+      <>
+        <MixHeadline />
+        <UndoMoves />
+        <Caveats />
+        {search}
+      </>
+    ),
+    footer: (
+      <>
+        <MixNotes />
+        <NeededBy />
+      </>
+    ),
+  };
+}
+
+/** The comparison as one column of cards, which needs no sideways scrolling however many shops. */
+export function CardsLayout({ query }) {
+  const { choice } = useShownComparison();
+  const shown = useShownRows();
+  const [offerCards, orderCards] = [useOfferCards(shown), useOrderCards(shown)];
+  const cards = useMix().isMixing ? orderCards : offerCards;
   return (
     <PagedList
       query={query}
-      items={rows}
-      renderItem={renderItem}
+      initialNumToRender={4}
+      {...cards}
       header={
         <>
-          {chosenRequestId && <Choice />}
+          {choice && <Choice />}
           <SameItemPrompt />
-          <BestOffers />
-          <Caveats />
-          <OtherOffers />
-          {isLong && afterword}
-          <Section title={t('rows.title')} hint={t('rows.withVat')} gap="none">
-            {filter}
-          </Section>
+          <WaySwitch />
+          {cards.header}
         </>
       }
-      footer={!isLong && afterword}
-      empty={<Notice tone="neutral" message={t('rows.noDifferences')} />}
     />
   );
 }

@@ -1,42 +1,45 @@
-import { isOpen } from '@lukluk/domain/comparisons/offers';
-import { formatVatu } from '@lukluk/domain/money/format';
+import { canAccept } from '@lukluk/domain/comparisons/offers';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, Card, Icon, makeStyles, Row, Section, Text } from '../../../../components/kit';
-import { CellBadges } from '../badges';
+import { Card, Icon, makeStyles, Row, Section, Stack, Text } from '../../../../components/kit';
+import { Marks } from '../badges';
 import { useShownComparison } from '../ComparisonContext';
-import { ItemName, useSameGoodsText, useShopsAskedFor } from '../rowParts';
+import { Amount, Footnote, OwnName, Remarks, UnitPrice } from '../lineParts';
+import { ItemName, useShopsAskedFor } from '../rowParts';
 
-function ShopPrice({ offer, amountVt, children }) {
+function ShopPrice({ offer, cell, underAmount, style, children }) {
   const styles = useStyles();
-  const color = isOpen(offer) ? 'ink' : 'muted';
+  const isMuted = !canAccept(offer);
   return (
-    <Row style={styles.line}>
-      <Text variant="small" color={color} numberOfLines={2} grow>
-        {offer.shop.name}
-      </Text>
-      <Row wrap gap="xs" justify="flex-end" style={styles.badges}>
+    <Row align="flex-start" style={style}>
+      <Stack gap="xxs" grow>
+        <Marks marks={cell.marks}>
+          <Text variant="label" color={isMuted ? 'muted' : 'ink'} style={styles.shop}>
+            {offer.heading}
+          </Text>
+        </Marks>
         {children}
-      </Row>
-      {amountVt !== null && (
-        <Text variant="strong" color={color}>
-          {formatVatu(amountVt)}
-        </Text>
-      )}
+      </Stack>
+      <Stack gap="none" align="flex-end">
+        <Amount cell={cell} isMuted={isMuted} />
+        {underAmount}
+      </Stack>
     </Row>
   );
 }
 
 export const ItemCard = memo(function ItemCard({ row }) {
   const { t } = useTranslation('comparisons');
-  const { offers, open } = useShownComparison();
+  const styles = useStyles();
+  const { offers, viewOfRow, open } = useShownComparison();
   const shopsAskedFor = useShopsAskedFor();
-  const answers = row.cells
+  const view = viewOfRow(row);
+  const answers = view.cells
     .map((cell, column) => ({ cell, offer: offers[column] }))
-    .filter(({ cell, offer }) => (row.dropped ? cell.suppliedQty > 0 : offer.quotation));
+    .filter(({ cell, offer }) => (row.dropped ? cell.isCounted : offer.quotation));
   return (
     <Card
-      gap="xs"
+      gap="sm"
       accessibilityHint={t('rows.hint')}
       onPress={() => open('row', { lineId: row.id })}
     >
@@ -45,13 +48,20 @@ export const ItemCard = memo(function ItemCard({ row }) {
         <Icon name="ellipsis-horizontal" size={18} color="muted" />
       </Row>
       {(row.dropped || answers.length === 0) && (
-        <Text variant="small" color="muted">
-          {row.dropped ? t('rows.dropped') : t('rows.askedOf', { shops: shopsAskedFor(row) })}
-        </Text>
+        <Footnote>
+          {row.dropped ? t('marks.dropped') : t('rows.askedOf', { shops: shopsAskedFor(row) })}
+        </Footnote>
       )}
       {answers.map(({ cell, offer }) => (
-        <ShopPrice key={cell.requestId} offer={offer} amountVt={cell.payableVt}>
-          <CellBadges row={row} cell={cell} />
+        <ShopPrice
+          key={offer.requestId}
+          offer={offer}
+          cell={cell}
+          underAmount={<UnitPrice cell={cell} />}
+          style={styles.answer}
+        >
+          <OwnName row={view} cell={cell} />
+          <Remarks remarks={cell.remarks} />
         </ShopPrice>
       ))}
     </Card>
@@ -59,26 +69,24 @@ export const ItemCard = memo(function ItemCard({ row }) {
 });
 
 export function SameGoodsCard() {
-  const { t } = useTranslation('comparisons');
-  const { offers, sameGoods } = useShownComparison();
-  const goods = useSameGoodsText();
-  if (!goods) return null;
+  const { offers, view } = useShownComparison();
+  const sameGoods = view.footRows.find(({ kind }) => kind === 'sameGoods');
+  if (!sameGoods) return null;
   return (
-    <Section title={t('sameGoods.title')} hint={goods} gap="sm">
-      <Card gap="xs">
-        {offers.filter(isOpen).map((offer) => (
-          <ShopPrice key={offer.requestId} offer={offer} amountVt={offer.sameGoodsVt}>
-            {sameGoods.lowestRequestIds.includes(offer.requestId) && (
-              <Badge tone="success" label={t('cell.lowest')} />
-            )}
-          </ShopPrice>
-        ))}
+    <Section title={sameGoods.label} hint={sameGoods.hint} gap="sm">
+      <Card gap="sm">
+        {offers.map(
+          (offer, column) =>
+            canAccept(offer) && (
+              <ShopPrice key={offer.requestId} offer={offer} cell={sameGoods.cells[column]} />
+            ),
+        )}
       </Card>
     </Section>
   );
 }
 
-const useStyles = makeStyles(() => ({
-  line: { minHeight: 24 },
-  badges: { maxWidth: '45%' },
+const useStyles = makeStyles(({ colors, space }) => ({
+  shop: { flexShrink: 1 },
+  answer: { paddingTop: space.sm, borderTopWidth: 1, borderColor: colors.line },
 }));

@@ -10,7 +10,7 @@ import { OfferTerms } from '../offerParts';
 function OfferCard({ offer }) {
   const { t } = useTranslation('comparisons');
   const { verdict, itemCount, open } = useShownComparison();
-  const { requestId, shop, standing, totalVt, rowsInFull } = offer;
+  const { requestId, heading, standing, totalVt, rowsInFull } = offer;
   const againstBest = {
     complete: `+${formatVatu(totalVt - verdict.totalVt)}`,
     incomplete: t('offer.inFull', { rowsInFull, count: itemCount }),
@@ -19,7 +19,7 @@ function OfferCard({ offer }) {
     <Card gap="sm" onPress={() => open('offer', { requestId })}>
       <Row align="flex-start">
         <Text variant="strong" grow>
-          {shop.name}
+          {heading}
         </Text>
         {againstBest ? (
           <Text variant="strong">{formatVatu(totalVt)}</Text>
@@ -53,9 +53,9 @@ function OfferCard({ offer }) {
 export function OtherOffers() {
   const { t } = useTranslation('comparisons');
   const styles = useStyles();
-  const { offers, verdict, isBest } = useShownComparison();
+  const { offers, verdict, columnOf } = useShownComparison();
   return STANDINGS.map((standing) => {
-    const group = offers.filter((offer) => offer.standing === standing && !isBest(offer));
+    const group = offers.filter((offer) => offer.standing === standing && !columnOf(offer).isBest);
     if (group.length === 0) return null;
     const context = group.every(({ totalVt }) => totalVt < verdict.totalVt) ? 'lower' : undefined;
     return (

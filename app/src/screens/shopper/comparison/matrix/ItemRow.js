@@ -1,71 +1,92 @@
-import { isOpen } from '@lukluk/domain/comparisons/offers';
-import { formatVatu } from '@lukluk/domain/money/format';
+import { optionsFor } from '@lukluk/domain/comparisons/moves';
+import { canAccept } from '@lukluk/domain/comparisons/offers';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useNameOf } from '../../../../components/catalog/hooks';
 import { Icon, makeStyles, Row, Stack, Text, Touchable } from '../../../../components/kit';
-import { CellBadges } from '../badges';
+import { Marks } from '../badges';
 import { useShownComparison } from '../ComparisonContext';
+import { Amount, Footnote, OwnName, Remarks, UnitPrice } from '../lineParts';
 import { ItemName } from '../rowParts';
 import { GridRow } from './grid';
 
-export const ItemRow = memo(function ItemRow({ row }) {
+function Answer({ offer, row, cell, control }) {
+  return (
+    <>
+      <Marks marks={cell.marks}>
+        {cell.amountVt !== null && (
+          <Row wrap gap="xs">
+            {control}
+            <Amount cell={cell} isMuted={!canAccept(offer)} />
+          </Row>
+        )}
+      </Marks>
+      {!offer.quotation && cell.marks.length === 0 && <Text color="muted">–</Text>}
+      <OwnName row={row} cell={cell} />
+      <UnitPrice cell={cell} />
+      <Remarks remarks={cell.remarks} />
+    </>
+  );
+}
+
+/** With `onMove(lineId)`, the row is bought from `supplierId`, and pressing another cell moves it. */
+export const ItemRow = memo(function ItemRow({ row, supplierId, onMove }) {
   const { t } = useTranslation('comparisons');
   const styles = useStyles();
-  const nameOf = useNameOf();
-  const { open } = useShownComparison();
+  const { offers, viewOfRow, open } = useShownComparison();
+  const view = viewOfRow(row);
+  const options = onMove ? optionsFor(row, offers) : [];
 
   const label = (
     <Touchable
       accessibilityHint={t('rows.hint')}
-      style={styles.label}
+      style={[styles.filling, styles.label]}
       onPress={() => open('row', { lineId: row.id })}
     >
       <Stack gap="none" grow>
         <ItemName row={row} />
-        {row.dropped && (
-          <Text variant="small" color="muted">
-            {t('rows.dropped')}
-          </Text>
-        )}
+        {row.dropped && <Footnote>{t('marks.dropped')}</Footnote>}
       </Stack>
       <Icon name="ellipsis-horizontal" size={18} color="muted" />
     </Touchable>
   );
 
   function answer(offer, column) {
+    const shown = { offer, row: view, cell: view.cells[column] };
     const cell = row.cells[column];
-    const hasOwnName = cell.line && nameOf(cell.line) !== nameOf(row);
+    if (!options.includes(cell)) return <Answer {...shown} />;
+    const isTaken = offer.requestId === supplierId;
+    const control = isTaken ? (
+      <Icon name="radio-button-on" size={18} color="brandText" />
+    ) : (
+      <Icon name="radio-button-off" size={18} color="muted" />
+    );
     return (
-      <>
-        <Row wrap gap="xs">
-          {cell.payableVt !== null && (
-            <Text variant="strong" color={isOpen(offer) ? 'ink' : 'muted'}>
-              {formatVatu(cell.payableVt)}
-            </Text>
-          )}
-          {offer.quotation ? <CellBadges row={row} cell={cell} /> : <Text color="muted">–</Text>}
-        </Row>
-        {hasOwnName && (
-          <Text variant="small" color="muted" numberOfLines={2}>
-            {nameOf(cell.line)}
-          </Text>
-        )}
-      </>
+      <Touchable
+        role="radio"
+        aria-checked={isTaken}
+        style={styles.filling}
+        onPress={() => isTaken || onMove(cell.line.id)}
+      >
+        <Answer {...shown} control={control} />
+      </Touchable>
     );
   }
 
-  return <GridRow label={label}>{answer}</GridRow>;
+  return (
+    <GridRow label={label} tintedIds={onMove && [supplierId]}>
+      {answer}
+    </GridRow>
+  );
 });
 
 const useStyles = makeStyles(({ space }) => ({
   // It takes in its cell's padding, to be tall enough for a thumb.
-  label: {
+  filling: {
     flexGrow: 1,
-    flexDirection: 'row',
-    gap: space.xs,
+    gap: space.xxs,
     marginVertical: -space.md,
     paddingVertical: space.md,
     outlineOffset: -2,
   },
+  label: { flexDirection: 'row', gap: space.xs },
 }));

@@ -1,3 +1,4 @@
+import { supplierOf } from '@lukluk/domain/comparisons/purchases';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import {
@@ -5,25 +6,42 @@ import {
   makeStyles,
   OfflineReason,
   RefreshFailure,
+  Row,
   Text,
   useRefresh,
 } from '../../../../components/kit';
 import { Choice } from '../Choice';
 import { useShownComparison } from '../ComparisonContext';
-import { useShownRows } from '../rowParts';
+import { Footnote } from '../lineParts';
+import { useMix } from '../mix/MixContext';
+import { MixHeadline, MixNotes, UndoMoves } from '../mix/mixParts';
+import { WaySwitch } from '../mix/WaySwitch';
+import { useBatches, useShownRows } from '../rowParts';
 import { SameItemPrompt } from '../SameItemPrompt';
-import { Caveats, Verdict } from '../Verdict';
+import { Caveats, NeededBy, Sentences } from '../Verdict';
+import { WideRow } from './grid';
 import { ShopsRow, SpokenShopsRow } from './headerRows';
 import { ItemRow } from './ItemRow';
-import { SummaryRows } from './SummaryRows';
+import { MixSummary, OfferSummary } from './SummaryRows';
+
+const ROWS_AT_FIRST = 30;
 
 /** The comparison as a table, under a header that stays in view. */
 export function MatrixLayout({ query }) {
   const { t } = useTranslation('comparisons');
   const styles = useStyles();
-  const { chosenRequestId } = useShownComparison();
-  const { rows, filter, isLong } = useShownRows();
+  const { choice, view } = useShownComparison();
+  const { isMixing, purchase, move } = useMix();
+  const { rows, search, filter, isLong, emptyText } = useShownRows();
+  const { shown, more } = useBatches(rows, ROWS_AT_FIRST);
   const { pullControl } = useRefresh(query.refetch);
+  const sellerIds = isMixing ? purchase.parts.map(({ requestId }) => requestId) : undefined;
+  const movable = (row) =>
+    isMixing && {
+      supplierId: !row.dropped && supplierOf(row, purchase.lineIds)?.requestId,
+      onMove: move,
+    };
+
   return (
     <ScrollView
       stickyHeaderIndices={[1]}
@@ -32,26 +50,38 @@ export function MatrixLayout({ query }) {
     >
       <Content style={styles.above}>
         <RefreshFailure query={query} />
-        {chosenRequestId && <Choice />}
+        {choice && <Choice />}
         <SameItemPrompt />
-        <Verdict />
+        <Row wrap gap="md">
+          <WaySwitch style={styles.ways} />
+          <NeededBy />
+          {isMixing && <UndoMoves />}
+          {search && <View style={styles.search}>{search}</View>}
+        </Row>
+        {isMixing ? <MixHeadline /> : <Sentences parts={view.verdict} />}
         <Caveats />
       </Content>
       <View>
         <Content style={styles.header}>
-          <ShopsRow filter={filter} showsTotals={isLong} />
+          <ShopsRow filter={filter} showsTotals={isLong} tintedIds={sellerIds} />
         </Content>
       </View>
       <Content style={styles.body}>
         <View role="table" aria-label={t('rows.title')}>
           <SpokenShopsRow />
-          {rows.map((row) => (
-            <ItemRow key={row.id} row={row} />
+          {shown.map((row) => (
+            <ItemRow key={row.id} row={row} {...movable(row)} />
           ))}
-          <SummaryRows />
+          {more && <WideRow>{more}</WideRow>}
+          {rows.length === 0 && (
+            <WideRow>
+              <Text color="muted">{emptyText}</Text>
+            </WideRow>
+          )}
+          {isMixing ? <MixSummary tintedIds={sellerIds} /> : <OfferSummary />}
         </View>
-        {rows.length === 0 && <Text color="muted">{t('rows.noDifferences')}</Text>}
-        <OfflineReason />
+        {isMixing ? <MixNotes /> : <Footnote>{view.amountsNote}</Footnote>}
+        {!isMixing && <OfflineReason />}
       </Content>
     </ScrollView>
   );
@@ -59,6 +89,8 @@ export function MatrixLayout({ query }) {
 
 const useStyles = makeStyles(({ colors, space }) => ({
   above: { gap: space.md, paddingTop: space.xs, paddingBottom: space.md },
+  ways: { width: 440 },
+  search: { width: 280, marginLeft: 'auto' },
   header: { backgroundColor: colors.ground },
   body: { gap: space.md, paddingBottom: space.xl },
 }));

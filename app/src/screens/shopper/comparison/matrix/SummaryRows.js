@@ -1,111 +1,137 @@
-import { isOpen } from '@lukluk/domain/comparisons/offers';
-import { formatVatu } from '@lukluk/domain/money/format';
+import { canAccept } from '@lukluk/domain/comparisons/offers';
 import { useTranslation } from 'react-i18next';
-import { Badge, makeStyles, Row, Text } from '../../../../components/kit';
+import { makeStyles, Row, Text } from '../../../../components/kit';
 import { OfferButton } from '../actions';
-import { Validity } from '../badges';
+import { Marks, Validity } from '../badges';
 import { useShownComparison } from '../ComparisonContext';
+import { Amount, Footnote } from '../lineParts';
+import { useMix } from '../mix/MixContext';
 import { OfferRemarks } from '../offerParts';
-import { useSameGoodsText } from '../rowParts';
-import { useOfferWords } from '../useOfferWords';
 import { GridRow, useIsRoomy } from './grid';
 
-const Footnote = (props) => <Text variant="small" color="muted" {...props} />;
-
-const hasRemarks = ({ quotation, surpluses, unwantedCount, pricesLowered, pricesRaised }) =>
-  quotation?.message || surpluses.length + unwantedCount + pricesLowered + pricesRaised > 0;
-
-function Delivery({ offer }) {
-  const { t } = useTranslation('quotes');
-  const { deliveryMethod, deliveryVt } = offer;
-  return (
+function FootRow({ row: { kind, label, hint, cells }, ...grid }) {
+  const totalVariant = useIsRoomy() ? 'title' : 'strong';
+  const isTotal = kind === 'total';
+  const heading = (
     <>
-      {deliveryVt !== null && (
-        <Text>{deliveryVt ? formatVatu(deliveryVt) : t('delivery.free')}</Text>
-      )}
-      <Footnote>{t(`delivery.${deliveryMethod}`)}</Footnote>
+      <Text variant={isTotal ? 'strong' : 'body'}>{label}</Text>
+      {hint ? <Footnote>{hint}</Footnote> : null}
     </>
+  );
+  function figure(offer, column) {
+    const { amountVt = null, marks = [], text } = cells[column] ?? {};
+    return (
+      <>
+        <Marks marks={marks}>
+          <Amount
+            cell={{ amountVt }}
+            isMuted={!canAccept(offer)}
+            variant={isTotal ? totalVariant : 'body'}
+          />
+        </Marks>
+        {text ? <Footnote>{text}</Footnote> : null}
+      </>
+    );
+  }
+  return (
+    <GridRow label={heading} {...grid}>
+      {figure}
+    </GridRow>
   );
 }
 
-function Total({ offer }) {
-  const { vat } = useOfferWords(offer);
-  const variant = useIsRoomy() ? 'title' : 'strong';
-  if (offer.totalVt === null) return null;
-  return (
-    <>
-      <Text variant={variant} level={0} color={isOpen(offer) ? 'ink' : 'muted'}>
-        {formatVatu(offer.totalVt)}
-      </Text>
-      <Footnote>{vat()}</Footnote>
-    </>
-  );
-}
-
-function SameGoodsRow() {
+function RemarksRow() {
   const { t } = useTranslation('comparisons');
-  const { sameGoods } = useShownComparison();
-  const goods = useSameGoodsText();
-  if (!goods) return null;
-  const label = (
-    <>
-      <Text>{t('sameGoods.title')}</Text>
-      <Footnote>{goods}</Footnote>
-    </>
-  );
+  const { columns } = useShownComparison().view;
+  if (columns.every(({ remarks, message }) => !message && remarks.length === 0)) return null;
   return (
-    <GridRow label={label}>
-      {({ requestId, sameGoodsVt }) => (
-        <Row wrap gap="xs">
-          {sameGoodsVt !== null && <Text variant="strong">{formatVatu(sameGoodsVt)}</Text>}
-          {sameGoods.lowestRequestIds.includes(requestId) && (
-            <Badge tone="success" label={t('cell.lowest')} />
-          )}
-        </Row>
+    <GridRow label={<Text>{t('foot.remarks')}</Text>}>
+      {(offer) => <OfferRemarks offer={offer} numberOfLines={5} />}
+    </GridRow>
+  );
+}
+
+/** The table's last row: each offer's last day, with any `action(offer)` under it. */
+function ValidityRow({ action, tintedIds }) {
+  const { t } = useTranslation('comparisons');
+  const styles = useStyles();
+  return (
+    <GridRow
+      label={<Text>{t('foot.validUntil')}</Text>}
+      tintedIds={tintedIds}
+      style={styles.bottom}
+    >
+      {(offer) => (
+        <>
+          <Row style={[styles.validity, action && styles.aboveAction]}>
+            {offer.totalVt !== null && <Validity wording="cell" offer={offer} />}
+          </Row>
+          {action?.(offer)}
+        </>
       )}
     </GridRow>
   );
 }
 
-export function SummaryRows() {
-  const { t } = useTranslation('comparisons');
-  const styles = useStyles();
-  const { offers, isBest } = useShownComparison();
+/** What each whole offer comes to. */
+export function OfferSummary() {
+  const { view, columnOf } = useShownComparison();
   const isRoomy = useIsRoomy();
+  const button = (offer) => (
+    <OfferButton
+      brief
+      offer={offer}
+      small={!isRoomy}
+      variant={columnOf(offer).isBest ? 'primary' : 'secondary'}
+    />
+  );
   return (
     <>
-      <GridRow label={<Text>{t('matrix.delivery')}</Text>}>
-        {(offer) => <Delivery offer={offer} />}
-      </GridRow>
-      <GridRow label={<Text variant="strong">{t('matrix.total')}</Text>}>
-        {(offer) => <Total offer={offer} />}
-      </GridRow>
-      <SameGoodsRow />
-      {offers.some(hasRemarks) && (
-        <GridRow label={<Text>{t('matrix.remarks')}</Text>}>
-          {(offer) => <OfferRemarks offer={offer} numberOfLines={5} />}
-        </GridRow>
+      {view.footRows.map(
+        (row) => row.kind !== 'validUntil' && <FootRow key={row.kind} row={row} />,
       )}
-      <GridRow label={<Text>{t('matrix.validUntil')}</Text>} style={styles.bottom}>
-        {(offer) => (
-          <>
-            <Row style={styles.validity}>
-              {offer.quotation && <Validity wording="cell" offer={offer} />}
-            </Row>
-            <OfferButton
-              brief
-              offer={offer}
-              small={!isRoomy}
-              variant={isBest(offer) ? 'primary' : 'secondary'}
+      <RemarksRow />
+      <ValidityRow action={button} />
+    </>
+  );
+}
+
+/** What each shop's order comes to, where the list is bought from several. */
+export function MixSummary({ tintedIds }) {
+  const { t } = useTranslation('comparisons');
+  const { offers, view } = useShownComparison();
+  const extras = view.footRows.find(({ kind }) => kind === 'extras');
+  const { orders } = useMix().view;
+  const byColumn = offers.map((offer) =>
+    orders.find(({ requestId }) => requestId === offer.requestId),
+  );
+  const charges = (kind) =>
+    byColumn.map((order) => order?.charges.find((each) => each.kind === kind));
+  const cellsByKind = {
+    extras: byColumn.map((order, column) => order && extras?.cells[column]),
+    delivery: charges('delivery'),
+    rounding: charges('rounding'),
+    total: byColumn.map((order) => order && { amountVt: order.totalVt }),
+  };
+  return (
+    <>
+      {Object.entries(cellsByKind).map(
+        ([kind, cells]) =>
+          cells.some(Boolean) && (
+            <FootRow
+              key={kind}
+              row={{ kind, label: t(`foot.${kind}`), cells }}
+              tintedIds={tintedIds}
             />
-          </>
-        )}
-      </GridRow>
+          ),
+      )}
+      <ValidityRow tintedIds={tintedIds} />
     </>
   );
 }
 
 const useStyles = makeStyles(({ radius, space }) => ({
   bottom: { borderBottomLeftRadius: radius.lg, borderBottomRightRadius: radius.lg },
-  validity: { flexGrow: 1, alignItems: 'flex-start', paddingBottom: space.md },
+  validity: { flexGrow: 1, alignItems: 'flex-start' },
+  aboveAction: { paddingBottom: space.md },
 }));

@@ -16,10 +16,11 @@ export const useIsRoomy = () => useShownComparison().offers.length <= MOST_ROOMY
 
 const TABLE_ROLES = { row: 'row', label: 'rowheader', cell: 'cell' };
 
-/** `label`, then `children(offer, column)` for each offer. The best offers' columns are tinted. */
-export function GridRow({ label, roles = TABLE_ROLES, style, children }) {
+/** `label`, then `children(offer, column)` for each offer. `tintedIds` are the best unless given. */
+export function GridRow({ label, tintedIds, roles = TABLE_ROLES, style, children }) {
   const styles = useStyles();
-  const { offers, isBest } = useShownComparison();
+  const { offers, bestRequestIds } = useShownComparison();
+  const isTinted = ({ requestId }) => (tintedIds ?? bestRequestIds).includes(requestId);
   const cell = [styles.cell, useIsRoomy() && styles.roomy];
   return (
     <View role={roles.row} style={[styles.row, style]}>
@@ -27,10 +28,26 @@ export function GridRow({ label, roles = TABLE_ROLES, style, children }) {
         {label}
       </View>
       {offers.map((offer, column) => (
-        <View key={offer.requestId} role={roles.cell} style={[cell, isBest(offer) && styles.best]}>
+        <View
+          key={offer.requestId}
+          role={roles.cell}
+          style={[cell, isTinted(offer) && styles.tinted]}
+        >
           {children(offer, column)}
         </View>
       ))}
+    </View>
+  );
+}
+
+/** One cell across all the columns. */
+export function WideRow({ children }) {
+  const styles = useStyles();
+  return (
+    <View role="row" style={styles.row}>
+      <View role="cell" style={[styles.cell, styles.wide]}>
+        {children}
+      </View>
     </View>
   );
 }
@@ -47,5 +64,6 @@ const useStyles = makeStyles(({ colors, space }) => ({
   cell: { flex: 1, gap: space.xxs, paddingVertical: space.md, paddingHorizontal: space.sm },
   roomy: { paddingHorizontal: space.lg },
   label: { flex: 1.2, minWidth: LABEL_WIDTH, paddingLeft: space.lg },
-  best: { backgroundColor: colors.brandSoft },
+  wide: { alignItems: 'center' },
+  tinted: { backgroundColor: colors.brandSoft },
 }));

@@ -1,76 +1,88 @@
-import { isOpen } from '@lukluk/domain/comparisons/offers';
-import { useState } from 'react';
+import { boughtTwice, countOpen, restToBuy } from '@lukluk/domain/comparisons/buyingOnce';
+import { offersAt } from '@lukluk/domain/comparisons/compare';
+import { purchaseOf } from '@lukluk/domain/comparisons/purchases';
+import { purchaseView } from '@lukluk/domain/comparisons/view/purchaseView';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Button,
-  Checkbox,
-  ErrorNotice,
-  Notice,
-  OfflineReason,
-  Sheet,
-  Text,
-} from '../../../../components/kit';
-import { NextSteps } from '../../../../components/quotes/NextSteps';
+import { useListTerms } from '../../../../components/comparisons/useListTerms';
+import { ConfirmOrders } from '../../../../components/quotes/ConfirmOrders';
 import { RevisionChanges } from '../../../../components/quotes/RevisionChanges';
+import { useBuyerFields } from '../../../../components/quotes/useBuyerFields';
 import { useAcceptOffer } from '../../../../services/comparisons';
+import { useLanguage } from '../../../../stores/preferences';
 import { useShownComparison } from '../ComparisonContext';
-import { OfferHeadline, OfferTerms, Shortfalls } from '../offerParts';
+import { Footnote } from '../lineParts';
+import { useMix } from '../mix/MixContext';
+import { Missing, OrderCard } from '../purchaseParts';
+import { Sentences } from '../Verdict';
+import { OrderedSheet } from './OrderedSheet';
 
-function CloseOthers({ offer, ...checkbox }) {
-  const { t } = useTranslation('comparisons');
-  const { offers } = useShownComparison();
-  const effects = ['quoted', 'submitted'].flatMap((state) => {
-    const count = offers.filter((other) => other !== offer && other.state === state).length;
-    return count > 0 ? t(`accept.closes.${state}`, { count }) : [];
-  });
-  if (effects.length === 0) return null;
-  const hint = [...effects, t('accept.private')].join(' ');
-  return <Checkbox label={t('accept.closeOthers')} hint={hint} {...checkbox} />;
+/**
+ * What accepting would do, kept fresh. It takes an offer's `requestId`, or `lineIds`, which stay the
+ * same lines whatever a shop does to their prices.
+ */
+function useOutcome(requestId, lineIds) {
+  const language = useLanguage();
+  const comparison = useShownComparison();
+  return useMemo(() => {
+    const { choice, judgedAt, requests, requestOf } = comparison;
+    const current = choice ? offersAt(comparison, judgedAt) : comparison;
+    const offer = current.offers.find((each) => each.requestId === requestId);
+    const purchase = purchaseOf(current, lineIds ?? offer.lineIds);
+    const orders = purchase.parts.map((part) => ({ ...part, request: requestOf(part.requestId) }));
+    const rivals = requests.filter((each) => !orders.some(({ request }) => request === each));
+    const view = purchaseView(language, current, purchase);
+    const ordered = new Set([...(choice?.lineIds ?? []), ...purchase.lineIds]);
+    return {
+      orders,
+      view,
+      open: countOpen(rivals, judgedAt),
+      bought: choice ? boughtTwice(comparison, purchase.lineIds, judgedAt) : [],
+      // Shops that have what this leaves out are worth keeping.
+      closesAtFirst: view.missing.length === 0 || !restToBuy(comparison, judgedAt, ordered),
+    };
+  }, [comparison, requestId, lineIds, language]);
 }
 
-/** Confirms the amount and any shortfall. Once the offer is accepted, it says what happens next. */
-export function AcceptSheet({ offer, onClose }) {
+/** Shows every order under its shop's own words, makes them all at once, and says what happens next. */
+export function AcceptSheet({ offer, lineIds, onClose }) {
   const { t } = useTranslation('comparisons');
-  const { id, requestOf } = useShownComparison();
-  const accept = useAcceptOffer(id);
-  const [closeOthers, setCloseOthers] = useState(true);
-  const { requestId, quotation } = offer;
-  const request = requestOf(requestId);
+  const { id, requests, choice, view: shown } = useShownComparison();
+  const { forget } = useMix();
+  const accepting = useAcceptOffer(id);
+  const { orders, view, ...rivals } = useOutcome(offer?.requestId, lineIds);
+  const terms = useListTerms({ ...rivals, error: accepting.error });
+  const buyer = useBuyerFields(requests[0]);
+  const [seen] = useState(orders);
 
-  if (request.state === 'accepted') {
-    const done = <Button label={t('actions.done')} onPress={onClose} />;
-    return (
-      <Sheet title={t('youChose', offer)} footer={done} onClose={onClose}>
-        <NextSteps request={request} />
-      </Sheet>
-    );
+  if (orders.length > 0 && orders.every(({ request }) => request.order)) {
+    return <OrderedSheet requests={orders.map(({ request }) => request)} onClose={onClose} />;
   }
-
-  const footer = isOpen(offer) ? (
-    <>
-      <ErrorNotice error={accept.error} namespace="quotes" />
-      <OfflineReason />
-      <Button
-        needsNetwork
-        icon="checkmark"
-        label={t('accept.confirm', offer)}
-        busy={accept.isPending}
-        onPress={() => accept.mutate({ requestId, revision: quotation.revision, closeOthers })}
-      />
-    </>
-  ) : (
-    <Notice tone="danger" message={t('accept.tooLate')} />
-  );
+  const accept = (parts) =>
+    accepting.mutate({ parts, ...terms.body, ...buyer.body }, { onSuccess: forget });
   return (
-    <Sheet title={t('accept.title')} footer={footer} onClose={onClose}>
-      <OfferHeadline offer={offer} />
-      <OfferTerms offer={offer} />
-      <RevisionChanges request={request} />
-      <Shortfalls offer={offer} />
-      <CloseOthers offer={offer} value={closeOthers} onChange={setCloseOthers} />
-      <Text variant="small" color="muted">
-        {t('decisions.accept.message', { ns: 'quotes', shop: offer.shop.name })}
-      </Text>
-    </Sheet>
+    <ConfirmOrders
+      orders={orders}
+      accepting={accepting}
+      disabled={terms.isBlocked}
+      onConfirm={accept}
+      onClose={onClose}
+    >
+      {!choice && <Sentences parts={view.summary} />}
+      {!choice && <Missing purchase={view} />}
+      {terms.fields}
+      {orders.map(
+        ({ request, revision }) =>
+          // A correction since the sheet opened is for <ConfirmOrders> to show.
+          seen.some((then) => then.requestId === request.id && then.revision === revision) && (
+            <RevisionChanges key={request.id} request={request} />
+          ),
+      )}
+      {view.orders.map((order) => (
+        <OrderCard key={order.requestId} order={order} />
+      ))}
+      <Footnote>{`${shown.amountsNote} ${t('accept.next', { count: orders.length })}`}</Footnote>
+      {buyer.fields}
+    </ConfirmOrders>
   );
 }

@@ -52,6 +52,11 @@ export function MenuSheet({ onClose }) {
         />
         <ListRow icon="create-outline" title={t('menu.rename')} onPress={() => open('rename')} />
         <ListRow
+          icon="calendar-outline"
+          title={t('neededBy.ask')}
+          onPress={() => open('neededBy')}
+        />
+        <ListRow
           danger
           icon="trash-outline"
           title={t('menu.delete')}

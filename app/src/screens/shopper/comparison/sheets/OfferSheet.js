@@ -1,4 +1,5 @@
 import { MIN_OFFERS } from '@lukluk/domain/comparisons/limits';
+import { partOf } from '@lukluk/domain/quotes/orders';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
@@ -20,10 +21,10 @@ import { OfferHeadline, OfferRemarks, Shortfalls } from '../offerParts';
 
 function TakeOut({ offer }) {
   const { t } = useTranslation('comparisons');
-  const { id, offers, chosenRequestId } = useShownComparison();
+  const { id, offers, columnOf } = useShownComparison();
   const update = useUpdateComparison(id);
   const requestIds = offers.filter((other) => other !== offer).map(({ requestId }) => requestId);
-  if (requestIds.length < MIN_OFFERS || offer.requestId === chosenRequestId) return null;
+  if (requestIds.length < MIN_OFFERS || columnOf(offer).isChosen) return null;
 
   async function takeOut() {
     const question = { title: t('takeOut.title', offer), message: t('takeOut.message') };
@@ -66,7 +67,9 @@ export function OfferSheet({ offer, onClose }) {
         <Text variant="label">{t(`delivery.${offer.deliveryMethod}`, { ns: 'quotes' })}</Text>
         <OfferRemarks offer={offer} />
       </Stack>
-      {offer.totalVt !== null && <Totals document={quotation} vatSetup={shop} />}
+      {offer.totalVt !== null && (
+        <Totals document={partOf(quotation, offer.lineIds)} vatSetup={shop} />
+      )}
       <Stack gap="sm">
         <OfferButton offer={offer} />
         <Button

@@ -1,78 +1,68 @@
 import { canPair } from '@lukluk/domain/comparisons/suggestions';
-import { formatNumber } from '@lukluk/domain/money/format';
+import { qtyAndName } from '@lukluk/domain/comparisons/view/cellView';
 import { useTranslation } from 'react-i18next';
-import { useNameOf } from '../../../../components/catalog/hooks';
 import {
   Button,
   Card,
   Checkbox,
   ErrorNotice,
-  ListGroup,
-  ListRow,
   OfflineReason,
   Row,
   Sheet,
   Stack,
   Text,
 } from '../../../../components/kit';
-import { useRearrange } from '../../../../services/comparisons';
-import { useOnline } from '../../../../services/connection';
+import { Marks } from '../badges';
 import { useShownComparison } from '../ComparisonContext';
-import { useShopsAskedFor } from '../rowParts';
+import { Footnote, Remarks } from '../lineParts';
+import { RefuseButton, useRowEditor } from './rowEditing';
 
-function useRowEditor() {
-  const rearrange = useRearrange(useShownComparison().id);
-  return {
-    error: rearrange.error,
-    disabled: !useOnline() || rearrange.isPending,
-    apply: (edit, onSuccess) => rearrange.mutate({ edits: [edit] }, { onSuccess }),
-  };
-}
-
-function LineCard({ cell: { requestId, line, sameAmount }, others, editor: { apply, disabled } }) {
+function LineCard({ row, cell, editor }) {
   const { t } = useTranslation('comparisons');
-  const nameOf = useNameOf();
-  const { shop } = useShownComparison().offerOf(requestId);
-  const lineId = line.id;
+  const { offerOf, viewOfRow } = useShownComparison();
+  const { heading } = offerOf(cell.requestId);
+  const shown = viewOfRow(row).cells[row.cells.indexOf(cell)];
+  const { apply, disabled } = editor;
+  const { id: lineId, qty } = cell.line;
+  const otherQuantities = [row.wantedQty, ...row.cells.flatMap(({ line }) => line?.qty ?? [])];
   return (
-    <Card gap="xs">
+    <Card gap="sm">
       <Row>
-        <Stack gap="none" grow>
-          <Text variant="small" color="muted">
-            {shop.name}
-          </Text>
-          <Text variant="label">{`${formatNumber(line.qty)} × ${nameOf(line)}`}</Text>
+        <Stack gap="xxs" grow>
+          <Footnote>{heading}</Footnote>
+          <Text variant="label">{qtyAndName(shown)}</Text>
+          <Marks marks={shown.marks} />
+          <Remarks remarks={shown.remarks} />
         </Stack>
-        {others.length > 0 && (
+        {row.lineIds.length > 1 && (
           <Button
             small
             variant="secondary"
             label={t('row.unpair')}
-            aria-label={`${t('row.unpair')}: ${shop.name}`}
+            aria-label={`${t('row.unpair')}: ${heading}`}
             disabled={disabled}
-            onPress={() => apply({ type: 'unpair', lineId })}
+            onPress={() => apply([{ type: 'unpair', lineId }])}
           />
         )}
       </Row>
-      {(sameAmount || others.some((other) => other.line.qty !== line.qty)) && (
+      {(cell.otherPack || otherQuantities.some((other) => other !== qty)) && (
         <Checkbox
           label={t('row.sameAmount')}
-          value={sameAmount}
+          value={row.sameAmountLineIds.includes(lineId)}
           disabled={disabled}
-          onChange={(isOn) => apply({ type: 'setSameAmount', lineId, sameAmount: isOn })}
+          onChange={(sameAmount) => apply([{ type: 'setSameAmount', lineId, sameAmount }])}
         />
       )}
+      <RefuseButton cell={cell} editor={editor} />
     </Card>
   );
 }
 
-/** What each shop was asked for in one row, and the ways to rearrange it. */
+/** Each shop's line in one row, and the ways to rearrange it. */
 export function RowSheet({ row, onClose }) {
   const { t } = useTranslation('comparisons');
-  const nameOf = useNameOf();
-  const { rows, open } = useShownComparison();
+  const { rows, viewOfRow, open } = useShownComparison();
   const editor = useRowEditor();
-  const asked = row.cells.filter(({ line }) => line);
   const { id: lineId, dropped } = row;
 
   const footer = (
@@ -91,50 +81,19 @@ export function RowSheet({ row, onClose }) {
         variant="secondary"
         label={t(dropped ? 'row.restore' : 'row.drop')}
         disabled={editor.disabled}
-        onPress={() => editor.apply({ type: 'setDropped', lineId, dropped: !dropped }, onClose)}
+        onPress={() => editor.apply([{ type: 'setDropped', lineId, dropped: !dropped }], onClose)}
       />
-      <Text variant="small" color="muted" align="center">
-        {t('row.dropHint')}
-      </Text>
+      <Footnote align="center">{t('row.dropHint')}</Footnote>
     </>
   );
   return (
-    <Sheet title={nameOf(row)} footer={footer} onClose={onClose}>
+    <Sheet title={qtyAndName(viewOfRow(row))} footer={footer} onClose={onClose}>
       <Stack gap="sm">
-        {asked.map((cell) => (
-          <LineCard
-            key={cell.requestId}
-            cell={cell}
-            others={asked.filter((other) => other !== cell)}
-            editor={editor}
-          />
-        ))}
+        {row.cells.map(
+          (cell) =>
+            cell.line && <LineCard key={cell.requestId} row={row} cell={cell} editor={editor} />,
+        )}
       </Stack>
-    </Sheet>
-  );
-}
-
-export function PairSheet({ row, onClose }) {
-  const { t } = useTranslation('comparisons');
-  const nameOf = useNameOf();
-  const shopsAskedFor = useShopsAskedFor();
-  const { apply, disabled, error } = useRowEditor();
-  const pairable = useShownComparison().rows.filter((other) => canPair(row, other));
-  return (
-    <Sheet title={t('row.pairTitle', { item: nameOf(row) })} onClose={onClose}>
-      <ErrorNotice error={error} />
-      <OfflineReason />
-      <ListGroup>
-        {pairable.map((other) => (
-          <ListRow
-            key={other.id}
-            title={nameOf(other)}
-            subtitle={shopsAskedFor(other)}
-            disabled={disabled}
-            onPress={() => apply({ type: 'pair', lineId: row.id, otherLineId: other.id }, onClose)}
-          />
-        ))}
-      </ListGroup>
     </Sheet>
   );
 }

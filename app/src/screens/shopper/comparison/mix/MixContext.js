@@ -1,0 +1,51 @@
+import { canMix, mixAfter } from '@lukluk/domain/comparisons/moves';
+import { purchaseView } from '@lukluk/domain/comparisons/view/purchaseView';
+import { createContext, useCallback, useContext, useEffect, useMemo, useRef } from 'react';
+import { useKeptState } from '../../../../components/form/useKeptState';
+import { useLanguage } from '../../../../stores/preferences';
+
+const UNTOUCHED = { isMixing: null, moves: [] };
+
+// Apart from the comparison's own context, so that a move redraws only what it changes.
+export const MixContext = createContext(null);
+
+/** As `useMixOf` gives it. */
+export const useMix = () => useContext(MixContext);
+
+// Until near matches are answered, a split may buy one thing under both of its names.
+const offersMix = (comparison) =>
+  !comparison.choice && comparison.nearMatches.length === 0 && canMix(comparison);
+
+// Requests that share no row are more likely unpaired than two halves of a list.
+const opensOnSplit = ({ split, rows }) => split && rows.some(({ lineIds }) => lineIds.length > 1);
+
+/**
+ * Buying from several shops: the split, after the shopper's moves. `purchase` and its `view` are
+ * null where shops cannot be mixed. `isMixing` says whether the screen shows it, or the whole offers.
+ */
+export function useMixOf(comparison) {
+  const language = useLanguage();
+  const [{ isMixing, moves }, change, forget] = useKeptState(`mix-${comparison.id}`, UNTOUCHED);
+  const { purchase, view } = useMemo(() => {
+    const mixed = offersMix(comparison) ? mixAfter(comparison, moves) : null;
+    return { purchase: mixed, view: mixed && purchaseView(language, comparison, mixed) };
+  }, [comparison, moves, language]);
+
+  // The table's rows are memoised, so they must get the same function each time.
+  const latestMove = useRef(null);
+  useEffect(() => {
+    latestMove.current = (lineId) => change({ isMixing: true, moves: [...moves, lineId] });
+  });
+  const move = useCallback((lineId) => latestMove.current(lineId), []);
+
+  return {
+    purchase,
+    view,
+    moves,
+    isMixing: Boolean(purchase && (isMixing ?? opensOnSplit(comparison))),
+    setMixing: (isOn) => change({ isMixing: isOn }),
+    move,
+    undoMoves: () => change({ moves: [] }),
+    forget,
+  };
+}
