@@ -35,11 +35,11 @@ create unique index products_options_key on products (
   group_id, fold_text(option_values[1]), fold_text(option_values[2]), fold_text(option_values[3])
 ) nulls not distinct where group_id is not null;
 
--- Photos are counted from these two alone: products with their own, and those that may share one.
+-- A category's products and photos are counted from these two alone.
 create index products_with_photo on products (business_id, category_id, visible, id)
   include (group_id) where image_urls <> '{}';
-create index variants_without_photo on products (business_id, category_id, visible, group_id)
-  where image_urls = '{}' and group_id is not null;
+create index products_without_photo on products (business_id, category_id, visible, group_id)
+  where image_urls = '{}';
 
 -- These two repeat domain/src/text/sortKey.js, and a property test holds them equal.
 create function number_key(written text) returns text
@@ -151,6 +151,8 @@ create table card_index (
   visible boolean not null,
   in_stock boolean not null,
   featured boolean not null,
+  -- False if a cheaper variant passes whenever this row does, unless by deal or as a pick.
+  may_be_cheapest boolean not null,
   sort_name_en text collate "C" not null,
   sort_name_fr text collate "C" not null
 );
@@ -158,6 +160,8 @@ create table card_index (
 create function fresh_cards(ids bigint[]) returns setof card_index language sql stable as $$
   select card_id, product_id, cheapest.business_id, category_id, deal_id, starts_at, ends_at,
     payable_vt, visible, in_stock, featured,
+    payable_vt <= min(regular_payable_vt)
+      over (partition by card_id, category_id, visible order by in_stock desc),
     coalesce(sort_key_of(coalesce(g.name_en, g.name_fr)), sort_name_en),
     coalesce(sort_key_of(coalesce(g.name_fr, g.name_en)), sort_name_fr)
   from (
@@ -183,16 +187,17 @@ create function fresh_cards(ids bigint[]) returns setof card_index language sql 
 $$;
 
 insert into card_index select * from fresh_cards(array(select id from products));
-create index on card_index (card_id, ends_at);
-create index on card_index (business_id, sort_name_en, card_id);
-create index on card_index (business_id, sort_name_fr, card_id);
-create index on card_index (business_id, payable_vt, card_id);
-create index on card_index (category_id, sort_name_en, card_id);
-create index on card_index (category_id, sort_name_fr, card_id);
-create index on card_index (category_id, payable_vt, card_id);
+create index on card_index (card_id, ends_at, payable_vt);
+create index on card_index (business_id, sort_name_en, card_id) where deal_id is null;
+create index on card_index (business_id, sort_name_fr, card_id) where deal_id is null;
+create index on card_index (category_id, sort_name_en, card_id) where deal_id is null;
+create index on card_index (category_id, sort_name_fr, card_id) where deal_id is null;
+create index on card_index (business_id, payable_vt, card_id) where may_be_cheapest;
+create index on card_index (category_id, payable_vt, card_id) where may_be_cheapest;
 create index on card_index (deal_id, sort_name_en, card_id) where deal_id is not null;
 create index on card_index (deal_id, sort_name_fr, card_id) where deal_id is not null;
-create index on card_index (deal_id, payable_vt, card_id) where deal_id is not null;
+create index on card_index (business_id, payable_vt, card_id) where deal_id is not null;
+create index on card_index (category_id, payable_vt, card_id) where deal_id is not null;
 analyze card_index;
 
 -- A product's `group` as the API sends it, so that a page of cards need not read every variant.

@@ -2,28 +2,19 @@ import sql from 'sql-template-tag';
 import { slicePage } from '../../plumbing/db/paging.js';
 import { categoryIsListed, productIsListed } from './listing.js';
 
-const countShelves = (businessId, condition) => sql`
-  from products where business_id = ${businessId} and ${condition} group by 1, 2, 3`;
-
 /**
  * How many products `p` that meet `counting` each category has, in it and below it, how many of
  * them show a photo, and one such photo. The row with a null id is for the whole shop.
  */
 const selectTotals = (businessId, counting) => sql`
   with shelves (business_id, category_id, visible, products, photos, pictured_id) as (
-    select business_id, category_id, visible, count(*), 0, null::bigint
-    ${countShelves(businessId, sql`true`)}
+    select business_id, category_id, visible, count(*), count(*), min(id)
+    from products where business_id = ${businessId} and image_urls <> '{}' group by 1, 2, 3
     union all
-    select business_id, category_id, visible, 0, count(*), min(id)
-    ${countShelves(businessId, sql`image_urls <> '{}'`)}
-    union all
-    select business_id, category_id, visible, 0, count(*), null
-    ${countShelves(
-      businessId,
-      sql`image_urls = '{}' and group_id is not null and (group_id in (
+    select business_id, category_id, visible, count(*), count(*) filter (where group_id in (
         select group_id from group_summaries where business_id = ${businessId} and has_photo
-      )) is true`,
-    )}
+      )), null
+    from products where business_id = ${businessId} and image_urls = '{}' group by 1, 2, 3
   ), totals as (
     select unnest(c.path || null::bigint) as id, sum(products) as product_count,
       sum(photos) as photo_count, min(pictured_id) as pictured_id

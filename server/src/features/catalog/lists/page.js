@@ -1,8 +1,8 @@
 import sql from 'sql-template-tag';
 import { readCursor, toPage } from '../../../plumbing/db/paging.js';
-import { cardRuns } from './cardRuns.js';
+import { selectFirstCards } from './cardRuns.js';
 import { opaque, WITH_PRODUCT_AND_SHOP } from './fragments.js';
-import { productRuns } from './productRuns.js';
+import { selectFirstProducts } from './productRuns.js';
 import { inOrder } from './runs.js';
 
 /**
@@ -22,15 +22,11 @@ import { inOrder } from './runs.js';
  */
 
 function readRows(db, list, position, count) {
-  const { runs, rows } = (list.grouped ? cardRuns : productRuns)(list, position);
-  const size = opaque(count, 'integer');
+  const selectFirst = list.grouped ? selectFirstCards : selectFirstProducts;
   return db.rows(
     sql`
       select ${list.columns}, page.*
-      from (
-        select distinct firsts.* from (${runs.ids}) run, lateral (${rows} limit ${size}) firsts
-        ${inOrder(list)} limit ${size}
-      ) page ${WITH_PRODUCT_AND_SHOP}
+      from (${selectFirst(list, position, opaque(count, 'integer'))}) page ${WITH_PRODUCT_AND_SHOP}
       ${inOrder(list)}`,
     { prepared: true },
   );

@@ -1,16 +1,10 @@
-// The runs of a plain list, in product_index and deal_prices.
+// A plain list, read from product_index and deal_prices.
 import sql from 'sql-template-tag';
 import { AS_WRITTEN, checkedInTurn, READ_IN_PART } from './fragments.js';
-import { dealRuns, filtersOf, inOrder, isAhead, isLive, pickRuns, shelfRuns } from './runs.js';
+import { filtersOf, firstOfRuns, inOrder, isAhead, isLive, runsOf } from './runs.js';
 
 const CHECKED_COLUMNS = sql`
   business_id, category_id, card_id, regular_payable_vt, visible, in_stock, featured`;
-
-function runsOf(list) {
-  const { categoryId, deal, featured, order } = list;
-  if (featured) return pickRuns(list);
-  return deal && !categoryId && !order.variesByDeal ? dealRuns(list, deal) : shelfRuns(list);
-}
 
 /** One run's rows of product_index after a position, in order and with their `sort_key`. */
 function selectRun(list, runs, position) {
@@ -36,8 +30,8 @@ function selectRun(list, runs, position) {
     from (${deal ? onDeal : sql`(${regular}) union all (${onDeal})`}) merged ${inOrder(list)}`;
 }
 
-/** The list's `runs`, and a statement for the `rows` of one that pass its filters. */
-export function productRuns(list, position) {
+/** The `product_id` and `sort_key` of the list's first `size` products after a position. */
+export function selectFirstProducts(list, position, size) {
   const { order } = list;
   const runs = runsOf(list);
   const conditions = checkedInTurn([
@@ -45,9 +39,7 @@ export function productRuns(list, position) {
     // A product is met under each of its prices, and counts under the one that shoppers pay.
     order.variesByDeal && sql`sort_key = ${order.key}`,
   ]);
-  return {
-    runs,
-    rows: sql`
-      select sort_key, product_id from (${selectRun(list, runs, position)}) i where ${conditions}`,
-  };
+  const rows = sql`
+    select sort_key, product_id from (${selectRun(list, runs, position)}) i where ${conditions}`;
+  return firstOfRuns(list, runs, rows, size);
 }

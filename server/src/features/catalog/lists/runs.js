@@ -25,26 +25,30 @@ export function inOrder(list) {
   return sql`order by sort_key ${direction}, ${raw(idColumnOf(list))} ${direction}`;
 }
 
-/** The runs of one live deal, or with 'any' of them all. */
-export const dealRuns = (list, deal) => ({
-  column: 'deal_id',
-  ids: sql`
-    select id from deals d where business_id = ${bigint(list.shopId)}
-      and ${every([isLive('d', list), deal !== 'any' && sql`id = ${bigint(deal)}`])}`,
-});
+/** @returns {Runs} */
+export function runsOf(list) {
+  const { categoryId, deal, featured, order } = list;
+  const ofShop = sql`business_id = ${bigint(list.shopId)}`;
+  // A shop has few picks, so each is a run by itself.
+  if (featured) {
+    const column = idColumnOf(list);
+    return {
+      column,
+      ids: sql`select distinct ${raw(column)} as id from product_index where ${ofShop} and featured`,
+    };
+  }
+  if (categoryId) return { column: 'category_id', ids: selectBranch(list) };
+  if (deal && !order.variesByDeal) {
+    const isWanted = every([ofShop, isLive('d', list), deal !== 'any' && sql`id = ${bigint(deal)}`]);
+    return { column: 'deal_id', ids: sql`select id from deals d where ${isWanted}` };
+  }
+  return { column: 'business_id', ids: sql`select ${bigint(list.shopId)} as id` };
+}
 
-/** A shop has few picks, so each is a run by itself. */
-export const pickRuns = (list) => ({
-  column: idColumnOf(list),
-  ids: sql`
-    select distinct ${raw(idColumnOf(list))} as id from product_index
-    where business_id = ${bigint(list.shopId)} and featured`,
-});
-
-export const shelfRuns = (list) =>
-  list.categoryId
-    ? { column: 'category_id', ids: selectBranch(list) }
-    : { column: 'business_id', ids: sql`select ${bigint(list.shopId)} as id` };
+/** `rows` selects, in order, those of the run `run` that belong in the list. */
+export const firstOfRuns = (list, runs, rows, size) => sql`
+  select distinct firsts.* from (${runs.ids}) run, lateral (${rows} limit ${size}) firsts
+  ${inOrder(list)} limit ${size}`;
 
 /** Whether a row is in the run `run`, and by its `key` after the position. */
 export const isAhead = (list, runs, key, position) =>
@@ -56,7 +60,7 @@ export const isAhead = (list, runs, key, position) =>
     position?.staysAtKey && sql`${key} >= ${opaque(position.key, list.order.keyType)}`,
   ]);
 
-/** What the row `i` must meet, whichever run it is in. */
+/** What the row `i` must meet, but for what being in one of `runs` already settles. */
 export function filtersOf(list, runs) {
   const { categoryId, deal, featured, shopId, checks } = list;
   const isOnDeal = sql`exists (
@@ -68,6 +72,6 @@ export function filtersOf(list, runs) {
     featured && sql`i.featured`,
     categoryId && runs?.column !== 'category_id' && sql`i.category_id in (${selectBranch(list)})`,
     ...checks,
-    deal && deal !== 'any' && (runs?.column !== 'deal_id' || list.order.variesByDeal) && isOnDeal,
+    deal && deal !== 'any' && runs?.column !== 'deal_id' && isOnDeal,
   ];
 }

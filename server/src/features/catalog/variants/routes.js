@@ -3,14 +3,13 @@ import { getGroup } from '@lukluk/domain/catalog/endpoints';
 import * as endpoints from '@lukluk/domain/catalog/variants/endpoints';
 import { groupDetailOf } from '@lukluk/domain/catalog/variants/optionValues';
 import pick from 'lodash/pick.js';
-import { slicePage } from '../../../plumbing/db/paging.js';
 import { route } from '../../../plumbing/http/route.js';
 import { findListedVariants } from '../products.js';
 import { readChange } from '../../changes/recentChanges.js';
 import { recordIn, startChange } from '../../changes/recording.js';
 import { saveGroups } from './groups.js';
 import { dissolveGroup, readOwnGroup, saveOwnGroup, updateGroup } from './ownGroup.js';
-import { proposeGroup, suggestGroups } from './suggestions.js';
+import { proposeGroup, readSuggestions } from './suggestions.js';
 
 export const variantRoutes = ({ db }) => [
   route(getGroup, async ({ params, now }) => {
@@ -37,8 +36,7 @@ export const variantRoutes = ({ db }) => [
   route(endpoints.proposeGroup, ({ params, body }) =>
     proposeGroup(db, params.businessId, body.productIds),
   ),
-  route(endpoints.listGroupSuggestions, async ({ params, query }) => {
-    const suggestions = await suggestGroups(db, params.businessId);
-    return { ...slicePage(suggestions, query), total: suggestions.length };
-  }),
+  route(endpoints.listGroupSuggestions, ({ params, query }) =>
+    readSuggestions(db, params.businessId, query),
+  ),
 ];

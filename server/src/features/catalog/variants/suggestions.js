@@ -1,10 +1,14 @@
 import { setImmediate } from 'node:timers/promises';
 import { notFound } from '@lukluk/domain/api/problem';
+import { MAX_GROUPS_AT_ONCE } from '@lukluk/domain/catalog/variants/inputs';
 import { familyOf, proposalFor, suggestionFor } from '@lukluk/domain/catalog/variants/proposals';
 import sortBy from 'lodash/sortBy.js';
 import sql from 'sql-template-tag';
+import { slicePage } from '../../../plumbing/db/paging.js';
 
 const LONGEST_TURN_MS = 5;
+// A page must fit in the body of the request that confirms it.
+const VARIANTS_A_PAGE = 3000;
 
 /** Goes through `items`, and lets other requests be answered meanwhile. */
 async function inTurns(items, visit) {
@@ -22,7 +26,7 @@ const readNames = (db, businessId, condition) =>
     select id, category_id, name_en, name_fr from products
     where business_id = ${businessId} and ${condition} order by id`);
 
-export async function suggestGroups(db, businessId) {
+async function suggestGroups(db, businessId) {
   const families = new Map();
   await inTurns(await readNames(db, businessId, sql`group_id is null`), (product) => {
     const family = familyOf(product);
@@ -32,6 +36,13 @@ export async function suggestGroups(db, businessId) {
   const suggestions = [];
   await inTurns(families.values(), (family) => suggestions.push(suggestionFor(family)));
   return sortBy(suggestions.filter(Boolean), ({ variants }) => -variants.length);
+}
+
+export async function readSuggestions(db, businessId, { cursor, limit = MAX_GROUPS_AT_ONCE }) {
+  const suggestions = await suggestGroups(db, businessId);
+  const fitting = Math.floor(VARIANTS_A_PAGE / (suggestions[0]?.variants.length ?? 1));
+  const page = slicePage(suggestions, { cursor, limit: Math.min(limit, fitting) });
+  return { ...page, total: suggestions.length };
 }
 
 export async function proposeGroup(db, businessId, productIds) {
