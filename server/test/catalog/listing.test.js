@@ -78,3 +78,15 @@ test('an unknown shop is not an empty one', async () => {
     await assert.rejects(guest.get(path), { status: 404 });
   }
 });
+
+test("shoppers get a shop's WhatsApp and Facebook page in one spelling", async () => {
+  const shop = await createShop(server, {
+    whatsapp: '771 2345',
+    facebook: 'fb.com/banyan?ref=share',
+  });
+  await assert.rejects(shop.owner.patch(shop.path, { facebook: 'https://example.com' }), {
+    status: 400,
+  });
+  const { whatsapp, facebook } = await guest.get(`/shops/${shop.id}`);
+  assert.deepEqual([whatsapp, facebook], ['+6787712345', 'https://www.facebook.com/banyan']);
+});

@@ -101,6 +101,37 @@ test('a search gives the group, or the one variant that it names', async () => {
   assert.deepEqual(await found('BOOT-10'), [['10', undefined]]);
 });
 
+test("the owner's row of a group adds up its variants, also in a search, and SKUs go by number", async () => {
+  const { shop, group } = await shopWithBoots();
+  for (const sku of [null, '100', '20'])
+    await addProduct(shop, { nameEn: `Boot lace ${sku ?? 'red'}`, sku });
+  const path = `${shop.path}/products?grouped=true`;
+  assert.deepEqual(await namesAt(shop.owner, `${path}&q=boot&sort=sku`), [
+    'Boot lace 20',
+    'Boot lace 100',
+    'Safety boot 8, Black',
+    'Boot lace red',
+  ]);
+
+  const { items } = await shop.owner.get(`${path}&q=black boot`);
+  const [eight, , ten] = group.variants;
+  assert.deepEqual(
+    items.map(({ variants }) => variants),
+    [
+      {
+        ids: [ten.id, eight.id],
+        minPriceVt: 6900,
+        maxPriceVt: 7400,
+        stock: 7,
+        visibleCount: 2,
+        imageUrl: PHOTO,
+      },
+    ],
+  );
+  assert.equal((await namesAt(shop.owner, `${path}&q=safty`)).length, 1);
+  assert.deepEqual(await shop.owner.get(`${shop.path}/product-count?q=safty`), { count: 0 });
+});
+
 test('an edit swaps options, adds, reprices and lets go of variants, and their names follow', async () => {
   const { shop, group, path } = await shopWithBoots();
   const [eight, nine, ten] = group.variants;

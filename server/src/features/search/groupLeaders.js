@@ -4,8 +4,7 @@ import max from 'lodash/max.js';
 // A longer name costs a match less than this. Having the size or the SKU that was typed gains more.
 const AS_GOOD = 0.08;
 
-function lookUpOf(slots, { id }) {
-  if (!slots) return () => true;
+function lookUpOf({ id }, slots = []) {
   const isThere = new Uint8Array(id.length);
   for (const slot of slots) isThere[slot] = 1;
   return (slot) => isThere[slot] === 1;
@@ -19,13 +18,14 @@ function lookUpOf(slots, { id }) {
  * @param {number[]} matches.better those of an earlier rank, whose groups have been given there
  */
 export function groupLeaders(products, { slots, better, scoreOf }, { passes, payableVt, byPrice }) {
-  const [isMatch, isBetter] = [lookUpOf(slots, products), lookUpOf(better, products)];
+  const [isMatch, isBetter] = [lookUpOf(products, slots), lookUpOf(products, better)];
   const { id, inStock } = products;
   const cheaper = (a, b) =>
     (payableVt(a) - payableVt(b) || inStock[b] - inStock[a] || id[a] - id[b]) < 0 ? a : b;
 
   function choose(group) {
     const passing = group.slots.filter(passes);
+    if (!slots) return { slot: passing.reduce(cheaper), standsForGroup: true };
     if (passing.some(isBetter)) return {};
     const matching = passing.filter(isMatch);
     const scores = matching.map(scoreOf);
