@@ -39,7 +39,11 @@ export function runsOf(list) {
   }
   if (categoryId) return { column: 'category_id', ids: selectBranch(list) };
   if (deal && !order.variesByDeal) {
-    const isWanted = every([ofShop, isLive('d', list), deal !== 'any' && sql`id = ${bigint(deal)}`]);
+    const isWanted = every([
+      ofShop,
+      isLive('d', list),
+      deal !== 'any' && sql`id = ${bigint(deal)}`,
+    ]);
     return { column: 'deal_id', ids: sql`select id from deals d where ${isWanted}` };
   }
   return { column: 'business_id', ids: sql`select ${bigint(list.shopId)} as id` };
