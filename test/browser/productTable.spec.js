@@ -91,6 +91,22 @@ test('staff raise all prices but one, and undo it around a later edit', async ({
   await expect(cell(page, 'Price of Hammer 3')).toHaveValue('990');
 });
 
+test('the table goes on loading as its scroll bar is dragged to the end', async ({
+  server,
+  pageFor,
+}) => {
+  const shop = await createShop(server);
+  await addHammers(server.db, shop, 300);
+  const page = await openTable(pageFor, shop);
+  await expect(async () => {
+    await page
+      .getByRole('table')
+      .evaluate(({ firstChild: list }) => (list.scrollTop = list.scrollHeight));
+    expect(await tick(page, 'Hammer 300').count()).toBe(1);
+  }).toPass({ intervals: [300] });
+  expect(await page.getByRole('row').count()).toBeLessThan(100);
+});
+
 test('a range of rows is grouped, put on a deal, deleted and brought back', async ({
   server,
   pageFor,

@@ -34,10 +34,10 @@ async function startSlowRead({ server, client }, endpoint) {
 test('a new kind of reply teaches and learns at any depth, and keeps its own fields', async () => {
   const { client, itemsIn } = await openDevice();
   const [hammer, ladder] = itemsIn('catalog');
-  const pick = { ...hammer, match: 'near', group: { id: '7', size: 3 } };
+  const pick = { ...hammer, match: 'near', shop: { ...hammer.shop, rank: 3 } };
   client.setQueryData(['picks'], { rows: [{ best: pick }] });
 
-  const found = { ...hammer, priceVt: 2000, stock: 2, match: 'full', group: { id: '7' } };
+  const found = { ...hammer, priceVt: 2000, stock: 2, match: 'full' };
   const api = learningApi({ call: async () => ({ elsewhere: [found] }) }, client);
   await api.call({ method: 'GET', path: '/elsewhere' });
 

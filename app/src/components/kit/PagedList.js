@@ -37,7 +37,11 @@ export function usePaging(query) {
   });
   // FlatList refuses a change of this function.
   const onViewableItemsChanged = useCallback(({ viewableItems }) => {
-    latest.current.setItemsInView?.(viewableItems.flatMap(({ item }) => item));
+    const items = viewableItems.flatMap(({ item }) => item);
+    latest.current.setItemsInView?.(items);
+    // The web's list misses its end after a jump there, when the last row is drawn only afterwards.
+    const lastId = latest.current.hasNextPage && latest.current.data?.at(-1)?.id;
+    if (lastId && items.some(({ id }) => id === lastId)) fetchMore(latest.current);
   }, []);
   return { onViewableItemsChanged, onEndReached: () => fetchMore(query) };
 }
