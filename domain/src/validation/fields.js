@@ -44,7 +44,7 @@ export const email = requiredText(254)
   )
   .transform((value) => value.toLowerCase());
 
-const NUMBER_FAULTS = {
+export const NUMBER_FAULTS = {
   required: 'is required',
   negative: 'cannot be negative',
   not_a_number: 'must be a number, such as 1250',

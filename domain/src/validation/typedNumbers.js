@@ -7,6 +7,14 @@ const SPELLINGS = [
 const THOUSANDS_OR_DECIMALS = /^[1-9]\d{0,2}\.\d{3}$/;
 const CURRENCY = /^(?:vt|vuv|vatu)\s*|\s*(?:vt|vuv|vatus?)$/gi;
 
+/** The `whole` part of a number with no sign, and the digits of its `decimals`. */
+export function numberParts(typed) {
+  const match = SPELLINGS.map((spelling) => spelling.exec(typed)).find(Boolean);
+  return match && { whole: Number(match[1].replace(/\D/g, '')), decimals: match[2] ?? '0' };
+}
+
+export const withoutCurrency = (typed) => typed.trim().replace(CURRENCY, '');
+
 /**
  * Reads a whole number as people type it and spreadsheets save it.
  * Returns `{ value }`, or `{ fault }` with the code of what is wrong.
@@ -17,12 +25,9 @@ export function readWholeNumber(typed) {
   if (/^[-−]/.test(trimmed)) return { fault: 'negative' };
   if (THOUSANDS_OR_DECIMALS.test(trimmed)) return { fault: 'ambiguous_number' };
 
-  const match = SPELLINGS.map((spelling) => spelling.exec(trimmed)).find(Boolean);
-  if (!match) return { fault: 'not_a_number' };
-  const [, whole, decimals = '0'] = match;
-  return Number(decimals) > 0
-    ? { fault: 'not_whole' }
-    : { value: Number(whole.replace(/\D/g, '')) };
+  const parts = numberParts(trimmed);
+  if (!parts) return { fault: 'not_a_number' };
+  return Number(parts.decimals) > 0 ? { fault: 'not_whole' } : { value: parts.whole };
 }
 
-export const readAmount = (typed) => readWholeNumber(typed.trim().replace(CURRENCY, ''));
+export const readAmount = (typed) => readWholeNumber(withoutCurrency(typed));
