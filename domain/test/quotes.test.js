@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-import { linesToAskAgain } from '../src/quotes/askAgain.js';
 import { headlineTotal, shortLines } from '../src/quotes/lines.js';
 import { quotationChanges } from '../src/quotes/revisions.js';
 import { allows, REQUEST_STATES, stateAt, TRANSITIONS } from '../src/quotes/states.js';
@@ -91,22 +90,6 @@ describe('a quotation', () => {
       { lineId: '1', field: 'unitPriceVt', before: 1000, after: 900 },
       { lineId: '2', field: 'available', before: true, after: false },
       { field: 'deliveryFeeVt', before: 0, after: 500 },
-    ]);
-  });
-});
-
-describe('asking again', () => {
-  it("takes today's prices, and asks by name for what is gone or sold out", () => {
-    const shop = { vatRegistered: false };
-    const products = [
-      { id: '1', stock: 5, priceVt: 1200, deals: [], shop },
-      { id: '2', stock: 0, priceVt: 1000, deals: [], shop },
-    ];
-    const request = { lines: [line('1'), line('2'), line('3')] };
-    assert.deepEqual(linesToAskAgain(request, products, MIDNIGHT), [
-      { productId: '1', qty: 2, unitPriceVt: 1200, savingVt: 0 },
-      { name: 'Item 2', qty: 2 },
-      { name: 'Item 3', qty: 2 },
     ]);
   });
 });

@@ -62,6 +62,7 @@ alter table quotations
 alter table quote_requests
   add organisation text not null default '',
   add order_number text not null default '',
+  add needed_by date,
   -- The folded names and SKUs of what was asked for and offered, so that a search reads no lines.
   add item_text text not null default '',
   -- The order: the lines of the latest revision that the shopper accepted.

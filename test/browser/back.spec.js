@@ -212,13 +212,13 @@ test('asking other shops keeps its picks through Back and a reload, and leaves n
   await link(page, 'Ask other shops').click();
   await reef.click();
   await button(page, 'Continue with 2 shops').click();
-  await field(page, /Name this comparison/).fill('Roof repair');
+  await field(page, 'Delivery address').fill('Erakor');
 
   await page.goBack();
   await expect(reef).not.toBeChecked();
   await page.goForward();
   await page.reload();
-  await expect(field(page, /Name this comparison/)).toHaveValue('Roof repair');
+  await expect(field(page, 'Delivery address')).toHaveValue('Erakor');
   await button(page, 'Back').click();
   await button(page, 'Continue with 2 shops').click();
   await button(page, 'Send 2 requests').click();

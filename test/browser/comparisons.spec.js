@@ -37,15 +37,21 @@ test('one cart goes to four shops, and the best offer is accepted', async ({ ser
   const page = await pageFor(await createUser(server));
   await fillCart(page, shops[0]);
 
-  await button(page, 'Ask other shops').click();
+  await link(page, 'Ask other shops').click();
   await expect(
-    page.getByRole('checkbox', { name: /Reef Supplies.*Port Vila.*3 of 3/ }),
+    page.getByRole('checkbox', { name: /Reef Supplies.*3 of 3.*Port Vila/ }),
   ).toBeChecked();
   await expectAccessible(page);
-  await button(page, 'Continue with 3 shops').click();
+  await button(page, 'This list').click();
+  await page.getByRole('textbox', { name: 'Name of the list' }).fill('Roof repair');
+  await button(page, 'Done').click();
+  await button(page, 'Continue with 4 shops').click();
   await expectAccessible(page);
-  await button(page, 'Use this: Roof screws 65 mm').click();
-  await page.getByRole('textbox', { name: /Name this comparison/ }).fill('Roof repair');
+  await button(page, 'Check 1 unsure item').click();
+  await page.getByRole('radio', { name: 'Roof screws 65 mm' }).click();
+  await expect(button(page, 'Done')).toBeDisabled();
+  await button(page, 'Also 6').click();
+  await button(page, 'Done').click();
   await button(page, 'Send 4 requests').click();
   await expect(main(page)).toContainText(
     /Roof repair.*0 of 4 shops replied.*Waiting for the shops/,
@@ -122,13 +128,14 @@ test('a near miss is never preselected, and says what differs', async ({ server,
   await page.goto(`/ask?requestId=${request.id}`);
   await button(page, 'Continue with 3 shops').click();
 
-  const reef = page.getByRole('group', { name: 'Reef Supplies' });
-  await expect(button(reef, /VT each/)).toHaveText([/Roofing screws, box/]);
-  await expect(reef).toContainText(/Treated timber.*Likely match.*Also says “Treated”/);
-  await button(reef, /^Use this: Treated timber/).click();
-  await expect(button(reef, /Treated timber.*Also says “Treated”.*VT each/)).toBeVisible();
+  await button(page, /^Reef Supplies/).click();
+  await expect(button(page, /VT each/)).toHaveText([/Roofing screws, box/]);
+  await button(page, /Timber 100×50/).click();
+  await page.getByRole('radio', { name: /Treated timber.*Also says “Treated”/ }).click();
+  await button(page, 'Done').click();
+  await expect(button(page, /Treated timber.*For 20 × Timber.*VT each/)).toBeVisible();
 
-  await button(reef, /Roofing sheet 3/).click();
+  await button(page, /Roofing sheet 3/).click();
   await expect(page.getByRole('radio', { name: /6\sm instead of 3\sm/ })).not.toBeChecked();
 });
 
@@ -189,7 +196,7 @@ test('a correction stops an accept, and missing items are asked for elsewhere', 
   await button(page, 'Done').click();
 
   await link(page, 'Ask for the missing items').click();
-  await expect(main(page)).toContainText('10 × Roofing sheet 3 m');
+  await expect(page.getByRole('textbox', { name: 'Quantity of Roofing sheet' })).toHaveValue('10');
   await button(page, 'Continue with 3 shops').click();
   await button(page, 'Send 3 requests').click();
   await expect(main(page)).toContainText('1 item · 0 of 3 shops replied');
@@ -205,12 +212,12 @@ test('an expired offer is asked for again, and another shop joins', async ({ ser
   await expect(main(page)).toContainText('None of these offers can be accepted');
   await expect(button(page, /Accept/)).toBeHidden();
 
-  await button(page, 'Ask again').first().click();
+  await link(page, 'Ask again').first().click();
   await button(page, 'Request quote').click();
   await expect(main(page)).toContainText('3 items · 2 of 3 shops replied');
 
   await link(page, 'Ask another shop').click();
   await button(page, 'Continue with 1 shop').click();
-  await button(page, 'Send request').click();
+  await button(page, 'Request quote').click();
   await expect(main(page)).toContainText('3 items · 2 of 4 shops replied');
 });

@@ -67,8 +67,8 @@ test('acceptance check 8: a quotation past its date shows expired, with no Accep
   await expect(page.getByText('Expired')).toBeVisible();
   await expect(button(page, 'Accept')).toBeHidden();
 
-  await button(page, 'Ask again').click();
-  await expect(page.getByRole('dialog')).toContainText('Total2 760 VT');
+  await link(page, 'Ask again').click();
+  await expect(main(page)).toContainText('about 2 760 VT');
   await button(page, 'Request quote').click();
   await expect(main(page)).toContainText(/Q-1002.*Waiting.*2\s760\sVT/);
 });

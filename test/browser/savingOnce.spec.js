@@ -130,7 +130,7 @@ for (const origin of ['a cart', 'a request']) {
       await page.goto(`/quotes/${(await requestQuote(shopper, shop, roofLines(shop))).id}`);
     }
     await page.getByText('Ask other shops').click();
-    await button(page, 'Continue with 3 shops').click();
+    await button(page, /^Continue with/).click();
     await pressAndLoseReply(page, /^Send \d requests/);
     await page.reload();
     await expect(button(page, 'Send again')).toBeVisible();
@@ -142,7 +142,10 @@ for (const origin of ['a cart', 'a request']) {
   });
 }
 
-test('Ask again sends one request each time that it is used', async ({ server, pageFor }) => {
+test('Ask again sends one request, and another once that is closed', async ({
+  server,
+  pageFor,
+}) => {
   const shop = await createShop(server);
   const shopper = await createUser(server);
   const request = await requestQuote(shopper, shop, [lineFor(await addProduct(shop))]);
@@ -150,15 +153,18 @@ test('Ask again sends one request each time that it is used', async ({ server, p
   const page = await pageFor(shopper);
   async function askAgain() {
     await page.goto(`/quotes/${request.id}`);
-    await button(page, 'Ask again').click();
+    await page.getByRole('link', { name: 'Ask again' }).click();
   }
   await askAgain();
   await button(page, 'Request quote').click();
   await expect(page.getByRole('main')).toContainText('Q-1002');
-
   await askAgain();
+  await expect(page.getByRole('main')).toContainText('Already asked · Q-1002');
+
+  await decideOn(shopper, (await itemsAt(shopper, '/quote-requests'))[0], 'cancel');
+  await askAgain();
+  await expect(button(page, 'Request quote')).toBeEnabled();
   await pressAndLoseReply(page, 'Request quote');
-  expect(await itemsAt(shopper, '/quote-requests')).toHaveLength(3);
   await askAgain();
   await button(page, 'Send again').click();
   await expect(page.getByRole('main')).toContainText('Q-1003');

@@ -115,9 +115,10 @@ test('a price list is imported, and the cart goes to three shops and is accepted
   await button(page, 'Add Cement 40 kg to the cart').click();
   await link(page, 'Cart, 5 items').click();
   await field(page, 'Quantity of Cement').fill('10');
-  await button(groupOf(page, 'Tamtam'), 'Ask other shops').click();
+  await button(page, /^Remove Bucket/).click();
+  await link(page, 'Ask other shops').click();
   await page.getByRole('checkbox', { name: /Reef/ }).uncheck();
-  await button(page, 'Continue with 2 shops').click();
+  await button(page, 'Continue with 3 shops').click();
   await button(page, 'Send 3 requests').click();
   await expect(main(page)).toContainText('0 of 3 shops replied');
 

@@ -87,6 +87,7 @@ export function comparisonsHandlers(data) {
         ...compareNames(readNames(item), readNames(product)),
         productId: product.id,
         unitPriceVt: product.priceVt,
+        bundles: [],
       }))
       .filter(({ fit }) => fit);
 

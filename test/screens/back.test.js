@@ -60,15 +60,14 @@ test('Back leads from the items of asking to the shops, and loses no pick', asyn
   const lines = ['Rope for anchors', 'Sail', 'Mast'].map((name) => ({ name, qty: 2 }));
   addRequest(api.data, { businessId: '1', deliveryMethod: 'collection', note: '', lines });
   const { user } = await openOverHome('/ask?requestId=1', { api, signedIn: true });
-  await user.press(await screen.findByRole('checkbox', { name: /Reef Supplies/ }));
   await user.press(await button('Continue with 1 shop'));
-  await user.press(await button(/Mast/));
-  await user.press(screen.getByRole('radio', { name: 'Leave it out' }));
+  await user.press(await button(/Reef Supplies/));
+  await user.press(await button(/Rope for anchors/));
+  await user.press(screen.getByRole('radio', { name: /by name/ }));
 
   await goBack();
   await user.press(await button('Continue with 1 shop'));
-  await user.press(await button(/Mast/));
-  expect(screen.getByRole('radio', { name: 'Leave it out' })).toBeChecked();
+  expect(await screen.findByText('3 to be priced')).toBeOnTheScreen();
 });
 
 test.each(['/sign-in', '/quotes', '/business/1'])(

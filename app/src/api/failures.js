@@ -16,3 +16,8 @@ export const needsNewerApp = () =>
 
 /** The server heard the call and said no, so nothing was changed and a plain retry is no use. */
 export const isRefusal = (error) => error?.status >= 400 && error.status < 500;
+
+/** For `catch`: what is not found becomes undefined. */
+export function unlessGone(error) {
+  if (error.status !== 404) throw error;
+}

@@ -17,6 +17,8 @@ import importsEn from '@lukluk/domain/strings/en/imports.json';
 import importsFr from '@lukluk/domain/strings/fr/imports.json';
 import inventoryEn from '@lukluk/domain/strings/en/inventory.json';
 import inventoryFr from '@lukluk/domain/strings/fr/inventory.json';
+import listsEn from '@lukluk/domain/strings/en/lists.json';
+import listsFr from '@lukluk/domain/strings/fr/lists.json';
 import plannerEn from '@lukluk/domain/strings/en/planner.json';
 import plannerFr from '@lukluk/domain/strings/fr/planner.json';
 import productListEn from '@lukluk/domain/strings/en/productList.json';
@@ -37,6 +39,7 @@ export function addDeferredStrings() {
   addStrings('documents', documentsEn, documentsFr);
   addStrings('imports', importsEn, importsFr);
   addStrings('inventory', inventoryEn, inventoryFr);
+  addStrings('lists', listsEn, listsFr);
   addStrings('planner', plannerEn, plannerFr);
   addStrings('productList', productListEn, productListFr);
   addStrings('quotes', quotesEn, quotesFr);

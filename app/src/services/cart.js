@@ -2,15 +2,12 @@ import { withShop } from '@lukluk/domain/cart/groups';
 import { getShop, listProductsById } from '@lukluk/domain/catalog/endpoints';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useApi } from '../api/ApiContext';
+import { unlessGone } from '../api/failures';
 import { changeCartGroup, findCartGroup, removeSentFromCart, setCartDetails } from '../stores/cart';
 import { sendUntilAnswered } from './once';
 import { useSendRequest } from './quotes';
 
 const CART = ['catalog', 'cart'];
-
-function unlessGone(error) {
-  if (error.status !== 404) throw error;
-}
 
 /** Keeps a group's copy of its shop and products current. The cart holds them, not the query. */
 export function useCartRecheck(shopId) {

@@ -107,6 +107,8 @@ export const askedShops = z
     // The new requests join a comparison, or start one with `requestIds`.
     comparisonId: id.optional(),
     requestIds: requestIdsFrom(0).default([]),
+    replacesRequestIds: requestIdsFrom(0).default([]),
+    onlyNewShops: z.boolean().default(false),
     name: optionalName,
   })
   .refine(

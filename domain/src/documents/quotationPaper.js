@@ -6,7 +6,7 @@ import { lineAmount } from '../money/pricing.js';
 import { answeredLines, offeredExtras } from '../quotes/lines.js';
 import { availableLineIds, currentDocument } from '../quotes/orders.js';
 import { isRefused } from '../quotes/states.js';
-import { lineRemarks, priceBreakdown } from '../quotes/wording.js';
+import { lineRemarks, priceBreakdown, neededByText } from '../quotes/wording.js';
 import { stringsIn } from '../text/i18n.js';
 import { nameIn } from '../text/languages.js';
 import {
@@ -128,6 +128,7 @@ function particularsBlock(language, request) {
       t(`delivery.${request.deliveryMethod}`),
       onOneLine(request.deliveryAddress),
       request.deliveryNote,
+      neededByText(language, request),
     ],
     [
       t('pdfs:quotation.dates'),

@@ -1,4 +1,5 @@
 // Reads a list as people write one: a message in English, French or Bislama, or spreadsheet rows.
+import { MAX_ITEM_NAME_LENGTH } from '../quotes/limits.js';
 import { readCount, tidyName } from './reading/counts.js';
 import { plainText, readLine, splitNumbered, withoutNumbering } from './reading/lines.js';
 import { readMessage } from './reading/message.js';
@@ -35,7 +36,7 @@ export function readList(text) {
 
 /** The item in a line that is known to be one, since it was typed or put back. */
 export function readItem(written) {
-  const { text } = readLine(plainText(written));
+  const { text, written: line } = readLine(plainText(written.slice(0, MAX_ITEM_NAME_LENGTH)));
   const counted = readCount(text);
-  return counted?.qty > 0 ? counted : { qty: 1, name: tidyName(text) || written.trim() };
+  return counted?.qty > 0 ? counted : { qty: 1, name: tidyName(text) || line };
 }

@@ -9,7 +9,7 @@ import { id, text } from '../validation/fields.js';
 import { FITS } from './fits.js';
 
 const itemName = text(MAX_ITEM_NAME_LENGTH).nullish();
-const shopIds = z.array(id).max(MAX_OFFERS).default([]);
+const fewIds = z.array(id).max(MAX_OFFERS).default([]);
 
 const verdictShape = z.object({ fit: z.enum(FITS), differences: z.array(differenceShape) });
 
@@ -18,6 +18,8 @@ const matchShape = verdictShape.extend({
   nameEn: z.string().nullable(),
   nameFr: z.string().nullable(),
   unitPriceVt: z.number().nullable(),
+  // Its multi-buys, without which a request's total could not be foretold.
+  bundles: z.array(z.object({ qty: z.number(), priceVt: z.number() })),
 });
 
 const stockistShape = z.object({
@@ -33,11 +35,11 @@ export const findStockists = endpoint('POST /stockists', {
   access: 'public',
   body: z.object({
     items: z
-      .array(z.object({ nameEn: itemName, nameFr: itemName }))
+      .array(z.object({ nameEn: itemName, nameFr: itemName, productIds: fewIds }))
       .min(1)
       .max(MAX_REQUEST_LINES),
-    exceptShopIds: shopIds,
-    includeShopIds: shopIds,
+    exceptShopIds: fewIds,
+    includeShopIds: fewIds,
   }),
   reply: pageOf(stockistShape),
 });

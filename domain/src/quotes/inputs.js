@@ -56,6 +56,7 @@ export const newRequest = buyer
     deliveryMethod: z.enum(DELIVERY_METHODS),
     deliveryAddress: text(MAX_ADDRESS_LENGTH).nullish(),
     note: text(MAX_MESSAGE_LENGTH).default(''),
+    neededBy: calendarDate.nullish(),
     lines: z.array(requestedLine).min(1).max(MAX_REQUEST_LINES),
     requestedTotalVt: z.number().int().safe().nonnegative().optional(),
     // Where prices include VAT, a new rate leaves the total as it was.

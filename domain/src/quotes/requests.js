@@ -77,6 +77,7 @@ function snapshotOf({ shopper, shop, delivery, lines }, details = {}) {
     deliveryNote: delivery.note,
     deliveryFeeVt: delivery.feeVt,
     note,
+    neededBy: details.neededBy ?? null,
     lines,
     requestedTotalVt: exactTotals({ lines, deliveryFeeVt: delivery.feeVt }, shop).totalVt,
   };

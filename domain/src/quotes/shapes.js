@@ -86,6 +86,7 @@ export const requestShape = z.object({
   deliveryNote: z.string(),
   deliveryFeeVt: z.number(),
   note: z.string(),
+  neededBy: optionalText,
   lines: z.array(requestLineShape),
   requestedTotalVt: z.number(),
   quotation: quotationShape.nullable(),

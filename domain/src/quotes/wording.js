@@ -3,6 +3,7 @@ import { formatVatu } from '../money/format.js';
 import { documentTotals } from '../money/pricing.js';
 import { stringsIn } from '../text/i18n.js';
 import { nameIn } from '../text/languages.js';
+import { formatShopTime, fromShopTime } from '../time/shopTime.js';
 
 /** What a price breakdown calls its VAT, on screen and on paper. */
 export function vatLabel(language, { vatRegistered, vatRate, pricesIncludeVat }) {
@@ -46,4 +47,11 @@ export function lineRemarks(language, line, requested) {
     readyInDays > 0 && t('remarks.wait', { count: readyInDays }),
   ];
   return [...(available ? ofOffer : []), note].filter(Boolean);
+}
+
+/** "Needed by 20 January 2027", or nothing for a request that names no day. */
+export function neededByText(language, { neededBy, shop }) {
+  if (!neededBy) return '';
+  const day = formatShopTime(fromShopTime(neededBy, shop.timezone), 'date', language);
+  return stringsIn(language, 'quotes')('quote.neededBy', { day });
 }

@@ -7,7 +7,7 @@ import {
   createShop,
   createUser,
 } from '../../../test/support/factories.js';
-import { requestQuote } from '../../../test/support/quotes.js';
+import { decideOn, requestQuote } from '../../../test/support/quotes.js';
 import { createRoofShops, ITEMS, roofLines } from '../../../test/support/roofRepair.js';
 import { startTestServer } from '../../../test/support/testServer.js';
 
@@ -32,11 +32,11 @@ describe('asking other shops', async () => {
   const stockists = async (names, fields) =>
     (await shopper.post('/stockists', { items: names.map((nameEn) => ({ nameEn })), ...fields }))
       .items;
-  const ask = (asks, fields) =>
+  const ask = (asks, fields, key = 'one') =>
     shopper.post(
       '/comparisons/ask',
       { asks, itemLineIds: [null, null, null], ...fields },
-      { 'idempotency-key': 'one' },
+      { 'idempotency-key': key },
     );
   const rowSizes = async (comparisonId) =>
     (await shopper.get(`/comparisons/${comparisonId}`)).rows.map(({ lineIds }) => lineIds.length);
@@ -125,6 +125,52 @@ describe('asking other shops', async () => {
     const { comparisonId } = await ask([askOf(reef)], { itemLineIds, requestIds: [first.id] });
     await ask([askOf(coral)], { itemLineIds, comparisonId });
     assert.deepEqual(await rowSizes(comparisonId), [3, 3, 3]);
+  });
+
+  it('leads an item’s matches with the product that it came from, unless that is sold out', async () => {
+    const shop = await createShop(server, { name: 'Rope Shed' });
+    const ropes = [];
+    for (const stock of [5, 5, 5, 5, 0])
+      ropes.push(await addProduct(shop, { nameEn: 'Rope', stock }));
+    const items = ropes.slice(3).map(({ id }) => ({ nameEn: 'Rope', productIds: [id] }));
+    const [{ matches }] = (await shopper.post('/stockists', { items })).items;
+    assert.deepEqual([matches[0][0].productId, matches[0][0].fit], [ropes[3].id, 'sure']);
+    assert.ok(matches[1].every(({ productId }) => productId !== ropes[4].id));
+  });
+
+  it('asks no shop twice from a stale screen, while its request is open', async () => {
+    const first = await requestQuote(shopper, tamtam, roofLines(tamtam));
+    const from = { itemLineIds: first.lines.map(({ id }) => id), requestIds: [first.id] };
+    const [one, two] = await Promise.all(['a', 'b'].map((key) => ask([askOf(reef)], from, key)));
+    assert.deepEqual(
+      [two.comparisonId, two.requests[0].id],
+      [one.comparisonId, one.requests[0].id],
+    );
+
+    const changed = [askOf(coral), askOf(reef, [{ name: 'Four by two', qty: 20 }], [2])];
+    const askNew = () => ask(changed, { ...from, onlyNewShops: true }, 'c');
+    const details = { businessId: reef.id, requestId: one.requests[0].id };
+    await assert.rejects(askNew(), { code: 'already_asked', details });
+    assert.equal(await requestCount(), 2);
+
+    await decideOn(shopper, one.requests[0], 'cancel');
+    await askNew();
+    assert.equal(await requestCount(), 4);
+  });
+
+  it('puts a new request in the place of a lapsed one, and tells its shop the day', async () => {
+    const { comparisonId, requests } = await ask([askOf(tamtam), askOf(reef)]);
+    await decideOn(shopper, requests[0], 'cancel');
+    const again = askOf(tamtam);
+    again.request.neededBy = '2099-01-20';
+    const itemLineIds = requests[0].lines.map(({ id }) => id);
+    const renew = () =>
+      ask([again], { comparisonId, itemLineIds, replacesRequestIds: [requests[0].id] }, 'two');
+    await renew();
+    await renew();
+    assert.deepEqual(await rowSizes(comparisonId), [2, 2, 2]);
+    const [received] = (await tamtam.owner.get(`${tamtam.path}/quote-requests`)).items;
+    assert.equal(received.neededBy, '2099-01-20');
   });
 
   it('asks no ninth shop', async () => {

@@ -15,8 +15,18 @@ const MOST_DIGITS_SHOWN = 9;
 /**
  * A whole number from `min` to `max`, stepped or typed. `onChange` only ever gets a valid one.
  * `onError` gets what is wrong with the text, or null: show it, and do not use `value` meanwhile.
+ * `typedOnly` leaves out the buttons, for a long list.
  */
-export function Stepper({ label, value, onChange, onError, min = 1, max = 99_999, disabled }) {
+export function Stepper({
+  label,
+  value,
+  onChange,
+  onError,
+  min = 1,
+  max = 99_999,
+  typedOnly,
+  disabled,
+}) {
   const { t } = useTranslation();
   const styles = useStyles();
   const errorText = useErrorText();
@@ -52,13 +62,15 @@ export function Stepper({ label, value, onChange, onError, min = 1, max = 99_999
   const shown = typed?.text ?? String(value);
   const width = Math.max(TOUCH_SIZE, (Math.min(shown.length, MOST_DIGITS_SHOWN) + 1) * DIGIT_WIDTH);
   return (
-    <View style={[styles.stepper, error && styles.invalid]}>
-      <IconButton
-        icon="remove"
-        label={t('stepper.decrease', { label })}
-        disabled={disabled || value <= min}
-        onPress={() => change(value - 1)}
-      />
+    <View style={[styles.stepper, typedOnly && styles.field, error && styles.invalid]}>
+      {!typedOnly && (
+        <IconButton
+          icon="remove"
+          label={t('stepper.decrease', { label })}
+          disabled={disabled || value <= min}
+          onPress={() => change(value - 1)}
+        />
+      )}
       <TextInput
         aria-label={label}
         aria-invalid={Boolean(error)}
@@ -70,12 +82,14 @@ export function Stepper({ label, value, onChange, onError, min = 1, max = 99_999
         onBlur={() => error || setTyped(null)}
         style={[styles.number, disabled && styles.disabled, { width }]}
       />
-      <IconButton
-        icon="add"
-        label={t('stepper.increase', { label })}
-        disabled={disabled || value >= max}
-        onPress={() => change(value + 1)}
-      />
+      {!typedOnly && (
+        <IconButton
+          icon="add"
+          label={t('stepper.increase', { label })}
+          disabled={disabled || value >= max}
+          onPress={() => change(value + 1)}
+        />
+      )}
     </View>
   );
 }
@@ -90,6 +104,7 @@ const useStyles = makeStyles(({ colors, radius }) => ({
     borderColor: colors.line,
     borderRadius: radius.md,
   },
+  field: { borderWidth: 1, borderColor: colors.outline, borderRadius: radius.sm },
   invalid: { borderColor: colors.danger },
   number: {
     ...systemFont,

@@ -1,4 +1,5 @@
 import { isRefused } from '@lukluk/domain/quotes/states';
+import { neededByText } from '@lukluk/domain/quotes/wording';
 import { useTranslation } from 'react-i18next';
 import { DELIVERY_ICONS } from '../catalog/ShopDetails';
 import { ListGroup, ListRow, Section } from '../kit';
@@ -8,7 +9,7 @@ const filledRows = (rows) =>
 
 /** A request's delivery, note and buyer, and its shop's terms. Its children are more rows. */
 export function RequestDetails({ request, side, children }) {
-  const { t } = useTranslation('quotes');
+  const { t, i18n } = useTranslation('quotes');
   const { deliveryMethod, deliveryNote, deliveryAddress, note, organisation, orderNumber } =
     request;
   const offer = isRefused(request) ? null : request.quotation;
@@ -26,6 +27,9 @@ export function RequestDetails({ request, side, children }) {
             title={t(`delivery.${deliveryMethod}`)}
             subtitle={deliveryNote}
           />
+          {request.neededBy && (
+            <ListRow icon="calendar-outline" title={neededByText(i18n.language, request)} />
+          )}
           {filledRows([
             { icon: 'location-outline', title: t('delivery.address'), subtitle: deliveryAddress },
             {

@@ -1,3 +1,4 @@
+import { dotted } from '@lukluk/domain/catalog/wording';
 import { documentTotals } from '@lukluk/domain/money/pricing';
 import { headlineTotal, offeredExtras } from '@lukluk/domain/quotes/lines';
 import { availableLineIds, currentDocument, partOf } from '@lukluk/domain/quotes/orders';
@@ -79,7 +80,7 @@ export function RequestItems({ request, choice, showsSku }) {
     <>
       <Lines
         title={t(order ? 'items.order' : 'items.title')}
-        hint={hints.filter(Boolean).join('\n')}
+        hint={dotted(...hints)}
         lines={lines.filter(isShown)}
         takenIds={takenIds}
         onToggle={choice?.toggle}

@@ -9,25 +9,26 @@ export function TimelineEvent({ event, request, side }) {
   const styles = useStyles();
   const time = useShopTimeText(request.shop)(event.createdAt, 'dayAndTime');
   const author = event.isMine ? t('timeline.you') : event.authorName;
+  const isOurs = event.side === side;
 
   if (event.kind !== 'message') {
     const kind = event.kind === 'quoted' && event.revision > 1 ? 'corrected' : event.kind;
+    // A shopper knows who did what. A shop has several members.
+    const isNamed = side === 'shop' || kind === 'left';
     return (
       <Stack role="listitem">
         <Text variant="small" color="muted" align="center">
-          {dotted(t(`timeline.events.${kind}`), author, time)}
+          {dotted(t(`timeline.events.${kind}`), isNamed && author, time)}
         </Text>
       </Stack>
     );
   }
   return (
-    <Stack
-      role="listitem"
-      gap="xxs"
-      style={[styles.bubble, event.side === side ? styles.ours : styles.theirs]}
-    >
-      <Text selectable>{event.text}</Text>
-      <Text variant="small" color="muted">
+    <Stack role="listitem" gap="xxs" style={[styles.bubble, isOurs ? styles.ours : styles.theirs]}>
+      <Text selectable color={isOurs ? 'onBrand' : 'ink'}>
+        {event.text}
+      </Text>
+      <Text variant="small" color={isOurs ? 'onBrand' : 'muted'}>
         {dotted(author, time)}
       </Text>
     </Stack>
@@ -41,6 +42,6 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
     paddingVertical: space.sm,
     borderRadius: radius.md,
   },
-  ours: { alignSelf: 'flex-end', backgroundColor: colors.brandSoft, borderBottomRightRadius: 4 },
+  ours: { alignSelf: 'flex-end', backgroundColor: colors.brand, borderBottomRightRadius: 4 },
   theirs: { alignSelf: 'flex-start', backgroundColor: colors.well, borderBottomLeftRadius: 4 },
 }));

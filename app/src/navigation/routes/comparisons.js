@@ -8,12 +8,5 @@ export const comparisonsRoutes = [
     parent: 'MyQuotes',
     access: 'user',
   },
-  {
-    name: 'AskOtherShops',
-    path: '/ask',
-    screen: deferred('AskOtherShopsScreen'),
-    parent: 'Cart',
-    access: 'user',
-    steps: ['step'],
-  },
+  { name: 'List', path: '/ask', screen: deferred('ListScreen'), parent: 'Home', steps: ['step'] },
 ];

@@ -32,6 +32,13 @@ export const storefrontRoutes = [
     steps: ['view'],
   },
   {
+    name: 'AskAboutProduct',
+    path: '/products/:productId/ask',
+    screen: deferred('AskAboutProductScreen'),
+    parent: 'Product',
+    access: 'user',
+  },
+  {
     name: 'RecentlyViewed',
     path: '/recently-viewed',
     screen: deferred('RecentlyViewedScreen'),

@@ -1,4 +1,5 @@
 import { countStocked } from '@lukluk/domain/matching/fits';
+import { compareNames, readNames } from '@lukluk/domain/names/compareNames';
 import keyBy from 'lodash/keyBy.js';
 import orderBy from 'lodash/orderBy.js';
 import sumBy from 'lodash/sumBy.js';
@@ -26,24 +27,55 @@ function rankShops(found, { items, includeShopIds }) {
   );
 }
 
+function verdictOn(item, product) {
+  const isNamedSo = ['nameEn', 'nameFr'].some((name) => item[name] && item[name] === product[name]);
+  const verdict = isNamedSo ? { fit: 'sure' } : compareNames(readNames(item), readNames(product));
+  return { fit: 'possible', differences: [], ...verdict };
+}
+
+const toMatch = ({ id, nameEn, nameFr, priceVt, dealPriceVt, deals }, { fit, differences }) => ({
+  productId: id,
+  nameEn,
+  nameFr,
+  unitPriceVt: dealPriceVt ?? priceVt,
+  bundles: deals.flatMap(({ bundle }) => bundle ?? []),
+  fit,
+  differences,
+});
+
+/** Each item's matches at today's prices. The shop's products that an item came from lead them. */
+async function priceMatches(db, { shopId, matches }, items, now) {
+  const ids = [
+    ...matches.flat().map(({ id }) => id),
+    ...items.flatMap(({ productIds }) => productIds),
+  ];
+  const listed = await findListedProducts(db, ids, now);
+  const products = keyBy(
+    listed.filter(({ businessId, stock }) => businessId === shopId && stock !== 0),
+    'id',
+  );
+  return items.map((item, at) => {
+    const origins = item.productIds.flatMap((id) =>
+      products[id] ? { id, ...verdictOn(item, products[id]) } : [],
+    );
+    return unionBy(origins, matches[at], 'id').flatMap((match) =>
+      products[match.id] ? toMatch(products[match.id], match) : [],
+    );
+  });
+}
+
 export async function findStockists(services, list, now) {
   const { db } = services;
   const ranked = rankShops(await matchItems(services, list.items, list), list);
 
   const stockists = [];
-  for (const { shopId, matches } of ranked) {
-    const productIds = matches.flat().map(({ id }) => id);
-    const [shop, products] = await Promise.all([
-      findListedShop(db, shopId, now),
-      findListedProducts(db, productIds, now).then((listed) => keyBy(listed, 'id')),
-    ]);
+  for (const found of ranked) {
     // A product or a shop may have been hidden since the first query.
-    const priced = ({ id, ...match }) => {
-      if (!products[id]) return [];
-      const { dealPriceVt, priceVt } = products[id];
-      return { ...match, productId: id, unitPriceVt: dealPriceVt ?? priceVt };
-    };
-    if (shop) stockists.push({ shop, matches: matches.map((ofItem) => ofItem.flatMap(priced)) });
+    const [shop, matches] = await Promise.all([
+      findListedShop(db, found.shopId, now),
+      priceMatches(db, found, list.items, now),
+    ]);
+    if (shop) stockists.push({ shop, matches });
   }
   return wholeList(stockists);
 }

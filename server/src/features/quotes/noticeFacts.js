@@ -6,7 +6,7 @@ import { lineAmount } from '@lukluk/domain/money/pricing';
 import { headlineTotal } from '@lukluk/domain/quotes/lines';
 import { currentDocument } from '@lukluk/domain/quotes/orders';
 import { latestContacts } from '@lukluk/domain/quotes/requests';
-import { lineRemarks, priceBreakdown } from '@lukluk/domain/quotes/wording';
+import { lineRemarks, neededByText, priceBreakdown } from '@lukluk/domain/quotes/wording';
 import { nameIn } from '@lukluk/domain/text/languages';
 import { formatShopTime, fromShopTime } from '@lukluk/domain/time/shopTime';
 import compact from 'lodash/compact.js';
@@ -65,6 +65,7 @@ export function noticeFacts(request, language, text = '') {
     phone: formatPhone(shopper.phone),
     orderNumber: orderNumber && t('quotes.orderNumber', { number: oneLine(orderNumber) }),
     items: listItems(request, language),
+    neededBy: neededByText(language, request),
     text: cited(text),
     ...(quotation && quotationFacts(request, language)),
   };

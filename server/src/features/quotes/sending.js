@@ -20,8 +20,8 @@ export const REQUESTS_PER_SHOPPER = { name: 'quote-requests', times: 1000, perSe
 // a hash of this, so a change must leave it the same for the requests that they stand for.
 function identityOf({ businessId, deliveryMethod, deliveryAddress, note, lines, ...more }) {
   const items = lines.map(({ productId, name, qty }) => [productId ?? { name }, qty]);
-  const buyer = [more.organisation, more.orderNumber].filter(Boolean);
-  return [businessId, deliveryMethod, deliveryAddress, note, items, ...buyer];
+  const optional = [more.organisation, more.orderNumber, more.neededBy].filter(Boolean);
+  return [businessId, deliveryMethod, deliveryAddress, note, items, ...optional];
 }
 
 async function insertRequest(tx, { lines, shop, shopper, ...fields }, now) {

@@ -18,13 +18,13 @@ import {
   Touchable,
   useLayout,
 } from '../../../components/kit';
-import { RequestDetailsFields } from '../../../components/quotes/RequestDetailsFields';
 import { RequestedTotals } from '../../../components/quotes/Totals';
 import { useCartRecheck } from '../../../services/cart';
 import { useRefreshOnFocus } from '../../../services/queries';
 import { setCartDetails } from '../../../stores/cart';
 import { CartLine } from './CartLine';
 import { GroupActions } from './GroupActions';
+import { RequestDetailsFields } from './RequestDetailsFields';
 
 const ShopBand = memo(function ShopBand({ shop, count }) {
   const { t } = useTranslation('quotes');

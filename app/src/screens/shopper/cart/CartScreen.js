@@ -1,7 +1,15 @@
 import { dealEnds } from '@lukluk/domain/cart/review';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, Screen, ShopTheme, toast } from '../../../components/kit';
+import {
+  Button,
+  EmptyState,
+  ListGroup,
+  ListRow,
+  Screen,
+  ShopTheme,
+  toast,
+} from '../../../components/kit';
 import { StillUnsent } from '../../../components/quotes/StillUnsent';
 import { useSender } from '../../../components/quotes/useSender';
 import { useRefreshCart } from '../../../services/cart';
@@ -19,6 +27,7 @@ function EmptyCart() {
   return (
     <EmptyState icon="cart-outline" title={t('cart.emptyTitle')} message={t('cart.emptyMessage')}>
       <Button label={t('cart.browse')} to={{ screen: 'Home' }} />
+      <Button variant="soft" label={t('storefront:home.list')} to={{ screen: 'List' }} />
     </EmptyState>
   );
 }
@@ -35,7 +44,7 @@ export function CartScreen() {
   const now = useServerNow(groups.flatMap(dealEnds));
   const refreshCart = useRefreshCart();
   const { whenReady, contactSheet } = useSender();
-  const { sent, send, showBlock, quantities, progressOf } = useCartSending();
+  const { sent, send, quantities, progressOf } = useCartSending();
   const scrollRef = useRef(null);
 
   async function sendEach(chosen) {
@@ -59,6 +68,10 @@ export function CartScreen() {
     );
   const heldUp = groups.filter(({ wasHeldUp, attempt }) => wasHeldUp && !attempt);
 
+  const askOthers = {
+    to: { screen: 'List', params: { from: 'cart' } },
+    disabled: Object.values(quantities.errors).some(Boolean),
+  };
   const sendAll = groups.length > 1 && (
     <SendAll
       groups={groups}
@@ -84,6 +97,16 @@ export function CartScreen() {
       )}
       {sent.length > 0 && <SentRequests requests={sent} />}
       {sent.length === 0 && groups.length === 0 && <EmptyCart />}
+      {groups.length > 1 && (
+        <ListGroup>
+          <ListRow
+            icon="git-compare-outline"
+            title={t('askOthers')}
+            subtitle={t('cart.wholeCart')}
+            {...askOthers}
+          />
+        </ListGroup>
+      )}
       {groups.map((group) => (
         <ShopTheme key={group.shop.id} shop={group.shop}>
           <CartGroup
@@ -92,8 +115,9 @@ export function CartScreen() {
             progress={progressOf(group)}
             quantities={quantities}
             onSend={() => request([group])}
-            onBlocked={() => showBlock(group)}
-          />
+          >
+            {groups.length === 1 && <Button variant="soft" label={t('askOthers')} {...askOthers} />}
+          </CartGroup>
         </ShopTheme>
       ))}
       {contactSheet}

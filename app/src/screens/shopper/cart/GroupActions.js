@@ -1,5 +1,4 @@
 import { MAX_REQUEST_LINES } from '@lukluk/domain/quotes/limits';
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button, ErrorNotice, Notice, OfflineReason, Stack, Text } from '../../../components/kit';
 import { Unconfirmed } from '../../../components/quotes/Unconfirmed';
@@ -8,13 +7,11 @@ import { Unconfirmed } from '../../../components/quotes/Unconfirmed';
 const BLOCKS_OF_LINES = ['bad_quantity', 'unavailable_lines', 'too_many_lines'];
 
 /** A group's buttons, under the reason why it was not sent. */
-export function GroupActions({ group, block, progress, onSend, onBlocked }) {
+export function GroupActions({ group, block, progress, onSend, children }) {
   const { t } = useTranslation('quotes');
-  const navigation = useNavigation();
   const { isSending, showsBlock, error } = progress;
   if (group.attempt && !isSending) return <Unconfirmed onPress={onSend} />;
 
-  const askOthers = () => navigation.navigate('AskOtherShops', { cartShopId: group.shop.id });
   return (
     <Stack gap="sm">
       {showsBlock && BLOCKS_OF_LINES.includes(block) && (
@@ -23,13 +20,7 @@ export function GroupActions({ group, block, progress, onSend, onBlocked }) {
       <ErrorNotice error={error} namespace="quotes" />
       <OfflineReason />
       <Button needsNetwork label={t('cart.request')} busy={isSending} onPress={onSend} />
-      <Button
-        needsNetwork
-        variant="soft"
-        label={t('askOthers')}
-        disabled={isSending}
-        onPress={block ? onBlocked : askOthers}
-      />
+      {!isSending && children}
       <Text variant="small" color="muted" align="center">
         {t('cart.noCommitment')}
       </Text>

@@ -1,19 +1,10 @@
 import { reviewGroup } from '@lukluk/domain/cart/review';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
+import { useTypedQuantities } from '../../../components/quotes/useTypedQuantities';
 import { useSendCartGroup } from '../../../services/cart';
 
 const IDLE = { isSending: false, showsBlock: false, error: null };
-
-/** What is wrong with the quantities that are being typed, in words, by product id. */
-function useTypedQuantities() {
-  const [errors, setErrors] = useState({});
-  const setError = useCallback(
-    (productId, error) => setErrors((others) => ({ ...others, [productId]: error })),
-    [],
-  );
-  return { errors, setError };
-}
 
 /** Sends groups, each on its own, and remembers how each fared for as long as the cart is in view. */
 export function useCartSending() {
@@ -27,13 +18,11 @@ export function useCartSending() {
   const report = ({ shop }, news) =>
     setProgress((others) => ({ ...others, [shop.id]: { ...IDLE, ...news } }));
 
-  const showBlock = (group) => report(group, { showsBlock: true });
-
   /** Resolves to whether the shop now has the request. `now` is the time that priced the screen. */
   async function send(group, now) {
     const { block, request } = reviewGroup(group, now, quantities.errors);
     if (block && !group.attempt) {
-      showBlock(group);
+      report(group, { showsBlock: true });
       return false;
     }
     report(group, { isSending: true });
@@ -48,5 +37,5 @@ export function useCartSending() {
     }
   }
 
-  return { sent, send, showBlock, quantities, progressOf: ({ shop }) => progress[shop.id] ?? IDLE };
+  return { sent, send, quantities, progressOf: ({ shop }) => progress[shop.id] ?? IDLE };
 }

@@ -62,7 +62,7 @@ export function Choice() {
           small
           variant="secondary"
           label={t('choice.askMissing')}
-          to={{ screen: 'AskOtherShops', params: { comparisonId: id } }}
+          to={{ screen: 'List', params: { comparisonId: id, missing: '1' } }}
         />
       </Missing>
       <RestOnOffer />

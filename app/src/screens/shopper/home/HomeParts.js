@@ -4,6 +4,8 @@ import {
   Content,
   Icon,
   IconButton,
+  ListGroup,
+  ListRow,
   makeStyles,
   Row,
   Stack,
@@ -50,6 +52,21 @@ export function SearchLink({ style }) {
         />
       )}
     </Row>
+  );
+}
+
+/** The way into a new list, and to those that are kept on the device. */
+export function ListLink() {
+  const { t } = useTranslation('storefront');
+  return (
+    <ListGroup>
+      <ListRow
+        icon="clipboard-outline"
+        title={t('home.list')}
+        subtitle={t('home.listHint')}
+        to={{ screen: 'List' }}
+      />
+    </ListGroup>
   );
 }
 

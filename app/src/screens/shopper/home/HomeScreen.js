@@ -15,7 +15,7 @@ import {
   useLayout,
 } from '../../../components/kit';
 import { useRefreshCatalog } from '../../../services/catalog';
-import { HomeBar, SearchLink, Welcome } from './HomeParts';
+import { HomeBar, ListLink, SearchLink, Welcome } from './HomeParts';
 import { useShopList } from './useShopList';
 
 const SHOP_CARD = { minWidth: 320 };
@@ -46,6 +46,7 @@ export function HomeScreen({ navigation: { setParams }, route }) {
   const header = (
     <>
       {isWide ? <Welcome /> : <SearchLink />}
+      <ListLink />
       <DealStrip town={town} width={contentWidth} isExpected={hasDeals} />
       <Row>
         <Text variant="heading" grow>

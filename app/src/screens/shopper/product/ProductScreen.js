@@ -1,10 +1,12 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useNameOf } from '../../../components/catalog/hooks';
 import { galleryBox } from '../../../components/catalog/measures';
 import { ShopCard } from '../../../components/catalog/ShopCard';
 import { DeliveryMethods } from '../../../components/catalog/ShopDetails';
 import {
+  Button,
   hasContent,
   makeStyles,
   QueryPlaceholder,
@@ -25,6 +27,7 @@ import { ShopBar } from './ShopBar';
 import { useCameByLink } from './useCameByLink';
 
 function ProductDetail({ query }) {
+  const { t } = useTranslation('storefront');
   const styles = useStyles();
   const { isWide, contentWidth } = useLayout('wide');
   const product = query.data;
@@ -50,6 +53,12 @@ function ProductDetail({ query }) {
             <ProductSummary product={product} />
             {isWide && <AddToCart product={product} />}
             <Description product={product} />
+            <Button
+              variant="secondary"
+              icon="chatbubble-outline"
+              label={t('product.ask')}
+              to={{ screen: 'AskAboutProduct', params: { productId: product.id } }}
+            />
             {shop && <ShopCard shop={shop} />}
             {shop && <DeliveryMethods shop={shop} />}
           </Stack>

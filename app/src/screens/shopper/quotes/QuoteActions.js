@@ -66,7 +66,7 @@ export function OtherActions({ request, closing }) {
       <Button
         variant="soft"
         label={t('askOthers')}
-        to={{ screen: 'AskOtherShops', params: { requestId: request.id } }}
+        to={{ screen: 'List', params: { requestId: request.id } }}
       />
       <Row wrap>
         {phone ? (
@@ -89,7 +89,7 @@ export function OtherActions({ request, closing }) {
         {request.closedAt && <AskAgainButton grow request={request} variant="secondary" />}
         {can('cancel') && <ClosingButton action="cancel" closing={closing} variant="danger" />}
       </Row>
-      {(can('cancel') || request.closedAt) && <OfflineReason />}
+      {can('cancel') && <OfflineReason />}
     </Stack>
   );
 }

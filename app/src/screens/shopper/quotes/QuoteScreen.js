@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Panes } from '../../../components/app/Panes';
 import { ComparisonLinks } from '../../../components/comparisons/ComparisonLinks';
-import { ErrorNotice, Row, ShopTheme, Stack, useLayout } from '../../../components/kit';
+import { ErrorNotice, ShopTheme, useLayout } from '../../../components/kit';
 import { AskAgainButton } from '../../../components/quotes/AskAgainButton';
 import { useRequestStatus } from '../../../components/quotes/hooks';
 import { Messages } from '../../../components/quotes/Messages';
@@ -32,11 +32,11 @@ function useReadReceipt({ id: requestId, unread, quotation }) {
   }, [markRead, requestId, revision]);
 }
 
-/** True from the first unread message on, so that reading it does not move it out of view. */
-function useHadNews({ unreadMessages }) {
-  const [hadNews, setHadNews] = useState(false);
-  if (unreadMessages > 0 && !hadNews) setHadNews(true);
-  return hadNews;
+/** True from an unread message until the request moves on, so that reading it does not move it. */
+function useHadNews({ unreadMessages, state }) {
+  const [stateWithNews, setStateWithNews] = useState(null);
+  if (unreadMessages > 0 && stateWithNews !== state) setStateWithNews(state);
+  return stateWithNews === state;
 }
 
 function Quote({ query }) {
@@ -65,7 +65,15 @@ function Quote({ query }) {
   );
   const messages = <Messages request={request} side="shopper" />;
   const areMessagesFirst = hadNews && !isWide;
-  const Panes = isWide ? Row : Stack;
+  const aside = (
+    <>
+      {!areMessagesFirst && messages}
+      <RequestDetails request={request} side="shopper">
+        <BuyerRow request={request} />
+      </RequestDetails>
+      <OtherActions request={request} closing={closing} />
+    </>
+  );
 
   return (
     <ShopTheme shop={request.shop}>
@@ -78,25 +86,16 @@ function Quote({ query }) {
         onRefresh={refreshQuotes}
       >
         <ErrorNotice error={closing.error} namespace="quotes" />
-        <Panes gap={isWide ? 'xl' : 'lg'} align="stretch">
-          <Stack gap="lg" grow={isWide}>
-            <RequestSummary request={request} side="shopper" />
-            {can('accept') && <RevisionChanges request={request} />}
-            <ComparisonLinks requestId={request.id} />
-            {areMessagesFirst && messages}
-            {request.order && <NextSteps request={request} />}
-            <RequestItems
-              request={request}
-              choice={can('accept') && choice.isAllowed ? choice : undefined}
-            />
-          </Stack>
-          <Stack gap="lg" style={isWide && styles.aside}>
-            {!areMessagesFirst && messages}
-            <RequestDetails request={request} side="shopper">
-              <BuyerRow request={request} />
-            </RequestDetails>
-            <OtherActions request={request} closing={closing} />
-          </Stack>
+        <Panes aside={aside}>
+          <RequestSummary request={request} side="shopper" />
+          {can('accept') && <RevisionChanges request={request} />}
+          <ComparisonLinks requestId={request.id} />
+          {areMessagesFirst && messages}
+          {request.order && <NextSteps request={request} />}
+          <RequestItems
+            request={request}
+            choice={can('accept') && choice.isAllowed ? choice : undefined}
+          />
         </Panes>
         {isAccepting && (
           <AcceptQuotation
@@ -122,5 +121,3 @@ export function QuoteScreen({ route }) {
     </RequestGate>
   );
 }
-
-const styles = StyleSheet.create({ aside: { width: '38%' } });

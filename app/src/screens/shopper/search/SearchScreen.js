@@ -6,7 +6,15 @@ import { FilterBar } from '../../../components/catalog/FilterBar';
 import { isNarrowed, NoMatches } from '../../../components/catalog/NoMatches';
 import { ProductList } from '../../../components/catalog/ProductList';
 import { useAddressFilters } from '../../../components/catalog/useAddressFilters';
-import { ChipRow, Content, makeStyles, Screen, SearchBar } from '../../../components/kit';
+import {
+  Button,
+  ChipRow,
+  Content,
+  makeStyles,
+  Row,
+  Screen,
+  SearchBar,
+} from '../../../components/kit';
 import { useSearch } from '../../../services/catalog';
 import { MatchingShops } from './MatchingShops';
 import { CategoryFilter, ShopFilter } from './SearchFilters';
@@ -14,18 +22,38 @@ import { SearchIdeas } from './SearchIdeas';
 
 const isSearch = (filters) => isNarrowed(filters) || Boolean(filters.sort);
 
+/** Many shops sell more than they list. */
+function AskShops({ q }) {
+  const { t } = useTranslation('storefront');
+  return (
+    <Button
+      variant="soft"
+      icon="chatbubble-outline"
+      label={t('search.askShops')}
+      to={{ screen: 'List', params: { q } }}
+    />
+  );
+}
+
 function Results({ filters, onFilter, controls }) {
+  const query = useSearch(filters);
+  const askShops = filters.q ? <AskShops q={filters.q} /> : null;
   return (
     <ProductList
-      query={useSearch(filters)}
+      query={query}
       subject={JSON.stringify(filters)}
       header={
         <>
           {controls}
           {filters.q && !filters.shop && <MatchingShops q={filters.q} />}
+          {query.data?.[0]?.match === 'near' && <Row>{askShops}</Row>}
         </>
       }
-      empty={<NoMatches filters={filters} onFilter={onFilter} />}
+      empty={
+        <NoMatches filters={filters} onFilter={onFilter}>
+          {askShops}
+        </NoMatches>
+      }
     />
   );
 }

@@ -1,5 +1,6 @@
 import { formatPhone } from '@lukluk/domain/accounts/contact';
 import { dotted } from '@lukluk/domain/catalog/wording';
+import { neededByText } from '@lukluk/domain/quotes/wording';
 import { useTranslation } from 'react-i18next';
 import { PdfButton } from '../../../../components/documents/PdfButton';
 import { BackButton, IconButton, Row, Stack, Text } from '../../../../components/kit';
@@ -8,7 +9,7 @@ import { callPhone } from '../../../../platform/otherApps';
 
 /** Who asks, and where it goes. Its children are more buttons. */
 export function PaneHeader({ request, onClose, children }) {
-  const { t } = useTranslation('desk');
+  const { t, i18n } = useTranslation('desk');
   const { id, reference, shopper, contacts, organisation, orderNumber, quotation } = request;
   const phone = contacts.shopper?.phone;
   return (
@@ -27,6 +28,7 @@ export function PaneHeader({ request, onClose, children }) {
             phone && formatPhone(phone),
             t(`storefront:delivery.${request.deliveryMethod}`),
             request.deliveryAddress,
+            neededByText(i18n.language, request),
           )}
         </Text>
       </Stack>

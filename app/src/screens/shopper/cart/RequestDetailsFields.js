@@ -1,9 +1,9 @@
 import { needsAddress } from '@lukluk/domain/businesses/delivery';
 import { chosenDelivery } from '@lukluk/domain/cart/review';
 import { useTranslation } from 'react-i18next';
-import { DeliveryAddress } from './DeliveryAddress';
-import { DeliveryPicker } from './DeliveryPicker';
-import { OptionalDetails } from './OptionalDetails';
+import { DeliveryAddress } from '../../../components/quotes/DeliveryAddress';
+import { DeliveryPicker } from '../../../components/quotes/DeliveryPicker';
+import { OptionalDetails } from '../../../components/quotes/OptionalDetails';
 
 /** A request's delivery, note and buyer. A `block` shows beside the field that lifts it. */
 export function RequestDetailsFields({ shop, details, block, disabled, onChange }) {

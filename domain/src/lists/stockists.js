@@ -1,0 +1,125 @@
+// What the shops have of a list. Only the items that are new to it are ever looked up.
+import { offeredDelivery } from '../businesses/delivery.js';
+import { FITS, isCloseFit } from '../matching/fits.js';
+import { withVat } from '../money/vat.js';
+import { hasRoomFor } from './askedSoFar.js';
+import { planLine } from './askPlans.js';
+
+/**
+ * @typedef {object} Findings
+ * @property {Object<string, object>} shops by id
+ * @property {Object<string, Object<string, object[]>>} matches by an item's key, and then by shop
+ */
+
+const SHOPS_SUGGESTED = 3;
+const NO_MATCHES = [];
+
+/** @type {Findings} */
+export const NO_FINDINGS = { shops: {}, matches: {} };
+
+export const toLookUp = ({ nameEn, nameFr, productIds }) => ({ nameEn, nameFr, productIds });
+
+export const keyOfItem = ({ nameEn, nameFr, productIds }) =>
+  [nameEn, nameFr, productIds].join('\n');
+
+/** An item's matches by shop, or undefined until it has been looked up. */
+export const foundFor = (findings, item) => findings.matches[keyOfItem(item)];
+
+export const matchesAt = (findings, item, shopId) =>
+  foundFor(findings, item)?.[shopId] ?? NO_MATCHES;
+
+export const itemsToLookUp = (findings, items, shopIds) =>
+  items.filter((item) => {
+    const found = foundFor(findings, item);
+    return !found || shopIds.some((shopId) => !found[shopId]);
+  });
+
+/** Takes in the reply of `findStockists` for `items`, which was to include `shopIds`. */
+export function withStockists(findings, { items, shopIds }, stockists) {
+  const [shops, matches] = [{ ...findings.shops }, { ...findings.matches }];
+  for (const { shop } of stockists) shops[shop.id] = shop;
+  items.forEach((item, at) => {
+    matches[keyOfItem(item)] = {
+      ...Object.fromEntries(shopIds.map((shopId) => [shopId, NO_MATCHES])),
+      ...foundFor(findings, item),
+      ...Object.fromEntries(stockists.map((stockist) => [stockist.shop.id, stockist.matches[at]])),
+    };
+  });
+  return { shops, matches };
+}
+
+export const takesRequests = (shop) => offeredDelivery(shop).length > 0;
+
+const promiseOf = ({ listedCount, similarCount }) => listedCount + similarCount / 4;
+
+/** The shops that can be asked, the most promising first, each with a planned line for every item. */
+export const stockistsOf = (findings, items) =>
+  Object.values(findings.shops)
+    .filter(takesRequests)
+    .map((shop) => {
+      const lines = items.map((item) =>
+        planLine(item, matchesAt(findings, item, shop.id), item.picks[shop.id]),
+      );
+      const listedCount = lines.filter(
+        ({ match, matches }) => match || isCloseFit(matches[0]),
+      ).length;
+      const similarCount = lines.filter(({ matches }) => matches.length > 0).length - listedCount;
+      return { shop, lines, listedCount, similarCount };
+    })
+    .sort((a, b) => promiseOf(b) - promiseOf(a));
+
+/** Of the shops with at least half as much as the best, those of the same town come first. */
+function suggestedIds(stockists, { town, firstIds, exceptIds }, asked) {
+  const passedOver = [...firstIds, ...exceptIds, ...asked.requests.map(({ shop }) => shop.id)];
+  const others = stockists
+    .filter(
+      (stockist) => promiseOf(stockist) > 0 && promiseOf(stockist) >= promiseOf(stockists[0]) / 2,
+    )
+    .filter(({ shop }) => !passedOver.includes(shop.id))
+    .sort((a, b) => (b.shop.town === town) - (a.shop.town === town));
+  return [...firstIds, ...others.slice(0, SHOPS_SUGGESTED).map(({ shop }) => shop.id)];
+}
+
+/** The stockists that are ticked, can be asked, and fit in one comparison. */
+export function tickedAmong(stockists, { tickedIds, suggests }, asked) {
+  const ticked = [];
+  for (const id of tickedIds ?? suggestedIds(stockists, suggests, asked)) {
+    const isAskable =
+      stockists.some(({ shop }) => shop.id === id) &&
+      !asked.open.some(({ shop }) => shop.id === id);
+    if (isAskable && hasRoomFor(asked, [...ticked, id])) ticked.push(id);
+  }
+  return stockists.filter(({ shop }) => ticked.includes(shop.id));
+}
+
+/**
+ * What all the shops have of one item: how many have it and `fromVt`, or else the `nearest` product
+ * and how many have that. With a `shopCount` of 0 it is in no catalog.
+ */
+export function availabilityOf(item, found, shops) {
+  const offers = Object.entries(found)
+    .filter(([, matches]) => matches.length > 0)
+    .map(([shopId, matches]) => ({
+      shop: shops[shopId],
+      ...planLine(item, matches, item.picks[shopId]),
+    }));
+  const matched = offers.filter(({ match }) => match);
+  if (matched.length > 0 || offers.length === 0) {
+    const prices = matched.flatMap(({ match, shop }) =>
+      match.unitPriceVt === null ? [] : withVat(match.unitPriceVt, shop),
+    );
+    return { shopCount: matched.length, fromVt: prices.length > 0 ? Math.min(...prices) : null };
+  }
+  const bests = offers.map(({ matches }) => matches[0]);
+  const countOf = ({ nameEn, nameFr }) =>
+    bests.filter((best) => best.nameEn === nameEn && (nameEn || best.nameFr === nameFr)).length;
+  const isOtherThing = ({ differences }) =>
+    differences.length === 0 || differences.some(({ kind }) => kind === 'thing');
+  const [nearest] = [...bests].sort(
+    (a, b) =>
+      isOtherThing(a) - isOtherThing(b) ||
+      FITS.indexOf(a.fit) - FITS.indexOf(b.fit) ||
+      countOf(b) - countOf(a),
+  );
+  return { shopCount: countOf(nearest), nearest };
+}
