@@ -110,7 +110,7 @@ test('a day can be set, and what a choice leaves out is bought from an open offe
 test('My Quotes does not take an old order for the choice', async ({ server, pageFor }) => {
   const shops = await createSlabShops(server);
   const { shopper, requests } = await compareRoofAndSlab(server, shops);
-  const old = await decideOn(shopper, requests[1], 'accept');
+  const old = await decideOn(shopper, requests[1], 'accept', { closeOthers: true });
   const itemLineIds = old.lines.map(({ id }) => id);
   await askForSlab(shopper, [shops[0]], { name: 'Next house', requestIds: [old.id], itemLineIds });
   const page = await pageFor(shopper);

@@ -145,14 +145,15 @@ describe('a list that three shops have priced', async () => {
     });
 
     it('stays chosen when another shop is asked afterwards', async () => {
-      await decideOn(shopper, tamtam, 'accept');
+      await decideOn(shopper, tamtam, 'accept', { closeOthers: true });
       const itemLineIds = pluck(comparison.rows, 'id');
       await askForSlab(shopper, [shops[2]], { comparisonId: comparison.id, itemLineIds });
-      assert.equal((await shopper.get(path)).chosenRequestId, tamtam.id);
+      const asked = await shopper.get(path);
+      assert.deepEqual([asked.requests.length, asked.chosenRequestId], [4, tamtam.id]);
     });
 
     it('is not the choice of a later list, which can be bought afresh', async () => {
-      await decideOn(shopper, tamtam, 'accept');
+      await decideOn(shopper, tamtam, 'accept', { closeOthers: true });
       const joins = { requestIds: [tamtam.id], itemLineIds: pluck(tamtam.lines, 'id') };
       const later = await askForSlab(shopper, [shops[2]], joins);
       assert.deepEqual(await chosenInList(), []);
