@@ -32,6 +32,7 @@ const match = (productId, nameEn, fit, more) => ({
   fit,
   unitPriceVt: 200,
   bundles: [],
+  differences: [],
   ...more,
 });
 const listOf = (text) => withRead(emptyList(), readList(text));
@@ -79,6 +80,21 @@ describe('what a shop is asked', () => {
       ['1', 32],
       ['2', 16],
     ]);
+  });
+
+  it('is unsure of another size, and not of another thing', () => {
+    const differences = [{ kind: 'thing', wanted: 'paint', offered: 'screws' }];
+    const matches = [
+      [match('1', 'Roof screws', 'possible', { differences })],
+      [match('2', 'Rice 5 kg', 'other_size')],
+    ];
+    const [{ lines }] = plansOf(listOf('2 roof paint\n3 rice 25 kg'), [
+      { shop: shop('1'), matches },
+    ]);
+    assert.deepEqual(
+      lines.map(({ isUnsure }) => isUnsure),
+      [false, true],
+    );
   });
 
   it('has no delivery that the shopper did not choose', () => {

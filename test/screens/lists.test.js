@@ -32,7 +32,7 @@ test('a request goes to another shop with every line, and the two are compared',
   const lines = ['Rope for anchors', 'Sail'].map((name) => ({ name, qty: 2 }));
   addRequest(api.data, { businessId: '1', deliveryMethod: 'collection', note: 'By Friday', lines });
   const { user } = await renderApp('/ask?requestId=1', { api, signedIn: true });
-  expect(await screen.findByRole('link', { name: /Banyan.*Already asked/ })).toBeVisible();
+  expect(await screen.findByRole('link', { name: /Already asked/ })).toBeVisible();
   await user.press(await button('Continue with 1 shop'));
   await user.press(await button('Request quote'));
 

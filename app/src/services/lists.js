@@ -12,7 +12,7 @@ import { findStockists } from '@lukluk/domain/matching/endpoints';
 import { getRequest } from '@lukluk/domain/quotes/endpoints';
 import { MAX_REQUEST_LINES } from '@lukluk/domain/quotes/limits';
 import { replaceEqualDeep, useMutation, useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useId, useState } from 'react';
 import { useApi } from '../api/ApiContext';
 import { unlessGone } from '../api/failures';
 import { useAttempt } from '../stores/attempts';
@@ -41,7 +41,7 @@ export function useFindings(items, shopIds) {
   }
 
   const lookUp = useQuery({
-    queryKey: ['stockists', unknown.map(keyOfItem), shopIds],
+    queryKey: ['stockists', useId(), unknown.map(keyOfItem), shopIds],
     async queryFn({ signal }) {
       setFindings(await find(unknown, signal));
       return null;

@@ -1,6 +1,6 @@
 // What the shops have of a list. Only the items that are new to it are ever looked up.
 import { offeredDelivery } from '../businesses/delivery.js';
-import { FITS, isCloseFit } from '../matching/fits.js';
+import { FITS, isCloseFit, isOtherThing } from '../matching/fits.js';
 import { withVat } from '../money/vat.js';
 import { hasRoomFor } from './askedSoFar.js';
 import { planLine } from './askPlans.js';
@@ -25,14 +25,18 @@ export const keyOfItem = ({ nameEn, nameFr, productIds }) =>
 /** An item's matches by shop, or undefined until it has been looked up. */
 export const foundFor = (findings, item) => findings.matches[keyOfItem(item)];
 
-export const matchesAt = (findings, item, shopId) =>
-  foundFor(findings, item)?.[shopId] ?? NO_MATCHES;
-
 export const itemsToLookUp = (findings, items, shopIds) =>
   items.filter((item) => {
     const found = foundFor(findings, item);
     return !found || shopIds.some((shopId) => !found[shopId]);
   });
+
+/** Roofing screws share a word with roof paint, but nobody should be asked whether they will do. */
+const worthOffering = (matches, { productIds }) =>
+  matches.filter(
+    ({ productId, differences }) =>
+      productIds.includes(productId) || !differences.some(isOtherThing),
+  );
 
 /** Takes in the reply of `findStockists` for `items`, which was to include `shopIds`. */
 export function withStockists(findings, { items, shopIds }, stockists) {
@@ -42,7 +46,9 @@ export function withStockists(findings, { items, shopIds }, stockists) {
     matches[keyOfItem(item)] = {
       ...Object.fromEntries(shopIds.map((shopId) => [shopId, NO_MATCHES])),
       ...foundFor(findings, item),
-      ...Object.fromEntries(stockists.map((stockist) => [stockist.shop.id, stockist.matches[at]])),
+      ...Object.fromEntries(
+        stockists.map((stockist) => [stockist.shop.id, worthOffering(stockist.matches[at], item)]),
+      ),
     };
   });
   return { shops, matches };
@@ -53,20 +59,23 @@ export const takesRequests = (shop) => offeredDelivery(shop).length > 0;
 const promiseOf = ({ listedCount, similarCount }) => listedCount + similarCount / 4;
 
 /** The shops that can be asked, the most promising first, each with a planned line for every item. */
-export const stockistsOf = (findings, items) =>
-  Object.values(findings.shops)
+export function stockistsOf(findings, items) {
+  const found = items.map((item) => foundFor(findings, item));
+  function toStockist(shop) {
+    const lines = items.map((item, at) =>
+      planLine(item, found[at]?.[shop.id] ?? NO_MATCHES, item.picks[shop.id]),
+    );
+    const listedCount = lines.filter(
+      ({ match, matches }) => match || isCloseFit(matches[0]),
+    ).length;
+    const similarCount = lines.filter(({ matches }) => matches.length > 0).length - listedCount;
+    return { shop, lines, listedCount, similarCount };
+  }
+  return Object.values(findings.shops)
     .filter(takesRequests)
-    .map((shop) => {
-      const lines = items.map((item) =>
-        planLine(item, matchesAt(findings, item, shop.id), item.picks[shop.id]),
-      );
-      const listedCount = lines.filter(
-        ({ match, matches }) => match || isCloseFit(matches[0]),
-      ).length;
-      const similarCount = lines.filter(({ matches }) => matches.length > 0).length - listedCount;
-      return { shop, lines, listedCount, similarCount };
-    })
+    .map(toStockist)
     .sort((a, b) => promiseOf(b) - promiseOf(a));
+}
 
 /** Of the shops with at least half as much as the best, those of the same town come first. */
 function suggestedIds(stockists, { town, firstIds, exceptIds }, asked) {
@@ -113,13 +122,8 @@ export function availabilityOf(item, found, shops) {
   const bests = offers.map(({ matches }) => matches[0]);
   const countOf = ({ nameEn, nameFr }) =>
     bests.filter((best) => best.nameEn === nameEn && (nameEn || best.nameFr === nameFr)).length;
-  const isOtherThing = ({ differences }) =>
-    differences.length === 0 || differences.some(({ kind }) => kind === 'thing');
   const [nearest] = [...bests].sort(
-    (a, b) =>
-      isOtherThing(a) - isOtherThing(b) ||
-      FITS.indexOf(a.fit) - FITS.indexOf(b.fit) ||
-      countOf(b) - countOf(a),
+    (a, b) => FITS.indexOf(a.fit) - FITS.indexOf(b.fit) || countOf(b) - countOf(a),
   );
   return { shopCount: countOf(nearest), nearest };
 }

@@ -6,5 +6,8 @@ export const FITS = ['sure', 'likely', 'possible', 'other_size'];
 
 export const isCloseFit = (match) => match?.fit === 'sure' || match?.fit === 'likely';
 
+/** Whether a difference is that the two names are of different things. */
+export const isOtherThing = ({ kind, wanted, offered }) => kind === 'thing' && wanted && offered;
+
 /** How many of the items a stockist seems to have. */
 export const countStocked = ({ matches }) => matches.filter(([best]) => isCloseFit(best)).length;

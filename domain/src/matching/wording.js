@@ -1,13 +1,12 @@
 import { dotted } from '../catalog/wording.js';
 import { stringsIn } from '../text/i18n.js';
+import { isOtherThing } from './fits.js';
 
 /** "25 kg instead of 40 kg · Does not say “marine”". A sure match has no differences, and no text. */
 export function differencesText(language, differences) {
   const t = stringsIn(language, 'storefront');
   // Beside being another thing, its size and colour hardly matter.
-  const otherThing = differences.find(
-    ({ kind, wanted, offered }) => kind === 'thing' && wanted && offered,
-  );
+  const otherThing = differences.find(isOtherThing);
   if (otherThing) return t('differences.otherWord', otherThing);
 
   const swapped = differences
