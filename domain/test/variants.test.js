@@ -23,6 +23,8 @@ const SUGGESTED = {
   'LED bulb 9W 240V B22 | LED bulb 12W 240V B22': 'LED bulb 240V B22: Size | 9W | 12W',
   'Orange juice 1,5 L | Orange juice 250 ml': 'Orange juice: Size | 250 ml | 1,5 L',
   'Water tank 5 000 L | Water tank 500 L': 'Water tank: Size | 500 L | 5 000 L',
+  'Pine 50×25 2.4 m | Pine 50×25 3 m | Pine 100×50 3 m':
+    'Pine: Size,Length | 50×25,2.4 m | 50×25,3 m | 100×50,3 m',
   'Hi-vis vest Orange | Hi-vis vest Yellow': 'Hi-vis vest: Colour | Orange | Yellow',
 };
 

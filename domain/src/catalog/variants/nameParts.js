@@ -62,11 +62,16 @@ const plainOf = (words) => words.map(({ plain }) => plain).join(' ');
 const meaningsOf = (words) => phraseOf(words.map(({ stem }) => stem))?.meanings ?? [];
 const colourOf = (words) => meaningsOf(words).find(({ kind }) => kind === 'colour');
 
+/** "1 1/2" and "5 000" are one number each, but "50×25 3 m" is two measures. */
+const endsNumber = (before, plain) =>
+  /^\d+[/⁄]/.test(plain) || (/^\d+$/.test(before) && /^\d{3}(?!\d)/.test(plain));
+
 /** Whether a word goes on with the measure before it, as in "4 L", "1 1/2" and "100 x 50". */
 function goesOn(before, { plain, isFigure, gap }, after) {
   if (gap.trim()) return false;
   if (TIMES.test(plain[0]) && (isFigure || (plain.length === 1 && after?.isFigure))) return true;
-  return /\d$/.test(before.plain) ? isFigure || UNITS.has(plain) : TIMES.test(before.plain);
+  if (!/\d$/.test(before.plain)) return TIMES.test(before.plain);
+  return UNITS.has(plain) || (isFigure && endsNumber(before.plain, plain));
 }
 
 function measureAt(words, start) {

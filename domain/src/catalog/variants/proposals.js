@@ -1,7 +1,7 @@
 // Reads a group from its products' names: what they all say is its name, and the rest its options.
 import { stringsIn } from '../../text/i18n.js';
 import { nameIn } from '../../text/languages.js';
-import { MAX_OPTION_LENGTH, MAX_VARIANTS, optionsKey } from './inputs.js';
+import { MAX_OPTION_LENGTH, MAX_OPTIONS, MAX_VARIANTS, optionsKey } from './inputs.js';
 import { partsOfName, textOf } from './nameParts.js';
 import { inOptionOrder } from './optionValues.js';
 
@@ -23,8 +23,21 @@ function compare(names) {
   );
   return {
     name: name || null,
-    own: all.map((parts) => parts.filter((part) => !isIn(shared, part))),
+    own: withLengthsApart(all.map((parts) => parts.filter((part) => !isIn(shared, part)))),
   };
+}
+
+/** Timber in nine sections and eight lengths has two options, and not 72 sizes. */
+function withLengthsApart(own) {
+  const split = own.map((parts) => {
+    const [, second] = ofKind(parts, 'size');
+    const isLength = (part) => part === second && part.key.endsWith(' length');
+    return parts.map((part) => (isLength(part) ? { ...part, kind: 'length' } : part));
+  });
+  const varyApart =
+    split.every((parts) => ofKind(parts, 'length').length > 0) &&
+    countKinds(own, 'size') > Math.max(countKinds(split, 'size'), countKinds(split, 'length'));
+  return varyApart && optionsAmong(split).length <= MAX_OPTIONS ? split : own;
 }
 
 /** The kinds of parts that make each option. The "Alpine" of Alpine Blue is part of a colour. */
@@ -34,7 +47,9 @@ function optionsAmong(own) {
   const varyApart =
     own.every(hasBoth) && countKinds(own, 'colour', 'word') > Math.max(colours, words);
   const options = varyApart || colours === 1 ? [['colour'], ['word']] : [['colour', 'word']];
-  const varying = [['size'], ...options].filter((kinds) => countKinds(own, ...kinds) > 1);
+  const varying = [['size'], ['length'], ...options].filter(
+    (kinds) => countKinds(own, ...kinds) > 1,
+  );
   return varying.length > 0 ? varying : [['size']];
 }
 
