@@ -10,6 +10,7 @@ import { requirePermission } from './businesses/access.js';
 import { businessRoutes } from './businesses/routes.js';
 import { bulkEditRoutes } from './catalog/bulk/routes.js';
 import { inventoryRoutes } from './catalog/inventory/routes.js';
+import { photoRoutes } from './catalog/photos/routes.js';
 import { catalogRoutes } from './catalog/routes.js';
 import { variantRoutes } from './catalog/variants/routes.js';
 import { deleteExpiredChanges } from './changes/recentChanges.js';
@@ -45,6 +46,7 @@ export const apiRoutes = (services) =>
     memberRoutes,
     inventoryRoutes,
     variantRoutes,
+    photoRoutes,
     bulkEditRoutes,
     changeRoutes,
     plannerRoutes,

@@ -12,7 +12,7 @@ import sharp from 'sharp';
 import { createShop } from '../../../test/support/factories.js';
 import { startTestServer } from '../../../test/support/testServer.js';
 import { fileForm, plainPicture } from '../../../test/support/uploads.js';
-import { UPLOADS_PER_USER } from '../../src/features/media/routes.js';
+import { UPLOADS_PER_USER } from '../../src/features/media/receivePicture.js';
 
 describe('pictures', async () => {
   const server = await startTestServer();
@@ -96,9 +96,7 @@ describe('pictures', async () => {
 
   it('are limited in rate for each user', async () => {
     const { owner: keen } = await createShop(server);
-    for (let sent = 0; sent < UPLOADS_PER_USER.times; sent++) {
-      await server.rateLimits.spend(UPLOADS_PER_USER, keen.user.id);
-    }
+    await server.rateLimits.spend(UPLOADS_PER_USER, keen.user.id, UPLOADS_PER_USER.times);
     await assert.rejects(keen.post('/media', fileForm('')), { status: 429 });
     await upload(plainPicture('teal').png());
   });

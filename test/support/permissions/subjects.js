@@ -67,6 +67,8 @@ export const picture = async () => ({
   body: fileForm(await plainPicture('teal').png().toBuffer()),
 });
 
+export const productPhoto = async (scene) => ({ ...(await product(scene)), ...(await picture()) });
+
 export const priceList = () => ({ body: fileForm('name,price\nSaw,900') });
 
 export const jobSettings = ({ shop }) => ({ body: { businessId: shop.id, direction: 'en-fr' } });

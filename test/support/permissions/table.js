@@ -60,6 +60,8 @@ export const PERMISSION_TABLE = {
   'PATCH /businesses/:businessId/categories/:categoryId': [MEMBERS, given.category],
   'DELETE /businesses/:businessId/categories/:categoryId': [MEMBERS, given.category],
   'PUT /businesses/:businessId/category-order': [MEMBERS, given.categoryOrder],
+  'POST /businesses/:businessId/photo-matches': [MEMBERS, body({ files: [{ name: 'Saw.jpg' }] })],
+  'POST /businesses/:businessId/products/:productId/photos': [MEMBERS, given.productPhoto],
   'POST /media': [['otherOwner', ...MEMBERS], given.picture],
   'POST /businesses/:businessId/imports': [MANAGERS, given.priceList],
   'GET /businesses/:businessId/export': [MANAGERS],

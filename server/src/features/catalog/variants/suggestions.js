@@ -1,25 +1,13 @@
-import { setImmediate } from 'node:timers/promises';
 import { notFound } from '@lukluk/domain/api/problem';
 import { MAX_GROUPS_AT_ONCE } from '@lukluk/domain/catalog/variants/inputs';
 import { familyOf, proposalFor, suggestionFor } from '@lukluk/domain/catalog/variants/proposals';
 import sortBy from 'lodash/sortBy.js';
 import sql from 'sql-template-tag';
 import { slicePage } from '../../../plumbing/db/paging.js';
+import { inTurns } from '../../../plumbing/inTurns.js';
 
-const LONGEST_TURN_MS = 5;
 // A page must fit in the body of the request that confirms it.
 const VARIANTS_A_PAGE = 3000;
-
-/** Goes through `items`, and lets other requests be answered meanwhile. */
-async function inTurns(items, visit) {
-  let turnEnds = performance.now() + LONGEST_TURN_MS;
-  for (const item of items) {
-    visit(item);
-    if (performance.now() < turnEnds) continue;
-    await setImmediate();
-    turnEnds = performance.now() + LONGEST_TURN_MS;
-  }
-}
 
 const readNames = (db, businessId, condition) =>
   db.rows(sql`
