@@ -129,3 +129,18 @@ test('acceptance check 10: a disabled manager refreshes, and the shop leaves the
   await expect(manager.getByRole('heading', { name: 'No shop yet' })).toBeVisible();
   await expect(link(manager, 'Banyan Hardware')).toBeHidden();
 });
+
+test('an owner gives the shop’s WhatsApp number and Facebook page', async ({ server, pageFor }) => {
+  const shop = await createShop(server);
+  const page = await pageFor(shop.owner);
+  await page.goto(`/business/${shop.id}/settings`);
+  await page.getByLabel('WhatsApp number').fill('771 2345');
+  await page.getByLabel('Facebook page').fill('www.example.com/banyan');
+  await press(page, 'Save');
+  await expect(page.getByText('Paste your page’s link')).toBeVisible();
+  await page.getByLabel('Facebook page').fill('@banyan');
+  await press(page, 'Save');
+  await expect
+    .poll(() => shop.owner.get(shop.path))
+    .toMatchObject({ whatsapp: '+6787712345', facebook: 'https://www.facebook.com/banyan' });
+});

@@ -3,26 +3,15 @@ import sharp from 'sharp';
 import { addCategory, addProduct, createShop } from '../support/factories.js';
 import { csv, productTable } from '../support/priceLists.js';
 import { plainPicture } from '../support/uploads.js';
+import { chooseFiles, csvFile, photoFiles } from './files.js';
 import { expect, expectAccessible, test } from './fixtures.js';
 
 const button = (scope, name) => scope.getByRole('button', { name, exact: true });
-
-async function chooseFiles(page, buttonName, files) {
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, buttonName).click();
-  await (await chooser).setFiles(files);
-}
 
 const pictureFile = async (picture, format) => ({
   name: `picture.${format}`,
   mimeType: `image/${format}`,
   buffer: await picture.toFormat(format).toBuffer(),
-});
-
-const csvFile = (content) => ({
-  name: 'prices.csv',
-  mimeType: 'text/csv',
-  buffer: Buffer.from(content),
 });
 
 test('an owner adds a product with photos and a new category, then deletes it', async ({
@@ -132,14 +121,40 @@ test('an owner orders, nests, hides and deletes categories', async ({ server, pa
   await expect(rows).toHaveText([/Tools.*Hidden/, /Hand saws.*In a hidden category/, /Paint/]);
   await expectAccessible(page);
 
-  await button(page, 'Edit Tools').click();
-  await expect(page.getByText('To delete it, first move')).toBeVisible();
-  await button(page, 'Close').click();
   await button(page, 'Edit Paint').click();
   await button(page, 'Delete category').click();
   await button(page, 'Delete').click();
   await button(page, 'Subcategories of Tools').click();
   await expect(rows).toHaveText([/Tools/]);
+});
+
+test('a category gets a picture but no twin, and hands on its products', async ({
+  server,
+  pageFor,
+}) => {
+  const shop = await createShop(server);
+  const [tools, saws] = [await addCategory(shop), await addCategory(shop, { nameEn: 'Saws' })];
+  await addProduct(shop, { categoryId: saws.id });
+  const page = await pageFor(shop.owner);
+  await page.goto(`/business/${shop.id}/categories`);
+
+  await button(page, 'Edit Tools').click();
+  await chooseFiles(page, 'Choose: Picture', await photoFiles(['tools.jpg']));
+  await button(page, 'Change: Picture').waitFor();
+  await page.getByLabel('Name in English').fill('saws');
+  await button(page, 'Save').click();
+  await expect(page.getByLabel('Name in English')).toHaveAttribute('aria-invalid', 'true');
+  await page.getByLabel('Name in English').fill('Tools');
+  await button(page, 'Save').click();
+
+  await button(page, 'Edit Saws').click();
+  await button(page, 'Delete category').click();
+  await page.getByRole('button', { name: 'Move to' }).click();
+  await page.getByRole('radio', { name: 'Tools' }).click();
+  await button(page, 'Move them and delete it').click();
+  await expect(page.getByRole('button', { name: /^Edit / })).toHaveText([/Tools.*1 product/]);
+  const { items } = await shop.owner.get(`${shop.path}/categories`);
+  expect(items).toMatchObject([{ id: tools.id, imageUrl: expect.stringContaining('/media/') }]);
 });
 
 test('an owner corrects the columns of a price list, imports it and exports it', async ({

@@ -1,4 +1,6 @@
 import * as endpoints from '@lukluk/domain/catalog/inventory/endpoints';
+import { addProductPhoto, matchPhotos } from '@lukluk/domain/catalog/photos/endpoints';
+import { photoMatcher } from '@lukluk/domain/catalog/photos/matching';
 import { uploadPicture } from '@lukluk/domain/media/endpoints';
 import { fold } from '@lukluk/domain/text/fold';
 import { changesHandlers } from './changes';
@@ -81,6 +83,19 @@ export function inventoryHandlers({ products, categories }) {
     [
       endpoints.createCategory,
       ({ params, body }) => asOwnCategory(add(categories, { ...params, ...body })),
+    ],
+    [
+      matchPhotos,
+      ({ params, body }) => {
+        const matcher = photoMatcher(body.files);
+        ofShop(products, params).forEach(matcher.consider);
+        return { items: matcher.matches().map((match) => ({ ...match, isAdded: false })) };
+      },
+    ],
+    [
+      addProductPhoto,
+      ({ params }) =>
+        asOwnProduct(change(byId(products, params.productId), { imageUrls: [UPLOADED_URL] })),
     ],
     [uploadPicture, () => ({ url: UPLOADED_URL })],
   ];

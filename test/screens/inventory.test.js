@@ -58,7 +58,11 @@ test('a selected price is raised after a preview, and put back from Recent chang
 
 test('a photo from the camera is shrunk to 1600 px and saved with the product', async () => {
   const photo = { uri: 'file:///photo.heic', width: 3000, height: 4000, mimeType: 'image/heic' };
-  const image = { saveAsync: jest.fn(async () => ({ uri: 'file:///small' })), release() {} };
+  const image = {
+    ...photo,
+    saveAsync: jest.fn(async () => ({ uri: 'file:///small' })),
+    release() {},
+  };
   const edit = { resize: jest.fn(), renderAsync: async () => image, release() {} };
   ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
   ImagePicker.launchCameraAsync.mockResolvedValue({ assets: [photo] });

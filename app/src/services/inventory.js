@@ -1,7 +1,6 @@
 import { pathOf } from '@lukluk/domain/api/endpoint';
 import * as endpoints from '@lukluk/domain/catalog/inventory/endpoints';
-import { getOwnGroup } from '@lukluk/domain/catalog/variants/endpoints';
-import { useMutation, useQueries, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useApi } from '../api/ApiContext';
 import { businessKey, refreshBusiness } from './businesses';
 import { useProductList } from './catalog';
@@ -46,20 +45,6 @@ export function useMatchingIds(businessId) {
   });
 }
 
-const dataOfEach = (queries) => queries.map(({ data }) => data);
-
-/** Each is undefined until it has loaded. */
-export function useOwnGroups(businessId, groupIds) {
-  const api = useApi();
-  return useQueries({
-    queries: groupIds.map((groupId) => ({
-      queryKey: [...businessKey(businessId), 'groups', groupId],
-      queryFn: ({ signal }) => api.call(getOwnGroup, { params: { businessId, groupId }, signal }),
-    })),
-    combine: dataOfEach,
-  });
-}
-
 /** Starts from a list's copy, so that the form opens at once, and offline too. */
 export function useOwnProduct(businessId, productId) {
   const client = useQueryClient();
@@ -82,7 +67,7 @@ export const useOwnCategories = (businessId) =>
  * The reply itself corrects the product in the shop's lists, where it so keeps its place. Only a
  * group's totals must be read again.
  */
-function refreshAroundProduct(client, { businessId }, saved) {
+export function refreshAroundProduct(client, { businessId }, saved) {
   client.invalidateQueries({ predicate: isPublicQuery });
   client.invalidateQueries({
     queryKey: businessKey(businessId),
@@ -147,8 +132,14 @@ export const useCreateCategory = (businessId) =>
 export const useUpdateCategory = (businessId, categoryId) =>
   useEdit(endpoints.updateCategory, { businessId, categoryId }, refreshTree);
 
-export const useDeleteCategory = (businessId, categoryId) =>
-  useEdit(endpoints.deleteCategory, { businessId, categoryId }, refreshAll);
+/** One that is not empty needs `{ moveTo }`. */
+export function useDeleteCategory(businessId, categoryId) {
+  const api = useApi();
+  const params = { businessId, categoryId };
+  return useEdit(endpoints.deleteCategory, params, refreshAll, {
+    mutationFn: (query) => api.call(endpoints.deleteCategory, { params, query }),
+  });
+}
 
 /** Shows the new order of siblings at once, so that a category can be moved several places. */
 export function useOrderCategories(businessId) {

@@ -8,12 +8,15 @@ import { Field, Input, RadioGroup, Segmented, Select, Toggle } from '../kit';
 import { MomentInput } from './MomentInput';
 import { useFormField } from './useFormField';
 
-/** `partOf` names the field's group, where the form has its label more than once. */
-export function TextField({ name, partOf, show, ...props }) {
+/**
+ * `partOf` names the field's group, where the form has its label more than once. `none` is the words
+ * for a value of null, where that means more than a blank.
+ */
+export function TextField({ name, partOf, show, none, ...props }) {
   const withSuffix = (text) => (props.suffix && text ? `${text} ${props.suffix}` : text);
   const { value, onChange, ...field } = useFormField(name, {
     label: dotted(partOf, props.label),
-    show: (held) => withSuffix(show ? show(held) : held),
+    show: (held) => (held === null ? none : withSuffix(show ? show(held) : held)),
   });
   return <Input value={String(value ?? '')} onChangeText={onChange} {...field} {...props} />;
 }

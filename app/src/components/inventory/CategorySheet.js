@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useCreateCategory } from '../../services/inventory';
 import { Form, SelectField, SubmitButton, SwitchField, useForm } from '../form';
 import { Sheet, toast } from '../kit';
+import { PictureField } from '../media/PictureField';
 import { useCategoryOptions, useOwnTree } from './hooks';
 import { NameFields } from './NameFields';
 
@@ -12,6 +13,7 @@ const valuesOf = (category) => ({
   nameEn: category?.nameEn ?? '',
   nameFr: category?.nameFr ?? '',
   parentId: category?.parentId ?? null,
+  imageUrl: category?.imageUrl ?? null,
   visible: category?.visible ?? true,
 });
 
@@ -52,6 +54,11 @@ export function CategorySheet({ businessId, category, save, onSaved, onClose, ch
       <Form form={form}>
         <NameFields />
         <SelectField name="parentId" label={t('fields.parent')} options={parentOptions} />
+        <PictureField
+          name="imageUrl"
+          label={t('fields.imageUrl')}
+          hint={t('categories.pictureHint')}
+        />
         <SwitchField
           name="visible"
           label={t('fields.visible')}

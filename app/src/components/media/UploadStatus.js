@@ -1,17 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useErrorText } from '../../i18n/errorText';
-import { canOpenSettings, openSettings } from '../../platform/otherApps';
-import {
-  Button,
-  IconButton,
-  makeStyles,
-  Notice,
-  Picture,
-  ProgressBar,
-  Row,
-  Stack,
-  Text,
-} from '../kit';
+import { IconButton, makeStyles, Picture, ProgressBar, Row, Stack, Text } from '../kit';
+import { DeniedNotice } from './DeniedNotice';
 
 function Upload({ upload: { picture, progress, error }, onRetry, onDismiss }) {
   const { t } = useTranslation('inventory');
@@ -53,22 +43,7 @@ export function UploadStatus({ uploader: { uploads, deniedSource, retry, dismiss
           onDismiss={() => dismiss(upload)}
         />
       ))}
-      {deniedSource && (
-        <Notice
-          tone="warning"
-          title={t(`pictures.denied.${deniedSource}`)}
-          message={t('pictures.denied.hint')}
-        >
-          {canOpenSettings && (
-            <Button
-              small
-              variant="secondary"
-              label={t('pictures.openSettings')}
-              onPress={openSettings}
-            />
-          )}
-        </Notice>
-      )}
+      {deniedSource && <DeniedNotice source={deniedSource} message={t('pictures.denied.hint')} />}
     </>
   );
 }

@@ -1,9 +1,7 @@
 import { useFormikContext } from 'formik';
 import { useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { pickPictures } from '../../platform/pictures';
 import { useUploadPicture } from '../../services/media';
-import { toast } from '../kit';
+import { usePicturePicker } from './usePicturePicker';
 
 const newUpload = (picture) => ({ picture, stopper: new AbortController(), progress: 0 });
 
@@ -36,10 +34,9 @@ function useReportToForm(name, { uploads, retry, dismiss }) {
  * has any, its form does not save.
  */
 export function usePictureUploads(name, onStored) {
-  const { t } = useTranslation('inventory');
   const { mutateAsync: uploadPicture } = useUploadPicture();
   const [uploads, setUploads] = useState([]);
-  const [deniedSource, setDeniedSource] = useState(null);
+  const picker = usePicturePicker();
 
   const latest = useRef(null);
   useEffect(() => {
@@ -71,19 +68,12 @@ export function usePictureUploads(name, onStored) {
   }
 
   async function pick(source, limit) {
-    const { isDenied, pictures } = await pickPictures(source, limit).catch(() => {
-      toast(t('errors.unsupported_picture'), { failed: true });
-      return { pictures: [] };
-    });
-    setDeniedSource(isDenied ? source : null);
-    // A browser's file chooser knows no limit.
-    if (pictures.length > limit) toast(t('pictures.noRoom', { count: limit }), { failed: true });
-    const added = pictures.slice(0, limit).map(newUpload);
+    const added = (await picker.pick(source, limit)).map(newUpload);
     setUploads((all) => [...all, ...added]);
     await sendEach(...added);
   }
 
-  const uploader = { uploads, deniedSource, pick, retry: sendEach, dismiss };
+  const uploader = { uploads, deniedSource: picker.deniedSource, pick, retry: sendEach, dismiss };
   useReportToForm(name, uploader);
   return uploader;
 }

@@ -12,8 +12,12 @@ export { RecentChangesScreen } from '../../screens/business/changes/RecentChange
 export { DashboardScreen } from '../../screens/business/dashboard/DashboardScreen';
 export { DealEditorScreen } from '../../screens/business/dealEditor/DealEditorScreen';
 export { DeliveryScreen } from '../../screens/business/delivery/DeliveryScreen';
+export { SuggestedGroupsScreen } from '../../screens/business/groups/SuggestedGroupsScreen';
+export { VariantsScreen } from '../../screens/business/groups/VariantsScreen';
 export { ImportScreen } from '../../screens/business/import/ImportScreen';
 export { MoreScreen } from '../../screens/business/more/MoreScreen';
+export { AddPhotosScreen } from '../../screens/business/photos/AddPhotosScreen';
+export { TakePhotosScreen } from '../../screens/business/photos/TakePhotosScreen';
 export { DealPlannerScreen } from '../../screens/business/planner/DealPlannerScreen';
 export { CatalogPreviewScreen } from '../../screens/business/preview/CatalogPreviewScreen';
 export { ProductsScreen } from '../../screens/business/productList/ProductsScreen';

@@ -6,6 +6,7 @@ import {
   Icon,
   IconButton,
   makeStyles,
+  Picture,
   Row,
   Text,
   Touchable,
@@ -40,6 +41,9 @@ export function CategoryRow({ category, controls, onToggle, onEdit }) {
           <Icon name="folder-outline" size={18} color="muted" />
         </Row>
       )}
+      {category.imageUrl ? (
+        <Picture url={category.imageUrl} size="thumb" style={styles.picture} />
+      ) : null}
       <Touchable label={t('categories.editOne', { name })} onPress={onEdit} style={styles.summary}>
         <Text variant={category.depth === 0 ? 'strong' : 'label'}>{name}</Text>
         <Row wrap gap="xs">
@@ -62,5 +66,6 @@ const useStyles = makeStyles(({ radius, space }) => ({
     borderRadius: radius.md,
   },
   summary: { flex: 1, paddingVertical: 10, paddingRight: space.sm, outlineOffset: -4 },
+  picture: { width: 40, height: 40, marginRight: space.md, borderRadius: radius.sm },
   leaf: { width: TOUCH_SIZE },
 }));

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { CategorySheet } from '../../../components/inventory/CategorySheet';
 import { DeleteButton } from '../../../components/inventory/DeleteButton';
-import { Button, Stack, Text } from '../../../components/kit';
+import { Button, Stack } from '../../../components/kit';
 import { useDeleteCategory, useUpdateCategory } from '../../../services/inventory';
+import { MoveAndDelete } from './MoveAndDelete';
 
 export function EditCategorySheet({ category, onSaved, onClose }) {
   const { id, businessId, productCount, hasChildren } = category;
@@ -29,9 +30,7 @@ export function EditCategorySheet({ category, onSaved, onClose }) {
           />
         )}
         {productCount > 0 || hasChildren ? (
-          <Text variant="small" color="muted">
-            {t('errors.category_not_empty')}
-          </Text>
+          <MoveAndDelete category={category} removal={removal} onDeleted={onClose} />
         ) : (
           <DeleteButton
             item={category}

@@ -1,34 +1,35 @@
 import { can } from '@lukluk/domain/businesses/roles';
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, useLayout } from '../../../components/kit';
+import { Button, EmptyState } from '../../../components/kit';
 
-const LINKS = [
-  { screen: 'Categories', icon: 'folder-open-outline', label: 'categories.title' },
-  { screen: 'Import', icon: 'swap-vertical', label: 'products.import', access: 'importProducts' },
-  { screen: 'RecentChanges', icon: 'time-outline', label: 'changes:recent.title' },
-];
+const LINKS = {
+  Categories: { icon: 'folder-open-outline', label: 'categories.title' },
+  AddPhotos: { icon: 'images-outline', label: 'photos:title' },
+  Import: { icon: 'swap-vertical', label: 'products.import', access: 'importProducts' },
+  SuggestedGroups: { icon: 'albums-outline', label: 'groups:suggested.link' },
+  RecentChanges: { icon: 'time-outline', label: 'changes:recent.title' },
+};
 
 export const toEditor = (businessId, productId) => ({
   screen: 'ProductEditor',
   params: { businessId, productId },
 });
 
-/** Buttons to the other ways of working on the catalog. */
-export function CatalogLinks({ business }) {
+/** Buttons to the other ways of working on the catalog: all of them, unless `screens` says which. */
+export function CatalogLinks({ business, screens = Object.keys(LINKS), variant = 'soft' }) {
   const { t } = useTranslation('inventory');
-  const variant = useLayout().isWide ? 'secondary' : 'soft';
-  return LINKS.filter(({ access = 'editCatalog' }) => can(business.role, access)).map(
-    ({ screen, icon, label }) => (
+  return screens
+    .filter((screen) => can(business.role, LINKS[screen].access ?? 'editCatalog'))
+    .map((screen) => (
       <Button
         key={screen}
         small
         variant={variant}
-        icon={icon}
-        label={t(label)}
+        icon={LINKS[screen].icon}
+        label={t(LINKS[screen].label)}
         to={{ screen, params: { businessId: business.id } }}
       />
-    ),
-  );
+    ));
 }
 
 export function NoProductsYet({ business }) {

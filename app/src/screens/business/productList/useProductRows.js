@@ -1,7 +1,7 @@
 import uniqBy from 'lodash/uniqBy';
 import xor from 'lodash/xor';
 import { useCallback, useMemo, useState } from 'react';
-import { useOwnGroups } from '../../../services/inventory';
+import { useOwnGroups } from '../../../services/groups';
 
 /**
  * @typedef {object} ProductRow

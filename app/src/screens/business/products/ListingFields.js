@@ -26,6 +26,7 @@ export function ListingFields({ businessId }) {
       </Row>
       {isInHiddenCategory && <Notice tone="warning" message={t('editor.categoryHidden')} />}
       <SwitchField name="visible" label={t('fields.visible')} hint={t('editor.visibleHint')} />
+      <SwitchField name="featured" label={t('fields.featured')} hint={t('editor.featuredHint')} />
       {isAddingCategory && (
         <NewCategorySheet
           businessId={businessId}

@@ -24,7 +24,7 @@ function ExistingProduct({ business, productId }) {
     </EmptyState>
   );
   return (
-    <Screen title={t('editor.title')}>
+    <Screen title={t('editor.title')} width="wide">
       <QueryPlaceholder query={product} notFound={gone} />
     </Screen>
   );

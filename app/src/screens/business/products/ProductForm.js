@@ -1,13 +1,23 @@
 import { MAX_PRODUCT_PICTURES, newProduct } from '@lukluk/domain/catalog/inventory/inputs';
 import { useNavigation } from '@react-navigation/native';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Form, SubmitButton, TextField, useForm } from '../../../components/form';
 import { NameFields } from '../../../components/inventory/NameFields';
-import { Card, Screen, toast } from '../../../components/kit';
+import {
+  Card,
+  Column,
+  Columns,
+  FooterActions,
+  Screen,
+  toast,
+  useLayout,
+} from '../../../components/kit';
 import { PicturesField } from '../../../components/media/PicturesField';
 import { DeleteProduct } from './DeleteProduct';
 import { ListingFields } from './ListingFields';
 import { SaleFields } from './SaleFields';
+import { VariantsCard } from './VariantsCard';
 
 const BLANK = {
   nameEn: '',
@@ -18,20 +28,32 @@ const BLANK = {
   // Left for the owner to fill in: a default of 0 would list the product as sold out.
   stock: '',
   sku: '',
+  unit: '',
   categoryId: null,
   imageUrls: [],
   visible: true,
+  featured: false,
 };
 
-const valuesOf = (product) =>
-  Object.fromEntries(
-    Object.entries(BLANK).map(([name, blank]) => [name, product?.[name] ?? blank]),
-  );
+const valuesOf = (product = BLANK) => ({
+  ...Object.fromEntries(
+    Object.entries(BLANK).map(([name, blank]) => [name, product[name] ?? blank]),
+  ),
+  // Null is not a blank here: it is on request, or not counted.
+  priceVt: product.priceVt,
+  stock: product.stock,
+});
 
 /** The form of `product`, or of a new one. `save` is the mutation that takes its input. */
 export function ProductForm({ business, product, save }) {
   const { t } = useTranslation('inventory');
   const navigation = useNavigation();
+  const { isWide } = useLayout();
+  const goBack = () => navigation.goBack();
+  const goToVariants = ({ id }) =>
+    navigation.replace('Variants', { businessId: business.id, productId: id });
+  const afterSaving = useRef(goBack);
+
   const form = useForm({
     schema: newProduct,
     initialValues: valuesOf(product),
@@ -41,42 +63,73 @@ export function ProductForm({ business, product, save }) {
     async onSubmit(input) {
       const saved = await save.mutateAsync(input);
       toast(t(product ? 'saved' : 'editor.added'));
-      if (navigation.isFocused()) navigation.goBack();
+      if (navigation.isFocused()) afterSaving.current(saved);
       return saved;
     },
   });
 
-  function leaveDeleted() {
-    form.draft.discard();
-    navigation.goBack();
+  function saveAndThen(leave) {
+    afterSaving.current = leave;
+    form.submitForm();
   }
 
+  function leaveDeleted() {
+    form.draft.discard();
+    goBack();
+  }
+
+  const needsSaving = !product || form.dirty;
+  const variants = (
+    <VariantsCard
+      product={product}
+      needsSaving={needsSaving}
+      disabled={form.isSubmitting}
+      onPress={() => (needsSaving ? saveAndThen(goToVariants) : goToVariants(product))}
+    />
+  );
+  const descriptions = (
+    <Card gap="lg">
+      <TextField multiline name="descEn" label={t('fields.descEn')} />
+      <TextField multiline name="descFr" label={t('fields.descFr')} />
+    </Card>
+  );
   return (
     <Screen
       title={t(product ? 'editor.title' : 'editor.newTitle')}
-      footer={<SubmitButton form={form} />}
+      width="wide"
+      footer={
+        <FooterActions>
+          <SubmitButton form={form} onPress={() => saveAndThen(goBack)} />
+        </FooterActions>
+      }
     >
       <Form form={form}>
-        <Card gap="lg">
-          <NameFields />
-          <SaleFields business={business} />
-        </Card>
-        <Card>
-          <PicturesField
-            name="imageUrls"
-            label={t('fields.imageUrls')}
-            max={MAX_PRODUCT_PICTURES}
-          />
-        </Card>
-        <Card gap="lg">
-          <ListingFields businessId={business.id} />
-        </Card>
-        <Card gap="lg">
-          <TextField multiline name="descEn" label={t('fields.descEn')} />
-          <TextField multiline name="descFr" label={t('fields.descFr')} />
-        </Card>
+        <Columns>
+          <Column share={3}>
+            {product?.group && variants}
+            <Card gap="lg">
+              <NameFields />
+              <SaleFields business={business} />
+            </Card>
+            {isWide && descriptions}
+          </Column>
+          <Column share={2}>
+            <Card>
+              <PicturesField
+                name="imageUrls"
+                label={t('fields.imageUrls')}
+                max={MAX_PRODUCT_PICTURES}
+              />
+            </Card>
+            <Card gap="lg">
+              <ListingFields businessId={business.id} />
+            </Card>
+            {!product?.group && variants}
+            {!isWide && descriptions}
+            {product && <DeleteProduct product={product} onDeleted={leaveDeleted} />}
+          </Column>
+        </Columns>
       </Form>
-      {product && <DeleteProduct product={product} onDeleted={leaveDeleted} />}
     </Screen>
   );
 }

@@ -1,38 +1,56 @@
-import { addsVat, withVat } from '@lukluk/domain/money/vat';
-import { amount } from '@lukluk/domain/validation/fields';
+import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 import { AmountField, NumberField, TextField, useFormField } from '../../../components/form';
-import { Row } from '../../../components/kit';
+import { usePriceHint } from '../../../components/inventory/usePriceHint';
+import { Checkbox, Row, Stack, Text } from '../../../components/kit';
 
-function usePriceHint(business) {
+/** A number that must be typed, unless the box under it is ticked: it is then null. */
+function NumberOrNone({ field: NumberBox, name, hint }) {
   const { t } = useTranslation('inventory');
-  const { data: priceVt } = amount.safeParse(useFormField('priceVt').value);
-  if (!business.vatRegistered) return undefined;
-  if (!addsVat(business)) return t('editor.withVat');
-  if (priceVt === undefined) return t('editor.beforeVat');
-  return t('editor.payable', { payableVt: withVat(priceVt, business) });
+  const { value, onChange } = useFormField(name);
+  const { initialValues } = useFormikContext();
+  const noneLabel = t(`productList:blank.${name}`);
+  return (
+    <Stack gap="none" grow>
+      <NumberBox name={name} label={t(`fields.${name}`)} none={noneLabel} />
+      <Checkbox
+        label={noneLabel}
+        value={value === null}
+        onChange={(isNone) => onChange(isNone ? null : (initialValues[name] ?? ''))}
+      />
+      <Text variant="small" color="muted">
+        {value === null ? t(`editor.noneHint.${name}`) : hint}
+      </Text>
+    </Stack>
+  );
 }
 
 export function SaleFields({ business }) {
   const { t } = useTranslation('inventory');
+  const priceHint = usePriceHint(business, useFormField('priceVt').value);
   return (
     <>
       <Row gap="md" align="flex-start">
-        <AmountField
-          grow
-          name="priceVt"
-          label={t('fields.priceVt')}
-          hint={usePriceHint(business)}
-        />
-        <NumberField grow name="stock" label={t('fields.stock')} hint={t('editor.stockHint')} />
+        <NumberOrNone field={AmountField} name="priceVt" hint={priceHint} />
+        <NumberOrNone field={NumberField} name="stock" hint={t('editor.stockHint')} />
       </Row>
-      <TextField
-        name="sku"
-        label={t('fields.sku')}
-        hint={t('editor.skuHint')}
-        autoCapitalize="characters"
-        autoCorrect={false}
-      />
+      <Row gap="md" align="flex-start">
+        <TextField
+          grow
+          name="sku"
+          label={t('fields.sku')}
+          hint={t('editor.skuHint')}
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+        <TextField
+          grow
+          name="unit"
+          label={t('fields.unit')}
+          hint={t('editor.unitHint')}
+          autoCapitalize="none"
+        />
+      </Row>
     </>
   );
 }

@@ -27,6 +27,13 @@ function SelectionBar({ business, rows, selection, filters, onAction }) {
     <Row justify="space-between" style={[styles.bar, kinds.length > 0 && styles.activeBar]}>
       <SelectionSummary selection={selection} filters={filters} />
       <Row grow wrap gap="none" justify="flex-end">
+        {kinds.length === 0 && (
+          <CatalogLinks
+            business={business}
+            screens={['Categories', 'SuggestedGroups']}
+            variant="ghost"
+          />
+        )}
         {kinds.map((kind) => (
           <Button
             key={kind}
@@ -53,7 +60,11 @@ export function TableLayout({ heading, filterBar, empty, ...list }) {
 
   const actions = (
     <Row wrap justify="flex-end" style={{ maxWidth: contentWidth - TITLE_WIDTH }}>
-      <CatalogLinks business={business} />
+      <CatalogLinks
+        business={business}
+        screens={['RecentChanges', 'AddPhotos', 'Import']}
+        variant="secondary"
+      />
       <Button icon="add" label={t('products.add')} to={toEditor(business.id, 'new')} />
     </Row>
   );

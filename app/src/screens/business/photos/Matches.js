@@ -1,0 +1,53 @@
+import { MAX_PRODUCT_PICTURES } from '@lukluk/domain/catalog/inventory/inputs';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Chip, ChipRow, Notice, Text } from '../../../components/kit';
+import { PhotoList } from './PhotoList';
+
+const STANDINGS = ['ready', 'failed', 'unplaced', 'noRoom', 'added'];
+
+const ICONS = { failed: 'alert-circle', unplaced: 'help-circle-outline', added: 'checkmark' };
+
+/** The chosen photos, by where they stand. When none is left of one kind, the next kind shows. */
+export function Matches({ businessId, batch, notices }) {
+  const { t } = useTranslation('photos');
+  const { standings, isFinished } = batch;
+  const [chosen, setChosen] = useState();
+  const present = STANDINGS.filter((standing) => standings[standing].length > 0);
+  const shown = present.includes(chosen) ? chosen : present[0];
+
+  const summary = isFinished ? (
+    <Notice tone="success" message={t('finished', { count: standings.added.length })} />
+  ) : (
+    <>
+      <ChipRow>
+        {present.map((standing) => (
+          <Chip
+            key={standing}
+            icon={ICONS[standing]}
+            label={t(`standings.${standing}`, { count: standings[standing].length })}
+            selected={standing === shown}
+            onPress={() => setChosen(standing)}
+          />
+        ))}
+      </ChipRow>
+      <Text variant="small" color="muted">
+        {t(`about.${shown}`, { max: MAX_PRODUCT_PICTURES })}
+      </Text>
+    </>
+  );
+  return (
+    <PhotoList
+      businessId={businessId}
+      photos={standings[shown]}
+      header={
+        <>
+          {notices}
+          {summary}
+        </>
+      }
+      onPlace={batch.place}
+      onRemove={batch.remove}
+    />
+  );
+}
