@@ -172,6 +172,7 @@ describe('spreadsheet rows', () => {
       '1 × Hammer, claw',
       '1 × Saw',
     ]);
+    assert.deepEqual(itemsIn('Item\tAmount\nSaw\t1\nAxe\t2'), ['1 × Saw', '2 × Axe']);
     assert.deepEqual(itemsIn('| Item | Qty |\n|---|---|\n| Saw | 2 |'), ['2 × Saw']);
   });
 });

@@ -7,7 +7,7 @@ const startingWith = (phrases) => new RegExp(`^${anyOf(phrases)}(?![a-z\\d-])`);
 
 const THANKS = `
   (?:many )?thanks?(?: you| u)?, thankyou, thx, tks, ta, cheers, (?:kind |best |warm )?regards, sincerely,
-  yours, god bless, merci, (?:bien )?cordialement, cdt, salutations, bonne journee, a bientot,
+  yours, god bless, merci, (?:bien )?cordialement, cdt, salutations, bonne (?:journee|soiree), a bientot,
   tang?k[iy]u, tank yu, tangio, lukim yu, tata`;
 const GREETINGS = `
   hi(?! vis), hello, hey, dear, (?:good )?(?:morning|afternoon|evening), good day, bonjour, bonsoir, bjr,

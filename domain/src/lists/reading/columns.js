@@ -85,7 +85,7 @@ export function findColumns(rows, headings = []) {
 
   const numbers = columns.filter(mostly(isCount));
   const mayBeQuantity = (column) =>
-    column.role ? column.role === 'number' && !countsUp(column) : true;
+    column.role ? column.role === 'number' && !(column.at === 0 && countsUp(column)) : true;
   const qty = headed('qty')[0] ?? likeliestQuantity(numbers.filter(mayBeQuantity));
   const texts = columns.filter(
     (column) => column !== qty && !numbers.includes(column) && !mostly(isMoneyOrCode)(column),

@@ -1,6 +1,6 @@
 // Finds how many are wanted in the words for one item.
 import { MAX_QUANTITY } from '../../quotes/limits.js';
-import { withLeadingDigits } from './numberWords.js';
+import { withClosingDigits, withLeadingDigits } from './numberWords.js';
 import { isFirstSide, isLastSide, isSizeOf, measuresWhatFollows } from './sizes.js';
 import { isCountWord, isPieceWord, measuredBy } from './vocabulary.js';
 
@@ -125,9 +125,10 @@ function readByForms(text) {
 /** `{ qty, name }`, or null for words that do not say how many. The quantity may be 0. */
 export function readCount(text) {
   const inDigits = OVEN.test(text) ? text : withLeadingDigits(text);
-  const item = readByForms(inDigits);
+  const spelt = inDigits !== text && readByForms(inDigits);
   // A spelt number that turns out to be a size stays as it was written.
-  return inDigits !== text && item?.qty !== parseInt(inDigits, 10) ? readByForms(text) : item;
+  if (spelt?.qty === parseInt(inDigits, 10)) return spelt;
+  return readByForms(text) ?? readByForms(withClosingDigits(text));
 }
 
 /** The same, taking a bare number at the end for the quantity. Alone, it may as well be a size. */

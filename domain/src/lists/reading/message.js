@@ -12,7 +12,7 @@ const MOST_WORDS_OF_UNSIZED_GOODS = 9;
 const SECTION =
   /^(?:(?:for|pour|blong) .*|roof(?:ing)?|walls?|floor(?:ing)?|slab|foundations?|ceiling|framing|plumbing|electrical|painting|hardware|tools|kitchen|bathroom|stationery|groceries|food|cleaning|misc|others?|extras?|toiture|murs?|dalle|fondations?|plomberie|electricite|outillage|outils|cuisine|divers|ruf)$/;
 const TITLE =
-  /\b(?:list|liste|materials|materiaux|materiel|supplies|fournitures|order|commande|project|projet|chantier|quote|quotation|devis|request|demande)\b|\b(?:house|haos)$|^(?:maison|haos) /;
+  /\b(?:list|liste|materials|materiaux|materiel|supplies|stationery|fournitures|order|commande|project|projet|chantier|quote|quotation|devis|request|demande)\b|\b(?:house|haos)$|^(?:maison|haos) /;
 
 const isInCapitals = (text) => /\p{Lu}{2}/u.test(text) && !/\p{Ll}/u.test(text);
 

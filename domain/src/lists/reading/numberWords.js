@@ -40,7 +40,10 @@ const VALUES = new Map(
 );
 
 const WORD = `(?:${[...VALUES.keys()].join('|')})`;
-const SPELT = new RegExp(`^${WORD}(?:[ -](?:(?:and|et)[ -])?(?!an? )${WORD})*(?= )`, 'i');
+const SPELT = `${WORD}(?:[ -](?:(?:and|et)[ -])?(?!an? )${WORD})*`;
+const AT_THE_START = new RegExp(`^${SPELT}(?= )`, 'i');
+// After a name, these words are seldom numbers: "vis à bois", "pneu neuf", "plat à four".
+const AT_THE_END = new RegExp(`(?<= )(?!an? |an?$|neuf$|four$)${SPELT}(?=(?: \\S+)?$)`, 'i');
 
 /** A word adds to a larger one before it, and multiplies a smaller: "vingt-quatre", "quatre-vingts". */
 function join(sofar, value) {
@@ -48,18 +51,20 @@ function join(sofar, value) {
   return multiplier > 0 ? sofar - multiplier + multiplier * value : sofar + value;
 }
 
-/** The text with the number that it starts with in digits: "deux brouettes" gives "2 brouettes". */
-export const withLeadingDigits = (text) =>
-  text.replace(SPELT, (spelt) =>
-    fold(spelt)
-      .split(/[ -]/)
-      .flatMap((word) => VALUES.get(word) ?? [])
-      .reduce((numbers, value) => {
-        // "Two four-inch brushes" has two numbers.
-        const isAnother = numbers.length === 0 || (value < 20 && numbers.at(-1) % 10 !== 0);
-        return isAnother
-          ? [...numbers, value]
-          : [...numbers.slice(0, -1), join(numbers.at(-1), value)];
-      }, [])
-      .join(' '),
-  );
+function inDigits(spelt) {
+  const numbers = [];
+  for (const value of fold(spelt)
+    .split(/[ -]/)
+    .flatMap((word) => VALUES.get(word) ?? [])) {
+    // "Two four inch brushes" has two numbers.
+    const isAnother = numbers.length === 0 || (value < 20 && numbers.at(-1) % 10 !== 0);
+    numbers.push(isAnother ? value : join(numbers.pop(), value));
+  }
+  return numbers.join(' ');
+}
+
+/** "deux brouettes" gives "2 brouettes". */
+export const withLeadingDigits = (text) => text.replace(AT_THE_START, inDigits);
+
+/** "ciment deux sacs" gives "ciment 2 sacs". */
+export const withClosingDigits = (text) => text.replace(AT_THE_END, inDigits);

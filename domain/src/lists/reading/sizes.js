@@ -99,7 +99,8 @@ export function isLastSide(name, cross) {
   const earlierCross = /^\d.*?( ?x ?)$/.exec(lead)?.[1];
   if (earlierCross) return !unit && earlierCross === plain(cross);
   if (lead) return /^[md]$/.test(lead) && !SIZED_BY_ONE_LENGTH.test(text);
-  if (!unit) return true;
+  // The 26/6 of staples is their whole size.
+  if (!unit) return !/\d\d\//.test(figure);
   const isThickness = unit === 'g' || (measuredBy(unit) === 'length' && !isLong(unit));
   return SIZED_BY_TWO_LENGTHS.test(text) && (isThickness || /tarp|bache/.test(text));
 }
