@@ -1,7 +1,7 @@
 // Each server holds the index in memory, so these tests look for ways to leave it behind.
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import sql from 'sql-template-tag';
+import sql, { raw } from 'sql-template-tag';
 import { apiClient } from '../../../dev/apiClient.js';
 import { addHammers } from '../../../test/support/bulkProducts.js';
 import { addCategory, addDeal, addProduct, createShop } from '../../../test/support/factories.js';
@@ -151,4 +151,29 @@ test('a server that was cut off until the log was swept reads everything again',
   assert.deepEqual(await db.rows(sql`table search_changes`), []);
   lookedAt = '2027-01-03T00:00:00Z';
   assert.equal((await catchUp()).countProducts(), before + 1);
+});
+
+test('what a transaction wrote and rolled back is never found', async () => {
+  const shop = await createShop(server);
+  const { id } = await addProduct(shop, { nameEn: 'Gaff' });
+  const failing = db.transaction(async (tx) => {
+    await tx.rows(sql`update products set name_en = 'Rowlock' where id = ${id}`);
+    assert.deepEqual(await search('rowlock'), []);
+    throw new RangeError();
+  });
+  await assert.rejects(failing, RangeError);
+  assert.deepEqual([await search('gaff'), await search('rowlock')], [['Gaff'], []]);
+});
+
+test('a server that ran through a restore reads everything again', async () => {
+  const shop = await createShop(server);
+  assert.deepEqual(await search('sextant'), []);
+  // The order of pg_restore: the rows, and then the triggers.
+  const { trigger } = await db.row(sql`
+    select pg_get_triggerdef(oid) as trigger from pg_trigger
+    where tgrelid = 'products'::regclass and tgname = 'log_inserts'`);
+  await db.rows(sql`drop trigger log_inserts on products`);
+  await insert(db, shop, 'Sextant');
+  await db.rows(raw(trigger));
+  assert.deepEqual(await search('sextant'), ['Sextant']);
 });

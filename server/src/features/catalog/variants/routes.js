@@ -3,15 +3,24 @@ import { getGroup } from '@lukluk/domain/catalog/endpoints';
 import * as endpoints from '@lukluk/domain/catalog/variants/endpoints';
 import { groupDetailOf } from '@lukluk/domain/catalog/variants/optionValues';
 import pick from 'lodash/pick.js';
+import { replyOnce } from '../../../plumbing/db/once.js';
 import { route } from '../../../plumbing/http/route.js';
 import { findListedVariants } from '../products.js';
+import { inBulkTransaction } from '../../changes/bulkTransaction.js';
 import { readChange } from '../../changes/recentChanges.js';
 import { recordIn, startChange } from '../../changes/recording.js';
 import { saveGroups } from './groups.js';
 import { dissolveGroup, readOwnGroup, saveOwnGroup, updateGroup } from './ownGroup.js';
 import { proposeGroup, readSuggestions } from './suggestions.js';
 
-export const variantRoutes = ({ db }) => [
+async function createGroups(tx, { membership, body: { groups }, now }) {
+  const details = groups.length === 1 ? pick(groups[0], 'nameEn', 'nameFr') : {};
+  const changeId = await startChange(tx, { ...membership, kind: 'group', details, now });
+  const ids = await recordIn(tx, changeId, () => saveGroups(tx, membership.businessId, groups, now));
+  return { ids, change: await readChange(tx, changeId) };
+}
+
+export const variantRoutes = ({ db, searchIndex }) => [
   route(getGroup, async ({ params, now }) => {
     const variants = await findListedVariants(db, params.groupId, now);
     if (variants.length === 0) throw notFound('group');
@@ -22,14 +31,14 @@ export const variantRoutes = ({ db }) => [
   route(endpoints.createGroup, ({ tx, params, body, now }) =>
     saveOwnGroup(tx, params.businessId, body, now),
   ),
-  route(endpoints.createGroups, async ({ tx, membership, body: { groups }, now }) => {
-    const details = groups.length === 1 ? pick(groups[0], 'nameEn', 'nameFr') : {};
-    const changeId = await startChange(tx, { ...membership, kind: 'group', details, now });
-    const ids = await recordIn(tx, changeId, () =>
-      saveGroups(tx, membership.businessId, groups, now),
-    );
-    return { ids, change: await readChange(tx, changeId) };
-  }),
+  route(
+    endpoints.createGroups,
+    (call) =>
+      inBulkTransaction({ db, searchIndex }, (tx) =>
+        replyOnce(tx, call.attempt, () => createGroups(tx, call)),
+      ),
+    { ownTransaction: true },
+  ),
   route(endpoints.updateGroup, ({ params, body, now }) => updateGroup(db, params, body, now)),
   route(endpoints.dissolveGroup, ({ params, now }) => dissolveGroup(db, params, now)),
 

@@ -10,12 +10,15 @@ const LONGEST_PAUSE_MS = 3600 * 1000;
  * @property {string} snapshot
  * @property {string} lookedAt
  * @property {string} databaseStartedAt
+ * @property {?number} triggerId A restore writes its rows unlogged, and then makes the trigger anew.
  * @property {{ shopId: string, productIds: ?number[], bulkWriteId?: string }[]} changes
  */
 
 const selectLook = (changes) => sql`
   select pg_current_snapshot()::text as snapshot, now() as looked_at,
     pg_postmaster_start_time()::text as database_started_at,
+    (select oid from pg_trigger where tgrelid = 'products'::regclass and tgname = 'log_inserts')
+      as trigger_id,
     (
       select coalesce(json_agg(changes), '[]')
       from (${changes}) changes ("shopId", "productIds", "bulkWriteId")
@@ -43,9 +46,10 @@ export function lookSince(db, { snapshot }) {
   );
 }
 
-/** False if changes may have been swept since the last look, or lost in a failover. */
+/** False if changes may have been swept since the last look, or lost in a failover or a restore. */
 export const followsOn = (last, look) =>
   look.databaseStartedAt === last.databaseStartedAt &&
+  look.triggerId === last.triggerId &&
   Date.parse(look.lookedAt) - Date.parse(last.lookedAt) < LONGEST_PAUSE_MS;
 
 /** Marks the transaction's changes as those of the search index's `absorb`. */
