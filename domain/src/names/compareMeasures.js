@@ -11,10 +11,12 @@ function closenessOfBare(bare, other) {
   if (other.isBare) return CLOSENESS.same;
   if (bare.kind === 'length') {
     if (other.kind !== 'length') return CLOSENESS.none;
-    return other.unit === 'ft' ? CLOSENESS.rough : CLOSENESS.same;
+    // The trade leaves out only millimetres and inches. A "4x6" tarpaulin may be in feet or metres.
+    return other.unit === '"' ? CLOSENESS.same : CLOSENESS.rough;
   }
-  // "Ladder 6" may be in feet or metres, and "Nails 50" a length or a count.
-  return other.kind === 'length' || other.kind === 'count' ? CLOSENESS.rough : CLOSENESS.same;
+  // "Nails 50" may be a length or a count, and "Tank 500" is in litres sooner than in gallons.
+  const isUsualUnit = other.kind !== 'length' && other.kind !== 'count' && isMetric(other);
+  return isUsualUnit ? CLOSENESS.same : CLOSENESS.rough;
 }
 
 function closenessInTrade(imperial, metric) {
@@ -27,7 +29,10 @@ function closenessInTrade(imperial, metric) {
 // Electricians say "2.5 mm" for a cable of 2.5 mm².
 const kindOf = ({ kind, unit }) => (unit === 'mm²' ? 'length' : kind);
 
+const sideOf = ({ kind, role }) => kind === 'length' && role !== 'to' && role;
+
 function closenessOf(a, b) {
+  if (sideOf(a) && sideOf(b) && a.role !== b.role) return CLOSENESS.none;
   if (a.value === b.value && kindOf(a) === kindOf(b)) return CLOSENESS.same;
   return (
     (a.isBare && closenessOfBare(a, b)) ||

@@ -5,9 +5,10 @@ import { compareWording } from './compareWording.js';
 import { findWords } from './compareWords.js';
 import { wordDifference } from './differences.js';
 import { readName } from './readName.js';
+import { onceForEach } from './remember.js';
 import { isInLowerCase } from './spelling.js';
 
-const LEAST_WORTH_SHOWING = 0.3;
+const LEAST_RELATED = 0.3;
 const LEAST_LIKELY = 0.6;
 const SIZE_FACTORS = { same: 1, equivalent: 0.98, unstated: 0.8, different: 0.5 };
 const DIFFERENCE_FACTORS = { thing: 0.5, word: 0.95, size: 0.9, pack: 0.95 };
@@ -19,25 +20,33 @@ export function readNames({ nameEn, nameFr }) {
   return names;
 }
 
+const measuresOfEach = onceForEach((names) =>
+  names.map((name) => {
+    const others = names.filter((other) => other !== name).flatMap(({ measures }) => measures);
+    return [...name.measures, ...compareMeasures(name.measures, others).extra];
+  }),
+);
+
 /** One of a product's names, with the measures that only its other name gives. */
-function withAllMeasures(name, names) {
-  const others = names.filter((other) => other !== name).flatMap(({ measures }) => measures);
-  return { ...name, measures: [...name.measures, ...compareMeasures(name.measures, others).extra] };
-}
+const withAllMeasures = (name, names) => ({
+  ...name,
+  measures: measuresOfEach(names)[names.indexOf(name)],
+});
 
 const isQuality = ({ term }) => term.kind !== null && term.kind !== 'thing' && term.kind !== 'pack';
 
 /** Neither a trade word, a code nor a brand. */
 const isUnknownWord = (name, { term }) =>
-  term.kind === null && term.role === 'word' && isInLowerCase(name.text, term.head);
+  term.kind === null && term.role === 'word' && isInLowerCase(name, term.head);
 
 const isOneLanguage = ({ wanted, offered }) => wanted.language === offered.language;
 
 /** Those of a name's words that none of the other product's names has. */
-const foundNowhere = (left, name, others) =>
-  left.filter(({ term }) =>
-    others.every((other) => findWords(name, other).left.some((its) => its.term === term)),
-  );
+function foundNowhere(left, name, others) {
+  if (left.length === 0) return left;
+  const leftByEach = others.map((other) => findWords(name, other).left);
+  return left.filter(({ term }) => leftByEach.every((its) => its.some((one) => one.term === term)));
+}
 
 /** What one pair of names says against two products, when another pair is the same. */
 function objectionsOf(pair, wantedNames, offeredNames) {
@@ -60,7 +69,7 @@ function objectionsOf(pair, wantedNames, offeredNames) {
 }
 
 function fitOf(best, sizes, differences) {
-  if (differences.length === 0) return 'sure';
+  if (differences.length === 0 && best.wording >= LEAST_RELATED) return 'sure';
   const has = (list, kind) => list.some((difference) => difference.kind === kind);
   if (sizes.agreement === 'different' || has(best.differences, 'size')) return 'other_size';
   const isSizeUnsure =
@@ -76,15 +85,27 @@ const factorOf = (differences) =>
 
 const scoreOf = ({ wording, differences }) => wording * factorOf(differences);
 
+/** Whether each name is plainly of a thing that the other never mentions: roofing sheets and screws. */
+function areOtherThings({ wanted, offered, likeness, missing, added }) {
+  const isOwn = ({ thing }, left) =>
+    thing.kind === 'thing' && left.some(({ words }) => words.includes(thing.head));
+  return likeness === 0 && isOwn(wanted, missing) && isOwn(offered, added);
+}
+
+function relationOf(best) {
+  if (areOtherThings(best)) return 'otherThing';
+  return best.wording < LEAST_RELATED ? 'unclear' : 'related';
+}
+
 /**
- * Compares two results of `readNames`. Gives undefined for unrelated things, and otherwise one of
- * FITS, a `score` up to 1, and the `differences`, of which a sure fit has none.
+ * Compares two results of `readNames`, each with a name. Gives one of FITS, a `score` up to 1, the
+ * `differences`, of which a sure fit has none, and the `relation` that the words bear out: `related`,
+ * `otherThing`, or `unclear` where too few agree.
  */
-export function compareNames(wantedNames, offeredNames) {
+export function verdictOn(wantedNames, offeredNames) {
   const [best, ...others] = wantedNames
     .flatMap((wanted) => offeredNames.map((offered) => compareWording(wanted, offered)))
     .sort((a, b) => scoreOf(b) - scoreOf(a) || isOneLanguage(b) - isOneLanguage(a));
-  if (!best || best.wording < LEAST_WORTH_SHOWING) return undefined;
 
   const wordDifferences =
     best.differences.length > 0
@@ -99,5 +120,13 @@ export function compareNames(wantedNames, offeredNames) {
     fit: fitOf(best, sizes, differences),
     score: best.wording * SIZE_FACTORS[sizes.agreement] * factorOf(differences),
     differences,
+    relation: relationOf(best),
   };
+}
+
+/** The verdict on related things, and otherwise undefined. */
+export function compareNames(wantedNames, offeredNames) {
+  if (wantedNames.length === 0 || offeredNames.length === 0) return undefined;
+  const { relation, ...verdict } = verdictOn(wantedNames, offeredNames);
+  return relation === 'related' ? verdict : undefined;
 }

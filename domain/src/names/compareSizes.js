@@ -18,7 +18,8 @@ function textOfPack(pack) {
 /** The `agreement` of two names' measures, and their `differences` in size and pack. */
 export function compareSizes(wanted, offered) {
   const { agreement, pairs, missing, extra } = compareMeasures(wanted.measures, offered.measures);
-  const least = mustFitExactly(offered.thing) ? CLOSENESS.same : CLOSENESS.equivalent;
+  const least =
+    offered.thing && mustFitExactly(offered.thing) ? CLOSENESS.same : CLOSENESS.equivalent;
   const rough = pairs.filter(({ closeness }) => closeness < least);
   // "Pencils 24" may or may not be a box of 24, but it is no other pack.
   const isUnclear = (measure) =>

@@ -1,7 +1,8 @@
 // Which words of one name are found in another, in any spelling, order or language.
 import { sumOf } from '../money/amounts.js';
 import { isContainer } from './containers.js';
-import { meaningsBySound, meanTheSame, shareAMeaning } from './meanings.js';
+import { isListedUnder, meaningsBySound, meanTheSame, shareAMeaning } from './meanings.js';
+import { onceForEach } from './remember.js';
 import { USUAL_WORDS } from './smallWords.js';
 import { stemOf } from './stems.js';
 import { termOfWord } from './terms.js';
@@ -49,22 +50,17 @@ const isTinOf = (a, b) => TINNED.includes(a.key) && isContainer(b.key, 'tin');
 
 const isSame = (a, b) => meanTheSame(a, b) || isTinOf(a, b) || isTinOf(b, a) || isRespelling(a, b);
 
-const readings = new WeakMap();
-
 /** A name's terms, each word of its phrases by itself, and each two words run together. */
-function readingsOf(name) {
-  if (!readings.has(name)) {
-    const alone = name.terms
-      .filter(({ key }) => key.includes(' '))
-      .flatMap((term) => term.words.map((word) => termOfWord(word, term)));
-    const joined = name.words.slice(1).map((word, at) => ({
-      key: stemOf(name.words[at].text + word.text),
-      words: [name.words[at], word],
-    }));
-    readings.set(name, { terms: [...name.terms, ...alone], joined });
-  }
-  return readings.get(name);
-}
+const readingsOf = onceForEach((name) => {
+  const alone = name.terms
+    .filter(({ key }) => key.includes(' '))
+    .flatMap((term) => term.words.map((word) => termOfWord(word, term)));
+  const joined = name.words.slice(1).map((word, at) => ({
+    key: stemOf(name.words[at].text + word.text),
+    words: [name.words[at], word],
+  }));
+  return { terms: [...name.terms, ...alone], joined };
+});
 
 /** From 0 to 1 for each word of a name, how surely the other has it. */
 function creditsOf(name, other) {
@@ -81,7 +77,9 @@ function creditsOf(name, other) {
       credit(term, 1);
   }
   for (const term of own.terms.filter(({ words }) => !credits.has(words[0]))) {
-    if (others.terms.some((its) => lookAlike(term, its))) credit(term, CREDIT_FOR_ALIKE);
+    const isAlike = (its) =>
+      lookAlike(term, its) || isListedUnder(term, its) || isListedUnder(its, term);
+    if (others.terms.some(isAlike)) credit(term, CREDIT_FOR_ALIKE);
   }
   return credits;
 }
@@ -120,8 +118,9 @@ export function compareWords(wanted, offered) {
 
 const headTermOf = (term) => termOfWord(term.head, term);
 
-/** Whether a "handsaw" or a "scie égoïne" is a "saw". */
+/** Whether a "handsaw" or a "scie égoïne" is a "saw", and a "baguette" is "bread". */
 const isKindOf = (term, general) =>
+  isListedUnder(term, general) ||
   meanTheSame(headTermOf(term), general) ||
   term.meanings.some(({ phrases }) =>
     phrases.some(({ stems, meaningsIn }) => meaningsIn.en && stems.at(-1) === general.key),

@@ -7,8 +7,9 @@ export const differenceOf = (kind, wanted, offered) =>
 
 /** The words of some terms, as a name writes them. */
 export function textOfWords(name, parts) {
-  const said = name.words.filter((word) => parts.some(({ words }) => words.includes(word)));
-  return said.map((word) => asWritten(name.text, word)).join(' ');
+  const words = new Set(parts.flatMap((part) => part.words));
+  const said = name.words.filter((word) => words.has(word));
+  return said.map((word) => asWritten(name, word)).join(' ');
 }
 
 /** The difference between the words of some terms of two names. */

@@ -1,6 +1,7 @@
 // Ways in which two names with all the same words may still be of different things.
+import { ANOTHER_IN_THE_PLURAL } from './goods.js';
 import { meanTheSame } from './meanings.js';
-import { isIncluded } from './terms.js';
+import { isIncluded, termOfWord } from './terms.js';
 import { isPlainlyAThing } from './things.js';
 
 /** Whether a name's thing may also be something that the other's is not: a "bougie", a "hook". */
@@ -55,9 +56,38 @@ function swappedIn(name, other) {
   });
 }
 
+/** A name's phrases that the other has only piecemeal: "Lamp oil" is no "Light oil". */
+function takenApartIn(name, other) {
+  const wordsOf = (term) => term.words.map((word) => termOfWord(word, term));
+  const others = other.terms.flatMap((term) => [term, ...wordsOf(term)]);
+  const isSwapped = (word) =>
+    !others.some(({ key }) => key === word.key) && others.some((its) => meanTheSame(word, its));
+  return name.terms.filter(
+    (term) =>
+      term.words.length > 1 &&
+      term.language === other.language &&
+      !other.terms.some((its) => meanTheSame(term, its)) &&
+      // Tills turn a thing's words round, but "Light blue" is no "Blue light".
+      (term.kind === 'colour' || wordsOf(term).some(isSwapped)),
+  );
+}
+
+/** A name's terms with a word that is another thing in the other's number: "glass", "glasses". */
+const otherNumberIn = (name, other) =>
+  name.terms.filter(({ words }) =>
+    words.some(
+      ({ text, stem }) =>
+        ANOTHER_IN_THE_PLURAL.has(stem) &&
+        other.words.some((its) => its.stem === stem && its.text !== text) &&
+        !other.words.some((its) => its.text === text),
+    ),
+  );
+
+const DOUBTS = [includedOnlyIn, swappedIn, takenApartIn, otherNumberIn];
+
 /** The terms of each of two names that leave it in doubt whether they are of the same thing. */
 export function doubtfulTerms(a, b) {
   if (mayMeanAnother(a, b) || mayMeanAnother(b, a)) return [[a.thing], [b.thing]];
-  const doubtsIn = (name, other) => [...includedOnlyIn(name, other), ...swappedIn(name, other)];
+  const doubtsIn = (name, other) => DOUBTS.flatMap((termsIn) => termsIn(name, other));
   return [doubtsIn(a, b), doubtsIn(b, a)];
 }

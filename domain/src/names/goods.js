@@ -36,6 +36,8 @@ export const isPurpose = anyOf(`
   bathroom, bilge, boat, car, ceiling, cleaning, concrete, diving, fence, fishing, floor, garden,
   household, kitchen, office, packaging, plumbing, roof, rust, school, slab, wall`);
 
+export const ANOTHER_IN_THE_PLURAL = new Set(stemsOf('chips glasses greens shorts spirits tights'));
+
 const isMadeFromFood = anyOf('cordial, jam, juice, oil, sauce, syrup, vinegar');
 const isForFluids = anyOf('filter, hose, pipe, pump, tank');
 const isFluid = anyOf('air, diesel, fuel, gas, petrol, water');

@@ -10,6 +10,10 @@ export const shareAMeaning = (some, others) => some.some((meaning) => others.inc
 /** Whether two terms are the same words, or words for the same. */
 export const meanTheSame = (a, b) => a.key === b.key || shareAMeaning(a.meanings, b.meanings);
 
+/** Whether the trade words give a term among the `kinds` of another. */
+export const isListedUnder = (term, general) =>
+  general.meanings.some(({ kinds }) => shareAMeaning(term.meanings, kinds));
+
 const tellingStems = ({ stems }) =>
   stems.length > 1
     ? stems.filter((stem, at) => at === stems.length - 1 || !SMALL_WORDS.has(stem))

@@ -115,11 +115,12 @@ function readWritten(tokens, start) {
     units[0].kind === 'length' &&
     (isLongUnit(units[0]) || !(tokens[end + 1] >= 'a'));
   const hasRole = isSide || next === 'to' || (units[0] === BARE_NUMBER && next >= 'a');
-  const role = hasRole ? stemOf(next) : null;
+  const role = hasRole ? stemOf(next === 'dia' ? 'diameter' : next) : null;
+  const roleAt = (at) => (at === 0 && isDiameter(tokens[start]) ? 'diameter' : role);
   const written = figures.map(textOf).join(' × ');
   const text = units.length === 1 && units[0].kind === 'count' ? `× ${written}` : written;
   return {
-    measures: figures.map((figure, at) => measureOf(figure, units[at], role, text)),
+    measures: figures.map((figure, at) => measureOf(figure, units[at], roleAt(at), text)),
     end: isSide || next === 'x' ? end + 1 : end,
   };
 }

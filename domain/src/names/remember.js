@@ -18,3 +18,9 @@ export function remembering(work) {
     return result;
   };
 }
+
+/** `work`, done once for each object, and forgotten with it. */
+export function onceForEach(work) {
+  const results = new WeakMap();
+  return (object) => results.get(object) ?? results.set(object, work(object)).get(object);
+}

@@ -49,7 +49,7 @@ export const PIECE_WORDS = new Set(
 /** Words for the kind that one gets without asking: Portland cement is cement. */
 export const USUAL_WORDS = new Set(
   listOf(`
-    brand general gp ordinary plain portland purpose quality regular standard std
+    brand general gp ordinary portland purpose quality regular standard std
     marque ordinaire qualite
   `),
 );

@@ -1,5 +1,6 @@
 // Bislama writes English words as it says them. These steps bring both spellings to one key.
 // Capitals stand for vowel sounds: I as in "rice", E at the front of the mouth, and A for the rest.
+import { remembering } from './remember.js';
 
 const CONSONANTS = [
   [/kn(?=[io])|^kn/, 'n'],
@@ -41,8 +42,9 @@ const STEPS = [...CONSONANTS, ...VOWELS, ...SLURS];
 const LONGEST_WORD = 40;
 
 /** A key that is equal for folded words that sound alike: "simen" and "cement". */
-export const soundOf = (word) =>
+export const soundOf = remembering((word) =>
   STEPS.reduce(
     (sound, [spelling, said]) => sound.replace(spelling, said),
     word.slice(0, LONGEST_WORD),
-  );
+  ),
+);

@@ -1,13 +1,16 @@
 import { fold } from '../text/fold.js';
+import { onceForEach, remembering } from './remember.js';
 
 const BETWEEN_WORDS = /[\s!-/:-@[-`{-~’“”«»–—]+/;
 
+const folded = remembering(fold);
+
+const spellingsIn = onceForEach(
+  ({ text }) => new Map(text.split(BETWEEN_WORDS).map((written) => [folded(written), written])),
+);
+
 /** A word of a name as its writer spelt it, with capitals and accents. */
-export function asWritten(name, { text }) {
-  const isPlain = !/[^ -~]/.test(name);
-  const isIt = (written) => (isPlain ? written.toLowerCase() : fold(written)) === text;
-  return name.split(BETWEEN_WORDS).find(isIt) ?? text;
-}
+export const asWritten = (name, { text }) => spellingsIn(name).get(text) ?? text;
 
 /** Brands have capitals, where a name has both cases. */
 export const isInLowerCase = (name, word) => !/[A-Z]/.test(asWritten(name, word));

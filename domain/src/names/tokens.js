@@ -35,14 +35,27 @@ const BEFORE_FOLDING = [
   [/×/g, ' x '],
 ];
 
+const DIGITS = Object.fromEntries(
+  [
+    'one two three four five six seven eight nine ten eleven twelve',
+    'un deux trois quatre cinq six sept huit neuf dix onze douze',
+  ].flatMap((numbers) => numbers.split(' ').map((word, at) => [word, at + 1])),
+);
+// Not the "five" of "twenty five".
+const SPELT = String.raw`\b(?<!(?:ty|vingt|nte|dix)[ -])(${Object.keys(DIGITS).join('|')})\b`;
+const SPELT_UNIT = 'stroke|temps|inch|pouce|foot|feet|met(?:re|er)|lit(?:re|er)|kilo|kg';
+
 const PUNCTUATION = [
   [/[;:()[\]|]| -+ /g, BREAK],
   [/([a-z])'s\b/g, '$1s'],
   [/\bw\/o\b/g, 'without'],
   [/\b(?:c\/w\b|w\/ )/g, 'with '],
   [/\b([a-z])\/([a-z])\b/g, '$1$2'],
-  [/\b(?:two|deux)[ -](?=stroke|temps)/g, '2 '],
-  [/\b(?:four|quatre)[ -](?=stroke|temps)/g, '4 '],
+  [new RegExp(`${SPELT} by ${SPELT}`, 'g'), (_, one, other) => `${DIGITS[one]}x${DIGITS[other]}`],
+  [new RegExp(`${SPELT}[ -](?=${SPELT_UNIT})`, 'g'), (_, word) => `${DIGITS[word]} `],
+  [/\bdouble[ -]a(?= batt)/g, 'aa'],
+  [/\btriple[ -]a(?= batt)/g, 'aaa'],
+  [/\bdn ?(\d{2,3})\b/g, '$1mm'],
   [/\b(?:half(?: an?)?|demie?)[ -](?=inch|kilo|kg|litre|doz|douzaine)/g, '1/2 '],
   [/(\d) ?(?:''|"(?![a-wyz]))/g, '$1"'],
   [/\*(?= ?\d)|(?<=\d )(?:by|par|bae)(?= \d)/g, ' x '],

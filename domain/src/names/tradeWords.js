@@ -17,6 +17,8 @@ import stationery from './words/stationery.json' with { type: 'json' };
  * @property {string} kind `thing`, or the kind of a quality.
  * @property {string} trade The name of its file.
  * @property {Phrase[]} phrases
+ * @property {Meaning[]} kinds Its narrower things, and theirs: beef and rump are meat.
+ * @property {Meaning[]} close Other things that people may mean by it.
  *
  * @typedef {object} Phrase One or more words, which may only be the start of a longer phrase.
  * @property {string[]} stems
@@ -60,7 +62,7 @@ function addOnce(list, item) {
 }
 
 function addEntry(root, entry, trade) {
-  const meaning = { kind: entry.kind ?? 'thing', trade, phrases: [] };
+  const meaning = { kind: entry.kind ?? 'thing', trade, phrases: [], kinds: [], close: [] };
   for (const language of LANGUAGES) {
     // A name's "2 stroke" is read as a measure, and never reaches the tree.
     for (const text of entry[language]?.filter((phrase) => !hasDigit(phrase)) ?? []) {
@@ -70,15 +72,30 @@ function addEntry(root, entry, trade) {
       addOnce(meaning.phrases, phrase);
     }
   }
-  return meaning.phrases;
+  return meaning;
+}
+
+/** `kinds` and `close` name other entries by their first English phrase. */
+function linkEntries(meanings) {
+  const things = [...meanings.keys()].filter(({ kind }) => !kind);
+  const byName = new Map(things.map((entry) => [entry.en[0], entry]));
+  const named = (names = []) => names.map((name) => byName.get(name));
+  const kindsOf = (entry) => named(entry.kinds).flatMap((kind) => [kind, ...kindsOf(kind)]);
+  for (const [entry, meaning] of meanings) {
+    meaning.kinds = kindsOf(entry).map((kind) => meanings.get(kind));
+    meaning.close = named(entry.close).map((other) => meanings.get(other));
+  }
 }
 
 function load() {
   const root = emptyPhrase([]);
-  const phrases = Object.entries(FILES).flatMap(([trade, entries]) =>
-    entries.flatMap((entry) => addEntry(root, entry, trade)),
+  const meanings = new Map(
+    Object.entries(FILES).flatMap(([trade, entries]) =>
+      entries.map((entry) => [entry, addEntry(root, entry, trade)]),
+    ),
   );
-  return { root, phrases: [...new Set(phrases)] };
+  linkEntries(meanings);
+  return { root, phrases: [...new Set([...meanings.values()].flatMap(({ phrases }) => phrases))] };
 }
 
 const tradeWords = onFirstUse(load);

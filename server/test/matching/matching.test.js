@@ -56,6 +56,10 @@ test("another shop's way of writing a name comes before its lookalikes", async (
       'Nokomi KX-TG1032S black cordless phone',
     ],
     'Veltra dishwasher - LDF6920WH': ['Veltra LDF6920 dishwasher', 'Veltra LDS4821 dishwasher'],
+    'Orvo DGS-1008P gigabit desktop switch': [
+      'Orvo DGS 1008P switch, unmanaged',
+      'Orvo DGS-1008G gigabit desktop switch',
+    ],
   };
   const shop = await shopSelling(...Object.values(names).flat().reverse());
   for (const [nameEn, [right]] of Object.entries(names))
@@ -65,6 +69,22 @@ test("another shop's way of writing a name comes before its lookalikes", async (
 test('a shared size alone is no match', async () => {
   const shop = await shopSelling('Bucket 4 L', 'Outboard oil 4 L');
   assert.deepEqual(await matchesAt(shop, { nameEn: 'White paint 4 L' }), []);
+});
+
+test('another thing of the same trade is no match, and a kind of the thing is one', async () => {
+  const shop = await shopSelling('Roofing screws 65 mm', 'Baguette', 'White paint 1 L');
+  const namesFor = async (nameEn) => (await matchesAt(shop, { nameEn })).map((one) => one.nameEn);
+  assert.deepEqual(await namesFor('Roofing sheet 3 m'), []);
+  assert.deepEqual(await namesFor('pain'), ['Baguette']);
+});
+
+test('a match by its lettering alone says what differs too', async () => {
+  const shop = await shopSelling('Taskor HR2470X SDS');
+  const [best] = await matchesAt(shop, { nameEn: 'Rotary hammer HR2470' });
+  assert.deepEqual(best.differences, [
+    { kind: 'word', wanted: 'Rotary hammer', offered: 'Taskor SDS' },
+    { kind: 'size', wanted: 'HR2470', offered: 'HR2470X' },
+  ]);
 });
 
 test('a product at other shops: the same first and cheapest first, then other packs', async () => {

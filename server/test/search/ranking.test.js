@@ -41,6 +41,13 @@ const SEARCHES = {
   'milk chocolate': ['Milk chocolate', 'Chocolate milk'],
   'chocolate milk': ['Chocolate milk', 'Milk chocolate'],
   dscw150: ['Camera DSC-W150', 'Camera DSC-W170'],
+  meat: ['Beef rump per kg', 'Meat cleaver'],
+  viande: ['Beef rump per kg', 'Meat cleaver'],
+  pain: ['Baguette', 'Bread knife', 'White paint 4 L'],
+  lock: ['Brass padlock 40 mm', 'Lock nut M10'],
+  'colorbond roofing': ['Colorbond roofing sheet 2.4 m', 'Colorbond roofing screws'],
+  'steel rod 12mm': ['Reinforcing bar 12 mm', 'Fishing rod 2.1 m'],
+  'four inch nails': ['Nails 100 mm', 'Nails 40 mm'],
 };
 
 const shop = await createShop(server);
@@ -68,6 +75,17 @@ test('near matches follow the full ones, and a size alone makes none', async () 
     labelled(await readAllPages(server.guest, pathOf('cement 20kg', { limit: 1 }))),
     ['full: Cement 20 kg', 'near: Cement 40 kg', 'near: Cement mixer 140 L'],
   );
+});
+
+test('a broad word finds its kinds in full, and what is only close to it as near', async () => {
+  const names = ['Pork chops', 'Beef noodles', 'Tuna in oil 185 g', 'Tinned peaches', 'Shovel'];
+  const store = await createShop(server);
+  for (const nameEn of names) await addProduct(store, { nameEn });
+  const found = async (q) => labelled((await search(q, { shop: store.id })).items);
+  assert.deepEqual(await found('meat'), ['full: Pork chops']);
+  assert.deepEqual(await found('meat pie'), []);
+  assert.deepEqual(await found('tinned fish'), ['near: Tuna in oil 185 g', 'near: Tinned peaches']);
+  assert.deepEqual(await found('spade'), ['near: Shovel']);
 });
 
 test('by price, near matches are given only when there is no full one', async () => {

@@ -6,20 +6,21 @@ import { Shortlist } from '../search/engine/shortlist.js';
 
 const MOST_FROM_A_SHOP = 20;
 const LEAST_SCORE = 0.1;
+// Whatever shares only a colour and a brand with an item is most of a catalog, and never the item.
+const LEAST_SHARE = 0.5;
 
 function shortlistShops(index, name, ownShopId) {
   const { id, shelf, inStock } = index.products;
   const sight = ownShopId ? { shopId: ownShopId, withUnlisted: true } : {};
   const { full, near, scoreOf } = findMatches(index, name, sight, { alwaysGuess: true });
   const byShop = new Map();
-  for (const slot of full.concat(near())) {
+  for (const slot of full.concat(near(LEAST_SHARE))) {
     const score = scoreOf(slot);
     if (score < LEAST_SCORE || !(inStock[slot] || ownShopId)) continue;
     const { shopId } = shelf[slot];
     let best = byShop.get(shopId);
     if (!best) byShop.set(shopId, (best = new Shortlist(MOST_FROM_A_SHOP)));
-    if (best.hasRoomFor(-score, id[slot]))
-      best.add({ key: -score, tieBreak: id[slot], slot, id: id[slot] });
+    if (best.hasRoomFor(-score, id[slot])) best.add({ key: -score, tieBreak: id[slot] });
   }
   return byShop;
 }
@@ -32,7 +33,7 @@ export function findCandidates(index, { nameEn, nameFr }, ownShopId) {
   const byShop = {};
   for (const name of new Set([nameEn, nameFr].filter(Boolean))) {
     for (const [shopId, { entries }] of shortlistShops(index, name, ownShopId)) {
-      const found = entries.map(({ id, key }) => ({ id, searchScore: -key }));
+      const found = entries.map(({ tieBreak: id, key }) => ({ id, searchScore: -key }));
       const all = sortBy([...(byShop[shopId] ?? []), ...found], ({ searchScore }) => -searchScore);
       byShop[shopId] = uniqBy(all, 'id');
     }

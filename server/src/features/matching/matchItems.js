@@ -1,5 +1,4 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
-import { compareNames, readNames } from '@lukluk/domain/names/compareNames';
 import difference from 'lodash/difference.js';
 import keyBy from 'lodash/keyBy.js';
 import orderBy from 'lodash/orderBy.js';
@@ -7,25 +6,12 @@ import sumBy from 'lodash/sumBy.js';
 import union from 'lodash/union.js';
 import pLimit from 'p-limit';
 import sql from 'sql-template-tag';
-import { isModelCode, piecesOf, spellingsOf } from '../search/index/spellings.js';
 import { findCandidates } from './candidates.js';
-import { compareLettering } from './lettering.js';
-
-/**
- * @typedef {object} Match A product that may be the wanted item, with its names.
- * @property {string} id
- * @property {string} businessId
- * @property {string} fit
- * @property {object[]} differences
- * @property {number} score
- */
+import { judge } from './judge.js';
 
 // Comparing two names costs as much as searching a thousand, so only the likeliest are compared.
 const SHOPS_COMPARED = 16;
 const NAMES_COMPARED = 48;
-const WEIGHTS = { search: 0.4, lettering: 0.5, verdict: 0.1 };
-// With this score a product is possible though few words agree. A model code says more than words.
-const LEAST_WITHOUT_VERDICT = { withCode: 0.2, plain: 0.4 };
 
 // Lists take turns item by item, so that however many come, other requests are answered between.
 const turns = pLimit(1);
@@ -51,24 +37,6 @@ function shareOut(candidatesByShop, shopIds) {
   const lists = shopIds.map((id) => candidatesByShop[id]).filter(Boolean);
   const each = Math.ceil(NAMES_COMPARED / Math.min(lists.length, SHOPS_COMPARED));
   return lists.flatMap((candidates) => candidates.slice(0, each));
-}
-
-/** @returns {Match[]} the best first */
-function judge(item, products) {
-  const wanted = readNames(item);
-  const hasCode = wanted.some(({ text }) => piecesOf(text).flatMap(spellingsOf).some(isModelCode));
-  const least = LEAST_WITHOUT_VERDICT[hasCode ? 'withCode' : 'plain'];
-  const lettering = compareLettering(item, products);
-  const matches = products.flatMap((product, at) => {
-    const verdict = compareNames(wanted, readNames(product));
-    const score =
-      WEIGHTS.search * product.searchScore +
-      WEIGHTS.lettering * lettering[at] +
-      WEIGHTS.verdict * (verdict?.score ?? 0);
-    if (!verdict && score < least) return [];
-    return { ...product, fit: 'possible', differences: [], ...verdict, score };
-  });
-  return orderBy(matches, [({ fit }) => fit === 'sure', 'score'], ['desc', 'desc']);
 }
 
 async function judgeEach(db, items, candidates) {

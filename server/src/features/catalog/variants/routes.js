@@ -16,7 +16,9 @@ import { proposeGroup, readSuggestions } from './suggestions.js';
 async function createGroups(tx, { membership, body: { groups }, now }) {
   const details = groups.length === 1 ? pick(groups[0], 'nameEn', 'nameFr') : {};
   const changeId = await startChange(tx, { ...membership, kind: 'group', details, now });
-  const ids = await recordIn(tx, changeId, () => saveGroups(tx, membership.businessId, groups, now));
+  const ids = await recordIn(tx, changeId, () =>
+    saveGroups(tx, membership.businessId, groups, now),
+  );
   return { ids, change: await readChange(tx, changeId) };
 }
 

@@ -9,7 +9,7 @@ import union from 'lodash/union.js';
 import { isTelling, LENGTH, withRepeatsMarked } from '../index/catalogIndex.js';
 import { PLACE } from '../index/postings.js';
 import { isLongNumber, isModelCode, keyIn } from '../index/spellings.js';
-import { reading, synonymReadings } from './readings.js';
+import { reading, relatedReadings, synonymReadings } from './readings.js';
 
 /**
  * @typedef {object} Clue
@@ -65,6 +65,7 @@ function wordClue(word, { name, isRequired, isLast, vocabulary }) {
     asTyped(word, term),
     ...(parts.length > 1 ? [reading(parts.map(stemOf), CREDIT.respaced)] : []),
     ...(term ? synonymsOf(word, term) : []),
+    ...(term && term === name.thing ? relatedReadings(term) : []),
     ...beginnings(word, isLast, vocabulary),
     asSkuPart(word.text),
   ];

@@ -128,6 +128,7 @@ const respells = (joined, { correction }) =>
 export function addGuesses(text, clues, misspelt, known) {
   const words = clues
     .filter(({ kind, isRequired }) => kind === 'word' && isRequired)
+    .filter((clue) => !clue.isTradeWord || misspelt.includes(clue))
     .map((clue) => ({ typed: clue.text, joined: clue.text, isOnePiece: true, clues: [clue] }));
 
   for (const stretch of uniqBy([...words, ...joinings(text, clues)], 'joined')) {

@@ -15,6 +15,9 @@ import { keyIn } from '../index/spellings.js';
  */
 
 const SYNONYM = 0.9;
+const KIND = 0.88;
+// High, since what does not meet a word gets nothing for being the thing.
+const CLOSE = 0.95;
 const IN_ANOTHER_LANGUAGE = 0.6;
 
 /** @returns {Reading} */
@@ -29,11 +32,11 @@ export const reading = (keys, credit, more) => ({
   ...more,
 });
 
-const readingsOf = (meaning, { stems, meaningsIn }, credit) =>
+const readingsOf = (meaning, { stems, meaningsIn }, credit, more) =>
   Object.keys(meaningsIn)
     .filter((language) => meaningsIn[language].includes(meaning))
     .map((language) => stems.map((stem) => keyIn(language, stem)))
-    .map((keys) => reading(keys, credit));
+    .map((keys) => reading(keys, credit, more));
 
 /**
  * The trade's other phrases for these stems. Given their `meanings` in the text's own language, any
@@ -46,3 +49,20 @@ export function synonymReadings(stems, meanings) {
     return without(meaning.phrases, typed).flatMap((phrase) => readingsOf(meaning, phrase, credit));
   });
 }
+
+const asTheThing = (meaning, creditOf, meets) =>
+  meaning.phrases.flatMap((phrase) =>
+    readingsOf(meaning, phrase, creditOf(phrase), { meets, lowestPlace: PLACE.thing }),
+  );
+
+/**
+ * A term's kinds, and the things close to it, where they are what a product is: "meat" finds beef,
+ * but no beef noodles. A kind that holds the typed word loses nothing: "roofing", "roofing sheet".
+ */
+export const relatedReadings = ({ key, meanings }) =>
+  meanings.flatMap(({ kinds, close }) => [
+    ...kinds.flatMap((kind) =>
+      asTheThing(kind, ({ stems }) => (stems.includes(key) ? 1 : KIND), true),
+    ),
+    ...close.flatMap((other) => asTheThing(other, () => CLOSE, false)),
+  ]);

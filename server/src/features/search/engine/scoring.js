@@ -1,5 +1,6 @@
 // Finds what each product has of each clue. It runs for every posting, so it works on plain numbers.
 import minBy from 'lodash/minBy.js';
+import sortBy from 'lodash/sortBy.js';
 import sum from 'lodash/sum.js';
 import { PLACE, placeOf, slotOf } from '../index/postings.js';
 import { isInSight, lookUp } from './lookUp.js';
@@ -7,7 +8,8 @@ import { isInSight, lookUp } from './lookUp.js';
 /**
  * @typedef {object} Matches Valid until the next search, so read them before any `await`.
  * @property {number[]} full the slots of the products in sight that meet all of the text
- * @property {() => number[]} near the slots of those that meet some of it
+ * @property {(leastShare?: number) => number[]} near the slots of those that meet some of it, but
+ *   not of those with only its common words, if these weigh less than `leastShare` of it
  * @property {(slot: number) => number} scoreOf 1 for the very name, and more for the SKU
  * @property {number[]} weights
  */
@@ -17,6 +19,8 @@ const CREDIT_BY_PLACE = [0.35, 0.5, 1, 1];
 // less than the step from a word's beginning up to a whole word.
 const BONUS = { thing: 0.2, thingAsOtherWord: 0.15, wholeName: 0.2 };
 const SKU_SCORES = { exact: 1.2, whole: 1.1, part: 0.33 };
+// A word is common once this many products have it.
+const COMMON_FROM = 1000;
 
 // A hit is a product's best find for one clue. Its bits: meets, suffices, credit in 1/1000, place.
 const MEETS = 1 << 13;
@@ -83,6 +87,16 @@ function findFull(required, shelf, sight) {
   return full;
 }
 
+/** Without the commonest finds that together weigh under `least`. The thing's is always kept. */
+function withoutCommonest(finds, weights, least) {
+  let dropped = 0;
+  return sortBy(finds, ({ slots }) => -slots.length).filter((find) => {
+    if (!find.isRequired || find.isThing || find.slots.length < COMMON_FROM) return find.isRequired;
+    dropped += weights[finds.indexOf(find)];
+    return dropped >= least;
+  });
+}
+
 function findNear(required, full, shelf, sight, isTaken) {
   const near = [];
   for (const slot of full) isTaken[slot] = 1;
@@ -136,7 +150,10 @@ export function scoreProducts(index, { text, clues, weights: given }, sight) {
 
   return {
     full,
-    near: () => findNear(required, full, shelf, sight, emptyTable(clues.length, shelf.length)),
+    near(leastShare = 0) {
+      const telling = withoutCommonest(finds, weights, leastShare * sum(weights));
+      return findNear(telling, full, shelf, sight, emptyTable(clues.length, shelf.length));
+    },
     scoreOf(slot) {
       const score = pointsOf(slot, finds, weights, nameLength[slot]) / mostPoints;
       return bySku.size === 0 ? score : Math.max(score, bySku.get(slot) ?? 0);

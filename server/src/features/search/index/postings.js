@@ -1,5 +1,4 @@
 // For each key, the products that have it. A posting is one number: a product's slot and a place.
-import sortedIndex from 'lodash/sortedIndex.js';
 
 /** Where a product has a word. Its surroundings are its SKU, its categories and its shop. */
 export const PLACE = { description: 0, surroundings: 1, name: 2, thing: 3 };
@@ -14,11 +13,14 @@ const placeOfBoth = (one, other) =>
 
 function intersect(fewer, more) {
   const shared = [];
+  const stride = Math.ceil(Math.sqrt(more.length / fewer.length));
+  let at = 0;
   for (const posting of fewer) {
     const slot = slotOf(posting);
-    const other = more[sortedIndex(more, postingOf(slot, 0))];
-    if (other === undefined || slotOf(other) !== slot) continue;
-    shared.push(postingOf(slot, placeOfBoth(placeOf(posting), placeOf(other))));
+    while (at + stride < more.length && slotOf(more[at + stride]) <= slot) at += stride;
+    while (at + 1 < more.length && slotOf(more[at]) < slot) at++;
+    if (slotOf(more[at]) !== slot) continue;
+    shared.push(postingOf(slot, placeOfBoth(placeOf(posting), placeOf(more[at]))));
   }
   return shared;
 }
