@@ -49,5 +49,6 @@ export const wordByWord = (direction) => async (phrases) =>
 /** A stand-in for the translator: the real handling of shop text, around a few dozen words. */
 export const wordListTranslator = {
   hasModel: () => true,
-  translate: (texts, direction) => shopTextTranslator(wordByWord(direction), direction)(texts),
+  translate: (texts, direction, { wording } = {}) =>
+    shopTextTranslator(wordByWord(direction), direction)(texts, wording),
 };

@@ -40,7 +40,7 @@ for each row execute function forget_changed_rows();
 
 -- No one edits these: they follow from the others.
 create function bookkeeping_columns() returns text[] language sql immutable
-return array['version', 'updated_at', 'path', 'listed'];
+return array['version', 'updated_at', 'path', 'listed', 'translation_status'];
 
 -- The columns to which both give a value, and not the same one.
 create function differing_columns(one jsonb, other jsonb) returns text[]

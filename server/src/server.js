@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { mkdir } from 'node:fs/promises';
 import { httpHandlers, jobLanes } from './features/index.js';
 import { startSearchIndex } from './features/search/index/searchIndex.js';
+import { supervise } from './features/translation/supervisor.js';
 import { createDatabase } from './plumbing/db/database.js';
 import { migrate } from './plumbing/db/migrate.js';
 import { createApp } from './plumbing/http/app.js';
@@ -36,7 +37,18 @@ export async function startServer({ settings, logger, clock = systemClock, ...ou
   const rateLimits = createRateLimits(db);
   const searchIndex = startSearchIndex({ db, logger });
   const workers = createWorkerPool(settings);
-  const services = { settings, logger, clock, db, rateLimits, searchIndex, workers, ...outside };
+  const translateInTurn = supervise(outside.translator);
+  const services = {
+    settings,
+    logger,
+    clock,
+    db,
+    rateLimits,
+    searchIndex,
+    workers,
+    translateInTurn,
+    ...outside,
+  };
   const httpServer = createHttpServer(createApp(services, httpHandlers(services))).listen(
     settings.port,
   );

@@ -27,19 +27,28 @@ test('acceptance check 12: 250 products reach 3/3 batches and show French names'
   await expect(page.getByText('Marteau 1', { exact: true })).toBeVisible();
 });
 
+test('a translation is undone, and its products are samples again', async ({ server, pageFor }) => {
+  const { page } = await translateHammers({ server, pageFor }, 2);
+  await expect(page.getByText('There is nothing to translate')).toBeVisible();
+  await page.getByRole('button', { name: 'Undo translation' }).click();
+  await page.getByRole('button', { name: 'Undo it' }).click();
+  await expect(page.getByText('Undone', { exact: true })).toBeVisible();
+  await expect(page.getByText('Marteau 2')).toBeVisible();
+});
+
 test.describe('with an engine that fails at first', () => {
-  let calls = 0;
+  let isBroken = true;
   const translate = (...call) =>
-    ++calls <= 3
-      ? Promise.reject(new Error('out of order'))
-      : wordListTranslator.translate(...call);
+    isBroken ? Promise.reject(new Error('out of order')) : wordListTranslator.translate(...call);
   test.use({ serverOptions: { translator: { ...wordListTranslator, translate } } });
 
   test('lists the failed products, and retries them', async ({ server, pageFor }) => {
     const { page } = await translateHammers({ server, pageFor }, 2);
     await expect(page.getByText('2 products were not translated')).toBeVisible();
     await expect(page.getByRole('link', { name: 'Hammer 2' })).toBeVisible();
+    await expect(page.getByText('Failed', { exact: true })).toBeVisible();
 
+    isBroken = false;
     await page.getByRole('button', { name: 'Retry failed products' }).click();
     await expect(page.getByText('2 products were not translated')).toBeHidden();
     await expect(page.getByText('1/1 batch')).toBeVisible();

@@ -1,9 +1,9 @@
 import * as endpoints from '@lukluk/domain/translation/endpoints';
 import { isActive } from '@lukluk/domain/translation/jobs';
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useApi } from '../api/ApiContext';
 import { businessKey } from './businesses';
-import { useApiQuery, usePagedQuery } from './queries';
+import { itemsOf, useApiMutation, useApiQuery, usePagedQuery, useRefreshOnFocus } from './queries';
 
 const POLL_MS = 1500;
 
@@ -12,6 +12,48 @@ const translationKey = (businessId, ...parts) => [
   'translation',
   ...parts,
 ];
+
+// Apart from the jobs' keys, since starting a job must not set the model to work on samples.
+const samplesKey = (businessId) => [...businessKey(businessId), 'translationSamples'];
+
+export const useTranslationSettings = (businessId) =>
+  useApiQuery(endpoints.getTranslationSettings, {
+    queryKey: translationKey(businessId, 'settings'),
+    params: { businessId },
+  });
+
+export function useSaveTranslationSettings(businessId) {
+  const client = useQueryClient();
+  return useApiMutation(endpoints.saveTranslationSettings, {
+    params: { businessId },
+    onSuccess(settings) {
+      client.setQueryData(translationKey(businessId, 'settings'), settings);
+      client.resetQueries({ queryKey: samplesKey(businessId) });
+    },
+  });
+}
+
+/** What a job of this direction and scope would write, `after` the shop's latest one. */
+export function useTranslationSamples(businessId, query, { after, enabled }) {
+  const api = useApi();
+  const samples = useQuery({
+    queryKey: [...samplesKey(businessId), query, after?.id],
+    queryFn: ({ signal }) =>
+      api.call(endpoints.listTranslationSamples, {
+        params: { businessId },
+        query,
+        signal,
+        isSlow: true,
+      }),
+    select: itemsOf,
+    enabled,
+    staleTime: Infinity,
+    gcTime: 0,
+    meta: { stored: false },
+  });
+  useRefreshOnFocus(samples);
+  return samples;
+}
 
 /** The shop's most recent job, or null. */
 export const useLatestTranslationJob = (businessId) =>
@@ -22,12 +64,13 @@ export const useLatestTranslationJob = (businessId) =>
     select: ({ items }) => items[0] ?? null,
   });
 
-/** Follows a job for as long as it runs. */
-export const useTranslationJob = (job) =>
+/** Follows a job, if there is one, for as long as it runs. */
+export const useTranslationJob = (businessId, job) =>
   useApiQuery(endpoints.getTranslationJob, {
-    queryKey: translationKey(job.businessId, job.id),
-    params: { jobId: job.id },
-    initialData: job,
+    queryKey: translationKey(businessId, job?.id),
+    params: { jobId: job?.id },
+    enabled: Boolean(job),
+    initialData: job ?? undefined,
     refetchInterval: ({ state }) => isActive(state.data) && POLL_MS,
   });
 

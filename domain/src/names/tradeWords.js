@@ -33,6 +33,9 @@ export const LANGUAGES = ['en', 'fr', 'bi'];
 
 const FILES = { hardware, grocery, household, farm, marine, clothing, stationery, qualities };
 
+/** As the files have them: `{ en, fr, bi, kind }`. */
+export const allEntries = () => Object.values(FILES).flat();
+
 const emptyPhrase = (stems) => ({
   stems,
   key: stems.join(' '),

@@ -1,8 +1,37 @@
+import { z } from 'zod/v3';
 import { endpoint } from '../api/endpoint.js';
 import { pageOf, pageQuery } from '../api/paging.js';
-import { failedProductShape, translationJobInput, translationJobShape } from './shapes.js';
+import {
+  failedProductShape,
+  sampleShape,
+  translationChoice,
+  translationJobInput,
+  translationJobShape,
+  translationSettingsInput,
+  translationSettingsShape,
+} from './shapes.js';
 
 const access = 'translateCatalog';
+
+export const getTranslationSettings = endpoint('GET /businesses/:businessId/translation-settings', {
+  access,
+  reply: translationSettingsShape,
+});
+
+export const saveTranslationSettings = endpoint(
+  'PUT /businesses/:businessId/translation-settings',
+  {
+    access,
+    body: translationSettingsInput,
+    reply: translationSettingsShape,
+  },
+);
+
+export const listTranslationSamples = endpoint('GET /businesses/:businessId/translation-samples', {
+  access,
+  query: translationChoice,
+  reply: z.object({ items: z.array(sampleShape) }),
+});
 
 export const startTranslationJob = endpoint('POST /translation-jobs', {
   access,

@@ -89,6 +89,14 @@ for (const release of RELEASES) {
       assert.deepEqual(await countRequests(), before);
     });
 
+    it('keeps a translation, whoever wrote it, when its source changes', async () => {
+      const mere = clientOf('mere');
+      const { items } = await mere.get('/businesses/5/products');
+      const { id, nameFr } = items.find(({ translationStatus }) => translationStatus === 'done');
+      const renamed = await mere.patch(`/businesses/5/products/${id}`, { nameEn: 'Another name' });
+      assert.deepEqual([renamed.nameFr, renamed.machineFields], [nameFr, []]);
+    });
+
     it('sends the mail that was still queued', async () => {
       await server.db.rows(sql`
         select graphile_worker.reschedule_jobs(array_agg(id), run_at => now())

@@ -26,7 +26,11 @@ it('resumes a translation job after its server is killed', async (test) => {
   });
   await addHammers(db, shop, 250);
   const job = await db.transaction((tx) =>
-    startJob(tx, { businessId: shop.id, direction: 'en-fr', scope: 'missing' }),
+    startJob(
+      tx,
+      { businessId: shop.id, direction: 'en-fr', scope: 'missing' },
+      { userId: null, now: new Date() },
+    ),
   );
   await died;
   assert.equal((await findJob(db, job.id)).doneBatches, 1);

@@ -40,7 +40,9 @@ describe('translating shop text', () => {
   });
 
   it('refuses output that has no words', async () => {
-    assert.deepEqual(await translatorAnswering({ Rope: '- - - -' }).translate(['Rope']), [null]);
+    assert.deepEqual(await translatorAnswering({ Lovely: '- - - -' }).translate(['Lovely']), [
+      null,
+    ]);
   });
 
   it('refuses a sentence that is too long for a model to read whole', async () => {
@@ -82,9 +84,65 @@ describe('translating shop text', () => {
   }
 
   it('asks the model once for equal words, across calls too', async () => {
-    const { asked, translate } = translatorAnswering({ Rice: 'Riz' });
-    await translate(['Rice 10 kg', 'Rice 25 kg']);
-    assert.deepEqual(await translate(['Rice 1 kg']), ['Riz 1 kg']);
-    assert.deepEqual(asked, ['Rice']);
+    const { asked, translate } = translatorAnswering({ 'Good rice': 'Bon riz' });
+    await translate(['Good rice 10 kg', 'Good rice 25 kg']);
+    assert.deepEqual(await translate(['Good rice 1 kg']), ['Bon riz 1 kg']);
+    assert.deepEqual(asked, ['Good rice']);
+  });
+
+  it('takes trade words and their plurals before the model, unless they have two meanings', async () => {
+    const english = translatorAnswering({});
+    assert.deepEqual(await english.translate(['ROOFING IRON 3 m', 'Hammers', 'Island shirts']), [
+      'Tôle 3 m',
+      'Marteaux',
+      'Chemises à fleurs',
+    ]);
+    const french = translatorAnswering({ Bougie: 'Candle' }, 'fr-en');
+    assert.deepEqual(await french.translate(['Couteaux', 'BETON', 'Bougie']), [
+      'Knives',
+      'Concrete',
+      'Candle',
+    ]);
+    assert.deepEqual([english.asked, french.asked], [[], ['Bougie']]);
+  });
+
+  it('knows a trade word that looks like a brand', async () => {
+    assert.deepEqual(
+      await translatorAnswering({}).translate(['Dishwashing liquid 1 L', 'Passionfruit', 'BLK-12']),
+      ['Liquide vaisselle 1 L', 'Fruit de la passion', 'BLK-12'],
+    );
+  });
+
+  it('takes typed pairs before trade words, but no word from a free translation', async () => {
+    const pairs = [
+      { source: 'Bucket 10 L', target: 'Baquet 10L' },
+      { source: 'Rice 25 kg', target: 'Grand sac de riz' },
+    ];
+    assert.deepEqual(
+      await translatorAnswering({}).translate(['Ryobi bucket 5 L', 'Rice 25 kg', 'Rice 1 kg'], {
+        pairs,
+      }),
+      ['Ryobi baquet 5 L', 'Grand sac de riz', 'Riz 1 kg'],
+    );
+  });
+
+  it('never shows the model a listed brand, wherever it stands', async () => {
+    const { translate } = translatorAnswering({
+      'Try XQ1 with XQ2.': 'Avec xq 2, essayez XQ1.',
+      'Lovely dovetail': 'Jolie queue-d’aronde',
+      'Lovely XQ1 soap': 'Joli savon',
+    });
+    const texts = [
+      'DOVE SOAP XQ1',
+      'Try Dove Men+ with Nature’s Own.',
+      'Lovely dovetail',
+      'Lovely Dove soap',
+    ];
+    assert.deepEqual(await translate(texts, { brands: ['Dove', 'Dove Men+', "Nature's Own"] }), [
+      'DOVE savon XQ1',
+      'Avec Nature’s Own, essayez Dove Men+.',
+      'Jolie queue-d’aronde',
+      null,
+    ]);
   });
 });

@@ -71,6 +71,10 @@ export const productPhoto = async (scene) => ({ ...(await product(scene)), ...(a
 
 export const priceList = () => ({ body: fileForm('name,price\nSaw,900') });
 
+export const brands = () => ({ body: { brands: ['Dove'] } });
+
+export const direction = () => ({ query: { direction: 'en-fr' } });
+
 export const jobSettings = ({ shop }) => ({ body: { businessId: shop.id, direction: 'en-fr' } });
 
 export const job = ({ server, shop }) =>

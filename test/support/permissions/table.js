@@ -66,6 +66,9 @@ export const PERMISSION_TABLE = {
   'POST /businesses/:businessId/imports': [MANAGERS, given.priceList],
   'GET /businesses/:businessId/export': [MANAGERS],
 
+  'GET /businesses/:businessId/translation-settings': [MANAGERS],
+  'PUT /businesses/:businessId/translation-settings': [MANAGERS, given.brands],
+  'GET /businesses/:businessId/translation-samples': [MANAGERS, given.direction],
   'POST /translation-jobs': [MANAGERS, given.jobSettings],
   'GET /businesses/:businessId/translation-jobs': [MANAGERS],
   'GET /translation-jobs/:jobId': [MANAGERS, given.job],

@@ -15,6 +15,8 @@ export const ownProductShape = productDetailShape
   .extend({
     ...editable,
     translationStatus: z.enum(['none', 'done', 'failed']),
+    // The texts that a machine wrote, such as `nameFr`.
+    machineFields: z.array(z.string()).default([]),
     updatedAt: z.string(),
   });
 

@@ -19,8 +19,11 @@ import sql from 'sql-template-tag';
  * @property {boolean} [isUnique] an index lets only one row have each value
  */
 
+// A text's mark says that a machine wrote it.
+const withItsMark = (column) => ({ columns: [column, `${column}_mark`] });
+
 const hasName = ['name_en', 'name_fr'].map((column) => ({
-  columns: [column],
+  ...withItsMark(column),
   isBlocked: () => sql`coalesce(w.name_en, w.name_fr) is null`,
 }));
 
@@ -75,6 +78,7 @@ export const PRODUCTS = {
     where was_deleted and category_id = any (${hiddenCategoryIds}) and ${LOST_ITS_CATEGORY}`,
   rules: [
     ...hasName,
+    ...['desc_en', 'desc_fr'].map(withItsMark),
     { columns: ['category_id'], isBlocked: () => LOST_ITS_CATEGORY },
     {
       columns: ['sku'],

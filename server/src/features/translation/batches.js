@@ -1,95 +1,92 @@
 import { ACTIVE_STATUSES } from '@lukluk/domain/translation/jobs';
-import groupBy from 'lodash/groupBy.js';
 import sql from 'sql-template-tag';
-import { advanceJob, endJob } from './jobs.js';
-import { fits, readTexts, saveTexts } from './texts.js';
+import { changeStands } from '../changes/recording.js';
+import { MODEL_MISSING } from './failures.js';
+import { advanceJob, endJob, lockJob } from './jobs.js';
+import { saveBatch } from './saving.js';
+import { readTexts } from './texts.js';
+import { readWording } from './wording.js';
 
 const RETRIES = 2;
+const CANCEL_POLL_MS = 1000;
+// More than the translator takes at once, since a batch may be waiting for its shop's import.
+const BATCHES_AT_ONCE = 4;
 
-const MODEL_MISSING = {
-  code: 'model_missing',
-  message:
-    'The translation model is not on this server. Its operator adds it with "npm run models".',
-};
+const isBatch = ({ jobId, number }) => sql`job_id = ${jobId} and number = ${number}`;
+
+/** Runs `work(signal)`, which aborts when the batch is cancelled, on whichever server. */
+async function untilCancelled({ db, logger }, batch, work) {
+  const cancelled = new AbortController();
+  const poll = setInterval(() => {
+    db.row(sql`select from translation_batches where ${isBatch(batch)}`).then(
+      (isWanted) => isWanted || cancelled.abort(),
+      (err) => logger.warn({ err }, 'translation batch not checked'),
+    );
+  }, CANCEL_POLL_MS);
+  return work(cancelled.signal).finally(() => clearInterval(poll));
+}
 
 /** A map from each source text to its translation. It is empty when every try failed. */
-async function translateWithRetries({ translator, logger }, texts, direction) {
-  const sources = [...new Set(texts.map(({ source }) => source))];
-  for (let attempt = 0; attempt <= RETRIES; attempt++) {
+async function translateWithRetries({ db, translateInTurn, logger }, batch, texts, signal) {
+  if (texts.length === 0) return new Map();
+  const { businessId, direction } = batch;
+  const wording = await readWording(db, batch, texts);
+  const call = { businessId, direction, texts, wording, signal, isBatch: true };
+  for (let attempt = 0; attempt <= RETRIES && !signal.aborted; attempt++) {
     try {
-      const translations = await translator.translate(sources, direction);
-      return new Map(sources.map((source, index) => [source, translations[index]]));
+      const translations = await translateInTurn(call);
+      return new Map(texts.map((source, index) => [source, translations[index]]));
     } catch (err) {
-      logger.warn({ err, attempt }, 'translation failed');
+      if (!signal.aborted) logger.warn({ err, attempt }, 'translation failed');
     }
   }
   return new Map();
 }
 
-/** What to save of each item: all of its texts or, if one has no translation, none. */
-function toRecords(table, texts, translations) {
-  return Object.entries(groupBy(texts, 'id')).map(([id, own]) => {
-    const fields = own.map(({ field, source }) => [field, translations.get(source)]);
-    return fields.every(([field, translation]) => fits(table, field, translation))
-      ? { id, status: 'done', ...Object.fromEntries(fields) }
-      : { id, status: 'failed' };
-  });
-}
-
-/**
- * Saves a table's share of a batch against its rows as they stand now. A translation that someone
- * typed meanwhile is kept; a source that they changed has no translation, and so fails.
- */
-async function saveTranslations(tx, job, table, textsAtStart, translations) {
-  const keyOf = ({ id, field }) => `${id} ${field}`;
-  const targetsAtStart = new Map(textsAtStart.map((text) => [keyOf(text), text.target]));
-  const current = await readTexts(
-    tx,
-    job,
-    table,
-    textsAtStart.map(({ id }) => id),
-  );
-  const untouched = current.filter((text) => targetsAtStart.get(keyOf(text)) === text.target);
-  const records = toRecords(table, untouched, translations);
-  await saveTexts(tx, job, table, records);
-  return records.filter(({ status }) => status === 'failed').map(({ id }) => id);
-}
-
 /** Safe to run twice, as it is after a crash: only the run that deletes the batch saves it. */
-async function translateBatch(services, { jobId, number }) {
+async function translateBatch(services, payload, shutdown) {
   const { db, translator } = services;
-  const thisBatch = sql`job_id = ${jobId} and number = ${number}`;
+  const { jobId, number } = payload;
   const batch = await db.row(sql`
-    update translation_jobs set status = 'running' from translation_batches
-    where id = job_id and ${thisBatch} and status = any(${ACTIVE_STATUSES})
-    returning business_id, direction, scope, product_ids, category_ids`);
+    update translation_jobs set status = 'running' from translation_batches batch
+    where id = job_id and ${isBatch(payload)} and status = any(${ACTIVE_STATUSES})
+    returning business_id, direction, scope, batch.*`);
   if (!batch) return;
   if (!translator.hasModel(batch.direction)) {
-    await endJob(db, jobId, 'failed', MODEL_MISSING);
+    await db.transaction((tx) => endJob(tx, jobId, 'failed', MODEL_MISSING));
     return;
   }
 
-  const categories = await readTexts(db, batch, 'categories', batch.categoryIds);
-  const products = await readTexts(db, batch, 'products', batch.productIds);
-  const texts = [...categories, ...products];
-  const translations = await translateWithRetries(services, texts, batch.direction);
+  const texts = {
+    categories: await readTexts(db, batch, 'categories', batch.categoryIds),
+    product_groups: await readTexts(db, batch, 'product_groups', batch.groupIds),
+    products: await readTexts(db, batch, 'products', batch.productIds),
+  };
+  const sources = new Set(Object.values(texts).flatMap((own) => own.map(({ source }) => source)));
+  const translations = await untilCancelled(services, batch, (cancelled) =>
+    translateWithRetries(services, batch, [...sources], AbortSignal.any([cancelled, shutdown])),
+  );
+  // The queue keeps the batch for the next server.
+  shutdown.throwIfAborted();
 
   await db.transaction(async (tx) => {
-    const job = await tx.row(sql`select * from translation_jobs where id = ${jobId} for update`);
+    const job = await lockJob(tx, jobId);
     const isWanted = await tx.row(
-      sql`delete from translation_batches where ${thisBatch} returning 1`,
+      sql`delete from translation_batches where ${isBatch(batch)} returning 1`,
     );
     if (!isWanted) return;
-    await saveTranslations(tx, job, 'categories', categories, translations);
-    const failedIds = await saveTranslations(tx, job, 'products', products, translations);
-    await advanceJob(tx, job, {
-      doneBatches: number + 1,
-      failedProductIds: [...job.failedProductIds, ...failedIds],
-    });
+    if (await changeStands(tx, job.changeId)) {
+      const counts = await saveBatch(tx, job, texts, translations);
+      await advanceJob(tx, job, { ...counts, doneBatches: number + 1 });
+    } else {
+      await endJob(tx, jobId, 'cancelled');
+    }
   });
 }
 
 export const translationLane = (services) => ({
-  concurrency: 1,
-  tasks: { translateBatch: (payload) => translateBatch(services, payload) },
+  concurrency: BATCHES_AT_ONCE,
+  tasks: {
+    translateBatch: (payload, { abortSignal }) => translateBatch(services, payload, abortSignal),
+  },
 });

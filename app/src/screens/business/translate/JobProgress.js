@@ -1,28 +1,80 @@
-import { isActive } from '@lukluk/domain/translation/jobs';
+import { hasFailures, isActive } from '@lukluk/domain/translation/jobs';
 import { useTranslation } from 'react-i18next';
-import { Badge, Button, Card, ErrorNotice, ProgressBar, Row, Text } from '../../../components/kit';
+import { UndoButton } from '../../../components/changes/UndoButton';
+import {
+  Badge,
+  Button,
+  Card,
+  ErrorNotice,
+  Notice,
+  ProgressBar,
+  Row,
+  Text,
+} from '../../../components/kit';
 import { useCancelTranslation } from '../../../services/translation';
 
-const STATUS_TONES = {
-  queued: 'neutral',
-  running: 'info',
-  done: 'success',
-  cancelled: 'neutral',
-  failed: 'danger',
-};
+const TONES = { running: 'info', done: 'success', partly: 'warning', failed: 'danger' };
+
+function outcomeOf(job) {
+  if (job.undone) return 'undone';
+  return job.status === 'done' && hasFailures(job) ? 'partly' : job.status;
+}
+
+function UnderWay({ job }) {
+  const { t } = useTranslation('translation');
+  const cancel = useCancelTranslation();
+  const count = job.failedProductIds.length;
+  return (
+    <>
+      {count > 0 && <Notice tone="warning" message={t('failed', { count })} />}
+      <Text variant="small" color="muted">
+        {t('runsByItself')}
+      </Text>
+      <ErrorNotice error={cancel.error} />
+      <Button
+        needsNetwork
+        variant="secondary"
+        label={t('cancel')}
+        busy={cancel.isPending}
+        onPress={() => cancel.mutate(job)}
+      />
+    </>
+  );
+}
+
+function Ended({ job: { businessId, direction, failure, failedNameCount, changeId, undone } }) {
+  const { t } = useTranslation('translation');
+  if (undone) return null;
+  return (
+    <>
+      <ErrorNotice error={failure} />
+      {failedNameCount > 0 && (
+        <Notice tone="warning" message={t('failedNames', { count: failedNameCount })} />
+      )}
+      {changeId && (
+        <UndoButton
+          businessId={businessId}
+          changeId={changeId}
+          label={t('undo')}
+          aria-label={t('undo')}
+          title={t(`undoTitle.${direction}`)}
+        />
+      )}
+    </>
+  );
+}
 
 export function JobProgress({ job }) {
   const { t } = useTranslation('translation');
-  const cancel = useCancelTranslation();
-  const { direction, status, doneBatches, totalBatches } = job;
-  const error = job.failure ?? cancel.error;
+  const { direction, doneBatches, totalBatches } = job;
+  const outcome = outcomeOf(job);
   return (
     <Card gap="md">
       <Row>
         <Text variant="heading" grow>
           {t(`directions.${direction}`)}
         </Text>
-        <Badge tone={STATUS_TONES[status]} label={t(`statuses.${status}`)} />
+        <Badge tone={TONES[outcome] ?? 'neutral'} label={t(`statuses.${outcome}`)} />
       </Row>
       {totalBatches > 0 && (
         <ProgressBar label={t('progress')} value={doneBatches} max={totalBatches} />
@@ -30,21 +82,7 @@ export function JobProgress({ job }) {
       <Text variant="label" aria-live="polite">
         {t('batches', { done: doneBatches, count: totalBatches })}
       </Text>
-      <ErrorNotice error={error} />
-      {isActive(job) && (
-        <>
-          <Text variant="small" color="muted">
-            {t('runsByItself')}
-          </Text>
-          <Button
-            needsNetwork
-            variant="secondary"
-            label={t('cancel')}
-            busy={cancel.isPending}
-            onPress={() => cancel.mutate(job)}
-          />
-        </>
-      )}
+      {isActive(job) ? <UnderWay job={job} /> : <Ended job={job} />}
     </Card>
   );
 }

@@ -29,7 +29,7 @@ async function readOwnCategory(db, { businessId, categoryId }) {
   return category;
 }
 
-const readTree = (tx, businessId) =>
+export const readTree = (tx, businessId) =>
   tx.rows(
     sql`select id, parent_id, name_en, name_fr from categories where business_id = ${businessId}`,
   );

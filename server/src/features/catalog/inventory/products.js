@@ -2,13 +2,14 @@ import { notFound } from '@lukluk/domain/api/problem';
 import sql, { empty } from 'sql-template-tag';
 import { insertion } from '../../../plumbing/db/fragments.js';
 import { versionedChanges } from '../../../plumbing/db/versions.js';
+import { machineFieldsOf, PRODUCT_TEXTS } from '../../translation/marks.js';
 import { productIsListed } from '../listing.js';
 import { COMMON_COLUMNS } from '../products.js';
 import { explainRefusal } from './refusals.js';
 
 export const ownProductColumns = sql`
   ${COMMON_COLUMNS}, p.desc_en, p.desc_fr, p.visible, p.translation_status, p.version, p.updated_at,
-  ${productIsListed('p')} as listed`;
+  ${productIsListed('p')} as listed, ${machineFieldsOf('p', PRODUCT_TEXTS)}`;
 
 const isProduct = ({ businessId, productId }) =>
   sql`p.id = ${productId} and p.business_id = ${businessId}`;

@@ -6,6 +6,7 @@ import isEmpty from 'lodash/isEmpty.js';
 import keyBy from 'lodash/keyBy.js';
 import sql from 'sql-template-tag';
 import { jsonb } from '../../../plumbing/db/fragments.js';
+import { machineFieldsOf, NAMES } from '../../translation/marks.js';
 import { explainRefusal } from '../inventory/refusals.js';
 
 /**
@@ -28,7 +29,7 @@ async function lockVariants(tx, businessId, groups) {
     throw invalidField('variants', 'product_twice', 'name a product twice');
   }
   const products = await tx.rows(sql`
-    select p.id, p.name_en, p.name_fr, p.option_values,
+    select p.id, p.name_en, p.name_fr, p.option_values, ${machineFieldsOf('p', NAMES)},
       json_build_object('nameEn', g.name_en, 'nameFr', g.name_fr) as "group"
     from products p left join product_groups g on g.id = p.group_id
     where p.business_id = ${businessId} and p.id = any (${ids})
@@ -70,6 +71,13 @@ async function storeGroups(tx, businessId, groups) {
   return groups.map((group, at) => ({ ...group, id: stored[at].id }));
 }
 
+/** A machine's name is cleared in place of being reworded, unless the group's own was typed anew. */
+function unlessByMachine(name, field, product, group) {
+  const isRetyped = group[field] && group[field] !== product.group[field];
+  const isReworded = name !== product[field] && !isRetyped;
+  return isReworded && product.machineFields.includes(field) ? null : name;
+}
+
 function variantRows(group, productsById) {
   const namesIn = (field) =>
     standAloneNames(
@@ -79,6 +87,8 @@ function variantRows(group, productsById) {
         const before = { groupName: product.group[field], optionValues: product.optionValues };
         return { name: product[field], optionValues, before: product.optionValues && before };
       }),
+    ).map((name, at) =>
+      unlessByMachine(name, field, productsById[group.variants[at].productId], group),
     );
   const [english, french] = [namesIn('nameEn'), namesIn('nameFr')];
   return group.variants.map(({ productId, optionValues }, at) => ({

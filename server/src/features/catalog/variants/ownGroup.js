@@ -5,9 +5,11 @@ import { inOptionOrder } from '@lukluk/domain/catalog/variants/optionValues';
 import isEmpty from 'lodash/isEmpty.js';
 import isEqual from 'lodash/isEqual.js';
 import mapKeys from 'lodash/mapKeys.js';
+import omit from 'lodash/omit.js';
 import omitBy from 'lodash/omitBy.js';
 import pick from 'lodash/pick.js';
 import sql from 'sql-template-tag';
+import { machineFieldsOf, NAMES } from '../../translation/marks.js';
 import { changeProduct, createProduct, ownProductColumns } from '../inventory/products.js';
 import { dissolveGroups, lockGroups, saveGroups } from './groups.js';
 
@@ -15,7 +17,7 @@ const SHARED_FIELDS = ['categoryId', 'descEn', 'descFr', 'unit', 'visible', 'fea
 
 export async function readOwnGroup(db, { businessId, groupId }) {
   const group = await db.row(sql`
-    select id, name_en, name_fr, option_names,
+    select id, name_en, name_fr, option_names, ${machineFieldsOf('g', NAMES)},
       hashtext(version::text || array(
         select (id, version)::text from products where group_id = g.id order by id
       )::text) & 2147483647 as version
@@ -34,6 +36,9 @@ const blameVariant = (at) => (error) => {
   throw error;
 };
 
+/** A copy of a machine's text would pass for typed, and outlive its source. */
+const typedPartOf = (item) => omit(item, item?.machineFields ?? []);
+
 /** Stores what the variants say of their products. A new one is like the first of the others. */
 async function storeProducts(tx, businessId, group, now) {
   const ids = group.variants.flatMap(({ productId }) => productId ?? []);
@@ -41,13 +46,14 @@ async function storeProducts(tx, businessId, group, now) {
     select ${ownProductColumns} from products p
     where business_id = ${businessId} and id = any (${ids}) order by id for no key update`);
   const [model] = products;
+  const { nameEn, nameFr } = typedPartOf(group);
 
   async function store({ productId, optionValues, ...fields }) {
     if (!productId) {
       const likeTheOthers = {
-        ...pick(model, SHARED_FIELDS),
-        nameEn: variantName(group.nameEn, optionValues),
-        nameFr: variantName(group.nameFr, optionValues),
+        ...pick(typedPartOf(model), SHARED_FIELDS),
+        nameEn: variantName(nameEn, optionValues),
+        nameFr: variantName(nameFr, optionValues),
         stock: model?.stock === null ? null : undefined,
       };
       return createProduct(tx, businessId, { ...likeTheOthers, ...fields }, now);
@@ -80,7 +86,9 @@ export const updateGroup = (db, ids, { version, ...changes }, now) =>
       order by id for no key update`);
     const current = await readOwnGroup(tx, ids);
     if ((version ?? current.version) !== current.version) throw staleVersion(current);
-    return saveOwnGroup(tx, ids.businessId, { ...current, ...changes }, now);
+    const group = { ...current, ...changes };
+    const machineFields = current.machineFields.filter((field) => group[field] === current[field]);
+    return saveOwnGroup(tx, ids.businessId, { ...group, machineFields }, now);
   });
 
 export const dissolveGroup = (db, { businessId, groupId }, now) =>

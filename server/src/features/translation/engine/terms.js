@@ -59,3 +59,14 @@ export function splitTerms(text, language) {
     : original;
   return { before: text.slice(0, start), phrase, after: text.slice(end), terms };
 }
+
+/** A split with one term more in its phrase, since that may be no brand: "Allen key", "colle PVC". */
+export function widerSplits({ before, phrase, after }) {
+  if (phrase === undefined) return widerSplits({ before: '', phrase: '', after: before });
+  const [left] = before.match(/(?<!\S)\p{L}{3,} $/u) ?? [];
+  const [right] = after.match(/^ ?\p{L}{3,}(?![^\s,])/u) ?? [];
+  return [
+    left && { before: before.slice(0, -left.length), phrase: left + phrase, after },
+    right && { before, phrase: phrase + right, after: after.slice(right.length) },
+  ].filter(Boolean);
+}
