@@ -32,6 +32,12 @@ const releasedVersion = z
     `must be a version such as ${serverPackage.version}, and no later than that`,
   );
 
+const emailList = z
+  .string()
+  .default('')
+  .transform((list) => list.toLowerCase().match(/[^\s,;]+/g) ?? [])
+  .pipe(z.array(z.email('must be e-mail addresses, with commas between them')));
+
 const SETTINGS = {
   databaseUrl: ['DATABASE_URL', address(/^postgres(ql)?$/, 'postgres://user:secret@host/lukluk')],
   port: ['PORT', count(65535, 3000)],
@@ -44,6 +50,9 @@ const SETTINGS = {
     'MAIL_FROM',
     z.string('must be a sender such as Lukluk <hello@lukluk.example>').includes('@'),
   ],
+  operatorEmails: ['OPERATOR_EMAILS', emailList],
+  contactEmail: ['CONTACT_EMAIL', z.email('must be an e-mail address').optional()],
+  shopPicturesMb: ['SHOP_PICTURES_MB', count(10_000_000, 20_000)],
   mediaDir: ['MEDIA_DIR', folder('data/media')],
   modelsDir: ['MODELS_DIR', folder('data/models')],
   kannelUrl: [

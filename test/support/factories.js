@@ -10,6 +10,13 @@ export const createUser = (server, fields) =>
     ...fields,
   });
 
+/** A new user, whom the server's settings then name as an operator. */
+export async function createOperator(server) {
+  const operator = await createUser(server, { name: 'Anna Vira' });
+  server.settings.operatorEmails.push(operator.user.email);
+  return operator;
+}
+
 /** A shop with 15% VAT on top of its prices. `owner` is its owner's client; `path` its API path. */
 export async function createShop(server, { owner: given, deliveryOptions, ...fields } = {}) {
   const owner = given ?? (await createUser(server, { name: 'Sam Tari' }));

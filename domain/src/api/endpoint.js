@@ -1,6 +1,6 @@
 import { PERMISSIONS } from '../businesses/roles.js';
 
-const ACCESS_LEVELS = ['public', 'user', ...Object.keys(PERMISSIONS)];
+const ACCESS_LEVELS = ['public', 'user', 'operator', ...Object.keys(PERMISSIONS)];
 
 /**
  * Declares one route of the HTTP API. The server serves it and the app calls it, so both read the
@@ -8,7 +8,7 @@ const ACCESS_LEVELS = ['public', 'user', ...Object.keys(PERMISSIONS)];
  *
  * @param {string} signature method and path under /api, such as 'GET /shops/:shopId/products'
  * @param {object} contract
- * @param {string} contract.access 'public', 'user', or the permission that a shop's member needs
+ * @param {string} contract.access 'public', 'user', 'operator', or a permission in a shop
  * @param {boolean} [contract.creates] whether a second call would make a second thing. If so, the
  *   route takes an Idempotency-Key and the app sends one. Every POST that is not public must say.
  * @param {object} [contract.amendedBy] the PATCH endpoint of what it creates, for a form that was

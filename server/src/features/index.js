@@ -26,6 +26,7 @@ import { matchingRoutes } from './matching/routes.js';
 import { mediaFiles } from './media/files.js';
 import { mediaRoutes } from './media/routes.js';
 import { memberRoutes } from './members/routes.js';
+import { isOperator } from './operator/operators.js';
 import { webApp } from './pages/webApp.js';
 import { quoteRoutes } from './quotes/routes.js';
 import { deleteOldChanges } from './search/index/changeLog.js';
@@ -65,6 +66,7 @@ export function httpHandlers(services) {
     routes,
     guards: {
       findUser: (token, now) => findSessionUser(services.db, token, now),
+      isOperator: (user) => isOperator(services.settings, user),
       requirePermission: (asked) => requirePermission(services.db, asked),
     },
     media: mediaFiles(services),

@@ -2,7 +2,7 @@ import { hash } from 'node:crypto';
 import { promisify } from 'node:util';
 import { pathOf, SERVER_TIME_HEADER } from '@lukluk/domain/api/endpoint';
 import { IDEMPOTENCY_HEADER, idempotencyHeaders } from '@lukluk/domain/api/idempotency';
-import { invalidFields, notFound, signInRequired } from '@lukluk/domain/api/problem';
+import { accessDenied, invalidFields, notFound, signInRequired } from '@lukluk/domain/api/problem';
 import { PERMISSIONS } from '@lukluk/domain/businesses/roles';
 import { fieldFaults } from '@lukluk/domain/validation/fieldFaults';
 import { isId, isStorable } from '@lukluk/domain/validation/fields';
@@ -90,6 +90,7 @@ export const serve =
     response.setHeader('cache-control', isPublic ? 'no-cache' : 'no-store');
 
     if (!isPublic) Object.assign(call, await authenticate(guards, call));
+    if (endpoint.access === 'operator' && !guards.isOperator(call.user)) throw accessDenied();
     call.params = checkParams(request.params);
 
     const authorize = async () => {
