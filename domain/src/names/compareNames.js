@@ -4,6 +4,7 @@ import { compareSizes } from './compareSizes.js';
 import { compareWording } from './compareWording.js';
 import { findWords } from './compareWords.js';
 import { wordDifference } from './differences.js';
+import { isCloseTo } from './meanings.js';
 import { readName } from './readName.js';
 import { onceForEach } from './remember.js';
 import { isInLowerCase } from './spelling.js';
@@ -93,6 +94,8 @@ function areOtherThings({ wanted, offered, likeness, missing, added }) {
 }
 
 function relationOf(best) {
+  const [wanted, offered] = [best.wanted.thing, best.offered.thing];
+  if (wanted && offered && isCloseTo(offered, wanted)) return 'related';
   if (areOtherThings(best)) return 'otherThing';
   return best.wording < LEAST_RELATED ? 'unclear' : 'related';
 }

@@ -14,6 +14,10 @@ export const meanTheSame = (a, b) => a.key === b.key || shareAMeaning(a.meanings
 export const isListedUnder = (term, general) =>
   general.meanings.some(({ kinds }) => shareAMeaning(term.meanings, kinds));
 
+/** Whether people who ask for one term may mean another thing, as a shovel by "spade". */
+export const isCloseTo = (term, wanted) =>
+  wanted.meanings.some(({ close }) => shareAMeaning(term.meanings, close));
+
 const tellingStems = ({ stems }) =>
   stems.length > 1
     ? stems.filter((stem, at) => at === stems.length - 1 || !SMALL_WORDS.has(stem))

@@ -105,7 +105,9 @@ export function findThings(name) {
     terms.findLast(({ clause, role }) => clause === last.clause && role === 'word') ?? last;
   if (closing !== last && rankOf(closing) === RANKS.unknown && !isPlural(last.head)) {
     // An unknown last word is a thing in "Timber preservative", and a brand in "Rice Calrose".
-    return text.includes(closing.head.text) ? [closing, last] : [last, closing];
+    // In capitals, "MEAT MINCER" is told from "BEER TUSKER 330ML" only by having no size.
+    const isTool = /[eo]r$/.test(closing.key) && measures.length === 0;
+    return isTool || text.includes(closing.head.text) ? [closing, last] : [last, closing];
   }
   return first === last ? [last] : readingsOf(first, last, name, closing);
 }

@@ -72,10 +72,16 @@ test('a shared size alone is no match', async () => {
 });
 
 test('another thing of the same trade is no match, and a kind of the thing is one', async () => {
-  const shop = await shopSelling('Roofing screws 65 mm', 'Baguette', 'White paint 1 L');
+  const shop = await shopSelling(
+    'Roofing screws 65 mm',
+    'Baguette',
+    'White paint 1 L',
+    'Tuna in oil',
+  );
   const namesFor = async (nameEn) => (await matchesAt(shop, { nameEn })).map((one) => one.nameEn);
   assert.deepEqual(await namesFor('Roofing sheet 3 m'), []);
   assert.deepEqual(await namesFor('pain'), ['Baguette']);
+  assert.deepEqual(await namesFor('tinfis'), ['Tuna in oil']);
 });
 
 test('a match by its lettering alone says what differs too', async () => {

@@ -41,7 +41,7 @@ const SEARCHES = {
   'milk chocolate': ['Milk chocolate', 'Chocolate milk'],
   'chocolate milk': ['Chocolate milk', 'Milk chocolate'],
   dscw150: ['Camera DSC-W150', 'Camera DSC-W170'],
-  meat: ['Beef rump per kg', 'Meat cleaver'],
+  meat: ['Beef rump per kg', 'Meat cleaver', 'MEAT MINCER'],
   viande: ['Beef rump per kg', 'Meat cleaver'],
   pain: ['Baguette', 'Bread knife', 'White paint 4 L'],
   lock: ['Brass padlock 40 mm', 'Lock nut M10'],
@@ -108,6 +108,13 @@ test('a corrected word is told, and one that was understood as typed is not', as
     { typed: 'stuccomesh', meant: 'stucco mesh' },
   ]);
   for (const q of ['cement', 'cem', 'riz', '']) assert.deepEqual(await correctionsOf(q), [], q);
+});
+
+test('a slip for a trade word is not also taken for a less likely word', async () => {
+  const store = await createShop(server);
+  for (const nameEn of ['Sugar', 'Super tape']) await addProduct(store, { nameEn });
+  const { items } = await search('suger', { shop: store.id });
+  assert.deepEqual(labelled(items), ['full: Sugar', 'near: Super tape']);
 });
 
 test('a description counts, below any name', async () => {

@@ -80,6 +80,13 @@ const guessesFromTrade = (typed) => [
   ),
 ];
 
+const namesGoods = ({ stems }) => phraseOf(stems)?.meanings[0].kind === 'thing';
+
+/** Whether a guess is nearly as good as the best. Beside "sugar", "super" is no guess for "suger". */
+const rivals = (guess, best) =>
+  guess.likeness >= best.likeness - AS_GOOD_AS_BEST &&
+  (guess.likeness === best.likeness || namesGoods(guess) || !namesGoods(best));
+
 function readingsOfGuesses({ typed, joined }, isMisspelt, known) {
   const waysToSay = ({ stems, mayBeMeant }) => [
     reading(stems, 1),
@@ -98,15 +105,14 @@ function readingsOfGuesses({ typed, joined }, isMisspelt, known) {
     (guess) => waysToSay(guess).some(known.isSold),
   );
 
-  const best = guesses.find(({ mayBeMeant }) => mayBeMeant)?.likeness;
+  const best = guesses.find(({ mayBeMeant }) => mayBeMeant);
   return guesses.flatMap((guess) => {
     const { meant, stems, likeness, mayBeMeant } = guess;
     const isMeant =
-      meant.replace(' ', '') === joined ||
-      (isMisspelt && mayBeMeant && likeness >= best - AS_GOOD_AS_BEST);
+      meant.replace(' ', '') === joined || (isMisspelt && mayBeMeant && rivals(guess, best));
     if (isMeant) {
       const correction = { typed, meant };
-      const trust = likeness * (likeness < best ? CREDIT_FOR_SECOND_BEST : 1);
+      const trust = likeness * (likeness < best.likeness ? CREDIT_FOR_SECOND_BEST : 1);
       return waysToSay(guess).map(({ keys, credit }) =>
         reading(keys, credit * trust, { correction }),
       );
@@ -128,7 +134,7 @@ const respells = (joined, { correction }) =>
 export function addGuesses(text, clues, misspelt, known) {
   const words = clues
     .filter(({ kind, isRequired }) => kind === 'word' && isRequired)
-    .filter((clue) => !clue.isTradeWord || misspelt.includes(clue))
+    .filter((clue) => !(clue.isTradeWord && clue.readings.some(known.isSold)))
     .map((clue) => ({ typed: clue.text, joined: clue.text, isOnePiece: true, clues: [clue] }));
 
   for (const stretch of uniqBy([...words, ...joinings(text, clues)], 'joined')) {
