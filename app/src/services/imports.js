@@ -8,18 +8,27 @@ import { fileForm } from '../platform/fileForm';
 import { refreshBusiness } from './businesses';
 import { useDownload } from './downloads';
 
-/** Sends `{ file, fields, defaultStock }`. The mutation also has the upload's `progress`. */
+const toQuery = ({ sheets, includeRows, sheetColumns = {}, ...plain }) => ({
+  ...plain,
+  sheets: sheets?.join(),
+  includeRows: includeRows?.join(),
+  sheetColumns: Object.entries(sheetColumns)
+    .map(([number, fields]) => `${number}:${fields.join()}`)
+    .join(';'),
+});
+
+/** Sends a `file` with the owner's choices. The mutation also has the upload's `progress`. */
 export function useImport(businessId, { dryRun }) {
   const api = useApi();
   const client = useQueryClient();
   const [progress, setProgress] = useState(0);
   const mutation = useMutation({
-    async mutationFn({ file, fields, defaultStock }) {
+    async mutationFn({ file, ...choices }) {
       if (file.size > MAX_IMPORT_MEGABYTES * MEGABYTE) throw fileTooLarge(MAX_IMPORT_MEGABYTES);
       setProgress(0);
       return api.call(importProducts, {
         params: { businessId },
-        query: { dryRun, defaultStock, columns: fields?.join() },
+        query: { dryRun, ...toQuery(choices) },
         body: await fileForm(file),
         subject: [file.name, file.size],
         onProgress: setProgress,

@@ -1,9 +1,15 @@
-export const MAX_IMPORT_MEGABYTES = 20;
+export const MAX_IMPORT_MEGABYTES = 60;
 export const MAX_IMPORT_ROWS = 100_000;
 export const MAX_IMPORT_COLUMNS = 256;
 
-/** What a price list's column can hold, in the order of an export. */
-export const IMPORT_FIELDS = [
+/** The fields of each of a variant's options. */
+export const OPTION_FIELDS = [1, 2, 3].map((place) => ({
+  name: `option${place}Name`,
+  value: `option${place}Value`,
+}));
+
+/** An export's columns, in order. Rows with the same `group` are variants of one product. */
+export const EXPORT_FIELDS = [
   'sku',
   'nameEn',
   'nameFr',
@@ -14,4 +20,29 @@ export const IMPORT_FIELDS = [
   'visible',
   'descEn',
   'descFr',
+  'unit',
+  'featured',
+  'group',
+  'groupEn',
+  'groupFr',
+  ...OPTION_FIELDS.flatMap(Object.values),
 ];
+
+/** What a price list's column can hold. Other programs say some things another way. */
+export const IMPORT_FIELDS = [
+  ...EXPORT_FIELDS,
+  'subcategory',
+  'subsubcategory',
+  'hidden',
+  'inStock',
+  'counted',
+];
+
+/** What an owner can pick where a file's letters come out wrong. */
+export const ENCODINGS = ['utf-8', 'windows-1252', 'macroman', 'cp850', 'gb18030', 'big5'];
+
+/** Rows that are left out unless the owner switches them on. */
+export const OPTIONAL_ROWS = ['hidden', 'above_headings', 'section', 'note'];
+
+/** The others hold no product. */
+export const SKIPPED_ROWS = [...OPTIONAL_ROWS, 'headings', 'parent', 'no_product'];

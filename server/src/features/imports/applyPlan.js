@@ -1,6 +1,8 @@
 import chunk from 'lodash/chunk.js';
 import sql from 'sql-template-tag';
 import { jsonb } from '../../plumbing/db/fragments.js';
+import { saveGroups } from '../catalog/variants/groups.js';
+import { GROUP_FIELDS } from './planning/groupPlan.js';
 
 // The search index is kept by triggers that cost the least with many rows a statement.
 const ROWS_A_STATEMENT = 10_000;
@@ -8,7 +10,8 @@ const ROWS_A_STATEMENT = 10_000;
 const asTable = (products) => sql`
   jsonb_to_recordset(${jsonb(products)}) as given (
     id bigint, "categoryId" bigint, sku text, "nameEn" text, "nameFr" text, "descEn" text,
-    "descFr" text, "priceVt" integer, stock integer, visible boolean, fields text[]
+    "descFr" text, "priceVt" integer, stock integer, visible boolean, unit text, featured boolean,
+    fields text[]
   )`;
 
 /** Stores categories after their siblings, in the file's order, and gives each its `id`. */
@@ -26,10 +29,11 @@ async function insertCategories(tx, businessId, categories) {
 
 const insertProducts = (tx, products, { businessId, now }) =>
   tx.rows(sql`
-    insert into products (business_id, category_id, sku, name_en, name_fr, desc_en, desc_fr,
-      price_vt, stock, visible, updated_at)
-    select ${businessId}, "categoryId", sku, "nameEn", "nameFr", "descEn", "descFr",
-      "priceVt", stock, visible, ${now}
+    insert into products (id, business_id, category_id, sku, name_en, name_fr, desc_en, desc_fr,
+      price_vt, stock, visible, unit, featured, updated_at)
+    overriding system value
+    select id, ${businessId}, "categoryId", sku, "nameEn", "nameFr", "descEn", "descFr",
+      "priceVt", stock, visible, unit, featured, ${now}
     from ${asTable(products)}`);
 
 const updateProducts = (tx, changes, { now }) =>
@@ -44,24 +48,57 @@ const updateProducts = (tx, changes, { now }) =>
       price_vt = case when 'priceVt' = any (fields) then given."priceVt" else p.price_vt end,
       stock = case when 'stock' = any (fields) then given.stock else p.stock end,
       visible = coalesce(given.visible, p.visible),
+      unit = coalesce(given.unit, p.unit),
+      featured = coalesce(given.featured, p.featured),
       version = p.version + 1,
       updated_at = ${now}
     from ${asTable(changes)} where p.id = given.id`);
 
-/** Writes what `planImport` decided. New products take `defaults` for what their rows leave blank. */
-export async function applyPlan(tx, plan, { defaults, ...context }) {
-  await insertCategories(tx, context.businessId, plan.newCategories);
-  const toRecord = ({ values, category, product }) => ({
-    ...values,
-    fields: Object.keys(values),
-    id: product?.id,
-    categoryId: category?.id,
-  });
-  for (const steps of chunk(plan.updated, ROWS_A_STATEMENT)) {
-    await updateProducts(tx, steps.map(toRecord), context);
+/** New products get their ids first, so that their groups and notes can name them. */
+async function reserveIds(tx, steps) {
+  const { ids } = await tx.row(sql`
+    select array(select nextval('products_id_seq') from generate_series(1, ${steps.length})) as ids`);
+  steps.forEach((step, at) => Object.assign(step, { newId: ids[at] }));
+}
+
+const idOf = ({ product, newId }) => product?.id ?? newId;
+
+const toRecord = (step) => ({ ...step.values, id: idOf(step), categoryId: step.category?.id });
+
+const toGroup = (group) => ({
+  ...group,
+  variants: group.variants.map(({ step, optionValues }) => ({ productId: idOf(step), optionValues })),
+});
+
+function keepNotes(tx, steps, { changeId }) {
+  const notes = steps.map((step) => ({ id: idOf(step), said: step.note }));
+  return tx.rows(sql`
+    insert into last_imported as earlier (product_id, said, change_id)
+    select id, said, ${changeId}
+    from jsonb_to_recordset(${jsonb(notes)}) as given (id bigint, said jsonb) join products using (id)
+    on conflict (product_id) do update
+    set said = excluded.said, said_before = earlier.said, change_id = excluded.change_id`);
+}
+
+/** Writes what `planImport` decided. */
+export async function applyPlan(tx, plan, context) {
+  const { businessId, defaultStock, now } = context;
+  await insertCategories(tx, businessId, plan.newCategories);
+
+  const editsProduct = ({ values }) => Object.keys(values).some((field) => !GROUP_FIELDS.includes(field));
+  for (const steps of chunk([...plan.updated.filter(editsProduct), ...plan.hidden], ROWS_A_STATEMENT)) {
+    const changes = steps.map((step) => ({ ...toRecord(step), fields: Object.keys(step.values) }));
+    await updateProducts(tx, changes, context);
   }
+
+  const defaults = { stock: defaultStock, visible: true, featured: false };
   for (const steps of chunk(plan.created, ROWS_A_STATEMENT)) {
-    const products = steps.map((step) => ({ ...defaults, ...toRecord(step) }));
-    await insertProducts(tx, products, context);
+    await reserveIds(tx, steps);
+    await insertProducts(tx, steps.map((step) => ({ ...defaults, ...toRecord(step) })), context);
   }
+
+  if (plan.groups.length > 0) await saveGroups(tx, businessId, plan.groups.map(toGroup), now);
+
+  const noted = [plan.created, plan.updated, plan.unchanged, plan.hidden].flat().filter(({ note }) => note);
+  for (const steps of chunk(noted, ROWS_A_STATEMENT)) await keepNotes(tx, steps, context);
 }

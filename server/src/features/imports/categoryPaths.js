@@ -1,6 +1,7 @@
 // A price list names a category by its path: "Tools > Saws".
 import { inTreeOrder } from '@lukluk/domain/catalog/categoryTree';
 import { nameIn } from '@lukluk/domain/text/languages';
+import { nameKey } from './planning/keys.js';
 
 export const namesInPath = (path) =>
   (path ?? '')
@@ -9,6 +10,9 @@ export const namesInPath = (path) =>
     .filter(Boolean);
 
 export const joinPath = (names) => names.filter(Boolean).join(' > ');
+
+/** What two spellings of a path share. */
+export const pathKey = (path) => nameKey(joinPath(namesInPath(path)));
 
 /** Each category's `{ categoryEn, categoryFr }` paths, by its id. */
 export function pathsById(categories) {

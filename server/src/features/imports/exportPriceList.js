@@ -1,17 +1,31 @@
-import { IMPORT_FIELDS } from '@lukluk/domain/imports/priceLists';
+import { EXPORT_FIELDS, OPTION_FIELDS } from '@lukluk/domain/imports/priceLists';
 import { shopDate } from '@lukluk/domain/time/shopTime';
+import chunk from 'lodash/chunk.js';
 import Papa from 'papaparse';
 import { stringsIn } from '../../plumbing/strings.js';
 import { defuseFormulas } from './formulas.js';
-import { readCatalog, readShop } from './storedCatalog.js';
+import { atOneMoment, readCatalog, readShop } from './storedCatalog.js';
+
+// As one string, a large catalog would take many times its size in memory.
+const ROWS_AT_A_TIME = 1000;
 
 // Excel in French keeps the comma for decimals.
 const delimiterFor = (language) => (language === 'fr' ? ';' : ',');
 
-/** All of a shop's products as `{ name, csv }`: a file that imports back with no change. */
+function withVariantColumns(product) {
+  const { group, optionValues } = product;
+  if (!group) return product;
+  const options = OPTION_FIELDS.flatMap(({ name, value }, at) => [
+    [name, group.optionNames[at]],
+    [value, optionValues[at]],
+  ]);
+  return { ...product, group: group.id, ...Object.fromEntries(options) };
+}
+
+/** All of a shop's products as `{ name, csv }`: the bytes of a file that imports back unchanged. */
 export async function exportPriceList(db, { businessId, language, now }) {
   const { slug, timezone } = await readShop(db, businessId);
-  const { products } = await readCatalog(db, businessId);
+  const { products } = await atOneMoment(db, (tx) => readCatalog(tx, businessId));
   const t = stringsIn(language, 'exports');
   const [yes, no] = [t('yes'), t('no')];
   const unstated = t('unstated', { returnObjects: true });
@@ -22,12 +36,18 @@ export async function exportPriceList(db, { businessId, language, now }) {
     return typeof value === 'string' ? defuseFormulas(value) : value;
   }
 
-  const rows = [t('headings', { returnObjects: true }), ...products].map((row) =>
-    IMPORT_FIELDS.map((field) => toCell(row[field] ?? unstated[field])),
-  );
+  function toLines(rows) {
+    const cells = rows.map((row) => EXPORT_FIELDS.map((field) => toCell(row[field] ?? unstated[field])));
+    return Buffer.from(`${Papa.unparse(cells, { delimiter })}\r\n`);
+  }
+
   return {
     name: `${slug}-${shopDate(now, timezone)}.csv`,
-    // Without the mark, Excel would not read the file as UTF-8.
-    csv: `${Papa.BYTE_ORDER_MARK}${Papa.unparse(rows, { delimiter })}\r\n`,
+    csv: Buffer.concat([
+      // Without the mark, Excel would not read the file as UTF-8.
+      Buffer.from(Papa.BYTE_ORDER_MARK),
+      toLines([t('headings', { returnObjects: true })]),
+      ...chunk(products, ROWS_AT_A_TIME).map((some) => toLines(some.map(withVariantColumns))),
+    ]),
   };
 }

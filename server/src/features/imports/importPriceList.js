@@ -2,62 +2,73 @@ import sql from 'sql-template-tag';
 import { replyOnce } from '../../plumbing/db/once.js';
 import { lockCategories } from '../catalog/inventory/categories.js';
 import { explainRefusal } from '../catalog/inventory/refusals.js';
+import { lockGroups } from '../catalog/variants/groups.js';
+import { recordIn, startChange } from '../changes/recording.js';
 import { markBulkWrite } from '../search/index/changeLog.js';
 import { applyPlan } from './applyPlan.js';
-import { EMPTY_PLAN, planImport } from './planning/plan.js';
-import { recogniseColumns } from './reading/columns.js';
-import { isVisibleByDefault, readEntries } from './reading/entries.js';
-import { readTable } from './reading/table.js';
-import { rowFault } from './refusals.js';
-import { describeColumns, describePlan } from './report.js';
-import { readCatalog, readShop } from './storedCatalog.js';
+import { keepChoices, readEarlierChoices } from './earlierChoices.js';
+import { planImport } from './planning/plan.js';
+import { readEntries } from './reading/entries.js';
+import { fieldsByLanguage } from './reading/languages.js';
+import { readPriceList, tablesRead } from './reading/priceList.js';
+import { categoryOfSheet } from './reading/sections.js';
+import { describeFile, describePlan, describeSkipped } from './report.js';
+import { atOneMoment, knownFrom, readCatalog, readShop } from './storedCatalog.js';
 
-const KEY_FIELDS = ['sku', 'nameEn', 'nameFr'];
 const LARGE_IMPORT = 1000;
 
-function chooseColumns({ header }, shop, chosen) {
-  const { fields, fault } = chosen ? { fields: chosen } : recogniseColumns(header.cells, shop);
-  const hasKey = fields.some((field) => KEY_FIELDS.includes(field));
-  return { fields, fault: hasKey ? fault : rowFault('no_key_column') };
+function readRows(priceList, known, { shop, fileName, includeRows }) {
+  for (const table of priceList.tables) {
+    if (!table.isSettled) Object.assign(table, { fields: fieldsByLanguage(table, known), isSettled: true });
+  }
+  const tables = tablesRead(priceList);
+  const lists = priceList.tables.filter(({ leftOut }) => !leftOut || leftOut === 'switched_off');
+  const workbook = { isAlone: lists.length === 1, otherNames: [shop.name, fileName] };
+  const read = (tables.some(({ fault }) => fault) ? [] : tables).map((table) =>
+    readEntries(table, { known, includeRows, sheetPath: categoryOfSheet(table, workbook) }),
+  );
+  const all = (part) => read.flatMap((rows) => rows[part]);
+  return { entries: all('entries'), unread: all('unread'), skipped: all('skipped') };
 }
 
-async function writeEntries(tx, entries, context) {
+async function planAndReport(tx, priceList, options) {
+  const catalog = await readCatalog(tx, options.businessId);
+  const rows = readRows(priceList, knownFrom(catalog.products), options);
+  const plan = planImport(rows, catalog, options);
+  const skipped = describeSkipped(rows.skipped);
+  return { plan, report: { ...describePlan(plan), ...describeFile(priceList), skipped, changeId: null } };
+}
+
+async function save(tx, priceList, options) {
+  const { businessId, userId, fileName, now } = options;
   // This also makes two imports into one shop take turns.
-  await lockCategories(tx, context.businessId);
-  await markBulkWrite(tx, context.bulkWriteId);
-  const plan = planImport(entries, await readCatalog(tx, context.businessId));
-  await applyPlan(tx, plan, context);
-  return plan;
+  await lockCategories(tx, businessId);
+  await lockGroups(tx, businessId);
+  await markBulkWrite(tx, options.bulkWriteId);
+  const { plan, report } = await planAndReport(tx, priceList, options);
+  const change = { businessId, userId, kind: 'import', details: { fileName }, now };
+  const changeId = await startChange(tx, change);
+  await recordIn(tx, changeId, () => applyPlan(tx, plan, { ...options, changeId }));
+  await keepChoices(tx, priceList, options);
+  return { ...report, changeId };
 }
 
-async function importOnce(db, attempt, write) {
+/** Imports all valid rows of a file in one transaction, or with `dryRun` only reports on them. */
+export async function importPriceList(db, { bytes, attempt, ...given }) {
+  const shop = await readShop(db, given.businessId);
+  const earlierChoices = await readEarlierChoices(db, given.businessId);
+  const priceList = await readPriceList(bytes, given, { shop, earlierChoices });
+  const options = { ...given, shop };
+  if (options.dryRun || tablesRead(priceList).some(({ fault }) => fault)) {
+    return (await atOneMoment(db, (tx) => planAndReport(tx, priceList, options))).report;
+  }
+
   const report = await db
-    .transaction((tx) => replyOnce(tx, attempt, () => write(tx)))
+    .transaction((tx) => replyOnce(tx, attempt, () => save(tx, priceList, options)))
     .catch(explainRefusal);
   // Until autovacuum came round, catalog queries would keep their plans for small tables.
   if (report.created >= LARGE_IMPORT) {
     await db.rows(sql`analyze (skip_locked) categories, products, product_index`);
   }
   return report;
-}
-
-/** Imports all valid rows of a file in one transaction, or with `dryRun` only reports on them. */
-export async function importPriceList(
-  db,
-  { businessId, bytes, columns, dryRun, defaultStock, now, attempt, bulkWriteId },
-) {
-  const table = await readTable(bytes);
-  const { fields, fault } = chooseColumns(table, await readShop(db, businessId), columns);
-  const reportOn = (plan) => ({
-    columns: describeColumns(table, fields),
-    needsColumns: Boolean(fault),
-    ...describePlan(plan),
-  });
-  if (fault) return reportOn({ ...EMPTY_PLAN, refused: [{ row: table.header.row || 1, fault }] });
-
-  const entries = readEntries(table.rows, fields);
-  if (dryRun) return reportOn(planImport(entries, await readCatalog(db, businessId)));
-  const defaults = { stock: defaultStock, visible: isVisibleByDefault(table.rows, fields) };
-  const context = { businessId, defaults, now, bulkWriteId };
-  return importOnce(db, attempt, async (tx) => reportOn(await writeEntries(tx, entries, context)));
 }

@@ -1,29 +1,13 @@
-import { badRequest, tooLarge } from '@lukluk/domain/api/problem';
-import { MAX_IMPORT_ROWS } from '@lukluk/domain/imports/priceLists';
+import { tooLarge } from '@lukluk/domain/api/problem';
 import truncate from 'lodash/truncate.js';
-
-export const unreadableFile = () =>
-  badRequest(
-    'unreadable_file',
-    'The file cannot be read. Save it as .xlsx or CSV, with no password.',
-  );
-
-export const emptyFile = () => badRequest('empty_file', 'The file has no rows.');
-
-export const unclosedQuote = (row) =>
-  badRequest('unclosed_quote', `Row ${row} opens a quotation mark and does not close it.`, { row });
-
-export const tooManyRows = () =>
-  tooLarge('too_many_rows', `The file has over ${MAX_IMPORT_ROWS} rows.`, { max: MAX_IMPORT_ROWS });
-
-export const unpacksTooLarge = () =>
-  tooLarge('unpacks_too_large', 'The spreadsheet is too large once unpacked. Save it as CSV.');
 
 export const takesTooLong = () =>
   tooLarge('takes_too_long', 'The file takes too long to work through. Split it in two.');
 
 const ROW_MESSAGES = {
   no_key_column: () => 'No column is known to hold the SKU or the name. Choose the columns.',
+  no_price_column: () => 'No column is known to hold the price. Choose the columns.',
+  likely_price: ({ value }) => `"${value}" may be the price. Choose the columns.`,
   several_prices: () => 'Several columns could hold the price. Choose the columns.',
   other_vat_mode: ({ value }) =>
     `"${value}" is not how this shop enters VAT. Change that setting, or choose the columns.`,
@@ -36,11 +20,16 @@ const ROW_MESSAGES = {
   conflicting_rows: ({ otherRow }) =>
     `Row ${otherRow} has the same SKU or name, with other values.`,
   ambiguous_name: () => 'Several products have this name. Give each its own SKU.',
+  ambiguous_sku: () => 'Several products have this SKU but for its zeros. Write it in full.',
+  not_grouped: ({ max }) =>
+    `It is not grouped: a group has up to ${max} variants, each with its own value of every option.`,
   path_too_deep: ({ max }) => `Categories go at most ${max} levels deep.`,
   too_many_categories: ({ max }) => `A shop can have ${max} categories.`,
 };
 
-export const excerpt = (text) => truncate(text, { length: 60, omission: '…' });
+/** A cell as a report quotes it. A report may be stored, so a NUL cannot stay. */
+export const excerpt = (text) =>
+  truncate(text, { length: 60, omission: '…' }).replaceAll('\0', '\ufffd').toWellFormed();
 
 /** Why one row is refused. */
 export const rowFault = (code, details) => ({

@@ -2,7 +2,8 @@ import { exportProducts, importProducts } from '@lukluk/domain/imports/endpoints
 import { MAX_IMPORT_MEGABYTES } from '@lukluk/domain/imports/priceLists';
 import { route } from '../../plumbing/http/route.js';
 import { receiveFile } from '../../plumbing/http/uploads.js';
-import { takesTooLong, unpacksTooLarge } from './refusals.js';
+import { unpacksTooLarge } from '../../plumbing/tables/refusals.js';
+import { excerpt, takesTooLong } from './refusals.js';
 
 const PRICE_LISTS_PER_USER = { name: 'price lists', times: 300, perSeconds: 3600 };
 
@@ -21,10 +22,12 @@ export function importRoutes({ rateLimits, searchIndex, workers }) {
   }
 
   function importInTurn(call) {
-    const { params, query, prepared: bytes, attempt, now } = call;
+    const { params, query, user, request, prepared: bytes, attempt, now } = call;
+    const fileName = excerpt(request.file.originalname);
+    const input = { ...params, ...query, userId: user.id, fileName, bytes, now, attempt };
     return workers.inTurn(PRICE_LIST_WORK, call, (run) =>
       searchIndex.absorb((bulkWriteId) =>
-        run('importPriceList', { ...params, ...query, bytes, now, attempt, bulkWriteId }),
+        run('importPriceList', { ...input, bulkWriteId }),
       ),
     );
   }
@@ -38,7 +41,7 @@ export function importRoutes({ rateLimits, searchIndex, workers }) {
       const { name, csv } = await workers.inTurn(PRICE_LIST_WORK, call, (run) =>
         run('exportPriceList', { ...params, ...query, now }),
       );
-      response.attachment(name).send(csv);
+      response.attachment(name).send(Buffer.from(csv.buffer, csv.byteOffset, csv.length));
     }),
   ];
 }

@@ -1,27 +1,71 @@
 import { notFound } from '@lukluk/domain/api/problem';
+import once from 'lodash/once.js';
 import sql from 'sql-template-tag';
 import { pathsById } from './categoryPaths.js';
-
-const NO_CATEGORY = { categoryEn: null, categoryFr: null };
+import { nameKey, optionsText } from './planning/keys.js';
 
 export async function readShop(db, businessId) {
   const shop = await db.row(sql`
-    select slug, timezone, vat_registered, prices_include_vat
+    select name, slug, timezone, vat_registered, prices_include_vat
     from businesses where id = ${businessId}`);
   if (!shop) throw notFound('shop');
   return shop;
 }
 
-/** All of a shop's categories, and its products with every field that a price list has. */
-export async function readCatalog(db, businessId) {
-  const products = await db.rows(sql`
-    select id, category_id, sku, name_en, name_fr, desc_en, desc_fr, price_vt, stock, visible
-    from products where business_id = ${businessId} order by id`);
-  const categories = await db.rows(sql`
-    select id, parent_id, name_en, name_fr, sort_order
+/** Runs `read(tx)` on the database as it is at one moment, and locks nothing. */
+export const atOneMoment = (db, read) =>
+  db.transaction(async (tx) => {
+    await tx.rows(sql`set transaction isolation level repeatable read, read only`);
+    return read(tx);
+  });
+
+/**
+ * A shop's `categories`, their `formerPaths`, its `groups`, and its `products` with every field that
+ * a price list has. A variant has its `group`, and that its `products`.
+ */
+export async function readCatalog(tx, businessId) {
+  const products = await tx.rows(sql`
+    select id, category_id, sku, name_en, name_fr, desc_en, desc_fr, price_vt, stock, visible, unit,
+      featured, group_id, option_values, said as last_imported
+    from products left join last_imported on product_id = id
+    where business_id = ${businessId} order by id`);
+  const categories = await tx.rows(sql`
+    select id, parent_id, name_en, name_fr, path, listed
     from categories where business_id = ${businessId} order by sort_order, id`);
+  const groups = await tx.rows(sql`
+    select id, name_en, name_fr, option_names from product_groups where business_id = ${businessId}`);
+  const formerPaths = await tx.rows(sql`
+    select names, category_id from former_category_paths f join categories c on c.id = category_id
+    where business_id = ${businessId} order by f.id`);
+
   const paths = pathsById(categories);
-  for (const product of products)
-    Object.assign(product, paths.get(product.categoryId) ?? NO_CATEGORY);
-  return { categories, products };
+  const groupsById = new Map(groups.map((group) => [group.id, { ...group, products: [] }]));
+  for (const product of products) {
+    product.categoryEn = paths.get(product.categoryId)?.categoryEn ?? null;
+    product.categoryFr = paths.get(product.categoryId)?.categoryFr ?? null;
+    const group = groupsById.get(product.groupId);
+    if (!group) continue;
+    const options = optionsText(group.optionNames, product.optionValues);
+    Object.assign(product, { group, groupEn: group.nameEn, groupFr: group.nameFr, options });
+    group.products.push(product);
+  }
+  return { categories, formerPaths, groups: [...groupsById.values()], products };
+}
+
+/** What the shop's own products tell the reader of a file. */
+export function knownFrom(products) {
+  const keysOf = (field) => once(() => new Set(products.flatMap((one) => one[field] ?? []).map(nameKey)));
+  const [english, french, skus] = ['nameEn', 'nameFr', 'sku'].map(keysOf);
+  const inEnglish = products.filter(({ nameEn }) => nameEn).length;
+  const mainLanguage = inEnglish * 2 >= products.length ? 'en' : 'fr';
+  return {
+    mainLanguage: products.length > 0 ? mainLanguage : undefined,
+    isProduct: (text) => [english, french, skus].some((keys) => keys().has(nameKey(text))),
+    /** Of a name that the shop has in one language only. */
+    languageOf(name) {
+      const [isEnglish, isFrench] = [english, french].map((keys) => keys().has(nameKey(name)));
+      if (isEnglish === isFrench) return undefined;
+      return isEnglish ? 'en' : 'fr';
+    },
+  };
 }

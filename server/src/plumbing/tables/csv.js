@@ -73,10 +73,10 @@ export async function readCsv(bytes, { encoding = encodingOf(bytes), isHeading }
     relax_quotes: true,
     relax_column_count: true,
     skip_empty_lines: true,
-    skip_records_with_empty_values: true,
-    on_record(record, counts) {
+    on_record(parsed, counts) {
+      if (!parsed.record.some((cell) => cell.trim())) return;
       if (rows.length === TOP_ROWS + MAX_IMPORT_ROWS) throw tooManyRows();
-      rows.push(toRow(record, counts.records + counts.empty_lines));
+      rows.push(toRow(parsed, counts.records + counts.empty_lines));
     },
   });
   await pipeline(piecesOf(bytes), iconv.decodeStream(encoding), emptyingBlankRows, parser).catch(

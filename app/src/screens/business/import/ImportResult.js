@@ -1,13 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, Screen } from '../../../components/kit';
+import { UndoButton } from '../../../components/changes/UndoButton';
+import { Button, EmptyState, Screen, Stack, Text } from '../../../components/kit';
 import { Counts } from './Counts';
-import { RefusedRows } from './ReportRows';
+import { RefusedRows, WarnedRows } from './ReportRows';
 
-export function ImportResult({ businessId, report, onChooseFile }) {
+export function ImportResult({ businessId, report, hidMissing, onChooseFile, onUndone }) {
   const { t } = useTranslation('imports');
   const navigation = useNavigation();
   const seeProducts = () => navigation.popTo('Products', { businessId });
+  const title = t('result.title', { count: report.created + report.updated });
   return (
     <Screen
       title={t('title')}
@@ -16,10 +18,25 @@ export function ImportResult({ businessId, report, onChooseFile }) {
       <EmptyState
         icon="checkmark-circle"
         tone="success"
-        title={t('result.title', { count: report.created + report.updated })}
+        title={title}
+        message={hidMissing ? t('result.hidden', { count: report.missing.count }) : undefined}
       />
       <Counts report={report} />
       <RefusedRows report={report} />
+      <WarnedRows report={report} />
+      {report.changeId && (
+        <Stack gap="sm">
+          <UndoButton
+            businessId={businessId}
+            changeId={report.changeId}
+            title={title}
+            onUndone={onUndone}
+          />
+          <Text variant="small" color="muted" align="center">
+            {t('result.undoLater')}
+          </Text>
+        </Stack>
+      )}
       <Button needsNetwork variant="secondary" label={t('chooseAnother')} onPress={onChooseFile} />
     </Screen>
   );

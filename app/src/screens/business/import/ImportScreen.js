@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isRefusal } from '../../../api/failures';
 import { ErrorNotice, Screen } from '../../../components/kit';
@@ -13,50 +14,71 @@ export function ImportScreen({ route }) {
   const { businessId } = route.params;
   const { t } = useTranslation('imports');
   const { data: business } = useBusiness(businessId);
-  const preview = useImport(businessId, { dryRun: true });
-  const commit = useImport(businessId, { dryRun: false });
-  const chosen = preview.variables;
+  const checking = useImport(businessId, { dryRun: true });
+  const importing = useImport(businessId, { dryRun: false });
+  // A `report` with the `choices` that gave it. It stays on screen while the next is worked out.
+  const [preview, setPreview] = useState(null);
 
   function check(choices) {
-    commit.reset();
-    preview.mutate(choices);
+    importing.reset();
+    checking.mutate(choices, { onSuccess: (report) => setPreview({ choices, report }) });
+  }
+
+  function startAgain() {
+    importing.reset();
+    setPreview(null);
   }
 
   async function chooseFile() {
     const file = await pickFile();
-    if (file) check({ file });
+    if (!file) return;
+    setPreview(null);
+    check({ file });
   }
 
-  if (commit.data) {
-    return <ImportResult businessId={businessId} report={commit.data} onChooseFile={chooseFile} />;
-  }
-  if (preview.data) {
+  const fileName = checking.variables?.file.name;
+  const checkFailure = (
+    <ErrorNotice
+      title={fileName}
+      error={checking.error}
+      onRetry={isRefusal(checking.error) ? undefined : () => check(checking.variables)}
+    />
+  );
+
+  if (importing.data) {
     return (
-      <Preview
-        business={business}
-        fileName={chosen.file.name}
-        report={preview.data}
-        progress={commit.progress}
+      <ImportResult
+        businessId={businessId}
+        report={importing.data}
+        hidMissing={importing.variables.hideMissing}
         onChooseFile={chooseFile}
-        onChooseFields={(fields) => check({ ...chosen, fields })}
-        onImport={(answers) => commit.mutateAsync({ ...chosen, ...answers })}
+        onUndone={startAgain}
       />
     );
   }
-  if (preview.isPending) {
+  if (preview) {
     return (
-      <Screen title={t('preview.title')} subtitle={chosen.file.name}>
-        <SendingProgress progress={preview.progress} afterwards={t('sending.checking')} />
+      <Preview
+        {...preview}
+        business={business}
+        checking={checking}
+        checkFailure={checkFailure}
+        importing={importing}
+        onChoose={(more) => check({ ...preview.choices, ...more })}
+        onChooseFile={chooseFile}
+      />
+    );
+  }
+  if (checking.isPending) {
+    return (
+      <Screen title={t('preview.title')} subtitle={fileName}>
+        <SendingProgress progress={checking.progress} afterwards={t('sending.checking')} />
       </Screen>
     );
   }
   return (
-    <Screen title={t('title')}>
-      <ErrorNotice
-        title={chosen?.file.name}
-        error={preview.error}
-        onRetry={isRefusal(preview.error) ? undefined : () => check(chosen)}
-      />
+    <Screen title={t('title')} subtitle={business.name}>
+      {checkFailure}
       <ImportCard onChooseFile={chooseFile} />
       <ExportCard businessId={businessId} />
     </Screen>

@@ -1,79 +1,111 @@
-import { productFields } from '@lukluk/domain/catalog/inventory/inputs';
-import { addsVat } from '@lukluk/domain/money/vat';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod/v3';
-import { Form, NumberField, SubmitButton, useForm } from '../../../components/form';
-import { Button, Card, Notice, Screen } from '../../../components/kit';
-import { ColumnsCard } from './ColumnsCard';
+import {
+  Button,
+  Column,
+  Columns,
+  ErrorNotice,
+  FooterActions,
+  Notice,
+  OfflineReason,
+  Screen,
+} from '../../../components/kit';
 import { Counts } from './Counts';
-import { CreatedRows, RefusedRows, UpdatedRows } from './ReportRows';
+import { NotesCard, ShoppersCard } from './EffectCards';
+import { ColumnsCards } from './reading/ColumnsCard';
+import { EncodingCard } from './reading/EncodingCard';
+import { SheetsCard } from './reading/SheetsCard';
+import { SkippedCard } from './reading/SkippedCard';
+import { CreatedRows, KeptRows, RefusedRows, UpdatedRows, WarnedRows } from './ReportRows';
 import { SendingProgress } from './SendingProgress';
 
-const STOCK_ANSWER = z.object({ defaultStock: productFields.stock });
-const NO_ANSWER = z.object({});
-
-function StockQuestion({ form, count }) {
-  const { t } = useTranslation('imports');
-  return (
-    <Card highlighted>
-      <Form form={form}>
-        <NumberField
-          name="defaultStock"
-          label={t('preview.stock')}
-          hint={t('preview.stockHint', { count })}
-        />
-      </Form>
-    </Card>
-  );
-}
-
-/** What importing the file would do, and the button that does it. */
+/** What importing the file would do, and the button that does it. `onChoose` takes more choices. */
 export function Preview({
   business,
-  fileName,
+  choices,
   report,
-  progress,
+  checking,
+  checkFailure,
+  importing,
+  onChoose,
   onChooseFile,
-  onChooseFields,
-  onImport,
 }) {
   const { t } = useTranslation('imports');
+  // The report already says what this would do, so it needs no second upload.
+  const [wantsHidden, setWantsHidden] = useState(false);
+  const hideMissing = wantsHidden && report.missing.count > 0;
   const count = report.created + report.updated;
-  const asksStock = report.createdWithoutStock > 0;
-  const form = useForm({
-    schema: asksStock ? STOCK_ANSWER : NO_ANSWER,
-    initialValues: { defaultStock: '' },
-    onSubmit: (answers) => onImport(answers),
-  });
+  const canImport = count > 0 || hideMissing;
+  const hasRows = count + report.refused + report.warned + report.keptEdits > 0 && !report.needsColumns;
+  const disabled = checking.isPending || importing.isPending;
+  const choosing = { report, choices, disabled, onChoose };
 
-  const action = form.isSubmitting ? (
-    <SendingProgress progress={progress} afterwards={t('sending.importing')} />
+  const progress = checking.isPending ? (
+    <SendingProgress progress={checking.progress} afterwards={t('sending.checking')} />
   ) : (
-    <SubmitButton form={form} label={t('preview.import', { count })} />
+    <SendingProgress progress={importing.progress} afterwards={t('sending.importing')} />
+  );
+  const actions = (canImport || checking.error) && (
+    <FooterActions>
+      {checkFailure}
+      <ErrorNotice error={importing.error} />
+      <OfflineReason />
+      {canImport && (
+        <Button
+          needsNetwork
+          label={count > 0 ? t('preview.import', { count }) : t('preview.hide', report.missing)}
+          onPress={() => importing.mutate({ ...choices, hideMissing })}
+        />
+      )}
+    </FooterActions>
   );
 
   return (
-    <Screen title={t('preview.title')} subtitle={fileName} footer={count > 0 && action}>
+    <Screen
+      width={hasRows ? 'wide' : 'regular'}
+      title={t('preview.title')}
+      subtitle={choices.file.name}
+      footer={disabled ? progress : actions}
+    >
       {!report.needsColumns && <Counts report={report} />}
       {count === 0 && report.refused === 0 && <Notice message={t('preview.nothingToDo')} />}
-      {asksStock && <StockQuestion form={form} count={report.createdWithoutStock} />}
-      <ColumnsCard report={report} disabled={form.isSubmitting} onChoose={onChooseFields} />
-      {count > 0 && business.vatRegistered && (
-        <Notice
-          tone="neutral"
-          message={t(addsVat(business) ? 'preview.beforeVat' : 'preview.withVat')}
+      <Columns>
+        <Column>
+          {!report.needsColumns && (
+            <>
+              <ShoppersCard
+                report={report}
+                hideMissing={hideMissing}
+                disabled={disabled}
+                onHideMissing={setWantsHidden}
+              />
+              <NotesCard report={report} business={business} />
+            </>
+          )}
+          <EncodingCard {...choosing} />
+          <SheetsCard {...choosing} />
+          <ColumnsCards {...choosing} />
+          <SkippedCard {...choosing} />
+        </Column>
+        {hasRows && (
+          <Column>
+            <RefusedRows report={report} />
+            <UpdatedRows report={report} />
+            <KeptRows {...choosing} />
+            <WarnedRows report={report} />
+            <CreatedRows report={report} />
+          </Column>
+        )}
+      </Columns>
+      <FooterActions>
+        <Button
+          needsNetwork
+          variant="secondary"
+          label={t('chooseAnother')}
+          disabled={disabled}
+          onPress={onChooseFile}
         />
-      )}
-      {!report.needsColumns && <RefusedRows report={report} />}
-      <UpdatedRows report={report} />
-      <CreatedRows report={report} />
-      <Button
-        needsNetwork
-        variant="secondary"
-        label={t('chooseAnother')}
-        disabled={form.isSubmitting}
-        onPress={onChooseFile}
-      />
+      </FooterActions>
     </Screen>
   );
 }

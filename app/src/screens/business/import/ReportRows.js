@@ -2,14 +2,15 @@ import { dotted } from '@lukluk/domain/catalog/wording';
 import { formatNumber, formatVatu } from '@lukluk/domain/money/format';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ListGroup, ListRow, Section, Text } from '../../../components/kit';
+import { Button, ListGroup, ListRow, Section, Stack, Text, Toggle } from '../../../components/kit';
 import { useErrorText } from '../../../i18n/errorText';
+import { rowName } from './wording';
 
 const SHOWN_AT_FIRST = 5;
 const SHOWN_PER_STEP = 50;
 
 /** The first `rows` of a `total`, a few at a time. `describe` gives each one's ListRow props. */
-function RowList({ rows, total, describe, ...section }) {
+export function RowList({ rows, total, describe, ...section }) {
   const { t } = useTranslation('imports');
   const [shown, setShown] = useState(SHOWN_AT_FIRST);
   if (total === 0) return null;
@@ -17,7 +18,7 @@ function RowList({ rows, total, describe, ...section }) {
     <Section gap="sm" {...section}>
       <ListGroup>
         {rows.slice(0, shown).map((item) => (
-          <ListRow key={item.row} {...describe(item)} />
+          <ListRow key={`${item.sheet} ${item.row}`} {...describe(item)} />
         ))}
         {shown < rows.length && (
           <Button
@@ -37,31 +38,39 @@ function RowList({ rows, total, describe, ...section }) {
   );
 }
 
-export function RefusedRows({ report }) {
+function FaultList(list) {
   const { t } = useTranslation('imports');
   const errorText = useErrorText('imports');
   const cellOf = ({ field, value }) =>
     field && t('rows.cell', { field: t(`fields.${field}`), value });
+  const isAcrossSheets = ({ sheet, otherSheet }) => otherSheet && otherSheet !== sheet;
   return (
     <RowList
-      title={t('rows.refused')}
-      hint={t('rows.refusedHint')}
-      rows={report.errors}
-      total={report.refused}
-      describe={(error) => ({
-        title: dotted(t('rows.row', { row: error.row }), cellOf(error)),
-        subtitle: errorText(error),
+      {...list}
+      describe={(fault) => ({
+        title: dotted(rowName(t, fault), cellOf(fault)),
+        subtitle: isAcrossSheets(fault) ? t('errors.conflicting_sheets', fault) : errorText(fault),
       })}
     />
   );
+}
+
+export function RefusedRows({ report: { errors, refused } }) {
+  const { t } = useTranslation('imports');
+  return <FaultList title={t('rows.refused')} hint={t('rows.refusedHint')} rows={errors} total={refused} />;
+}
+
+export function WarnedRows({ report: { warnings, warned } }) {
+  const { t } = useTranslation('imports');
+  return <FaultList title={t('rows.warned')} hint={t('rows.warnedHint')} rows={warnings} total={warned} />;
 }
 
 function written(t, field, value) {
   if (field === 'priceVt') return value === null ? t('storefront:onRequest') : formatVatu(value);
   if (field === 'stock')
     return value === null ? t('inventory:products.notCounted') : formatNumber(value);
-  if (field === 'visible') return t(value ? 'rows.yes' : 'rows.no');
-  return value;
+  if (typeof value === 'boolean') return t(value ? 'rows.yes' : 'rows.no');
+  return value ?? t('rows.none');
 }
 
 export function CreatedRows({ report }) {
@@ -69,7 +78,7 @@ export function CreatedRows({ report }) {
   return (
     <RowList
       title={t('rows.created')}
-      hint={report.newCategories > 0 && t('rows.newCategories', { count: report.newCategories })}
+      hint={['newCategories', 'newGroups'].flatMap((what) => (report[what] > 0 ? t(`rows.${what}`, { count: report[what] }) : [])).join(' ')}
       rows={report.firstCreated}
       total={report.created}
       describe={({ name, sku, priceVt }) => ({
@@ -80,25 +89,55 @@ export function CreatedRows({ report }) {
   );
 }
 
-export function UpdatedRows({ report }) {
+const describeChanges = (t, keyOf) => ({ name, changes }) => ({
+  title: name,
+  subtitle: changes
+    .map(({ field, from, to }) =>
+      t(keyOf(field, from), {
+        field: t(`fields.${field}`),
+        from: written(t, field, from),
+        to: written(t, field, to),
+      }),
+    )
+    .join('\n'),
+});
+
+// A null price is on request, and a null stock is not counted: those are changed, not added.
+const isAddition = (field, from) => from === null && !['priceVt', 'stock'].includes(field);
+
+export function UpdatedRows({ report: { firstUpdated, updated } }) {
   const { t } = useTranslation('imports');
-
-  const describeChange = ({ field, from, to }) =>
-    t(from === null ? 'rows.addition' : 'rows.change', {
-      field: t(`fields.${field}`),
-      from: written(t, field, from),
-      to: written(t, field, to),
-    });
-
+  const startsWithPrice = firstUpdated[0]?.changes.some(({ field }) => field === 'priceVt');
   return (
     <RowList
       title={t('rows.updated')}
-      rows={report.firstUpdated}
-      total={report.updated}
-      describe={({ name, changes }) => ({
-        title: name,
-        subtitle: changes.map(describeChange).join('\n'),
-      })}
+      hint={updated > 1 && startsWithPrice && t('rows.updatedHint')}
+      rows={firstUpdated}
+      total={updated}
+      describe={describeChanges(t, (field, from) => (isAddition(field, from) ? 'rows.addition' : 'rows.change'))}
     />
+  );
+}
+
+/** What the file says as it did last time, and the owner has changed since. */
+export function KeptRows({ report, choices: { overwriteEdits = false }, disabled, onChoose }) {
+  const { t } = useTranslation('imports');
+  if (report.keptEdits === 0 && !overwriteEdits) return null;
+  return (
+    <Stack gap="sm">
+      <RowList
+        title={t('rows.kept')}
+        hint={t('rows.keptHint')}
+        rows={report.firstKept}
+        total={report.keptEdits}
+        describe={describeChanges(t, () => 'rows.keptChange')}
+      />
+      <Toggle
+        label={t('rows.overwrite')}
+        value={overwriteEdits}
+        disabled={disabled}
+        onChange={(isOn) => onChoose({ overwriteEdits: isOn })}
+      />
+    </Stack>
   );
 }

@@ -1,3 +1,4 @@
+import { UNDO_DAYS } from '@lukluk/domain/changes/kinds';
 import { MAX_IMPORT_MEGABYTES, MAX_IMPORT_ROWS } from '@lukluk/domain/imports/priceLists';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -15,7 +16,7 @@ import {
 import { useExport } from '../../../services/imports';
 
 const EXAMPLE_COLUMNS = ['sku', 'name', 'price', 'stock'];
-const PROMISES = ['matching', 'categories', 'blanks', 'preview'];
+const PROMISES = ['programs', 'matching', 'categories', 'blanks', 'preview'];
 
 function ExampleSheet() {
   const { t } = useTranslation('imports');
@@ -47,7 +48,7 @@ export function ImportCard({ onChooseFile }) {
           <Row key={promise} align="flex-start">
             <Icon name="checkmark-circle" size={18} color="success" />
             <Text variant="small" grow>
-              {t(`start.promises.${promise}`)}
+              {t(`start.promises.${promise}`, { days: UNDO_DAYS })}
             </Text>
           </Row>
         ))}

@@ -89,6 +89,11 @@ async function emptyInto(tx, { businessId, categoryId }, targetId, now) {
   await tx.rows(sql`
     update products set category_id = ${targetId}, version = version + 1, updated_at = ${now}
     where business_id = ${businessId} and category_id = ${categoryId}`);
+  if (!targetId) return;
+  // A price list that still names it means the other.
+  await tx.rows(sql`call note_former_paths(${categoryId})`);
+  await tx.rows(sql`
+    update former_category_paths set category_id = ${targetId} where category_id = ${categoryId}`);
 }
 
 export const deleteCategory = (db, { businessId, categoryId }, { moveTo }, now) =>

@@ -1,9 +1,8 @@
 import { MAX_CATEGORIES, MAX_CATEGORY_DEPTH } from '@lukluk/domain/catalog/categoryTree';
-import { joinPath, namesInPath } from '../categoryPaths.js';
+import memoize from 'lodash/memoize.js';
+import { joinPath, namesInPath, pathKey } from '../categoryPaths.js';
 import { rowFault } from '../refusals.js';
 import { mainName, nameKey } from './keys.js';
-
-export const pathKey = (path) => nameKey(joinPath(namesInPath(path)));
 
 /** The `{ nameEn, nameFr }` of each level of a row's category. */
 function levelsOf({ categoryEn, categoryFr }) {
@@ -18,12 +17,40 @@ function levelsOf({ categoryEn, categoryFr }) {
   }));
 }
 
+const isCalled = ({ nameEn, nameFr }, name) =>
+  [nameEn, nameFr].some((own) => own && nameKey(own) === nameKey(name));
+
 /**
- * Finds the categories that rows name, in either language. Those that the shop lacks gather in
- * `added`, each with its `parent` and `depth`, and no id until it is stored.
+ * By path, the categories that the file's own products show to have been moved, though no move is
+ * on record: they are in one of that name, which is further down or hidden.
  */
-export function planCategories(stored) {
-  const top = { id: null };
+function movesShownBy(entries, byId) {
+  const moves = new Map();
+  const seen = new Set();
+  for (const { values, matches, source } of entries) {
+    const [path, home] = [values.categoryEn ?? values.categoryFr, matches[0]?.categoryId];
+    if (!path || !home || source.isExport || seen.has(`${home} ${path}`)) continue;
+    seen.add(`${home} ${path}`);
+    const names = namesInPath(path);
+    const line = byId.get(home).path.map((id) => byId.get(id));
+    names.forEach((name, depth) => {
+      const place = line.findIndex((category) => isCalled(category, name));
+      const isFurtherDown =
+        place > depth && names.slice(0, depth).every((above, at) => isCalled(line[place - depth + at], above));
+      if (isFurtherDown || line[place]?.listed === false) {
+        moves.set(pathKey(joinPath(names.slice(0, depth + 1))), line[place]);
+      }
+    });
+  }
+  return moves;
+}
+
+/**
+ * Finds the categories that entries name, in either language, and wherever the owner has put them
+ * since. Those that the shop lacks gather in `added`, each with its `parent`, and no id yet.
+ */
+export function planCategories({ categories: stored, formerPaths }, entries) {
+  const top = { id: null, listed: true, path: [] };
   const added = [];
   const childrenByName = new Map([top, ...stored].map((category) => [category, new Map()]));
 
@@ -38,8 +65,8 @@ export function planCategories(stored) {
     return named(mainName(level)) ?? (inFrench?.nameEn ? undefined : inFrench);
   }
 
-  function addChild(parent, level, depth) {
-    const category = { ...level, parent, depth };
+  function addChild(parent, level) {
+    const category = { ...level, parent, listed: parent.listed, path: [...parent.path, null] };
     childrenByName.set(category, new Map());
     for (const name of Object.values(level)) enter(parent, category, name);
     added.push(category);
@@ -51,23 +78,42 @@ export function planCategories(stored) {
     for (const category of stored) enter(byId.get(category.parentId), category, category[field]);
   }
 
-  /** `{ category }`, `{ fault }`, or neither where the row names no category. */
-  function place(values) {
-    const levels = levelsOf(values);
-    if (levels.length === 0) return {};
-    if (levels.length > MAX_CATEGORY_DEPTH) {
-      return { fault: rowFault('path_too_deep', { max: MAX_CATEGORY_DEPTH }) };
-    }
-    let category = top;
-    for (const [depth, level] of levels.entries()) {
-      const child = findChild(category, level);
-      if (!child && stored.length + added.length + levels.length - depth > MAX_CATEGORIES) {
-        return { fault: rowFault('too_many_categories', { max: MAX_CATEGORIES }) };
-      }
-      category = child ?? addChild(category, level, depth);
-    }
-    return { category };
+  const moved = new Map([
+    ...movesShownBy(entries, byId),
+    ...formerPaths.map(({ names, categoryId }) => [pathKey(joinPath(names)), byId.get(categoryId)]),
+  ]);
+
+  /** The lowest `category` that the shop has of a path, and the levels `missing` below it. */
+  function follow(levels) {
+    let found = { category: top, missing: levels };
+    let reached = top;
+    levels.forEach((level, depth) => {
+      const formerly = () => moved.get(pathKey(joinPath(levels.slice(0, depth + 1).map(mainName))));
+      reached = (reached && findChild(reached, level)) ?? formerly();
+      if (reached) found = { category: reached, missing: levels.slice(depth + 1) };
+    });
+    return found;
   }
 
-  return { added, place };
+  /** The category that some values name, if the shop has it. */
+  function find(values) {
+    const { category, missing } = follow(levelsOf(values));
+    return missing.length === 0 ? category : undefined;
+  }
+
+  /** `{ category }`, `{ fault }`, or neither where the values name no category. */
+  function place(values) {
+    const { category, missing } = follow(levelsOf(values));
+    if (category.path.length + missing.length > MAX_CATEGORY_DEPTH) {
+      return { fault: rowFault('path_too_deep', { max: MAX_CATEGORY_DEPTH }) };
+    }
+    if (missing.length > 0 && stored.length + added.length + missing.length > MAX_CATEGORIES) {
+      return { fault: rowFault('too_many_categories', { max: MAX_CATEGORIES }) };
+    }
+    const placed = missing.reduce(addChild, category);
+    return placed === top ? {} : { category: placed };
+  }
+
+  const pathsOf = ({ categoryEn, categoryFr }) => `${categoryEn}\0${categoryFr}`;
+  return { added, find, place: memoize(place, pathsOf), withId: (id) => byId.get(id) };
 }

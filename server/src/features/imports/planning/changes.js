@@ -1,20 +1,54 @@
-import omitBy from 'lodash/omitBy.js';
-import { pathKey } from './categoryPlan.js';
-import { nameKey } from './keys.js';
+import pickBy from 'lodash/pickBy.js';
+import { pathKey } from '../categoryPaths.js';
+import { mainName, nameKey } from './keys.js';
 
 const withPlainBreaks = (value) =>
   typeof value === 'string' ? value.replace(/\r\n?/g, '\n') : value;
 
-function isAsStored(product, values, field) {
-  const [given, stored] = [values[field], product[field]];
-  if (stored === null) return given === null;
-  // What a product was found by is not respelled.
-  if (field === 'sku') return true;
-  if (field.startsWith('name') && !values.sku) return nameKey(given) === nameKey(stored);
-  if (field.startsWith('category')) return pathKey(given) === pathKey(stored);
-  return withPlainBreaks(given) === withPlainBreaks(stored);
+const withPlainSpaces = (text) => text.replace(/\s+/g, ' ');
+
+/** What a text is compared with: its own field, or both where the file states no language. */
+function storedTexts(product, { source }, field) {
+  const kind = field.slice(0, -2);
+  const fields = kind in source.inAnyLanguage ? [`${kind}En`, `${kind}Fr`] : [field];
+  return fields.flatMap((one) => product[one] ?? []);
 }
 
-/** Those of a row's values that the product does not have yet. */
-export const changedValues = (product, values) =>
-  omitBy(values, (value, field) => isAsStored(product, values, field));
+function hasName(product, entry, field) {
+  // What a product was found by is not respelled.
+  const key = entry.values.sku ? withPlainSpaces : nameKey;
+  const stored = storedTexts(product, entry, field).map(key);
+  const [plain, full] = entry.variant?.spellings ?? [];
+  const spellings = [entry.values, full, product.group && plain];
+  return spellings.some((names) => names?.[field] && stored.includes(key(names[field])));
+}
+
+function isAsStored(product, entry, field, given) {
+  const stored = product[field];
+  if (given === stored) return true;
+  if (field.startsWith('name')) return hasName(product, entry, field);
+  if (field.startsWith('desc')) {
+    return storedTexts(product, entry, field).map(withPlainBreaks).includes(given);
+  }
+  if (!stored) return false;
+  if (field.startsWith('category')) return pathKey(given) === pathKey(stored);
+  return field === 'sku' || given === withPlainBreaks(stored);
+}
+
+/** An entry's values as they apply to a product, or to a new one. */
+export function valuesFor(product, { values, variant, ifNew, isInStock }) {
+  const meant = product ? { ...values } : { ...ifNew, ...values };
+  // A list may have only one of a group's variants, under the group's name.
+  if (product?.group && variant && mainName(values) === mainName(variant.family)) {
+    Object.assign(meant, variant.spellings.at(-1));
+  }
+  // A till writes 0 for a price that the cashier types.
+  if (meant.priceVt === 0 && product?.priceVt !== 0) meant.priceVt = null;
+  if (isInStock && meant.stock === undefined && !(product?.stock > 0)) meant.stock = null;
+  if (product?.lastImported?.wasMissing) meant.visible ??= true;
+  return meant;
+}
+
+/** Those of an entry's values that the product does not have yet. */
+export const changedValues = (product, entry) =>
+  pickBy(valuesFor(product, entry), (value, field) => !isAsStored(product, entry, field, value));

@@ -1,7 +1,28 @@
+import { optionsKey } from '@lukluk/domain/catalog/variants/inputs';
+import { wordsOf } from '@lukluk/domain/text/fold';
 import memoize from 'lodash/memoize.js';
-import { mainName, nameKey, skuKey } from './keys.js';
+import once from 'lodash/once.js';
+import { mainName, nameKey, numberKey, skuKey } from './keys.js';
 
-const nameKeysOf = ({ nameEn, nameFr }) => [nameEn, nameFr].filter(Boolean).map(nameKey);
+const namesOf = (named) => [named?.nameEn, named?.nameFr].filter(Boolean);
+const nameKeysOf = (named) => namesOf(named).map(nameKey);
+
+/** Returns a function that finds the items with any of some keys. */
+function indexBy(items, keysOf) {
+  const build = once(() => {
+    const index = new Map();
+    for (const item of items) {
+      for (const key of keysOf(item)) {
+        if (!index.has(key)) index.set(key, []);
+        index.get(key).push(item);
+      }
+    }
+    return index;
+  });
+  return (keys) => [...new Set(keys.flatMap((key) => build().get(key) ?? []))];
+}
+
+const firstFilled = (...lists) => lists.find(({ length }) => length > 0) ?? [];
 
 /** Names are compared in one language where possible, since a French "Raisin" is a grape. */
 function haveSameName(one, other) {
@@ -10,55 +31,83 @@ function haveSameName(one, other) {
   return first === second;
 }
 
-/** Returns a function that finds the products which have a row's name. */
+const variantKeys = (group, optionValues) =>
+  nameKeysOf(group).map((name) => `${name}\n${optionsKey(optionValues)}`);
+
+/** Returns a function that finds the products which have an entry's name, or were imported by it. */
 function indexByName(products) {
-  const index = new Map();
-  for (const product of products) {
-    for (const key of nameKeysOf(product)) {
-      if (!index.has(key)) index.set(key, []);
-      index.get(key).push(product);
-    }
-  }
-  return memoize(
-    (values) => {
-      const found = new Set(nameKeysOf(values).flatMap((key) => index.get(key) ?? []));
-      const all = [...found].filter((product) => haveSameName(values, product));
-      const withoutSku = all.filter(({ sku }) => !sku);
-      return withoutSku.length > 0 ? withoutSku : all;
+  const named = indexBy(products, nameKeysOf);
+  const renamed = indexBy(products, ({ lastImported }) => nameKeysOf(lastImported));
+  const variants = indexBy(products, ({ group, optionValues }) => variantKeys(group, optionValues));
+
+  const namesakesOf = memoize(
+    ({ values, source }) => {
+      const keys = nameKeysOf(values);
+      const found = named(keys);
+      const all = firstFilled(
+        found.filter((product) => haveSameName(values, product)),
+        renamed(keys).filter(({ lastImported }) => lastImported.options === values.options),
+        'name' in source.inAnyLanguage ? found : [],
+      );
+      return firstFilled(all.filter(({ sku }) => !sku), all);
     },
-    ({ nameEn, nameFr }) => JSON.stringify([nameEn, nameFr]),
+    ({ values: { nameEn, nameFr, options } }) => JSON.stringify([nameEn, nameFr, options]),
   );
+
+  return (entry) => {
+    const { family, optionValues } = entry.variant ?? {};
+    const inPlace = variants(variantKeys(family, optionValues));
+    return inPlace.length === 1 ? inPlace : namesakesOf(entry);
+  };
 }
 
-/** The product has no SKU yet, or has this one with the zeros that a spreadsheet drops. */
-const mayAnswerTo = (product, sku) =>
-  !product.sku || product.sku.replace(/^0+(?=\d+$)/, '') === sku;
+const wordsInNames = (named) => namesOf(named).flatMap(wordsOf).filter((word) => /^\D{3}/.test(word));
+
+function mayBeNamed(product, values) {
+  if (!mainName(values) || haveSameName(values, product)) return true;
+  const words = [product, product.lastImported].flatMap(wordsInNames);
+  return wordsInNames(values).some((word) => words.includes(word));
+}
+
+const numberKeysOf = ({ sku }) => (sku && numberKey(sku) ? [numberKey(sku)] : []);
+
+/** Returns a function that finds 0042 for the SKU 42, unless the row is plainly something else. */
+function indexByNumber(products, entries) {
+  const stored = indexBy(products, numberKeysOf);
+  const listed = indexBy([...new Set(entries.map(({ values }) => values.sku))], (sku) => numberKeysOf({ sku }));
+  return ({ values }) => {
+    const keys = numberKeysOf(values);
+    const found = stored(keys).filter((product) => mayBeNamed(product, values));
+    const namesakes = found.filter((product) => mainName(values) && haveSameName(values, product));
+    return firstFilled(namesakes, found.length > 0 && listed(keys).length === 1 ? found : []);
+  };
+}
 
 /**
- * Adds to each entry the stored products that it may mean, as `matches`. A SKU decides. Where the
+ * Gives each entry the stored products that it may mean, as `matches`. A SKU decides. Where the
  * row or the product has none the name does, among the products that no surer row has taken.
  */
 export function matchEntries(entries, products) {
-  const bySku = new Map(
-    products.filter(({ sku }) => sku).map((product) => [skuKey(product.sku), product]),
-  );
-  const withSkuOf = ({ sku }) => sku && bySku.get(skuKey(sku));
-  const taken = new Set(entries.map(({ values }) => withSkuOf(values)));
+  const bySku = new Map();
+  for (const product of products) if (product.sku) bySku.set(skuKey(product.sku), [product]);
+  const withSkuOf = ({ values: { sku } }) => (sku && bySku.get(skuKey(sku))) || [];
+  const taken = new Set(entries.flatMap(withSkuOf));
 
-  const namesakesOf = indexByName(products.filter((product) => !taken.has(product)));
-  for (const { values } of entries) if (!values.sku) taken.add(namesakesOf(values)[0]);
+  const free = products.filter((product) => !taken.has(product));
+  const unknown = entries.filter((entry) => entry.values.sku && withSkuOf(entry).length === 0);
+  const [namesakesOf, withNumberOf] = [indexByName(free), indexByNumber(free, unknown)];
+  for (const entry of entries) if (!entry.values.sku) taken.add(namesakesOf(entry)[0]);
 
-  for (const { values } of entries) {
-    if (!values.sku || withSkuOf(values)) continue;
-    const [namesake, another] = namesakesOf(values);
-    if (!namesake || another || taken.has(namesake) || !mayAnswerTo(namesake, values.sku)) continue;
-    taken.add(namesake);
-    bySku.set(skuKey(values.sku), namesake);
+  for (const entry of unknown) {
+    if (withSkuOf(entry).length > 0) continue;
+    const namesakes = namesakesOf(entry);
+    const withoutSku = namesakes.length === 1 && !namesakes[0].sku ? namesakes : [];
+    const found = firstFilled(withNumberOf(entry), withoutSku).filter((one) => !taken.has(one));
+    if (found.length === 1) taken.add(found[0]);
+    if (found.length > 0) bySku.set(skuKey(entry.values.sku), found);
   }
 
-  return entries.map(({ row, values }) => ({
-    row,
-    values,
-    matches: values.sku ? [withSkuOf(values)].filter(Boolean) : namesakesOf(values),
-  }));
+  for (const entry of entries) {
+    entry.matches = entry.values.sku ? withSkuOf(entry) : namesakesOf(entry);
+  }
 }

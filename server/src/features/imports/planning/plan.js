@@ -1,91 +1,127 @@
 import groupBy from 'lodash/groupBy.js';
 import isEmpty from 'lodash/isEmpty.js';
-import isEqual from 'lodash/isEqual.js';
-import omit from 'lodash/omit.js';
-import partition from 'lodash/partition.js';
-import sortBy from 'lodash/sortBy.js';
 import { rowFault } from '../refusals.js';
 import { planCategories } from './categoryPlan.js';
-import { changedValues } from './changes.js';
+import { planGroups } from './groupPlan.js';
 import { mainName, nameKey, skuKey } from './keys.js';
+import { noteOf, noteOfMissing, wasSaidBefore } from './lastImported.js';
 import { matchEntries } from './matching.js';
-
-export const EMPTY_PLAN = {
-  created: [],
-  updated: [],
-  unchanged: [],
-  refused: [],
-  newCategories: [],
-};
-
-const TOTAL = /^(grand |sub[ -]?|sous[ -])?totals?( général)?\s*:?$/i;
-
-const refuse = ({ row }, fault) => ({ outcome: 'refused', row, fault });
-const leave = ({ row }) => ({ outcome: 'unchanged', row });
-
-/** What rows about one product share. */
-function subjectOf({ row, values, matches }) {
-  if (matches.length === 1) return `product ${matches[0].id}`;
-  if (values.sku) return `sku ${skuKey(values.sku)}`;
-  return matches.length === 0 && mainName(values)
-    ? `name ${nameKey(mainName(values))}`
-    : `row ${row}`;
-}
-
-function planCreation(entry, categories) {
-  const { row, values } = entry;
-  const labels = [values.sku, mainName(values)].filter(Boolean);
-  if (labels.length === 1 && TOTAL.test(labels[0])) return refuse(entry, rowFault('total_row'));
-  if (!mainName(values)) return refuse(entry, rowFault('name_missing'));
-  if (values.priceVt === undefined) return refuse(entry, rowFault('price_missing'));
-  const { category, fault } = categories.place(values);
-  return fault ? refuse(entry, fault) : { outcome: 'created', row, values, category };
-}
-
-function planUpdate(entry, categories) {
-  const { row, matches } = entry;
-  if (matches.some((match) => isEmpty(changedValues(match, entry.values)))) return leave(entry);
-  if (matches.length > 1) return refuse(entry, rowFault('ambiguous_name'));
-
-  const [product] = matches;
-  const changed = changedValues(product, entry.values);
-  const { category, fault } =
-    changed.categoryEn || changed.categoryFr ? categories.place(entry.values) : {};
-  if (fault) return refuse(entry, fault);
-  const isMoved = category && category.id !== product.categoryId;
-  const values = isMoved ? changed : omit(changed, 'categoryEn', 'categoryFr');
-  return isEmpty(values) ? leave(entry) : { outcome: 'updated', row, values, category, product };
-}
-
-/** A row that is merely repeated counts once. Of rows that disagree, none can be trusted. */
-function planSubject([first, ...repeats], categories) {
-  const agrees = ({ values }) => isEqual(omit(values, 'sku'), omit(first.values, 'sku'));
-  const dissenter = repeats.find((entry) => !agrees(entry));
-  if (dissenter) {
-    return [first, ...repeats].map((entry) => {
-      const otherRow = agrees(entry) ? dissenter.row : first.row;
-      return refuse(entry, rowFault('conflicting_rows', { otherRow }));
-    });
-  }
-  const planFirst = first.matches.length === 0 ? planCreation : planUpdate;
-  return [planFirst(first, categories), ...repeats.map(leave)];
-}
+import { planCreation, planUpdate } from './productPlan.js';
 
 /**
- * Decides what each entry does to the catalog, and changes nothing. Gives the rows that are
- * `created`, `updated`, `unchanged` and `refused`, and the `newCategories` that they need.
+ * @typedef {object} Step what one row does
+ * @property {import('../reading/entries.js').Entry} entry
+ * @property {object} [fault] why it is refused
+ * @property {object} [product] the stored one that it is about
+ * @property {object} [values] those to write
+ * @property {object} [kept] those not written, since the owner has changed them
+ * @property {object} [category] where the product goes
+ * @property {object} [note] its next `lastImported`
+ *
+ * @typedef {object} Plan
+ * @property {Step[]} created
+ * @property {Step[]} updated
+ * @property {Step[]} unchanged
+ * @property {Step[]} refused
+ * @property {object[]} missing the visible products that the file does not have
+ * @property {Step[]} hidden those, if they are to be hidden. They have no entry.
+ * @property {object[]} newCategories
+ * @property {object[]} groups
+ * @property {{ added: Step[], shown: Step[], hidden: Step[] }} shoppers what changes for them
  */
-export function planImport(entries, catalog) {
-  const [faulty, readable] = partition(entries, 'fault');
-  const categories = planCategories(catalog.categories);
-  const subjects = Object.values(groupBy(matchEntries(readable, catalog.products), subjectOf));
-  const steps = [
-    ...faulty.map((entry) => refuse(entry, entry.fault)),
-    ...subjects.flatMap((subject) => planSubject(subject, categories)),
-  ];
+
+/** What rows about one product share. */
+function subjectOf(entry) {
+  const { values, matches, fault } = entry;
+  if (fault) return entry;
+  if (matches.length === 1) return matches[0];
+  if (values.sku) return `sku ${skuKey(values.sku)}`;
+  return matches.length === 0 && mainName(values) ? `name ${nameKey(mainName(values))}` : entry;
+}
+
+function bySubject(entries) {
+  const subjects = new Map();
+  for (const entry of entries) {
+    const subject = subjectOf(entry);
+    if (subjects.has(subject)) subjects.get(subject).push(entry);
+    else subjects.set(subject, [entry]);
+  }
+  return subjects.values();
+}
+
+const agree = (one, other) =>
+  Object.keys(one).every((field) => field === 'sku' || !(field in other) || one[field] === other[field]);
+
+/** Rows about one product count as one. Of rows that disagree, none can be trusted. */
+function planSubject(entries, context) {
+  const [first, ...repeats] = entries;
+  if (first.fault) return [{ entry: first, fault: first.fault }];
+  for (const repeat of repeats) {
+    if (!agree(repeat.values, first.values)) {
+      return entries.map((entry) => {
+        const { row, source } = entry === repeat ? first : repeat;
+        const fault = rowFault('conflicting_rows', { otherRow: row, otherSheet: source.sheet });
+        return { entry, fault };
+      });
+    }
+    first.values = { ...repeat.values, ...first.values };
+    first.variant ??= repeat.variant;
+  }
+  const planFirst = first.matches.length === 0 ? planCreation : planUpdate;
+  return [planFirst(first, context), ...repeats.map((entry) => ({ entry }))];
+}
+
+function outcomeOf({ fault, product, values }) {
+  if (fault) return 'refused';
+  if (isEmpty(values)) return 'unchanged';
+  return product ? 'updated' : 'created';
+}
+
+function effectOnShoppers({ product, values, category }, categories) {
+  const home = categories.withId(product?.categoryId ?? null);
+  const isListed = (values.visible ?? product?.visible ?? true) && (category ?? home).listed;
+  if (!product) return isListed ? 'added' : 'none';
+  if (isListed === (product.visible && home.listed)) return 'none';
+  return isListed ? 'shown' : 'hidden';
+}
+
+const hide = (product) => ({ product, values: { visible: false }, note: noteOfMissing(product) });
+
+/**
+ * Decides what a file's entries do to the catalog, and writes nothing.
+ * @returns {Plan}
+ */
+export function planImport({ entries, unread }, catalog, { hideMissing, overwriteEdits }) {
+  matchEntries(entries, catalog.products);
+  if (unread.length > 0) matchEntries(unread, catalog.products);
+  const categories = planCategories(catalog, entries);
+  const isOwnersEdit = overwriteEdits ? () => false : wasSaidBefore;
+
+  const stepOf = new Map();
+  for (const subject of bySubject(entries)) {
+    for (const step of planSubject(subject, { categories, isOwnersEdit })) stepOf.set(step.entry, step);
+  }
+  const steps = entries.map((entry) => stepOf.get(entry));
+  const groups = planGroups(steps, catalog.groups, isOwnersEdit);
+  for (const step of steps) if (step.values) step.note = noteOf(step.product, step.entry);
+  const { created = [], updated = [], unchanged = [], refused = [] } = groupBy(steps, outcomeOf);
+
+  const inFile = new Set([...new Set([...entries, ...unread].map(({ matches }) => matches))].flat());
+  // A file of which nothing could be read does not say that the shop is empty.
+  const isOfUse = refused.length < steps.length;
+  const missing = catalog.products.filter((one) => isOfUse && one.visible && !inFile.has(one));
+  const hidden = hideMissing ? missing.map(hide) : [];
+  const effects = groupBy([...created, ...updated, ...hidden], (step) => effectOnShoppers(step, categories));
+
   return {
-    ...EMPTY_PLAN,
-    ...groupBy(sortBy(steps, 'row'), 'outcome'),
+    created,
+    updated,
+    unchanged,
+    refused,
+    missing,
+    hidden,
+    groups,
     newCategories: categories.added,
+    shoppers: { added: [], shown: [], hidden: [], ...effects },
   };
 }

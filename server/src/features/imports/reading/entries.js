@@ -1,109 +1,169 @@
-// An entry is one row of a price list, as `{ row, values }` or `{ row, fault }`.
-// A blank cell gives no value, which is why it never erases one.
-import { MAX_CATEGORY_DEPTH } from '@lukluk/domain/catalog/categoryTree';
-import { MAX_CATEGORY_NAME_LENGTH, productFields } from '@lukluk/domain/catalog/inventory/inputs';
-import { fold } from '@lukluk/domain/text/fold';
-import { LANGUAGES } from '@lukluk/domain/text/languages';
-import { fieldFaults } from '@lukluk/domain/validation/fieldFaults';
-import { fault, text } from '@lukluk/domain/validation/fields';
-import { z } from 'zod/v3';
+// Reads a table's rows. A blank cell gives no value, which is why it never erases one.
+import mapValues from 'lodash/mapValues.js';
 import { stringsIn } from '../../../plumbing/strings.js';
-import { namesInPath } from '../categoryPaths.js';
+import { joinPath } from '../categoryPaths.js';
 import { plainText } from '../formulas.js';
 import { excerpt, rowFault } from '../refusals.js';
+import { cellReaders } from './cells.js';
+import { columnsInAnyLanguage, fieldIn, kindOfField, languageOf } from './languages.js';
+import { findSections } from './sections.js';
+import { cellsUnder } from './table.js';
+import { gatherVariants } from './variants.js';
+import { isTick } from './words.js';
 
-const TICKS = ['x', '✓', '✔'];
-const YES = [
-  ...TICKS,
-  'yes',
-  'y',
-  'true',
-  'on',
-  'visible',
-  'active',
-  'oui',
-  'o',
-  'vrai',
-  'actif',
-  '1',
-];
-const NO = [
-  'no',
-  'n',
-  'false',
-  'off',
-  'hidden',
-  'inactive',
-  'non',
-  'faux',
-  'masque',
-  'inactif',
-  '0',
-];
+/**
+ * @typedef {object} Entry what one row says of a product
+ * @property {Source} source
+ * @property {number} row
+ * @property {object} values by field, those that could be read
+ * @property {object} [ifNew] values that only a new product takes
+ * @property {string} [section] the path that its sheet and section give it
+ * @property {import('./variants.js').Variant} [variant]
+ * @property {boolean} [isInStock] though the row gives no count
+ * @property {boolean} [isRounded] its price
+ * @property {object} [fault] why it is refused
+ * @property {object} [warning] about a cell that is passed over
+ *
+ * @typedef {object} Source what the entries of one table share
+ * @property {string} [sheet]
+ * @property {string} language
+ * @property {object} inAnyLanguage has the kinds of text whose language the file does not state
+ * @property {boolean} isExport
+ */
 
-// What Excel saves of a barcode that it took for a number: 9.31007E+12.
-const ROUNDED_NUMBER = /^\d([.,]\d+)?E\+\d\d$/i;
+// A row is worth having without these.
+const DISPENSABLE = ['stock', 'inStock', 'counted', 'unit', 'featured'];
 
-// How an export spells a price on request and a stock that is not counted.
-const UNSTATED = LANGUAGES.map((language) =>
-  stringsIn(language, 'exports')('unstated', { returnObjects: true }),
-);
-const isUnstated = (field, cell) =>
-  UNSTATED.some((words) => field in words && fold(words[field]) === fold(cell));
+// A web shop gives each further picture a row, with only the product's handle.
+const hasProduct = (texts) => Object.keys(texts).some((field) => field !== 'group');
 
-const yesOrNo = z
-  .string()
-  .transform(fold)
-  .refine(
-    (word) => YES.includes(word) || NO.includes(word),
-    fault('not_yes_or_no', 'must be yes or no'),
-  )
-  .transform((word) => YES.includes(word));
-
-const categoryPath = text(2 * MAX_CATEGORY_DEPTH * MAX_CATEGORY_NAME_LENGTH).refine(
-  (path) => namesInPath(path).every((name) => name.length <= MAX_CATEGORY_NAME_LENGTH),
-  fault('too_long', 'has a name that is too long', { max: MAX_CATEGORY_NAME_LENGTH }),
-);
-
-const rowValues = z
-  .object({
-    ...productFields,
-    visible: yesOrNo,
-    categoryEn: categoryPath,
-    categoryFr: categoryPath,
-  })
-  .partial();
-
-function cellFault(error, given) {
-  const [[field, found]] = Object.entries(fieldFaults(error));
-  const value = excerpt(given[field]);
-  const heading = stringsIn('en', 'exports')(`headings.${field}`);
-  return { ...found, field, value, message: `${heading} "${value}": ${found.message}.` };
+function cellFault(fault, field, cell) {
+  const value = excerpt(cell);
+  const heading = stringsIn('en', 'exports')([`headings.${field}`, `imports:fields.${field}`]);
+  return { ...fault, field, value, message: `${heading} "${value}": ${fault.message}.` };
 }
 
-function readEntry({ row, cells, isShifted }, fields) {
-  if (isShifted) return { row, fault: rowFault('shifted_cells') };
-  const given = {};
-  fields.forEach((field, column) => {
-    const cell = field && plainText(cells[column] ?? '').trim();
-    if (cell) given[field] = isUnstated(field, cell) ? null : cell;
-  });
-  if (ROUNDED_NUMBER.test(given.sku)) {
-    return { row, fault: rowFault('rounded_sku', { value: excerpt(given.sku) }) };
+/** Returns a function that gives a row's `texts` by field, as the file's program means them. */
+function textsReader(table) {
+  const { fields, program } = table;
+  const used = fields.flatMap((field, column) => (field ? { field, column } : []));
+  const fieldsByKind = Object.fromEntries(used.map(({ field }) => [kindOfField(field), field]));
+  return ({ cells }) => {
+    const texts = {};
+    for (const { field, column } of used) {
+      if (cells[column]) texts[field] = plainText(cells[column]).trim();
+    }
+    if (!program.mend || !hasProduct(texts)) return { texts };
+
+    const { role, ...mended } = program.mend(
+      mapValues(fieldsByKind, (field) => texts[field]),
+      mapValues(program.helpers, (column) => (column < 0 ? undefined : (cells[column] ?? ''))),
+    );
+    for (const [kind, text] of Object.entries(mended)) {
+      const field = fieldsByKind[kind] ?? fieldIn(languageOf(table), kind);
+      if (!table.switchedOff.includes(kind)) texts[field] = text;
+    }
+    return { texts, role };
+  };
+}
+
+/** Puts what other programs spread over several columns into the product's own fields. */
+function combine(read, language) {
+  const { subcategory, subsubcategory, hidden, counted, inStock, ...values } = read;
+  if (subcategory || subsubcategory) {
+    const given = ['categoryEn', 'categoryFr'].filter((field) => values[field]);
+    for (const field of given.length > 0 ? given : [fieldIn(language, 'category')]) {
+      values[field] = joinPath([...new Set([values[field], subcategory, subsubcategory])]);
+    }
   }
-  const { data, error } = rowValues.safeParse(given);
-  return error ? { row, fault: cellFault(error, given) } : { row, values: data };
+  if (hidden !== undefined) values.visible = !hidden && values.visible !== false;
+  if (inStock === false && values.stock === undefined) values.stock = 0;
+  if (counted === false) values.stock = null;
+  return values;
 }
 
-/** The entries of a table's rows, given the field of each column. */
-export const readEntries = (rows, fields) =>
-  rows
-    .map((row) => readEntry(row, fields))
-    .filter((entry) => entry.fault || Object.keys(entry.values).length > 0);
+function readEntry({ row, numbers, isShifted }, texts, { readers, source, fields, ifNew }) {
+  const entry = { source, row, values: {}, ifNew };
+  if (isShifted) entry.fault = rowFault('shifted_cells');
+  for (const [field, text] of Object.entries(texts)) {
+    if (!text) continue;
+    const { value, fault, unit, ...marks } = readers[field](text, numbers?.[fields.indexOf(field)]);
+    if (fault) entry[DISPENSABLE.includes(field) ? 'warning' : 'fault'] ??= cellFault(fault, field, text);
+    if (value !== undefined) entry.values[field] = value;
+    if (unit) entry.values.unit ??= unit;
+    Object.assign(entry, marks);
+  }
+  if (entry.values.inStock) entry.isInStock = true;
+  entry.values = combine(entry.values, source.language);
+  return entry;
+}
 
 /** In a column of nothing but ticks, a new product that has none is meant to be hidden. */
-export function isVisibleByDefault(rows, fields) {
-  const column = fields.indexOf('visible');
-  const marks = rows.map(({ cells }) => cells[column]).filter(Boolean);
-  return marks.length === 0 || !marks.every((mark) => TICKS.includes(fold(mark)));
+function isTicked(table) {
+  const marks = cellsUnder(table, table.fields.indexOf('visible'));
+  return marks.length > 0 && marks.every(isTick);
+}
+
+function readingOf(table, textsOf) {
+  const { fields, program, rows } = table;
+  const typed = { priceVt: [], stock: [] };
+  for (const row of rows.filter(({ isAbove }) => !isAbove)) {
+    const { texts } = textsOf(row);
+    for (const [field, column] of Object.entries(typed)) {
+      const isTyped = texts[field] && row.numbers?.[fields.indexOf(field)] === undefined;
+      if (isTyped) column.push(texts[field]);
+    }
+  }
+  const isExport = Boolean(program.isOurs);
+  return {
+    fields,
+    readers: cellReaders({ prices: typed.priceVt, stocks: typed.stock, isExact: isExport }),
+    ifNew: isTicked(table) ? { visible: false } : undefined,
+    source: {
+      sheet: table.nameInReport,
+      language: languageOf(table),
+      inAnyLanguage: columnsInAnyLanguage(table),
+      isExport,
+    },
+  };
+}
+
+function whySkipped(row, sections) {
+  if (row.isHeadings) return 'headings';
+  if (row.isHidden) return 'hidden';
+  return sections.roles.get(row) ?? (row.isAbove ? 'above_headings' : undefined);
+}
+
+/**
+ * A table's `entries`, and its `skipped` rows, each with its `reason`. The entries of hidden rows
+ * are `unread`: they only show that the file still has their products.
+ */
+export function readEntries(table, { known, sheetPath, includeRows = [] }) {
+  const textsOf = textsReader(table);
+  const reading = readingOf(table, textsOf);
+  const sections = findSections(table, known);
+  const [entries, unread, skipped] = [[], [], []];
+  const roles = new Map();
+
+  for (const row of table.rows) {
+    const { texts, role } = textsOf(row);
+    const entry = readEntry(row, texts, reading);
+    if (role) roles.set(entry, role);
+    if (role?.ifNew) entry.ifNew = { ...entry.ifNew, ...role.ifNew };
+    // What was taken for a heading has no price.
+    if (sections.roles.has(row)) entry.ifNew = { ...entry.ifNew, priceVt: null };
+    const sectionPath = includeRows.includes('section') ? undefined : sections.paths.get(row);
+    if (sectionPath || sheetPath.length > 0) entry.section = joinPath([...new Set([...sheetPath, ...(sectionPath ?? [])])]);
+
+    const reason = [
+      whySkipped(row, sections),
+      role?.parentOf && 'parent',
+      !row.isShifted && !hasProduct(texts) && 'no_product',
+    ].find((one) => one && !includeRows.includes(one));
+    if (reason === 'hidden') unread.push(entry);
+    if (reason) skipped.push({ source: reading.source, row: row.row, cells: row.cells, reason });
+    else entries.push(entry);
+  }
+  gatherVariants(entries, roles, table);
+  return { entries, unread, skipped };
 }

@@ -1,0 +1,62 @@
+// Which column holds the prices as the shop enters them. A guess could save wrong amounts, so none
+// is made: the owner is asked.
+import { addsVat } from '@lukluk/domain/money/vat';
+import isEqual from 'lodash/isEqual.js';
+import uniqWith from 'lodash/uniqWith.js';
+import { excerpt, rowFault } from '../refusals.js';
+import { headingKey, mayBeThePrice } from './headings.js';
+import { yesOrNo } from './words.js';
+
+const AMOUNT = /^\D{0,5}\d[\d\s.,]*\D{0,6}$/;
+// As Shopify's "Price / International".
+const OF_ANOTHER_MARKET = /price \/ /i;
+
+const hasAmounts = ({ cells }) => cells().some((cell) => AMOUNT.test(cell));
+
+const ask = (code, column) => ({
+  fault: rowFault(code, column && { value: excerpt(column.heading) }),
+});
+
+/** An empty column is no rival, nor is a copy. Of a till's branches that differ, its default wins. */
+function rivalsAmong(prices) {
+  if (prices.length < 2) return prices;
+  const filled = prices.filter(({ cells }) => cells().length > 0);
+  const rivals = uniqWith(filled, (one, other) => isEqual(one.cells(), other.cells()));
+  const standard = rivals.find(({ heading }) => headingKey(heading) === 'defaultprice');
+  if (standard && filled.length > 2) return [standard];
+  return rivals.length > 0 ? rivals : prices.slice(0, 1);
+}
+
+function withoutAPrice(unread) {
+  const sale = unread.find(({ heading }) => headingKey(heading) === 'saleprice');
+  const likely = unread.filter(({ heading }) => mayBeThePrice(heading));
+  if (sale && likely.length === 1) return { price: sale };
+  if (likely.length > 0) return ask('likely_price', likely[0]);
+  // A stock count has no other figures, and so nothing to ask about.
+  return unread.length > 0 ? ask('no_price_column') : {};
+}
+
+/** `{ price }` with the column, `{ fault }`, or neither for a list with no prices. */
+export function choosePrice(columns, { helpers }, shop) {
+  const prices = columns.filter(({ kind }) => kind === 'priceVt');
+  const unread = columns.filter(({ kind, heading }) => !kind && !OF_ANOTHER_MARKET.test(heading));
+  if (prices.length === 0) return withoutAPrice(unread.filter(hasAmounts));
+
+  const inShopMode = prices.filter(({ hasVat }) => hasVat === !addsVat(shop));
+  const unmarked = prices.filter(({ hasVat }) => hasVat === undefined || !shop.vatRegistered);
+  const [price, rival] = rivalsAmong(inShopMode.length > 0 ? inShopMode : unmarked);
+  if (!price) return ask('other_vat_mode', prices[0]);
+
+  const isLikely = (column) => !column.isHidden && mayBeThePrice(column.heading) && hasAmounts(column);
+  // Beside a regular price, a sale price is a special.
+  const isSpecial = ({ heading }) =>
+    headingKey(heading) === 'saleprice' && headingKey(price.heading) === 'regularprice';
+  if (rival || unread.some((column) => isLikely(column) && !isSpecial(column))) {
+    return ask('several_prices');
+  }
+
+  const vatMarks = shop.vatRegistered ? (columns[helpers.hasVat]?.cells() ?? []) : [];
+  return vatMarks.some((mark) => yesOrNo(mark) === addsVat(shop))
+    ? ask('other_vat_mode', price)
+    : { price };
+}
