@@ -7,6 +7,7 @@ const NEGATIVE = /^[-−–] ?(.+)$|^\((.+)\)$|^(.*\d)-$/;
 const DOUBTFUL = /^[1-9]\d{0,2}([.,])\d{3}$/;
 const DECIMALS = /([.,])(\d+)$/;
 const MILLIONS = /([.,])\d{3}\1\d{3}/;
+const EXPONENT = /^\d\.(\d+)E\+(\d\d)$/i;
 const FEWEST_TO_SHOW_A_HABIT = 3;
 
 const tidy = (cell) => withoutCurrency(cell.slice(0, LONGEST_NUMBER).normalize('NFKC'));
@@ -65,6 +66,9 @@ export function numberReader(column) {
   const meanings = meaningsOfMarks(column.map(tidy).filter(numberParts));
 
   function readUnsigned(text) {
+    // 6.00E+02 has all of its digits, but 1.25E+06 may have lost some.
+    const [, digits, power] = EXPONENT.exec(text) ?? [];
+    if (digits?.length >= Number(power)) return { value: Number(text) };
     const mark = DOUBTFUL.exec(text)?.[1];
     if (mark && !meanings[mark]) return { fault: 'ambiguous_number' };
     if (mark)

@@ -2,10 +2,17 @@ import assert from 'node:assert/strict';
 import { after, describe, it } from 'node:test';
 import { undo } from '../../../test/support/changes.js';
 import { addCategory, addProduct, createShop } from '../../../test/support/factories.js';
-import { categoriesOf, csv, importFile, productsOf, productTable } from '../../../test/support/priceLists.js';
+import {
+  categoriesOf,
+  csv,
+  importFile,
+  productsOf,
+  productTable,
+} from '../../../test/support/priceLists.js';
 import { startTestServer } from '../../../test/support/testServer.js';
 
-const till = (...more) => csv('Name,Price,Category,Active', 'Ridge cap,100,Roofing > Caps,Y', ...more);
+const till = (...more) =>
+  csv('Name,Price,Category,Active', 'Ridge cap,100,Roofing > Caps,Y', ...more);
 const GROWN = till('Screw,5,Roofing > Fixings,Y');
 
 describe('importing a till’s list again', async () => {
@@ -26,7 +33,10 @@ describe('importing a till’s list again', async () => {
     await edit(`categories/${roofing.id}`, { parentId: building.id });
     await edit(`categories/${roofing.id}`, { nameEn: 'Roofs' });
     const { shoppers, keptEdits } = await importFile(shop, GROWN);
-    assert.deepEqual(await productTable(shop, 'category', 'listed'), [['Building > Roofs > Caps', false], ['Building > Roofs > Fixings', false]]);
+    assert.deepEqual(await productTable(shop, 'category', 'listed'), [
+      ['Building > Roofs > Caps', false],
+      ['Building > Roofs > Fixings', false],
+    ]);
     assert.deepEqual([shoppers.added.count, shoppers.shown.count, keptEdits], [0, 0, 0]);
   });
 
@@ -38,7 +48,10 @@ describe('importing a till’s list again', async () => {
     }
     await addProduct(shop, { nameEn: 'Ridge cap', categoryId: parentId });
     await importFile(shop, GROWN);
-    assert.deepEqual(await productTable(shop, 'category'), [['Building > Roofing > Caps'], ['Building > Roofing > Fixings']]);
+    assert.deepEqual(await productTable(shop, 'category'), [
+      ['Building > Roofing > Caps'],
+      ['Building > Roofing > Fixings'],
+    ]);
   });
 
   it('follows a category that was emptied into another', async () => {
@@ -46,7 +59,10 @@ describe('importing a till’s list again', async () => {
     const building = await addCategory(shop, { nameEn: 'Building' });
     await shop.owner.delete(`${shop.path}/categories/${roofing.id}?moveTo=${building.id}`);
     await importFile(shop, GROWN);
-    assert.deepEqual(await productTable(shop, 'category'), [['Building > Caps'], ['Building > Fixings']]);
+    assert.deepEqual(await productTable(shop, 'category'), [
+      ['Building > Caps'],
+      ['Building > Fixings'],
+    ]);
   });
 
   it('keeps a product as the owner moved, renamed and hid it, unless told not to', async () => {
@@ -80,7 +96,8 @@ describe('importing a till’s list again', async () => {
     assert.deepEqual(await productTable(shop, 'category', 'priceVt'), [['Roofing > Caps', 90]]);
   });
 
-  const sizes = (...some) => csv('Handle,Name,Size,Price', ...some.map((size) => `b,Boot,${size},100`));
+  const sizes = (...some) =>
+    csv('Handle,Name,Size,Price', ...some.map((size) => `b,Boot,${size},100`));
 
   it('adds a size to its group, and keeps those that the list leaves out', async () => {
     const { shop } = await imported(sizes(7, 8));
@@ -88,7 +105,10 @@ describe('importing a till’s list again', async () => {
     await importFile(shop, sizes(8, 9));
     await importFile(shop, sizes(10));
     const products = await productsOf(shop);
-    assert.deepEqual(products.map(({ nameEn }) => nameEn), ['Boot 7', 'Boot 8', 'Boot 9', 'Boot 10']);
+    assert.deepEqual(
+      products.map(({ nameEn }) => nameEn),
+      ['Boot 7', 'Boot 8', 'Boot 9', 'Boot 10'],
+    );
     assert.equal(new Set(products.map(({ group }) => group.id)).size, 1);
   });
 
@@ -100,7 +120,13 @@ describe('importing a till’s list again', async () => {
 
   it('imports variants that no picker could tell apart, and says that they are not grouped', async () => {
     const shop = await createShop(server);
-    const report = await importFile(shop, csv('Handle,SKU,Name,Size,Price', 'b,A,Boot,7,1', 'b,B,,7,2'));
-    assert.deepEqual([report.created, report.newGroups, report.warnings[0].code], [2, 0, 'not_grouped']);
+    const report = await importFile(
+      shop,
+      csv('Handle,SKU,Name,Size,Price', 'b,A,Boot,7,1', 'b,B,,7,2'),
+    );
+    assert.deepEqual(
+      [report.created, report.newGroups, report.warnings[0].code],
+      [2, 0, 'not_grouped'],
+    );
   });
 });

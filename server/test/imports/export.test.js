@@ -6,7 +6,19 @@ import { addCategory, addGroup, addProduct, createShop } from '../../../test/sup
 import { importFile, productTable } from '../../../test/support/priceLists.js';
 import { startTestServer } from '../../../test/support/testServer.js';
 
-const FIELDS = ['sku', 'nameEn', 'nameFr', 'descEn', 'priceVt', 'stock', 'visible', 'unit', 'featured', 'groupName', 'optionValues'];
+const FIELDS = [
+  'sku',
+  'nameEn',
+  'nameFr',
+  'descEn',
+  'priceVt',
+  'stock',
+  'visible',
+  'unit',
+  'featured',
+  'groupName',
+  'optionValues',
+];
 
 const awkwardText = fc
   .string({ unit: fc.constantFrom(...`=+-@'",;|\t\n aé0>`), minLength: 1 })
@@ -72,7 +84,9 @@ describe('an export', async () => {
     const other = await createShop(server);
     const till = 'SKU,Name,Size,Price\nA,Cap,S,1\nB,Cap,M,2';
     await importFile(other, till);
-    const edited = String(await exported(other, 'en')).replaceAll('Cap', 'Hat').replaceAll('Size', 'Fit');
+    const edited = String(await exported(other, 'en'))
+      .replaceAll('Cap', 'Hat')
+      .replaceAll('Size', 'Fit');
     assert.equal((await importFile(other, edited)).updated, 2);
     assert.equal((await importFile(other, till)).unchanged, 2);
     assert.equal(String(await exported(other, 'en')), edited);

@@ -2,11 +2,24 @@ import assert from 'node:assert/strict';
 import { after, describe, it } from 'node:test';
 import { undo } from '../../../test/support/changes.js';
 import { addCategory, addProduct, createShop } from '../../../test/support/factories.js';
-import { categoriesOf, countsOf, csv, faultsOf, importFile, productsOf, productTable, xlsx } from '../../../test/support/priceLists.js';
+import {
+  categoriesOf,
+  countsOf,
+  csv,
+  faultsOf,
+  importFile,
+  productsOf,
+  productTable,
+  xlsx,
+} from '../../../test/support/priceLists.js';
 import { startTestServer } from '../../../test/support/testServer.js';
 
 const outlineOf = async (shop) =>
-  (await categoriesOf(shop)).map(({ depth, nameEn, productCount }) => [depth, nameEn, productCount]);
+  (await categoriesOf(shop)).map(({ depth, nameEn, productCount }) => [
+    depth,
+    nameEn,
+    productCount,
+  ]);
 
 describe('merging a price list into a catalog', async () => {
   const server = await startTestServer();
@@ -82,9 +95,19 @@ describe('merging a price list into a catalog', async () => {
     const shop = await createShop(server);
     const stored = { '0042': 'Axe', '007': 'Bolt', '07': 'Chisel', '0050': 'Drill', 9: 'Edger' };
     for (const [sku, nameEn] of Object.entries(stored)) await addProduct(shop, { sku, nameEn });
-    const report = await importFile(shop, csv('sku,name,price', '42,,1', '7,,2', '50,Rice,3', '0009,,4'));
+    const report = await importFile(
+      shop,
+      csv('sku,name,price', '42,,1', '7,,2', '50,Rice,3', '0009,,4'),
+    );
     assert.deepEqual(faultsOf(report), [[3, 'ambiguous_sku']]);
-    assert.deepEqual(await productTable(shop, 'sku', 'priceVt'), [['0042', 1], ['007', 1000], ['07', 1000], ['0050', 1000], ['9', 4], ['50', 3]]);
+    assert.deepEqual(await productTable(shop, 'sku', 'priceVt'), [
+      ['0042', 1],
+      ['007', 1000],
+      ['07', 1000],
+      ['0050', 1000],
+      ['9', 4],
+      ['50', 3],
+    ]);
   });
 
   it('judges the language of names by the names, and not by their heading', async () => {
@@ -115,25 +138,49 @@ describe('merging a price list into a catalog', async () => {
 
   it('takes the price of a row whose stock is bad, and says so', async () => {
     const shop = await createShop(server);
-    for (const sku of 'ABC') await addProduct(shop, { sku, nameEn: sku, stock: sku === 'C' ? 0 : 5 });
-    const report = await importFile(shop, csv('sku,price,stock', 'A,1,#REF!', 'B,2,yes', 'C,3,yes'));
-    assert.deepEqual(await productTable(shop, 'priceVt', 'stock'), [[1, 5], [2, 5], [3, null]]);
+    for (const sku of 'ABC')
+      await addProduct(shop, { sku, nameEn: sku, stock: sku === 'C' ? 0 : 5 });
+    const report = await importFile(
+      shop,
+      csv('sku,price,stock', 'A,1,#REF!', 'B,2,yes', 'C,3,yes'),
+    );
+    assert.deepEqual(await productTable(shop, 'priceVt', 'stock'), [
+      [1, 5],
+      [2, 5],
+      [3, null],
+    ]);
     assert.deepEqual([report.refused, report.warnings.map(({ value }) => value)], [0, ['#REF!']]);
   });
 
   it('puts the largest price changes first', async () => {
     const shop = await createShop(server);
-    const list = (priceOf) => csv('name,price', ...Array.from({ length: 60 }, (_, at) => `Bolt ${at},${priceOf(at)}`));
-    await importFile(shop, list(() => 1000));
-    const report = await importFile(shop, list((at) => ({ 55: 3000, 59: 10 })[at] ?? 1050), { dryRun: true });
-    assert.deepEqual(report.firstUpdated.slice(0, 3).map(({ name }) => name), ['Bolt 59', 'Bolt 55', 'Bolt 0']);
+    const list = (priceOf) =>
+      csv('name,price', ...Array.from({ length: 60 }, (_, at) => `Bolt ${at},${priceOf(at)}`));
+    await importFile(
+      shop,
+      list(() => 1000),
+    );
+    const report = await importFile(
+      shop,
+      list((at) => ({ 55: 3000, 59: 10 })[at] ?? 1050),
+      { dryRun: true },
+    );
+    assert.deepEqual(
+      report.firstUpdated.slice(0, 3).map(({ name }) => name),
+      ['Bolt 59', 'Bolt 55', 'Bolt 0'],
+    );
     assert.equal(report.largePriceChanges, 2);
   });
 
   it('hides, if asked, what the file no longer has, and shows it when it is back', async () => {
     const shop = await createShop(server);
     for (const nameEn of ['Axe', 'Bolt', 'Chisel', 'Drill']) await addProduct(shop, { nameEn });
-    const rows = [['Name', 'Price'], ['Axe', 1], ['Bolt', 'oops'], ['Chisel', 3]];
+    const rows = [
+      ['Name', 'Price'],
+      ['Axe', 1],
+      ['Bolt', 'oops'],
+      ['Chisel', 3],
+    ];
     const list = xlsx({ Prices: { rows, hiddenRows: [4] } });
     const drill = { count: 1, names: ['Drill'] };
 
@@ -148,15 +195,28 @@ describe('merging a price list into a catalog', async () => {
   it('is one change, which an undo takes back but for what was edited since', async () => {
     const shop = await createShop(server);
     for (const nameEn of ['Axe', 'Bolt', 'Chisel']) await addProduct(shop, { nameEn });
-    const list = csv('Name,Size,Price,Category', 'Axe,,1,', 'Bolt,,2,', 'Cap,S,3,Hats', 'Cap,M,4,Hats');
+    const list = csv(
+      'Name,Size,Price,Category',
+      'Axe,,1,',
+      'Bolt,,2,',
+      'Cap,S,3,Hats',
+      'Cap,M,4,Hats',
+    );
     const { changeId } = await importFile(shop, list, { hideMissing: true });
     const [change] = (await shop.owner.get(`${shop.path}/changes`)).items;
-    assert.deepEqual([change.id, change.details, change.productCount], [changeId, { fileName: 'upload' }, 5]);
+    assert.deepEqual(
+      [change.id, change.details, change.productCount],
+      [changeId, { fileName: 'upload' }, 5],
+    );
 
     const [, bolt] = await productsOf(shop);
     await shop.owner.patch(`${shop.path}/products/${bolt.id}`, { priceVt: 7 });
     assert.equal((await undo(shop, change)).keptFieldCount, 1);
-    assert.deepEqual(await productTable(shop, 'priceVt', 'visible'), [[1000, true], [7, true], [1000, true]]);
+    assert.deepEqual(await productTable(shop, 'priceVt', 'visible'), [
+      [1000, true],
+      [7, true],
+      [1000, true],
+    ]);
     assert.deepEqual(await outlineOf(shop), []);
   });
 

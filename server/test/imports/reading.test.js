@@ -169,7 +169,10 @@ describe('reading a price list', async () => {
     assert.equal((await importFile(shop, list(200), choices)).encodingExample, '酱油');
     assert.equal((await importFile(shop, list(300))).usesEarlierChoices, true);
     await importFile(shop, csv('NAME;PRICE;NEW PRICE', 'Thé;1;400'));
-    assert.deepEqual(await productTable(shop, 'nameEn', 'priceVt'), [['Thé', 400], ['酱油', 300]]);
+    assert.deepEqual(await productTable(shop, 'nameEn', 'priceVt'), [
+      ['Thé', 400],
+      ['酱油', 300],
+    ]);
     assert.equal((await preview(list(200))).needsColumns, true);
   });
 

@@ -1,17 +1,18 @@
 import chunk from 'lodash/chunk.js';
+import partition from 'lodash/partition.js';
 import sql from 'sql-template-tag';
 import { jsonb } from '../../plumbing/db/fragments.js';
-import { saveGroups } from '../catalog/variants/groups.js';
+import { saveGroups, storeGroups } from '../catalog/variants/groups.js';
 import { GROUP_FIELDS } from './planning/groupPlan.js';
 
-// The search index is kept by triggers that cost the least with many rows a statement.
-const ROWS_A_STATEMENT = 10_000;
+// Triggers cost less with many rows a statement, and memory with few.
+const ROWS_A_STATEMENT = 5000;
 
 const asTable = (products) => sql`
   jsonb_to_recordset(${jsonb(products)}) as given (
     id bigint, "categoryId" bigint, sku text, "nameEn" text, "nameFr" text, "descEn" text,
     "descFr" text, "priceVt" integer, stock integer, visible boolean, unit text, featured boolean,
-    fields text[]
+    "groupId" bigint, "optionValues" text[], fields text[]
   )`;
 
 /** Stores categories after their siblings, in the file's order, and gives each its `id`. */
@@ -30,10 +31,10 @@ async function insertCategories(tx, businessId, categories) {
 const insertProducts = (tx, products, { businessId, now }) =>
   tx.rows(sql`
     insert into products (id, business_id, category_id, sku, name_en, name_fr, desc_en, desc_fr,
-      price_vt, stock, visible, unit, featured, updated_at)
+      price_vt, stock, visible, unit, featured, group_id, option_values, updated_at)
     overriding system value
     select id, ${businessId}, "categoryId", sku, "nameEn", "nameFr", "descEn", "descFr",
-      "priceVt", stock, visible, unit, featured, ${now}
+      "priceVt", stock, visible, unit, featured, "groupId", "optionValues", ${now}
     from ${asTable(products)}`);
 
 const updateProducts = (tx, changes, { now }) =>
@@ -67,8 +68,21 @@ const toRecord = (step) => ({ ...step.values, id: idOf(step), categoryId: step.c
 
 const toGroup = (group) => ({
   ...group,
-  variants: group.variants.map(({ step, optionValues }) => ({ productId: idOf(step), optionValues })),
+  variants: group.variants.map(({ step, optionValues }) => ({
+    productId: idOf(step),
+    optionValues,
+  })),
 });
+
+/** By step, the place of each variant in groups that are new, as all their variants are. */
+async function startGroups(tx, businessId, groups) {
+  const stored = groups.length > 0 ? await storeGroups(tx, businessId, groups) : [];
+  return new Map(
+    stored.flatMap(({ id: groupId, variants }) =>
+      variants.map(({ step, optionValues }) => [step, { groupId, optionValues }]),
+    ),
+  );
+}
 
 function keepNotes(tx, steps, { changeId }) {
   const notes = steps.map((step) => ({ id: idOf(step), said: step.note }));
@@ -85,20 +99,35 @@ export async function applyPlan(tx, plan, context) {
   const { businessId, defaultStock, now } = context;
   await insertCategories(tx, businessId, plan.newCategories);
 
-  const editsProduct = ({ values }) => Object.keys(values).some((field) => !GROUP_FIELDS.includes(field));
-  for (const steps of chunk([...plan.updated.filter(editsProduct), ...plan.hidden], ROWS_A_STATEMENT)) {
+  const editsProduct = ({ values }) =>
+    Object.keys(values).some((field) => !GROUP_FIELDS.includes(field));
+  for (const steps of chunk(
+    [...plan.updated.filter(editsProduct), ...plan.hidden],
+    ROWS_A_STATEMENT,
+  )) {
     const changes = steps.map((step) => ({ ...toRecord(step), fields: Object.keys(step.values) }));
     await updateProducts(tx, changes, context);
   }
 
+  // A product that is stored in its group is indexed once, and not twice.
+  const isAllNew = ({ id, variants }) => !id && variants.every(({ step }) => !step.product);
+  const [newGroups, otherGroups] = partition(plan.groups, isAllNew);
+  const places = await startGroups(tx, businessId, newGroups);
+
   const defaults = { stock: defaultStock, visible: true, featured: false };
   for (const steps of chunk(plan.created, ROWS_A_STATEMENT)) {
     await reserveIds(tx, steps);
-    await insertProducts(tx, steps.map((step) => ({ ...defaults, ...toRecord(step) })), context);
+    await insertProducts(
+      tx,
+      steps.map((step) => ({ ...defaults, ...toRecord(step), ...places.get(step) })),
+      context,
+    );
   }
 
-  if (plan.groups.length > 0) await saveGroups(tx, businessId, plan.groups.map(toGroup), now);
+  if (otherGroups.length > 0) await saveGroups(tx, businessId, otherGroups.map(toGroup), now);
 
-  const noted = [plan.created, plan.updated, plan.unchanged, plan.hidden].flat().filter(({ note }) => note);
+  const noted = [plan.created, plan.updated, plan.unchanged, plan.hidden]
+    .flat()
+    .filter(({ note }) => note);
   for (const steps of chunk(noted, ROWS_A_STATEMENT)) await keepNotes(tx, steps, context);
 }

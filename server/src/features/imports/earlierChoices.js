@@ -34,8 +34,12 @@ export function earlierEncoding(bytes, earlierChoices) {
 function choicesFor(tables, { encoding }) {
   const [{ earlier, header }] = tables;
   const fields = tables.find(({ chosenFields }) => chosenFields)?.chosenFields;
-  if (!earlier && !fields && !encoding && !tables.some(({ isSwitched }) => isSwitched)) return undefined;
-  const sheets = tables.map(({ name, isSwitched, leftOut }) => [name, isSwitched ? !leftOut : undefined]);
+  if (!earlier && !fields && !encoding && !tables.some(({ isSwitched }) => isSwitched))
+    return undefined;
+  const sheets = tables.map(({ name, isSwitched, leftOut }) => [
+    name,
+    isSwitched ? !leftOut : undefined,
+  ]);
   return {
     headings: header.cells.map(headingKey),
     fields: fields ?? earlier?.fields,
@@ -46,7 +50,12 @@ function choicesFor(tables, { encoding }) {
 
 export async function keepChoices(tx, { tables }, options) {
   const { businessId, now } = options;
-  for (const [key, alike] of Object.entries(groupBy(tables.filter((table) => table.key), 'key'))) {
+  for (const [key, alike] of Object.entries(
+    groupBy(
+      tables.filter((table) => table.key),
+      'key',
+    ),
+  )) {
     const choices = choicesFor(alike, options);
     if (!choices) continue;
     await tx.rows(sql`

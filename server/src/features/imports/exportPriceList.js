@@ -37,7 +37,9 @@ export async function exportPriceList(db, { businessId, language, now }) {
   }
 
   function toLines(rows) {
-    const cells = rows.map((row) => EXPORT_FIELDS.map((field) => toCell(row[field] ?? unstated[field])));
+    const cells = rows.map((row) =>
+      EXPORT_FIELDS.map((field) => toCell(row[field] ?? unstated[field])),
+    );
     return Buffer.from(`${Papa.unparse(cells, { delimiter })}\r\n`);
   }
 

@@ -9,4 +9,4 @@ const QUOTED_TEXT = /^="([^"]*)"$/;
 export const defuseFormulas = (text) => text.replace(FORMULA, "'");
 
 /** The text that a cell stands for. It undoes `defuseFormulas` exactly. */
-export const plainText = (cell) => cell.replace(QUOTED_TEXT, '$1').replace(DEFUSED_FORMULA, '');
+export const plainText = (cell) => /['=]/.test(cell) ? cell.replace(QUOTED_TEXT, '$1').replace(DEFUSED_FORMULA, '') : cell;

@@ -19,7 +19,8 @@ const LARGE_IMPORT = 1000;
 
 function readRows(priceList, known, { shop, fileName, includeRows }) {
   for (const table of priceList.tables) {
-    if (!table.isSettled) Object.assign(table, { fields: fieldsByLanguage(table, known), isSettled: true });
+    if (!table.isSettled)
+      Object.assign(table, { fields: fieldsByLanguage(table, known), isSettled: true });
   }
   const tables = tablesRead(priceList);
   const lists = priceList.tables.filter(({ leftOut }) => !leftOut || leftOut === 'switched_off');
@@ -36,7 +37,10 @@ async function planAndReport(tx, priceList, options) {
   const rows = readRows(priceList, knownFrom(catalog.products), options);
   const plan = planImport(rows, catalog, options);
   const skipped = describeSkipped(rows.skipped);
-  return { plan, report: { ...describePlan(plan), ...describeFile(priceList), skipped, changeId: null } };
+  return {
+    plan,
+    report: { ...describePlan(plan), ...describeFile(priceList), skipped, changeId: null },
+  };
 }
 
 async function save(tx, priceList, options) {

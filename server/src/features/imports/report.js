@@ -25,7 +25,9 @@ function whyUnread({ header, hiddenColumns, program }, column) {
 }
 
 function describeColumns(table) {
-  const products = table.rows.filter((row) => isBodyRow(row) && row.cells.findIndex(Boolean) < row.cells.findLastIndex(Boolean));
+  const products = table.rows.filter(
+    (row) => isBodyRow(row) && row.cells.findIndex(Boolean) < row.cells.findLastIndex(Boolean),
+  );
   return table.header.cells.map((heading, column) => ({
     heading: excerpt(heading),
     example: excerpt(products.find(({ cells }) => cells[column])?.cells[column]),
@@ -99,7 +101,10 @@ function priceRatio({ product: { priceVt: from }, values: { priceVt: to } }) {
   return to === null ? LARGE_PRICE_RATIO : Math.max(to / from, from / to);
 }
 
-const describeProducts = (products) => ({ count: products.length, names: examples(products, mainName) });
+const describeProducts = (products) => ({
+  count: products.length,
+  names: examples(products, mainName),
+});
 
 const describeFaults = (steps, faultOf) =>
   steps.slice(0, MOST_ERRORS).map((step) => ({ ...placeOf(step.entry), ...faultOf(step) }));
@@ -108,7 +113,10 @@ const describeFaults = (steps, faultOf) =>
 export function describePlan(plan) {
   const { created, updated, unchanged, refused } = plan;
   const taken = [...created, ...updated, ...unchanged];
-  const warned = sortBy(taken.filter(({ entry }) => entry.warning), 'entry.row');
+  const warned = sortBy(
+    taken.filter(({ entry }) => entry.warning),
+    'entry.row',
+  );
   const kept = taken.filter((step) => !isEmpty(step.kept));
   return {
     created: created.length,
@@ -126,9 +134,14 @@ export function describePlan(plan) {
     errors: describeFaults(refused, ({ fault }) => fault),
     warnings: describeFaults(warned, ({ entry }) => entry.warning),
     firstCreated: examples(created, describeCreation),
-    firstUpdated: examples(sortBy(updated, (step) => -priceRatio(step)), (step) => describeChanges(step, step.values)),
+    firstUpdated: examples(
+      sortBy(updated, (step) => -priceRatio(step)),
+      (step) => describeChanges(step, step.values),
+    ),
     firstKept: examples(kept, (step) => describeChanges(step, step.kept)),
-    shoppers: mapValues(plan.shoppers, (steps) => describeProducts(steps.map(({ product, values }) => product ?? values))),
+    shoppers: mapValues(plan.shoppers, (steps) =>
+      describeProducts(steps.map(({ product, values }) => product ?? values)),
+    ),
     missing: describeProducts(plan.missing),
   };
 }

@@ -26,9 +26,7 @@ export function importRoutes({ rateLimits, searchIndex, workers }) {
     const fileName = excerpt(request.file.originalname);
     const input = { ...params, ...query, userId: user.id, fileName, bytes, now, attempt };
     return workers.inTurn(PRICE_LIST_WORK, call, (run) =>
-      searchIndex.absorb((bulkWriteId) =>
-        run('importPriceList', { ...input, bulkWriteId }),
-      ),
+      searchIndex.absorb((bulkWriteId) => run('importPriceList', { ...input, bulkWriteId })),
     );
   }
 

@@ -54,7 +54,8 @@ export async function readCatalog(tx, businessId) {
 
 /** What the shop's own products tell the reader of a file. */
 export function knownFrom(products) {
-  const keysOf = (field) => once(() => new Set(products.flatMap((one) => one[field] ?? []).map(nameKey)));
+  const keysOf = (field) =>
+    once(() => new Set(products.flatMap((one) => one[field] ?? []).map(nameKey)));
   const [english, french, skus] = ['nameEn', 'nameFr', 'sku'].map(keysOf);
   const inEnglish = products.filter(({ nameEn }) => nameEn).length;
   const mainLanguage = inEnglish * 2 >= products.length ? 'en' : 'fr';

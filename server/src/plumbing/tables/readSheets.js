@@ -9,6 +9,7 @@ import { isZip, readWorkbook } from './xlsx.js';
  * @property {string[]} cells as they are shown, trimmed
  * @property {number[]} [numbers] by column, what a workbook's cells of plain numbers hold
  * @property {boolean} [isHidden]
+ * @property {boolean} [spansColumns] it has a cell that is merged across some
  * @property {boolean} [hasStrayQuote] a quotation mark may have swallowed a separator
  *
  * @typedef {object} Sheet

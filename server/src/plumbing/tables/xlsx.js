@@ -60,8 +60,10 @@ function fillMerged(grid, merges) {
 
 function rowsOf({ '!data': grid = [], '!merges': merges = [], '!rows': looks = [] }) {
   fillMerged(grid, merges);
+  const spanning = new Set(merges.flatMap(({ s: first, e: last }) => (last.c > first.c ? first.r : [])));
   const rows = grid.flatMap((stored, at) => {
     const row = { row: at + 1, cells: [], numbers: [], isHidden: Boolean(looks[at]?.hidden) };
+    if (spanning.has(at)) row.spansColumns = true;
     stored.slice(0, MAX_IMPORT_COLUMNS).forEach((cell, column) => {
       const { text, number } = cell ? readCell(cell) : {};
       if (text) row.cells[column] = text;

@@ -6,6 +6,8 @@ import { createTurns } from './turns.js';
 const THREADS = 3;
 const IDLE_MS = 30_000;
 const HEAP_MEGABYTES = 768;
+// Left to itself, each busy thread takes 48 for what it is about to throw away.
+const YOUNG_MEGABYTES = 12;
 
 const callerLeft = () => badRequest('caller_left', 'The caller left before its turn came.');
 
@@ -28,7 +30,7 @@ export function createWorkerPool({ databaseUrl, logLevel }) {
     idleTimeout: IDLE_MS,
     // Otherwise an idle thread blocks before its database connection has finished closing.
     atomics: 'disabled',
-    resourceLimits: { maxOldGenerationSizeMb: HEAP_MEGABYTES },
+    resourceLimits: { maxOldGenerationSizeMb: HEAP_MEGABYTES, maxYoungGenerationSizeMb: YOUNG_MEGABYTES },
   });
 
   async function runNow({ module, seconds, tooSlow, tooLarge }, task, input) {

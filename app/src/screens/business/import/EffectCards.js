@@ -37,9 +37,16 @@ const together = (one, other) => ({
   names: [...one.names, ...other.names],
 });
 
-export function ShoppersCard({ report: { shoppers, missing }, hideMissing, disabled, onHideMissing }) {
+export function ShoppersCard({
+  report: { shoppers, missing },
+  hideMissing,
+  disabled,
+  onHideMissing,
+}) {
   const { t } = useTranslation('imports');
-  const effects = hideMissing ? { ...shoppers, hidden: together(shoppers.hidden, missing) } : shoppers;
+  const effects = hideMissing
+    ? { ...shoppers, hidden: together(shoppers.hidden, missing) }
+    : shoppers;
   const felt = Object.keys(EFFECTS).filter((effect) => effects[effect].count > 0);
   return (
     <Card>

@@ -36,7 +36,8 @@ export function Preview({
   const hideMissing = wantsHidden && report.missing.count > 0;
   const count = report.created + report.updated;
   const canImport = count > 0 || hideMissing;
-  const hasRows = count + report.refused + report.warned + report.keptEdits > 0 && !report.needsColumns;
+  const hasRows =
+    count + report.refused + report.warned + report.keptEdits > 0 && !report.needsColumns;
   const disabled = checking.isPending || importing.isPending;
   const choosing = { report, choices, disabled, onChoose };
 

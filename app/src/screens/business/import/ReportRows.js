@@ -57,12 +57,26 @@ function FaultList(list) {
 
 export function RefusedRows({ report: { errors, refused } }) {
   const { t } = useTranslation('imports');
-  return <FaultList title={t('rows.refused')} hint={t('rows.refusedHint')} rows={errors} total={refused} />;
+  return (
+    <FaultList
+      title={t('rows.refused')}
+      hint={t('rows.refusedHint')}
+      rows={errors}
+      total={refused}
+    />
+  );
 }
 
 export function WarnedRows({ report: { warnings, warned } }) {
   const { t } = useTranslation('imports');
-  return <FaultList title={t('rows.warned')} hint={t('rows.warnedHint')} rows={warnings} total={warned} />;
+  return (
+    <FaultList
+      title={t('rows.warned')}
+      hint={t('rows.warnedHint')}
+      rows={warnings}
+      total={warned}
+    />
+  );
 }
 
 function written(t, field, value) {
@@ -78,7 +92,9 @@ export function CreatedRows({ report }) {
   return (
     <RowList
       title={t('rows.created')}
-      hint={['newCategories', 'newGroups'].flatMap((what) => (report[what] > 0 ? t(`rows.${what}`, { count: report[what] }) : [])).join(' ')}
+      hint={['newCategories', 'newGroups']
+        .flatMap((what) => (report[what] > 0 ? t(`rows.${what}`, { count: report[what] }) : []))
+        .join(' ')}
       rows={report.firstCreated}
       total={report.created}
       describe={({ name, sku, priceVt }) => ({
@@ -89,18 +105,20 @@ export function CreatedRows({ report }) {
   );
 }
 
-const describeChanges = (t, keyOf) => ({ name, changes }) => ({
-  title: name,
-  subtitle: changes
-    .map(({ field, from, to }) =>
-      t(keyOf(field, from), {
-        field: t(`fields.${field}`),
-        from: written(t, field, from),
-        to: written(t, field, to),
-      }),
-    )
-    .join('\n'),
-});
+const describeChanges =
+  (t, keyOf) =>
+  ({ name, changes }) => ({
+    title: name,
+    subtitle: changes
+      .map(({ field, from, to }) =>
+        t(keyOf(field, from), {
+          field: t(`fields.${field}`),
+          from: written(t, field, from),
+          to: written(t, field, to),
+        }),
+      )
+      .join('\n'),
+  });
 
 // A null price is on request, and a null stock is not counted: those are changed, not added.
 const isAddition = (field, from) => from === null && !['priceVt', 'stock'].includes(field);
@@ -114,7 +132,9 @@ export function UpdatedRows({ report: { firstUpdated, updated } }) {
       hint={updated > 1 && startsWithPrice && t('rows.updatedHint')}
       rows={firstUpdated}
       total={updated}
-      describe={describeChanges(t, (field, from) => (isAddition(field, from) ? 'rows.addition' : 'rows.change'))}
+      describe={describeChanges(t, (field, from) =>
+        isAddition(field, from) ? 'rows.addition' : 'rows.change',
+      )}
     />
   );
 }

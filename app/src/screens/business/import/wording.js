@@ -6,4 +6,5 @@ export function firstFew(t, { names, count = names.length }, most = 3) {
   return count > most ? `${first} ${t('rows.andMore', { count: count - most })}` : first;
 }
 
-export const rowName = (t, { sheet, row }) => t(sheet ? 'rows.inSheet' : 'rows.row', { sheet, row });
+export const rowName = (t, { sheet, row }) =>
+  t(sheet ? 'rows.inSheet' : 'rows.row', { sheet, row });

@@ -40,8 +40,8 @@ async function lockVariants(tx, businessId, groups) {
   return keyBy(products, 'id');
 }
 
-/** Gives the groups back, each with its id. */
-async function storeGroups(tx, businessId, groups) {
+/** Stores groups without their variants, and gives them back, each with its id. */
+export async function storeGroups(tx, businessId, groups) {
   const described = groups.map(({ variants: _, ...group }) => group);
   const stored = await tx
     .rows(

@@ -36,7 +36,8 @@ function movesShownBy(entries, byId) {
     names.forEach((name, depth) => {
       const place = line.findIndex((category) => isCalled(category, name));
       const isFurtherDown =
-        place > depth && names.slice(0, depth).every((above, at) => isCalled(line[place - depth + at], above));
+        place > depth &&
+        names.slice(0, depth).every((above, at) => isCalled(line[place - depth + at], above));
       if (isFurtherDown || line[place]?.listed === false) {
         moves.set(pathKey(joinPath(names.slice(0, depth + 1))), line[place]);
       }

@@ -25,7 +25,10 @@ function stepsByFamily(steps) {
 function homeOf(members, claimed) {
   const groups = members.flatMap(({ product }) => product?.group ?? []);
   const sizes = countBy(groups, 'id');
-  const home = maxBy(groups.filter((group) => !claimed.has(group)), ({ id }) => sizes[id]);
+  const home = maxBy(
+    groups.filter((group) => !claimed.has(group)),
+    ({ id }) => sizes[id],
+  );
   claimed.add(home);
   return home;
 }
@@ -36,7 +39,10 @@ const likeness = (group) => nameKey(`${mainName(group)}: ${group.optionNames}`);
 function findHomes(families, stored) {
   const claimed = new Set();
   const homes = families.map(([, members]) => homeOf(members, claimed));
-  const free = groupBy(stored.filter((group) => group.products.length > 0 && !claimed.has(group)), likeness);
+  const free = groupBy(
+    stored.filter((group) => group.products.length > 0 && !claimed.has(group)),
+    likeness,
+  );
   return families.map(([family, members], at) => {
     if (members.some(({ product }) => product)) return homes[at];
     return free[likeness(family)]?.length === 1 ? free[likeness(family)].pop() : undefined;
@@ -51,7 +57,8 @@ const isSound = (group) =>
 
 function draftGroup({ family, members, home, joining }, moving) {
   const staying = (home?.products ?? []).filter((product) => !moving.has(product));
-  const renamed = (field) => members.find(({ product, values }) => product && values[field])?.values[field];
+  const renamed = (field) =>
+    members.find(({ product, values }) => product && values[field])?.values[field];
   return {
     id: home?.id,
     nameEn: renamed('groupEn') ?? (home ?? family).nameEn,

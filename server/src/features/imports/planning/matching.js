@@ -49,7 +49,10 @@ function indexByName(products) {
         renamed(keys).filter(({ lastImported }) => lastImported.options === values.options),
         'name' in source.inAnyLanguage ? found : [],
       );
-      return firstFilled(all.filter(({ sku }) => !sku), all);
+      return firstFilled(
+        all.filter(({ sku }) => !sku),
+        all,
+      );
     },
     ({ values: { nameEn, nameFr, options } }) => JSON.stringify([nameEn, nameFr, options]),
   );
@@ -61,7 +64,10 @@ function indexByName(products) {
   };
 }
 
-const wordsInNames = (named) => namesOf(named).flatMap(wordsOf).filter((word) => /^\D{3}/.test(word));
+const wordsInNames = (named) =>
+  namesOf(named)
+    .flatMap(wordsOf)
+    .filter((word) => /^\D{3}/.test(word));
 
 function mayBeNamed(product, values) {
   if (!mainName(values) || haveSameName(values, product)) return true;
@@ -74,7 +80,9 @@ const numberKeysOf = ({ sku }) => (sku && numberKey(sku) ? [numberKey(sku)] : []
 /** Returns a function that finds 0042 for the SKU 42, unless the row is plainly something else. */
 function indexByNumber(products, entries) {
   const stored = indexBy(products, numberKeysOf);
-  const listed = indexBy([...new Set(entries.map(({ values }) => values.sku))], (sku) => numberKeysOf({ sku }));
+  const listed = indexBy([...new Set(entries.map(({ values }) => values.sku))], (sku) =>
+    numberKeysOf({ sku }),
+  );
   return ({ values }) => {
     const keys = numberKeysOf(values);
     const found = stored(keys).filter((product) => mayBeNamed(product, values));

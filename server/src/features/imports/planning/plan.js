@@ -50,7 +50,9 @@ function bySubject(entries) {
 }
 
 const agree = (one, other) =>
-  Object.keys(one).every((field) => field === 'sku' || !(field in other) || one[field] === other[field]);
+  Object.keys(one).every(
+    (field) => field === 'sku' || !(field in other) || one[field] === other[field],
+  );
 
 /** Rows about one product count as one. Of rows that disagree, none can be trusted. */
 function planSubject(entries, context) {
@@ -99,19 +101,24 @@ export function planImport({ entries, unread }, catalog, { hideMissing, overwrit
 
   const stepOf = new Map();
   for (const subject of bySubject(entries)) {
-    for (const step of planSubject(subject, { categories, isOwnersEdit })) stepOf.set(step.entry, step);
+    for (const step of planSubject(subject, { categories, isOwnersEdit }))
+      stepOf.set(step.entry, step);
   }
   const steps = entries.map((entry) => stepOf.get(entry));
   const groups = planGroups(steps, catalog.groups, isOwnersEdit);
   for (const step of steps) if (step.values) step.note = noteOf(step.product, step.entry);
   const { created = [], updated = [], unchanged = [], refused = [] } = groupBy(steps, outcomeOf);
 
-  const inFile = new Set([...new Set([...entries, ...unread].map(({ matches }) => matches))].flat());
+  const inFile = new Set(
+    [...new Set([...entries, ...unread].map(({ matches }) => matches))].flat(),
+  );
   // A file of which nothing could be read does not say that the shop is empty.
   const isOfUse = refused.length < steps.length;
   const missing = catalog.products.filter((one) => isOfUse && one.visible && !inFile.has(one));
   const hidden = hideMissing ? missing.map(hide) : [];
-  const effects = groupBy([...created, ...updated, ...hidden], (step) => effectOnShoppers(step, categories));
+  const effects = groupBy([...created, ...updated, ...hidden], (step) =>
+    effectOnShoppers(step, categories),
+  );
 
   return {
     created,

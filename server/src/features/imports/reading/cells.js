@@ -74,7 +74,8 @@ function priceCells(column) {
 function stockCells(column, prices) {
   const readAlone = numberReader(column);
   // A till that writes a price as 890.00 means twelve by 12.000.
-  const hasDecimalPoints = prices.length > 0 && prices.every((price) => /\.\d\d(\d\d)?$/.test(price));
+  const hasDecimalPoints =
+    prices.length > 0 && prices.every((price) => /\.\d\d(\d\d)?$/.test(price));
   return (cell, number) => {
     if (isNotCounted(cell)) return { value: null };
     if (isSoldOut(cell)) return { value: 0 };
@@ -91,12 +92,14 @@ function stockCells(column, prices) {
  * `stocks` are the texts of those columns. Text that `isExact` is not tidied.
  */
 export function cellReaders({ prices, stocks, isExact }) {
-  const textOf = (schema, tidy = asOneLine) => (cell) => {
-    if (isExact) return checked(schema, cell);
-    return isSpreadsheetError(cell)
-      ? failing('spreadsheet_error', 'is an error of the spreadsheet')
-      : checked(schema, tidy(cell));
-  };
+  const textOf =
+    (schema, tidy = asOneLine) =>
+    (cell) => {
+      if (isExact) return checked(schema, cell);
+      return isSpreadsheetError(cell)
+        ? failing('spreadsheet_error', 'is an error of the spreadsheet')
+        : checked(schema, tidy(cell));
+    };
   const name = textOf(productFields.nameEn);
   const description = textOf(productFields.descEn, asParagraphs);
   // These come again on row after row.

@@ -30,7 +30,8 @@ function kindInContext(column, has) {
   const key = headingKey(heading);
   if (kind === 'status') return !has('visible') && allAre(column, isState) ? 'visible' : null;
   if (kind === 'unit') return allAre(column, (cell) => /^[\d .,]+$/.test(cell)) ? null : kind;
-  if (/^(in|en)stock$/.test(key) && (heading.endsWith('?') || has('stock', column))) return 'inStock';
+  if (/^(in|en)stock$/.test(key) && (heading.endsWith('?') || has('stock', column)))
+    return 'inStock';
   if (/^(item|product|article|produit)$/.test(key) && kind && has('desc') && !has('sku')) {
     return allAre(column, (cell) => CODE.test(cell)) ? 'sku' : kind;
   }
@@ -69,7 +70,11 @@ export function recogniseColumns(table, shop) {
     return fieldIn(language === 'any' ? fileLanguage : language, meant);
   }
 
-  const surestFor = (field) => minBy(columns.filter((column) => fieldOf(column) === field), ({ rank = 0 }) => rank);
+  const surestFor = (field) =>
+    minBy(
+      columns.filter((column) => fieldOf(column) === field),
+      ({ rank = 0 }) => rank,
+    );
   const fields = columns.map((column) =>
     surestFor(fieldOf(column)) === column ? fieldOf(column) : null,
   );

@@ -88,7 +88,8 @@ function readEntry({ row, numbers, isShifted }, texts, { readers, source, fields
   for (const [field, text] of Object.entries(texts)) {
     if (!text) continue;
     const { value, fault, unit, ...marks } = readers[field](text, numbers?.[fields.indexOf(field)]);
-    if (fault) entry[DISPENSABLE.includes(field) ? 'warning' : 'fault'] ??= cellFault(fault, field, text);
+    if (fault)
+      entry[DISPENSABLE.includes(field) ? 'warning' : 'fault'] ??= cellFault(fault, field, text);
     if (value !== undefined) entry.values[field] = value;
     if (unit) entry.values.unit ??= unit;
     Object.assign(entry, marks);
@@ -153,7 +154,8 @@ export function readEntries(table, { known, sheetPath, includeRows = [] }) {
     // What was taken for a heading has no price.
     if (sections.roles.has(row)) entry.ifNew = { ...entry.ifNew, priceVt: null };
     const sectionPath = includeRows.includes('section') ? undefined : sections.paths.get(row);
-    if (sectionPath || sheetPath.length > 0) entry.section = joinPath([...new Set([...sheetPath, ...(sectionPath ?? [])])]);
+    if (sectionPath || sheetPath.length > 0)
+      entry.section = joinPath([...new Set([...sheetPath, ...(sectionPath ?? [])])]);
 
     const reason = [
       whySkipped(row, sections),

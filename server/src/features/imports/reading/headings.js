@@ -2,14 +2,19 @@
 import { OPTION_FIELDS } from '@lukluk/domain/imports/priceLists';
 import { wordsOf } from '@lukluk/domain/text/fold';
 
-const OPTION_HEADINGS = OPTION_FIELDS.flatMap(({ name, value }, at) => [
-  [name, 'option # name, option name #, attribute # name, nom de l’option #, nom de l’attribut #'],
+const OPTION_HEADINGS = OPTION_FIELDS.flatMap(({ name, value }, at) =>
   [
-    value,
-    `option # value, option value #, attribute # value(s), valeur de l’option #,
+    [
+      name,
+      'option # name, option name #, attribute # name, nom de l’option #, nom de l’attribut #',
+    ],
+    [
+      value,
+      `option # value, option value #, attribute # value(s), valeur de l’option #,
     valeur(s) de l’attribut #`,
-  ],
-].map(([kind, list]) => [kind, { any: list.replaceAll('#', at + 1) }]));
+    ],
+  ].map(([kind, list]) => [kind, { any: list.replaceAll('#', at + 1) }]),
+);
 
 // By kind and language, the surest first. `any` holds words that tell no language.
 const HEADINGS = {
@@ -142,4 +147,5 @@ export const isCost = (heading) => COST.test(spaced(heading));
 
 /** Such as "New price" or "Prix 2027", but not "Wholesale price". */
 export const mayBeThePrice = (heading) =>
-  PRICE.test(spaced(heading)) && ![OTHER_PRICE, OTHER_FIGURE, COST].some((other) => other.test(spaced(heading)));
+  PRICE.test(spaced(heading)) &&
+  ![OTHER_PRICE, OTHER_FIGURE, COST].some((other) => other.test(spaced(heading)));

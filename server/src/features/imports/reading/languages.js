@@ -43,7 +43,10 @@ function languageByWords(cell) {
 
 function vote(cells, languageOfCell) {
   const step = Math.ceil(cells.length / SAMPLE_SIZE);
-  const votes = countBy(cells.filter((_, at) => at % step === 0), languageOfCell);
+  const votes = countBy(
+    cells.filter((_, at) => at % step === 0),
+    languageOfCell,
+  );
   const lead = (votes.fr ?? 0) - (votes.en ?? 0);
   if (lead === 0) return undefined;
   return lead > 0 ? 'fr' : 'en';
@@ -58,7 +61,9 @@ export function fieldsByLanguage(table, known) {
   if (name !== undefined) {
     const names = cellsUnder(table, name);
     const language = isFrenchHeading('name', name)
-      ? (vote(names, (cell) => known.languageOf(cell) ?? languageByWords(cell)) ?? known.mainLanguage ?? 'fr')
+      ? (vote(names, (cell) => known.languageOf(cell) ?? languageByWords(cell)) ??
+        known.mainLanguage ??
+        'fr')
       : (vote(names, known.languageOf) ?? 'en');
     fields[name] = fieldIn(language, 'name');
   }

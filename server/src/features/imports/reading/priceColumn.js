@@ -47,7 +47,8 @@ export function choosePrice(columns, { helpers }, shop) {
   const [price, rival] = rivalsAmong(inShopMode.length > 0 ? inShopMode : unmarked);
   if (!price) return ask('other_vat_mode', prices[0]);
 
-  const isLikely = (column) => !column.isHidden && mayBeThePrice(column.heading) && hasAmounts(column);
+  const isLikely = (column) =>
+    !column.isHidden && mayBeThePrice(column.heading) && hasAmounts(column);
   // Beside a regular price, a sale price is a special.
   const isSpecial = ({ heading }) =>
     headingKey(heading) === 'saleprice' && headingKey(price.heading) === 'regularprice';

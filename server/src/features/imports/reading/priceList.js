@@ -37,11 +37,15 @@ function whyLeftOut({ isHidden, isEmpty, fields, fault }) {
 function chooseSheets(tables, numbers) {
   for (const table of tables) table.leftOut = whyLeftOut(table);
   if (tables.every(({ leftOut }) => leftOut)) {
-    const likeliest = maxBy(tables.filter(({ isHidden, isEmpty }) => !isHidden && !isEmpty), 'likeness');
+    const likeliest = maxBy(
+      tables.filter(({ isHidden, isEmpty }) => !isHidden && !isEmpty),
+      'likeness',
+    );
     if (likeliest) likeliest.leftOut = null;
   }
   for (const table of tables) {
-    const asBefore = table.isHidden || tables.length === 1 ? undefined : table.earlier?.sheets[table.name];
+    const asBefore =
+      table.isHidden || tables.length === 1 ? undefined : table.earlier?.sheets[table.name];
     const isRead = numbers ? numbers.includes(table.number) : asBefore;
     table.isSwitched = isRead === Boolean(table.leftOut) && !table.isEmpty;
     if (table.isSwitched) table.leftOut = isRead ? null : 'switched_off';

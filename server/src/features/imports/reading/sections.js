@@ -3,6 +3,7 @@ import { MAX_CATEGORY_NAME_LENGTH } from '@lukluk/domain/catalog/inventory/input
 import { fold, wordsOf } from '@lukluk/domain/text/fold';
 import { isStorable } from '@lukluk/domain/validation/fields';
 import { isBodyRow } from './table.js';
+import { asOneLine } from './text.js';
 
 // What a sheet is called when its name says nothing of the goods.
 const PLAIN_WORDS = new Set(
@@ -21,9 +22,11 @@ const isInCapitals = (text) => /\p{Lu}{2}/u.test(text) && !/\p{Ll}/u.test(text);
 
 /** "** PVC PIPES **" is the category "PVC pipes": what has no vowel is not a word. */
 function categoryName(heading) {
-  const name = heading.replace(/^[\s*=#_–—-]+|[\s*=#_–—:-]+$/g, '').replace(/\s+/g, ' ').normalize();
+  const name = asOneLine(heading).replace(/^[\s*=#_–—-]+|[\s*=#_–—:-]+$/g, '').normalize();
   if (!isInCapitals(name)) return name;
-  const lowered = name.replace(/\p{L}+/gu, (word) => /[aeiouy]/.test(fold(word)) ? word.toLowerCase() : word);
+  const lowered = name.replace(/\p{L}+/gu, (word) =>
+    /[aeiouy]/.test(fold(word)) ? word.toLowerCase() : word,
+  );
   return lowered.replace(/\p{L}/u, (first) => first.toUpperCase());
 }
 
@@ -38,11 +41,11 @@ export function categoryOfSheet({ name, fields }, { isAlone, otherNames }) {
   return isDepartment || !isAlone ? [categoryName(name)] : [];
 }
 
-/** The text of a row that has nothing else. */
-function loneText({ cells }) {
-  const column = cells.findIndex(Boolean);
-  const isAlone = column >= 0 && cells.findLastIndex(Boolean) === column;
-  return isAlone && /\p{L}/u.test(cells[column]) ? cells[column] : undefined;
+/** The text of a row that has nothing else, but for remarks in columns that are not read. */
+function loneText({ cells }, fields) {
+  const filled = cells.filter(Boolean);
+  const telling = filled.length > 1 ? cells.filter((cell, at) => cell && (fields[at] || /\d/.test(cell))) : filled;
+  return telling.length === 1 && /\p{L}/u.test(telling[0]) ? telling[0] : undefined;
 }
 
 /** Not a sentence, a remark on the prices or a report's page number. */
@@ -52,31 +55,40 @@ const isTitle = (text) =>
   !/\s\S+\s.*[.!]$|^\(|^page \d|\b(prices?|prix|vat|tva)\b/i.test(text);
 
 /** Where each section has its own headings, the first one's title stands above the header. */
-function firstTitle(rows) {
-  const above = rows.findLast(({ isAbove }) => isAbove);
-  const isAnother = (row, at) =>
-    rows[at + 1]?.isHeadings && loneText(row) && loneText(row) !== loneText(above);
-  return above && rows.some(isAnother) ? above : undefined;
+function firstTitle(rows, texts) {
+  const above = rows.findLastIndex(({ isAbove }) => isAbove);
+  const isAnother = (text, at) => text && text !== texts[above] && rows[at + 1]?.isHeadings;
+  return texts.some(isAnother) ? rows[above] : undefined;
 }
 
 /** The rows that have one cell of text, and whether each is set off from the products. */
-function loneRows({ rows, fields, header }) {
-  const title = firstTitle(rows);
+function loneRows(table, nameColumn) {
+  const { rows, fields, header } = table;
+  const texts = rows.map((row) => loneText(row, fields));
+  const title = firstTitle(rows, texts);
   const followsGap = (at) => rows[at].row > Math.max(rows[at - 1]?.row ?? 0, header.row) + 1;
-  const isDoubleSpaced = rows.every((row, at) => at === 0 || followsGap(at));
+  // What most products have sets nothing off.
+  const products = rows.flatMap((row, at) => (texts[at] || !isBodyRow(row) ? [] : at));
+  const isUsual = (holds) => products.filter(holds).length > products.length * 0.8;
+  const areGapsUsual = isUsual(followsGap);
+  const areMergesUsual = isUsual((at) => rows[at].spansColumns);
+  const areCapitalsUsual = isUsual((at) => isInCapitals(rows[at].cells[nameColumn] ?? ''));
+
   return rows.flatMap((row, at) => {
-    const text = loneText(row);
+    const [text, next] = [texts[at], rows[at + 1]];
     if (!text || !(isBodyRow(row) || row === title)) return [];
-    const [column, next] = [row.cells.indexOf(text), rows[at + 1]];
+    const column = row.cells.indexOf(text);
     const isWords = !/\d/.test(text);
-    const isSetOff =
+    const isLaidOut =
       row === title ||
+      (row.spansColumns && !areMergesUsual) ||
       next?.isHeadings ||
       /^[*=#_–—-]|:$/.test(text) ||
       (!fields[column]?.startsWith('name') && (isWords || /\s/.test(text))) ||
-      (isWords && isInCapitals(text) && !isInCapitals(next?.cells[column] ?? text)) ||
-      (isWords && followsGap(at) && !(isDoubleSpaced && next));
-    return { row, text, isWords, isSetOff, isLast: !next, style: `${column} ${isInCapitals(text)}` };
+      (followsGap(at) && !areGapsUsual && (isWords || !isTitle(text)));
+    const isLoud = !areCapitalsUsual && isInCapitals(text) && (isWords || /\p{Lu}{4}/u.test(text));
+    const style = `${column} ${isInCapitals(text)}`;
+    return { row, text, style, isWords, isLaidOut, isSetOff: isLaidOut || isLoud, isLast: !next };
   });
 }
 
@@ -94,12 +106,15 @@ function plainHeadings(lone, firstRow) {
 /** The lone rows that are headings or notes, and not products that lack a price. */
 function headingRows(table, known) {
   const { fields, rows } = table;
-  const hasNames = fields.some((field) => field?.startsWith('name'));
-  if (!hasNames || !fields.includes('priceVt') || fields.includes('group')) return [];
+  const nameColumn = fields.findIndex((field) => field?.startsWith('name'));
+  if (nameColumn < 0 || !fields.includes('priceVt') || fields.includes('group')) return [];
 
-  const lone = loneRows(table).filter(({ text }) => !known.isProduct(text));
-  const plain = new Set(plainHeadings(lone, rows.find(isBodyRow)));
-  return lone.filter((one) => one.isSetOff || plain.has(one));
+  const firstRow = rows.find(isBodyRow);
+  const lone = loneRows(table, nameColumn).filter(({ text }) => !known.isProduct(text));
+  const plain = new Set(plainHeadings(lone, firstRow));
+  const headings = lone.filter((one) => one.isSetOff || plain.has(one));
+  // In a list with no sections, "MILO" is a product.
+  return headings[0]?.row.row <= firstRow?.row ? headings : headings.filter((one) => one.isLaidOut);
 }
 
 /**
@@ -109,7 +124,7 @@ function headingRows(table, known) {
 export function findSections(table, known) {
   const headings = new Map(headingRows(table, known).map((heading) => [heading.row, heading]));
   const [roles, paths] = [new Map(), new Map()];
-  let open = [];
+  let [open, path] = [[], []];
   let isAfterHeading = false;
   for (const row of headings.size > 0 ? table.rows : []) {
     const heading = headings.get(row);
@@ -117,10 +132,11 @@ export function findSections(table, known) {
     if (heading && isTitle(heading.text)) {
       const level = open.findIndex(({ style }) => style === heading.style);
       open = [...(level < 0 && isAfterHeading ? open : open.slice(0, level)), heading];
+      path = open.map(({ text }) => categoryName(text));
       isAfterHeading = true;
     } else if (!heading && !row.isHeadings) {
       for (const section of open) roles.set(section.row, 'section');
-      paths.set(row, open.map(({ text }) => categoryName(text)));
+      paths.set(row, path);
       isAfterHeading = false;
     }
   }

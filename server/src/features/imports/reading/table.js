@@ -45,7 +45,8 @@ function isHeadingsAgain(cells, header) {
 /** For each of the header's columns, its place under later headings. Null if they are the same. */
 function placesUnder(headings, header) {
   const meaning = (cell) => readHeading(cell) && `${kindOf(cell)} ${readHeading(cell).hasVat}`;
-  const placeBy = (key, cell) => headings.findIndex((other) => key(cell) && key(other) === key(cell));
+  const placeBy = (key, cell) =>
+    headings.findIndex((other) => key(cell) && key(other) === key(cell));
   const places = header.cells.map((cell, column) => {
     if (headingKey(cell) === headingKey(headings[column] ?? '')) return column;
     const place = placeBy(headingKey, cell);
@@ -92,7 +93,8 @@ export function findTable({ rows: all, hiddenColumns }) {
   return { header, likeness: likenessToHeader(best), hiddenColumns, rows };
 }
 
-export const isBodyRow = ({ isAbove, isHeadings, isHidden }) => !(isAbove || isHeadings || isHidden);
+export const isBodyRow = ({ isAbove, isHeadings, isHidden }) =>
+  !(isAbove || isHeadings || isHidden);
 
 /** The cells under a heading, without the blank ones. */
 export function cellsUnder({ rows }, column) {

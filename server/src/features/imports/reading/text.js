@@ -15,7 +15,11 @@ const htmlToText = compile({
     { selector: 'a', options: { ignoreHref: true } },
     { selector: 'ul', options: { itemPrefix: '• ' } },
     { selector: 'tr', format: 'block', options: { leadingLineBreaks: 1, trailingLineBreaks: 1 } },
-    ...['td', 'th'].map((selector) => ({ selector, format: 'inlineSurround', options: { suffix: ' ' } })),
+    ...['td', 'th'].map((selector) => ({
+      selector,
+      format: 'inlineSurround',
+      options: { suffix: ' ' },
+    })),
     ...['img', 'hr'].map((selector) => ({ selector, format: 'skip' })),
     ...HEADINGS.map((selector) => ({ selector, options: { uppercase: false } })),
   ],
@@ -25,7 +29,10 @@ function withoutHtml(cell) {
   if (!TAG.test(cell)) return cell.replace(ENTITY, (entity) => htmlToText(entity) || ' ');
   // WordPress keeps its paragraphs as bare line breaks.
   const html = BLOCK.test(cell) ? cell : cell.replaceAll('\n', '<br>');
-  return htmlToText(html).replace(/[^\S\n]+/g, ' ').replace(/ ?\n ?/g, '\n').replace(/\n{3,}/g, '\n\n');
+  return htmlToText(html)
+    .replace(/[^\S\n]+/g, ' ')
+    .replace(/ ?\n ?/g, '\n')
+    .replace(/\n{3,}/g, '\n\n');
 }
 
 export const asParagraphs = (cell) => withoutHtml(cell).trim();

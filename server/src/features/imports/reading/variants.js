@@ -71,7 +71,10 @@ function nameVariants(members, { family, valueFields }) {
   for (const entry of members) {
     if (!mainName(entry.values)) Object.assign(entry.values, pickBy(pick(family, NAMES)));
     const name = mainName(entry.values);
-    optionsByName.set(name, (optionsByName.get(name) ?? new Set()).add(optionsKey(optionsOf(entry))));
+    optionsByName.set(
+      name,
+      (optionsByName.get(name) ?? new Set()).add(optionsKey(optionsOf(entry))),
+    );
   }
   for (const entry of members) {
     const optionValues = optionsOf(entry);

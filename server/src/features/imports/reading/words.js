@@ -10,7 +10,8 @@ function among(list) {
 
 export const isTick = among('x, ✓, ✔');
 
-const isYes = among(`yes, y, true, on, 1, visible, active, published, enabled, tracked, oui, o, vrai,
+const isYes =
+  among(`yes, y, true, on, 1, visible, active, published, enabled, tracked, oui, o, vrai,
   actif, publié`);
 
 const isNo = among(`no, n, false, off, 0, -1, hidden, inactive, draft, archived, unlisted, disabled,
@@ -26,7 +27,9 @@ export const isOnRequest = among(`on request, price on request, por, poa, price 
   on application, ask, please ask, call, call for price, quote, tba, tbc, variable, sur demande,
   prix sur demande, sur devis, devis, nous consulter`);
 
-export const isNotCounted = among('not counted, not tracked, untracked, unlimited, non compté, illimité');
+export const isNotCounted = among(
+  'not counted, not tracked, untracked, unlimited, non compté, illimité',
+);
 
 export const isInStock = among('yes, y, true, in stock, available, oui, en stock, disponible');
 
@@ -36,4 +39,6 @@ export const isSoldOut = among(`no, n, false, nil, none, out, out of stock, no s
 export const saysNothing = among('-, --, –, —, n/a, na');
 
 export const isSpreadsheetError = (cell) =>
-  /^(#(N\/A|DIV\/0!|(NAME|NOM)\?|(REF|VALUE|VALEUR|NUM|NOMBRE|NULL?|SPILL|CALC)!|##+)|Err:\d+)$/.test(cell);
+  /^(#(N\/A|DIV\/0!|(NAME|NOM)\?|(REF|VALUE|VALEUR|NUM|NOMBRE|NULL?|SPILL|CALC)!|##+)|Err:\d+)$/.test(
+    cell,
+  );

@@ -46,7 +46,10 @@ function ColumnsSheet({ columns, onChoose, onClose }) {
         <Select
           key={place}
           label={title}
-          hint={dotted(example && t('columns.example', { example }), reason && t(`columns.reasons.${reason}`))}
+          hint={dotted(
+            example && t('columns.example', { example }),
+            reason && t(`columns.reasons.${reason}`),
+          )}
           options={options}
           value={fields[place]}
           onChange={(field) => assign(field, place)}
@@ -66,7 +69,9 @@ function ColumnsCard({ title, hint, sheet, disabled, onChoose }) {
     place,
     title: column.heading || t('columns.untitled', { number: place + 1 }),
   }));
-  const unread = columns.filter(({ field, example, reason }) => !field && example && reason !== 'helper');
+  const unread = columns.filter(
+    ({ field, example, reason }) => !field && example && reason !== 'helper',
+  );
 
   function choose(fields) {
     setChoosing(false);
@@ -76,17 +81,19 @@ function ColumnsCard({ title, hint, sheet, disabled, onChoose }) {
   return (
     <Card>
       <Section title={title} hint={hint} gap="sm">
-        {columns.filter(({ field }) => field).map((column) => (
-          <Row key={column.place}>
-            <Text variant="small" grow>
-              {column.title}
-            </Text>
-            <Icon name="arrow-forward" size={14} color="muted" />
-            <Text variant="label" color="brandText" grow>
-              {t(`fields.${column.field}`)}
-            </Text>
-          </Row>
-        ))}
+        {columns
+          .filter(({ field }) => field)
+          .map((column) => (
+            <Row key={column.place}>
+              <Text variant="small" grow>
+                {column.title}
+              </Text>
+              <Icon name="arrow-forward" size={14} color="muted" />
+              <Text variant="label" color="brandText" grow>
+                {t(`fields.${column.field}`)}
+              </Text>
+            </Row>
+          ))}
         {unread.length > 0 && (
           <Text variant="small" color="muted">
             {t('columns.notRead', { headings: dotted(...unread.map((column) => column.title)) })}
@@ -109,7 +116,12 @@ function ColumnsCard({ title, hint, sheet, disabled, onChoose }) {
 }
 
 /** One card for the sheets that have the same headings. */
-export function ColumnsCards({ report: { sheets, usesEarlierChoices }, choices, disabled, onChoose }) {
+export function ColumnsCards({
+  report: { sheets, usesEarlierChoices },
+  choices,
+  disabled,
+  onChoose,
+}) {
   const { t } = useTranslation('imports');
   const read = sheets.filter(({ leftOut }) => !leftOut);
   const headingsOf = ({ columns }) => columns.map(({ heading }) => heading).join('\n');

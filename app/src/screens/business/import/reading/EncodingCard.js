@@ -3,7 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { Card, Select } from '../../../../components/kit';
 
 /** Only the older encodings can be mistaken for one another. */
-export function EncodingCard({ report: { encoding, encodingExample }, choices, disabled, onChoose }) {
+export function EncodingCard({
+  report: { encoding, encodingExample },
+  choices,
+  disabled,
+  onChoose,
+}) {
   const { t } = useTranslation('imports');
   if (!choices.encoding && (!encodingExample || encoding.startsWith('utf'))) return null;
   return (

@@ -6,7 +6,12 @@ import { RowList } from '../ReportRows';
 import { firstFew, rowName } from '../wording';
 
 /** The rows that are not read as products, with a switch for each kind that could be. */
-export function SkippedCard({ report: { skipped }, choices: { includeRows = [] }, disabled, onChoose }) {
+export function SkippedCard({
+  report: { skipped },
+  choices: { includeRows = [] },
+  disabled,
+  onChoose,
+}) {
   const { t } = useTranslation('imports');
   const [isListing, setListing] = useState(false);
   const kinds = SKIPPED_ROWS.map((reason) => ({
@@ -29,7 +34,11 @@ export function SkippedCard({ report: { skipped }, choices: { includeRows = [] }
 
   return (
     <Card>
-      <Section title={t('skipped.title')} hint={kinds.some(isOptional) && t('skipped.hint')} gap="sm">
+      <Section
+        title={t('skipped.title')}
+        hint={kinds.some(isOptional) && t('skipped.hint')}
+        gap="sm"
+      >
         {kinds.map((kind) =>
           isOptional(kind) ? (
             <Toggle
