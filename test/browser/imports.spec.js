@@ -1,22 +1,24 @@
 import { readFile } from 'node:fs/promises';
 import { addProduct, createShop } from '../support/factories.js';
 import { csv, productTable, xlsx } from '../support/priceLists.js';
+import { chooseFiles, csvFile } from './files.js';
 import { expect, expectAccessible, test } from './fixtures.js';
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
 
-async function chooseFile(page, name, content) {
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Choose a file').click();
-  await (await chooser).setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
-}
-
-test('an owner says which column is the price, imports a list and exports it', async ({ server, pageFor }) => {
+test('an owner says which column is the price, imports a list and exports it', async ({
+  server,
+  pageFor,
+}) => {
   const shop = await createShop(server);
   await addProduct(shop, { sku: 'H-20' });
   const page = await pageFor(shop.owner);
   await page.goto(`/business/${shop.id}/import`);
-  await chooseFile(page, 'prices.csv', csv('sku;name;New price', 'H-20;;1 200', '0042;Thé;350', 'B;Rice;soon'));
+  await chooseFiles(
+    page,
+    'Choose a file',
+    csvFile(csv('sku;name;New price', 'H-20;;1 200', '0042;Thé;350', 'B;Rice;soon')),
+  );
 
   await expect(page.getByText('“New price” may be the price.')).toBeVisible();
   await button(page, 'Choose the columns').click();
@@ -36,11 +38,14 @@ test('an owner says which column is the price, imports a list and exports it', a
   await button(page, 'Export as CSV').click();
   const saved = await download;
   expect(saved.suggestedFilename()).toMatch(/^banyan-hardware-.*\.csv$/);
-  await chooseFile(page, 'export.csv', await readFile(await saved.path()));
+  await chooseFiles(page, 'Choose a file', csvFile(await readFile(await saved.path())));
   await expect(page.getByText('There is nothing new to import')).toBeVisible();
 });
 
-test('an owner switches on what a workbook hides, hides what it lacks, and undoes it all', async ({ server, pageFor }) => {
+test('an owner switches on what a workbook hides, hides what it lacks, and undoes it all', async ({
+  server,
+  pageFor,
+}) => {
   const shop = await createShop(server);
   await addProduct(shop);
   const page = await pageFor(shop.owner);
@@ -50,7 +55,11 @@ test('an owner switches on what a workbook hides, hides what it lacks, and undoe
     Tools: { rows: [headings, ['Axe', 900], ['Saw', 800]], hiddenRows: [3] },
     Paint: { rows: [headings, ['Primer', 500]], isHidden: true },
   });
-  await chooseFile(page, 'Février.xlsx', book);
+  await chooseFiles(page, 'Choose a file', {
+    name: 'Février.xlsx',
+    mimeType: 'application/zip',
+    buffer: book,
+  });
 
   await expect(page.getByText('Left out: hidden in the workbook')).toBeVisible();
   await page.getByRole('switch', { name: 'Paint' }).click();
@@ -64,7 +73,7 @@ test('an owner switches on what a workbook hides, hides what it lacks, and undoe
   await button(page, 'Import 3 products').click();
   await page.getByRole('button', { name: /^Undo/ }).click();
   expect(await productTable(shop, 'visible')).toEqual([[true], [false], [true], [true]]);
-  await page.getByRole('dialog').getByRole('button', { name: /^Undo/ }).click();
+  await button(page, 'Undo it').click();
   await expect(button(page, 'Choose a file')).toBeVisible();
   expect(await productTable(shop, 'nameEn', 'visible')).toEqual([['Claw hammer', true]]);
   const { items } = await shop.owner.get(`${shop.path}/changes`);

@@ -1,9 +1,8 @@
-import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import { addCategory, addProduct, createShop } from '../support/factories.js';
-import { csv, productTable } from '../support/priceLists.js';
+import { productTable } from '../support/priceLists.js';
 import { plainPicture } from '../support/uploads.js';
-import { chooseFiles, csvFile, photoFiles } from './files.js';
+import { chooseFiles, photoFiles } from './files.js';
 import { expect, expectAccessible, test } from './fixtures.js';
 
 const button = (scope, name) => scope.getByRole('button', { name, exact: true });
@@ -156,4 +155,3 @@ test('a category gets a picture but no twin, and hands on its products', async (
   const { items } = await shop.owner.get(`${shop.path}/categories`);
   expect(items).toMatchObject([{ id: tools.id, imageUrl: expect.stringContaining('/media/') }]);
 });
-

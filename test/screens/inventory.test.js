@@ -1,13 +1,10 @@
-import { importProducts } from '@lukluk/domain/imports/endpoints';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { getDocumentAsync } from 'expo-document-picker';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { openSettings } from 'expo-linking';
 import { UPLOADED_URL } from '../memoryApi/inventory';
 import { renderApp, setOnline } from './support/renderApp';
 
-jest.mock('expo-document-picker');
 jest.mock('expo-image-picker');
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
@@ -108,4 +105,3 @@ test('a new category goes after its siblings', async () => {
   expect(await button('Edit Jardin')).toBeOnTheScreen();
   expect(api.data.categories.at(-1)).toMatchObject({ parentId: null, sortOrder: 1 });
 });
-

@@ -11,10 +11,15 @@ export const csv = (...lines) => `${lines.join('\n')}\n`;
 export function xlsx(sheets) {
   const book = utils.book_new();
   const hiding = (numbers = []) =>
-    Array.from({ length: Math.max(0, ...numbers) }, (_, at) => ({ hidden: numbers.includes(at + 1) }));
+    Array.from({ length: Math.max(0, ...numbers) }, (_, at) => ({
+      hidden: numbers.includes(at + 1),
+    }));
   for (const [name, given] of Object.entries(sheets)) {
     const sheet = utils.aoa_to_sheet(given.rows ?? given);
-    Object.assign(sheet, { '!rows': hiding(given.hiddenRows), '!cols': hiding(given.hiddenColumns) });
+    Object.assign(sheet, {
+      '!rows': hiding(given.hiddenRows),
+      '!cols': hiding(given.hiddenColumns),
+    });
     utils.book_append_sheet(book, sheet, name);
     if (given.isHidden) utils.book_set_sheet_visibility(book, name, 1);
   }

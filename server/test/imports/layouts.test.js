@@ -233,8 +233,14 @@ describe('a list laid out by hand', () => {
 
   it('has no section in a name that is merely in capitals, and has one beside a remark', async () => {
     const plain = csv('Item,Price', 'Axe,900', 'MILO,', 'Saw,100');
-    assert.deepEqual(faultsOf(await importFile(await createShop(server), plain)), [[3, 'price_missing']]);
-    await assertGives(csv('Item,Price,Remarks', 'AISLE 2,,checked', 'Axe,900,'), ['category'], [['Aisle 2']]);
+    assert.deepEqual(faultsOf(await importFile(await createShop(server), plain)), [
+      [3, 'price_missing'],
+    ]);
+    await assertGives(
+      csv('Item,Price,Remarks', 'AISLE 2,,checked', 'Axe,900,'),
+      ['category'],
+      [['Aisle 2']],
+    );
   });
 
   it('may have stray quotation marks', async () => {

@@ -7,7 +7,10 @@ const PART_LIMITS = { files: 1, fields: 10, fieldSize: 10_000, fieldNestingDepth
 
 /** The bytes of a multipart request's `file`. */
 export async function receiveFile({ request, response }, maxMegabytes) {
-  const upload = multer({ defParamCharset: 'utf8', limits: { ...PART_LIMITS, fileSize: maxMegabytes * MEGABYTE } });
+  const upload = multer({
+    defParamCharset: 'utf8',
+    limits: { ...PART_LIMITS, fileSize: maxMegabytes * MEGABYTE },
+  });
   await promisify(upload.single('file'))(request, response).catch((error) => {
     if (error.code === 'LIMIT_FILE_SIZE') throw fileTooLarge(maxMegabytes);
     throw badRequest('unreadable_request', `The upload cannot be read: ${error.message}`);

@@ -60,7 +60,9 @@ function fillMerged(grid, merges) {
 
 function rowsOf({ '!data': grid = [], '!merges': merges = [], '!rows': looks = [] }) {
   fillMerged(grid, merges);
-  const spanning = new Set(merges.flatMap(({ s: first, e: last }) => (last.c > first.c ? first.r : [])));
+  const spanning = new Set(
+    merges.flatMap(({ s: first, e: last }) => (last.c > first.c ? first.r : [])),
+  );
   const rows = grid.flatMap((stored, at) => {
     const row = { row: at + 1, cells: [], numbers: [], isHidden: Boolean(looks[at]?.hidden) };
     if (spanning.has(at)) row.spansColumns = true;

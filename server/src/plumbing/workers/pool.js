@@ -30,7 +30,10 @@ export function createWorkerPool({ databaseUrl, logLevel }) {
     idleTimeout: IDLE_MS,
     // Otherwise an idle thread blocks before its database connection has finished closing.
     atomics: 'disabled',
-    resourceLimits: { maxOldGenerationSizeMb: HEAP_MEGABYTES, maxYoungGenerationSizeMb: YOUNG_MEGABYTES },
+    resourceLimits: {
+      maxOldGenerationSizeMb: HEAP_MEGABYTES,
+      maxYoungGenerationSizeMb: YOUNG_MEGABYTES,
+    },
   });
 
   async function runNow({ module, seconds, tooSlow, tooLarge }, task, input) {

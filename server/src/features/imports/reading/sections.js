@@ -22,7 +22,9 @@ const isInCapitals = (text) => /\p{Lu}{2}/u.test(text) && !/\p{Ll}/u.test(text);
 
 /** "** PVC PIPES **" is the category "PVC pipes": what has no vowel is not a word. */
 function categoryName(heading) {
-  const name = asOneLine(heading).replace(/^[\s*=#_–—-]+|[\s*=#_–—:-]+$/g, '').normalize();
+  const name = asOneLine(heading)
+    .replace(/^[\s*=#_–—-]+|[\s*=#_–—:-]+$/g, '')
+    .normalize();
   if (!isInCapitals(name)) return name;
   const lowered = name.replace(/\p{L}+/gu, (word) =>
     /[aeiouy]/.test(fold(word)) ? word.toLowerCase() : word,
@@ -44,7 +46,10 @@ export function categoryOfSheet({ name, fields }, { isAlone, otherNames }) {
 /** The text of a row that has nothing else, but for remarks in columns that are not read. */
 function loneText({ cells }, fields) {
   const filled = cells.filter(Boolean);
-  const telling = filled.length > 1 ? cells.filter((cell, at) => cell && (fields[at] || /\d/.test(cell))) : filled;
+  const telling =
+    filled.length > 1
+      ? cells.filter((cell, at) => cell && (fields[at] || /\d/.test(cell)))
+      : filled;
   return telling.length === 1 && /\p{L}/u.test(telling[0]) ? telling[0] : undefined;
 }
 
