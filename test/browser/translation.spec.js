@@ -1,6 +1,7 @@
 import { wordListTranslator } from '../../dev/standIns/wordList.js';
 import { addHammers } from '../support/bulkProducts.js';
-import { createShop } from '../support/factories.js';
+import { addProduct, createShop } from '../support/factories.js';
+import { translate as runTranslation } from '../support/translation.js';
 import { expect, expectAccessible, test } from './fixtures.js';
 
 async function translateHammers({ server, pageFor }, count) {
@@ -34,6 +35,23 @@ test('a translation is undone, and its products are samples again', async ({ ser
   await page.getByRole('button', { name: 'Undo it' }).click();
   await expect(page.getByText('Undone', { exact: true })).toBeVisible();
   await expect(page.getByText('Marteau 2')).toBeVisible();
+});
+
+test('the product form marks a machine’s name, which goes with a new English one', async ({
+  server,
+  pageFor,
+}) => {
+  const shop = await createShop(server);
+  const { id } = await addProduct(shop, { nameEn: 'Flour 5 kg' });
+  await runTranslation(shop);
+  const page = await pageFor(shop.owner);
+  await page.goto(`/business/${shop.id}/products/${id}`);
+  await expect(page.getByText('Translated by machine')).toBeVisible();
+  await page.getByLabel('Name in English').fill('Rice bag 5 kg');
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await expect
+    .poll(() => shop.owner.get(`${shop.path}/products/${id}`))
+    .toMatchObject({ nameEn: 'Rice bag 5 kg', nameFr: null });
 });
 
 test.describe('with an engine that fails at first', () => {

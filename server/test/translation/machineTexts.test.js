@@ -124,6 +124,18 @@ describe('a machine’s text', async () => {
     assert.deepEqual(await Promise.all(categories.map(rename)), [null, 'Peintures']);
   });
 
+  it('is not proposed as the name of a new group', async () => {
+    const shop = await createShop(server);
+    const sacks = [
+      await addProduct(shop, { nameEn: 'Rice 5 kg' }),
+      await addProduct(shop, { nameEn: 'Rice 25 kg' }),
+    ];
+    await translate(shop);
+    const productIds = sacks.map(({ id }) => id);
+    const group = await shop.owner.post(`${shop.path}/product-groups/preview`, { productIds });
+    assert.deepEqual([group.nameEn, group.nameFr], ['Rice', null]);
+  });
+
   it('follows the name of a group, and is not passed on to its variants as typed', async () => {
     const shop = await createShop(server);
     const { id, variants } = await addGroup(shop, { nameEn: 'Bucket' });

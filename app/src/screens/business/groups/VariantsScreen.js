@@ -1,3 +1,4 @@
+import { typedPartOf } from '@lukluk/domain/translation/machineTexts';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasContent, QueryPlaceholder, Screen } from '../../../components/kit';
@@ -17,7 +18,7 @@ function Waiting({ query }) {
 
 function NewGroup({ business, product }) {
   const { t } = useTranslation('storefront');
-  const { id, nameEn, nameFr } = product;
+  const { id, nameEn, nameFr } = typedPartOf(product);
   const variants = [{ ...product, productId: id, optionValues: [''] }];
   return (
     <GroupForm

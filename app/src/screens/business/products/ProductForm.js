@@ -2,8 +2,8 @@ import { MAX_PRODUCT_PICTURES, newProduct } from '@lukluk/domain/catalog/invento
 import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Form, SubmitButton, TextField, useForm } from '../../../components/form';
-import { NameFields } from '../../../components/inventory/NameFields';
+import { Form, SubmitButton, useForm } from '../../../components/form';
+import { NameFields, TranslatableField } from '../../../components/inventory/NameFields';
 import {
   Card,
   Column,
@@ -89,8 +89,8 @@ export function ProductForm({ business, product, save }) {
   );
   const descriptions = (
     <Card gap="lg">
-      <TextField multiline name="descEn" label={t('fields.descEn')} />
-      <TextField multiline name="descFr" label={t('fields.descFr')} />
+      <TranslatableField multiline item={product} name="descEn" />
+      <TranslatableField multiline item={product} name="descFr" />
     </Card>
   );
   return (
@@ -108,7 +108,7 @@ export function ProductForm({ business, product, save }) {
           <Column share={3}>
             {product?.group && variants}
             <Card gap="lg">
-              <NameFields />
+              <NameFields item={product} />
               <SaleFields business={business} />
             </Card>
             {isWide && descriptions}

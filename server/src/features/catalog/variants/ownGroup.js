@@ -2,10 +2,10 @@
 import { notFound, staleVersion } from '@lukluk/domain/api/problem';
 import { variantName } from '@lukluk/domain/catalog/variants/names';
 import { inOptionOrder } from '@lukluk/domain/catalog/variants/optionValues';
+import { typedPartOf } from '@lukluk/domain/translation/machineTexts';
 import isEmpty from 'lodash/isEmpty.js';
 import isEqual from 'lodash/isEqual.js';
 import mapKeys from 'lodash/mapKeys.js';
-import omit from 'lodash/omit.js';
 import omitBy from 'lodash/omitBy.js';
 import pick from 'lodash/pick.js';
 import sql from 'sql-template-tag';
@@ -35,9 +35,6 @@ const blameVariant = (at) => (error) => {
     details.fields = mapKeys(details.fields, (_, name) => `variants.${at}.${name}`);
   throw error;
 };
-
-/** A copy of a machine's text would pass for typed, and outlive its source. */
-const typedPartOf = (item) => omit(item, item?.machineFields ?? []);
 
 /** Stores what the variants say of their products. A new one is like the first of the others. */
 async function storeProducts(tx, businessId, group, now) {

@@ -1,18 +1,22 @@
 import { notFound } from '@lukluk/domain/api/problem';
 import { MAX_GROUPS_AT_ONCE } from '@lukluk/domain/catalog/variants/inputs';
 import { familyOf, proposalFor, suggestionFor } from '@lukluk/domain/catalog/variants/proposals';
+import { typedPartOf } from '@lukluk/domain/translation/machineTexts';
 import sortBy from 'lodash/sortBy.js';
 import sql from 'sql-template-tag';
 import { slicePage } from '../../../plumbing/db/paging.js';
 import { inTurns } from '../../../plumbing/inTurns.js';
+import { machineFieldsOf, NAMES } from '../../translation/marks.js';
 
 // A page must fit in the body of the request that confirms it.
 const VARIANTS_A_PAGE = 3000;
 
-const readNames = (db, businessId, condition) =>
-  db.rows(sql`
-    select id, category_id, name_en, name_fr from products
+async function readNames(db, businessId, condition) {
+  const products = await db.rows(sql`
+    select id, category_id, name_en, name_fr, ${machineFieldsOf('p', NAMES)} from products p
     where business_id = ${businessId} and ${condition} order by id`);
+  return products.map(typedPartOf);
+}
 
 async function suggestGroups(db, businessId) {
   const families = new Map();
