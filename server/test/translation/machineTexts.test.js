@@ -1,12 +1,10 @@
 import assert from 'node:assert/strict';
 import { after, describe, it } from 'node:test';
-import sql from 'sql-template-tag';
 import { editInBulk, undo } from '../../../test/support/changes.js';
 import { addCategory, addGroup, addProduct, createShop } from '../../../test/support/factories.js';
 import { csv, importFile, productTable } from '../../../test/support/priceLists.js';
 import { startTestServer } from '../../../test/support/testServer.js';
 import { translate } from '../../../test/support/translation.js';
-import { recordChange } from '@lukluk/server/features/changes/recording';
 
 describe('a machine’s text', async () => {
   const server = await startTestServer();
@@ -77,14 +75,8 @@ describe('a machine’s text', async () => {
 
   it('comes back with an undo, as a machine’s, unless its source has moved on', async () => {
     const { shop, product, edit, french } = await translatedRice();
-    const rename = () =>
-      server.db.transaction((tx) =>
-        recordChange(
-          tx,
-          { businessId: shop.id, userId: null, kind: 'import', now: server.clock.now() },
-          () => tx.rows(sql`update products set name_en = 'Flour' where id = ${product.id}`),
-        ),
-      );
+    const list = csv('SKU,Name (English),Price', 'R1,Flour,900');
+    const rename = async () => ({ id: (await importFile(shop, list)).changeId });
     await undo(shop, await rename());
     assert.deepEqual(await french(), BY_MACHINE);
     await undo(shop, await editInBulk(shop, [product], { kind: 'delete' }));
@@ -122,6 +114,22 @@ describe('a machine’s text', async () => {
     const rename = async ({ id, nameEn }) =>
       (await shop.owner.patch(`${shop.path}/categories/${id}`, { nameEn: `New ${nameEn}` })).nameFr;
     assert.deepEqual(await Promise.all(categories.map(rename)), [null, 'Peintures']);
+  });
+
+  it('of a category or a group is left as it is by its own export', async () => {
+    const shop = await createShop(server);
+    const category = await addCategory(shop, { nameEn: 'Tools' });
+    await addProduct(shop, { categoryId: category.id });
+    const group = await addGroup(shop, { nameEn: 'Bucket' });
+    const { changeId } = await translate(shop);
+    await importFile(shop, await (await shop.owner.send('GET', `${shop.path}/export`)).text());
+    assert.equal((await shop.owner.get(`${shop.path}/changes`)).items[0].id, changeId);
+    for (const path of [`categories/${category.id}`, `product-groups/${group.id}`]) {
+      assert.equal(
+        (await shop.owner.patch(`${shop.path}/${path}`, { nameEn: 'Basin' })).nameFr,
+        null,
+      );
+    }
   });
 
   it('is not proposed as the name of a new group', async () => {
