@@ -61,9 +61,12 @@ function meaningsOfMarks(numbers) {
 /**
  * Given the texts of a column, returns the reader of its cells. That takes a text, or the number
  * that a workbook holds, and gives `{ value }` with its sign and decimals, or `{ fault }`.
+ * `decimalMark` is for a caller that knows it from elsewhere.
  */
-export function numberReader(column) {
-  const meanings = meaningsOfMarks(column.map(tidy).filter(numberParts));
+export function numberReader(column, { decimalMark } = {}) {
+  const meanings = decimalMark
+    ? { '.': 'thousands', ',': 'thousands', [decimalMark]: 'decimals' }
+    : meaningsOfMarks(column.map(tidy).filter(numberParts));
 
   function readUnsigned(text) {
     // 6.00E+02 has all of its digits, but 1.25E+06 may have lost some.

@@ -112,6 +112,15 @@ describe('importing a till’s list again', async () => {
     assert.equal(new Set(products.map(({ group }) => group.id)).size, 1);
   });
 
+  it('makes a group once a product has a second size', async () => {
+    const { shop } = await imported(sizes(7));
+    assert.equal((await importFile(shop, sizes(7, 8))).keptEdits, 0);
+    assert.deepEqual(await productTable(shop, 'nameEn', 'groupName'), [
+      ['Boot 7', 'Boot'],
+      ['Boot 8', 'Boot'],
+    ]);
+  });
+
   it('leaves apart what the owner has ungrouped', async () => {
     const { shop, first } = await imported(sizes(7, 8));
     await shop.owner.delete(`${shop.path}/product-groups/${first.group.id}`);

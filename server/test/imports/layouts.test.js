@@ -282,6 +282,18 @@ describe('the export of', () => {
     assert.deepEqual([report.columns[5].reason, report.roundedPrices], ['cost', 1]);
   });
 
+  it('a French till', async () => {
+    const list = csv(
+      'Réf.;Désignation;Famille;Sous-famille;PA HT;PV HT;PV TTC;Qté',
+      '001;Marteau de charpentier;Outillage;Marteaux;800,00;1 304,35;1 500,00;12,000',
+    );
+    await assertGives(
+      list,
+      ['nameFr', 'priceVt', 'stock', 'category'],
+      [['Marteau de charpentier', 1304, 12, 'Outillage > Marteaux']],
+    );
+  });
+
   it('Shopify', async () => {
     const shirt = ['Island shirt', 'Cotton & linen.\n\nMade on Efate.', 'Shirts', []];
     const fields = [

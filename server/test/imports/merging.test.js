@@ -127,6 +127,16 @@ describe('merging a price list into a catalog', async () => {
     assert.equal(mixed.unchanged, 2);
   });
 
+  it('does not take an English lime for a French one', async () => {
+    const shop = await createShop(server);
+    await addProduct(shop, { nameEn: 'File', nameFr: 'Lime' });
+    await importFile(shop, csv('Name,Price', 'Lime,20'));
+    assert.deepEqual(await productTable(shop, 'nameEn', 'priceVt'), [
+      ['File', 1000],
+      ['Lime', 20],
+    ]);
+  });
+
   it('takes 0 for a price on request, unless the product costs 0', async () => {
     const shop = await createShop(server);
     await addProduct(shop, { nameEn: 'Bag', priceVt: 0 });

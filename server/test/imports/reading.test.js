@@ -73,6 +73,18 @@ describe('reading a price list', async () => {
     assert.equal(await fieldsOf('Barcode,SKU,French name,Supplier'), ',sku,nameFr,');
   });
 
+  it('tells a heading of two meanings by its cells and its neighbours', async () => {
+    assert.equal(
+      await fieldsOf('Item,Description,Unit,Price,Status\nA-1,Saw,12,9,Active'),
+      'sku,nameEn,,priceVt,visible',
+    );
+    assert.equal(
+      await fieldsOf('Item,Category,Department,Sub category'),
+      'nameEn,subcategory,categoryEn,subsubcategory',
+    );
+    assert.equal(await fieldsOf('条码,商品名称,进价,零售价,库存'), 'sku,nameEn,,priceVt,stock');
+  });
+
   it('reads prices as people write them, and refuses the rest with row and reason', async () => {
     const report = await preview(
       csv(

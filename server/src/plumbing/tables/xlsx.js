@@ -23,6 +23,7 @@ function unpackedWithinLimit(bytes) {
       return true;
     },
   });
+  if (!parts['xl/workbook.xml']) throw unreadableFile();
   return Buffer.from(zipSync(parts, { level: 0 }).buffer);
 }
 
@@ -34,9 +35,10 @@ const digitsOf = (text) => text.replace(/\D/g, '');
 /** A cell's `text`, and its `number` if it is a plain one. */
 function readCell(cell) {
   const { t: type, v: value, z: format = 'General', f: formula } = cell;
+  // SheetJS has no value for the newest errors, such as #SPILL!.
+  if (type === 'e') return { text: value === undefined ? '#VALUE!' : utils.format_cell(cell) };
   // A program that writes formulas may leave it to Excel to work them out.
   if (type === 'z' || value === undefined) return { text: formula ? `=${formula}` : '' };
-  if (type === 'e') return { text: utils.format_cell(cell) };
   if (type !== 'n') return { text: String(value).replace(/\r\n?/g, '\n').trim() };
 
   const number = Number.isInteger(value) ? value : Number(value.toPrecision(SHOWN_DIGITS));
@@ -83,7 +85,7 @@ export function readWorkbook(bytes) {
   const options = { dense: true, cellStyles: true, cellNF: true, cellText: false, cellHTML: false };
   const book = attempt(() => read(unpackedWithinLimit(bytes), options));
   if (book.code === 'unpacks_too_large') throw book;
-  const isWhole = book.bookType === 'xlsx' && book.SheetNames.every((name) => book.Sheets[name]);
+  const isWhole = book.SheetNames?.every((name) => book.Sheets[name]);
   if (!isWhole) throw unreadableFile();
 
   const sheets = book.SheetNames.map((name, at) => ({

@@ -11,6 +11,8 @@ const EFFECTS = {
 
 const COUNTED_NOTES = {
   largePriceChanges: { icon: 'alert-circle', color: 'warning' },
+  sheetsLeftOut: {},
+  rowsLeftOut: {},
   roundedPrices: {},
   pricesOnRequest: {},
   createdWithoutStock: {},
@@ -83,9 +85,14 @@ export function NotesCard({ report, business }) {
   const hasPrices = report.sheets.some(
     ({ leftOut, columns }) => !leftOut && columns.some(({ field }) => field === 'priceVt'),
   );
+  const counts = {
+    ...report,
+    sheetsLeftOut: report.sheets.filter(({ leftOut }) => leftOut && leftOut !== 'empty').length,
+    rowsLeftOut: report.skipped.reduce((sum, { count }) => sum + count, 0),
+  };
   const notes = Object.entries(COUNTED_NOTES)
-    .filter(([note]) => report[note] > 0)
-    .map(([note, look]) => ({ ...look, text: t(`notes.${note}`, { count: report[note] }) }));
+    .filter(([note]) => counts[note] > 0)
+    .map(([note, look]) => ({ ...look, text: t(`notes.${note}`, { count: counts[note] }) }));
   if (!hasPrices) notes.push({ icon: 'alert-circle', color: 'warning', text: t('notes.noPrices') });
   else if (business.vatRegistered && report.created + report.updated > 0) {
     notes.push({ text: t(addsVat(business) ? 'preview.beforeVat' : 'preview.withVat') });

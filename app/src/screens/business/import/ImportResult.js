@@ -30,6 +30,8 @@ export function ImportResult({ businessId, report, hidMissing, onChooseFile, onU
             businessId={businessId}
             changeId={report.changeId}
             title={title}
+            label={t('result.undo')}
+            aria-label={t('result.undo')}
             onUndone={onUndone}
           />
           <Text variant="small" color="muted" align="center">

@@ -36,8 +36,6 @@ export function Preview({
   const hideMissing = wantsHidden && report.missing.count > 0;
   const count = report.created + report.updated;
   const canImport = count > 0 || hideMissing;
-  const hasRows =
-    count + report.refused + report.warned + report.keptEdits > 0 && !report.needsColumns;
   const disabled = checking.isPending || importing.isPending;
   const choosing = { report, choices, disabled, onChoose };
 
@@ -63,50 +61,44 @@ export function Preview({
 
   return (
     <Screen
-      width={hasRows ? 'wide' : 'regular'}
+      width={report.needsColumns ? 'regular' : 'wide'}
       title={t('preview.title')}
       subtitle={choices.file.name}
       footer={disabled ? progress : actions}
     >
       {!report.needsColumns && <Counts report={report} />}
       {count === 0 && report.refused === 0 && <Notice message={t('preview.nothingToDo')} />}
+      <EncodingCard {...choosing} />
       <Columns>
-        <Column>
-          {!report.needsColumns && (
-            <>
-              <ShoppersCard
-                report={report}
-                hideMissing={hideMissing}
-                disabled={disabled}
-                onHideMissing={setWantsHidden}
-              />
-              <NotesCard report={report} business={business} />
-            </>
-          )}
-          <EncodingCard {...choosing} />
-          <SheetsCard {...choosing} />
-          <ColumnsCards {...choosing} />
-          <SkippedCard {...choosing} />
-        </Column>
-        {hasRows && (
+        {!report.needsColumns && (
           <Column>
-            <RefusedRows report={report} />
+            <ShoppersCard
+              report={report}
+              hideMissing={hideMissing}
+              disabled={disabled}
+              onHideMissing={setWantsHidden}
+            />
+            <NotesCard report={report} business={business} />
             <UpdatedRows report={report} />
+            <RefusedRows report={report} />
             <KeptRows {...choosing} />
             <WarnedRows report={report} />
             <CreatedRows report={report} />
           </Column>
         )}
+        <Column>
+          <SheetsCard {...choosing} />
+          <ColumnsCards {...choosing} />
+          <SkippedCard {...choosing} />
+          <Button
+            needsNetwork
+            variant="secondary"
+            label={t('chooseAnother')}
+            disabled={disabled}
+            onPress={onChooseFile}
+          />
+        </Column>
       </Columns>
-      <FooterActions>
-        <Button
-          needsNetwork
-          variant="secondary"
-          label={t('chooseAnother')}
-          disabled={disabled}
-          onPress={onChooseFile}
-        />
-      </FooterActions>
     </Screen>
   );
 }

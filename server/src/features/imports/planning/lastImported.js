@@ -1,6 +1,7 @@
 // A till goes on listing a product as it always has, whatever the owner has made of it since. So
 // what a file says is noted, and counts again only when it changes.
 import isEqual from 'lodash/isEqual.js';
+import { GROUP_FIELDS } from './groupPlan.js';
 
 const NOTED_FIELDS = [
   'nameEn',
@@ -9,26 +10,32 @@ const NOTED_FIELDS = [
   'categoryFr',
   'visible',
   'featured',
-  'options',
-  'groupEn',
-  'groupFr',
+  ...GROUP_FIELDS,
 ];
 
-/** Whether the last import said this too, in either language. An export is the owner's own word. */
-export function wasSaidBefore({ lastImported }, { values, variant, source }, field) {
+const twinOf = (field) =>
+  field.replace(/(En|Fr)$/, (language) => (language === 'En' ? 'Fr' : 'En'));
+
+/** Whether the file says what the last one did, and the product has been changed since. */
+export function isEditedSince(product, { values, variant, source }, field) {
+  const { lastImported } = product;
+  // An export is the owner's own word.
   if (!lastImported || source.isExport || values[field] === undefined) return false;
-  const twin = field.replace(/(En|Fr)$/, (language) => (language === 'En' ? 'Fr' : 'En'));
-  const said = lastImported[field] ?? lastImported[twin] ?? null;
-  return [values, ...(variant?.spellings ?? [])].some((given) => given[field] === said);
+  if (GROUP_FIELDS.includes(field) && !lastImported.wasGrouped) return false;
+  // The file's language may have been judged otherwise last time.
+  const said = lastImported[field] ?? (product[field] && lastImported[twinOf(field)]) ?? null;
+  const spellings = [values, ...(variant?.spellings ?? [])];
+  return product[field] !== said && spellings.some((given) => given[field] === said);
 }
 
-/** What to note of a product after an entry, or undefined if that is noted already. */
-export function noteOf(product, { values, section, source }) {
+/** What to note of a step's product, or undefined if that is noted already. */
+export function noteOf({ product, values: written, entry: { values, section, source } }) {
   const before = product?.lastImported ?? {};
   const { wasMissing: _, ...note } = before;
   if (!source.isExport) {
     for (const field of NOTED_FIELDS) if (field in values) note[field] = values[field];
     if (section) note.section = section;
+    if (values.options && (written.options || product?.group)) note.wasGrouped = true;
   }
   return isEqual(note, before) ? undefined : note;
 }

@@ -1,7 +1,9 @@
 import { optionsKey } from '@lukluk/domain/catalog/variants/inputs';
+import { stemOf } from '@lukluk/domain/names/stems';
 import { wordsOf } from '@lukluk/domain/text/fold';
 import memoize from 'lodash/memoize.js';
 import once from 'lodash/once.js';
+import { mayBeFalseFriend } from '../reading/languages.js';
 import { mainName, nameKey, numberKey, skuKey } from './keys.js';
 
 const namesOf = (named) => [named?.nameEn, named?.nameFr].filter(Boolean);
@@ -35,19 +37,29 @@ const variantKeys = (group, optionValues) =>
   nameKeysOf(group).map((name) => `${name}\n${optionsKey(optionValues)}`);
 
 /** Returns a function that finds the products which have an entry's name, or were imported by it. */
-function indexByName(products) {
+function indexByName(products, entries) {
   const named = indexBy(products, nameKeysOf);
   const renamed = indexBy(products, ({ lastImported }) => nameKeysOf(lastImported));
   const variants = indexBy(products, ({ group, optionValues }) => variantKeys(group, optionValues));
+  const listed = once(() => new Set(entries.flatMap(({ values }) => nameKeysOf(values))));
 
   const namesakesOf = memoize(
-    ({ values, source }) => {
+    ({ values, variant, source }) => {
       const keys = nameKeysOf(values);
       const found = named(keys);
+      const hasNoRowOfItsOwn = (product) =>
+        nameKeysOf(product).every((key) => keys.includes(key) || !listed().has(key));
+      const imported = renamed([...keys, ...(variant?.spellings ?? []).flatMap(nameKeysOf)]);
+      const mayBeTranslated = () =>
+        'name' in source.inAnyLanguage && !mayBeFalseFriend(mainName(values));
       const all = firstFilled(
         found.filter((product) => haveSameName(values, product)),
-        renamed(keys).filter(({ lastImported }) => lastImported.options === values.options),
-        'name' in source.inAnyLanguage ? found : [],
+        imported.filter(
+          (one) => one.lastImported.options === values.options && hasNoRowOfItsOwn(one),
+        ),
+        found.filter(
+          (one) => !haveSameName(values, one) && hasNoRowOfItsOwn(one) && mayBeTranslated(),
+        ),
       );
       return firstFilled(
         all.filter(({ sku }) => !sku),
@@ -67,7 +79,8 @@ function indexByName(products) {
 const wordsInNames = (named) =>
   namesOf(named)
     .flatMap(wordsOf)
-    .filter((word) => /^\D{3}/.test(word));
+    .filter((word) => /^\D{3}/.test(word))
+    .map((word) => stemOf(word));
 
 function mayBeNamed(product, values) {
   if (!mainName(values) || haveSameName(values, product)) return true;
@@ -103,10 +116,10 @@ export function matchEntries(entries, products) {
 
   const free = products.filter((product) => !taken.has(product));
   const unknown = entries.filter((entry) => entry.values.sku && withSkuOf(entry).length === 0);
-  const [namesakesOf, withNumberOf] = [indexByName(free), indexByNumber(free, unknown)];
+  const [namesakesOf, withNumberOf] = [indexByName(free, entries), indexByNumber(free, unknown)];
   for (const entry of entries) if (!entry.values.sku) taken.add(namesakesOf(entry)[0]);
 
-  for (const entry of unknown) {
+  for (const entry of free.length > 0 ? unknown : []) {
     if (withSkuOf(entry).length > 0) continue;
     const namesakes = namesakesOf(entry);
     const withoutSku = namesakes.length === 1 && !namesakes[0].sku ? namesakes : [];

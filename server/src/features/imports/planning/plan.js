@@ -4,7 +4,7 @@ import { rowFault } from '../refusals.js';
 import { planCategories } from './categoryPlan.js';
 import { planGroups } from './groupPlan.js';
 import { mainName, nameKey, skuKey } from './keys.js';
-import { noteOf, noteOfMissing, wasSaidBefore } from './lastImported.js';
+import { isEditedSince, noteOf, noteOfMissing } from './lastImported.js';
 import { matchEntries } from './matching.js';
 import { planCreation, planUpdate } from './productPlan.js';
 
@@ -97,7 +97,7 @@ export function planImport({ entries, unread }, catalog, { hideMissing, overwrit
   matchEntries(entries, catalog.products);
   if (unread.length > 0) matchEntries(unread, catalog.products);
   const categories = planCategories(catalog, entries);
-  const isOwnersEdit = overwriteEdits ? () => false : wasSaidBefore;
+  const isOwnersEdit = overwriteEdits ? () => false : isEditedSince;
 
   const stepOf = new Map();
   for (const subject of bySubject(entries)) {
@@ -106,7 +106,7 @@ export function planImport({ entries, unread }, catalog, { hideMissing, overwrit
   }
   const steps = entries.map((entry) => stepOf.get(entry));
   const groups = planGroups(steps, catalog.groups, isOwnersEdit);
-  for (const step of steps) if (step.values) step.note = noteOf(step.product, step.entry);
+  for (const step of steps) if (step.values) step.note = noteOf(step);
   const { created = [], updated = [], unchanged = [], refused = [] } = groupBy(steps, outcomeOf);
 
   const inFile = new Set(

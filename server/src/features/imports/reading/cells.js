@@ -72,17 +72,18 @@ function priceCells(column) {
 }
 
 function stockCells(column, prices) {
-  const readAlone = numberReader(column);
-  // A till that writes a price as 890.00 means twelve by 12.000.
-  const hasDecimalPoints =
-    prices.length > 0 && prices.every((price) => /\.\d\d(\d\d)?$/.test(price));
+  // A till that writes every price as 890.00 means twelve by 12.000, and a French one by 12,000.
+  const amounts = prices.filter((price) => /\d/.test(price));
+  const haveDecimals = amounts.every((price) => /[.,]\d\d(\d\d)?$/.test(price));
+  const readCount = numberReader(column, {
+    decimalMark: haveDecimals && amounts[0]?.match(/[.,]/g).at(-1),
+  });
   return (cell, number) => {
     if (isNotCounted(cell)) return { value: null };
     if (isSoldOut(cell)) return { value: 0 };
     if (isInStock(cell)) return { isInStock: true };
     if (saysNothing(cell)) return {};
-    const asDecimal = hasDecimalPoints && /^-?\d+\.\d+$/.test(cell) ? Number(cell) : undefined;
-    const { value, fault: code } = readAlone(number ?? asDecimal ?? cell.replace(PIECES, ''));
+    const { value, fault: code } = readCount(number ?? cell.replace(PIECES, ''));
     return code ? badNumber(code) : checked(productFields.stock, Math.max(0, Math.floor(value)));
   };
 }

@@ -41,6 +41,9 @@ function languageByWords(cell) {
   return readName(text, 'en').language === 'fr' || /[àâçèéêîôùû]/i.test(text) ? 'fr' : undefined;
 }
 
+/** One word that does not show its language may be a thing in each: a French "Lime" is a file. */
+export const mayBeFalseFriend = (name) => !name.includes(' ') && !languageByWords(name);
+
 function vote(cells, languageOfCell) {
   const step = Math.ceil(cells.length / SAMPLE_SIZE);
   const votes = countBy(
@@ -52,6 +55,16 @@ function vote(cells, languageOfCell) {
   return lead > 0 ? 'fr' : 'en';
 }
 
+const underFrenchHeading = (names, known) =>
+  vote(names, (name) => known.languageOf(name) ?? languageByWords(name)) ??
+  known.mainLanguage ??
+  'fr';
+
+function underEnglishHeading(names, known) {
+  const isTelling = (name) => known.languageOf(name) !== 'fr' || !mayBeFalseFriend(name);
+  return vote(names, (name) => isTelling(name) && known.languageOf(name)) ?? 'en';
+}
+
 /** A table's fields, with the language of each judged by its cells and by the shop's own names. */
 export function fieldsByLanguage(table, known) {
   const fields = [...table.fields];
@@ -59,13 +72,8 @@ export function fieldsByLanguage(table, known) {
   const isFrenchHeading = (kind, column) => table.fields[column] === fieldIn('fr', kind);
 
   if (name !== undefined) {
-    const names = cellsUnder(table, name);
-    const language = isFrenchHeading('name', name)
-      ? (vote(names, (cell) => known.languageOf(cell) ?? languageByWords(cell)) ??
-        known.mainLanguage ??
-        'fr')
-      : (vote(names, known.languageOf) ?? 'en');
-    fields[name] = fieldIn(language, 'name');
+    const judge = isFrenchHeading('name', name) ? underFrenchHeading : underEnglishHeading;
+    fields[name] = fieldIn(judge(cellsUnder(table, name), known), 'name');
   }
 
   const haveNamesTurned = fields[name] !== table.fields[name];

@@ -7,7 +7,7 @@ import { excerpt, rowFault } from '../refusals.js';
 import { headingKey, mayBeThePrice } from './headings.js';
 import { yesOrNo } from './words.js';
 
-const AMOUNT = /^\D{0,5}\d[\d\s.,]*\D{0,6}$/;
+const AMOUNT = /^(vt|vuv|vatu|\$)?\s?\d[\d\s.,]*\D{0,6}$/i;
 // As Shopify's "Price / International".
 const OF_ANOTHER_MARKET = /price \/ /i;
 

@@ -49,8 +49,9 @@ function placesUnder(headings, header) {
     headings.findIndex((other) => key(cell) && key(other) === key(cell));
   const places = header.cells.map((cell, column) => {
     if (headingKey(cell) === headingKey(headings[column] ?? '')) return column;
-    const place = placeBy(headingKey, cell);
-    return place < 0 ? placeBy(meaning, cell) : place;
+    const place = [headingKey, meaning].map((key) => placeBy(key, cell)).find((at) => at >= 0);
+    // A second line of headings may have some only.
+    return place ?? (headings[column] ? -1 : column);
   });
   return places.every((place, column) => place === column) ? null : places;
 }
