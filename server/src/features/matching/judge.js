@@ -14,7 +14,7 @@ import { compareLettering } from './lettering.js';
  * @property {number} score
  */
 
-const WEIGHTS = { search: 0.4, lettering: 0.5, verdict: 0.1, sameCode: 0.25 };
+const WEIGHTS = { search: 0.4, lettering: 0.5, verdict: 0.1, sameCode: 0.25, otherSize: -0.03 };
 // With this score a product is possible though its words do not bear that out.
 const LEAST_SCORE = { related: 0, unclear: 0.4, otherThing: 0.55 };
 // A model code says more than words.
@@ -38,7 +38,8 @@ export function judge(item, products) {
       WEIGHTS.search * product.searchScore +
       WEIGHTS.lettering * lettering[at] +
       WEIGHTS.verdict * verdictScore +
-      (offered.some(hasCode) ? WEIGHTS.sameCode : 0);
+      (offered.some(hasCode) ? WEIGHTS.sameCode : 0) +
+      (fit === 'other_size' ? WEIGHTS.otherSize : 0);
     const isPossible =
       score >= LEAST_SCORE[relation] || (codes.length > 0 && score >= LEAST_WITH_A_CODE);
     return isPossible ? { ...product, fit, differences, score } : [];
