@@ -1,4 +1,5 @@
 import { byStanding, withPhoto } from '@lukluk/domain/catalog/photos/batch';
+import uniqBy from 'lodash/uniqBy';
 import { changeBatch, changePhotos, useBatch } from '../../stores/photoBatches';
 import { usePhotoSending } from './sending';
 
@@ -14,7 +15,7 @@ export function usePhotoBatch(businessId, source) {
     interruption,
     send,
     stop,
-    add: (more) => changePhotos(name, (all) => [...all, ...more]),
+    add: (more) => changePhotos(name, (all) => uniqBy([...all, ...more], 'id')),
     place: (photo, product) =>
       changePhotos(name, (all) => withPhoto(all, photo, { product, error: undefined })),
     remove: (photo) => changePhotos(name, (all) => all.filter(({ id }) => id !== photo.id)),
