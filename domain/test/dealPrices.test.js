@@ -1,14 +1,20 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import fc from 'fast-check';
-import { lineAt, priceAt, priceUnderDeal } from '../src/deals/prices.js';
+import { lineAt, nextMultiBuy, priceAt, priceUnderDeal } from '../src/deals/prices.js';
 import { lineAmount } from '../src/money/pricing.js';
 
 const ADDS_VAT = { vatRegistered: true, vatRate: 15, pricesIncludeVat: false };
 const NOW = new Date('2027-01-08T00:00:00Z');
 const END = '2027-01-10T13:00:00Z';
 
-const deal = (terms) => ({ percentOff: null, setPriceVt: null, endsAt: END, ...terms });
+const deal = (terms) => ({
+  percentOff: null,
+  setPriceVt: null,
+  endsAt: END,
+  hasDiscount: Object.keys(terms).length > 0,
+  ...terms,
+});
 const priceWith = (deals, now = NOW) => priceAt({ priceVt: 1000, deals }, ADDS_VAT, now);
 
 describe('a deal price', () => {
@@ -20,6 +26,8 @@ describe('a deal price', () => {
       unitPriceVt: 800,
       payableVt: 920,
       regularPayableVt: 1150,
+      multiBuy: null,
+      whileStocksLast: false,
     });
   });
 
@@ -39,6 +47,17 @@ describe('a deal price', () => {
       const { dealPriceVt, unitPriceVt } = priceWith([deal(terms)]);
       assert.deepEqual([dealPriceVt, unitPriceVt], [null, 1000]);
     }
+  });
+
+  it('earns a tag only where it is lower, or where the deal has no discount at all', () => {
+    const isTagged = (terms) => priceWith([deal(terms)]).deal !== null;
+    const tagged = [{}, { setPriceVt: 999 }, { bundle: { qty: 2, priceVt: 1999 } }];
+    const plain = [
+      { hasDiscount: true },
+      { setPriceVt: 1000 },
+      { bundle: { qty: 2, priceVt: 2000 } },
+    ];
+    assert.deepEqual([...tagged, ...plain].filter(isTagged), tagged);
   });
 
   it('can be nothing at all', () => {
@@ -79,6 +98,20 @@ describe('a multi-buy', () => {
 
   it('gives way to one that makes the amount lower', () => {
     assert.equal(sevenWith(threeFor500, deal({ bundle: { qty: 7, priceVt: 1190 } })), 1190);
+  });
+
+  it('is shown with VAT, beside the price of one', () => {
+    const { payableVt, multiBuy } = priceAt({ priceVt: 200, deals: [threeFor500] }, ADDS_VAT, NOW);
+    assert.deepEqual([payableVt, multiBuy.payableVt, multiBuy.savingVt], [230, 575, 115]);
+  });
+
+  it('says how many would complete the nearest bundle', () => {
+    const product = {
+      priceVt: 200,
+      deals: [threeFor500, deal({ bundle: { qty: 8, priceVt: 1200 } })],
+    };
+    const nextAfter = (qty) => nextMultiBuy(product, qty, NOW)?.qty;
+    assert.deepEqual([1, 2, 7, 24].map(nextAfter), [3, 3, 8, undefined]);
   });
 
   it('leaves a price on request as it is', () => {

@@ -1,10 +1,18 @@
 import * as shoppers from '@lukluk/domain/deals/endpoints';
 import { phaseAt } from '@lukluk/domain/deals/phases';
 import * as managers from '@lukluk/domain/deals/planner/endpoints';
-import { NO_TERMS, termsAfter } from '@lukluk/domain/deals/planner/inputs';
+import { NO_TERMS, termsAfter } from '@lukluk/domain/deals/planner/terms';
 import { byId, nextId, onePage } from './replies';
 
-const BLANK = { titleFr: null, description: '', descriptionFr: null, imageUrl: null, version: 1 };
+const BLANK = {
+  titleFr: null,
+  description: '',
+  descriptionFr: null,
+  imageUrl: null,
+  announced: false,
+  plannedEndsAt: null,
+  version: 1,
+};
 
 export function dealsHandlers(data) {
   data.deals = [];
@@ -12,6 +20,8 @@ export function dealsHandlers(data) {
   const warningsOf = ({ productIds }) => ({
     hiddenProducts: productIds.filter((id) => !byId(data.products, id).visible).length,
     soldOutProducts: productIds.filter((id) => byId(data.products, id).stock === 0).length,
+    notLoweredProducts: 0,
+    notShown: false,
     overlaps: [],
   });
   const described = (deal) => ({
@@ -20,6 +30,7 @@ export function dealsHandlers(data) {
     phase: phaseAt(deal, new Date()),
     productCount: deal.productIds.length,
     setPriceCount: Object.keys(deal.prices).length,
+    bundleCount: Object.keys(deal.bundles).length,
     requestCount: 0,
     warnings: warningsOf(deal),
   });

@@ -65,6 +65,9 @@ export const countedCategoryShape = categoryShape
   .merge(countsShape)
   .extend({ tileImageUrl: optionalText });
 
+/** A multi-buy: `qty` for `priceVt`. */
+export const bundleShape = z.object({ qty: z.number(), priceVt: z.number() });
+
 /** What a card says of a group's listed variants. An option's `count` is that of its values. */
 const groupShape = namesShape.extend({
   id: z.string(),
@@ -100,6 +103,9 @@ export const productShape = z.object({
       id: z.string(),
       percentOff: z.number().nullable(),
       setPriceVt: z.number().nullable(),
+      bundle: bundleShape.nullable().default(null),
+      whileStocksLast: z.boolean().default(false),
+      hasDiscount: z.boolean().default(false),
       endsAt: z.string(),
     }),
   ),

@@ -14,6 +14,8 @@ export const dealContentShape = z.object({
   startsAt: z.string(),
   endsAt: z.string(),
   percentOff: z.number().nullable(),
+  wholeShop: z.boolean(),
+  categoryIds: z.array(z.string()),
 });
 
 /** A live deal as shoppers get it. `productCount` counts its listed products. */
@@ -30,9 +32,12 @@ export const dealShape = dealContentShape.extend({
   }),
 });
 
-/** What a deal's address gives. Of an ended deal, only enough to say so and lead to its shop. */
+/** What a deal's address gives. Unless it is live, only enough to say when, and to lead to its shop. */
 export const sharedDealShape = z.discriminatedUnion('phase', [
   dealShape.extend({ phase: z.literal('live') }),
+  dealShape
+    .pick({ id: true, title: true, titleFr: true, startsAt: true, shop: true })
+    .extend({ phase: z.literal('scheduled') }),
   dealShape
     .pick({ id: true, title: true, titleFr: true, endsAt: true, shop: true })
     .extend({ phase: z.literal('ended') }),

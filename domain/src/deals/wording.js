@@ -1,4 +1,5 @@
 import { dotted } from '../catalog/wording.js';
+import { formatVatu } from '../money/format.js';
 import { stringsIn } from '../text/i18n.js';
 import { inLanguage } from '../text/languages.js';
 import { formatShopTime, inShopTime } from '../time/shopTime.js';
@@ -20,6 +21,16 @@ export function kindText(language, { productCount }) {
   return dotted(t('deal').toUpperCase(), t('products', { count: productCount }));
 }
 
+/** "3 for 500 VT", or "790 VT" for one. */
+export const offerText = (language, { qty, priceVt }) =>
+  qty === 1
+    ? formatVatu(priceVt)
+    : stringsIn(language, 'deals')('multiBuy.offer', { qty, priceVt });
+
+/** The same as shoppers pay it, from the `multiBuy` that `priceAt` gives. */
+export const multiBuyText = (language, { qty, payableVt }) =>
+  offerText(language, { qty, priceVt: payableVt });
+
 const isFar = (shopTime, now) => Math.abs(daysUntil(shopTime, now)) > DAYS_NAMED_WITHOUT_YEAR;
 
 /** "Ends 31 Jan", then "Ends Sunday", "Ends tomorrow" and, on the last day, a countdown. */
@@ -35,12 +46,21 @@ export function endsText(deal, { language, timezone, now }) {
   return t('ends.onDate', { date: written(isFar(lastDay, now) ? 'date' : 'day') });
 }
 
-/** "Mon 11 Jan to Sun 17 Jan". A time is given only where it is not midnight. */
+/** A time is given only where it is not midnight. */
+function dayText(day, time, { language, now }) {
+  const date = formatShopTime(day, isFar(day, now) ? 'date' : 'weekdayAndDay', language);
+  return isMidnight(time) ? date : `${date}, ${formatShopTime(time, 'time', language)}`;
+}
+
+/** "Starts Mon 11 Jan" */
+export function startsText({ startsAt }, { language, timezone, now }) {
+  const start = inShopTime(startsAt, timezone);
+  return stringsIn(language, 'deals')('starts', { day: dayText(start, start, { language, now }) });
+}
+
+/** "Mon 11 Jan to Sun 17 Jan" */
 export function periodText(deal, { language, timezone, now }) {
-  const written = (day, time) => {
-    const date = formatShopTime(day, isFar(day, now) ? 'date' : 'weekdayAndDay', language);
-    return isMidnight(time) ? date : `${date}, ${formatShopTime(time, 'time', language)}`;
-  };
+  const written = (day, time) => dayText(day, time, { language, now });
   const start = inShopTime(deal.startsAt, timezone);
   const first = written(start, start);
   const last = written(lastDayOf(deal, timezone), inShopTime(deal.endsAt, timezone));

@@ -35,6 +35,7 @@ const FORMATS = {
   weekday: (time) => weekday(time, 'long'),
   day,
   weekdayAndDay: (time) => `${weekday(time, 'short')} ${day(time)}`,
+  weekdayAndDate: (time) => `${weekday(time, 'short')} ${day(time)} ${time.year}`,
   dayAndTime: (time) => `${day(time)}, ${clock(time)}`,
   date: (time) => `${time.day} ${month(time, 'long')} ${time.year}`,
 };

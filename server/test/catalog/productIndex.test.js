@@ -43,7 +43,15 @@ test('a deal prices and sorts its products from its start to its end, and shows 
     return [dealPriceVt, payableVt, deals, await list('sort=price'), await list(`deal=${deal.id}`)];
   }
   const regular = [null, 1150, [], ['Bucket', 'Ladder'], []];
-  const shown = { id: deal.id, percentOff: 50, setPriceVt: null, endsAt: deal.endsAt };
+  const shown = {
+    id: deal.id,
+    percentOff: 50,
+    setPriceVt: null,
+    bundle: null,
+    whileStocksLast: false,
+    hasDiscount: true,
+    endsAt: deal.endsAt,
+  };
   assert.deepEqual(await catalogAt('2027-01-10T12:59:59Z'), regular);
   assert.deepEqual(await catalogAt('2027-01-10T13:00:00Z'), [
     500,

@@ -161,10 +161,17 @@ describe('the planner', () => {
     const outline = { productIds: [saw.id, hidden.id, soldOut.id], ...january(11, 18) };
     const check = (dealId) => shop.owner.post(`${shop.path}/planner/check`, { ...outline, dealId });
     const overlaps = [{ id: rival.id, title: 'Saws', titleFr: null, sharedProducts: 1 }];
-    const warnings = { hiddenProducts: 1, soldOutProducts: 1, overlaps };
-    assert.deepEqual(await check(), warnings);
+    const warnings = {
+      hiddenProducts: 1,
+      soldOutProducts: 1,
+      notLoweredProducts: 0,
+      notShown: false,
+      overlaps,
+    };
+    const checked = warnings;
+    assert.deepEqual(await check(), checked);
     const deal = await addDeal(shop, outline);
-    assert.deepEqual(await check(deal.id), warnings);
+    assert.deepEqual(await check(deal.id), checked);
     assert.deepEqual((await planned('scheduled'))[0].warnings, warnings);
   });
 

@@ -42,6 +42,16 @@ describe('a deal that starts on 2027-01-11 at 00:00 shop time', () => {
     assert.deepEqual((await guest.get(`/shops/${shop.id}/products?deal=${deal.id}`)).items, []);
   });
 
+  it('once announced, gives its title and start at its link, and nothing anywhere else', async () => {
+    await shop.owner.patch(`${shop.path}/deals/${deal.id}`, { announced: true });
+    const { shop: seller, ...told } = await guest.get(`/deals/${deal.id}`);
+    const { id, title, titleFr, startsAt } = deal;
+    assert.deepEqual(told, { phase: 'scheduled', id, title, titleFr, startsAt });
+    assert.equal(seller.id, shop.id);
+    assert.deepEqual(await titlesAt('/deals'), []);
+    assert.deepEqual((await guest.get(`/products/${hammer.id}`)).deals, []);
+  });
+
   it('is listed, and lowers the price, at 13:00:00Z', async () => {
     clock.stopAt('2027-01-10T13:00:00Z');
     assert.deepEqual(await titlesAt('/deals'), ['Paint week']);
@@ -100,6 +110,25 @@ describe('the list of deals', () => {
     const hidden = await addProduct(shop, { visible: false });
     await addDeal(shop, { productIds: [hammer.id, hidden.id] });
     assert.equal((await guest.get('/deals')).items[0].productCount, 1);
+  });
+
+  it('leaves out a discount whose products are hidden or deleted, and warns its manager', async () => {
+    const saw = await addProduct(shop);
+    const { id } = await addDeal(shop, { percentOff: 30, productIds: [hammer.id] });
+    const priced = await addDeal(shop, { prices: { [saw.id]: 500 } });
+    await addDeal(shop, { title: 'New in', productIds: [hammer.id] });
+    await shop.owner.patch(`${shop.path}/products/${hammer.id}`, { visible: false });
+    await shop.owner.delete(`${shop.path}/products/${saw.id}`);
+    await shop.owner.patch(`${shop.path}/deals/${priced.id}`, { title: 'Saws' });
+
+    assert.deepEqual(await titlesAt('/deals'), ['New in']);
+    assert.equal((await guest.get(`/shops/${shop.id}`)).activeDeals, 1);
+    await assert.rejects(guest.get(`/deals/${id}`), { status: 404 });
+    const { items } = await shop.owner.get(`${shop.path}/planner?phase=live`);
+    assert.deepEqual(
+      items.map(({ warnings }) => warnings.notShown),
+      [true, true, false],
+    );
   });
 
   it('leaves out a shop that has no enabled owner', async () => {

@@ -51,6 +51,17 @@ export function quickPicks(now, timezone) {
   };
 }
 
+/** A deal's dates at the same hours, once its shop has moved `from` one time zone `to` another. */
+export function datesInNewZone(deal, { from, to }, now) {
+  const [start, end] = [new Date(deal.startsAt), new Date(deal.endsAt)];
+  const moved = (at) => inShopTime(at, from).setZone(to, { keepLocalTime: true }).toJSDate();
+  // A deal that shoppers have seen does not go back to being scheduled.
+  const startsAt = start <= now && now < moved(start) ? start : moved(start);
+  // The new zone may skip the hour in which a short deal starts.
+  const endsAt = moved(end) > startsAt ? moved(end) : new Date(+startsAt + (end - start));
+  return { startsAt, endsAt };
+}
+
 /** The same weekdays and times a week later or, if that has begun too, in the first week to come. */
 export function datesNextWeek(deal, timezone, now) {
   const [start, end] = [deal.startsAt, deal.endsAt].map((at) => inShopTime(at, timezone));

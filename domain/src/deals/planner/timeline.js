@@ -1,5 +1,7 @@
 import { inShopTime } from '../../time/shopTime.js';
 
+export const MOST_BARS = 12;
+
 /**
  * Lays deals over `weeks` weeks, which begin `weeksAhead` after this one's Monday. Every position is
  * a share of the whole, from 0 to 1; `nowAt` is null when the present is out of view.

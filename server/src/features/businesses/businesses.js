@@ -8,6 +8,7 @@ import { insertion, jsonb } from '../../plumbing/db/fragments.js';
 import { oldestFirst, toPageById, wholeList } from '../../plumbing/db/paging.js';
 import { versionedChanges } from '../../plumbing/db/versions.js';
 import { lockUser } from '../accounts/users.js';
+import { keepDealHours } from '../deals/planner/ownDeals.js';
 import { closeRequestsOfShop } from '../quotes/leaving.js';
 import { asMember } from '../quotes/participants.js';
 import { lockBusiness, lockBusinessAs } from './access.js';
@@ -62,14 +63,17 @@ export async function createBusiness(tx, userId, fields) {
 }
 
 /** The slug outlives a change of name, since it is in printed QR codes and shared links. */
-export const updateBusiness = (db, membership, changes) =>
+export const updateBusiness = (db, membership, changes, now) =>
   db.transaction(async (tx) => {
     const { businessId } = membership;
     await lockBusiness(tx, businessId);
     const current = await findBusiness(tx, membership);
     const edit = versionedChanges(current, await toColumns(tx, changes, businessId));
     await tx.rows(sql`update businesses set ${edit} where id = ${businessId}`);
-    return findBusiness(tx, membership);
+    const saved = await findBusiness(tx, membership);
+    if (saved.timezone !== current.timezone)
+      await keepDealHours(tx, businessId, { from: current.timezone, to: saved.timezone }, now);
+    return saved;
   });
 
 /** Replaces all three options. A method that is left out is switched off. */

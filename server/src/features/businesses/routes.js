@@ -18,7 +18,9 @@ export const businessRoutes = ({ db, rateLimits, settings }) => [
     prepare: ({ user }) => rateLimits.spend(NEW_SHOPS_PER_USER, user.id),
   }),
   route(endpoints.getBusiness, ({ membership }) => findBusiness(db, membership)),
-  route(endpoints.updateBusiness, ({ membership, body }) => updateBusiness(db, membership, body)),
+  route(endpoints.updateBusiness, ({ membership, body, now }) =>
+    updateBusiness(db, membership, body, now),
+  ),
   route(endpoints.setDeliveryOptions, ({ membership, body }) =>
     setDeliveryOptions(db, membership, body),
   ),

@@ -1,6 +1,8 @@
 import { priceAt } from '@lukluk/domain/deals/prices';
 import sql from 'sql-template-tag';
+import { liveSalesOver } from './dealCover.js';
 import { dealIsLive, productIsListed } from './listing.js';
+import { AS_WRITTEN } from './lists/fragments.js';
 
 /** What shoppers and members alike get of a product `p`. pg reads JSON faster than arrays. */
 export const COMMON_COLUMNS = sql`
@@ -11,10 +13,22 @@ export const COMMON_COLUMNS = sql`
 export const liveDealsColumn = (now) => sql`
   to_json(array(
     select json_build_object(
-      'id', deal_id::text, 'percentOff', percent_off, 'setPriceVt', set_price_vt,
-      'endsAt', to_char(ends_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
+      'id', deal_id::text, 'percentOff', d.percent_off, 'setPriceVt', link.set_price_vt,
+      'bundle', case when link.bundle_qty is not null
+        then json_build_object('qty', link.bundle_qty, 'priceVt', link.bundle_price_vt) end,
+      'whileStocksLast', link.while_stocks_last is true, 'hasDiscount', d.has_discount,
+      'endsAt', to_char(d.ends_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
     )
-    from deal_prices dp where dp.product_id = p.id and ${dealIsLive('dp', now)} order by deal_id
+    from (
+      select deal_id from deal_prices dp where dp.product_id = p.id and ${dealIsLive('dp', now)}
+      union all select id from ${liveSalesOver('p', now)}
+    ) live
+    cross join lateral (select * from deals where id = live.deal_id ${AS_WRITTEN}) d
+    left join lateral (
+      select set_price_vt, bundle_qty, bundle_price_vt, while_stocks_last from deal_products
+      where deal_id = live.deal_id and product_id = p.id ${AS_WRITTEN}
+    ) link on true
+    order by deal_id
   )) as deals`;
 
 /** What `toProduct` needs of a product `p` and its shop `b`. */

@@ -7,7 +7,7 @@ import { findListedProduct, findListedProducts } from './products.js';
 import { readShopProducts } from './shopProducts.js';
 import { readTowns, requireListedShop } from './shops.js';
 
-export function catalogRoutes({ db }) {
+export function catalogRoutes({ db, searchIndex }) {
   /** Only an empty list leaves it open whether the shop is there, so only that costs a look-up. */
   const ofListedShop = (readList) => async (call) => {
     const list = await readList(call);
@@ -24,7 +24,9 @@ export function catalogRoutes({ db }) {
     ),
     route(
       endpoints.listShopProducts,
-      ofListedShop(({ params, query, now }) => readShopProducts(db, params.shopId, query, now)),
+      ofListedShop(({ params, query, now }) =>
+        readShopProducts({ db, searchIndex }, params.shopId, query, now),
+      ),
     ),
     route(endpoints.listProductsById, async ({ query, now }) =>
       wholeList(await findListedProducts(db, query.ids, now)),

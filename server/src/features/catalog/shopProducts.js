@@ -1,25 +1,50 @@
 import sql from 'sql-template-tag';
+import { readPageByPrice } from '../search/resultPage.js';
 import { productIsListed } from './listing.js';
 import { opaque } from './lists/fragments.js';
 import { byName, byPrice } from './lists/orders.js';
 import { readProductPage } from './lists/page.js';
+import { readLiveSales, siftingFor } from './lists/sales.js';
 import { productColumns, toListItem } from './products.js';
 
-/** A page of a shop's catalog as of `now`. `query` is what `catalogQuery` gives. */
-export async function readShopProducts(db, shopId, query, now) {
-  const { category, deal, inStock, featured, grouped, sort, language, cursor, limit } = query;
-  const { items, nextCursor } = await readProductPage(db, {
-    columns: productColumns(opaque(now, 'timestamptz')),
-    order: sort === 'name' ? byName(language) : byPrice(sort, now),
-    shopId,
-    categoryId: category,
-    deal,
-    featured,
-    grouped,
-    checks: [inStock && sql`i.in_stock`, productIsListed('i')],
-    now,
-    cursor,
-    limit,
+function readFromTables(db, list, { sort, language, inStock }, sales) {
+  const sifting = siftingFor(sales, list);
+  return readProductPage(db, {
+    ...list,
+    order: sort === 'name' ? byName(language) : byPrice(sort, list.now),
+    deal: sifting ? undefined : list.deal,
+    onlyInCategoryIds: sifting?.categoryIds,
+    checks: [inStock && sql`i.in_stock`, sifting?.check, productIsListed('i')],
   });
+}
+
+async function readFromMemory({ db, searchIndex }, list, { sort, inStock }) {
+  const { shopId, categoryId, featured } = list;
+  const index = await searchIndex.current(shopId);
+  const { products } = index;
+  const isWanted = ({ categories }) =>
+    !categoryId || categories.some(({ id }) => id === categoryId);
+  return readPageByPrice(db, index, {
+    ...list,
+    sort,
+    sight: { shopId },
+    shelves: new Set(index.shelves.ofShop(shopId).filter(isWanted)),
+    passes: (slot) =>
+      (!inStock || products.inStock[slot]) && (!featured || products.featured[slot]),
+  });
+}
+
+/** A page of a shop's catalog as of `now`. `query` is what `catalogQuery` gives. */
+export async function readShopProducts(services, shopId, query, now) {
+  const { category: categoryId, deal, featured, grouped, sort, cursor, limit } = query;
+  const columns = productColumns(opaque(now, 'timestamptz'));
+  const list = { columns, shopId, categoryId, deal, featured, grouped, now, cursor, limit };
+  const isByPrice = sort !== 'name';
+  const sales = isByPrice || deal ? await readLiveSales(services.db, shopId, now) : [];
+  // No table holds a sale's prices, so none has them in order.
+  const { items, nextCursor } =
+    isByPrice && sales.length > 0
+      ? await readFromMemory(services, list, query)
+      : await readFromTables(services.db, list, query, sales);
   return { items: items.map((row) => toListItem(row, now, grouped)), nextCursor };
 }

@@ -4,7 +4,8 @@ import { id, isId, isStorable } from '@lukluk/domain/validation/fields';
 import sql, { empty } from 'sql-template-tag';
 import { z } from 'zod/v3';
 import { readCursor, toPage, wholeList } from '../../plumbing/db/paging.js';
-import { dealIsLive, shopIsListed } from './listing.js';
+import { dealIsShown } from './dealCover.js';
+import { shopIsListed } from './listing.js';
 
 const MAX_TOWNS = 200;
 
@@ -15,7 +16,7 @@ const selectListedShops = (now) => sql`
     b.theme_color, b.accent_color, b.layout, b.bilingual, b.timezone, b.hours, b.delivery_options,
     b.whatsapp, b.facebook,
     b.vat_registered, b.vat_rate, b.prices_include_vat, fold_text(b.name) collate "C" as sort_name,
-    (select count(*)::int from deals d where d.business_id = b.id and ${dealIsLive('d', now)})
+    (select count(*)::int from deals d where d.business_id = b.id and ${dealIsShown('d', now)})
       as active_deals
   from businesses b
   where ${shopIsListed('b')}`;

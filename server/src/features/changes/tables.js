@@ -115,10 +115,11 @@ export const DEAL_LINKS = {
   key: ['product_id', 'deal_id'],
   mend: () => sql`
     delete from wanted w
-    where not exists (select from deals d, products p where d.id = w.deal_id and p.id = w.product_id)`,
+    where not exists (
+      select from deals d, products p where d.id = w.deal_id and not d.is_sale and p.id = w.product_id)`,
   rules: [
     {
-      columns: ['set_price_vt'],
+      columns: ['set_price_vt', 'bundle_qty', 'bundle_price_vt'],
       isBlocked: () => sql`(select percent_off is not null from deals where id = w.deal_id)`,
     },
   ],

@@ -3,7 +3,7 @@
 import { getProduct, getShop } from '@lukluk/domain/catalog/endpoints';
 import { dotted, priceText } from '@lukluk/domain/catalog/wording';
 import { getDeal } from '@lukluk/domain/deals/endpoints';
-import { descriptionIn, periodText, titleIn } from '@lukluk/domain/deals/wording';
+import { descriptionIn, periodText, startsText, titleIn } from '@lukluk/domain/deals/wording';
 import { dealPath, productPath, shopPath } from '@lukluk/domain/sharing/links';
 import { inLanguage, nameIn } from '@lukluk/domain/text/languages';
 import { stringsIn } from '../../plumbing/strings.js';
@@ -45,15 +45,14 @@ export async function previewDeal({ call, params, language, now }) {
   const deal = await call(getDeal, { params });
   const shop = await call(getShop, { params: { idOrSlug: deal.shop.slug } });
   const page = { title: titleIn(language, deal), path: dealPath(deal) };
-  if (deal.phase === 'ended') {
-    return {
-      ...page,
-      description: dotted(stringsIn(language, 'deals')('ended'), shop.name),
-      pictureUrl: shop.logoUrl,
-    };
+  const calendar = { language, timezone: shop.timezone, now };
+  if (deal.phase !== 'live') {
+    const when =
+      deal.phase === 'ended' ? stringsIn(language, 'deals')('ended') : startsText(deal, calendar);
+    return { ...page, description: dotted(when, shop.name), pictureUrl: shop.logoUrl };
   }
   // Dates rather than "Ends Sunday", since a chat keeps a preview for good.
-  const period = periodText(deal, { language, timezone: shop.timezone, now });
+  const period = periodText(deal, calendar);
   return {
     ...page,
     description: dotted(shop.name, period, descriptionIn(language, deal)),

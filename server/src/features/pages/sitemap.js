@@ -1,7 +1,8 @@
 import { dealPath, productPath, shopPath } from '@lukluk/domain/sharing/links';
 import express from 'express';
 import sql, { raw } from 'sql-template-tag';
-import { dealIsLive, productIsListed, shopIsListed } from '../catalog/listing.js';
+import { dealIsShown } from '../catalog/dealCover.js';
+import { productIsListed, shopIsListed } from '../catalog/listing.js';
 import { html } from './html.js';
 
 // A sitemap may hold 50,000 addresses. Each takes one range of ids, so none is slow to read.
@@ -25,7 +26,7 @@ const KINDS = {
     table: raw('deals'),
     column: raw('id'),
     pathOf: dealPath,
-    isListed: (now) => sql`${dealIsLive('item', now)}
+    isListed: (now) => sql`${dealIsShown('item', now)}
       and item.business_id in (select id from businesses shop where ${shopIsListed('shop')})`,
   },
 };

@@ -1,15 +1,15 @@
 // Filters and orders the engine's matches, and reads one page of them from the database.
-import { phaseAt } from '@lukluk/domain/deals/phases';
 import sql from 'sql-template-tag';
 import { z } from 'zod/v3';
 import { readCursor, toPage } from '../../plumbing/db/paging.js';
 import { productIsListed } from '../catalog/listing.js';
 import { checkedInTurn, opaque, WITH_PRODUCT_AND_SHOP } from '../catalog/lists/fragments.js';
-import { ON_REQUEST } from '../catalog/lists/orders.js';
+import { ON_REQUEST, pricePosition } from '../catalog/lists/orders.js';
 import { basisSchema, findMatches } from './engine/findMatches.js';
 import { isInSight } from './engine/lookUp.js';
 import { Shortlist } from './engine/shortlist.js';
 import { groupLeaders } from './groupLeaders.js';
+import { pricesAt } from './pricesAt.js';
 
 /**
  * @typedef {object} Search
@@ -47,20 +47,10 @@ function shuffled(id) {
   return Math.imul(mixed ^ (mixed >>> 16), 0x45d9f3b);
 }
 
-function pricesAt(now, { deals, regularPayableVt }) {
-  const phases = new Map();
-  function isLive(deal) {
-    if (!phases.has(deal.id)) phases.set(deal.id, phaseAt(deal, now));
-    return phases.get(deal.id) === 'live';
-  }
-  const lower = (price, deal) => (deal.payableVt < price && isLive(deal) ? deal.payableVt : price);
-  return {
-    payableVt: (slot) =>
-      deals[slot]?.reduce(lower, regularPayableVt[slot]) ?? regularPayableVt[slot],
-    isOnDeal: (slot, id) =>
-      deals[slot]?.some((deal) => (id === 'any' || deal.id === Number(id)) && isLive(deal)),
-  };
-}
+const directionOf = (sort) => (sort === '-price' ? -1 : 1);
+
+/** Keys rise in either direction, and a price on request comes last. */
+const priceKey = (price, direction) => (price === ON_REQUEST ? price : direction * price);
 
 /** The first `size` of `slots`, or of all products in sight, that pass the filters and follow `after`. */
 function pickFirst({ products }, search, matches, { size, after }) {
@@ -68,8 +58,7 @@ function pickFirst({ products }, search, matches, { size, after }) {
   const { slots, scoreOf } = matches;
   const { payableVt, isOnDeal } = pricesAt(now, products);
   const byPrice = sort !== 'relevance';
-  const direction = sort === '-price' ? -1 : 1;
-  const priceKey = (price) => (price === ON_REQUEST ? price : direction * price);
+  const direction = directionOf(sort);
 
   function passes(slot) {
     const shelf = products.shelf[slot];
@@ -83,7 +72,7 @@ function pickFirst({ products }, search, matches, { size, after }) {
     const slot = slots ? slots[at] : at;
     const group = grouped && products.group[slot];
     const cardId = group ? group.id : products.id[slot];
-    const key = byPrice ? priceKey(payableVt(slot)) : -scoreOf(slot);
+    const key = byPrice ? priceKey(payableVt(slot), direction) : -scoreOf(slot);
     const tieBreak = byPrice ? direction * cardId : shuffled(cardId);
     if (!first.hasRoomFor(key, tieBreak) || !passes(slot)) continue;
     const leader = group ? leaderOf(group) : { slot };
@@ -151,4 +140,24 @@ export async function readResultPage(db, index, search) {
   );
   const corrections = items.length > 0 ? matches.correctionsFor(items[0].slot) : [];
   return { items: await readRows(db, items, search), nextCursor, corrections };
+}
+
+/**
+ * A page by price with no text. Its cursors are those of catalog/lists, so a list can pass from one
+ * to the other between two pages.
+ *
+ * @param {Search} search
+ */
+export async function readPageByPrice(db, index, search) {
+  const { sort, cursor, limit } = search;
+  const direction = directionOf(sort);
+  const last = readCursor(cursor, pricePosition);
+  const after = last && { key: priceKey(last.key, direction), tieBreak: direction * last.id };
+  const { full: slots, scoreOf } = matchAll(index, search);
+  const { items, nextCursor } = toPage(
+    pickFirst(index, search, { slots, better: [], scoreOf }, { size: limit + 1, after }),
+    limit,
+    ({ key, tieBreak }) => ({ key: Math.abs(key), id: String(Math.abs(tieBreak)) }),
+  );
+  return { items: await readRows(db, items, search), nextCursor };
 }

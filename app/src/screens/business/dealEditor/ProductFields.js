@@ -1,5 +1,6 @@
 import { dotted } from '@lukluk/domain/catalog/wording';
-import { dealOutline, MAX_PERCENT_OFF } from '@lukluk/domain/deals/planner/inputs';
+import { dealOutline } from '@lukluk/domain/deals/planner/inputs';
+import { MAX_PERCENT_OFF } from '@lukluk/domain/deals/planner/terms';
 import { useFormikContext } from 'formik';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,4 @@
-import { dealFields } from '@lukluk/domain/deals/planner/inputs';
+import { termFields } from '@lukluk/domain/deals/planner/inputs';
 import { amount } from '@lukluk/domain/validation/fields';
 import { useOwnProducts } from '../../../services/inventory';
 
@@ -8,7 +8,7 @@ const NEVER = '2999-12-31T00:00:00Z';
 
 /** A percentage that is only half typed counts as none. */
 export const percentOffIn = (input) =>
-  dealFields.percentOff.safeParse(input.percentOff).data ?? null;
+  termFields.percentOff.safeParse(input.percentOff).data ?? null;
 
 /** One of the shop's products as shoppers would get it under the deal that is being typed. */
 export function offeredProduct(product, shop, input) {

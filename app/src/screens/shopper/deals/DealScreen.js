@@ -1,3 +1,4 @@
+import { startsText } from '@lukluk/domain/deals/wording';
 import { useTranslation } from 'react-i18next';
 import { BrandStatusBar } from '../../../components/catalog/BrandBand';
 import { useTitleOf } from '../../../components/deals/hooks';
@@ -11,12 +12,26 @@ import {
 } from '../../../components/kit';
 import { useShop } from '../../../services/catalog';
 import { useDeal } from '../../../services/deals';
+import { serverNow } from '../../../stores/serverClock';
 import { DealCatalog } from './DealCatalog';
 
-function EndedDeal({ title, shop }) {
-  const { t } = useTranslation('deals');
+/** An ended deal, or one that is announced. */
+function IdleDeal({ deal }) {
+  const {
+    t,
+    i18n: { language },
+  } = useTranslation('deals');
+  const title = useTitleOf()(deal);
+  const { shop } = deal;
+  const notice =
+    deal.phase === 'scheduled'
+      ? {
+          title,
+          message: startsText(deal, { language, timezone: shop.timezone, now: serverNow() }),
+        }
+      : { title: t('ended'), message: t('endedHint', { title }) };
   return (
-    <EmptyState icon="hourglass-outline" title={t('ended')} message={t('endedHint', { title })}>
+    <EmptyState icon="hourglass-outline" {...notice}>
       <Button
         label={t('visit', { name: shop.name })}
         to={{ screen: 'Shop', params: { slug: shop.slug } }}
@@ -32,7 +47,8 @@ export function DealScreen({ route }) {
   const shopQuery = useShop(deal?.shop.slug);
   const titleOf = useTitleOf();
 
-  const needed = hasEnded ? [query] : [query, shopQuery];
+  const isIdle = hasEnded || deal?.phase === 'scheduled';
+  const needed = isIdle ? [query] : [query, shopQuery];
   const awaited = needed.find((each) => !hasContent(each));
   if (awaited) {
     return (
@@ -43,9 +59,9 @@ export function DealScreen({ route }) {
   }
   return (
     <ShopTheme shop={shopQuery.data ?? deal.shop}>
-      {hasEnded ? (
+      {isIdle ? (
         <Screen title={deal.shop.name}>
-          <EndedDeal title={titleOf(deal)} shop={deal.shop} />
+          <IdleDeal deal={deal} />
         </Screen>
       ) : (
         <Screen title={titleOf(deal)} header={<BrandStatusBar />} width="wide" scroll={false}>

@@ -53,9 +53,10 @@ async function move(context, { categoryId }) {
 async function deal({ tx, businessId, now }, { dealId }) {
   const found = await tx.row(sql`
     select title as name_en, title_fr as name_fr, percent_off from deals
-    where id = ${dealId} and business_id = ${businessId} and ends_at > ${now} for no key update`);
+    where id = ${dealId} and business_id = ${businessId} and ends_at > ${now} and not is_sale
+    for no key update`);
   if (!found) {
-    const message = 'is not a live or scheduled deal of this shop';
+    const message = 'is not a live or scheduled deal of this shop on chosen products';
     throw invalidFields({ 'edit.dealId': { code: 'unknown_deal', message } });
   }
   const { percentOff, ...details } = found;

@@ -2,6 +2,7 @@
 import sql from 'sql-template-tag';
 import { AS_WRITTEN, checkedInTurn, READ_IN_PART } from './fragments.js';
 import { filtersOf, firstOfRuns, inOrder, isAhead, isLive, runsOf } from './runs.js';
+import { payableInSale } from './sales.js';
 
 /** The rows under which a card can earn its place. Each kind has indexes of its own. */
 function isContender({ deal, featured, order }) {
@@ -33,7 +34,9 @@ export function selectFirstCards(list, position, size) {
     ) met
     where ${checkedInTurn([order.variesByDeal && isLowest])}`;
   return sql`
-    select met.*, (${passingPrices} order by payable_vt, in_stock desc, product_id limit 1)
+    select met.*, (
+      ${passingPrices}
+      order by least(payable_vt, ${payableInSale(list)}), in_stock desc, product_id limit 1)
     from (${firstOfRuns(list, runs, rows, size)}) met
     ${inOrder(list)} limit ${size}`;
 }

@@ -30,7 +30,7 @@ function stretchesDownFrom(position) {
 }
 
 const namePosition = z.object({ key: z.string().refine(isStorable), id });
-const pricePosition = z.object({ key: storedCount, id });
+export const pricePosition = z.object({ key: storedCount, id });
 
 /** @returns {Order} */
 export function byName(language) {

@@ -11,6 +11,7 @@ import { inOrder } from './runs.js';
  * @property {import('./orders.js').Order} order
  * @property {string} shopId
  * @property {string} [categoryId]
+ * @property {string[]} [onlyInCategoryIds] where it is known that `checks` pass in no others
  * @property {string} [deal] the id of a live deal, or 'any'
  * @property {boolean} [featured] only the shop's picks
  * @property {boolean} [grouped] one product for each group

@@ -27,7 +27,7 @@ export function inOrder(list) {
 
 /** @returns {Runs} */
 export function runsOf(list) {
-  const { categoryId, deal, featured, order } = list;
+  const { categoryId, onlyInCategoryIds, deal, featured, order } = list;
   const ofShop = sql`business_id = ${bigint(list.shopId)}`;
   // A shop has few picks, so each is a run by itself.
   if (featured) {
@@ -38,6 +38,11 @@ export function runsOf(list) {
     };
   }
   if (categoryId) return { column: 'category_id', ids: selectBranch(list) };
+  if (onlyInCategoryIds)
+    return {
+      column: 'category_id',
+      ids: sql`select unnest(${opaque(onlyInCategoryIds, 'bigint[]')}) as id`,
+    };
   if (deal && !order.variesByDeal) {
     const isWanted = every([
       ofShop,

@@ -1,6 +1,8 @@
 import { conflict, invalidFields } from '@lukluk/domain/api/problem';
 import { MAX_DEAL_PRODUCTS } from '@lukluk/domain/deals/planner/inputs';
+import difference from 'lodash/difference.js';
 import sql, { empty } from 'sql-template-tag';
+import { UNKNOWN_CATEGORY } from '../../catalog/inventory/refusals.js';
 import { productIsInCategory } from '../../catalog/listing.js';
 
 const tooManyForDeal = () =>
@@ -21,19 +23,41 @@ async function requireOwnProducts(tx, businessId, productIds) {
   });
 }
 
+/** A category that was deleted while it was on the deal may stay: an undo can bring it back. */
+export async function requireOwnCategories(tx, current, { categoryIds }) {
+  const added = difference(categoryIds, current.categoryIds);
+  if (added.length === 0) return;
+  const found = await tx.rows(sql`
+    select from categories where business_id = ${current.businessId} and id = any(${added})`);
+  if (found.length < added.length) throw invalidFields({ categoryIds: UNKNOWN_CATEGORY });
+}
+
+/** Selects the rows of deal_products that a deal with these terms has. */
+export function selectLinks(dealId, { productIds, prices, bundles, whileStocksLast }) {
+  const limited = new Set(whileStocksLast);
+  const column = (valueOf) => productIds.map((id) => valueOf(id) ?? null);
+  return sql`
+    select ${dealId}::bigint, * from unnest(
+      ${productIds}::bigint[],
+      ${column((id) => prices[id])}::integer[],
+      ${column((id) => bundles[id]?.qty)}::integer[],
+      ${column((id) => bundles[id]?.priceVt)}::integer[],
+      ${column((id) => limited.has(id))}::boolean[])`;
+}
+
 /** Makes these the deal's products, and writes only the links that differ. */
-export async function linkProducts(tx, { businessId, dealId }, { productIds, prices }) {
+export async function linkProducts(tx, { businessId, dealId }, terms) {
+  const { productIds } = terms;
   await requireOwnProducts(tx, businessId, productIds);
   await tx.rows(sql`
     delete from deal_products
     where deal_id = ${dealId} and product_id not in (select unnest(${productIds}::bigint[]))`);
   await tx.rows(sql`
-    insert into deal_products as link (deal_id, product_id, set_price_vt)
-    select ${dealId}, * from unnest(
-      ${productIds}::bigint[], ${productIds.map((id) => prices[id] ?? null)}::integer[]
-    )
-    on conflict (deal_id, product_id) do update set set_price_vt = excluded.set_price_vt
-    where link.set_price_vt is distinct from excluded.set_price_vt`);
+    insert into deal_products as link ${selectLinks(dealId, terms)}
+    on conflict (deal_id, product_id) do update
+    set set_price_vt = excluded.set_price_vt, bundle_qty = excluded.bundle_qty,
+      bundle_price_vt = excluded.bundle_price_vt, while_stocks_last = excluded.while_stocks_last
+    where row(link.*) is distinct from row(excluded.*)`);
 }
 
 export async function requireRoomOnDeal(tx, dealId, wanted) {

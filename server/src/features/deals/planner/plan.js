@@ -1,39 +1,9 @@
+import { MOST_BARS } from '@lukluk/domain/deals/planner/timeline';
 import sql, { empty, raw } from 'sql-template-tag';
 import { readCursor, toPage } from '../../../plumbing/db/paging.js';
-import { dealIsLive, productIsListed } from '../../catalog/listing.js';
+import { dealIsLive } from '../../catalog/listing.js';
 import { datePosition } from '../liveDeals.js';
-
-const MOST_OVERLAPS_NAMED = 3;
-
-/** The warnings of a deal `d`, stored or not, whose products' ids are selected by `productIds`. */
-const warningsOf = (productIds, now) => sql`(
-  select json_build_object(
-    'hiddenProducts', count(*) filter (where not ${productIsListed('p')}),
-    'soldOutProducts', count(*) filter (where p.stock = 0 and ${productIsListed('p')}),
-    'overlaps', array(
-      select json_build_object(
-        'id', other.id::text, 'title', other.title, 'titleFr', other.title_fr,
-        'sharedProducts', count(*)
-      )
-      from deal_products shared join deals other on other.id = shared.deal_id
-      where shared.product_id = any(array(${productIds}))
-        and other.business_id = d.business_id and other.id is distinct from d.id
-        and other.starts_at < d.ends_at and other.ends_at > greatest(d.starts_at, ${now})
-      group by other.id order by count(*) desc, other.id limit ${MOST_OVERLAPS_NAMED}
-    )
-  )
-  from products p where p.id = any(array(${productIds})) and p.business_id = d.business_id
-)`;
-
-export async function checkDeal(db, businessId, { dealId, startsAt, endsAt, productIds }, now) {
-  const { warnings } = await db.row(sql`
-    select ${warningsOf(sql`select unnest(${productIds}::bigint[])`, now)} as warnings
-    from (values (
-      ${dealId ?? null}::bigint, ${businessId}::bigint,
-      ${new Date(startsAt)}::timestamptz, ${new Date(endsAt)}::timestamptz
-    )) d (id, business_id, starts_at, ends_at)`);
-  return warnings;
-}
+import { reviewDeals } from './warnings.js';
 
 // Each phase lists first what is nearest to now.
 const PHASES = {
@@ -42,14 +12,13 @@ const PHASES = {
   ended: { holds: (now) => sql`d.ends_at <= ${now}`, date: 'ends_at', order: 'desc' },
 };
 
-const linkedIds = sql`select product_id from deal_products where deal_id = d.id`;
-
 /** Requests that were sent while the deal `d` ran, and had any of its products. */
 const requestCount = sql`(
   select count(distinct r.id)::int
   from quote_requests r join quote_request_lines line on line.request_id = r.id
   where r.business_id = d.business_id and ${dealIsLive('d', raw('r.created_at'))}
-    and line.product_id = any(array(${linkedIds}))
+    and (line.deal_id = d.id
+      or line.product_id in (select product_id from deal_products where deal_id = d.id))
 )`;
 
 export async function readPlannedDeals(db, businessId, { phase, cursor, limit }, now) {
@@ -58,16 +27,30 @@ export async function readPlannedDeals(db, businessId, { phase, cursor, limit },
   const isPast = raw(`(d.${date}, d.id) ${order === 'asc' ? '>' : '<'}`);
   const inOrder = raw(`order by d.${date} ${order}, d.id ${order}`);
   const deals = await db.rows(sql`
-    select d.*, d.${raw(date)} as sorted_at, links.*, ${requestCount} as request_count,
-      ${phase === 'ended' ? raw('null') : warningsOf(linkedIds, now)} as warnings
+    select d.*, d.${raw(date)} as sorted_at, offers.*, ${requestCount} as request_count
     from (
       select * from deals d where d.business_id = ${businessId} and ${holds(now)}
       ${after ? sql`and ${isPast} (${after[0]}, ${after[1]})` : empty}
       ${inOrder} limit ${limit + 1}
     ) d, lateral (
-      select count(*)::int as product_count, count(set_price_vt)::int as set_price_count
-      from deal_products where deal_id = d.id
-    ) links
+      select count(set_price_vt)::int as set_price_count, count(bundle_qty)::int as bundle_count
+      from deal_products where d.sets_prices and deal_id = d.id
+    ) offers
     ${inOrder}`);
-  return toPage(deals, limit, (deal) => [deal.sortedAt, deal.id]);
+  const { items, nextCursor } = toPage(deals, limit, (deal) => [deal.sortedAt, deal.id]);
+  const reviews = await reviewDeals(db, businessId, items, now);
+  const onceEnded = phase === 'ended' && { warnings: null };
+  return {
+    items: items.map((deal, at) => ({ ...deal, ...reviews[at], ...onceEnded })),
+    nextCursor,
+  };
+}
+
+/** The deals that run at any time in a period. Ended ones get only the room that is left. */
+export async function readTimeline(db, businessId, { from, until }, now) {
+  const items = await db.rows(sql`
+    select id, title, title_fr, starts_at, ends_at, count(*) over ()::int as total from deals
+    where business_id = ${businessId} and ends_at > ${new Date(from)} and starts_at < ${new Date(until)}
+    order by ends_at <= ${now}, starts_at, id limit ${MOST_BARS}`);
+  return { items, total: items[0]?.total ?? 0 };
 }

@@ -1,5 +1,7 @@
 import * as endpoints from '@lukluk/domain/deals/planner/endpoints';
+import { replyOnce } from '../../../plumbing/db/once.js';
 import { route } from '../../../plumbing/http/route.js';
+import { inBulkTransaction } from '../../changes/bulkTransaction.js';
 import { readPickableIds } from './dealProducts.js';
 import {
   createDeal,
@@ -9,18 +11,34 @@ import {
   requireOwnDeal,
   updateDeal,
 } from './ownDeals.js';
-import { checkDeal, readPlannedDeals } from './plan.js';
+import { readPlannedDeals } from './plan.js';
 import { previewDeals, previewProducts } from './preview.js';
+import { checkDeal } from './warnings.js';
 
-export const plannerRoutes = ({ db, searchIndex }) => [
+/** Any of these may price thousands of products. */
+function writingRoutes(services) {
+  const editing = (endpoint, edit) =>
+    route(endpoint, (call) => inBulkTransaction(services, (tx) => edit(tx, call)));
+  const creating = (endpoint, create) =>
+    route(
+      endpoint,
+      (call) =>
+        inBulkTransaction(services, (tx) => replyOnce(tx, call.attempt, () => create(tx, call))),
+      { ownTransaction: true },
+    );
+  return [
+    creating(endpoints.createDeal, (tx, { params, body, now }) =>
+      createDeal(tx, params.businessId, body, now),
+    ),
+    editing(endpoints.updateDeal, (tx, { params, body, now }) => updateDeal(tx, params, body, now)),
+    editing(endpoints.endDeal, (tx, { params, now }) => endDeal(tx, params, now)),
+    editing(endpoints.deleteDeal, (tx, { params }) => deleteDeal(tx, params)),
+  ];
+}
+
+const readingRoutes = ({ db, searchIndex }) => [
   route(endpoints.listOwnDeals, ({ params, query }) => readOwnDeals(db, params.businessId, query)),
   route(endpoints.getOwnDeal, ({ params }) => requireOwnDeal(db, params)),
-  route(endpoints.createDeal, ({ tx, params, body, now }) =>
-    createDeal(tx, params.businessId, body, now),
-  ),
-  route(endpoints.updateDeal, ({ params, body }) => updateDeal(db, params, body)),
-  route(endpoints.deleteDeal, ({ params }) => deleteDeal(db, params)),
-  route(endpoints.endDeal, ({ params, now }) => endDeal(db, params, now)),
   route(endpoints.listPlannedDeals, ({ params, query, now }) =>
     readPlannedDeals(db, params.businessId, query, now),
   ),
@@ -35,3 +53,6 @@ export const plannerRoutes = ({ db, searchIndex }) => [
     previewProducts({ db, searchIndex }, params.businessId, query),
   ),
 ];
+
+export const plannerRoutes = (services) =>
+  [readingRoutes, writingRoutes].flatMap((routesOf) => routesOf(services));

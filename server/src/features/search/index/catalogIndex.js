@@ -36,6 +36,8 @@ export function createCatalogIndex() {
     shelf: [],
     group: [],
     inStock: [],
+    featured: [],
+    priceVt: [],
     regularPayableVt: [],
     deals: [],
     nameLength: [],
@@ -99,6 +101,8 @@ export function createCatalogIndex() {
     products.group[slot] = row.groupId && groupWith(Number(row.groupId));
     products.group[slot]?.slots.push(slot);
     products.inStock[slot] = row.inStock;
+    products.featured[slot] = row.featured;
+    products.priceVt[slot] = row.priceVt;
     products.regularPayableVt[slot] = row.regularPayableVt;
     products.deals[slot] = row.deals;
   }

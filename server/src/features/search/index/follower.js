@@ -4,7 +4,7 @@ import uniq from 'lodash/uniq.js';
 import pLimit from 'p-limit';
 import { createCatalogIndex } from './catalogIndex.js';
 import { followsOn, lookAtEverything, lookSince } from './changeLog.js';
-import { readProducts, readShelves } from './rows.js';
+import { readProducts, readSales, readShelves } from './rows.js';
 
 // Other requests are answered between two batches.
 const PRODUCTS_AT_ONCE = 400;
@@ -57,7 +57,7 @@ export function followCatalogs(db) {
 
   async function load({ shopId, productIds }, into) {
     if (productIds) into.setProducts(productIds, await readProducts(db, productIds));
-    else into.shelves.setShop(shopId, await readShelves(db, shopId));
+    else into.shelves.setShop(shopId, await readShelves(db, shopId), await readSales(db, shopId));
   }
 
   return async function catchUp(isNeeded = () => true) {

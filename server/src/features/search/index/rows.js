@@ -15,13 +15,21 @@ export const readShelves = (db, shopId) =>
       where b.id = ${shopId}
     ) p`);
 
+/** The shop's sales, past and future too, each with the shop's VAT set-up. */
+export const readSales = (db, shopId) =>
+  db.rows(sql`
+    select sale.id::float8, percent_off, whole_shop, category_ids, starts_at, ends_at,
+      b.vat_registered, b.vat_rate, b.prices_include_vat
+    from deals sale join businesses b on b.id = sale.business_id
+    where is_sale and business_id = ${shopId}`);
+
 export const readProducts = (db, ids) =>
   db.rows(sql`
     select p.id, p.business_id, p.category_id, p.visible, ${productIsListed('p')} as listed,
       p.name_en, p.name_fr, p.desc_en, p.desc_fr, p.sku,
       hashtextextended(row(p.name_en, p.name_fr, p.desc_en, p.desc_fr, p.sku)::text, 0)::float8
         as wording_hash,
-      i.in_stock, i.regular_payable_vt, p.group_id,
+      i.in_stock, i.regular_payable_vt, p.price_vt, p.featured, p.group_id,
       (
         select json_agg(json_build_object(
           'id', deal_id, 'payableVt', payable_vt,

@@ -1,4 +1,7 @@
 // What products have from their shop and category is kept once, so a rename touches no product.
+import { saleCovers } from '@lukluk/domain/deals/planner/terms';
+import { priceUnderDeal } from '@lukluk/domain/deals/prices';
+import { withVat } from '@lukluk/domain/money/vat';
 import { stemOf } from '@lukluk/domain/names/stems';
 import { fold, wordsOf } from '@lukluk/domain/text/fold';
 import keyBy from 'lodash/keyBy.js';
@@ -10,6 +13,7 @@ import { keyIn, piecesOf, spellingsOf } from './spellings.js';
  * @property {boolean} listed whether shoppers may see them
  * @property {{ id: string, nameKeys: string[] }[]} categories from the top level down
  * @property {string[]} stems of those categories' names
+ * @property {object[]} sales those of `readSales` that cover it, each with `payableOf(priceVt)`
  * @property {Set<number>} slots
  */
 
@@ -28,6 +32,16 @@ const withAll = (byStem, phrase) =>
     phrase.every((stem) => stems.includes(stem)),
   );
 
+/** A shop has far fewer prices than products, so each is worked out once. */
+function withPrices(sale) {
+  const payable = new Map();
+  function payableOf(priceVt) {
+    if (!payable.has(priceVt)) payable.set(priceVt, withVat(priceUnderDeal(priceVt, sale), sale));
+    return payable.get(priceVt);
+  }
+  return { ...sale, payableOf };
+}
+
 export function createShelves(vocabulary) {
   const shops = new Map();
   const [byShopStem, byCategoryStem] = [new Map(), new Map()];
@@ -43,7 +57,7 @@ export function createShelves(vocabulary) {
     const { shelves } = shopWith(shopId);
     const key = `${categoryId} ${visible}`;
     if (!shelves.has(key))
-      shelves.set(key, { shopId, listed, categories: [], stems: [], slots: new Set() });
+      shelves.set(key, { shopId, listed, categories: [], stems: [], sales: [], slots: new Set() });
     return shelves.get(key);
   }
 
@@ -56,8 +70,9 @@ export function createShelves(vocabulary) {
     inCategoriesWith: (phrase) => withAll(byCategoryStem, phrase),
     shopIdsWith: (phrase) => withAll(byShopStem, phrase).map(({ id }) => id),
 
-    /** `rows` are those of `readShelves`. A deleted shop has none. */
-    setShop(shopId, rows) {
+    /** Takes the rows of `readShelves` and `readSales`. A deleted shop has none. */
+    setShop(shopId, rows, saleRows) {
+      const sales = saleRows.map(withPrices);
       refile(byShopStem, shopWith(shopId), stemsIn([rows[0]?.shopName]));
       const categories = keyBy(
         rows.map(({ categoryId: id, nameEn, nameFr }) => {
@@ -71,6 +86,7 @@ export function createShelves(vocabulary) {
         const shelf = shelfFor(row);
         shelf.listed = row.listed;
         shelf.categories = row.path?.map((id) => categories[id]) ?? [];
+        shelf.sales = sales.filter((sale) => saleCovers(sale, row.path));
         refile(
           byCategoryStem,
           shelf,

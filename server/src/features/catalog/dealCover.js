@@ -1,0 +1,53 @@
+// Which products a deal covers. Each function takes the alias that the caller's query gives its table.
+import sql, { raw } from 'sql-template-tag';
+import { dealIsLive, productIsListed } from './listing.js';
+import { AS_WRITTEN, checkedInTurn } from './lists/fragments.js';
+import { ON_REQUEST } from './lists/orders.js';
+
+/** Follows `from`: each `sale` that is live at `now` and covers a row of products. */
+export const liveSalesOver = (product, now) => sql`
+  deals sale
+  where sale.is_sale and sale.business_id = ${raw(product)}.business_id and ${dealIsLive('sale', now)}
+    and ${raw(product)}.price_vt is not null
+    and (sale.whole_shop
+      or sale.category_ids && (select path from categories where id = ${raw(product)}.category_id))`;
+
+/** Whether the row `covered` is a listed product in the reach of a sale, whatever its price. */
+const isListedInSale = (deal) => sql`
+  ${deal}.is_sale and covered.business_id = ${deal}.business_id and ${checkedInTurn([
+    sql`(${deal}.whole_shop
+      or covered.category_id in (select id from categories where path && ${deal}.category_ids))`,
+    productIsListed('covered'),
+  ])}`;
+
+/** Selects the `id` of a deal's listed products. A discount passes over a price on request. */
+export function listedProductsOf(alias) {
+  const deal = raw(alias);
+  return sql`
+    select covered.id from deal_products link,
+      lateral (select * from products where id = link.product_id ${AS_WRITTEN}) covered
+    where link.deal_id = ${deal}.id and ${checkedInTurn([productIsListed('covered')])}
+      and (covered.price_vt is not null or not ${deal}.has_discount)
+    union all
+    select id from products covered where ${isListedInSale(deal)} and price_vt is not null`;
+}
+
+/** How many listed products a deal has. A sale's are counted without reading their rows. */
+export function listedProductCount(alias) {
+  const deal = raw(alias);
+  // Given a join in place of the array, PostgreSQL may scan all products for each deal.
+  return sql`(
+    case when ${deal}.is_sale then
+      (select count(*) from products covered where ${isListedInSale(deal)}) - (
+        select count(*) from product_index covered
+        where ${isListedInSale(deal)} and regular_payable_vt = ${raw(String(ON_REQUEST))})
+    else (
+      select count(*) from products covered
+      where id = any(array(select product_id from deal_products where deal_id = ${deal}.id))
+        and ${productIsListed('covered')})
+    end)::int`;
+}
+
+/** A discount with no listed product would advertise a saving that nobody can have. */
+export const dealIsShown = (deal, now) => sql`(
+  ${dealIsLive(deal, now)} and (not ${raw(deal)}.has_discount or exists (${listedProductsOf(deal)})))`;
