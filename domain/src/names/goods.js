@@ -36,6 +36,13 @@ export const isPurpose = anyOf(`
   bathroom, bilge, boat, car, ceiling, cleaning, concrete, diving, fence, fishing, floor, garden,
   household, kitchen, office, packaging, plumbing, roof, rust, school, slab, wall`);
 
+/** Goods that are named after something which they are not: peanut butter is no butter. */
+export const isNamedAfterAnother = anyOf(`
+  baking soda, caustic soda, chicken wire, coconut cream, coconut milk, coffee bean, cotton wool,
+  desk globe, glue gun, grease gun, ice block, ice cream, peanut butter, power board,
+  salt lick, shaving cream, soldering iron, spring onion, steel wool, sticking plaster,
+  sweet potato, toilet paper`);
+
 export const ANOTHER_IN_THE_PLURAL = new Set(stemsOf('chips glasses greens shorts spirits tights'));
 
 const isMadeFromFood = anyOf('cordial, jam, juice, oil, sauce, syrup, vinegar');

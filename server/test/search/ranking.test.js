@@ -47,6 +47,9 @@ const SEARCHES = {
   lock: ['Brass padlock 40 mm', 'Lock nut M10'],
   'colorbond roofing': ['Colorbond roofing sheet 2.4 m', 'Colorbond roofing screws'],
   'steel rod 12mm': ['Reinforcing bar 12 mm', 'Fishing rod 2.1 m'],
+  butter: ['Anchor salted butter 250 g', 'Peanut butter'],
+  'light globe': ['LED bulb 9 W', 'Desk globe'],
+  'soft drink': ['Cola 330 ml', 'Caustic soda 500 g'],
   'four inch nails': ['Nails 100 mm', 'Nails 40 mm'],
 };
 

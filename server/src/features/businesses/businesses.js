@@ -8,6 +8,7 @@ import { insertion, jsonb } from '../../plumbing/db/fragments.js';
 import { oldestFirst, toPageById, wholeList } from '../../plumbing/db/paging.js';
 import { versionedChanges } from '../../plumbing/db/versions.js';
 import { lockUser } from '../accounts/users.js';
+import { inBulkTransaction } from '../changes/bulkTransaction.js';
 import { keepDealHours } from '../deals/planner/ownDeals.js';
 import { closeRequestsOfShop } from '../quotes/leaving.js';
 import { asMember } from '../quotes/participants.js';
@@ -63,8 +64,9 @@ export async function createBusiness(tx, userId, fields) {
 }
 
 /** The slug outlives a change of name, since it is in printed QR codes and shared links. */
-export const updateBusiness = (db, membership, changes, now) =>
-  db.transaction(async (tx) => {
+export const updateBusiness = (services, membership, changes, now) =>
+  // A change of VAT reprices every product.
+  inBulkTransaction(services, async (tx) => {
     const { businessId } = membership;
     await lockBusiness(tx, businessId);
     const current = await findBusiness(tx, membership);
@@ -77,7 +79,7 @@ export const updateBusiness = (db, membership, changes, now) =>
   });
 
 /** Replaces all three options. A method that is left out is switched off. */
-export async function setDeliveryOptions(db, membership, { items, version }) {
+export async function setDeliveryOptions(services, membership, { items, version }) {
   const deliveryOptions = DELIVERY_METHODS.map(
     (method) =>
       items.find((item) => item.method === method) ?? {
@@ -87,7 +89,7 @@ export async function setDeliveryOptions(db, membership, { items, version }) {
         note: '',
       },
   );
-  await updateBusiness(db, membership, { deliveryOptions, deliveryChosen: true, version });
+  await updateBusiness(services, membership, { deliveryOptions, deliveryChosen: true, version });
   return wholeList(deliveryOptions);
 }
 

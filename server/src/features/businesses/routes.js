@@ -12,17 +12,17 @@ import { readDashboard } from './dashboard.js';
 
 const NEW_SHOPS_PER_USER = { name: 'new-shops', times: 200, perSeconds: 24 * 3600 };
 
-export const businessRoutes = ({ db, rateLimits, settings }) => [
+export const businessRoutes = ({ db, rateLimits, searchIndex, settings }) => [
   route(endpoints.listMyBusinesses, ({ user, query }) => listBusinesses(db, user.id, query)),
   route(endpoints.createBusiness, ({ tx, user, body }) => createBusiness(tx, user.id, body), {
     prepare: ({ user }) => rateLimits.spend(NEW_SHOPS_PER_USER, user.id),
   }),
   route(endpoints.getBusiness, ({ membership }) => findBusiness(db, membership)),
   route(endpoints.updateBusiness, ({ membership, body, now }) =>
-    updateBusiness(db, membership, body, now),
+    updateBusiness({ db, searchIndex }, membership, body, now),
   ),
   route(endpoints.setDeliveryOptions, ({ membership, body }) =>
-    setDeliveryOptions(db, membership, body),
+    setDeliveryOptions({ db, searchIndex }, membership, body),
   ),
   route(endpoints.deleteBusiness, (call) => deleteBusiness({ db, settings }, call)),
   route(endpoints.getDashboard, ({ params, now }) => readDashboard(db, params.businessId, now)),

@@ -1,6 +1,7 @@
 // Every shop's products as search needs them, in memory. follower.js keeps it current.
 import { keysOf } from '@lukluk/domain/names/compareMeasures';
 import { readNames } from '@lukluk/domain/names/compareNames';
+import { isNamedAfterAnother } from '@lukluk/domain/names/goods';
 import { remembering } from '@lukluk/domain/names/remember';
 import pull from 'lodash/pull.js';
 import { createPostings, PLACE, post } from './postings.js';
@@ -14,8 +15,14 @@ export const LENGTH = { word: 3, measure: 1 };
 
 export const isTelling = ({ role }) => role === 'word' || role === 'code';
 
-const lengthOf = ({ words, measures }) =>
-  LENGTH.word * words.filter(isTelling).length + LENGTH.measure * measures.length || 1;
+// Peanut butter counts as this much longer, so that for "butter" it comes after every real one.
+const WORDS_FOR_A_NAMESAKE = 5;
+
+function lengthOf({ words, measures, thing }) {
+  const extra = thing && isNamedAfterAnother(thing) ? WORDS_FOR_A_NAMESAKE : 0;
+  const count = words.filter(isTelling).length + extra;
+  return LENGTH.word * count + LENGTH.measure * measures.length || 1;
+}
 
 /** Takes the keys of each measure of a name. Repeats are marked, so that 100×50 is no 100×100. */
 export const withRepeatsMarked = (keysByMeasure) =>
