@@ -1,7 +1,13 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { fieldFaults } from '@lukluk/domain/validation/fieldFaults';
-import { amount, email, nullableText, requiredText } from '@lukluk/domain/validation/fields';
+import {
+  amount,
+  email,
+  nullableText,
+  requiredName,
+  requiredText,
+} from '@lukluk/domain/validation/fields';
 
 const faultOf = (schema, input) => fieldFaults(schema.safeParse(input).error).input.code;
 
@@ -44,5 +50,25 @@ describe('text fields', () => {
     assert.equal(requiredText(10).parse('Kava 🥥'), 'Kava 🥥');
     assert.equal(faultOf(requiredText(10), 'a\0b'), 'bad_character');
     assert.equal(faultOf(requiredText(10), 'a\ud83e'), 'bad_character');
+  });
+});
+
+describe('a name field', () => {
+  const name = requiredName(60);
+
+  it('makes one visible line of what is pasted', () => {
+    assert.equal(name.parse('Sam \r\n\r\nTari\u2028Ltd\t2'), 'Sam Tari Ltd 2');
+    assert.equal(name.parse('\u202eBan\u200byan\u0007 \u3164'), 'Banyan');
+  });
+
+  it('counts as empty when nothing of it would show', () => {
+    for (const typed of ['\u200b', '\u200d \u200d', '\u3164', '\u2800', '\ufe0f', '\u00ad\n']) {
+      assert.equal(faultOf(name, typed), 'required', JSON.stringify(typed));
+    }
+  });
+
+  it('leaves real names as they are', () => {
+    const names = ['Chez Zoé & Fils', '华人商店', 'Kava 👨\u200d🌾 ❤\ufe0f', '20\u00a0L'];
+    for (const typed of names) assert.equal(name.parse(typed), typed);
   });
 });

@@ -1,6 +1,14 @@
 import { z } from 'zod/v3';
 import { LANGUAGES } from '../text/languages.js';
-import { email, fault, requiredText, text, tidied } from '../validation/fields.js';
+import {
+  email,
+  fault,
+  nameText,
+  requiredName,
+  requiredText,
+  text,
+  tidied,
+} from '../validation/fields.js';
 
 export const CODE_DIGITS = 6;
 export const CODE_MINUTES = 10;
@@ -30,12 +38,12 @@ const password = passwordOf(1);
 export const newPassword = passwordOf(MIN_PASSWORD_LENGTH);
 
 export const profileChanges = z
-  .object({ name: text(MAX_NAME_LENGTH), phone: typedPhone, language })
+  .object({ name: nameText(MAX_NAME_LENGTH), phone: typedPhone, language })
   .partial();
 
 /** What a shop needs to know of whoever asks it for a quote. */
 export const contactDetails = z.object({
-  name: requiredText(MAX_NAME_LENGTH),
+  name: requiredName(MAX_NAME_LENGTH),
   phone: requiredPhone,
 });
 

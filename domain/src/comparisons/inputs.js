@@ -6,9 +6,9 @@ import {
   changesTo,
   fault,
   id,
-  nullableText,
-  requiredText,
-  text,
+  nameText,
+  nullableName,
+  requiredName,
 } from '../validation/fields.js';
 import { MAX_COMPARISON_NAME_LENGTH, MAX_OFFERS, MIN_OFFERS } from './limits.js';
 
@@ -17,10 +17,10 @@ const repeated = fault('invalid', 'must not name the same one twice');
 
 const requestIdsFrom = (min) => z.array(id).min(min).max(MAX_OFFERS).refine(areDistinct, repeated);
 const requestIds = requestIdsFrom(MIN_OFFERS);
-const optionalName = text(MAX_COMPARISON_NAME_LENGTH).optional();
+const optionalName = nameText(MAX_COMPARISON_NAME_LENGTH).optional();
 const neededBy = calendarDate.nullish();
 
-export const comparisonName = z.object({ name: requiredText(MAX_COMPARISON_NAME_LENGTH) });
+export const comparisonName = z.object({ name: requiredName(MAX_COMPARISON_NAME_LENGTH) });
 
 export const neededDay = z.object({ neededBy: calendarDate });
 
@@ -69,7 +69,7 @@ export const choice = buyer
   })
   .transform((body) => ({ ...body, buyTwice: body.buyTwice ?? !body.parts }));
 
-const itemName = nullableText(MAX_ITEM_NAME_LENGTH).default(null);
+const itemName = nullableName(MAX_ITEM_NAME_LENGTH).default(null);
 
 /** A row of the list, in the shopper's own words. */
 const wantedItem = z

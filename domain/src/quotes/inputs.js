@@ -5,6 +5,7 @@ import {
   calendarDate,
   fault,
   id,
+  nameText,
   percentage,
   requiredText,
   storedCount,
@@ -34,7 +35,7 @@ export const revision = storedCount;
 
 const requiredAt = (field, message) => ({ path: [field], ...fault('required', message) });
 
-const item = z.object({ productId: id.nullish(), name: text(MAX_ITEM_NAME_LENGTH).optional() });
+const item = z.object({ productId: id.nullish(), name: nameText(MAX_ITEM_NAME_LENGTH).optional() });
 const namesItem = ({ productId, name }) => productId || name;
 const itemNeeded = requiredAt('name', 'is needed with no productId');
 
@@ -45,8 +46,8 @@ const requestedLine = item
 
 export const buyer = z
   .object({
-    organisation: text(MAX_ORGANISATION_LENGTH),
-    orderNumber: text(MAX_ORDER_NUMBER_LENGTH),
+    organisation: nameText(MAX_ORGANISATION_LENGTH),
+    orderNumber: nameText(MAX_ORDER_NUMBER_LENGTH),
   })
   .partial();
 

@@ -2,6 +2,7 @@
 import { z } from 'zod/v3';
 import { PICTURE_URL_PATTERN } from '../media/pictures.js';
 import { MAX_AMOUNT_VT } from '../money/amounts.js';
+import { visibleLine } from '../text/visibleLine.js';
 import { readAmount, readWholeNumber } from './typedNumbers.js';
 
 /**
@@ -29,11 +30,17 @@ export const text = (max, min = 0) =>
 
 export const requiredText = (max) => text(max, 1);
 
-/** Text that is null when left blank. */
-export const nullableText = (max) =>
-  text(max)
-    .transform((value) => value || null)
-    .nullable();
+const nullIfBlank = (schema) => schema.transform((value) => value || null).nullable();
+
+export const nullableText = (max) => nullIfBlank(text(max));
+
+/** What a person, a shop or a thing is called: one visible line, whatever was pasted. */
+export const nameText = (max, min) =>
+  tidied((typed) => (isStorable(typed) ? visibleLine(typed) : typed), text(max, min));
+
+export const requiredName = (max) => nameText(max, 1);
+
+export const nullableName = (max) => nullIfBlank(nameText(max));
 
 const emailSpelling = z.string().email();
 

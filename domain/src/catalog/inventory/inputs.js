@@ -4,6 +4,7 @@ import {
   changesTo,
   fault,
   id,
+  nullableName,
   nullableText,
   pictureUrl,
   refinedAtOnce,
@@ -20,15 +21,15 @@ export const MAX_CATEGORY_NAME_LENGTH = 120;
 const MAX_SORT_ORDER = 1_000_000;
 
 export const productFields = {
-  nameEn: nullableText(MAX_NAME_LENGTH),
-  nameFr: nullableText(MAX_NAME_LENGTH),
+  nameEn: nullableName(MAX_NAME_LENGTH),
+  nameFr: nullableName(MAX_NAME_LENGTH),
   descEn: nullableText(MAX_DESCRIPTION_LENGTH),
   descFr: nullableText(MAX_DESCRIPTION_LENGTH),
   // A null price is on request, and a null stock is not counted. A blank is neither.
   priceVt: amount.nullable(),
   sku: nullableText(MAX_SKU_LENGTH),
   stock: wholeNumber(0, MAX_STOCK).nullable(),
-  unit: nullableText(MAX_UNIT_LENGTH),
+  unit: nullableName(MAX_UNIT_LENGTH),
   featured: z.boolean(),
   categoryId: id.nullable(),
   imageUrls: z.array(pictureUrl).max(MAX_PRODUCT_PICTURES),
@@ -36,8 +37,8 @@ export const productFields = {
 };
 
 const categoryFields = {
-  nameEn: nullableText(MAX_CATEGORY_NAME_LENGTH),
-  nameFr: nullableText(MAX_CATEGORY_NAME_LENGTH),
+  nameEn: nullableName(MAX_CATEGORY_NAME_LENGTH),
+  nameFr: nullableName(MAX_CATEGORY_NAME_LENGTH),
   parentId: id.nullable(),
   imageUrl: pictureUrl.nullable(),
   sortOrder: wholeNumber(-MAX_SORT_ORDER, MAX_SORT_ORDER),

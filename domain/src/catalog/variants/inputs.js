@@ -1,6 +1,6 @@
 import { z } from 'zod/v3';
 import { fold } from '../../text/fold.js';
-import { changesTo, fault, id, requiredText } from '../../validation/fields.js';
+import { changesTo, fault, id, requiredName } from '../../validation/fields.js';
 import { productFields, withAName } from '../inventory/inputs.js';
 
 export const MAX_OPTIONS = 3;
@@ -8,7 +8,7 @@ export const MAX_VARIANTS = 250;
 export const MAX_GROUPS_AT_ONCE = 500;
 export const MAX_OPTION_LENGTH = 60;
 
-const optionTexts = z.array(requiredText(MAX_OPTION_LENGTH)).min(1).max(MAX_OPTIONS);
+const optionTexts = z.array(requiredName(MAX_OPTION_LENGTH)).min(1).max(MAX_OPTIONS);
 
 /** One of the shop's products, with any changes to it. With no `productId`, a new one. */
 const variant = z

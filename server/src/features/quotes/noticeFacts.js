@@ -8,18 +8,16 @@ import { currentDocument } from '@lukluk/domain/quotes/orders';
 import { latestContacts } from '@lukluk/domain/quotes/requests';
 import { lineRemarks, neededByText, priceBreakdown } from '@lukluk/domain/quotes/wording';
 import { nameIn } from '@lukluk/domain/text/languages';
+import { visibleLine } from '@lukluk/domain/text/visibleLine';
 import { formatShopTime, fromShopTime } from '@lukluk/domain/time/shopTime';
 import compact from 'lodash/compact.js';
 import { stringsIn } from '../../plumbing/strings.js';
 
 const MOST_ITEMS_LISTED = 20;
 
-// Users' text with line breaks could pass for a header, or for a paragraph of ours. The no-break
-// spaces of amounts stay.
-const oneLine = (text) => text.replace(/(?:(?![\u00a0\u202f])[\s\p{Cc}])+/gu, ' ').trim();
-
+// Users' text with line breaks could pass for a header, or for a paragraph of ours.
 const setOffBy = (margin) => (lines) =>
-  compact(lines.map(oneLine))
+  compact(lines.map(visibleLine))
     .map((line) => margin + line)
     .join('\n');
 const indented = setOffBy('  ');
@@ -59,11 +57,11 @@ export function noticeFacts(request, language, text = '') {
   const { shop, shopper } = latestContacts(request);
   return {
     reference,
-    shop: oneLine(shop.name),
+    shop: visibleLine(shop.name),
     shopContact: indented([shop.name, shop.address, shop.town, formatPhone(shop.phone)]),
-    shopper: oneLine(organisation ? `${shopper.name}, ${organisation}` : shopper.name),
+    shopper: visibleLine(organisation ? `${shopper.name}, ${organisation}` : shopper.name),
     phone: formatPhone(shopper.phone),
-    orderNumber: orderNumber && t('quotes.orderNumber', { number: oneLine(orderNumber) }),
+    orderNumber: orderNumber && t('quotes.orderNumber', { number: visibleLine(orderNumber) }),
     items: listItems(request, language),
     neededBy: neededByText(language, request),
     text: cited(text),

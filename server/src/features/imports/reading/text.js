@@ -1,3 +1,4 @@
+import { visibleLine } from '@lukluk/domain/text/visibleLine';
 import { compile } from 'html-to-text';
 
 // Only what is surely markup counts: "Pipe <50 mm>" and "R&D" are text.
@@ -37,7 +38,7 @@ function withoutHtml(cell) {
 
 export const asParagraphs = (cell) => withoutHtml(cell).trim();
 
-export const asOneLine = (cell) => withoutHtml(cell).replace(/\s+/g, ' ').trim();
+export const asOneLine = (cell) => visibleLine(withoutHtml(cell)).replace(/\s+/g, ' ');
 
 /** Without the apostrophe that keeps '0042 as text, or the decimals that a database gives 1001.0. */
 export const asCode = (cell) => cell.replace(/^'(?=\d)/, '').replace(/^(\d{3,})\.0$/, '$1');
