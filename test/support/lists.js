@@ -4,9 +4,9 @@ export async function readAllPages(client, path, cursor = '') {
   return nextCursor ? [...items, ...(await readAllPages(client, path, nextCursor))] : items;
 }
 
-const nameOf = ({ nameEn, nameFr }) => nameEn ?? nameFr;
+const nameOf = ({ name, nameEn, nameFr }) => nameEn ?? nameFr ?? name;
 
-/** The names of the products or categories on a list's first page. */
+/** The names on a list's first page. */
 export const namesAt = async (client, path) => (await client.get(path)).items.map(nameOf);
 
 /** The names of the products on a search's first page that match in full. */

@@ -11,3 +11,12 @@ export async function mailsAbout(server, { user }, { reference }, { messages } =
     ({ to, subject }) => to.includes(user.email) && subject.includes(reference),
   );
 }
+
+/** All that a user has been sent, as one text, once the queue is empty. */
+export async function mailTo(server, { user }) {
+  await eventually(async () => (await queuedMail(server)).length === 0);
+  return server.mailer.messages
+    .filter(({ to }) => to === user.email)
+    .map(({ subject, text }) => `${subject}\n${text}`)
+    .join('\n\n');
+}

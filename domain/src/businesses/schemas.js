@@ -83,6 +83,10 @@ export const deliveryChanges = changesTo({
 export const businessShape = shopShape.extend({
   role: z.enum(ROLES),
   ownerId: z.string(),
+  suspended: z.boolean().default(false),
+  suspensionReason: z.string().default(''),
+  // The verified name that this one passes for, while it waits for the operator.
+  resembles: z.string().nullable().default(null),
   // Not public: shoppers read these three only on a quotation.
   taxNumber: z.string(),
   paymentDetails: z.string(),

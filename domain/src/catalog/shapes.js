@@ -28,6 +28,7 @@ export const deliveryOptionShape = z.object({
 });
 
 export const shopShape = shopSummaryShape.extend({
+  verified: z.boolean().default(false),
   tagline: z.string(),
   town: z.string(),
   address: z.string(),

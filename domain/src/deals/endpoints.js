@@ -1,13 +1,16 @@
 import { z } from 'zod/v3';
 import { endpoint } from '../api/endpoint.js';
 import { pageOf, pageQuery } from '../api/paging.js';
-import { searchText } from '../catalog/filters.js';
+import { flag, searchText } from '../catalog/filters.js';
 import { dealShape, sharedDealShape } from './shapes.js';
 
-/** Live deals, those ending soonest first. `shop` is an id or a slug. */
+/**
+ * Live deals, those ending soonest first. `shop` is an id or a slug. With `inTurns`, a few of each
+ * shop's come before more of any's.
+ */
 export const listDeals = endpoint('GET /deals', {
   access: 'public',
-  query: pageQuery({ shop: searchText, town: searchText }),
+  query: pageQuery({ shop: searchText, town: searchText, inTurns: flag }),
   reply: pageOf(dealShape),
 });
 

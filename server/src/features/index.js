@@ -7,6 +7,7 @@ import { deleteExpiredCodes } from './accounts/codes.js';
 import { accountRoutes } from './accounts/routes.js';
 import { deleteExpiredSessions, findSessionUser } from './accounts/sessions.js';
 import { requirePermission } from './businesses/access.js';
+import { eraseDeletedShops } from './businesses/deletion.js';
 import { businessRoutes } from './businesses/routes.js';
 import { bulkEditRoutes } from './catalog/bulk/routes.js';
 import { inventoryRoutes } from './catalog/inventory/routes.js';
@@ -25,8 +26,12 @@ import { importRoutes } from './imports/routes.js';
 import { matchingRoutes } from './matching/routes.js';
 import { mediaFiles } from './media/files.js';
 import { mediaRoutes } from './media/routes.js';
+import { sweepPictures } from './media/sweep.js';
 import { memberRoutes } from './members/routes.js';
+import { deleteOldRecords } from './operator/acts.js';
 import { isOperator } from './operator/operators.js';
+import { operatorRoutes } from './operator/routes.js';
+import { remindOperators } from './operator/workload.js';
 import { webApp } from './pages/webApp.js';
 import { quoteRoutes } from './quotes/routes.js';
 import { deleteOldChanges } from './search/index/changeLog.js';
@@ -58,6 +63,7 @@ export const apiRoutes = (services) =>
     comparisonRoutes,
     matchingRoutes,
     documentRoutes,
+    operatorRoutes,
   ].flatMap((routesOf) => routesOf(services));
 
 export function httpHandlers(services) {
@@ -77,13 +83,19 @@ export function httpHandlers(services) {
 export const jobLanes = (services) => [
   mailLane(services),
   translationLane(services),
-  housekeepingLane(services, [
-    deleteExpiredSessions,
-    deleteExpiredCodes,
-    deleteExpiredReplies,
-    deleteExpiredCounts,
-    deleteExpiredDownloads,
-    deleteExpiredChanges,
-    deleteOldChanges,
-  ]),
+  housekeepingLane(
+    services,
+    [
+      deleteExpiredSessions,
+      deleteExpiredCodes,
+      deleteExpiredReplies,
+      deleteExpiredCounts,
+      deleteExpiredDownloads,
+      deleteExpiredChanges,
+      deleteOldChanges,
+      deleteOldRecords,
+      eraseDeletedShops,
+    ],
+    { remindOperators, sweepPictures },
+  ),
 ];

@@ -60,6 +60,7 @@ test('shops are listed by name, and found by town, name, id and slug', async () 
   const shops = [];
   for (const name of ['Zen', 'Épicerie', 'atoll'])
     shops.push(await createShop(server, { name, town: 'Luganville' }));
+  for (const shop of shops) await addProduct(shop);
   await addDeal(shops[0]);
   await addDeal(shops[0], { startsAt: '2098-01-01T00:00:00Z' });
   const found = async (query) =>
@@ -71,6 +72,33 @@ test('shops are listed by name, and found by town, name, id and slug', async () 
   const zen = await guest.get(`/shops/${shops[0].slug}`);
   assert.deepEqual(await guest.get(`/shops/${zen.id}`), zen);
   assert.equal(zen.activeDeals, 1);
+});
+
+test('a shop joins the shops and towns once it lists a product, and its link works before', async () => {
+  const shop = await createShop(server, { name: 'Newcomer', town: 'Lenakel' });
+  const product = await addProduct(shop, { visible: false });
+  const places = async () => [
+    (await namesAt(guest, '/shops')).includes('Newcomer'),
+    (await namesAt(guest, '/towns')).includes('Lenakel'),
+  ];
+  assert.deepEqual(await places(), [false, false]);
+  assert.equal((await guest.get(`/shops/${shop.slug}`)).id, shop.id);
+  await shop.owner.patch(`${shop.path}/products/${product.id}`, { visible: true });
+  assert.deepEqual(await places(), [true, true]);
+});
+
+test('in turns, one shop’s deals cannot fill the first page, and none is lost', async () => {
+  const town = 'Sola';
+  const [loud, quiet] = [await createShop(server, { town }), await createShop(server, { town })];
+  for (const day of '1234567')
+    await addDeal(loud, { title: day, endsAt: `2098-01-0${day}T00:00:00Z` });
+  await addDeal(quiet, { title: 'Q' });
+  const order = async (query) =>
+    (await readAllPages(guest, `/deals?town=${town}&limit=2&${query}`))
+      .map(({ title }) => title)
+      .join('');
+  assert.equal(await order('inTurns=true'), '123Q4567');
+  assert.equal(await order(''), '1234567Q');
 });
 
 test('an unknown shop is not an empty one', async () => {

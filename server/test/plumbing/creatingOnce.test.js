@@ -23,8 +23,8 @@ const DOOMED = 'doomed';
 await db.rows(raw(`alter table idempotency_keys add check (key not like '${DOOMED}%')`));
 server.logger.level = 'silent';
 
-// These change by themselves, or with every call.
-const BOOKKEEPING = ['rate_limits', 'job_runners'];
+// These change by themselves, or with every call. A picture is stored once whatever its key.
+const BOOKKEEPING = ['pictures', 'rate_limits', 'job_runners'];
 
 /** How many rows each table has and how many e-mails went out, once the job queue is empty. */
 async function countEverything() {

@@ -1,4 +1,4 @@
-import { addMember, createShop, createUser } from '../factories.js';
+import { addMember, createOperator, createShop, createUser } from '../factories.js';
 
 /** A shop, and a client for each kind of person who might call about it. */
 export async function createScene(server) {
@@ -17,6 +17,7 @@ export async function createScene(server) {
     manager: await addMember(server, shop, 'manager'),
     owner: shop.owner,
     shopper,
+    operator: await createOperator(server),
   };
   return { server, shop, otherShop, shopper, callers };
 }

@@ -3,9 +3,16 @@ import { randomUUID } from 'node:crypto';
 import sql from 'sql-template-tag';
 import { editInBulk, previewed } from '../changes.js';
 import { codeSentTo } from '../codes.js';
-import { addCategory, addDeal, addGroup, addProduct } from '../factories.js';
+import {
+  addCategory,
+  addDeal,
+  addGroup,
+  addProduct,
+  createShop,
+  createUser,
+} from '../factories.js';
 import { decideOn, lineFor, requestQuote, sendQuotation } from '../quotes.js';
-import { fileForm, plainPicture } from '../uploads.js';
+import { addPicture, fileForm, plainPicture } from '../uploads.js';
 
 export const product = async ({ shop }) => ({ productId: (await addProduct(shop)).id });
 
@@ -137,3 +144,37 @@ export async function askedShops(scene) {
   const ask = { request: (await cart(scene)).body, matches: [{ item: 0 }] };
   return { body: { asks: [ask], itemLineIds: [null] } };
 }
+
+export const complaint = ({ shop }) => ({ body: { shopId: shop.id, reason: 'scam' } });
+
+export const report = async (scene) => ({
+  reportId: (await scene.shopper.post('/reports', complaint(scene).body)).id,
+});
+
+// Not the scene's shop: were its name verified, those of later scenes would wait for the operator.
+const shopApart = ({ server, shop }) =>
+  createShop(server, { owner: shop.owner, name: randomUUID() });
+
+export const shopWith = (body) => async (scene) => ({ shopId: (await shopApart(scene)).id, body });
+
+export const heir = (scene) => shopWith({ email: scene.shopper.user.email })(scene);
+
+export async function deletedShop(scene) {
+  const { id, owner, path } = await shopApart(scene);
+  await owner.delete(path);
+  return { shopId: id };
+}
+
+export const productToHide = async (scene) => ({
+  ...(await product(scene)),
+  body: { hidden: true },
+});
+
+export const pictureToHide = async ({ shop }) => ({
+  body: { url: await addPicture(shop), hidden: true },
+});
+
+export const userToSuspend = async ({ server }) => ({
+  userId: (await createUser(server)).user.id,
+  body: { suspended: true },
+});

@@ -7,7 +7,8 @@ const MANAGERS = ['manager', ...OWNER];
 const MEMBERS = ['staff', ...MANAGERS];
 /** The one user whose request, comparison or invitation it is. */
 const SHOPPER = ['shopper'];
-const SIGNED_IN = ['stranger', 'otherOwner', 'disabled', ...SHOPPER, ...MEMBERS];
+const OPERATOR = ['operator'];
+const SIGNED_IN = ['stranger', 'otherOwner', 'disabled', ...SHOPPER, ...MEMBERS, ...OPERATOR];
 
 const body = (fields) => () => ({ body: fields });
 
@@ -135,4 +136,20 @@ export const PERMISSION_TABLE = {
   'POST /comparisons/:comparisonId/row-edits': [SHOPPER, given.comparison],
   'POST /comparisons/:comparisonId/accept': [SHOPPER, given.comparison],
   'GET /quote-requests/:requestId/rivals': [SHOPPER, given.quotedRequest],
+
+  'POST /reports': [SIGNED_IN, given.complaint],
+  'GET /me/operator': [SIGNED_IN],
+  'GET /operator/reports': [OPERATOR],
+  'POST /operator/reports/:reportId/close': [OPERATOR, given.report],
+  'GET /operator/shops': [OPERATOR],
+  'GET /operator/shops/:shopId': [OPERATOR, given.shopWith()],
+  'PATCH /operator/shops/:shopId': [OPERATOR, given.shopWith({ suspended: true })],
+  'PUT /operator/shops/:shopId/owner': [OPERATOR, given.heir],
+  'POST /operator/shops/:shopId/restore': [OPERATOR, given.deletedShop],
+  'GET /operator/shops/:shopId/products': [OPERATOR, given.shopWith()],
+  'PATCH /operator/products/:productId': [OPERATOR, given.productToHide],
+  'PATCH /operator/pictures': [OPERATOR, given.pictureToHide],
+  'GET /operator/users': [OPERATOR],
+  'PATCH /operator/users/:userId': [OPERATOR, given.userToSuspend],
+  'GET /operator/acts': [OPERATOR],
 };

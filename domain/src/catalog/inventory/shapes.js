@@ -14,6 +14,7 @@ export const ownProductShape = productDetailShape
   .omit({ dealPriceVt: true, payableVt: true, deals: true, shop: true })
   .extend({
     ...editable,
+    hiddenByOperator: z.boolean().default(false),
     translationStatus: z.enum(['none', 'done', 'failed']),
     // The texts that a machine wrote, such as `nameFr`.
     machineFields: z.array(z.string()).default([]),

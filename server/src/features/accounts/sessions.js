@@ -1,5 +1,5 @@
 import { hash, randomBytes } from 'node:crypto';
-import { signInRequired } from '@lukluk/domain/api/problem';
+import { Problem, signInRequired } from '@lukluk/domain/api/problem';
 import sql from 'sql-template-tag';
 import { USER_COLUMNS } from './users.js';
 
@@ -10,7 +10,10 @@ export const sessionKey = (token) => hash('sha256', token, 'buffer');
 export async function createSession(db, userId, now) {
   const token = randomBytes(32).toString('base64url');
   const expiresAt = new Date(now.getTime() + SESSION_MS);
-  await db.rows(sql`insert into sessions values (${sessionKey(token)}, ${userId}, ${expiresAt})`);
+  const session = await db.row(sql`
+    insert into sessions select ${sessionKey(token)}, id, ${expiresAt}
+    from users where id = ${userId} and not suspended returning user_id`);
+  if (!session) throw new Problem(403, 'account_suspended', 'This account is suspended.');
   return token;
 }
 

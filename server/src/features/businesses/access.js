@@ -20,7 +20,9 @@ export const lockBusiness = (tx, businessId) =>
 
 /** Holds off the shop's deletion until the transaction ends, and nothing else. */
 export async function holdBusiness(tx, businessId) {
-  const held = await tx.row(sql`select from businesses where id = ${businessId} for key share`);
+  const held = await tx.row(
+    sql`select from businesses where id = ${businessId} and deleted_at is null for key share`,
+  );
   if (!held) throw notFound('shop');
 }
 

@@ -10,16 +10,16 @@ import { versionedChanges } from '../../plumbing/db/versions.js';
 import { lockUser } from '../accounts/users.js';
 import { inBulkTransaction } from '../changes/bulkTransaction.js';
 import { keepDealHours } from '../deals/planner/ownDeals.js';
-import { closeRequestsOfShop } from '../quotes/leaving.js';
-import { asMember } from '../quotes/participants.js';
-import { lockBusiness, lockBusinessAs } from './access.js';
-import { reserveSlug, retireSlug } from './slugs.js';
+import { lockBusiness } from './access.js';
+import { checkName } from './nameCheck.js';
+import { reserveSlug } from './slugs.js';
 
 const businessesOf = (userId) => sql`
   select b.id, b.slug, b.name, b.tagline, b.town, b.address, b.phone, b.logo_url, b.cover_url,
     b.theme_color, b.accent_color, b.layout, b.bilingual, b.vat_registered, b.vat_rate,
     b.prices_include_vat, b.timezone, b.hours, b.delivery_options, b.owner_id, b.version,
-    b.tax_number, b.payment_details, b.terms, b.whatsapp, b.facebook, b.created_at, m.role
+    b.tax_number, b.payment_details, b.terms, b.whatsapp, b.facebook, b.created_at,
+    b.verified, b.suspended, b.suspension_reason, b.resembles, m.role
   from memberships m join businesses b on b.id = m.business_id
   where m.user_id = ${userId} and m.enabled`;
 
@@ -51,7 +51,7 @@ const toColumns = async (db, fields, businessId) => ({
   deliveryOptions: jsonb(fields.deliveryOptions),
 });
 
-export async function createBusiness(tx, userId, fields) {
+export async function createBusiness(tx, userId, fields, settings) {
   const { email } = await lockUser(tx, userId);
   const columns = await toColumns(tx, fields);
   const slug = await reserveSlug(tx, fields.name);
@@ -60,6 +60,7 @@ export async function createBusiness(tx, userId, fields) {
   );
   const membership = { businessId, userId, inviteEmail: email, role: 'owner' };
   await tx.rows(sql`insert into memberships ${insertion(membership)}`);
+  await checkName(tx, membership, { name: fields.name }, settings);
   return findBusiness(tx, membership);
 }
 
@@ -72,6 +73,8 @@ export const updateBusiness = (services, membership, changes, now) =>
     const current = await findBusiness(tx, membership);
     const edit = versionedChanges(current, await toColumns(tx, changes, businessId));
     await tx.rows(sql`update businesses set ${edit} where id = ${businessId}`);
+    if (changes.name)
+      await checkName(tx, membership, { name: changes.name, before: current }, services.settings);
     const saved = await findBusiness(tx, membership);
     if (saved.timezone !== current.timezone)
       await keepDealHours(tx, businessId, { from: current.timezone, to: saved.timezone }, now);
@@ -92,14 +95,3 @@ export async function setDeliveryOptions(services, membership, { items, version 
   await updateBusiness(services, membership, { deliveryOptions, deliveryChosen: true, version });
   return wholeList(deliveryOptions);
 }
-
-export const deleteBusiness = ({ db, settings: { publicUrl } }, { user, membership, now }) =>
-  db.transaction(async (tx) => {
-    await lockBusinessAs(tx, membership, 'deleteBusiness');
-    const { businessId } = membership;
-    await closeRequestsOfShop(tx, { businessId, author: asMember(user) }, { now, publicUrl });
-    const { slug } = await tx.row(
-      sql`delete from businesses where id = ${businessId} returning slug`,
-    );
-    await retireSlug(tx, slug);
-  });

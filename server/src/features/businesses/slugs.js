@@ -23,6 +23,3 @@ export async function reserveSlug(tx, name) {
   for (let number = 2; taken.has(slug); number++) slug = `${stem}-${number}`;
   return slug;
 }
-
-export const retireSlug = (tx, slug) =>
-  tx.rows(sql`insert into retired_slugs values (${slug}) on conflict do nothing`);

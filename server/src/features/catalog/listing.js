@@ -2,19 +2,28 @@
 import sql, { raw } from 'sql-template-tag';
 import { IS_ENABLED_OWNER } from '../members/owners.js';
 
-const hasEnabledOwner = (businessId) =>
-  sql`${businessId} in (select business_id from memberships where ${IS_ENABLED_OWNER})`;
+/** A shop needs an owner, which a deleted one lacks, and must not be withheld by the operator. */
+const isListedShopId = (businessId) => sql`${businessId} in (
+  select business_id from memberships
+  where ${IS_ENABLED_OWNER} and business_id <> all (
+    array(select id from businesses where suspended or resembles is not null)))`;
 
-export const shopIsListed = (shop) => hasEnabledOwner(raw(`${shop}.id`));
+export const shopIsListed = (shop) => isListedShopId(raw(`${shop}.id`));
 
 export const categoryIsListed = (category) =>
-  sql`(${raw(category)}.listed and ${hasEnabledOwner(raw(`${category}.business_id`))})`;
+  sql`(${raw(category)}.listed and ${isListedShopId(raw(`${category}.business_id`))})`;
 
-/** A product is listed if it is visible, so is its category chain, and its shop has an owner. */
+/** A product is listed if it is visible, so is its category chain, and its shop is listed. */
 export const productIsListed = (product) => sql`(
   ${raw(product)}.visible
   and (${raw(product)}.category_id in (select id from categories where not listed)) is not true
-  and ${hasEnabledOwner(raw(`${product}.business_id`))})`;
+  and ${isListedShopId(raw(`${product}.business_id`))})`;
+
+/** A shop with no listed product is in no list of shops, though its own link works. */
+export const shopListsAProduct = (shop) => sql`(
+  select true from products stocked
+  where stocked.business_id = ${raw(shop)}.id and ${productIsListed('stocked')}
+  order by stocked.category_id limit 1)`;
 
 export const dealIsLive = (deal, now) =>
   sql`(${raw(deal)}.starts_at <= ${now} and ${now} < ${raw(deal)}.ends_at)`;

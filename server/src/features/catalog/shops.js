@@ -5,7 +5,7 @@ import sql, { empty } from 'sql-template-tag';
 import { z } from 'zod/v3';
 import { readCursor, toPage, wholeList } from '../../plumbing/db/paging.js';
 import { dealIsShown } from './dealCover.js';
-import { shopIsListed } from './listing.js';
+import { shopIsListed, shopListsAProduct } from './listing.js';
 
 const MAX_TOWNS = 200;
 
@@ -14,7 +14,7 @@ const position = z.tuple([z.string().refine(isStorable), id]);
 const selectListedShops = (now) => sql`
   select b.id, b.slug, b.name, b.tagline, b.town, b.address, b.phone, b.logo_url, b.cover_url,
     b.theme_color, b.accent_color, b.layout, b.bilingual, b.timezone, b.hours, b.delivery_options,
-    b.whatsapp, b.facebook,
+    b.whatsapp, b.facebook, b.verified,
     b.vat_registered, b.vat_rate, b.prices_include_vat, fold_text(b.name) collate "C" as sort_name,
     (select count(*)::int from deals d where d.business_id = b.id and ${dealIsShown('d', now)})
       as active_deals
@@ -37,7 +37,7 @@ export async function readShops(db, { q, ids, town, cursor, limit }, now) {
   const after = readCursor(cursor, position);
   const shops = await db.rows(
     sql`
-      ${selectListedShops(now)}
+      ${selectListedShops(now)} and ${shopListsAProduct('b')}
       ${q ? sql`and strpos(fold_text(b.name), ${fold(q)}) > 0` : empty}
       ${ids ? sql`and b.id = any (${ids})` : empty}
       ${town ? sql`and fold_text(b.town) = ${fold(town)}` : empty}
@@ -53,6 +53,6 @@ export const readTowns = async (db) =>
   wholeList(
     await db.rows(sql`
       select mode() within group (order by b.town collate "C") as name
-      from businesses b where b.town <> '' and ${shopIsListed('b')}
+      from businesses b where b.town <> '' and ${shopListsAProduct('b')}
       group by fold_text(b.town) order by count(*) desc, name limit ${MAX_TOWNS}`),
   );

@@ -1,6 +1,6 @@
 import { phaseAt } from '@lukluk/domain/deals/phases';
 import { fold } from '@lukluk/domain/text/fold';
-import { id } from '@lukluk/domain/validation/fields';
+import { id, storedCount } from '@lukluk/domain/validation/fields';
 import sql, { empty } from 'sql-template-tag';
 import { z } from 'zod/v3';
 import { readCursor, toPage } from '../../plumbing/db/paging.js';
@@ -26,19 +26,31 @@ const selectDeals = sql`
   from deals d join businesses b on b.id = d.business_id
   where ${shopIsListed('b')}`;
 
-/** A page of the deals that are shown at `now`, those ending soonest first. */
-export async function readLiveDeals(db, { shop, town, cursor, limit }, now) {
-  const after = readCursor(cursor, datePosition);
+const DEALS_A_TURN = 3;
+
+const turnPosition = datePosition.rest(storedCount);
+
+/** A shop's first few deals have turn 0, its next few 1, and so on. */
+const TURN = sql`
+  (row_number() over (partition by business_id order by ends_at, id)::int - 1) / ${DEALS_A_TURN}`;
+
+/** A page of the deals that are shown at `now`. In each turn, those ending soonest come first. */
+export async function readLiveDeals(db, { shop, town, inTurns, cursor, limit }, now) {
+  const [endsAt, lastId, turn = 0] = readCursor(cursor, turnPosition) ?? [];
   const deals = await db.rows(
     sql`
-      ${selectDeals} and ${dealIsShown('d', now)}
-      ${shop ? sql`and ${shopIsAt(shop)}` : empty}
-      ${town ? sql`and fold_text(b.town) = ${fold(town)}` : empty}
-      ${after ? sql`and (d.ends_at, d.id) > (${after[0]}, ${after[1]})` : empty}
-      order by d.ends_at, d.id limit ${limit + 1}`,
+      select * from (${selectDeals}) deal join (
+        select id, ${inTurns ? TURN : sql`0`} as turn from deals d
+        where ${dealIsShown('d', now)} and business_id in (
+          select id from businesses b where true
+          ${shop ? sql`and ${shopIsAt(shop)}` : empty}
+          ${town ? sql`and fold_text(b.town) = ${fold(town)}` : empty})
+      ) shown using (id)
+      ${lastId ? sql`where (turn, ends_at, id) > (${turn}, ${endsAt}, ${lastId})` : empty}
+      order by turn, ends_at, id limit ${limit + 1}`,
     { prepared: true },
   );
-  return toPage(deals, limit, (deal) => [deal.endsAt, deal.id]);
+  return toPage(deals, limit, (deal) => [deal.endsAt, deal.id, deal.turn]);
 }
 
 /** A deal with its `phase`, if shoppers may know of it: once it has started, or is announced. */

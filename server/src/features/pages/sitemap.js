@@ -2,7 +2,7 @@ import { dealPath, productPath, shopPath } from '@lukluk/domain/sharing/links';
 import express from 'express';
 import sql, { raw } from 'sql-template-tag';
 import { dealIsShown } from '../catalog/dealCover.js';
-import { productIsListed, shopIsListed } from '../catalog/listing.js';
+import { productIsListed, shopIsListed, shopListsAProduct } from '../catalog/listing.js';
 import { html } from './html.js';
 
 // A sitemap may hold 50,000 addresses. Each takes one range of ids, so none is slow to read.
@@ -14,7 +14,7 @@ const KINDS = {
     table: raw('businesses'),
     column: raw('slug'),
     pathOf: shopPath,
-    isListed: () => shopIsListed('item'),
+    isListed: () => shopListsAProduct('item'),
   },
   products: {
     table: raw('products'),

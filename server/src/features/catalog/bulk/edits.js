@@ -77,7 +77,7 @@ export const EFFECTS = {
   move,
   deal,
   hide: (context) => setting(context, 'visible', sql`false`),
-  show: (context) => setting(context, 'visible', sql`true`),
+  show: (context) => setting(context, 'visible', sql`(not p.hidden_by_operator)`),
   feature: (context) => setting(context, 'featured', sql`true`),
   unfeature: (context) => setting(context, 'featured', sql`false`),
   delete: ({ tx }) => ({

@@ -5,10 +5,10 @@ import { versionedChanges } from '../../../plumbing/db/versions.js';
 import { machineFieldsOf, PRODUCT_TEXTS } from '../../translation/marks.js';
 import { productIsListed } from '../listing.js';
 import { COMMON_COLUMNS } from '../products.js';
-import { explainRefusal } from './refusals.js';
+import { explainRefusal, fieldConflict } from './refusals.js';
 
 export const ownProductColumns = sql`
-  ${COMMON_COLUMNS}, p.desc_en, p.desc_fr, p.visible, p.translation_status, p.version, p.updated_at,
+  ${COMMON_COLUMNS}, p.desc_en, p.desc_fr, p.visible, p.hidden_by_operator, p.translation_status, p.version, p.updated_at,
   ${productIsListed('p')} as listed, ${machineFieldsOf('p', PRODUCT_TEXTS)}`;
 
 const isProduct = ({ businessId, productId }) =>
@@ -33,6 +33,9 @@ export const createProduct = (tx, businessId, fields, now) =>
 
 /** Edits `current`, which the caller has locked. */
 export async function changeProduct(tx, current, changes, now) {
+  if (changes.visible && current.hiddenByOperator) {
+    throw fieldConflict('visible', 'hidden_by_operator', 'The operator has hidden this product.');
+  }
   const edit = versionedChanges(current, { ...changes, updatedAt: now });
   await tx.rows(sql`update products set ${edit} where id = ${current.id}`).catch(explainRefusal);
   // `returning` would give its group as it was before the triggers ran.

@@ -1,0 +1,40 @@
+import { conflict, notFound } from '@lukluk/domain/api/problem';
+import sql from 'sql-template-tag';
+import { newestFirst, toPageById } from '../../plumbing/db/paging.js';
+import { sendNotice } from '../../plumbing/notices.js';
+import { USER_COLUMNS } from '../accounts/users.js';
+import { logAct, noticeFacts } from './acts.js';
+import { holdsText, SHOP_NAME_JSON } from './fragments.js';
+import { isOperator } from './operators.js';
+
+const SELECT_USERS = sql`
+  select ${USER_COLUMNS}, u.suspended, to_json(array(
+    select ${SHOP_NAME_JSON} from memberships m join businesses b on b.id = m.business_id
+    where m.user_id = u.id order by b.id
+  )) as shops
+  from users u`;
+
+export async function findUsers(db, { q, ...page }) {
+  const users = await db.rows(sql`
+    ${SELECT_USERS} where ${holdsText(sql`u.name, u.email, u.phone`, q)}
+    ${newestFirst('u.id', page)}`);
+  return toPageById(users, page);
+}
+
+/** A suspended user is signed out everywhere, and `createSession` refuses them. */
+export async function decideOnUser(acting, { userId, suspended }) {
+  const { tx, settings } = acting;
+  const user = await tx.row(sql`${SELECT_USERS} where u.id = ${userId} for no key update`);
+  if (!user) throw notFound('user');
+  if (user.suspended === suspended) return user;
+  if (suspended && isOperator(settings, user)) {
+    throw conflict('is_operator', 'An operator cannot be suspended.');
+  }
+
+  await tx.rows(sql`update users set suspended = ${suspended} where id = ${userId}`);
+  await tx.rows(sql`delete from sessions where user_id = ${userId}`);
+  const kind = suspended ? 'suspendUser' : 'reinstateUser';
+  await logAct(acting, kind, { subject: user.email ?? user.phone });
+  await sendNotice(tx, user, `operatorNotices:${kind}`, noticeFacts(acting));
+  return { ...user, suspended };
+}
