@@ -5,8 +5,9 @@ import { SMTPServer } from 'smtp-server';
 /**
  * A real SMTP server on loopback that keeps what it receives, as `{ to, from, subject, text,
  * headers }`. `to` lists the envelope's recipients. After `stop`, `start` takes the same port again.
+ * `options` go to smtp-server.
  */
-export async function startSmtpSink() {
+export async function startSmtpSink(options) {
   const messages = [];
   let smtp;
   let port = 0;
@@ -25,6 +26,7 @@ export async function startSmtpSink() {
       disableReverseLookup: true,
       closeTimeout: 100,
       onData,
+      ...options,
     });
     // A sender that is cut off mid-message is the sender's concern, and must not end this process.
     smtp.on('error', () => {});
