@@ -237,7 +237,7 @@ describe('a list laid out by hand', () => {
       [3, 'price_missing'],
     ]);
     await assertGives(
-      csv('Item,Price,Remarks', 'AISLE 2,,checked', 'Axe,900,'),
+      csv('Item,Price,Remarks', 'AISLE 2,,checked', ',,checked', 'Axe,900,'),
       ['category'],
       [['Aisle 2']],
     );

@@ -4,6 +4,8 @@ import sql from 'sql-template-tag';
 import { pathsById } from './categoryPaths.js';
 import { nameKey, optionsText } from './planning/keys.js';
 
+const NO_CATEGORY = { categoryEn: null, categoryFr: null };
+
 export async function readShop(db, businessId) {
   const shop = await db.row(sql`
     select name, slug, timezone, vat_registered, prices_include_vat
@@ -19,16 +21,29 @@ export const atOneMoment = (db, read) =>
     return read(tx);
   });
 
+async function readProducts(tx, businessId, paths) {
+  await tx.rows(sql`
+    declare shop_products cursor for
+    select id, category_id, sku, name_en, name_fr, desc_en, desc_fr, price_vt, stock, visible, unit,
+      featured, group_id, option_values, said as last_imported
+    from products left join last_imported on product_id = id
+    where business_id = ${businessId} order by id`);
+  const products = [];
+  let rows;
+  do {
+    // All at once, they would be in memory twice.
+    rows = await tx.rows(sql`fetch 2000 from shop_products`);
+    products.push(...rows.map((row) => ({ ...NO_CATEGORY, ...paths.get(row.categoryId), ...row })));
+  } while (rows.length > 0);
+  await tx.rows(sql`close shop_products`);
+  return products;
+}
+
 /**
  * A shop's `categories`, their `formerPaths`, its `groups`, and its `products` with every field that
  * a price list has. A variant has its `group`, and that its `products`.
  */
 export async function readCatalog(tx, businessId) {
-  const products = await tx.rows(sql`
-    select id, category_id, sku, name_en, name_fr, desc_en, desc_fr, price_vt, stock, visible, unit,
-      featured, group_id, option_values, said as last_imported
-    from products left join last_imported on product_id = id
-    where business_id = ${businessId} order by id`);
   const categories = await tx.rows(sql`
     select id, parent_id, name_en, name_fr, path, listed
     from categories where business_id = ${businessId} order by sort_order, id`);
@@ -40,9 +55,8 @@ export async function readCatalog(tx, businessId) {
 
   const paths = pathsById(categories);
   const groupsById = new Map(groups.map((group) => [group.id, { ...group, products: [] }]));
+  const products = await readProducts(tx, businessId, paths);
   for (const product of products) {
-    product.categoryEn = paths.get(product.categoryId)?.categoryEn ?? null;
-    product.categoryFr = paths.get(product.categoryId)?.categoryFr ?? null;
     const group = groupsById.get(product.groupId);
     if (!group) continue;
     const options = optionsText(group.optionNames, product.optionValues);

@@ -83,6 +83,8 @@ function loneRows(table, nameColumn) {
     const [text, next] = [texts[at], rows[at + 1]];
     if (!text || !(isBodyRow(row) || row === title)) return [];
     const column = row.cells.indexOf(text);
+    // To the right of the names, in a column that is not read, it is a remark.
+    if (column > nameColumn && !fields[column]) return [];
     const isWords = !/\d/.test(text);
     const isLaidOut =
       row === title ||

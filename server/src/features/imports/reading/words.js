@@ -18,7 +18,8 @@ const isNo = among(`no, n, false, off, 0, -1, hidden, inactive, draft, archived,
   discontinued, untracked, non, faux, masqué, inactif, brouillon, archivé`);
 
 /** Undefined for any other word. */
-export function yesOrNo(cell) {
+export function yesOrNo(written) {
+  const cell = written.replace(/(?<=\d)[.,]0+$/, '');
   if (isYes(cell) || isTick(cell)) return true;
   return isNo(cell) ? false : undefined;
 }
