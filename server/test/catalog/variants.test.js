@@ -101,6 +101,23 @@ test('a search gives the group, or the one variant that it names', async () => {
   assert.deepEqual(await found('BOOT-10'), [['10', undefined]]);
 });
 
+test('a search for its name gives the group, though some colours are also names of goods', async () => {
+  const shop = await createShop(server);
+  const colours = ['White', 'Cream', 'Grey', 'Orange', 'Red'];
+  await addGroup(shop, {
+    nameEn: 'Acrylic low sheen',
+    optionNames: ['Size', 'Colour'],
+    variants: colours.map((colour, stock) => ({
+      optionValues: ['1 L', colour],
+      nameEn: `Acrylic low sheen 1 L ${colour}`,
+      priceVt: 1300,
+      stock,
+    })),
+  });
+  const { items } = await guest.get(`/search?grouped=true&shop=${shop.id}&q=acrylic low sheen`);
+  assert.equal(items[0].standsForGroup, true);
+});
+
 test("the owner's row of a group adds up its variants, also in a search, and SKUs go by number", async () => {
   const { shop, group } = await shopWithBoots();
   for (const sku of [null, '100', '20'])

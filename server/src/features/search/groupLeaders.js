@@ -30,8 +30,9 @@ export function groupLeaders(products, { slots, better, scoreOf }, { passes, pay
     const matching = passing.filter(isMatch);
     const scores = matching.map(scoreOf);
     const best = max(scores);
-    const standsForGroup =
-      matching.length === passing.length && scores.every((score) => best - score < AS_GOOD);
+    // Not all need be as good: a paint in Cream scores less, since it might be a cream.
+    const asGood = scores.filter((score) => best - score < AS_GOOD);
+    const standsForGroup = matching.length === passing.length && asGood.length > scores.length / 2;
     const rivals =
       standsForGroup || byPrice ? matching : matching.filter((_, at) => scores[at] === best);
     return { slot: rivals.reduce(cheaper), standsForGroup };
