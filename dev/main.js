@@ -8,6 +8,7 @@ import { startServer } from '@lukluk/server/server';
 import { readSettings } from '@lukluk/server/settings';
 import { DEMO_PASSWORD, DEMO_PEOPLE } from './demo/people.js';
 import { isEmpty, seedDemo } from './demo/seed.js';
+import { seedLargeShop } from './demo/seedLargeShop.js';
 import { createDatabaseIfMissing, DEV_DATABASE_URL } from './postgres.js';
 import { createOutbox } from './standIns/outbox.js';
 import { wordListTranslator } from './standIns/wordList.js';
@@ -85,7 +86,9 @@ const { services, port, stop } = await startApi().catch(stopWith);
 const server = { services, url: `http://localhost:${port}` };
 if (await isEmpty(services.db)) {
   console.log('Seeding the demo shops…');
-  await seedDemo(server);
+  const { people } = await seedDemo(server);
+  // Not awaited: it fills while Expo bundles the app.
+  seedLargeShop(server, people.owner).catch(console.error);
 }
 isSeeding = false;
 printGuide(server);

@@ -11,7 +11,7 @@ export const DEMO_PEOPLE = {
     email: 'owner@lukluk.test',
     name: 'Sam Tari',
     phone: '+6785550102',
-    does: 'owns Banyan Hardware and Lagoon Grocer',
+    does: 'owns Banyan Hardware, Lagoon Grocer and the large Pandanus Trade Centre',
   },
   manager: {
     email: 'manager@lukluk.test',

@@ -10,6 +10,14 @@ const readCatalogFile = (name) => readFile(new URL(`catalogs/${name}`, import.me
 
 const FRENCH_CATEGORIES = JSON.parse(await readCatalogFile('categories.fr.json'));
 
+export async function readCatalog({ slug }) {
+  const file = await readCatalogFile(`${slug}.csv`);
+  return Papa.parse(file, { header: true, delimiter: ';', skipEmptyLines: true }).data;
+}
+
+export const uploadProductPicture = (owner, picture, margin = WHOLE_PRODUCT) =>
+  uploadPicture(owner, drawIcon(picture, margin));
+
 async function seedCategories({ owner, path, bilingual }, rows) {
   const ids = new Map();
   async function ensure(names) {
@@ -29,19 +37,18 @@ async function seedCategories({ owner, path, bilingual }, rows) {
 
 async function seedProducts(shop) {
   const { owner, path, slug } = shop;
-  const file = await readCatalogFile(`${slug}.csv`);
-  const rows = Papa.parse(file, { header: true, delimiter: ';', skipEmptyLines: true }).data;
+  const rows = await readCatalog(shop);
   const categoryIds = await seedCategories(shop, rows);
 
   const products = [];
   for (const [index, { category, picture, ...fields }] of rows.entries()) {
     const margins = fields.descEn ? [WHOLE_PRODUCT, CLOSE_UP] : [WHOLE_PRODUCT];
-    const drawings = picture ? margins.map((margin) => drawIcon(picture, margin)) : [];
+    const upload = (margin) => uploadProductPicture(owner, picture, margin);
     const product = await owner.post(`${path}/products`, {
       ...fields,
       sku: `${slug.slice(0, 3).toUpperCase()}-${1001 + index}`,
       categoryId: categoryIds.get(category),
-      imageUrls: await Promise.all(drawings.map((drawing) => uploadPicture(owner, drawing))),
+      imageUrls: picture ? await Promise.all(margins.map(upload)) : [],
     });
     products.push({ ...product, category });
   }
@@ -61,7 +68,11 @@ async function seedDeal(shop, { picture, days, category, ...fields }, now) {
   });
 }
 
-export async function seedShop(owner, { business, logo, cover, delivery, deals = [] }, now) {
+export const seedDeals = (shop, deals, now) =>
+  Promise.all(deals.map((deal) => seedDeal(shop, deal, now)));
+
+/** A shop with its look and delivery methods, and nothing on its shelves. */
+export async function openShop(owner, { business, logo, cover, delivery }) {
   const created = await owner.post('/businesses', business);
   const shop = { ...created, owner, path: `/businesses/${created.id}` };
   await owner.put(`${shop.path}/delivery-options`, { items: delivery });
@@ -69,7 +80,12 @@ export async function seedShop(owner, { business, logo, cover, delivery, deals =
     logoUrl: logo && (await uploadPicture(owner, drawIcon(logo, 16))),
     coverUrl: cover && (await uploadPicture(owner, drawCover(cover, business.themeColor))),
   });
+  return shop;
+}
+
+export async function seedShop(owner, demo, now) {
+  const shop = await openShop(owner, demo);
   shop.products = await seedProducts(shop);
-  shop.deals = await Promise.all(deals.map((deal) => seedDeal(shop, deal, now)));
+  shop.deals = await seedDeals(shop, demo.deals ?? [], now);
   return shop;
 }
