@@ -1,6 +1,7 @@
 // The few lines that a drawn page carries inline, to serve its visitor until the app has loaded.
 import { FIRST_SCREEN_IDS } from '@lukluk/domain/pages/firstScreen';
 import { readWholeNumber } from '@lukluk/domain/validation/typedNumbers';
+import { centreIn } from '../src/platform/centreIn.web';
 import { BUTTON, carryOver, findDrawing, PRESSED } from '../src/platform/firstScreen/carryOver';
 import { keepEarlyAdds, readEarlyAdds } from '../src/platform/firstScreen/earlyAdds';
 import { describeViewer } from '../src/platform/firstScreen/viewerCookie';
@@ -10,6 +11,12 @@ function showAdds() {
   const added = readEarlyAdds();
   for (const { dataset } of findDrawing().querySelectorAll('[data-adds]')) {
     if (added[dataset.adds]) dataset.added = added[dataset.adds];
+  }
+}
+
+function showChosen() {
+  for (const item of findDrawing().querySelectorAll('[data-chosen]')) {
+    centreIn(item.closest('[data-choices]'), item);
   }
 }
 
@@ -50,6 +57,7 @@ async function redraw() {
   if (!guess || !drawing) return;
   guess.after(drawing);
   carryOver(guess, drawing);
+  showChosen();
   showPicturesInView();
   showAdds();
 }
@@ -71,4 +79,5 @@ document.addEventListener('click', keepTap);
 document.addEventListener('scroll', noteScroll, { capture: true });
 document.addEventListener('readystatechange', showPicturesInView, { once: true });
 document.documentElement.dataset.picturesWait = '';
+showChosen();
 fitToViewer();

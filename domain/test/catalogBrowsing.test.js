@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import { readCatalogFilters, readSearchFilters } from '../src/catalog/addresses.js';
-import { categoryLevel, unfoldedTree } from '../src/catalog/browsing.js';
+import { categoryLevel, tilesAndRest, unfoldedTree } from '../src/catalog/browsing.js';
 
 const category = (id, parentId = null) => ({ id, parentId });
 const idsOf = (categories) => categories.map(({ id }) => id);
@@ -20,6 +20,19 @@ it("drills into a category's children, and stays among the siblings of one that 
   assert.deepEqual(idsOf(categoryLevel(TREE, 'tools').choices), ['saws', 'drills']);
   assert.deepEqual(idsOf(categoryLevel(TREE, 'saws').choices), ['saws', 'drills']);
   assert.deepEqual(idsOf(categoryLevel(TREE, 'deleted').choices), ['tools', 'paint']);
+});
+
+it('gives the chosen category a tile, however late it comes', () => {
+  const split = (chosenId, most) => Object.values(tilesAndRest(TREE, chosenId, most)).map(idsOf);
+  assert.deepEqual(split('brushes', 5), [idsOf(TREE), []]);
+  assert.deepEqual(split('paint', 3), [
+    ['tools', 'paint'],
+    ['saws', 'drills', 'brushes'],
+  ]);
+  assert.deepEqual(split('drills', 3), [
+    ['tools', 'drills'],
+    ['paint', 'saws', 'brushes'],
+  ]);
 });
 
 it('unfolds a small tree whole, and a large one along the way to the current category', () => {

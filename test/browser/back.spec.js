@@ -83,7 +83,7 @@ test('Back finds a catalog where it was scrolled before a category was chosen', 
     await expect(link(page, 'Bolt 29')).toBeInViewport({ timeout: 100 });
   }).toPass({ intervals: [50] });
 
-  await button(page, /^Tools/).click();
+  await button(page.getByRole('navigation', { name: 'Categories' }), /^Tools/).click();
   await expect(products(page)).toHaveText([/Claw hammer/]);
   await page.goBack();
   await expect(link(page, 'Bolt 29')).toBeInViewport();

@@ -120,7 +120,7 @@ test('until the script has come, a picture is fetched only once it is in view', 
   server,
 }) => {
   const shop = await createShop(server);
-  for (const size of [1, 2, 3, 4, 5, 6]) await addProduct(shop, { nameEn: `Bolt ${size}` });
+  for (let size = 1; size <= 14; size++) await addProduct(shop, { nameEn: `Bolt ${size}` });
   await addProduct(shop, { imageUrls: [await uploadPicture(shop.owner, drawIcon('coral'))] });
   await openEarly(page, `/shops/${shop.slug}`);
   await page.evaluate(() => document.fonts.load('20px lukluk-icons'));

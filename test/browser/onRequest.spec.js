@@ -12,7 +12,7 @@ test('a product with no price or count joins the cart, whose total leaves it out
   await page.goto(`/shops/${shop.slug}`);
   await page.getByRole('button', { name: 'Add Claw hammer to the cart' }).click();
   await page.getByRole('link', { name: /Washed sand.*Price on request/ }).click();
-  await expect(page.getByText('Ask about stock')).toBeVisible();
+  await expect(page.getByRole('main').getByText('Ask about stock')).toBeVisible();
   await page.getByRole('button', { name: 'Add to cart' }).click();
   await expect(page.getByText('The shop lists')).toHaveCount(0);
 

@@ -118,7 +118,8 @@ for (const [list, pathOf] of Object.entries(LONG_LISTS)) {
 
     await server.db.rows(sql`update products set price_vt = 2000`);
     const fetchedPages = [];
-    page.on('request', (request) => /\/products\?/.test(request.url()) && fetchedPages.push(1));
+    const isPage = (request) => /\/products\?(?!.*featured)/.test(request.url());
+    page.on('request', (request) => isPage(request) && fetchedPages.push(1));
     await page.goBack();
     await expect(late).toContainText(/2\s000\sVT/);
     expect(await late.boundingBox()).toEqual(place);

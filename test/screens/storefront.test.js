@@ -1,6 +1,8 @@
 import { unavailable } from '@lukluk/domain/api/problem';
 import { listShopProducts } from '@lukluk/domain/catalog/endpoints';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { categoryIcon } from '../../app/src/components/catalog/categories/categoryIcon';
 import { createMemoryApi } from '../memoryApi';
 import { onePage } from '../memoryApi/replies';
 import { renderApp, setOnline } from './support/renderApp';
@@ -8,7 +10,7 @@ import { renderApp, setOnline } from './support/renderApp';
 const link = (name) => screen.findByRole('link', { name });
 const button = (name) => screen.findByRole('button', { name });
 
-it('goes from Home to a shop, and adds a product from its grid', async () => {
+it('goes from Home to a shop, and adds a product from its catalog', async () => {
   const { user } = await renderApp('/');
   await user.press(await link(/Banyan Hardware/));
   await user.press(await button('Add Claw hammer to the cart'));
@@ -57,6 +59,57 @@ it("swipes through a product's photos, and adds a quantity to the cart", async (
   await user.press(await button('One more: Quantity'));
   await user.press(await button('Add to cart'));
   expect(await link(/2 in your cart/)).toBeOnTheScreen();
+});
+
+it('opens a group from its one card, and adds the size that was picked', async () => {
+  const api = createMemoryApi();
+  const group = {
+    id: '90',
+    nameEn: 'Gloves',
+    nameFr: null,
+    options: [{ name: 'Size', count: 3 }],
+    variantCount: 3,
+    inStock: true,
+    pricesVary: true,
+    imageUrl: null,
+  };
+  const gloves = ['S', 'M', 'L'].map((size, at) => ({
+    ...api.data.products[0],
+    id: `9${at + 1}`,
+    nameEn: `Gloves ${size}`,
+    priceVt: 200 * (at + 1),
+    stock: size === 'M' ? 0 : 9,
+    group,
+    optionValues: [size],
+  }));
+  api.data.products.push(...gloves);
+  const { user } = await renderApp('/shops/banyan-hardware', { api });
+  expect(await link(/Gloves/)).toHaveTextContent(/3 sizesfrom 230\sVT/);
+
+  await user.press(await link(/Gloves/));
+  expect(await button('M · Out of stock')).toBeOnTheScreen();
+  await user.press(await button('L'));
+  await user.press(await button('Add to cart'));
+  await user.press(await link(/1 in your cart/));
+  expect(await link(/Gloves L/)).toHaveTextContent(/690\sVT/);
+});
+
+it("opens a shop's WhatsApp from its header", async () => {
+  const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue();
+  const api = createMemoryApi();
+  api.data.shops[0].whatsapp = '+6785550111';
+  const { user } = await renderApp('/shops/banyan-hardware', { api });
+  await user.press(await link('WhatsApp'));
+  expect(openURL).toHaveBeenCalledWith('https://wa.me/6785550111');
+});
+
+it.each([
+  [['GARDEN TOOLS'], 'leaf-outline'],
+  [['Électricité'], 'flash-outline'],
+  [['Plumbing', 'Fittings'], 'water-outline'],
+  [['Carpets'], 'cube-outline'],
+])('pictures the category %j with %s', (names, icon) => {
+  expect(categoryIcon(names.map((nameEn) => ({ nameEn, nameFr: null })))).toBe(icon);
 });
 
 it('lists what was viewed, offline too, until it is cleared', async () => {

@@ -4,7 +4,17 @@ import { Platform } from 'react-native';
 // A tablet may have no dialler. The number is on the screen, so there is nothing to add.
 const open = (url) => Linking.openURL(url).catch(() => {});
 
-export const callPhone = (phone) => open(`tel:${phone.replace(/[^+\d]/g, '')}`);
+export const phoneUrl = (phone) => `tel:${phone.replace(/[^+\d]/g, '')}`;
+
+export const callPhone = (phone) => open(phoneUrl(phone));
+
+const IN_NEW_TAB = { target: '_blank', rel: 'noopener noreferrer' };
+
+/** Props that make a Touchable lead out of the app. On the web it is a plain link. */
+export const linkOutTo = (url) =>
+  Platform.OS === 'web'
+    ? { role: 'link', href: url, hrefAttrs: url.startsWith('http') ? IN_NEW_TAB : undefined }
+    : { role: 'link', onPress: () => open(url) };
 
 export const writeEmail = (address) => open(`mailto:${address}`);
 

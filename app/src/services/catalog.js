@@ -23,6 +23,8 @@ export const catalogKeys = {
   product: (productId) => ['catalog', 'product', productId],
 };
 
+export const PICKS_QUERY = { featured: true, grouped: true, limit: 10 };
+
 export const useShops = (filters = {}) =>
   usePagedQuery(endpoints.listShops, {
     queryKey: ['catalog', 'shops', filters],
@@ -46,13 +48,21 @@ export function useRememberShop() {
   return (shop) => client.setQueryData(catalogKeys.shop(shop.slug), shop);
 }
 
-export const useShopCategories = (shopId) =>
-  useApiQuery(endpoints.listShopCategories, {
+const withoutEmpty = ({ items, productCount }) => ({
+  items: items.filter((category) => category.productCount > 0),
+  productCount,
+});
+
+/** The categories in which a shop lists products. The query also has the shop's `productCount`. */
+export function useShopCategories(shopId) {
+  const { data, ...query } = useApiQuery(endpoints.listShopCategories, {
     queryKey: catalogKeys.categories(shopId),
     params: { shopId },
-    select: itemsOf,
+    select: withoutEmpty,
     enabled: Boolean(shopId),
   });
+  return { ...query, data: data?.items, productCount: data?.productCount };
+}
 
 const withCorrections = (list) => ({
   items: itemsOfPages(list),
@@ -69,8 +79,9 @@ export function useProductList(endpoint, options) {
   return { ...list, data: data?.items, corrections: data?.corrections };
 }
 
-/** A shop's catalog or, with `filters.q`, a search of it. */
-export function useShopProducts(shopId, filters) {
+/** A shop's catalog or, with `q`, a search of it. Like Search, it has one item for each group. */
+export function useShopProducts(shopId, chosen) {
+  const filters = { ...chosen, grouped: true };
   const query = { ...filters, language: useLanguage() };
   const list = useProductList(filters.q ? searchProducts : endpoints.listShopProducts, {
     queryKey: catalogKeys.shopProducts(shopId, query),
@@ -80,7 +91,21 @@ export function useShopProducts(shopId, filters) {
   return useOrOnDevice(list, { ...filters, shop: shopId });
 }
 
-export function useSearch(filters) {
+/** The first of what a shop features. */
+export function usePicks(shopId, options) {
+  const query = useApiQuery(endpoints.listShopProducts, {
+    queryKey: ['catalog', 'picks', shopId],
+    params: { shopId },
+    query: PICKS_QUERY,
+    select: itemsOf,
+    ...options,
+  });
+  useRefreshOnFocus(query);
+  return query;
+}
+
+export function useSearch(chosen) {
+  const filters = { ...chosen, grouped: true };
   const list = useProductList(searchProducts, {
     queryKey: ['catalog', 'search', filters],
     query: filters,
@@ -106,6 +131,17 @@ export function useProduct(productId) {
   });
   useRefreshOnFocus(query);
   return query.data?.isGone ? { ...query, error: notFound('product') } : query;
+}
+
+/** A group with its listed variants. */
+export function useGroup(groupId) {
+  const query = useApiQuery(endpoints.getGroup, {
+    queryKey: ['catalog', 'group', groupId],
+    params: { groupId },
+    enabled: Boolean(groupId),
+  });
+  useRefreshOnFocus(query);
+  return query;
 }
 
 /** Each other shop's best match for a product. */

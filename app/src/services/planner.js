@@ -89,6 +89,7 @@ export const usePreviewDeals = (businessId, at) =>
 export const usePreviewProducts = (businessId, at, filters) =>
   usePreview(endpoints.previewProducts, businessId, {
     ...filters,
+    grouped: true,
     at,
     language: useLanguage(),
   });

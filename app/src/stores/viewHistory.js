@@ -27,6 +27,12 @@ export function recordView(productId) {
   useStore.setState((history) => withNewer(history, { views }));
 }
 
+export function forgetView(productId) {
+  useStore.setState(({ views }) => ({
+    views: views.filter((view) => view.productId !== productId),
+  }));
+}
+
 export function clearViewHistory() {
   useStore.setState({ views: [] });
 }

@@ -1,5 +1,6 @@
 // A cart is one group for each shop: the draft of a request. It holds its own copy of the shop and
 // of each product, so that it can be read offline whatever else the device has forgotten.
+import { photoOf } from '../catalog/arrangement.js';
 import { priceAt } from '../deals/prices.js';
 import { MAX_QUANTITY } from '../quotes/limits.js';
 import { payableFees, vatSetupOf } from './terms.js';
@@ -25,16 +26,11 @@ export const emptyGroup = (shop) => ({
   ...NO_PRIVATE_DETAILS,
 });
 
-const copyOf = ({ id, nameEn, nameFr, stock, imageUrls, priceVt, deals, shop }) => ({
-  id,
-  nameEn,
-  nameFr,
-  stock,
-  imageUrls: imageUrls.slice(0, 1),
-  priceVt,
-  deals,
-  shop,
-});
+function copyOf(product) {
+  const { id, nameEn, nameFr, stock, unit = null, priceVt, deals, shop } = product;
+  const imageUrls = [photoOf(product)].filter(Boolean);
+  return { id, nameEn, nameFr, stock, unit, imageUrls, priceVt, deals, shop };
+}
 
 export const findLine = (group, productId) =>
   group.lines.find((line) => line.productId === productId);

@@ -10,7 +10,7 @@ const ifReadable = (schema) =>
     .catch(undefined)
     .transform((value) => value || undefined);
 
-const catalogFilters = z.object({
+const listFilters = z.object({
   q: ifReadable(searchText),
   category: ifReadable(id),
   deal: ifReadable(dealFilter),
@@ -18,12 +18,14 @@ const catalogFilters = z.object({
   sort: ifReadable(z.enum(CATALOG_SORTS.filter((sort) => SEARCH_SORTS.includes(sort)))),
 });
 
-const searchFilters = catalogFilters.extend({
+const catalogFilters = listFilters.extend({ featured: ifReadable(flag) });
+
+const searchFilters = listFilters.extend({
   shop: ifReadable(searchText),
   category: ifReadable(searchText),
 });
 
-/** `{ q, category, deal, inStock, sort }`. With no `sort`, the order is by name or by relevance. */
+/** `{ q, category, featured, deal, inStock, sort }`. No `sort` is by name, or by relevance. */
 export const readCatalogFilters = (params = {}) => catalogFilters.parse(params);
 
 export const readSearchFilters = (params = {}) => searchFilters.parse(params);

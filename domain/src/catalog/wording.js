@@ -73,3 +73,7 @@ export function stockBadge(language, stock) {
   if (stock <= FEW_IN_STOCK) return { label: t('stock.few', { stock }), tone: 'warning' };
   return { label: t('stock.in'), tone: 'success' };
 }
+
+/** The same for a list of one shop's products, where plenty goes without saying: then null. */
+export const stockNote = (language, stock) =>
+  stock > FEW_IN_STOCK ? null : stockBadge(language, stock);

@@ -1,13 +1,8 @@
-import { categoryLevel } from '@lukluk/domain/catalog/browsing';
-import { pathTo } from '@lukluk/domain/catalog/categoryTree';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { AsOfContext } from '../../context/AsOfContext';
-import { Button, EmptyState, makeStyles, useLayout } from '../kit';
-import { Breadcrumb } from './Breadcrumb';
+import { Button, EmptyState, ErrorNotice, makeStyles, Stack, useLayout } from '../kit';
+import { CatalogLead } from './CatalogLead';
 import { PinnedSearch, Sidebar } from './CatalogSearch';
-import { CategoryChips } from './CategoryChips';
-import { FilterBar } from './FilterBar';
 import { SIDEBAR_WIDTH } from './measures';
 import { isNarrowed, NoMatches } from './NoMatches';
 import { ProductList } from './ProductList';
@@ -15,35 +10,23 @@ import { ShopHeader } from './ShopHeader';
 
 const NO_CATEGORIES = [];
 
-function Controls({ top, categories, filters, offersDeals, onFilter }) {
-  const styles = useStyles();
-  const { isWide } = useLayout();
-  // On a phone, a last step that has nothing inside it shows as the chosen chip instead.
-  const trail = isWide
-    ? pathTo(categories, filters.category)
-    : categoryLevel(categories, filters.category).trail;
-  const choose = (category) => onFilter({ category });
-  return (
-    <View style={isWide && styles.besideSidebar}>
-      {top ? <View style={styles.top}>{top}</View> : null}
-      {trail.length > 0 && (
-        <Breadcrumb trail={trail} currentId={filters.category} onChoose={choose} />
-      )}
-      {!isWide && (
-        <CategoryChips categories={categories} categoryId={filters.category} onChoose={choose} />
-      )}
-      <FilterBar
-        filters={filters}
-        usualOrder={filters.q ? 'relevance' : 'name'}
-        offersDeals={offersDeals}
-        onFilter={onFilter}
-      />
-    </View>
-  );
-}
-
-function NoProducts({ filters, onFilter }) {
+function NoProducts({ categories, filters, onFilter }) {
   const { t } = useTranslation('storefront');
+  if (filters.category && categories?.every(({ id }) => id !== filters.category)) {
+    return (
+      <EmptyState
+        icon="eye-off-outline"
+        title={t('categories.gone')}
+        message={t('categories.goneHint')}
+      >
+        <Button
+          label={t('categories.seeAllProducts')}
+          setsParams={{ category: undefined }}
+          onPress={() => onFilter({ category: undefined })}
+        />
+      </EmptyState>
+    );
+  }
   if (!isNarrowed(filters)) {
     return <EmptyState icon="cube-outline" title={t('shop.empty')} message={t('shop.emptyHint')} />;
   }
@@ -63,12 +46,14 @@ function NoProducts({ filters, onFilter }) {
 /**
  * A shop's whole catalog, for a wide <Screen> that does not scroll, inside a <ShopTheme>.
  *
- * `products` is a paged query, and `onFilter` gets changes to `filters`. `top(width)` is drawn above
- * the categories. With `asOf`, a Date, it is a preview of that moment: see AsOfContext.
+ * `categories`, `products` and any `picks` are queries, and `onFilter` gets changes to `filters`.
+ * `top(width)` is drawn above the categories. With `asOf`, a Date, it is a preview of that moment:
+ * see AsOfContext.
  */
 export function Catalog({
   shop,
-  categories = NO_CATEGORIES,
+  categories,
+  picks,
   products,
   filters,
   onFilter,
@@ -77,33 +62,47 @@ export function Catalog({
   asOf = null,
   onRefresh,
 }) {
+  const styles = useStyles();
   const { isWide, gutter, contentWidth } = useLayout();
   const indent = isWide ? SIDEBAR_WIDTH + gutter : 0;
-  const filtering = { filters, onFilter };
+  const width = contentWidth - indent;
+  const browsing = { shop, categories: categories.data ?? NO_CATEGORIES, filters, onFilter };
+  const Search = isWide ? Sidebar : PinnedSearch;
+  // Tiles and picks that came later would push the products from under the shopper's thumb.
+  const isWaiting = Boolean(categories.isLoading || picks?.isLoading);
   return (
     <AsOfContext value={asOf}>
       <ProductList
         query={products}
-        shop={shop}
-        subject={JSON.stringify(filters)}
+        isWaiting={isWaiting}
+        layout={shop.layout}
+        subject={[filters.q, filters.category, filters.featured].join()}
         indent={indent}
-        banner={<ShopHeader shop={shop} hasButtons={!asOf} />}
-        renderPinned={(isPinned) =>
-          isWide ? (
-            <Sidebar categories={categories} {...filtering} />
-          ) : (
-            <PinnedSearch shop={shop} isPinned={isPinned} hasBack={!asOf} {...filtering} />
-          )
-        }
-        header={
-          <Controls
-            top={top?.(contentWidth - indent)}
-            categories={categories}
-            offersDeals={offersDeals}
-            {...filtering}
+        banner={<ShopHeader shop={shop} hasBack={!asOf} />}
+        renderPinned={(isPinned) => (
+          <Search
+            {...browsing}
+            productCount={categories.productCount}
+            isPinned={isPinned}
+            hasBack={!asOf}
           />
+        )}
+        header={
+          <Stack style={[isWide && styles.besideSidebar, isWaiting && styles.aboveSkeleton]}>
+            {categories.isLoadingError && products.isSuccess && (
+              <ErrorNotice error={categories.error} onRetry={categories.refetch} />
+            )}
+            <CatalogLead
+              {...browsing}
+              top={top(width)}
+              isWaiting={isWaiting}
+              picks={picks?.data}
+              offersDeals={offersDeals}
+              width={width}
+            />
+          </Stack>
         }
-        empty={<NoProducts {...filtering} />}
+        empty={<NoProducts {...browsing} categories={categories.data} />}
         onRefresh={onRefresh}
       />
     </AsOfContext>
@@ -112,5 +111,5 @@ export function Catalog({
 
 const useStyles = makeStyles(({ space }) => ({
   besideSidebar: { paddingTop: space.lg },
-  top: { paddingBottom: space.md },
+  aboveSkeleton: { paddingBottom: space.sm },
 }));

@@ -4,31 +4,40 @@ import { StyleSheet, View } from 'react-native';
 import { BAR_HEIGHT } from '../../theme/tokens';
 import { BackButton, Content, makeStyles, Row, SearchBar, Stack, useLayout } from '../kit';
 import { BrandBand } from './BrandBand';
-import { CategoryTree } from './CategoryTree';
-import { SIDEBAR_WIDTH } from './measures';
+import { CategoryTree } from './categories/CategoryTree';
+import { SIDEBAR_WIDTH, wideHeaderHeight } from './measures';
 import { ShopLogo } from './ShopLogo';
 
-function ShopSearchBar({ filters, onFilter, style }) {
+const FEWEST_WORTH_COUNTING = 20;
+
+function ShopSearchBar({ filters, onFilter, count, style }) {
   const { t } = useTranslation('storefront');
   return (
     <SearchBar
       value={filters.q}
-      placeholder={t('shop.search')}
-      onSearch={(q) => onFilter({ q, category: undefined })}
+      aria-label={t('shop.search')}
+      placeholder={
+        count >= FEWEST_WORTH_COUNTING ? t('shop.searchAll', { count }) : t('shop.search')
+      }
+      onSearch={(q) => onFilter({ q, category: undefined, featured: undefined })}
       style={style}
     />
   );
 }
 
 /** Once the header has scrolled away, this takes over its colour, its logo and its Back button. */
-export function PinnedSearch({ shop, isPinned, hasBack, ...search }) {
+export function PinnedSearch({ shop, isPinned, hasBack, productCount, ...search }) {
   const styles = useStyles();
   return (
     <View style={styles.ground}>
       {isPinned && <BrandBand style={StyleSheet.absoluteFill} />}
       <Row style={styles.bar}>
         {isPinned && hasBack && <BackButton variant="onBrand" />}
-        <ShopSearchBar {...search} style={styles.search} />
+        <ShopSearchBar
+          {...search}
+          count={isPinned ? undefined : productCount}
+          style={styles.search}
+        />
         {isPinned && <ShopLogo shop={shop} size={44} onBrand />}
       </Row>
     </View>
@@ -36,18 +45,20 @@ export function PinnedSearch({ shop, isPinned, hasBack, ...search }) {
 }
 
 /** It takes no height of its own, and hangs beside the products. */
-export function Sidebar({ categories, ...search }) {
+export function Sidebar({ shop, categories, productCount, isPinned, ...search }) {
   const styles = useStyles();
   const { height, gutter } = useLayout();
   const { filters, onFilter } = search;
+  const maxHeight = height - BAR_HEIGHT - (isPinned ? 0 : wideHeaderHeight(shop));
   return (
     <Content>
-      <Stack style={[styles.sidebar, { left: gutter, maxHeight: height - BAR_HEIGHT }]}>
+      <Stack style={[styles.sidebar, { left: gutter, maxHeight }]}>
         <ShopSearchBar {...search} />
         <CategoryTree
           categories={categories}
           categoryId={filters.category}
-          onChoose={(category) => onFilter({ category })}
+          productCount={productCount}
+          onChoose={(category) => onFilter({ category, featured: undefined })}
         />
       </Stack>
     </Content>

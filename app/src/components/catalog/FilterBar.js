@@ -1,44 +1,25 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { TOUCH_SIZE } from '../../theme/tokens';
-import { Icon, OptionSheet, Row, Text, TickBox, Touchable, useLayout } from '../kit';
+import { Chip, OptionSheet, Row } from '../kit';
 
-const SMALL_PHONE = 360;
-
-function Tick({ label, spokenLabel, isOn, color = 'brandText', onPress }) {
-  return (
-    <Touchable
-      role="checkbox"
-      label={spokenLabel}
-      aria-checked={isOn}
-      onPress={onPress}
-      style={styles.control}
-    >
-      <TickBox isTicked={isOn} size={20} color={color} />
-      <Text variant="label" color={isOn ? color : 'ink'}>
-        {label}
-      </Text>
-    </Touchable>
-  );
+function Tick({ isOn, ...chip }) {
+  return <Chip role="checkbox" aria-checked={isOn} selected={isOn} style={styles.chip} {...chip} />;
 }
 
-function SortButton({ sort, usualOrder, onChange }) {
+function SortChip({ sort, usualOrder, onChange }) {
   const { t } = useTranslation('storefront');
   const [isOpen, setOpen] = useState(false);
   const labelOf = (value) => t(`sort.${value ?? usualOrder}`);
   return (
     <>
-      <Touchable
-        label={`${t('sort.title')}: ${labelOf(sort)}`}
+      <Chip
+        label={labelOf(sort)}
+        aria-label={`${t('sort.title')}: ${labelOf(sort)}`}
+        icon="swap-vertical"
         onPress={() => setOpen(true)}
-        style={[styles.control, styles.sort]}
-      >
-        <Icon name="swap-vertical" size={16} color="brandText" />
-        <Text variant="label" color="brandText" numberOfLines={1} style={styles.shrinking}>
-          {labelOf(sort)}
-        </Text>
-      </Touchable>
+        style={styles.chip}
+      />
       <OptionSheet
         visible={isOpen}
         title={t('sort.title')}
@@ -51,28 +32,29 @@ function SortButton({ sort, usualOrder, onChange }) {
   );
 }
 
-/** In stock, On deal and the order. `usualOrder` is what no sort means: 'name' or 'relevance'. */
+/**
+ * In stock, On deal and the order, which wrap rather than lose a letter. `usualOrder` is what no
+ * sort means: 'name' or 'relevance'.
+ */
 export function FilterBar({ filters, usualOrder, offersDeals = true, onFilter }) {
   const { t } = useTranslation('storefront');
-  const { width } = useLayout();
   const { inStock, deal, sort } = filters;
   return (
-    <Row gap={width < SMALL_PHONE ? 'sm' : 'lg'}>
+    <Row wrap style={styles.bar}>
       <Tick
         label={t('stock.in')}
-        spokenLabel={t('filters.inStockOnly')}
+        aria-label={t('filters.inStockOnly')}
         isOn={Boolean(inStock)}
         onPress={() => onFilter({ inStock: inStock ? undefined : true })}
       />
       {offersDeals && (
         <Tick
           label={t('filters.onDeal')}
-          color="dealText"
           isOn={Boolean(deal)}
           onPress={() => onFilter({ deal: deal ? undefined : 'any' })}
         />
       )}
-      <SortButton
+      <SortChip
         sort={sort}
         usualOrder={usualOrder}
         onChange={(chosen) => onFilter({ sort: chosen })}
@@ -82,7 +64,6 @@ export function FilterBar({ filters, usualOrder, offersDeals = true, onFilter })
 }
 
 const styles = StyleSheet.create({
-  control: { minHeight: TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: 3 },
-  sort: { flexShrink: 1, marginLeft: 'auto' },
-  shrinking: { flexShrink: 1 },
+  bar: { maxWidth: '100%', gap: 6, paddingVertical: 8 },
+  chip: { gap: 3, paddingHorizontal: 12 },
 });

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Button, EmptyState } from '../kit';
 
-const NARROWING = ['shop', 'category', 'deal', 'inStock'];
+const NARROWING = ['shop', 'category', 'featured', 'deal', 'inStock'];
 
 export const isNarrowed = (filters) => Boolean(filters.q) || NARROWING.some((key) => filters[key]);
 

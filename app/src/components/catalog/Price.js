@@ -1,50 +1,60 @@
+import { unitText } from '@lukluk/domain/catalog/sellingUnits';
 import { formatVatu } from '@lukluk/domain/money/format';
 import { addsVat } from '@lukluk/domain/money/vat';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../kit';
 
+const Note = (props) => <Text variant="small" color="muted" {...props} />;
+
 /**
- * The payable price, any regular price struck out, and the entered price of a shop that adds VAT.
- * `price` is what `priceAt` gives. With `inline`, all three share a line where they fit.
+ * The payable price, and any regular price struck out. `price` is what `priceAt` gives. Where it
+ * `isCramped`, "from" takes a line of its own.
  */
-export function Price({ price, shop, variant = 'price', inline }) {
+export function Price({ price, isFrom, isCramped, variant = 'price', align, style, children }) {
   const { t } = useTranslation('storefront');
-  if (price.payableVt === null) {
-    return (
-      <Text variant={variant === 'display' ? 'heading' : 'label'} color="muted">
-        {t('onRequest')}
-      </Text>
-    );
-  }
   const isReduced = price.dealPriceVt !== null;
   return (
-    <View style={styles.prices}>
-      <Text variant={variant} color={isReduced ? 'dealText' : 'ink'}>
-        {formatVatu(price.payableVt)}
-      </Text>
+    <View style={[align === 'right' ? styles.piled : styles.prices, style]}>
+      {price.payableVt === null ? (
+        <Note variant={variant === 'display' ? 'price' : 'small'}>{t('onRequest')}</Note>
+      ) : (
+        <Text variant={variant} color={isReduced ? 'dealText' : 'ink'} align={align}>
+          {isFrom && <Note style={styles.from}>{t('fromPrice') + (isCramped ? '\n' : ' ')}</Note>}
+          {formatVatu(price.payableVt)}
+        </Text>
+      )}
       {isReduced && (
-        <Text
+        <Note
           role="img"
           aria-label={t('regularPrice', { price: price.regularPayableVt })}
-          variant="small"
-          color="muted"
           style={styles.struck}
         >
           {formatVatu(price.regularPayableVt)}
-        </Text>
+        </Note>
       )}
-      {addsVat(shop) && (
-        <Text variant="small" color="muted" style={!inline && styles.ownLine}>
-          {t('plusVat', { price: price.unitPriceVt })}
-        </Text>
-      )}
+      {children}
     </View>
+  );
+}
+
+/** The same with the product's unit, and the entered price of a shop that adds VAT. */
+export function FullPrice({ product, price, variant }) {
+  const { t, i18n } = useTranslation('storefront');
+  return (
+    <Price price={price} variant={variant}>
+      {product.unit ? <Note>{unitText(i18n.language, product.unit)}</Note> : null}
+      {addsVat(product.shop) && price.unitPriceVt !== null && (
+        <Note style={styles.ownLine}>{t('plusVat', { price: price.unitPriceVt })}</Note>
+      )}
+    </Price>
   );
 }
 
 const styles = StyleSheet.create({
   prices: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 5 },
+  piled: { alignItems: 'flex-end' },
+  from: { letterSpacing: 0 },
   struck: { textDecorationLine: 'line-through' },
   ownLine: { width: '100%' },
 });

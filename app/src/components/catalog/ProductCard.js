@@ -1,53 +1,50 @@
-import { addsVat } from '@lukluk/domain/money/vat';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { TOUCH_SIZE } from '../../theme/tokens';
-import { makeStyles, Stack, Text, useTheme } from '../kit';
+import { makeStyles, Text } from '../kit';
 import { DealTag } from './DealTag';
-import { useNameOf, usePrice } from './hooks';
-import { cardTextHeight, PRODUCT_CARD } from './measures';
+import { usePrice } from './hooks';
+import { PRODUCT_CARD } from './measures';
 import { Price } from './Price';
+import { ProductNotes } from './ProductNotes';
 import { ProductPicture } from './ProductPicture';
 import { ProductTile } from './ProductTile';
-import { StockBadge } from './StockBadge';
 
-/** A product in a photo grid. Where a long price takes another line, the picture gives way. */
-export const ProductCard = memo(function ProductCard({ product, width }) {
-  const { space } = useTheme();
+const { inset, textInset } = PRODUCT_CARD;
+
+/** A product in a photo grid. Where its words take another line, the picture gives way. */
+export const ProductCard = memo(function ProductCard({ product, label, size }) {
   const styles = useStyles();
-  const nameOf = useNameOf();
   const price = usePrice(product);
-  const pictureHeight = width * PRODUCT_CARD.pictureRatio;
   return (
     <ProductTile
       product={product}
-      isOnDeal={Boolean(price.deal)}
-      style={{ width }}
-      addStyle={{ top: pictureHeight - TOUCH_SIZE - space.sm, left: width - TOUCH_SIZE - space.sm }}
+      isRinged={Boolean(price.deal)}
+      style={styles.card}
+      actionStyle={[styles.action, { top: size.pictureHeight - TOUCH_SIZE }]}
     >
-      <ProductPicture product={product} style={[styles.picture, { height: pictureHeight }]} />
-      <View style={[styles.words, { minHeight: cardTextHeight(addsVat(product.shop)) }]}>
-        <Text variant="label" numberOfLines={2}>
-          {nameOf(product)}
+      <ProductPicture
+        product={product}
+        isSoldOut={label.stock === 0}
+        style={[styles.picture, { height: size.pictureHeight }]}
+      />
+      <View style={styles.words}>
+        <Text variant="label" numberOfLines={size.nameLines}>
+          {label.name}
         </Text>
-        <Price price={price} shop={product.shop} />
+        <ProductNotes label={label} />
+        <Price price={price} isFrom={label.isFromPrice} style={styles.price} />
       </View>
-      <Stack gap="xs" style={styles.tags}>
-        <DealTag price={price} />
-        {product.stock === 0 && <StockBadge stock={0} tone="plain" />}
-      </Stack>
+      <DealTag price={price} style={styles.tag} />
     </ProductTile>
   );
 });
 
-const useStyles = makeStyles(({ space }) => ({
-  picture: { flexShrink: 1 },
-  words: {
-    flexGrow: 1,
-    justifyContent: 'space-between',
-    paddingVertical: 10,
-    paddingLeft: space.md,
-    paddingRight: space.xs,
-  },
-  tags: { position: 'absolute', top: 10, left: 10 },
+const useStyles = makeStyles(({ radius, space }) => ({
+  card: { padding: inset },
+  picture: { flexShrink: 1, borderRadius: radius.lg - inset },
+  words: { flexGrow: 1, padding: textInset, paddingRight: 0, paddingBottom: space.xs },
+  price: { marginTop: 'auto' },
+  tag: { position: 'absolute', top: 2 * inset, left: 2 * inset },
+  action: { right: 2 * inset },
 }));

@@ -1,56 +1,136 @@
+import { photoOf } from '@lukluk/domain/catalog/arrangement';
 import { memo } from 'react';
+import { View } from 'react-native';
 import { TOUCH_SIZE } from '../../theme/tokens';
 import { makeStyles, Row, Stack, Text } from '../kit';
 import { DealTag } from './DealTag';
-import { useNameOf, usePrice } from './hooks';
+import { usePrice } from './hooks';
 import { PRODUCT_LINE } from './measures';
 import { Price } from './Price';
+import { ProductNotes } from './ProductNotes';
 import { ProductPicture } from './ProductPicture';
 import { ProductTile } from './ProductTile';
 import { StockBadge } from './StockBadge';
 
-/** A product in a compact list. A photo comes last, so that names line up with or without one. */
-export const ProductLine = memo(function ProductLine({ product }) {
+const Aside = ({ children, ...props }) =>
+  children ? (
+    <Text variant="small" color="muted" numberOfLines={2} {...props}>
+      {children}
+    </Text>
+  ) : null;
+
+function NarrowCells({ name, label, price, shopName, pricePlace }) {
   const styles = useStyles();
-  const nameOf = useNameOf();
+  const priced = { price, isFrom: label.isFromPrice, variant: 'strong' };
+  return (
+    <Row grow>
+      <Stack gap="none" grow>
+        {name}
+        {shopName && <Aside>{label.detail}</Aside>}
+        <Aside>{shopName}</Aside>
+        <Row wrap gap="none" style={styles.notes}>
+          <DealTag price={price} style={styles.badge} />
+          {shopName ? (
+            <StockBadge stock={label.stock} style={styles.badge} />
+          ) : (
+            <ProductNotes label={label} />
+          )}
+        </Row>
+        {pricePlace === 'under' && <Price {...priced} />}
+      </Stack>
+      {pricePlace !== 'under' && (
+        <Price {...priced} align="right" isCramped={pricePlace === 'cramped'} />
+      )}
+    </Row>
+  );
+}
+
+function TableCells({ name, label, price, shopName }) {
+  const styles = useStyles();
+  return (
+    <Row gap="md" grow>
+      <View style={styles.nameColumn}>{name}</View>
+      <View style={styles.column}>
+        <Aside>{label.detail}</Aside>
+      </View>
+      <Aside style={styles.column}>{shopName}</Aside>
+      <StockBadge stock={label.stock} style={styles.stockColumn} />
+      <Row style={styles.priceColumn}>
+        <DealTag price={price} />
+        <Price
+          price={price}
+          isFrom={label.isFromPrice}
+          variant="strong"
+          align="right"
+          style={styles.toEnd}
+        />
+      </Row>
+    </Row>
+  );
+}
+
+/** A product in a compact list. Lines that follow each other join into one card. */
+export const ProductLine = memo(function ProductLine(props) {
+  const { product, label, size, namesShop, isFirst, isLast } = props;
+  const styles = useStyles();
   const price = usePrice(product);
+  const Cells = size.pricePlace === 'column' ? TableCells : NarrowCells;
   return (
     <ProductTile
       product={product}
-      isOnDeal={Boolean(price.deal)}
-      style={styles.line}
-      addStyle={styles.add}
+      style={[styles.line, !isFirst && styles.joinedAbove, !isLast && styles.joinedBelow]}
+      actionStyle={styles.action}
     >
-      <Stack gap="none" grow>
-        <Text variant="label" numberOfLines={2}>
-          {nameOf(product)}
-        </Text>
-        <Price price={price} shop={product.shop} inline />
-      </Stack>
-      {product.imageUrls.length > 0 && (
-        <ProductPicture product={product} size="thumb" style={styles.picture} />
+      {price.deal && <View style={styles.dealEdge} />}
+      {photoOf(product) && (
+        <ProductPicture
+          product={product}
+          size="thumb"
+          isSoldOut={label.stock === 0}
+          style={styles.picture}
+        />
       )}
-      <Row gap="xs" style={styles.tags}>
-        <DealTag price={price} />
-        {product.stock === 0 && <StockBadge stock={0} />}
-      </Row>
+      <Cells
+        name={
+          <Text variant="label" numberOfLines={size.nameLines}>
+            {label.name}
+          </Text>
+        }
+        label={label}
+        price={price}
+        shopName={namesShop && product.shop.name}
+        pricePlace={size.pricePlace}
+      />
     </ProductTile>
   );
 });
 
-const useStyles = makeStyles(({ radius, space }) => ({
+const useStyles = makeStyles(({ colors, radius, space }) => ({
   line: {
-    minHeight: PRODUCT_LINE.height,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.sm,
-    paddingLeft: space.lg,
-    paddingRight: PRODUCT_LINE.roomForAdd,
-    overflow: 'visible',
-    borderRadius: radius.md,
+    gap: space.md,
+    paddingLeft: PRODUCT_LINE.indent,
+    paddingRight: PRODUCT_LINE.frame - PRODUCT_LINE.indent,
+    outlineOffset: -3,
   },
-  // They straddle the top edge, which leaves the whole line to the name and the price.
-  tags: { position: 'absolute', top: -10, right: PRODUCT_LINE.roomForAdd },
+  joinedAbove: { borderTopWidth: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
+  joinedBelow: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+  dealEdge: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: 0,
+    width: 4,
+    backgroundColor: colors.deal,
+  },
   picture: { width: PRODUCT_LINE.picture, height: PRODUCT_LINE.picture, borderRadius: radius.sm },
-  add: { top: '50%', right: space.md, marginTop: -TOUCH_SIZE / 2 },
+  notes: { columnGap: 6 },
+  badge: { marginTop: space.xxs },
+  nameColumn: { flex: 1 },
+  column: { width: PRODUCT_LINE.column },
+  stockColumn: { width: 140 },
+  priceColumn: { minWidth: 216, paddingRight: space.sm },
+  toEnd: { flexGrow: 1 },
+  action: { top: '50%', right: 10, marginTop: -TOUCH_SIZE / 2 },
 }));

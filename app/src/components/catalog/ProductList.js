@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { useCallback, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { isOnServer, rowsAtFirst } from '../../platform/firstScreen';
@@ -15,21 +15,34 @@ import {
   usePaging,
   useRefresh,
 } from '../kit';
-import { TILE_GAP } from './measures';
+import { PRODUCT_LINE, TILE_GAP } from './measures';
 import { CloseMatchesHeading, Corrections } from './SearchNotes';
-import { TileRow, TileSkeletons } from './TileRow';
+import { TileRow } from './TileRow';
 import { useListPlace } from './useListPlace';
-import { LEADING_PARTS, useListRows } from './useListRows';
-import { useTiles } from './useTiles';
+import { isPart, LEADING_PARTS, useListRows } from './useListRows';
+import { useTileRows } from './useTileRows';
 
 const STICKY_INDICES = [LEADING_PARTS.indexOf('pinned')];
 
 /** A query's products, drawn in the background so that their arrival holds up no key press. */
-function useDrawnProducts(query) {
-  const latest = hasContent(query) ? query.data : undefined;
+function useDrawnProducts(query, isWaiting) {
+  const latest = hasContent(query) && !isWaiting ? query.data : undefined;
   const drawn = useDeferredValue(latest);
   const areOutgoing = useDeferredValue(query.isPlaceholderData);
   return { products: latest && drawn, areOutgoing, areLatest: drawn === latest };
+}
+
+/** `usePaging` for a list of TileRows. */
+function useRowPaging(query) {
+  const { onViewableItemsChanged, onEndReached } = usePaging(query);
+  const onViewableRowsChanged = useCallback(
+    ({ viewableItems: rows }) => {
+      const tiles = rows.flatMap(({ item }) => (isPart(item) ? [] : item.tiles));
+      onViewableItemsChanged({ viewableItems: tiles.map(({ product }) => ({ item: product })) });
+    },
+    [onViewableItemsChanged],
+  );
+  return { onViewableRowsChanged, onEndReached };
 }
 
 function PartialNotice() {
@@ -45,13 +58,15 @@ function PartialNotice() {
 }
 
 /**
- * An endless, virtualised list of a query's products, in the layout of `shop` if they are one
- * shop's. Above them scroll `banner`, then `renderPinned(isPinned)`, which stays at the top once the
+ * An endless, virtualised list of a query's products, in the `layout` of their shop if they have
+ * just one. Above them scroll `banner`, then `renderPinned(isPinned)`, which stays at the top once the
  * banner has gone, then `header`. `indent` leaves room on the left. `subject` names what is listed.
+ * While it `isWaiting` for the header's content, the products are drawn as loading.
  */
 export function ProductList({
   query,
-  shop,
+  isWaiting,
+  layout,
   subject,
   banner,
   renderPinned,
@@ -61,14 +76,15 @@ export function ProductList({
   onRefresh = query.refetch,
 }) {
   const { contentWidth, gutter, height } = useLayout();
-  const tiles = useTiles(shop, contentWidth - indent);
-  const { products, areOutgoing, areLatest } = useDrawnProducts(query);
-  const { rows, getItemLayout, measurePart, bannerHeight } = useListRows(products, tiles);
+  const arrange = useTileRows({ layout, width: contentWidth - indent });
+  const { products, areOutgoing, areLatest } = useDrawnProducts(query, isWaiting);
+  const { rows, getItemLayout, measurePart, bannerHeight } = useListRows(products, arrange);
   const [isPinned, setPinned] = useState(false);
   const [hasScrolled, setScrolled] = useState(false);
   const { listRef, rememberPlace } = useListPlace(subject, bannerHeight);
   const { pullControl } = useRefresh(onRefresh);
-  const paging = usePaging(query);
+  const paging = useRowPaging(query);
+  const rowHeight = rows.find((row) => !isPart(row))?.height ?? PRODUCT_LINE.minHeight;
 
   const column = { paddingLeft: gutter + indent };
   const parts = {
@@ -90,14 +106,14 @@ export function ProductList({
   };
 
   // The server draws every row, and a slow phone must not wait to lay them all out.
-  const lazyRow = isOnServer && drawnOnlyInView(tiles.height + TILE_GAP);
+  const lazily = (row) => isOnServer && drawnOnlyInView(row.height + row.gap);
   const renderItem = ({ item }) =>
-    Array.isArray(item) ? (
-      <Content style={[column, lazyRow, areOutgoing && styles.outgoing]}>
-        <TileRow products={item} tiles={tiles} />
-      </Content>
-    ) : (
+    isPart(item) ? (
       <View onLayout={measurePart(item)}>{parts[item]}</View>
+    ) : (
+      <Content style={[column, lazily(item), areOutgoing && styles.outgoing]}>
+        <TileRow row={item} />
+      </Content>
     );
 
   function followScroll(event) {
@@ -116,7 +132,7 @@ export function ProductList({
       keyExtractor={(_, index) => String(index)}
       getItemLayout={getItemLayout}
       stickyHeaderIndices={STICKY_INDICES}
-      initialNumToRender={LEADING_PARTS.length + rowsAtFirst(Math.ceil(height / tiles.height) - 1)}
+      initialNumToRender={LEADING_PARTS.length + rowsAtFirst(Math.ceil(height / rowHeight) - 1)}
       maxToRenderPerBatch={4}
       // Until the shopper scrolls, few pictures are fetched ahead: data is prepaid.
       windowSize={hasScrolled ? 5 : 2}
@@ -126,17 +142,15 @@ export function ProductList({
       contentContainerStyle={isPinned && { minHeight: bannerHeight + height }}
       ListFooterComponent={
         <Content style={[styles.footer, column]}>
-          {!products && (
-            <QueryPlaceholder query={query} skeleton={<TileSkeletons tiles={tiles} />} />
-          )}
+          {!products && <QueryPlaceholder query={query} />}
           {products?.length === 0 && empty}
-          <NextPageState query={query} />
+          {products && <NextPageState query={query} />}
         </Content>
       }
       onScroll={followScroll}
       scrollEventThrottle={32}
-      onViewableItemsChanged={paging.onViewableItemsChanged}
-      onEndReached={() => areLatest && paging.onEndReached()}
+      onViewableItemsChanged={paging.onViewableRowsChanged}
+      onEndReached={() => products && areLatest && paging.onEndReached()}
       onEndReachedThreshold={2}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={DISMISS_ON_DRAG}

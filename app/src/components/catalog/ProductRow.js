@@ -3,42 +3,49 @@ import { View } from 'react-native';
 import { TOUCH_SIZE } from '../../theme/tokens';
 import { makeStyles, Row, ShopTheme, Stack, Text, useLayout } from '../kit';
 import { DealTag } from './DealTag';
-import { useNameOf, usePrice } from './hooks';
+import { usePrice } from './hooks';
+import { PRODUCT_ROW } from './measures';
 import { Price } from './Price';
 import { ProductPicture } from './ProductPicture';
 import { ProductTile } from './ProductTile';
 import { StockBadge } from './StockBadge';
 
-export const PRODUCT_ROW = { minWidth: 340, height: 124 };
-
 /** A product among those of other shops: with its shop's name and its stock. */
-export const ProductRow = memo(function ProductRow({ product }) {
+export const ProductRow = memo(function ProductRow({ product, label }) {
   const styles = useStyles();
-  const nameOf = useNameOf();
   const price = usePrice(product);
   const isCramped = useLayout().contentWidth < PRODUCT_ROW.minWidth;
   return (
     <ProductTile
       product={product}
-      isOnDeal={Boolean(price.deal)}
+      isRinged={Boolean(price.deal)}
       style={styles.row}
-      addStyle={styles.add}
+      actionStyle={styles.action}
     >
       <ShopTheme shop={product.shop}>
-        <ProductPicture product={product} style={isCramped ? styles.thumbnail : styles.picture} />
+        <ProductPicture
+          product={product}
+          isSoldOut={label.stock === 0}
+          style={isCramped ? styles.thumbnail : styles.picture}
+        />
       </ShopTheme>
       <Stack gap="xxs" justify="center" grow>
         <Text variant="label" numberOfLines={2}>
-          {nameOf(product)}
+          {label.name}
         </Text>
+        {label.detail ? (
+          <Text variant="small" color="muted" numberOfLines={1}>
+            {label.detail}
+          </Text>
+        ) : null}
         <Row>
           <Text variant="small" color="muted" numberOfLines={1} style={styles.shop}>
             {product.shop.name}
           </Text>
-          <StockBadge stock={product.stock} />
+          <StockBadge stock={label.stock} />
         </Row>
         <View style={styles.price}>
-          <Price price={price} shop={product.shop} inline />
+          <Price price={price} isFrom={label.isFromPrice} />
         </View>
       </Stack>
       <DealTag price={price} style={styles.tag} />
@@ -64,5 +71,5 @@ const useStyles = makeStyles(({ radius, space }) => ({
   shop: { flexShrink: 1 },
   price: { minHeight: TOUCH_SIZE, justifyContent: 'center', marginRight: TOUCH_SIZE },
   tag: { position: 'absolute', top: space.sm, left: space.sm },
-  add: { right: space.sm, bottom: space.sm },
+  action: { right: space.sm, bottom: space.sm },
 }));

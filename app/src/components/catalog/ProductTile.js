@@ -2,20 +2,24 @@ import { useContext } from 'react';
 import { View } from 'react-native';
 import { AsOfContext } from '../../context/AsOfContext';
 import { makeStyles, Touchable } from '../kit';
-import { QuickAdd, QuickAddLook } from './QuickAdd';
+import { ChooseMark, QuickAdd, QuickAddLook } from './QuickAdd';
 
-/** The frame of a card, line or row: a link to the product, with quick add laid over it. */
-export function ProductTile({ product, isOnDeal, style, addStyle, children }) {
+/**
+ * The frame of a card, line or row: a link to the product, with quick add laid over it. A group has
+ * no quick add, since the shopper has yet to choose.
+ */
+export function ProductTile({ product, isRinged, style, actionStyle, children }) {
   const styles = useStyles();
   const isPreview = Boolean(useContext(AsOfContext));
   const [Surface, Add] = isPreview ? [View, QuickAddLook] : [Touchable, QuickAdd];
+  const Action = product.standsForGroup ? ChooseMark : Add;
   const link = !isPreview && { to: { screen: 'Product', params: { productId: product.id } } };
   return (
     <View style={styles.tile}>
-      <Surface {...link} style={[styles.surface, style, isOnDeal && styles.onDeal]}>
+      <Surface {...link} style={[styles.surface, style, isRinged && styles.ringed]}>
         {children}
       </Surface>
-      <Add product={product} style={[styles.add, addStyle]} />
+      <Action product={product} style={[styles.action, actionStyle]} />
     </View>
   );
 }
@@ -31,6 +35,6 @@ const useStyles = makeStyles(({ colors, radius }) => ({
     borderColor: colors.line,
     borderRadius: radius.lg,
   },
-  onDeal: { borderColor: colors.deal, boxShadow: `0 0 0 1px ${colors.deal}` },
-  add: { position: 'absolute' },
+  ringed: { borderColor: colors.deal, boxShadow: `0 0 0 1px ${colors.deal}` },
+  action: { position: 'absolute' },
 }));

@@ -45,6 +45,16 @@ export function QuickAddLook({ product, style }) {
   );
 }
 
+/** What a group shows in its place. A tap goes through it, to the link that it lies on. */
+export function ChooseMark({ style }) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.button, styles.choose, style]}>
+      <Icon name="chevron-forward" color="accentText" />
+    </View>
+  );
+}
+
 const useStyles = makeStyles(({ colors, radius, space }) => ({
   button: {
     width: TOUCH_SIZE,
@@ -54,9 +64,10 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
     backgroundColor: colors.accent,
     borderRadius: radius.md,
   },
+  choose: { backgroundColor: colors.accentSoft, pointerEvents: 'none' },
   count: {
     position: 'absolute',
-    top: -10,
+    top: -7,
     right: -6,
     minWidth: 24,
     height: 24,

@@ -3,8 +3,8 @@ import { offeredDelivery } from '@lukluk/domain/businesses/delivery';
 import { formatVatu } from '@lukluk/domain/money/format';
 import { withVat } from '@lukluk/domain/money/vat';
 import { useTranslation } from 'react-i18next';
-import { callPhone } from '../../platform/otherApps';
 import { ListGroup, ListRow, Section, Text } from '../kit';
+import { useContacts } from './useContacts';
 import { WeekHours } from './WeekHours';
 
 export const DELIVERY_ICONS = {
@@ -38,22 +38,23 @@ export function DeliveryMethods({ shop }) {
   );
 }
 
-export function ShopContact({ shop: { address, town, phone } }) {
-  const { t } = useTranslation('storefront');
-  if (!address && !town && !phone) return null;
+export function ShopContact({ shop }) {
+  const { address, town, phone } = shop;
+  const contacts = useContacts(shop);
+  if (!address && !town && contacts.length === 0) return null;
   return (
     <ListGroup>
       {address || town ? (
         <ListRow icon="location-outline" title={address || town} subtitle={address && town} />
       ) : null}
-      {phone ? (
+      {contacts.map(({ way, icon, label, link }) => (
         <ListRow
-          icon="call-outline"
-          title={formatPhone(phone)}
-          subtitle={t('shop.callHint')}
-          onPress={() => callPhone(phone)}
+          key={way}
+          icon={icon}
+          {...(way === 'call' ? { title: formatPhone(phone), subtitle: label } : { title: label })}
+          {...link}
         />
-      ) : null}
+      ))}
     </ListGroup>
   );
 }

@@ -1,8 +1,7 @@
 import { dotted } from '@lukluk/domain/catalog/wording';
-import { StyleSheet, View } from 'react-native';
 import { BackButton, Content, makeStyles, Picture, Row, Stack, Text, useLayout } from '../kit';
 import { BrandBand } from './BrandBand';
-import { SHOP_HEADER } from './measures';
+import { SHOP_HEADER, wideHeaderHeight } from './measures';
 import { ShopActions } from './ShopActions';
 import { ShopHours } from './ShopHours';
 import { ShopLogo } from './ShopLogo';
@@ -10,93 +9,79 @@ import { Signboard } from './Signboard';
 
 const { narrow, wide } = SHOP_HEADER;
 
-function ShopName({ shop, isWide }) {
+function Identity({ shop, hasHours = true }) {
+  const { isWide } = useLayout();
   const about = dotted(shop.tagline, shop.town);
   return (
-    <>
-      <Text variant={isWide ? 'display' : 'title'} level={1} color="onBrand">
-        {shop.name}
-      </Text>
-      {about ? (
-        <Text variant={isWide ? 'body' : 'small'} color="onBrand" numberOfLines={2}>
-          {about}
+    <Row gap={isWide ? 'lg' : 'md'} grow>
+      <ShopLogo shop={shop} size={isWide ? wide.logo : narrow.logo} onBrand />
+      <Stack gap="none" grow>
+        <Text variant={isWide ? 'display' : 'price'} level={1} color="onBrand">
+          {shop.name}
         </Text>
-      ) : null}
-    </>
+        {about ? (
+          <Text variant={isWide ? 'body' : 'small'} color="onBrand" numberOfLines={3}>
+            {about}
+          </Text>
+        ) : null}
+        {hasHours && <ShopHours shop={shop} />}
+      </Stack>
+    </Row>
   );
 }
 
-function NarrowHeader({ shop, hasButtons }) {
+function NarrowHeader({ shop, hasBack }) {
   const styles = useStyles();
-  const backing = shop.coverUrl && styles.overCover;
+  const { width, contentWidth } = useLayout();
+  const areHoursBeside = width >= narrow.hoursBesideFrom;
+  const coverHeight = Math.min(contentWidth * narrow.coverRatio, narrow.tallestCover);
   return (
-    <BrandBand>
-      <View style={shop.coverUrl && styles.coverAbove}>
-        {shop.coverUrl && (
-          <Picture url={shop.coverUrl} size="screen" style={StyleSheet.absoluteFill} />
-        )}
-        <Row justify="space-between" style={styles.buttons}>
-          {hasButtons && <BackButton variant="onBrand" style={backing} />}
-          {hasButtons && <ShopActions shop={shop} buttonStyle={backing} />}
-        </Row>
-      </View>
-      <View style={styles.identity}>
-        <Row gap="md">
-          <ShopLogo shop={shop} size={narrow.logo} onBrand />
-          <Stack gap="none" grow>
-            <ShopName shop={shop} />
-          </Stack>
-        </Row>
-        <ShopHours shop={shop} />
-      </View>
+    <BrandBand style={styles.narrow}>
+      <Row gap="none">
+        {hasBack && <BackButton color="onBrand" style={styles.back} />}
+        <Identity shop={shop} hasHours={areHoursBeside} />
+      </Row>
+      {!areHoursBeside && <ShopHours shop={shop} />}
+      {shop.coverUrl && (
+        <Picture
+          url={shop.coverUrl}
+          size="screen"
+          style={[styles.cover, { height: coverHeight }]}
+        />
+      )}
+      <ShopActions shop={shop} room={contentWidth} />
     </BrandBand>
   );
 }
 
-function WideHeader({ shop, hasButtons }) {
+function WideHeader({ shop }) {
   const styles = useStyles();
-  const { contentWidth } = useLayout();
-  const clearOfCover = shop.coverUrl && { maxWidth: contentWidth * (1 - wide.coverShare) };
+  const clearWidth = useLayout().contentWidth * (1 - wide.coverShare);
+  const actions = <ShopActions shop={shop} room={clearWidth} />;
   return (
     <Signboard shop={shop} coverShare={wide.coverShare} coverSize="screen">
-      <Content style={[styles.wide, shop.coverUrl && styles.wideWithCover]}>
-        <Row gap="lg" grow style={clearOfCover}>
-          <ShopLogo shop={shop} size={wide.logo} onBrand />
-          <Stack gap="none" grow style={styles.wideWords}>
-            <ShopName shop={shop} isWide />
-            <ShopHours shop={shop} />
-          </Stack>
-        </Row>
-        {hasButtons && <ShopActions shop={shop} buttonStyle={shop.coverUrl && styles.overCover} />}
+      <Content style={[styles.wide, { minHeight: wideHeaderHeight(shop) }]}>
+        <Stack style={shop.coverUrl && { width: clearWidth }}>
+          <Row gap="lg">
+            <Identity shop={shop} />
+            {!shop.coverUrl && actions}
+          </Row>
+          {shop.coverUrl && actions}
+        </Stack>
       </Content>
     </Signboard>
   );
 }
 
-/**
- * A shop's cover, logo, name and hours. No words lie on the cover, so they read on any picture.
- * `compact` keeps a phone's arrangement in a wide window.
- */
-export function ShopHeader({ shop, compact, hasButtons = true }) {
-  const Header = useLayout().isWide && !compact ? WideHeader : NarrowHeader;
-  return <Header shop={shop} hasButtons={hasButtons} />;
+/** A shop's logo, name, hours, cover and buttons. Nothing lies on the cover. */
+export function ShopHeader({ shop, hasBack }) {
+  const Header = useLayout().isWide ? WideHeader : NarrowHeader;
+  return <Header shop={shop} hasBack={hasBack} />;
 }
 
-const useStyles = makeStyles(({ colors, space }) => ({
-  overCover: {
-    backgroundColor: colors.brandGradient[1],
-    boxShadow: `0 0 0 1.5px ${colors.onBrand}`,
-  },
-  coverAbove: { height: narrow.cover, marginBottom: space.sm },
-  buttons: { paddingTop: space.sm, paddingHorizontal: space.lg },
-  identity: { gap: space.xxs, padding: space.lg, paddingTop: space.sm, paddingBottom: space.xs },
-  wide: {
-    minHeight: wide.height,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: space.lg,
-  },
-  wideWithCover: { minHeight: wide.heightWithCover },
-  wideWords: { paddingTop: space.lg, paddingBottom: space.sm },
+const useStyles = makeStyles(({ radius, space }) => ({
+  narrow: { gap: 10, paddingHorizontal: space.lg, paddingVertical: space.md },
+  back: { marginLeft: -14 },
+  cover: { borderRadius: radius.md },
+  wide: { justifyContent: 'center', paddingVertical: space.lg },
 }));

@@ -1,17 +1,16 @@
 import { hoursLines } from '@lukluk/domain/catalog/wording';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useLanguage } from '../../stores/preferences';
 import { TOUCH_SIZE } from '../../theme/tokens';
-import { Icon, makeStyles, Sheet, Text, Touchable } from '../kit';
+import { Icon, Sheet, Text, Touchable } from '../kit';
 import { useOpeningStatus } from './hooks';
 import { OpenBadge } from './OpenBadge';
 import { ShopDetails } from './ShopDetails';
 
 /** A header's live status and today's hours. It opens the week's hours and the shop's details. */
 export function ShopHours({ shop }) {
-  const styles = useStyles();
   const { t } = useTranslation('storefront');
   const status = useOpeningStatus(shop);
   const [headline, detail] = hoursLines(useLanguage(), status);
@@ -26,7 +25,7 @@ export function ShopHours({ shop }) {
       >
         <OpenBadge status={status} />
         <View style={styles.lines}>
-          <Text variant="label" color="onBrand">
+          <Text variant="small" color="onBrand">
             {headline}
           </Text>
           {detail && (
@@ -35,7 +34,7 @@ export function ShopHours({ shop }) {
             </Text>
           )}
         </View>
-        <Icon name="chevron-down" size={16} color="onBrand" />
+        <Icon name="chevron-down" size={14} color="onBrand" />
       </Touchable>
       <Sheet visible={isOpen} title={shop.name} onClose={() => setOpen(false)}>
         <ShopDetails shop={shop} />
@@ -44,14 +43,18 @@ export function ShopHours({ shop }) {
   );
 }
 
-const useStyles = makeStyles(({ space }) => ({
+const styles = StyleSheet.create({
   hours: {
     minHeight: TOUCH_SIZE,
     maxWidth: '100%',
+    // A thumb's room, which takes little of the header's.
+    marginTop: -6,
+    marginBottom: -10,
+    paddingVertical: 10,
     alignSelf: 'flex-start',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.sm,
+    gap: 5,
   },
   lines: { flexShrink: 1 },
-}));
+});

@@ -1,14 +1,14 @@
 import { useMemo, useState } from 'react';
-import { TILE_GAP } from './measures';
-import { inRowsOf } from './TileRow';
 
 export const LEADING_PARTS = ['banner', 'pinned', 'header'];
 
-function rowsOf(products, columns) {
+export const isPart = (row) => typeof row === 'string';
+
+function rowsOf(products, arrange) {
   const near = products.filter(({ match }) => match === 'near');
   const others = products.filter(({ match }) => match !== 'near');
-  const rows = [...LEADING_PARTS, ...inRowsOf(columns, others)];
-  return near.length > 0 ? [...rows, 'closeMatches', ...inRowsOf(columns, near)] : rows;
+  const rows = [...LEADING_PARTS, ...arrange(others)];
+  return near.length > 0 ? [...rows, 'closeMatches', ...arrange(near)] : rows;
 }
 
 function layOut(rows, heightOf) {
@@ -21,18 +21,15 @@ function layOut(rows, heightOf) {
 }
 
 /**
- * The rows of a <ProductList>, and where each lies. A row is an array of products, whose height is
- * known, or the name of a part, which `measurePart` measures.
+ * The rows of a <ProductList>, and where each lies. A row is a TileRow from `arrange`, whose height
+ * is known, or the name of a part, which `measurePart` measures.
  */
-export function useListRows(products, tiles) {
+export function useListRows(products, arrange) {
   const [partHeights, setPartHeights] = useState({ banner: 0 });
-  const rows = useMemo(() => rowsOf(products ?? [], tiles.count), [products, tiles.count]);
+  const rows = useMemo(() => rowsOf(products ?? [], arrange), [products, arrange]);
   const layouts = useMemo(
-    () =>
-      layOut(rows, (row) =>
-        Array.isArray(row) ? tiles.height + TILE_GAP : (partHeights[row] ?? 0),
-      ),
-    [rows, tiles.height, partHeights],
+    () => layOut(rows, (row) => (isPart(row) ? (partHeights[row] ?? 0) : row.height + row.gap)),
+    [rows, partHeights],
   );
 
   const measurePart = (part) => (event) => {

@@ -4,7 +4,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { TOUCH_SIZE } from '../../theme/tokens';
 import { TILE_GAP } from '../catalog/measures';
 import { IconButton, useLayout, usePaging } from '../kit';
-import { DealBanner, linkToDeal } from './DealBanner';
+import { DealBanner, linkToDeal, SlimDealBanner } from './DealBanner';
 
 /** How much of the next banner shows on a phone, to say that the row scrolls. */
 const PEEK = 24;
@@ -23,6 +23,8 @@ function Arrow({ toward, icon, onPress }) {
   );
 }
 
+const BannerNamingShop = (props) => <DealBanner namesShop {...props} />;
+
 /** One row of banners that scrolls sideways. Each opens its deal, unless `onChoose` takes it. */
 export function BannerRow({ query, deals, width, namesShop, onChoose }) {
   const { isWide, gutter } = useLayout();
@@ -31,6 +33,7 @@ export function BannerRow({ query, deals, width, namesShop, onChoose }) {
   const paging = usePaging(query);
   if (deals.length === 0) return null;
 
+  const Banner = namesShop ? BannerNamingShop : SlimDealBanner;
   const inView = Math.min(deals.length, isWide ? 2 : 1);
   const peek = deals.length > inView && !isWide ? PEEK : 0;
   const bannerWidth = (width - (inView - 1) * TILE_GAP - peek) / inView;
@@ -45,10 +48,9 @@ export function BannerRow({ query, deals, width, namesShop, onChoose }) {
         horizontal
         data={deals}
         renderItem={({ item }) => (
-          <DealBanner
+          <Banner
             deal={item}
-            style={{ width: bannerWidth }}
-            namesShop={namesShop}
+            width={bannerWidth}
             {...(onChoose ? { onPress: () => onChoose(item) } : { to: linkToDeal(item) })}
           />
         )}

@@ -9,7 +9,7 @@ import { BannerSkeleton } from './DealBanner';
  */
 export function DealStrip({ shopId, town, width, isExpected }) {
   const { query, deals } = useLiveDeals({ shop: shopId, town });
-  if (isExpected && query.isLoading) return <BannerSkeleton />;
+  if (isExpected && query.isLoading) return <BannerSkeleton namesShop={!shopId} />;
   if (isExpected && query.isLoadingError) {
     return <ErrorNotice error={query.error} onRetry={query.refetch} />;
   }

@@ -7,7 +7,7 @@ import { useLanguage } from '../../stores/preferences';
 import { Badge } from '../kit';
 
 /** "Ends Sunday", and on the last day a countdown. */
-export function EndsBadge({ deal, timezone, tone = 'onDeal' }) {
+export function useEndsText(deal, timezone) {
   const language = useLanguage();
   const asOf = useContext(AsOfContext);
   const [tick, setTick] = useState(undefined);
@@ -15,6 +15,9 @@ export function EndsBadge({ deal, timezone, tone = 'onDeal' }) {
   const nextTick = asOf ? undefined : nextTickOf(deal, timezone, now)?.getTime();
   if (nextTick !== tick) setTick(nextTick);
 
-  const label = endsText(deal, { language, timezone, now: asOf ?? now });
-  return <Badge icon="time-outline" tone={tone} label={label} />;
+  return endsText(deal, { language, timezone, now: asOf ?? now });
+}
+
+export function EndsBadge({ deal, timezone, tone = 'onDeal' }) {
+  return <Badge icon="time-outline" tone={tone} label={useEndsText(deal, timezone)} />;
 }

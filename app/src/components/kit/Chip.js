@@ -12,7 +12,7 @@ export function Chip({ label, icon, trailingIcon, selected, style, ...props }) {
   const color = selected ? 'onBrand' : 'ink';
   return (
     <Touchable
-      {...(!props.to && pressedState(selected))}
+      {...(!props.to && !props.role && pressedState(selected))}
       style={[styles.chip, selected && styles.selected, style]}
       {...props}
     >

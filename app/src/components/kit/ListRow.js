@@ -19,7 +19,7 @@ export function ListRow({
   ...props
 }) {
   const styles = useStyles();
-  const isPressable = Boolean(props.to || props.onPress);
+  const isPressable = Boolean(props.to || props.href || props.onPress);
   const Surface = isPressable ? Touchable : View;
   return (
     <Surface style={styles.row} {...props}>

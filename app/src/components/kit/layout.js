@@ -5,9 +5,13 @@ import { Text } from './Text';
 
 export const ContentWidthContext = createContext('wide');
 
+/** A `{ width, height }` to lay out for in place of the window's, as in a preview of a phone. */
+export const WindowContext = createContext(null);
+
 /** `contentWidth` is the room between the gutters, in the enclosing <Screen> unless one is named. */
 export function useLayout(widthName) {
-  const { width, height } = useWindowDimensions();
+  const realWindow = useWindowDimensions();
+  const { width, height } = useContext(WindowContext) ?? realWindow;
   const enclosing = useContext(ContentWidthContext);
   const isWide = width >= WIDE_WINDOW;
   const gutter = isWide ? space.xl : space.lg;

@@ -11,7 +11,7 @@ export const dealsRoutes = [
     drawnOnServer: true,
     parent: 'Deals',
     tabBar: true,
-    steps: ['category'],
+    steps: ['category', 'featured'],
   },
   {
     name: 'DealPlanner',

@@ -20,7 +20,7 @@ export const storefrontRoutes = [
     drawnOnServer: true,
     parent: 'Home',
     tabBar: true,
-    steps: ['category'],
+    steps: ['category', 'featured'],
   },
   {
     name: 'Product',

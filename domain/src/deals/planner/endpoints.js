@@ -2,7 +2,7 @@ import { z } from 'zod/v3';
 import { endpoint } from '../../api/endpoint.js';
 import { pageOf, pageQuery } from '../../api/paging.js';
 import { catalogQuery, optionalId, searchText } from '../../catalog/filters.js';
-import { productShape } from '../../catalog/shapes.js';
+import { listItemShape } from '../../catalog/shapes.js';
 import { resultsOf } from '../../search/shapes.js';
 import { instant } from '../../validation/fields.js';
 import { DEAL_PHASES } from '../phases.js';
@@ -77,5 +77,5 @@ export const previewDeals = endpoint('GET /businesses/:businessId/preview/deals'
 export const previewProducts = endpoint('GET /businesses/:businessId/preview/products', {
   access,
   query: catalogQuery.extend({ at: instant, q: searchText }),
-  reply: resultsOf(productShape),
+  reply: resultsOf(listItemShape),
 });

@@ -1,20 +1,24 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { CategoryChips } from '../../../components/catalog/CategoryChips';
+import { ScrollView, View } from 'react-native';
+import { CatalogLead } from '../../../components/catalog/CatalogLead';
+import { PinnedSearch } from '../../../components/catalog/CatalogSearch';
 import { ShopHeader } from '../../../components/catalog/ShopHeader';
 import { TileRows } from '../../../components/catalog/TileRow';
-import { useTiles } from '../../../components/catalog/useTiles';
-import { makeStyles, ShopTheme, Stack } from '../../../components/kit';
+import { useTileRows } from '../../../components/catalog/useTileRows';
+import { DealStrip } from '../../../components/deals/DealStrip';
+import { Content, makeStyles, ShopTheme, useLayout } from '../../../components/kit';
+import { WindowContext } from '../../../components/kit/layout';
 import { AsOfContext } from '../../../context/AsOfContext';
-import { useShopCategories, useShopProducts } from '../../../services/catalog';
+import { usePicks, useShopCategories, useShopProducts } from '../../../services/catalog';
 import { useServerNow } from '../../../services/clock';
-import { space, TOUCH_SIZE } from '../../../theme/tokens';
+import { useLiveDeals } from '../../../services/deals';
 
 export const PREVIEW_HEIGHT = 580;
 
-const PRODUCTS_SHOWN = 6;
+const PRODUCTS_SHOWN = 20;
+const BLANKS_SHOWN = 6;
 
-/** The shop's first products or, until it has some, blank ones that show the layout. */
+/** The shop's first products or, until it has some, blank ones. */
 function useShownProducts(shop) {
   const { t } = useTranslation('appearance');
   const { data: products } = useShopProducts(shop.id, {});
@@ -23,44 +27,61 @@ function useShownProducts(shop) {
     shop,
     nameEn: t('preview.sample'),
     priceVt: 1000,
-    stock: 1,
+    stock: 100,
     imageUrls: [],
     deals: [],
   };
-  return Array.from({ length: PRODUCTS_SHOWN }, (_, index) => ({ ...blank, id: `blank ${index}` }));
+  return Array.from({ length: BLANKS_SHOWN }, (_, index) => ({ ...blank, id: `blank ${index}` }));
 }
 
-function CatalogTop({ shop, width }) {
+function Front({ shop }) {
+  const { t } = useTranslation('appearance');
   const styles = useStyles();
-  const { data: categories } = useShopCategories(shop.id);
-  const products = useShownProducts(shop);
-  const tiles = useTiles(shop, width - 2 * space.lg);
+  const { width, contentWidth } = useLayout();
+  const { data: categories = [], productCount } = useShopCategories(shop.id);
+  const arrange = useTileRows({ layout: shop.layout, width: contentWidth });
+  const front = { shop, filters: {} };
   return (
-    <View inert aria-hidden style={[styles.page, { width }]}>
-      <ShopHeader shop={shop} compact hasButtons={false} />
-      <Stack style={styles.body}>
-        {categories?.length > 0 && (
-          <View style={styles.oneLine}>
-            <CategoryChips categories={categories} />
-          </View>
-        )}
-        <TileRows products={products} tiles={tiles} />
-      </Stack>
-    </View>
+    <ScrollView
+      accessible
+      role="img"
+      aria-label={t('preview.title')}
+      tabIndex={0}
+      nestedScrollEnabled
+      showsVerticalScrollIndicator={false}
+      style={[styles.page, { width }]}
+    >
+      <View inert aria-hidden style={styles.untouchable}>
+        <ShopHeader shop={shop} />
+        <PinnedSearch {...front} productCount={productCount} />
+        <Content>
+          <CatalogLead
+            {...front}
+            top={<DealStrip shopId={shop.id} width={contentWidth} />}
+            categories={categories}
+            picks={usePicks(shop.id).data}
+            offersDeals={useLiveDeals({ shop: shop.id }).deals.length > 0}
+            width={contentWidth}
+          />
+          <TileRows rows={arrange(useShownProducts(shop))} />
+        </Content>
+      </View>
+    </ScrollView>
   );
 }
 
-/** The top of a shop's catalog on a phone, drawn by the catalog's own parts. It takes no input. */
+/** A shop's front on a phone, drawn by the catalog's own parts. It scrolls, and takes no input. */
 export function ShopPreview({ shop, scheme, width, style }) {
-  const { t } = useTranslation('appearance');
   const now = useServerNow();
   return (
-    <View accessible role="img" aria-label={t('preview.title')} style={style}>
-      <ShopTheme shop={shop} scheme={scheme}>
-        <AsOfContext value={now}>
-          <CatalogTop shop={shop} width={width} />
-        </AsOfContext>
-      </ShopTheme>
+    <View style={style}>
+      <WindowContext value={{ width, height: PREVIEW_HEIGHT }}>
+        <ShopTheme shop={shop} scheme={scheme}>
+          <AsOfContext value={now}>
+            <Front shop={shop} />
+          </AsOfContext>
+        </ShopTheme>
+      </WindowContext>
     </View>
   );
 }
@@ -68,13 +89,9 @@ export function ShopPreview({ shop, scheme, width, style }) {
 const useStyles = makeStyles(({ colors, radius }) => ({
   page: {
     height: PREVIEW_HEIGHT,
-    overflow: 'hidden',
-    pointerEvents: 'none',
     backgroundColor: colors.ground,
     borderRadius: radius.xl,
     boxShadow: `0 2px 12px ${colors.shadow}`,
   },
-  body: { padding: space.lg },
-  // A wide window wraps the chips, which a phone would not.
-  oneLine: { height: TOUCH_SIZE, overflow: 'hidden', marginRight: -space.lg },
+  untouchable: { pointerEvents: 'none' },
 }));

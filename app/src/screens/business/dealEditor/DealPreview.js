@@ -1,8 +1,9 @@
 import { phaseAt } from '@lukluk/domain/deals/phases';
 import { useTranslation } from 'react-i18next';
+import { columnsIn, PRODUCT_CARD } from '../../../components/catalog/measures';
 import { TileRows } from '../../../components/catalog/TileRow';
-import { useTiles } from '../../../components/catalog/useTiles';
-import { DealBanner } from '../../../components/deals/DealBanner';
+import { useTileRows } from '../../../components/catalog/useTileRows';
+import { SlimDealBanner } from '../../../components/deals/DealBanner';
 import { Section, ShopTheme, Text } from '../../../components/kit';
 import { AsOfContext } from '../../../context/AsOfContext';
 import { serverNow } from '../../../stores/serverClock';
@@ -11,8 +12,11 @@ import { percentOffIn, useOfferedProducts } from './offeredProducts';
 
 function ShopWindow({ business, input, width }) {
   const { t } = useTranslation('planner');
-  const tiles = useTiles(business, width);
+  const arrange = useTileRows({ layout: business.layout, width });
   const { products } = useOfferedProducts(business, input);
+  const shown = products
+    .filter(({ listed }) => listed)
+    .slice(0, columnsIn(width, PRODUCT_CARD).count);
   const now = serverNow();
   const deal = {
     ...input,
@@ -23,11 +27,8 @@ function ShopWindow({ business, input, width }) {
   };
   return (
     <AsOfContext value={phaseAt(input, now) === 'live' ? now : new Date(input.startsAt)}>
-      <DealBanner deal={deal} />
-      <TileRows
-        products={products.filter(({ listed }) => listed).slice(0, tiles.count)}
-        tiles={tiles}
-      />
+      <SlimDealBanner deal={deal} />
+      <TileRows rows={arrange(shown)} />
     </AsOfContext>
   );
 }

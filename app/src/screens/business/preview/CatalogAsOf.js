@@ -6,7 +6,7 @@ import { useAddressFilters } from '../../../components/catalog/useAddressFilters
 import { BannerRow } from '../../../components/deals/BannerRow';
 import { BannerSkeleton } from '../../../components/deals/DealBanner';
 import { ErrorNotice, Notice } from '../../../components/kit';
-import { useShopCategories } from '../../../services/catalog';
+import { PICKS_QUERY, useShopCategories } from '../../../services/catalog';
 import { usePreviewDeals, usePreviewProducts } from '../../../services/planner';
 
 function DealsAsOf({ query, ...row }) {
@@ -26,7 +26,8 @@ export function CatalogAsOf({ business, at }) {
     <Catalog
       shop={business}
       asOf={useMemo(() => new Date(at), [at])}
-      categories={useShopCategories(business.id).data}
+      categories={useShopCategories(business.id)}
+      picks={usePreviewProducts(business.id, at, PICKS_QUERY)}
       products={usePreviewProducts(business.id, at, filters)}
       filters={filters}
       onFilter={changeFilters}

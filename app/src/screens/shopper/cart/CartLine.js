@@ -8,8 +8,9 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DealTag } from '../../../components/catalog/DealTag';
 import { useNameOf, usePrice } from '../../../components/catalog/hooks';
-import { Price } from '../../../components/catalog/Price';
+import { FullPrice } from '../../../components/catalog/Price';
 import { ProductPicture } from '../../../components/catalog/ProductPicture';
+import { StockBadge } from '../../../components/catalog/StockBadge';
 import {
   IconButton,
   makeStyles,
@@ -62,8 +63,9 @@ export const CartLine = memo(function CartLine({ line, isLocked, error, onError 
             <Text variant="strong" numberOfLines={3}>
               {item}
             </Text>
-            <Price inline price={price} shop={product.shop} variant="label" />
+            <FullPrice product={product} price={price} variant="label" />
             <DealTag price={price} />
+            {product.stock === null && <StockBadge stock={null} />}
           </Stack>
         </Touchable>
         <IconButton

@@ -41,7 +41,7 @@ export function DealCatalog({ deal, shop }) {
   return (
     <Catalog
       shop={shop}
-      categories={useShopCategories(shop.id).data}
+      categories={useShopCategories(shop.id)}
       products={useShopProducts(shop.id, filters)}
       filters={filters}
       onFilter={filter}

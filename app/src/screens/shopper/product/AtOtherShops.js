@@ -1,19 +1,19 @@
+import { photoOf } from '@lukluk/domain/catalog/arrangement';
 import { pricePerUnit } from '@lukluk/domain/names/packs';
 import { useTranslation } from 'react-i18next';
 import { DealTag } from '../../../components/catalog/DealTag';
 import { Differences } from '../../../components/catalog/Differences';
 import { useNameOf, usePrice } from '../../../components/catalog/hooks';
-import { Price } from '../../../components/catalog/Price';
+import { columnsIn, PRODUCT_ROW } from '../../../components/catalog/measures';
+import { FullPrice } from '../../../components/catalog/Price';
 import { ProductPicture } from '../../../components/catalog/ProductPicture';
 import { inRowsOf } from '../../../components/catalog/TileRow';
-import { useTiles } from '../../../components/catalog/useTiles';
 import {
   Badge,
   Card,
   makeStyles,
   Row,
   Section,
-  ShopTheme,
   Stack,
   Text,
   useLayout,
@@ -37,16 +37,14 @@ function Offer({ product, pack, width }) {
   return (
     <Card flush to={{ screen: 'Product', params: { productId: product.id } }} style={{ width }}>
       <Row gap="md" align="flex-start" style={styles.offer}>
-        <ShopTheme shop={product.shop}>
-          <ProductPicture product={product} style={styles.picture} />
-        </ShopTheme>
+        {photoOf(product) && <ProductPicture product={product} style={styles.picture} />}
         <Stack gap="xxs" grow>
           <Text variant="strong">{product.shop.name}</Text>
           <Text variant="small" color="muted">
             {nameOf(product)}
           </Text>
           <Differences match={product} />
-          <Price price={price} shop={product.shop} inline />
+          <FullPrice product={product} price={price} />
           <Row wrap>
             {unitPrice && <Badge label={unitPrice} />}
             <DealTag price={price} />
@@ -60,7 +58,7 @@ function Offer({ product, pack, width }) {
 /** The product, or its like, at other shops. Once any pack differs, all are priced by the unit too. */
 export function AtOtherShops({ product }) {
   const { t } = useTranslation('storefront');
-  const { count, width } = useTiles(null, useLayout().contentWidth);
+  const { count, width } = columnsIn(useLayout().contentWidth, PRODUCT_ROW);
   const offers = useElsewhere(product.id).data ?? [];
   const ownPack = offers.map(packsOf).find(Boolean)?.wanted;
   const unitPrice = useUnitPriceText(product, ownPack);

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useNameOf } from '../../../components/catalog/hooks';
-import { ProductPicture } from '../../../components/catalog/ProductPicture';
 import {
   makeStyles,
   Picture,
@@ -36,18 +35,13 @@ function Thumbnails({ urls, index, onIndexChange }) {
   );
 }
 
-export function Gallery({ product, width, height }) {
+export function Gallery({ product, urls, width, height }) {
   const { t } = useTranslation('storefront');
   const styles = useStyles();
   const name = useNameOf()(product);
   const { isWide } = useLayout();
   const [index, setIndex] = useState(0);
   const [view, openView, closeView] = useStep('view');
-  const urls = product.imageUrls;
-  if (urls.length === 0) {
-    return <ProductPicture product={product} style={[styles.frame, { width, height }]} />;
-  }
-
   const photos = { urls, index: Math.min(index, urls.length - 1), onIndexChange: setIndex };
   return (
     <Stack style={{ width }}>

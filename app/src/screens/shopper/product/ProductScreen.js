@@ -1,10 +1,10 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { picturesOf } from '@lukluk/domain/catalog/variants/pickers';
+import { isId } from '@lukluk/domain/validation/fields';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNameOf } from '../../../components/catalog/hooks';
 import { galleryBox } from '../../../components/catalog/measures';
-import { ShopCard } from '../../../components/catalog/ShopCard';
-import { DeliveryMethods } from '../../../components/catalog/ShopDetails';
 import {
   Button,
   hasContent,
@@ -16,8 +16,9 @@ import {
   Stack,
   useLayout,
 } from '../../../components/kit';
-import { useProduct, useRefreshCatalog, useShop } from '../../../services/catalog';
-import { recordView } from '../../../stores/viewHistory';
+import { useGroup, useProduct, useRefreshCatalog, useShop } from '../../../services/catalog';
+import { forgetView, recordView } from '../../../stores/viewHistory';
+import { AboutShop } from './AboutShop';
 import { AddToCart } from './AddToCart';
 import { AtOtherShops } from './AtOtherShops';
 import { Gallery } from './Gallery';
@@ -25,17 +26,30 @@ import { MoreProducts } from './MoreProducts';
 import { Description, ProductSummary } from './ProductSummary';
 import { ShopBar } from './ShopBar';
 import { useCameByLink } from './useCameByLink';
+import { VariantPickers } from './VariantPickers';
 
 function ProductDetail({ query }) {
   const { t } = useTranslation('storefront');
   const styles = useStyles();
+  const navigation = useNavigation();
   const { isWide, contentWidth } = useLayout('wide');
   const product = query.data;
   const name = useNameOf()(product);
   const shop = useShop(product.shop.slug).data;
+  const group = useGroup(product.group?.variantCount > 1 ? product.group.id : undefined);
+  const photos = picturesOf(product, group.data);
+  // With no photo to show, a wide window sets the shop beside the product.
+  const isShopBeside = isWide && photos.length === 0;
   // A shop that shares its link does not send its own customers to its rivals.
   const showsOtherShops = !useCameByLink();
   useFocusEffect(useCallback(() => recordView(product.id), [product.id]));
+
+  function chooseVariant({ id }) {
+    if (id === product.id) return;
+    // Trying ten sizes is one view.
+    forgetView(product.id);
+    navigation.setParams({ variant: id });
+  }
 
   return (
     <ShopTheme shop={shop ?? product.shop}>
@@ -48,9 +62,20 @@ function ProductDetail({ query }) {
       >
         <RefreshFailure query={query} />
         <Stack gap="lg" style={isWide ? styles.sideBySide : styles.stacked}>
-          <Gallery product={product} {...galleryBox(product, contentWidth, isWide)} />
+          {photos.length > 0 && (
+            <Gallery
+              key={photos[0]}
+              product={product}
+              urls={photos}
+              {...galleryBox(contentWidth, isWide)}
+            />
+          )}
           <Stack gap="lg" grow={isWide}>
-            <ProductSummary product={product} />
+            <ProductSummary product={product}>
+              {group.isEnabled && (
+                <VariantPickers product={product} group={group} onChoose={chooseVariant} />
+              )}
+            </ProductSummary>
             {isWide && <AddToCart product={product} />}
             <Description product={product} />
             <Button
@@ -59,9 +84,9 @@ function ProductDetail({ query }) {
               label={t('product.ask')}
               to={{ screen: 'AskAboutProduct', params: { productId: product.id } }}
             />
-            {shop && <ShopCard shop={shop} />}
-            {shop && <DeliveryMethods shop={shop} />}
+            {shop && !isShopBeside && <AboutShop shop={shop} />}
           </Stack>
+          {shop && isShopBeside && <AboutShop shop={shop} style={styles.shopBeside} />}
         </Stack>
         {showsOtherShops && <AtOtherShops product={product} />}
         {shop && <MoreProducts shop={shop} product={product} />}
@@ -70,8 +95,10 @@ function ProductDetail({ query }) {
   );
 }
 
+/** A picked `variant` takes the product's place, and the screen stays as it was scrolled. */
 export function ProductScreen({ route }) {
-  const query = useProduct(route.params.productId);
+  const { productId, variant = '' } = route.params;
+  const query = useProduct(isId(variant) ? variant : productId);
   if (hasContent(query)) return <ProductDetail query={query} />;
   return (
     <Screen>
@@ -82,5 +109,6 @@ export function ProductScreen({ route }) {
 
 const useStyles = makeStyles(({ space }) => ({
   stacked: { paddingTop: space.md },
+  shopBeside: { width: '40%' },
   sideBySide: { flexDirection: 'row', alignItems: 'flex-start', gap: space.xxl, paddingTop: 20 },
 }));

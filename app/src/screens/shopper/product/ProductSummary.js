@@ -1,8 +1,9 @@
 import { inLanguage } from '@lukluk/domain/text/languages';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DealTag } from '../../../components/catalog/DealTag';
 import { useNameOf, usePrice } from '../../../components/catalog/hooks';
-import { Price } from '../../../components/catalog/Price';
+import { FullPrice } from '../../../components/catalog/Price';
 import { StockBadge } from '../../../components/catalog/StockBadge';
 import { Icon, makeStyles, Row, Stack, Text, Touchable } from '../../../components/kit';
 import { useLanguage } from '../../../stores/preferences';
@@ -26,7 +27,8 @@ function DealLink({ price: { deal, payableVt, regularPayableVt } }) {
   );
 }
 
-export function ProductSummary({ product }) {
+/** `children`, the pickers of a variant, come before what only some variants have. */
+export function ProductSummary({ product, children }) {
   const { t } = useTranslation('storefront');
   const nameOf = useNameOf();
   const price = usePrice(product);
@@ -35,7 +37,7 @@ export function ProductSummary({ product }) {
       <Text variant="title" selectable>
         {nameOf(product)}
       </Text>
-      <Price price={price} shop={product.shop} variant="display" />
+      <FullPrice product={product} price={price} variant="display" />
       <Row wrap>
         <DealTag price={price} />
         <StockBadge stock={product.stock} />
@@ -45,13 +47,17 @@ export function ProductSummary({ product }) {
           </Text>
         ) : null}
       </Row>
+      {children}
       {price.deal && <DealLink price={price} />}
     </Stack>
   );
 }
 
+/** A variant opens before its description has come. Until then the last one's stays. */
 export function Description({ product }) {
-  const description = inLanguage(useLanguage(), product.descEn, product.descFr);
+  const [described, setDescribed] = useState(product);
+  if (product !== described && 'descEn' in product) setDescribed(product);
+  const description = inLanguage(useLanguage(), described.descEn, described.descFr);
   return description ? <Text selectable>{description}</Text> : null;
 }
 

@@ -1,5 +1,5 @@
+import { columnsIn, PRODUCT_ROW } from '../../../components/catalog/measures';
 import { ShopCard } from '../../../components/catalog/ShopCard';
-import { useTiles } from '../../../components/catalog/useTiles';
 import { makeStyles, Row, useLayout } from '../../../components/kit';
 import { useShops } from '../../../services/catalog';
 
@@ -8,7 +8,7 @@ const SHORTEST_NAME_SEARCH = 4;
 
 function Shops({ q }) {
   const styles = useStyles();
-  const { count, width } = useTiles(null, useLayout().contentWidth);
+  const { count, width } = columnsIn(useLayout().contentWidth, PRODUCT_ROW);
   const shops = useShops({ q }).data ?? [];
   if (shops.length === 0) return null;
   return (

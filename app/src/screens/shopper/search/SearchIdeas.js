@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useNameOf } from '../../../components/catalog/hooks';
 import { TileRows } from '../../../components/catalog/TileRow';
-import { useTiles } from '../../../components/catalog/useTiles';
+import { useTileRows } from '../../../components/catalog/useTileRows';
 import {
   Button,
   Chip,
@@ -25,7 +25,7 @@ export function SearchIdeas({ controls, onFilter }) {
   const { t } = useTranslation('storefront');
   const styles = useStyles();
   const nameOf = useNameOf();
-  const tiles = useTiles(null, useLayout().contentWidth);
+  const arrange = useTileRows({ width: useLayout().contentWidth });
   const categories = [...new Set(useCategoryNames().data?.map(nameOf))].slice(0, CATEGORIES_SHOWN);
   const recent = useRecentlyViewed(RECENT_SHOWN).data ?? [];
   const seeAll = (
@@ -48,7 +48,7 @@ export function SearchIdeas({ controls, onFilter }) {
         )}
         {recent.length > 0 && (
           <Section title={t('recent.title')} action={seeAll} gap="xs">
-            <TileRows products={recent} tiles={tiles} />
+            <TileRows rows={arrange(recent)} />
           </Section>
         )}
       </Content>

@@ -1,11 +1,12 @@
 import { readCatalogFilters } from '@lukluk/domain/catalog/addresses';
-import { leadsWithDeals } from '@lukluk/domain/catalog/browsing';
+import { isFront } from '@lukluk/domain/catalog/browsing';
 import { BrandStatusBar } from '../../../components/catalog/BrandBand';
 import { Catalog } from '../../../components/catalog/Catalog';
 import { useAddressFilters } from '../../../components/catalog/useAddressFilters';
 import { DealStrip } from '../../../components/deals/DealStrip';
 import { hasContent, QueryPlaceholder, Screen, ShopTheme } from '../../../components/kit';
 import {
+  usePicks,
   useRefreshCatalog,
   useShop,
   useShopCategories,
@@ -14,11 +15,12 @@ import {
 
 function LiveCatalog({ shop }) {
   const [filters, changeFilters] = useAddressFilters(readCatalogFilters);
-  const showsDeals = shop.activeDeals > 0 && leadsWithDeals(filters);
+  const showsDeals = shop.activeDeals > 0 && isFront(filters);
   return (
     <Catalog
       shop={shop}
-      categories={useShopCategories(shop.id).data}
+      categories={useShopCategories(shop.id)}
+      picks={usePicks(shop.id, { enabled: isFront(filters) })}
       products={useShopProducts(shop.id, filters)}
       filters={filters}
       onFilter={changeFilters}

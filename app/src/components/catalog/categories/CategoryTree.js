@@ -3,20 +3,22 @@ import { formatNumber } from '@lukluk/domain/money/format';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
-import { currentPageState } from '../../platform/ariaStates';
-import { TOUCH_SIZE } from '../../theme/tokens';
-import { Button, Card, makeStyles, Text, Touchable, useTheme } from '../kit';
-import { useNameOf } from './hooks';
+import { currentPageState } from '../../../platform/ariaStates';
+import { TOUCH_SIZE } from '../../../theme/tokens';
+import { Button, Card, makeStyles, Text, Touchable, useTheme } from '../../kit';
+import { useNameOf } from '../hooks';
+import { useChosenInView } from './useChosenInView';
 
 const BRANCHES_AT_ONCE = 80;
 
-function Branch({ id, name, count, depth = 0, isCurrent, onChoose }) {
+function Branch({ id, name, count, depth = 0, isCurrent, onChoose, ...props }) {
   const { space } = useTheme();
   const styles = useStyles();
   return (
     <Touchable
       {...currentPageState(isCurrent)}
-      setsParams={{ category: id }}
+      {...props}
+      setsParams={{ category: id, featured: undefined }}
       onPress={() => onChoose(id)}
       style={[styles.branch, isCurrent && styles.current, { paddingLeft: (depth + 1) * space.md }]}
     >
@@ -38,16 +40,24 @@ function Branch({ id, name, count, depth = 0, isCurrent, onChoose }) {
 }
 
 /** A wide window's list of a shop's categories, with how many products each holds. */
-export function CategoryTree({ categories, categoryId, onChoose }) {
+export function CategoryTree({ categories, categoryId, productCount, onChoose }) {
   const { t } = useTranslation('storefront');
   const styles = useStyles();
   const nameOf = useNameOf();
-  const [shown, setShown] = useState(BRANCHES_AT_ONCE);
+  const [asked, setAsked] = useState(BRANCHES_AT_ONCE);
   const branches = useMemo(() => unfoldedTree(categories, categoryId), [categories, categoryId]);
+  const place = branches.findIndex(({ id }) => id === categoryId);
+  const shown = Math.max(asked, place + 1);
+  const { choices, chosen } = useChosenInView(branches[place]?.id);
   return (
     <Card flush role="navigation" aria-label={t('categories.title')} style={styles.card}>
-      <ScrollView nestedScrollEnabled contentContainerStyle={styles.branches}>
-        <Branch name={t('categories.allProducts')} isCurrent={!categoryId} onChoose={onChoose} />
+      <ScrollView {...choices} nestedScrollEnabled contentContainerStyle={styles.branches}>
+        <Branch
+          name={t('categories.allProducts')}
+          count={productCount}
+          isCurrent={!categoryId}
+          onChoose={onChoose}
+        />
         {branches.slice(0, shown).map((category) => (
           <Branch
             key={category.id}
@@ -56,6 +66,7 @@ export function CategoryTree({ categories, categoryId, onChoose }) {
             count={category.productCount}
             depth={category.depth}
             isCurrent={category.id === categoryId}
+            {...(category.id === categoryId && chosen)}
             onChoose={onChoose}
           />
         ))}
@@ -64,7 +75,7 @@ export function CategoryTree({ categories, categoryId, onChoose }) {
             small
             variant="ghost"
             label={t('categories.more')}
-            onPress={() => setShown(shown + BRANCHES_AT_ONCE)}
+            onPress={() => setAsked(shown + BRANCHES_AT_ONCE)}
           />
         )}
       </ScrollView>

@@ -1,0 +1,26 @@
+import { stockNote } from '@lukluk/domain/catalog/wording';
+import { StyleSheet } from 'react-native';
+import { useLanguage } from '../../stores/preferences';
+import { TONES } from '../../theme/tones';
+import { Text } from '../kit';
+
+/** "box of 25 · Only 3 left", from a Label. Plenty in stock goes without saying. */
+export function ProductNotes({ label: { detail, stock } }) {
+  const note = stockNote(useLanguage(), stock);
+  if (!detail && !note) return null;
+  return (
+    <Text variant="small" color="muted" numberOfLines={3} style={styles.notes}>
+      {detail && note ? `${detail} · ` : detail}
+      {note && (
+        <Text
+          variant={stock === null ? 'small' : 'caption'}
+          color={stock === 0 ? 'ink' : TONES[note.tone].text}
+        >
+          {note.label}
+        </Text>
+      )}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({ notes: { maxWidth: '100%' } });
