@@ -38,6 +38,12 @@ const emailList = z
   .transform((list) => list.toLowerCase().match(/[^\s,;]+/g) ?? [])
   .pipe(z.array(z.email('must be e-mail addresses, with commas between them')));
 
+const prefixList = z
+  .string()
+  .regex(/^\s*\+\d+(\s*,\s*\+\d+)*\s*$/, 'must be calling codes such as +678,+687')
+  .default('+678')
+  .transform((list) => list.match(/\+\d+/g));
+
 const SETTINGS = {
   databaseUrl: ['DATABASE_URL', address(/^postgres(ql)?$/, 'postgres://user:secret@host/lukluk')],
   port: ['PORT', count(65535, 3000)],
@@ -59,6 +65,8 @@ const SETTINGS = {
     'KANNEL_URL',
     address(/^https?$/, 'http://gateway:13013/cgi-bin/sendsms?username=u&password=p').optional(),
   ],
+  smsPrefixes: ['SMS_PREFIXES', prefixList],
+  smsPerDay: ['SMS_PER_DAY', count(1_000_000, 1000)],
   sentryDsn: ['SENTRY_DSN', address(/^https?$/, 'https://key@sentry.example/1').optional()],
   minAppVersion: ['MIN_APP_VERSION', releasedVersion.default('0.0.0')],
   trustedProxies: ['TRUSTED_PROXIES', count(10, 0)],

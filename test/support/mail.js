@@ -20,3 +20,10 @@ export async function mailTo(server, { user }) {
     .map(({ subject, text }) => `${subject}\n${text}`)
     .join('\n\n');
 }
+
+/** All that has been sent to an address or a number, once the queues are empty. */
+export async function noticesTo({ db, mailer, sms }, address) {
+  const queued = sql`select from graphile_worker.jobs where task_identifier in ('sendMail', 'sendText')`;
+  await eventually(async () => !(await db.row(queued)));
+  return [...mailer.messages, ...sms.messages].filter(({ to }) => to === address);
+}

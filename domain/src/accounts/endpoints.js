@@ -4,8 +4,11 @@ import {
   codeEntry,
   codeRequest,
   codeSignIn,
+  emailCodeRequest,
+  emailConfirmation,
   passwordChange,
   passwordSignIn,
+  phoneCodeRequest,
   profileChanges,
   sentCodeShape,
   sessionShape,
@@ -56,6 +59,7 @@ export const setPassword = endpoint('PUT /me/password', {
 export const requestPhoneCode = endpoint('POST /me/phone/code', {
   access: 'user',
   creates: false,
+  body: phoneCodeRequest,
   reply: sentCodeShape,
 });
 
@@ -63,5 +67,19 @@ export const confirmPhone = endpoint('POST /me/phone/confirm', {
   access: 'user',
   creates: false,
   body: codeEntry,
+  reply: userShape,
+});
+
+export const requestEmailCode = endpoint('POST /me/email/code', {
+  access: 'user',
+  creates: false,
+  body: emailCodeRequest,
+  reply: sentCodeShape,
+});
+
+export const confirmEmail = endpoint('POST /me/email/confirm', {
+  access: 'user',
+  creates: false,
+  body: emailConfirmation,
   reply: userShape,
 });

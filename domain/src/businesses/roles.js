@@ -22,3 +22,7 @@ const MANAGED_ROLES = { owner: ROLES, manager: ['staff'], staff: [] };
 
 /** The roles that a member may grant, and whose holders they may change or remove. */
 export const rolesManagedBy = (role) => MANAGED_ROLES[role] ?? [];
+
+/** Someone who is only invited, or is disabled, owns nothing. */
+export const holdsShop = ({ role, enabled, status }) =>
+  role === 'owner' && enabled && status === 'active';

@@ -6,8 +6,10 @@ import {
   amount,
   changesTo,
   fault,
+  nameText,
   percentage,
   pictureUrl,
+  requiredName,
   requiredText,
   text,
 } from '../validation/fields.js';
@@ -28,9 +30,9 @@ const hexColor = z
 export const readColor = (typed) => hexColor.safeParse(typed).data;
 
 export const businessFields = {
-  name: requiredText(120),
-  tagline: text(160),
-  town: text(60),
+  name: requiredName(120),
+  tagline: nameText(160),
+  town: nameText(60),
   address: text(300),
   phone: typedPhone,
   whatsapp: text(500),

@@ -45,6 +45,8 @@ export const shopShape = shopSummaryShape.extend({
     z.object({ weekday: z.number(), opens: z.string(), closes: z.string(), closed: z.boolean() }),
   ),
   deliveryOptions: z.array(deliveryOptionShape),
+  // How soon it usually answers a request. Null until there are enough replies to tell.
+  replyMinutes: z.number().nullable().default(null),
 });
 
 export const listedShopShape = shopShape.extend({ activeDeals: z.number() });

@@ -24,7 +24,7 @@ const matchShape = verdictShape.extend({
 
 const stockistShape = z.object({
   shop: shopSummaryShape.extend(
-    shopShape.pick({ town: true, logoUrl: true, deliveryOptions: true }).shape,
+    shopShape.pick({ town: true, logoUrl: true, deliveryOptions: true, replyMinutes: true }).shape,
   ),
   // For each item, the shop's likeliest products in stock, the best first.
   matches: z.array(z.array(matchShape)),

@@ -26,6 +26,11 @@ export const removeMember = endpoint('DELETE /businesses/:businessId/members/:me
   access: 'manageStaff',
 });
 
+export const leaveBusiness = endpoint('POST /businesses/:businessId/leave', {
+  access: 'viewBusiness',
+  creates: false,
+});
+
 export const listInvitations = endpoint('GET /me/invitations', {
   access: 'user',
   query: pageQuery(),

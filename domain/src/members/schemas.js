@@ -3,6 +3,8 @@ import { ROLES } from '../businesses/roles.js';
 import { shopShape } from '../catalog/shapes.js';
 import { changesTo, email } from '../validation/fields.js';
 
+export const INVITATION_DAYS = 14;
+
 const role = z.enum(ROLES);
 
 export const newMember = z.object({
@@ -13,7 +15,7 @@ export const newMember = z.object({
 
 export const memberChanges = changesTo({ role, enabled: z.boolean() });
 
-/** `userId` and `name` are null until the invitation is accepted. */
+/** `userId` and `name` are null until the invitation is accepted, and `expiresAt` after that. */
 export const memberShape = z.object({
   id: z.string(),
   businessId: z.string(),
@@ -23,6 +25,7 @@ export const memberShape = z.object({
   role,
   enabled: z.boolean(),
   status: z.enum(['invited', 'active']),
+  expiresAt: z.string().nullable().default(null),
   version: z.number(),
 });
 

@@ -93,6 +93,11 @@ export const decideOnUser = forOperator('PATCH /operator/users/:userId', {
   reply: moderatedUserShape,
 });
 
+export const restoreAccount = forOperator('PUT /operator/users/:userId/phone', {
+  body: inputs.accountRestoration,
+  reply: moderatedUserShape,
+});
+
 export const listActs = forOperator('GET /operator/acts', {
   query: pageQuery({ q: searchText }),
   reply: pageOf(actShape),

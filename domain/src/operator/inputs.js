@@ -1,4 +1,5 @@
 import { z } from 'zod/v3';
+import { requiredPhone } from '../accounts/schemas.js';
 import { email, id, pictureUrl, text } from '../validation/fields.js';
 
 export const REPORT_REASONS = ['impostor', 'scam', 'forbidden', 'offensive', 'wrong', 'other'];
@@ -35,3 +36,5 @@ export const productDecision = act({ hidden: z.boolean() });
 export const pictureDecision = act({ url: pictureUrl, hidden: z.boolean() });
 
 export const userDecision = act({ suspended: z.boolean() });
+
+export const accountRestoration = act({ phone: requiredPhone });

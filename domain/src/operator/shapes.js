@@ -15,6 +15,7 @@ const personShape = z.object({
 const shopNameShape = shopShape.pick({ id: true, name: true });
 
 export const moderatedUserShape = personShape.extend({
+  phoneConfirmed: z.boolean(),
   suspended: z.boolean(),
   createdAt: z.string(),
   shops: z.array(shopNameShape),

@@ -3,6 +3,8 @@ import { deleteExpiredReplies } from '../plumbing/db/once.js';
 import { deleteExpiredCounts } from '../plumbing/http/rateLimits.js';
 import { housekeepingLane } from '../plumbing/jobs/housekeeping.js';
 import { mailLane } from '../plumbing/mail/mailQueue.js';
+import { deleteOldNotices } from '../plumbing/notices.js';
+import { textLane } from '../plumbing/sms/textQueue.js';
 import { deleteExpiredCodes } from './accounts/codes.js';
 import { accountRoutes } from './accounts/routes.js';
 import { deleteExpiredSessions, findSessionUser } from './accounts/sessions.js';
@@ -27,12 +29,15 @@ import { matchingRoutes } from './matching/routes.js';
 import { mediaFiles } from './media/files.js';
 import { mediaRoutes } from './media/routes.js';
 import { sweepPictures } from './media/sweep.js';
+import { deleteExpiredInvitations } from './members/invitationEnds.js';
 import { memberRoutes } from './members/routes.js';
 import { deleteOldRecords } from './operator/acts.js';
 import { isOperator } from './operator/operators.js';
 import { operatorRoutes } from './operator/routes.js';
 import { remindOperators } from './operator/workload.js';
 import { webApp } from './pages/webApp.js';
+import { followUpRequests } from './quotes/followUps.js';
+import { refreshReplyTimes } from './quotes/replyTimes.js';
 import { quoteRoutes } from './quotes/routes.js';
 import { deleteOldChanges } from './search/index/changeLog.js';
 import { searchRoutes } from './search/routes.js';
@@ -82,6 +87,7 @@ export function httpHandlers(services) {
 
 export const jobLanes = (services) => [
   mailLane(services),
+  ...(services.sms ? [textLane(services)] : []),
   translationLane(services),
   housekeepingLane(
     services,
@@ -92,10 +98,15 @@ export const jobLanes = (services) => [
       deleteExpiredCounts,
       deleteExpiredDownloads,
       deleteExpiredChanges,
+      deleteExpiredInvitations,
+      deleteOldNotices,
       deleteOldChanges,
       deleteOldRecords,
       eraseDeletedShops,
     ],
-    { remindOperators, sweepPictures },
+    {
+      nightly: { remindOperators, sweepPictures },
+      frequent: { followUpRequests, refreshReplyTimes },
+    },
   ),
 ];

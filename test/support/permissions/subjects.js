@@ -7,6 +7,7 @@ import {
   addCategory,
   addDeal,
   addGroup,
+  addMember,
   addProduct,
   createShop,
   createUser,
@@ -63,6 +64,28 @@ export const invitation = ({ shop, shopper }) => invite(shop, { inviteEmail: sho
 export async function phoneCode({ server }, client) {
   await client.post('/me/phone/code');
   return { body: { code: codeSentTo(server.sms, client.user.phone) } };
+}
+
+export const newAddress = () => ({ body: { email: `${randomUUID()}@example.com` } });
+
+export async function emailCode({ server }, client) {
+  const { body } = newAddress();
+  await client.post('/me/email/code', body);
+  return { body: { ...body, code: codeSentTo(server.mailer, body.email) } };
+}
+
+export async function secondOwner({ server, shop }) {
+  await addMember(server, shop, 'owner');
+}
+
+export async function unwantedRequest({ server, shop }) {
+  const lines = [{ name: 'Kava', qty: 1 }];
+  return { requestId: (await requestQuote(await createUser(server), shop, lines)).id };
+}
+
+export async function block(scene) {
+  const { requestId } = await unwantedRequest(scene);
+  return { blockId: (await scene.shop.owner.post(`/quote-requests/${requestId}/block`)).id };
 }
 
 export async function noShopOwned({ shop, otherShop }, client) {
@@ -177,4 +200,9 @@ export const pictureToHide = async ({ shop }) => ({
 export const userToSuspend = async ({ server }) => ({
   userId: (await createUser(server)).user.id,
   body: { suspended: true },
+});
+
+export const accountToRestore = async ({ server }) => ({
+  userId: (await createUser(server)).user.id,
+  body: { phone: '771 0000' },
 });

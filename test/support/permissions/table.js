@@ -21,6 +21,8 @@ export const PERMISSION_TABLE = {
   'PUT /me/password': [SIGNED_IN, body({ password: 'kava at sunset' })],
   'POST /me/phone/code': [SIGNED_IN],
   'POST /me/phone/confirm': [SIGNED_IN, given.phoneCode],
+  'POST /me/email/code': [SIGNED_IN, given.newAddress],
+  'POST /me/email/confirm': [SIGNED_IN, given.emailCode],
 
   'GET /me/businesses': [SIGNED_IN],
   'POST /businesses': [SIGNED_IN, body({ name: 'Coral Builders' })],
@@ -35,6 +37,7 @@ export const PERMISSION_TABLE = {
   'POST /businesses/:businessId/members': [MANAGERS, given.invitee],
   'PATCH /businesses/:businessId/members/:membershipId': [MANAGERS, given.member],
   'DELETE /businesses/:businessId/members/:membershipId': [MANAGERS, given.member],
+  'POST /businesses/:businessId/leave': [MEMBERS, given.secondOwner],
   'GET /me/invitations': [SIGNED_IN],
   'POST /invitations/:membershipId/accept': [SHOPPER, given.invitation],
   'POST /invitations/:membershipId/decline': [SHOPPER, given.invitation],
@@ -100,6 +103,9 @@ export const PERMISSION_TABLE = {
   'POST /quote-requests/:requestId/refusal': [MANAGERS, given.requestWith({ reason: 'not_sold' })],
   'POST /quote-requests/:requestId/ready': [MANAGERS, given.order],
   'POST /quote-requests/:requestId/handed-over': [MANAGERS, given.order],
+  'POST /quote-requests/:requestId/block': [MANAGERS, given.unwantedRequest],
+  'GET /businesses/:businessId/blocked-senders': [MEMBERS],
+  'DELETE /businesses/:businessId/blocked-senders/:blockId': [MANAGERS, given.block],
   'GET /quote-requests/:requestId/timeline': [[...SHOPPER, ...MEMBERS], given.quotedRequest],
   'GET /quote-requests/:requestId/messages': [[...SHOPPER, ...MEMBERS], given.quotedRequest],
   'POST /quote-requests/:requestId/messages': [
@@ -151,5 +157,6 @@ export const PERMISSION_TABLE = {
   'PATCH /operator/pictures': [OPERATOR, given.pictureToHide],
   'GET /operator/users': [OPERATOR],
   'PATCH /operator/users/:userId': [OPERATOR, given.userToSuspend],
+  'PUT /operator/users/:userId/phone': [OPERATOR, given.accountToRestore],
   'GET /operator/acts': [OPERATOR],
 };

@@ -1,17 +1,5 @@
 import { z } from 'zod/v3';
-import {
-  amount,
-  changesTo,
-  fault,
-  id,
-  instant,
-  nullableText,
-  pictureUrl,
-  refinedAtOnce,
-  requiredText,
-  text,
-  wholeNumber,
-} from '../../validation/fields.js';
+import { amount, changesTo, fault, id, instant, nullableName, nullableText, pictureUrl, refinedAtOnce, requiredName, text, wholeNumber } from '../../validation/fields.js';
 import { REPEAT_UNITS } from './repeats.js';
 import { hasOffers, isSale, MAX_PERCENT_OFF } from './terms.js';
 
@@ -46,8 +34,8 @@ export const termFields = {
 };
 
 const dealFields = {
-  title: requiredText(MAX_TITLE_LENGTH),
-  titleFr: nullableText(MAX_TITLE_LENGTH),
+  title: requiredName(MAX_TITLE_LENGTH),
+  titleFr: nullableName(MAX_TITLE_LENGTH),
   description: text(MAX_DESCRIPTION_LENGTH),
   descriptionFr: nullableText(MAX_DESCRIPTION_LENGTH),
   imageUrl: pictureUrl.nullable(),

@@ -1,9 +1,29 @@
 // Phones offer to fill in a code when it is the only long number in its message.
-import { CODE_MINUTES as minutes } from '@lukluk/domain/accounts/schemas';
+import { badRequest } from '@lukluk/domain/api/problem';
 import { composeMail } from '../../plumbing/mail/composeMail.js';
-import { stringsIn } from '../../plumbing/strings.js';
+import { composeText } from '../../plumbing/sms/composeText.js';
+import { requireTextable, takeTextForCode } from '../../plumbing/sms/textAllowance.js';
+import { allowCode, issueCode } from './codes.js';
+import { TEXTS_PER_IP, TEXTS_PER_NUMBER } from './limits.js';
 
-export const codeMail = (language, code) => composeMail(language, 'code', { code, minutes });
+export async function mailCode(services, claim, language) {
+  const key = claim.userId ? 'addressCode' : 'code';
+  await allowCode(services, claim);
+  return issueCode(services, claim, (facts) =>
+    services.mailer.send({ to: claim.address, ...composeMail(language, key, facts) }),
+  );
+}
 
-export const codeText = (language, code) =>
-  stringsIn(language, 'messages')('code.sms', { code, minutes });
+export async function textCode(services, claim, language) {
+  const { sms, rateLimits, settings } = services;
+  const phone = claim.address;
+  if (!sms) throw badRequest('sms_unavailable', 'This server does not send text messages.');
+  requireTextable(settings, phone);
+  await rateLimits.spend(TEXTS_PER_IP, claim.ip);
+  await allowCode(services, claim);
+  await rateLimits.spend(TEXTS_PER_NUMBER, phone);
+  await takeTextForCode(services, phone);
+  return issueCode(services, claim, (facts) =>
+    sms.send({ to: phone, text: composeText(language, 'code', facts), validMinutes: facts.minutes }),
+  );
+}

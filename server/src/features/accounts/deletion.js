@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag';
 import { lockBusiness } from '../businesses/access.js';
-import { keepAnOwner } from '../members/owners.js';
+import { settleMembers } from '../members/members.js';
 import { closeRequestsOfShopper } from '../quotes/leaving.js';
 import { markSessionsErased } from './sessions.js';
 import { lockUser } from './users.js';
@@ -16,7 +16,7 @@ export const deleteAccount = ({ db, settings }, userId, now) =>
       await lockBusiness(tx, businessId);
       // The shop may have been deleted, and the membership with it, before the lock was free.
       const left = await tx.row(sql`delete from memberships where id = ${id} returning id`);
-      if (left) await keepAnOwner(tx, businessId);
+      if (left) await settleMembers(tx, businessId);
     }
     await closeRequestsOfShopper(tx, userId, { now, publicUrl: settings.publicUrl });
     await markSessionsErased(tx, userId);

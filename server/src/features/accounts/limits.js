@@ -6,8 +6,17 @@ const DAY = 24 * HOUR;
 export const CODES_PER_IP = { name: 'codes-ip', times: 3000, perSeconds: HOUR };
 export const GUESSES_PER_IP = { name: 'guesses-ip', times: 6000, perSeconds: HOUR };
 
-export const CODES_PER_SUBJECT = { name: 'codes', times: 10, perSeconds: HOUR };
-export const CODE_GUESSES_PER_SUBJECT = { name: 'code-guesses', times: 15, perSeconds: HOUR };
+// Each pair is for one address or number: from one IP address, and from all of them.
+export const CODES = {
+  fromOne: { name: 'codes-from', times: 10, perSeconds: HOUR },
+  fromAll: { name: 'codes', times: 30, perSeconds: HOUR },
+};
+export const SHORT_CODE_GUESSES = {
+  fromOne: { name: 'code-guesses-from', times: 15, perSeconds: HOUR },
+  fromAll: { name: 'code-guesses', times: 30, perSeconds: DAY },
+};
+
+export const EMAIL_CODES_PER_USER = { name: 'email-codes', times: 20, perSeconds: DAY };
 export const PASSWORD_GUESSES_PER_EMAIL = { name: 'passwords', times: 10, perSeconds: HOUR / 4 };
 
 // The operator pays for each text message, so nothing clears these.

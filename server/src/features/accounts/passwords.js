@@ -5,7 +5,7 @@ import once from 'lodash/once.js';
 import sql from 'sql-template-tag';
 import { GUESSES_PER_IP, PASSWORD_GUESSES_PER_EMAIL } from './limits.js';
 import { endOtherSessions } from './sessions.js';
-import { lockUser, updateUser } from './users.js';
+import { lockUser, requireEmail, updateUser } from './users.js';
 
 // Checked in place of a missing password, so that a refusal takes as long with or without an account.
 const decoyHash = once(() => argon2.hash(randomUUID()));
@@ -33,6 +33,7 @@ export async function storePassword({ db, rateLimits }, { user, token }, passwor
 }
 
 export async function changePassword(services, { user, token, body, ip }) {
+  requireEmail(user);
   const current = { email: user.email, password: body.currentPassword ?? '', ip };
   if (user.hasPassword && !(await checkPassword(services, current))) {
     throw invalidFields({

@@ -1,8 +1,9 @@
 import * as endpoints from '@lukluk/domain/accounts/endpoints';
 import { route } from '../../plumbing/http/route.js';
 import { deleteAccount } from './deletion.js';
+import { confirmEmail, sendEmailCode } from './emails.js';
 import { changePassword } from './passwords.js';
-import { confirmPhone, sendConfirmationCode } from './phones.js';
+import { confirmPhone, sendPhoneCode } from './phones.js';
 import { endSession } from './sessions.js';
 import { sendSignInCode, signInWithCode, signInWithPassword } from './signIn.js';
 import { updateProfile } from './users.js';
@@ -20,7 +21,9 @@ export function accountRoutes(services) {
     route(endpoints.updateMe, ({ user, body }) => updateProfile(db, user.id, body)),
     route(endpoints.deleteMe, ({ user, now }) => deleteAccount(services, user.id, now)),
     route(endpoints.setPassword, withIp(changePassword)),
-    route(endpoints.requestPhoneCode, withIp(sendConfirmationCode)),
+    route(endpoints.requestPhoneCode, withIp(sendPhoneCode)),
     route(endpoints.confirmPhone, withIp(confirmPhone)),
+    route(endpoints.requestEmailCode, withIp(sendEmailCode)),
+    route(endpoints.confirmEmail, withIp(confirmEmail)),
   ];
 }

@@ -3,9 +3,13 @@ import { Problem, signInRequired } from '@lukluk/domain/api/problem';
 import sql from 'sql-template-tag';
 import { USER_COLUMNS } from './users.js';
 
-const SESSION_MS = 90 * 24 * 60 * 60 * 1000;
+const DAY_MS = 24 * 60 * 60 * 1000;
+const SESSION_MS = 90 * DAY_MS;
 
 export const sessionKey = (token) => hash('sha256', token, 'buffer');
+
+const noteUse = (db, userId, now) =>
+  db.rows(sql`update users set last_used_at = ${now} where id = ${userId}`);
 
 export async function createSession(db, userId, now) {
   const token = randomBytes(32).toString('base64url');
@@ -14,6 +18,7 @@ export async function createSession(db, userId, now) {
     insert into sessions select ${sessionKey(token)}, id, ${expiresAt}
     from users where id = ${userId} and not suspended returning user_id`);
   if (!session) throw new Problem(403, 'account_suspended', 'This account is suspended.');
+  await noteUse(db, userId, now);
   return token;
 }
 
@@ -22,13 +27,15 @@ export async function findSessionUser(db, token, now) {
   const key = sessionKey(token);
   const user = await db.row(
     sql`
-      select ${USER_COLUMNS}
+      select ${USER_COLUMNS}, u.last_used_at
       from sessions s join users u on u.id = s.user_id
       where s.token_hash = ${key} and s.expires_at > ${now}`,
     { prepared: true },
   );
   const erased = sql`select from erased_sessions where token_hash = ${key}`;
   if (!user && (await db.row(erased))) throw signInRequired({ accountDeleted: true });
+  // Once a day, so that reading writes next to nothing.
+  if (user && now - new Date(user.lastUsedAt) > DAY_MS) await noteUse(db, user.id, now);
   return user;
 }
 

@@ -3,44 +3,31 @@ import { normalizePhone } from '@lukluk/domain/accounts/phone';
 import { Problem } from '@lukluk/domain/api/problem';
 import { LANGUAGES } from '@lukluk/domain/text/languages';
 import sql from 'sql-template-tag';
-import { codeMail, codeText } from './codeMessages.js';
-import { issueCode, redeemCode, wrongCode } from './codes.js';
+import { mailCode, textCode } from './codeMessages.js';
+import { claimTo, redeemCode, wrongCode } from './codes.js';
+import { signUpByEmail } from './emails.js';
 import { checkPassword, storePassword } from './passwords.js';
-import { allowText } from './phones.js';
+import { ownsPhone, signUpByPhone } from './phones.js';
 import { createSession } from './sessions.js';
 import { USER_COLUMNS } from './users.js';
 
 const wrongCredentials = () =>
   new Problem(401, 'wrong_credentials', 'The e-mail address or the password is wrong.');
 
-const ownsPhone = (phone) => sql`phone = ${phone} and phone_confirmed`;
-
-async function mailCode(services, { body: { email, language }, ip, now }) {
-  const reader = await services.db.row(sql`select language from users where email = ${email}`);
-  return issueCode(services, { subject: email, ip, now }, (code) =>
-    services.mailer.send({
-      to: email,
-      ...codeMail(language ?? reader?.language ?? LANGUAGES[0], code),
-    }),
-  );
+/** The address or number in a body, the `condition` that finds its account, and how to make one. */
+function wayIn({ email, phone: typed }) {
+  if (email) return { address: email, condition: sql`email = ${email}`, signUp: signUpByEmail };
+  const phone = normalizePhone(typed);
+  return { address: phone, condition: ownsPhone(phone), signUp: signUpByPhone };
 }
 
-async function textCode(services, { body, ip, now }) {
-  const { db, sms, logger } = services;
-  const phone = normalizePhone(body.phone);
-  await allowText(services, { phone, ip });
-  const reader = await db.row(sql`select language from users where ${ownsPhone(phone)}`);
-  return issueCode(services, { subject: phone, ip, now }, (code) => {
-    if (!reader) return;
-    // Not awaited: the gateway's delay or failure would show that the number has an account.
-    sms
-      .send({ to: phone, text: codeText(body.language ?? reader.language, code) })
-      .catch((err) => logger.error({ err }, 'code not sent'));
-  });
+export async function sendSignInCode(services, call) {
+  const { email, language } = call.body;
+  const { address, condition } = wayIn(call.body);
+  const reader = await services.db.row(sql`select language from users where ${condition}`);
+  const send = email ? mailCode : textCode;
+  return send(services, claimTo(address, call), language ?? reader?.language ?? LANGUAGES[0]);
 }
-
-export const sendSignInCode = (services, call) =>
-  call.body.email ? mailCode(services, call) : textCode(services, call);
 
 /** Signs in the user whom `condition` finds, if any. The lock keeps it true until that is done. */
 const openSession = (db, condition, { now }) =>
@@ -53,18 +40,15 @@ const openSession = (db, condition, { now }) =>
 
 export async function signInWithCode(services, call) {
   const { db } = services;
-  const { email, code, password, language = LANGUAGES[0] } = call.body;
-  const phone = normalizePhone(call.body.phone);
-  await redeemCode(services, { ...call, subject: email ?? phone }, code);
+  const { code, password, language = LANGUAGES[0] } = call.body;
+  const { address, condition, signUp } = wayIn(call.body);
+  await redeemCode(services, claimTo(address, call), code);
 
-  if (email) {
-    // Only a new account takes the device's language: a borrowed phone must not change e-mails.
-    await db.rows(sql`
-      insert into users (email, language) values (${email}, ${language}) on conflict do nothing`);
-  }
-  const session = await openSession(db, email ? sql`email = ${email}` : ownsPhone(phone), call);
+  // Only a new account takes the device's language: a borrowed phone must not change e-mails.
+  await db.transaction((tx) => signUp(tx, address, { language, now: call.now }));
+  const session = await openSession(db, condition, call);
   if (!session) throw wrongCode();
-  return password
+  return password && session.user.email
     ? { ...session, user: await storePassword(services, session, password) }
     : session;
 }

@@ -7,7 +7,7 @@ import sql from 'sql-template-tag';
 import { insertion, jsonb } from '../../plumbing/db/fragments.js';
 import { oldestFirst, toPageById, wholeList } from '../../plumbing/db/paging.js';
 import { versionedChanges } from '../../plumbing/db/versions.js';
-import { lockUser } from '../accounts/users.js';
+import { lockUser, requireEmail } from '../accounts/users.js';
 import { inBulkTransaction } from '../changes/bulkTransaction.js';
 import { keepDealHours } from '../deals/planner/ownDeals.js';
 import { lockBusiness } from './access.js';
@@ -18,7 +18,7 @@ const businessesOf = (userId) => sql`
   select b.id, b.slug, b.name, b.tagline, b.town, b.address, b.phone, b.logo_url, b.cover_url,
     b.theme_color, b.accent_color, b.layout, b.bilingual, b.vat_registered, b.vat_rate,
     b.prices_include_vat, b.timezone, b.hours, b.delivery_options, b.owner_id, b.version,
-    b.tax_number, b.payment_details, b.terms, b.whatsapp, b.facebook, b.created_at,
+    b.tax_number, b.payment_details, b.terms, b.whatsapp, b.facebook, b.reply_minutes, b.created_at,
     b.verified, b.suspended, b.suspension_reason, b.resembles, m.role
   from memberships m join businesses b on b.id = m.business_id
   where m.user_id = ${userId} and m.enabled`;
@@ -53,6 +53,7 @@ const toColumns = async (db, fields, businessId) => ({
 
 export async function createBusiness(tx, userId, fields, settings) {
   const { email } = await lockUser(tx, userId);
+  requireEmail({ email });
   const columns = await toColumns(tx, fields);
   const slug = await reserveSlug(tx, fields.name);
   const { id: businessId } = await tx.row(

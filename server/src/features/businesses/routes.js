@@ -18,7 +18,7 @@ export const businessRoutes = ({ db, rateLimits, searchIndex, settings }) => [
     endpoints.createBusiness,
     ({ tx, user, body }) => createBusiness(tx, user.id, body, settings),
     {
-      prepare: ({ user }) => rateLimits.spend(NEW_SHOPS_PER_USER, user.id),
+      prepare: ({ user }) => rateLimits.spendAsSender(NEW_SHOPS_PER_USER, user),
     },
   ),
   route(endpoints.getBusiness, ({ membership }) => findBusiness(db, membership)),

@@ -14,7 +14,7 @@ const position = z.tuple([z.string().refine(isStorable), id]);
 const selectListedShops = (now) => sql`
   select b.id, b.slug, b.name, b.tagline, b.town, b.address, b.phone, b.logo_url, b.cover_url,
     b.theme_color, b.accent_color, b.layout, b.bilingual, b.timezone, b.hours, b.delivery_options,
-    b.whatsapp, b.facebook, b.verified,
+    b.whatsapp, b.facebook, b.verified, b.reply_minutes,
     b.vat_registered, b.vat_rate, b.prices_include_vat, fold_text(b.name) collate "C" as sort_name,
     (select count(*)::int from deals d where d.business_id = b.id and ${dealIsShown('d', now)})
       as active_deals

@@ -38,7 +38,7 @@ export function comparisonRoutes({ db, rateLimits, settings: { publicUrl } }) {
     ),
     route(api.askShops, (call) => commit(askShops, call, { attempt: call.attempt }), {
       prepare: ({ body, user }) =>
-        Promise.all(body.asks.map(() => rateLimits.spend(REQUESTS_PER_SHOPPER, user.id))),
+        rateLimits.spendAsSender(REQUESTS_PER_SHOPPER, user, body.asks.length),
       ownTransaction: true,
     }),
     route(api.getComparison, (call) => readComparison(db, whose(call), call.now)),

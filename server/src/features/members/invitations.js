@@ -1,65 +1,85 @@
 import { conflict, notFound } from '@lukluk/domain/api/problem';
+import { INVITATION_DAYS } from '@lukluk/domain/members/schemas';
+import { visibleLine } from '@lukluk/domain/text/visibleLine';
 import sql from 'sql-template-tag';
 import { insertion } from '../../plumbing/db/fragments.js';
 import { oldestFirst, toPageById } from '../../plumbing/db/paging.js';
-import { queueMail } from '../../plumbing/mail/mailQueue.js';
+import { sendNotice } from '../../plumbing/notices.js';
+import { stringsIn } from '../../plumbing/strings.js';
 import { lockUser } from '../accounts/users.js';
 import { lockBusiness, lockBusinessAs } from '../businesses/access.js';
 import { findBusiness } from '../businesses/businesses.js';
-import { invitationMail } from './invitationMail.js';
+import { isUnexpired } from './invitationEnds.js';
 import { findMember, requireAuthorityOver } from './members.js';
+import { announceNewOwner } from './newOwners.js';
+
+// An invitation past these is not mailed, and still shows under My shops.
+const INVITATION_NOTICES = { name: 'invitations', fromOne: 10, fromAll: 30 };
 
 /** In the reader's language if they have an account, and otherwise in the inviter's. */
-async function queueInvitationMail(tx, { inviter, shop, inviteEmail, role, publicUrl }) {
-  const reader = await tx.row(sql`select language from users where email = ${inviteEmail}`);
-  const mail = invitationMail((reader ?? inviter).language, {
-    to: inviteEmail,
-    inviter: inviter.name || inviter.email,
-    shop: shop.name,
-    role,
+async function tellInvitee(tx, { inviter, shop, inviteEmail: email, role, publicUrl }) {
+  const account = await tx.row(sql`select language from users where email = ${email}`);
+  const { language } = account ?? inviter;
+  const facts = {
+    inviter: visibleLine(inviter.name) || inviter.email,
+    shop: visibleLine(shop.name),
+    role: stringsIn(language, 'businesses')(`roles.${role}`),
+    days: INVITATION_DAYS,
     link: `${publicUrl}/business`,
-  });
-  await queueMail(tx, mail);
+  };
+  const cause = { sender: inviter.email, limit: INVITATION_NOTICES };
+  await sendNotice(tx, { email, language }, 'invitation', facts, cause);
 }
 
-export async function invite({ tx, user, membership, body }, publicUrl) {
+export async function invite({ tx, user, membership, body, now }, publicUrl) {
   requireAuthorityOver(await lockBusinessAs(tx, membership, 'manageStaff'), body.role);
   const shop = await findBusiness(tx, membership);
+  const businessId = shop.id;
+  await tx.rows(
+    sql`delete from memberships m where business_id = ${businessId} and not ${isUnexpired(now)}`,
+  );
+  const expiresAt = sql`${now}::timestamptz + make_interval(days => ${INVITATION_DAYS})`;
   const invitation = await tx.row(sql`
-      insert into memberships ${insertion({ ...body, businessId: shop.id })}
-      on conflict do nothing returning id`);
+    insert into memberships ${insertion({ ...body, businessId, senderIds: [user.id], expiresAt })}
+    on conflict do nothing returning id as membership_id, business_id`);
   if (!invitation) {
     throw conflict('already_member', 'That address is already a member, or has been invited.');
   }
-  await queueInvitationMail(tx, { ...body, inviter: user, shop, publicUrl });
-  return findMember(tx, shop.id, invitation.id);
+  await tellInvitee(tx, { ...body, inviter: user, shop, publicUrl });
+  return findMember(tx, invitation, now);
 }
 
-export async function listInvitations(db, email, page) {
+export async function listInvitations(db, email, page, now) {
   const rows = await db.rows(sql`
     select m.id, m.role, json_build_object(
       'id', b.id::text, 'name', b.name, 'logoUrl', b.logo_url, 'themeColor', b.theme_color
     ) as shop
     from memberships m join businesses b on b.id = m.business_id
-    where m.invite_email = ${email} and m.user_id is null and m.enabled
+    where m.invite_email = ${email} and m.user_id is null and m.enabled and ${isUnexpired(now)}
     ${oldestFirst('m.id', page)}`);
   return toPageById(rows, page);
 }
 
 /** Accepting twice is harmless, so a lost reply can be retried. */
-export const acceptInvitation = (db, user, membershipId) =>
+export const acceptInvitation = ({ db, settings }, { user, params: { membershipId }, now }) =>
   db.transaction(async (tx) => {
-    const addressedToUser = sql`id = ${membershipId} and invite_email = ${user.email} and enabled`;
-    await lockUser(tx, user.id);
+    const { email } = await lockUser(tx, user.id);
+    const isOpenToUser = sql`
+      id = ${membershipId} and invite_email = ${email} and enabled and ${isUnexpired(now)}`;
     const invitation = await tx.row(
-      sql`select business_id from memberships where ${addressedToUser}`,
+      sql`select id as membership_id, business_id from memberships m where ${isOpenToUser}`,
     );
-    if (invitation) await lockBusiness(tx, invitation.businessId);
-    const accepted = await tx.row(
-      sql`update memberships set user_id = ${user.id} where ${addressedToUser} returning business_id`,
-    );
+    if (!invitation) throw notFound('invitation');
+    await lockBusiness(tx, invitation.businessId);
+    const before = await findMember(tx, invitation, now);
+    const accepted = await tx.row(sql`
+      update memberships m set user_id = ${user.id}, sender_ids = null, expires_at = null
+      where ${isOpenToUser} returning id`);
     if (!accepted) throw notFound('invitation');
-    return findMember(tx, accepted.businessId, membershipId);
+
+    const after = await findMember(tx, invitation, now);
+    await announceNewOwner(tx, { before, after }, settings);
+    return after;
   });
 
 export async function declineInvitation(db, email, membershipId) {

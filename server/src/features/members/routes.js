@@ -1,25 +1,24 @@
 import * as endpoints from '@lukluk/domain/members/endpoints';
 import { route } from '../../plumbing/http/route.js';
 import { acceptInvitation, declineInvitation, invite, listInvitations } from './invitations.js';
-import { listMembers, removeMember, updateMember } from './members.js';
+import { leaveBusiness, listMembers, removeMember, updateMember } from './members.js';
 
 const INVITATIONS_PER_USER = { name: 'invitations', times: 300, perSeconds: 24 * 3600 };
 
 export const memberRoutes = ({ db, rateLimits, settings }) => [
-  route(endpoints.listMembers, ({ params, query }) => listMembers(db, params.businessId, query)),
+  route(endpoints.listMembers, ({ params, query, now }) =>
+    listMembers(db, params.businessId, query, now),
+  ),
   route(endpoints.inviteMember, (call) => invite(call, settings.publicUrl), {
-    prepare: ({ user }) => rateLimits.spend(INVITATIONS_PER_USER, user.id),
+    prepare: ({ user }) => rateLimits.spendAsSender(INVITATIONS_PER_USER, user),
   }),
-  route(endpoints.updateMember, ({ membership, params, body }) =>
-    updateMember(db, membership, params.membershipId, body),
+  route(endpoints.updateMember, (call) => updateMember({ db, settings }, call)),
+  route(endpoints.removeMember, (call) => removeMember(db, call)),
+  route(endpoints.leaveBusiness, ({ membership }) => leaveBusiness(db, membership)),
+  route(endpoints.listInvitations, ({ user, query, now }) =>
+    listInvitations(db, user.email, query, now),
   ),
-  route(endpoints.removeMember, ({ membership, params }) =>
-    removeMember(db, membership, params.membershipId),
-  ),
-  route(endpoints.listInvitations, ({ user, query }) => listInvitations(db, user.email, query)),
-  route(endpoints.acceptInvitation, ({ user, params }) =>
-    acceptInvitation(db, user, params.membershipId),
-  ),
+  route(endpoints.acceptInvitation, (call) => acceptInvitation({ db, settings }, call)),
   route(endpoints.declineInvitation, ({ user, params }) =>
     declineInvitation(db, user.email, params.membershipId),
   ),

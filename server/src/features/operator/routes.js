@@ -7,7 +7,7 @@ import { decideOnPicture } from './pictures.js';
 import { decideOnProduct, findProducts } from './products.js';
 import { closeReport, createReport, listOpenReports, REPORTS_PER_USER } from './reports.js';
 import { decideOnShop, findShops, readShopFile } from './shops.js';
-import { decideOnUser, findUsers } from './users.js';
+import { decideOnUser, findUsers, restoreAccount } from './users.js';
 import { countWaiting } from './workload.js';
 
 export function operatorRoutes({ db, rateLimits, settings }) {
@@ -22,7 +22,7 @@ export function operatorRoutes({ db, rateLimits, settings }) {
   return [
     route(endpoints.getContact, () => ({ email: contactAddress(settings) })),
     route(endpoints.sendReport, createReport, {
-      prepare: ({ user }) => rateLimits.spend(REPORTS_PER_USER, user.id),
+      prepare: ({ user }) => rateLimits.spendAsSender(REPORTS_PER_USER, user),
     }),
     route(endpoints.getWorkload, async ({ user }) => ({
       waiting: isOperator(settings, user) ? await countWaiting(db) : null,
@@ -42,5 +42,6 @@ export function operatorRoutes({ db, rateLimits, settings }) {
     actRoute(endpoints.decideOnProduct, decideOnProduct),
     actRoute(endpoints.decideOnPicture, decideOnPicture),
     actRoute(endpoints.decideOnUser, decideOnUser),
+    actRoute(endpoints.restoreAccount, restoreAccount),
   ];
 }

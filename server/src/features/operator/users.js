@@ -1,8 +1,13 @@
+import { formatPhone } from '@lukluk/domain/accounts/contact';
+import { normalizePhone } from '@lukluk/domain/accounts/phone';
 import { conflict, notFound } from '@lukluk/domain/api/problem';
 import sql from 'sql-template-tag';
 import { newestFirst, toPageById } from '../../plumbing/db/paging.js';
 import { sendNotice } from '../../plumbing/notices.js';
+import { requireTextable } from '../../plumbing/sms/textAllowance.js';
+import { giveAccountBack } from '../accounts/phones.js';
 import { USER_COLUMNS } from '../accounts/users.js';
+import { endInvitationsFrom } from '../members/invitationEnds.js';
 import { logAct, noticeFacts } from './acts.js';
 import { holdsText, SHOP_NAME_JSON } from './fragments.js';
 import { isOperator } from './operators.js';
@@ -33,8 +38,23 @@ export async function decideOnUser(acting, { userId, suspended }) {
 
   await tx.rows(sql`update users set suspended = ${suspended} where id = ${userId}`);
   await tx.rows(sql`delete from sessions where user_id = ${userId}`);
+  await endInvitationsFrom(tx, userId);
   const kind = suspended ? 'suspendUser' : 'reinstateUser';
   await logAct(acting, kind, { subject: user.email ?? user.phone });
   await sendNotice(tx, user, `operatorNotices:${kind}`, noticeFacts(acting));
   return { ...user, suspended };
+}
+
+/** Has `phone` sign in to the account, for someone whose number has lapsed or changed. */
+export async function restoreAccount(acting, { userId, phone: typed }) {
+  const { tx, settings, now } = acting;
+  const phone = normalizePhone(typed);
+  requireTextable(settings, phone);
+  const user = await giveAccountBack(tx, { userId, phone }, now);
+  if (!user) throw notFound('user');
+
+  await logAct(acting, 'restoreAccount', { subject: `${user.email ?? user.name} ${phone}` });
+  const facts = { ...noticeFacts(acting), phone: formatPhone(phone), link: settings.publicUrl };
+  await sendNotice(tx, user, 'operatorNotices:restoreAccount', facts);
+  return tx.row(sql`${SELECT_USERS} where u.id = ${userId}`);
 }

@@ -2,6 +2,7 @@ import { conflict } from '@lukluk/domain/api/problem';
 import { MAX_MESSAGES_A_SIDE } from '@lukluk/domain/quotes/limits';
 import { eventAsSeenBy, otherSide } from '@lukluk/domain/quotes/timeline';
 import sql from 'sql-template-tag';
+import { requireUnblocked } from './blocking/blockedSenders.js';
 import { tell } from './notices.js';
 import { lockRequests } from './requests.js';
 import { recordEvent } from './timeline.js';
@@ -28,6 +29,7 @@ export async function addMessage(tx, { author, text }, context) {
   if (!request.contacts[recipient]) {
     throw conflict('other_side_gone', `The ${recipient} is no longer on Lukluk.`);
   }
+  if (recipient === 'shop') await requireUnblocked(tx, request.businessId, { id: author.userId });
   const { count, isBurst } = await readSentSoFar(tx, author, context.now);
   if (count >= MAX_MESSAGES_A_SIDE) {
     const limit = `Each side may write ${MAX_MESSAGES_A_SIDE} messages on a request.`;

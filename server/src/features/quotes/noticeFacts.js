@@ -11,9 +11,12 @@ import { nameIn } from '@lukluk/domain/text/languages';
 import { visibleLine } from '@lukluk/domain/text/visibleLine';
 import { formatShopTime, fromShopTime } from '@lukluk/domain/time/shopTime';
 import compact from 'lodash/compact.js';
+import truncate from 'lodash/truncate.js';
 import { stringsIn } from '../../plumbing/strings.js';
 
 const MOST_ITEMS_LISTED = 20;
+// With the link, a text must fit in 160 characters.
+const SHOP_NAME_IN_TEXT = 40;
 
 // Users' text with line breaks could pass for a header, or for a paragraph of ours.
 const setOffBy = (margin) => (lines) =>
@@ -58,6 +61,7 @@ export function noticeFacts(request, language, text = '') {
   return {
     reference,
     shop: visibleLine(shop.name),
+    shortShop: truncate(visibleLine(shop.name), { length: SHOP_NAME_IN_TEXT }),
     shopContact: indented([shop.name, shop.address, shop.town, formatPhone(shop.phone)]),
     shopper: visibleLine(organisation ? `${shopper.name}, ${organisation}` : shopper.name),
     phone: formatPhone(shopper.phone),

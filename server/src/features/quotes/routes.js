@@ -1,5 +1,6 @@
 import * as api from '@lukluk/domain/quotes/endpoints';
 import { route } from '../../plumbing/http/route.js';
+import { blockingRoutes } from './blocking/routes.js';
 import { decideOwnRequest, nameBuyer } from './decisions.js';
 import { addMessage, markMessagesRead, MESSAGES_PER_USER } from './messages.js';
 import { markOrder } from './orders.js';
@@ -20,7 +21,7 @@ import { readEvents } from './timeline.js';
 function shopperRoutes({ db, rateLimits }, commit) {
   const inputOf = ({ user, params, body }) => ({ shopperId: user.id, ...params, ...body });
   const act = (change, more) => (call) => commit(call, change, { ...inputOf(call), ...more });
-  const limited = { prepare: ({ user }) => rateLimits.spend(REQUESTS_PER_SHOPPER, user.id) };
+  const limited = { prepare: ({ user }) => rateLimits.spendAsSender(REQUESTS_PER_SHOPPER, user) };
   return [
     route(
       api.sendRequest,
@@ -80,7 +81,7 @@ function bothSidesRoutes({ db, rateLimits }, commit) {
       (call) => commit(call, addMessage, { author: call.prepared, text: call.body.text }),
       {
         async prepare(call) {
-          await rateLimits.spend(MESSAGES_PER_USER, call.user.id);
+          await rateLimits.spendAsSender(MESSAGES_PER_USER, call.user);
           return writerIn(call);
         },
       },
@@ -98,5 +99,7 @@ export function quoteRoutes(services) {
     const run = (transaction) => change(transaction, input, context);
     return tx ? run(tx) : services.db.transaction(run);
   }
-  return [shopperRoutes, shopRoutes, bothSidesRoutes].flatMap((routes) => routes(services, commit));
+  return [shopperRoutes, shopRoutes, bothSidesRoutes, blockingRoutes].flatMap((routes) =>
+    routes(services, commit),
+  );
 }

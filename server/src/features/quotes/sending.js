@@ -8,6 +8,7 @@ import { lockUser } from '../accounts/users.js';
 import { holdBusiness } from '../businesses/access.js';
 import { findListedProduct, findListedProducts } from '../catalog/products.js';
 import { requireListedShop } from '../catalog/shops.js';
+import { requireUnblocked } from './blocking/blockedSenders.js';
 import { itemTextOf } from './filters.js';
 import { tell } from './notices.js';
 import { shopperOf } from './participants.js';
@@ -48,14 +49,15 @@ async function insertRequest(tx, { lines, shop, shopper, ...fields }, now) {
 }
 
 /** The shop's deletion waits for the new request, which it must find in order to cancel it. */
-async function holdListedShop(tx, businessId, now) {
+async function holdShopFor(tx, shopper, businessId, now) {
   await holdBusiness(tx, businessId);
+  await requireUnblocked(tx, businessId, shopper);
   return requireListedShop(tx, businessId, now);
 }
 
 async function sendToShop(tx, { shopper, asked }, context) {
   const { now } = context;
-  const shop = await holdListedShop(tx, asked.businessId, now);
+  const shop = await holdShopFor(tx, shopper, asked.businessId, now);
   const productIds = asked.lines.flatMap(({ productId }) => productId ?? []);
   const products = await findListedProducts(tx, productIds, now);
 
@@ -85,7 +87,7 @@ export async function askAboutProduct(tx, { shopperId, productId, text, qty }, c
   const shopper = await lockUser(tx, shopperId);
   const product = await findListedProduct(tx, productId, now);
   if (!product) throw notFound('product');
-  const shop = await holdListedShop(tx, product.businessId, now);
+  const shop = await holdShopFor(tx, shopper, product.businessId, now);
 
   const snapshot = buildQuestion({ qty }, { shopper, shop, product, now });
   const request = await insertRequest(tx, snapshot, now);

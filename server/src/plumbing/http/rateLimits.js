@@ -3,6 +3,7 @@ import { tooManyRequests } from '@lukluk/domain/api/problem';
 import memoize from 'lodash/memoize.js';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import sql from 'sql-template-tag';
+import { addressKeysOf } from '../addressKeys.js';
 import { DatabaseUnavailable } from '../db/database.js';
 
 /**
@@ -22,6 +23,7 @@ export function createRateLimits({ pool }) {
         points: times,
         duration: perSeconds,
       }),
+    JSON.stringify,
   );
   // Hashed, since subjects are addresses and phone numbers.
   const keyOf = (subject) => hash('sha256', String(subject), 'base64url');
@@ -31,10 +33,25 @@ export function createRateLimits({ pool }) {
     throw tooManyRequests(Math.ceil(refusal.msBeforeNext / 1000));
   }
 
+  const spend = (limit, subject, tries = 1) =>
+    limiterFor(limit).consume(keyOf(subject), tries).catch(explain);
+
   return {
     /** Counts tries, or throws a 429. It takes a connection: call it outside transactions. */
-    spend: (limit, subject, tries = 1) =>
-      limiterFor(limit).consume(keyOf(subject), tries).catch(explain),
+    spend,
+    /** For acts that reach other people. Deleting the account and making it again resets nothing. */
+    spendAsSender: (limit, user, tries) =>
+      Promise.all([user.id, ...addressKeysOf(user)].map((key) => spend(limit, key, tries))),
+    /** Counts a try, and says whether it is within the limit. */
+    allows: (limit, subject) =>
+      spend(limit, subject).then(
+        () => true,
+        (error) => (error.status === 429 ? false : Promise.reject(error)),
+      ),
+    async isSpent(limit, subject) {
+      const count = await limiterFor(limit).get(keyOf(subject)).catch(explain);
+      return count?.remainingPoints === 0;
+    },
     reset: (limit, subject) => limiterFor(limit).delete(keyOf(subject)).catch(explain),
   };
 }

@@ -1,9 +1,10 @@
 import { queueJob } from '../jobs/queue.js';
+import { deliver } from './deliver.js';
 
 /** Queues `{ to, subject, text }`. A mail outage delays it, with retries for days, and fails nothing. */
-export const queueMail = (tx, message) => queueJob(tx, 'sendMail', message);
+export const queueMail = (tx, message, options) => queueJob(tx, 'sendMail', message, options);
 
-export const mailLane = ({ mailer }) => ({
+export const mailLane = (services) => ({
   concurrency: 4,
-  tasks: { sendMail: (message) => mailer.send(message) },
+  tasks: { sendMail: (message) => deliver(services, message) },
 });

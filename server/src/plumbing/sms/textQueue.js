@@ -1,0 +1,19 @@
+import { queueJob } from '../jobs/queue.js';
+import { takeText } from './textAllowance.js';
+
+// About a day, after which a text is no longer news.
+const ATTEMPTS = 14;
+
+/** Queues `{ to, text }`. */
+export const queueText = (tx, message, options) =>
+  queueJob(tx, 'sendText', message, { ...options, maxAttempts: ATTEMPTS });
+
+export const textLane = (services) => ({
+  concurrency: 2,
+  tasks: {
+    async sendText(message, { job }) {
+      const isCounted = job.attempts > 1;
+      if (isCounted || (await takeText(services, message.to))) await services.sms.send(message);
+    },
+  },
+});
