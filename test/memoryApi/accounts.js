@@ -2,6 +2,7 @@ import * as accounts from '@lukluk/domain/accounts/endpoints';
 import { invalidFields } from '@lukluk/domain/api/problem';
 import * as businesses from '@lukluk/domain/businesses/endpoints';
 import * as members from '@lukluk/domain/members/endpoints';
+import { listBlockedSenders } from '@lukluk/domain/quotes/blocking/endpoints';
 import { byId, nextId, onePage } from './replies';
 
 const createdAt = '2027-01-01T00:00:00.000Z';
@@ -18,12 +19,14 @@ function userHandlers(data) {
   }
 
   return [
-    [accounts.getSignInMethods, () => ({ sms: false })],
+    [accounts.getSignInMethods, () => ({ sms: Boolean(data.hasGateway) })],
     [accounts.requestCode, () => ({ expiresInSeconds: 600 })],
     [accounts.signInWithCode, signIn],
     [accounts.endSession, () => {}],
     [accounts.getMe, () => data.user],
     [accounts.updateMe, ({ body }) => Object.assign(data.user, body)],
+    [accounts.requestEmailCode, () => ({ expiresInSeconds: 600 })],
+    [accounts.confirmEmail, (call) => Object.assign(signIn(call).user, { email: call.body.email })],
     [accounts.setPassword, () => Object.assign(data.user, { hasPassword: true })],
   ];
 }
@@ -68,6 +71,7 @@ function businessHandlers(data) {
     [businesses.updateBusiness, update],
     [businesses.setDeliveryOptions, setDelivery],
     [businesses.getDashboard, dashboard],
+    [listBlockedSenders, () => onePage([])],
   ];
 }
 

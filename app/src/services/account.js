@@ -2,6 +2,7 @@ import * as endpoints from '@lukluk/domain/accounts/endpoints';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useApi } from '../api/ApiContext';
 import { forgetDeletedUser, useSignedIn } from '../stores/session';
+import { useCodeRequest } from './codes';
 import { useApiMutation, useApiQuery } from './queries';
 
 export const ME = ['me'];
@@ -24,10 +25,11 @@ export const useSetPassword = () => useChangeToMe(endpoints.setPassword);
 
 export const useConfirmPhone = () => useChangeToMe(endpoints.confirmPhone);
 
-export function useRequestPhoneCode() {
-  const api = useApi();
-  return useMutation({ mutationFn: () => api.call(endpoints.requestPhoneCode) });
-}
+export const useRequestPhoneCode = () => useCodeRequest(endpoints.requestPhoneCode);
+
+export const useConfirmEmail = () => useChangeToMe(endpoints.confirmEmail);
+
+export const useRequestEmailCode = () => useCodeRequest(endpoints.requestEmailCode);
 
 export function useDeleteAccount(onDeleted) {
   const api = useApi();

@@ -31,6 +31,9 @@ export const useUpdateMember = ({ businessId, id }) =>
 export const useRemoveMember = ({ businessId, id }) =>
   useMembershipChange(endpoints.removeMember, { businessId, membershipId: id });
 
+export const useLeaveBusiness = (businessId, onLeft) =>
+  useMembershipChange(endpoints.leaveBusiness, { businessId }, onLeft);
+
 export const useAcceptInvitation = ({ shop, id }, onAccepted) =>
   useMembershipChange(
     endpoints.acceptInvitation,

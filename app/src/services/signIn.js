@@ -4,6 +4,7 @@ import { useApi } from '../api/ApiContext';
 import { useLanguage } from '../stores/preferences';
 import { signIn, signOut } from '../stores/session';
 import { ME } from './account';
+import { useCodeRequest } from './codes';
 import { useOnline } from './connection';
 import { useApiQuery } from './queries';
 
@@ -12,24 +13,21 @@ export function useSmsOffered() {
   return methods.data?.sms ?? false;
 }
 
-function useSignInCall(endpoint, onSuccess) {
+function useOpenSession(endpoint) {
   const api = useApi();
+  const client = useQueryClient();
   const language = useLanguage();
   return useMutation({
     mutationFn: (body) => api.call(endpoint, { body: { ...body, language } }),
-    onSuccess,
+    async onSuccess(session) {
+      await signIn(session);
+      client.setQueryData(ME, session.user);
+    },
   });
 }
 
-function useOpenSession(endpoint) {
-  const client = useQueryClient();
-  return useSignInCall(endpoint, async (session) => {
-    await signIn(session);
-    client.setQueryData(ME, session.user);
-  });
-}
-
-export const useRequestCode = () => useSignInCall(endpoints.requestCode);
+export const useRequestCode = () =>
+  useCodeRequest(endpoints.requestCode, { language: useLanguage() });
 
 export const useSignInWithCode = () => useOpenSession(endpoints.signInWithCode);
 

@@ -1,5 +1,6 @@
 import { codeSignIn } from '@lukluk/domain/accounts/schemas';
 import { useTranslation } from 'react-i18next';
+import { withDeviceKey } from '../../services/codes';
 import { useRequestCode, useSignInWithCode } from '../../services/signIn';
 import { Form, SubmitButton, useForm } from '../form';
 import { Button, ErrorNotice, toast } from '../kit';
@@ -22,14 +23,23 @@ export function ResendCode({ request, input }) {
   );
 }
 
+/** A form with a <CodeField>. `values` are its other values, and `onSubmit` gets a whole body. */
+export const useCodeForm = ({ schema, values, onSubmit }) =>
+  useForm({
+    schema,
+    namespace: 'accounts',
+    initialValues: { ...values, code: '' },
+    onSubmit: (input) => onSubmit(withDeviceKey(input)),
+  });
+
 /** Signs in with the code that was sent to `address`, which is `{ email }` or `{ phone }`. */
 export function CodeForm({ address, resetsPassword, onDone }) {
   const { t } = useTranslation('accounts');
   const signIn = useSignInWithCode();
   const requestCode = useRequestCode();
-  const form = useForm({
+  const form = useCodeForm({
     schema: codeSignIn,
-    initialValues: { ...address, code: '', ...(resetsPassword && { password: '' }) },
+    values: { ...address, ...(resetsPassword && { password: '' }) },
     async onSubmit(input) {
       await signIn.mutateAsync(input);
       if (resetsPassword) toast(t('profile.passwordSaved'));

@@ -9,7 +9,7 @@ export function ContactForm({ user, submitLabel, onSaved }) {
   const update = useUpdateMe();
   const form = useForm({
     schema: contactDetails,
-    initialValues: { name: user.name, phone: formatPhone(user.phone) },
+    initialValues: { name: user.name, phone: formatPhone(user.pendingPhone ?? user.phone) },
     sendsAll: false,
     async onSubmit(details) {
       onSaved(await update.mutateAsync(details));

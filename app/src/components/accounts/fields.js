@@ -1,7 +1,8 @@
 // Text fields with the keypad and the autofill hints that each kind of detail needs.
-import { MIN_PASSWORD_LENGTH } from '@lukluk/domain/accounts/schemas';
+import { CODE_DIGITS, MIN_PASSWORD_LENGTH } from '@lukluk/domain/accounts/schemas';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDeviceCodes } from '../../stores/deviceCodes';
 import { TextField } from '../form';
 import { IconButton, makeStyles } from '../kit';
 
@@ -50,10 +51,11 @@ export function PhoneField(props) {
 
 export function CodeField(props) {
   const { t } = useTranslation('accounts');
+  const { digits } = useDeviceCodes();
   return (
     <TextField
       name="code"
-      label={t('fields.code')}
+      label={t(digits > CODE_DIGITS ? 'fields.longCode' : 'fields.code')}
       inputMode="numeric"
       autoComplete="one-time-code"
       autoFocus

@@ -1,5 +1,18 @@
 import { z } from 'zod/v3';
-import { amount, changesTo, fault, id, instant, nullableName, nullableText, pictureUrl, refinedAtOnce, requiredName, text, wholeNumber } from '../../validation/fields.js';
+import {
+  amount,
+  changesTo,
+  fault,
+  id,
+  instant,
+  nullableName,
+  nullableText,
+  pictureUrl,
+  refinedAtOnce,
+  requiredName,
+  text,
+  wholeNumber,
+} from '../../validation/fields.js';
 import { REPEAT_UNITS } from './repeats.js';
 import { hasOffers, isSale, MAX_PERCENT_OFF } from './terms.js';
 

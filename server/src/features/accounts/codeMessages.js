@@ -24,6 +24,10 @@ export async function textCode(services, claim, language) {
   await rateLimits.spend(TEXTS_PER_NUMBER, phone);
   await takeTextForCode(services, phone);
   return issueCode(services, claim, (facts) =>
-    sms.send({ to: phone, text: composeText(language, 'code', facts), validMinutes: facts.minutes }),
+    sms.send({
+      to: phone,
+      text: composeText(language, 'code', facts),
+      validMinutes: facts.minutes,
+    }),
   );
 }

@@ -21,8 +21,7 @@ import { CODES, CODES_PER_IP, GUESSES_PER_IP, SHORT_CODE_GUESSES } from './limit
 const TRIES_PER_CODE = 5;
 const CODE_SECONDS = CODE_MINUTES * 60;
 
-export const wrongCode = () =>
-  invalidField('code', 'wrong_code', 'is wrong, used or out of date');
+export const wrongCode = () => invalidField('code', 'wrong_code', 'is wrong, used or out of date');
 
 /** @returns {Claim} */
 export const claimTo = (address, { user, body, ip, now }) => ({
@@ -78,7 +77,8 @@ export async function issueCode({ db, rateLimits, logger }, claim, send) {
   try {
     await send({ code, minutes: CODE_MINUTES });
   } catch (err) {
-    if (err instanceof AddressRefused) throw invalidField('email', 'undeliverable', 'cannot receive mail');
+    if (err instanceof AddressRefused)
+      throw invalidField('email', 'undeliverable', 'cannot receive mail');
     logger.error({ err }, 'code not sent');
     throw new Problem(503, 'code_not_sent', 'The code could not be sent. Try again shortly.');
   }

@@ -1,3 +1,4 @@
+import { formatPhone } from '@lukluk/domain/accounts/contact';
 import { hasContact } from '@lukluk/domain/quotes/requests';
 import { useTranslation } from 'react-i18next';
 import { Hero } from '../../../components/accounts/Hero';
@@ -39,7 +40,7 @@ export function UserCard() {
           <ListRow
             leading={<IconTile name="person" tone="brand" size={52} />}
             title={hasContact(user) ? user.name : t('account.addDetails')}
-            subtitle={user.email}
+            subtitle={user.email ?? formatPhone(user.phone)}
             accessibilityHint={t('account.editProfile')}
             to={{ screen: 'Profile' }}
           />

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Field, Segmented, Stack } from '../../../components/kit';
 import { useErrorText } from '../../../i18n/errorText';
+import { useMe } from '../../../services/account';
 import { useMailLanguage } from '../../../services/mailLanguage';
 import {
   COLOR_SCHEMES,
@@ -28,6 +29,7 @@ function LanguageChoice() {
   const errorText = useErrorText();
   const language = useLanguage();
   const mail = useMailLanguage();
+  const getsTexts = useMe().data?.email === null;
   const mailsDiffer = Boolean(mail.language) && mail.language !== language && !mail.isSaving;
 
   function choose(chosen) {
@@ -39,7 +41,7 @@ function LanguageChoice() {
     <Stack gap="sm">
       <Choice
         label={t('account.language')}
-        hint={mail.language && t(`account.mailsIn.${mail.language}`)}
+        hint={mail.language && t(`account.${getsTexts ? 'textsIn' : 'mailsIn'}.${mail.language}`)}
         error={mailsDiffer && mail.error && errorText(mail.error)}
         options={LANGUAGE_OPTIONS}
         value={language}
@@ -50,7 +52,7 @@ function LanguageChoice() {
           small
           needsNetwork
           variant="soft"
-          label={t(`account.getMailsIn.${language}`)}
+          label={t(`account.${getsTexts ? 'getTextsIn' : 'getMailsIn'}.${language}`)}
           onPress={() => mail.choose(language)}
         />
       )}

@@ -1,10 +1,10 @@
 import { formatPhone } from '@lukluk/domain/accounts/contact';
-import { codeEntry } from '@lukluk/domain/accounts/schemas';
+import { codeEntry, NUMBER_LAPSES_DAYS } from '@lukluk/domain/accounts/schemas';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ResendCode } from '../../../components/accounts/CodeForm';
+import { ResendCode, useCodeForm } from '../../../components/accounts/CodeForm';
 import { CodeField } from '../../../components/accounts/fields';
-import { Form, SubmitButton, useForm } from '../../../components/form';
+import { Form, SubmitButton } from '../../../components/form';
 import { Button, ErrorNotice, ListRow, OfflineReason, Sheet, Text } from '../../../components/kit';
 import { useConfirmPhone, useRequestPhoneCode } from '../../../services/account';
 
@@ -13,9 +13,8 @@ function PhoneConfirmation({ phone, onDone }) {
   const [isSent, setSent] = useState(false);
   const requestCode = useRequestPhoneCode();
   const confirmPhone = useConfirmPhone();
-  const form = useForm({
+  const form = useCodeForm({
     schema: codeEntry,
-    initialValues: { code: '' },
     onSubmit: (input) => confirmPhone.mutateAsync(input).then(onDone),
   });
 
@@ -24,7 +23,7 @@ function PhoneConfirmation({ phone, onDone }) {
     return (
       <>
         <Text color="muted">{t('profile.willText', { phone })}</Text>
-        <ErrorNotice error={requestCode.error} />
+        <ErrorNotice error={requestCode.error?.details?.fields?.phone ?? requestCode.error} />
         <Button
           needsNetwork
           label={t('signIn.sendCode')}
@@ -45,32 +44,36 @@ function PhoneConfirmation({ phone, onDone }) {
   );
 }
 
-export function PhoneRow({ user }) {
+export function PhoneSheet({ user, visible, onClose }) {
   const { t } = useTranslation('accounts');
-  const [isOpen, setOpen] = useState(false);
-  const phone = formatPhone(user.phone);
-  const close = () => setOpen(false);
+  return (
+    <Sheet visible={visible} title={t('profile.confirmPhone')} onClose={onClose}>
+      <PhoneConfirmation phone={formatPhone(user.pendingPhone ?? user.phone)} onDone={onClose} />
+    </Sheet>
+  );
+}
 
-  if (user.phoneConfirmed) {
+export function PhoneRow({ user, onConfirm }) {
+  const { t } = useTranslation('accounts');
+  const phone = formatPhone(user.phone);
+
+  if (user.phoneConfirmed && !user.pendingPhone) {
     return (
       <ListRow
         icon="checkmark-circle-outline"
         title={t('profile.phoneConfirmed')}
-        subtitle={t('profile.phoneConfirmedHint', { phone })}
+        subtitle={t('profile.phoneConfirmedHint', { phone, days: NUMBER_LAPSES_DAYS })}
       />
     );
   }
   return (
-    <>
-      <ListRow
-        icon="chatbubble-outline"
-        title={t('profile.confirmPhone')}
-        subtitle={t('profile.confirmPhoneHint')}
-        onPress={() => setOpen(true)}
-      />
-      <Sheet visible={isOpen} title={t('profile.confirmPhone')} onClose={close}>
-        <PhoneConfirmation phone={phone} onDone={close} />
-      </Sheet>
-    </>
+    <ListRow
+      icon="chatbubble-outline"
+      title={t('profile.confirmPhone')}
+      subtitle={t(user.pendingPhone ? 'profile.pendingPhoneHint' : 'profile.confirmPhoneHint', {
+        phone,
+      })}
+      onPress={onConfirm}
+    />
   );
 }

@@ -26,11 +26,15 @@ function DetailsForm({ user }) {
     },
   });
   return (
-    <Step icon="person-outline" title={t('details.title')} message={t('details.message')}>
+    <Step
+      icon="person-outline"
+      title={t(user.email ? 'details.title' : 'details.nameTitle')}
+      message={t('details.message')}
+    >
       <Form form={form}>
-        <NameField />
-        <PhoneField onSubmitEditing={form.submitForm} />
-        {!user.hasPassword && (
+        <NameField onSubmitEditing={user.email ? undefined : form.submitForm} />
+        {user.email && <PhoneField onSubmitEditing={form.submitForm} />}
+        {user.email && !user.hasPassword && (
           <NewPasswordField
             label={t('fields.optionalPassword')}
             hint={t('details.passwordHint')}

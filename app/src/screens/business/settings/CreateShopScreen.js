@@ -1,7 +1,9 @@
 import { newBusiness } from '@lukluk/domain/businesses/schemas';
 import { useTranslation } from 'react-i18next';
+import { EmailForm } from '../../../components/accounts/EmailForm';
 import { Form, SubmitButton, useForm } from '../../../components/form';
 import { Card, Screen, Text, toast } from '../../../components/kit';
+import { useMe } from '../../../services/account';
 import { useCreateBusiness } from '../../../services/businesses';
 import { DetailFields } from './DetailFields';
 import { detailsOf } from './shopValues';
@@ -17,7 +19,7 @@ const BLANK_SHOP = {
   pricesIncludeVat: true,
 };
 
-export function CreateShopScreen({ navigation }) {
+function NewShop({ navigation }) {
   const { t } = useTranslation('businesses');
   const create = useCreateBusiness();
   const form = useForm({
@@ -47,6 +49,16 @@ export function CreateShopScreen({ navigation }) {
           <VatFields />
         </Card>
       </Form>
+    </Screen>
+  );
+}
+
+export function CreateShopScreen({ navigation }) {
+  const { t } = useTranslation('businesses');
+  if (useMe().data?.email !== null) return <NewShop navigation={navigation} />;
+  return (
+    <Screen title={t('create.title')} width="narrow">
+      <EmailForm message={t('accounts:profile.shopNeedsEmail')} />
     </Screen>
   );
 }

@@ -2,7 +2,7 @@ import { newMember } from '@lukluk/domain/members/schemas';
 import { useTranslation } from 'react-i18next';
 import { EmailField } from '../../../components/accounts/fields';
 import { Form, RadioField, SubmitButton, useForm } from '../../../components/form';
-import { Sheet, toast } from '../../../components/kit';
+import { confirm, Sheet, toast } from '../../../components/kit';
 import { useInviteMember } from '../../../services/members';
 import { useRoleOptions } from './useRoleOptions';
 
@@ -10,10 +10,17 @@ export function InviteSheet({ business, onClose }) {
   const { t } = useTranslation('businesses');
   const invite = useInviteMember(business.id);
   const roles = useRoleOptions(business.role);
+  const confirmOwner = (name) =>
+    confirm({
+      title: t('staff.ownerTitle', { name }),
+      message: t('staff.ownerMessage'),
+      destructive: true,
+    });
   const form = useForm({
     schema: newMember,
     initialValues: { inviteEmail: '', role: 'staff' },
     async onSubmit(input) {
+      if (input.role === 'owner' && !(await confirmOwner(input.inviteEmail))) return;
       await invite.mutateAsync(input);
       onClose();
       toast(t('staff.sent', { email: input.inviteEmail }));

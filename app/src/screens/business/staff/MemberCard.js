@@ -11,6 +11,7 @@ import {
   Text,
   Toggle,
 } from '../../../components/kit';
+import { useShopTimeText } from '../../../components/quotes/hooks';
 import { useOnline } from '../../../services/connection';
 import { space } from '../../../theme/tokens';
 import { useMemberActions } from './useMemberActions';
@@ -53,9 +54,10 @@ function Controls({ member, name, myRole, isMe }) {
   );
 }
 
-export function MemberCard({ member, myRole, isMe, isEditable }) {
+export function MemberCard({ member, business, isMe, isEditable }) {
   const { t } = useTranslation('businesses');
-  const { inviteEmail, enabled, role } = member;
+  const timeText = useShopTimeText(business);
+  const { inviteEmail, enabled, role, expiresAt } = member;
   const isInvited = member.status === 'invited';
   const name = member.name || inviteEmail;
   return (
@@ -81,9 +83,14 @@ export function MemberCard({ member, myRole, isMe, isEditable }) {
               {inviteEmail}
             </Text>
           )}
+          {expiresAt && (
+            <Text variant="small" color="muted">
+              {t('accounts:invitationExpires', { day: timeText(expiresAt, 'date') })}
+            </Text>
+          )}
         </Stack>
       </Row>
-      {isEditable && <Controls member={member} name={name} myRole={myRole} isMe={isMe} />}
+      {isEditable && <Controls member={member} name={name} myRole={business.role} isMe={isMe} />}
     </Card>
   );
 }

@@ -1,4 +1,4 @@
-import { rolesManagedBy } from '@lukluk/domain/businesses/roles';
+import { holdsShop, rolesManagedBy } from '@lukluk/domain/businesses/roles';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, OfflineReason, PagedList, Screen } from '../../../components/kit';
@@ -7,8 +7,6 @@ import { useBusiness } from '../../../services/businesses';
 import { useMembers } from '../../../services/members';
 import { InviteSheet } from './InviteSheet';
 import { MemberCard } from './MemberCard';
-
-const holdsShop = ({ role, enabled, status }) => role === 'owner' && enabled && status === 'active';
 
 /** The server would refuse any change to this member, so their card offers none. */
 const isLastOwner = (member, { data, hasNextPage }) =>
@@ -46,7 +44,7 @@ export function StaffScreen({ route }) {
         renderItem={({ item }) => (
           <MemberCard
             member={item}
-            myRole={business.role}
+            business={business}
             isMe={item.userId === me?.id}
             isEditable={isEditable(item)}
           />

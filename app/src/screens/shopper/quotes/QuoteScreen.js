@@ -19,6 +19,7 @@ import { useOnline } from '../../../services/connection';
 import { useMarkRead, useRefreshQuotes, useRequest } from '../../../services/quotes';
 import { AcceptQuotation } from './AcceptQuotation';
 import { BuyerRow } from './BuyerRow';
+import { Overdue } from './Overdue';
 import { DecisionBar, OtherActions } from './QuoteActions';
 import { useClosing } from './useClosing';
 import { useLineChoice } from './useLineChoice';
@@ -88,6 +89,7 @@ function Quote({ query }) {
         <ErrorNotice error={closing.error} namespace="quotes" />
         <Panes aside={aside}>
           <RequestSummary request={request} side="shopper" />
+          <Overdue request={request} />
           {can('accept') && <RevisionChanges request={request} />}
           <ComparisonLinks requestId={request.id} />
           {areMessagesFirst && messages}

@@ -2,9 +2,11 @@ import { formatPhone } from '@lukluk/domain/accounts/contact';
 import { useTranslation } from 'react-i18next';
 import { ListGroup, ListRow, Notice, Section } from '../../../../components/kit';
 import { callPhone, writeEmail } from '../../../../platform/otherApps';
+import { BlockSender } from './BlockSender';
 
 /** How to reach the shopper today, which may not be as the request has it. */
-export function ShopperContact({ request: { contacts } }) {
+export function ShopperContact({ request }) {
+  const { contacts } = request;
   const { t } = useTranslation('desk');
   if (!contacts.shopper) return <Notice tone="warning" message={t('request.shopperGone')} />;
   const { name, phone, email } = contacts.shopper;
@@ -28,6 +30,7 @@ export function ShopperContact({ request: { contacts } }) {
           />
         ) : null}
       </ListGroup>
+      <BlockSender request={request} />
     </Section>
   );
 }
