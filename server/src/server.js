@@ -1,6 +1,6 @@
 import { once } from 'node:events';
-import { mkdir } from 'node:fs/promises';
 import { httpHandlers, jobLanes } from './features/index.js';
+import { openMediaFolder } from './features/media/folder.js';
 import { startSearchIndex } from './features/search/index/searchIndex.js';
 import { supervise } from './features/translation/supervisor.js';
 import { createDatabase } from './plumbing/db/database.js';
@@ -30,12 +30,12 @@ async function finishRequests(httpServer, graceMs) {
  * handed in: `mailer`, `sms` (left out where there is no gateway), `translator` and `clock`.
  */
 export async function startServer({ settings, logger, clock = systemClock, ...outside }) {
-  const db = createDatabase(settings.databaseUrl, logger);
-  await migrate(db, logger);
-  await mkdir(settings.mediaDir, { recursive: true });
+  await openMediaFolder(settings.mediaDir);
+  await migrate(settings.databaseUrl, logger);
 
+  const db = createDatabase(settings.databaseUrl, logger);
   const rateLimits = createRateLimits(db);
-  const searchIndex = startSearchIndex({ db, logger });
+  const searchIndex = startSearchIndex({ db: db.forEveryone, logger });
   const workers = createWorkerPool(settings);
   const translateInTurn = supervise(outside.translator);
   const services = {

@@ -1,7 +1,7 @@
 import sql from 'sql-template-tag';
 import { eventually } from './eventually.js';
 
-async function countWaiting(db) {
+export async function countWaiting(db) {
   const { count } = await db.row(sql`
     select count(*)::int from pg_stat_activity
     where datname = current_database() and wait_event_type = 'Lock'`);

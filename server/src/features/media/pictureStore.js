@@ -5,6 +5,7 @@ import { mkdir, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { join, posix } from 'node:path';
 import { PICTURE_URL_PATTERN } from '@lukluk/domain/media/pictures';
 import sumBy from 'lodash/sumBy.js';
+import { awaitWrite } from './folder.js';
 
 const ALREADY_STORED = ['ENOTEMPTY', 'EEXIST'];
 
@@ -23,10 +24,10 @@ export const pictureFile = (mediaDir, url) => join(mediaDir, posix.relative('/me
 const removeFolder = (folder) => rm(folder, { recursive: true, force: true });
 
 /**
- * Stores what `renderPicture` gave. The files are written to a hidden folder and then moved in one
- * step, so that no server sharing `mediaDir` ever serves half a picture.
+ * The files are written to a hidden folder and then moved in one step, so that no server sharing
+ * `mediaDir` ever serves half a picture.
  */
-export async function storePicture(mediaDir, name, files) {
+async function writePicture(mediaDir, name, files) {
   const staging = join(mediaDir, `.${randomUUID()}`);
   await mkdir(staging, { recursive: true });
   try {
@@ -37,6 +38,10 @@ export async function storePicture(mediaDir, name, files) {
     if (!ALREADY_STORED.includes(error.code)) throw error;
   }
 }
+
+/** Stores what `renderPicture` gave. */
+export const storePicture = (mediaDir, name, files) =>
+  awaitWrite(writePicture(mediaDir, name, files));
 
 export const listStoredPictures = async (mediaDir) =>
   (await readdir(mediaDir)).filter((name) => PICTURE_URL_PATTERN.test(pictureUrl(name)));

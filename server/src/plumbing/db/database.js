@@ -1,19 +1,29 @@
+import { AsyncLocalStorage } from 'node:async_hooks';
 import { hash } from 'node:crypto';
 import camelCase from 'lodash/camelCase.js';
 import memoize from 'lodash/memoize.js';
 import pg from 'pg';
+import { DatabaseUnavailable, explainFailure } from './failures.js';
+import { createShares } from './shares.js';
+import { startWatchdog } from './watchdog.js';
 
-const POOL_SIZE = 16;
+export { DatabaseUnavailable };
+
+const POOL_SIZE = 20;
 const CONNECT_TIMEOUT_MS = 5000;
+const WAIT_MS = 30_000;
+const CHECK_MS = 1000;
+const KEEP_ALIVE_SECONDS = 10;
 const DEADLOCK = '40P01';
 const DEADLOCK_RETRIES = 3;
 
-/** The database cannot be reached, as opposed to having refused a statement. */
-export class DatabaseUnavailable extends Error {
-  constructor(cause) {
-    super(`PostgreSQL cannot be reached: ${cause.message || cause.code}`, { cause });
-  }
-}
+const SESSION_SETTINGS = [
+  // On a large catalog PostgreSQL would spend far longer compiling a query than running it.
+  'jit=off',
+  // Otherwise the locks of a server that has vanished are held for two hours.
+  `tcp_keepalives_idle=${KEEP_ALIVE_SECONDS}`,
+  'tcp_keepalives_interval=2',
+];
 
 // Rows come out as the API sends them. Ids are bigint and so stay strings; sums are numeric.
 const { DATE, NUMERIC, TIMESTAMPTZ } = pg.types.builtins;
@@ -35,15 +45,12 @@ function toObjects({ fields, rows }) {
   });
 }
 
-const brokeConnection = (error) =>
-  !(error instanceof pg.DatabaseError) || /^(08|57P)/.test(error.code);
-
 async function run(client, { text, values }, { prepared = false } = {}) {
   const name = prepared ? statementName(text) : undefined;
   const result = await client
     .query({ name, text, values, types, rowMode: 'array' })
     .catch((error) => {
-      throw brokeConnection(error) ? new DatabaseUnavailable(error) : error;
+      throw explainFailure(error);
     });
   return toObjects(result);
 }
@@ -70,24 +77,39 @@ async function inTransaction(client, work, retriesLeft = DEADLOCK_RETRIES) {
   }
 }
 
-export function createDatabase(connectionString, logger) {
+/**
+ * @param {object} [limits]
+ * @param {number} [limits.waitMs] the longest wait for a share, and for a lock. 0 lifts the latter.
+ * @param {number} [limits.checkMs] how often the watchdog looks for overdue replies
+ */
+export function createDatabase(
+  connectionString,
+  logger,
+  { waitMs = WAIT_MS, checkMs = CHECK_MS } = {},
+) {
+  const callers = new AsyncLocalStorage();
+  const within = createShares();
+  const watchdog = startWatchdog({ connectionString, checkMs, logger });
   const pool = new pg.Pool({
+    Client: watchdog.Client,
     connectionString,
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     keepAlive: true,
-    // On a large catalog PostgreSQL would spend far longer compiling a query than running it.
-    options: '-c jit=off',
+    keepAliveInitialDelayMillis: KEEP_ALIVE_SECONDS * 1000,
+    lock_timeout: waitMs,
+    options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(' '),
   });
   // Without listeners, a connection that drops between two statements would end the process.
   const noteLoss = (error) => logger.warn({ reason: error.message }, 'database connection lost');
   pool.on('error', noteLoss);
   pool.on('connect', (client) => client.on('error', noteLoss));
 
-  async function withClient(work) {
+  async function withClient(work, signal) {
     const client = await pool.connect().catch((error) => {
       throw new DatabaseUnavailable(error);
     });
+    client.signal = signal;
     let broken = false;
     try {
       return await work(client);
@@ -95,15 +117,29 @@ export function createDatabase(connectionString, logger) {
       broken = error instanceof DatabaseUnavailable;
       throw error;
     } finally {
+      client.signal = undefined;
       client.release(broken);
     }
   }
 
+  function withCallersClient(work) {
+    const { shares = [], signal } = callers.getStore() ?? {};
+    const deadline = performance.now() + waitMs;
+    return within(shares, { signal, deadline }, () => withClient(work, signal));
+  }
+
+  const queryableThrough = (borrow) =>
+    queryable((statement, options) => borrow((client) => run(client, statement, options)));
+
   return {
     pool,
-    ...queryable((statement, options) => withClient((client) => run(client, statement, options))),
+    ...queryableThrough(withCallersClient),
     /** `work` runs again after a deadlock, so it must touch nothing but the database. */
-    transaction: (work) => withClient((client) => inTransaction(client, work)),
-    close: () => pool.end(),
+    transaction: (work) => withCallersClient((client) => inTransaction(client, work)),
+    /** All that `work` asks counts against the caller's `shares`, and waits until its `signal`. */
+    onBehalfOf: (caller, work) => callers.run(caller, work),
+    /** For reading that many callers wait for, which must not depend on whoever began it. */
+    forEveryone: queryableThrough(withClient),
+    close: () => pool.end().finally(watchdog.stop),
   };
 }

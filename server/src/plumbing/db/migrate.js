@@ -2,11 +2,11 @@ import { fileURLToPath } from 'node:url';
 import { runMigrations as migrateJobQueue } from 'graphile-worker';
 import { runner as migrateSchema } from 'node-pg-migrate';
 import { queueLogger } from '../jobs/queueLogger.js';
-import { DatabaseUnavailable } from './database.js';
+import { createDatabase, DatabaseUnavailable } from './database.js';
 
 const MIGRATIONS_DIR = fileURLToPath(new URL('../../../migrations', import.meta.url));
 
-export async function migrate({ pool }, logger) {
+async function migrateInTurn({ pool }, logger) {
   const client = await pool.connect().catch((error) => {
     throw new DatabaseUnavailable(error);
   });
@@ -26,4 +26,10 @@ export async function migrate({ pool }, logger) {
   } finally {
     client.release(true);
   }
+}
+
+/** On connections of its own, which wait for as long as another server's migrations take. */
+export function migrate(databaseUrl, logger) {
+  const db = createDatabase(databaseUrl, logger, { waitMs: 0 });
+  return migrateInTurn(db, logger).finally(db.close);
 }

@@ -8,6 +8,7 @@ import { fieldFaults } from '@lukluk/domain/validation/fieldFaults';
 import { isId, isStorable } from '@lukluk/domain/validation/fields';
 import express from 'express';
 import { replyOnce } from '../db/once.js';
+import { asCaller } from './callers.js';
 
 const MAX_BODY_BYTES = 1024 * 1024;
 
@@ -110,8 +111,10 @@ export const serve =
     for (const step of pathNamesShop ? [authorize, readInput] : [readInput, authorize])
       await step();
 
-    call.prepared = await prepare?.(call);
-    const reply = await replyTo(served, call, db);
+    const reply = await asCaller(db, endpoint, call, async () => {
+      call.prepared = await prepare?.(call);
+      return replyTo(served, call, db);
+    });
     if (endpoint.reply) response.status(endpoint.status).json(reply);
     else if (!response.headersSent) response.status(204).end();
   };

@@ -3,11 +3,14 @@ import { workerData } from 'piscina';
 import { createDatabase, DatabaseUnavailable } from '../db/database.js';
 import { createLogger } from '../logger.js';
 
+const WAIT_MS = 240_000;
+
 const logger = createLogger(workerData.logLevel);
 
 /** Makes a thread's task of `(db, input)`. Its connection lasts no longer than it does. */
 export const withDatabase = (task) => async (input) => {
-  const db = createDatabase(workerData.databaseUrl, logger);
+  // The task has a time limit of its own, so it may wait out another import into the same shop.
+  const db = createDatabase(workerData.databaseUrl, logger, { waitMs: WAIT_MS });
   try {
     return await task(db, input);
   } catch (error) {
