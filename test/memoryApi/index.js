@@ -4,6 +4,7 @@ import { accountsHandlers } from './accounts';
 import { comparisonsHandlers } from './comparisons';
 import { dealsHandlers } from './deals';
 import { deskHandlers } from './desk';
+import { figuresHandlers } from './figures';
 import { inventoryHandlers } from './inventory';
 import { createKeyLedger } from './keys';
 import { quotesHandlers } from './quotes';
@@ -16,6 +17,7 @@ const FEATURES = [
   storefrontHandlers,
   inventoryHandlers,
   dealsHandlers,
+  figuresHandlers,
   quotesHandlers,
   deskHandlers,
   comparisonsHandlers,

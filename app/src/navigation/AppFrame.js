@@ -5,6 +5,7 @@ import { OfflineBanner } from '../components/app/OfflineBanner';
 import { makeStyles, useLayout, useTheme } from '../components/kit';
 import { MessageLayer } from '../components/kit/Sheet';
 import { useOnline } from '../services/connection';
+import { useActivityReports } from '../services/activity';
 import { useDealWatcher } from '../services/deals';
 import { useTakeOverFirstScreen } from '../services/firstScreen';
 import { TopBar } from './bars/bars';
@@ -35,6 +36,7 @@ export function AppFrame({ state, navigation, children }) {
   useTakeOverFirstScreen();
   useSessionEnd(navigation);
   useDealWatcher();
+  useActivityReports();
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.frame}>

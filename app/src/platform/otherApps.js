@@ -11,10 +11,17 @@ export const callPhone = (phone) => open(phoneUrl(phone));
 const IN_NEW_TAB = { target: '_blank', rel: 'noopener noreferrer' };
 
 /** Props that make a Touchable lead out of the app. On the web it is a plain link. */
-export const linkOutTo = (url) =>
-  Platform.OS === 'web'
-    ? { role: 'link', href: url, hrefAttrs: url.startsWith('http') ? IN_NEW_TAB : undefined }
-    : { role: 'link', onPress: () => open(url) };
+export function linkOutTo(url, onFollow) {
+  if (Platform.OS === 'web') {
+    const hrefAttrs = url.startsWith('http') ? IN_NEW_TAB : undefined;
+    return { role: 'link', href: url, hrefAttrs, onPress: onFollow };
+  }
+  function onPress() {
+    onFollow?.();
+    open(url);
+  }
+  return { role: 'link', onPress };
+}
 
 export const writeEmail = (address) => open(`mailto:${address}`);
 

@@ -50,10 +50,12 @@ export function hoursLines(language, status) {
 export const priceText = (language, priceVt) =>
   priceVt === null ? stringsIn(language, 'storefront')('onRequest') : formatVatu(priceVt);
 
-/** "−20%", or "Deal" where there is no saving to speak of. `price` is what `priceAt` gives. */
-export function dealTagText(language, { deal, dealPriceVt, payableVt, regularPayableVt }) {
+/** "−20%", "Save 100", or "Deal" where there is no saving to speak of. `price` is what `priceAt` gives. */
+export function dealTagText(language, price) {
+  const { deal, dealPriceVt, payableVt, regularPayableVt, multiBuy } = price;
   const t = stringsIn(language, 'deals');
-  if (dealPriceVt === null) return t('deal');
+  if (dealPriceVt === null)
+    return multiBuy ? t('multiBuy.tag', { saving: multiBuy.savingVt }) : t('deal');
   const savedVt = regularPayableVt - payableVt;
   const percent = deal.percentOff ?? Math.floor((100 * savedVt) / regularPayableVt);
   return percent > 0 ? t('percentOff', { percent }) : t('deal');
@@ -65,9 +67,12 @@ export const openBadge = (language, { state }) => ({
   tone: state === 'open' ? 'success' : 'neutral',
 });
 
-/** A stock level as a badge: `{ label, tone }`. */
-export function stockBadge(language, stock) {
+/** A stock level as a badge: `{ label, tone }`. A `price` may hold only while stocks last. */
+export function stockBadge(language, stock, price) {
   const t = stringsIn(language, 'storefront');
+  if (price?.whileStocksLast && (stock === null || stock > FEW_IN_STOCK)) {
+    return { label: t('deals:whileStocksLast'), tone: 'warning' };
+  }
   if (stock === null) return { label: t('stock.notCounted'), tone: 'neutral' };
   if (stock === 0) return { label: t('stock.out'), tone: 'neutral' };
   if (stock <= FEW_IN_STOCK) return { label: t('stock.few', { stock }), tone: 'warning' };
@@ -75,5 +80,5 @@ export function stockBadge(language, stock) {
 }
 
 /** The same for a list of one shop's products, where plenty goes without saying: then null. */
-export const stockNote = (language, stock) =>
-  stock > FEW_IN_STOCK ? null : stockBadge(language, stock);
+export const stockNote = (language, stock, price) =>
+  stock > FEW_IN_STOCK && !price?.whileStocksLast ? null : stockBadge(language, stock, price);

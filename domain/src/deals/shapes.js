@@ -1,7 +1,10 @@
 import { z } from 'zod/v3';
-import { shopShape } from '../catalog/shapes.js';
+import { productShape, shopShape } from '../catalog/shapes.js';
 
 const optionalText = z.string().nullable();
+
+/** The most `bestProducts` that can be asked for: as many as a deal's picture shows. */
+export const BEST_FEW = 6;
 
 export const dealContentShape = z.object({
   id: z.string(),
@@ -21,6 +24,7 @@ export const dealContentShape = z.object({
 /** A live deal as shoppers get it. `productCount` counts its listed products. */
 export const dealShape = dealContentShape.extend({
   productCount: z.number(),
+  bestProducts: z.array(productShape).optional(),
   shop: shopShape.pick({
     id: true,
     slug: true,

@@ -19,10 +19,13 @@ import { variantRoutes } from './catalog/variants/routes.js';
 import { deleteExpiredChanges } from './changes/recentChanges.js';
 import { changeRoutes } from './changes/routes.js';
 import { comparisonRoutes } from './comparisons/routes.js';
+import { dealPaperRoutes } from './deals/papers/routes.js';
 import { plannerRoutes } from './deals/planner/routes.js';
 import { dealRoutes } from './deals/routes.js';
 import { deleteExpiredDownloads } from './documents/downloads.js';
 import { documentRoutes } from './documents/routes.js';
+import { deleteOldCounts } from './figures/counting.js';
+import { figureRoutes } from './figures/routes.js';
 import { healthRoutes } from './health/routes.js';
 import { importRoutes } from './imports/routes.js';
 import { matchingRoutes } from './matching/routes.js';
@@ -61,6 +64,8 @@ export const apiRoutes = (services) =>
     bulkEditRoutes,
     changeRoutes,
     plannerRoutes,
+    dealPaperRoutes,
+    figureRoutes,
     mediaRoutes,
     importRoutes,
     translationRoutes,
@@ -101,6 +106,7 @@ export const jobLanes = (services) => [
       deleteExpiredInvitations,
       deleteOldNotices,
       deleteOldChanges,
+      deleteOldCounts,
       deleteOldRecords,
       eraseDeletedShops,
     ],

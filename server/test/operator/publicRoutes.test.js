@@ -36,7 +36,7 @@ const rival = await addProduct(await createShop(server));
 const decide = (decision) => operator.patch(`/operator/shops/${shop.id}`, decision);
 
 // A new public route fails the test until it either shows the shop or is named here.
-const ABOUT_NO_SHOP = /^\/(health|contact|auth\/|shared\/|downloads\/)/;
+const ABOUT_NO_SHOP = /^\/(health|contact|activity|auth\/|shared\/|downloads\/)/;
 
 const PARAMS = {
   shopId: shop.id,

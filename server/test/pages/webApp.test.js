@@ -50,6 +50,17 @@ describe('the web pages', async () => {
     assert.doesNotMatch(future.text, /Surprise/);
   });
 
+  it('previews a deal with its picture, at an address that changes with its prices', async () => {
+    const seller = await createShop(server);
+    const rope = await addProduct(seller);
+    const { id } = await addDeal(seller, { percentOff: 10, productIds: [rope.id] });
+    const pictureOf = async () => tagOf((await open(`/deals/${id}`)).text, 'image');
+    const before = await pictureOf();
+    assert.ok(before.includes(`/api/deals/${id}/picture?language=en`));
+    await seller.owner.patch(`${seller.path}/products/${rope.id}`, { priceVt: 500 });
+    assert.notEqual(await pictureOf(), before);
+  });
+
   it('serves a hashed file compressed and for good, and has the rest revalidated', async () => {
     const script = await open(`/${SCRIPT}`, { 'accept-encoding': 'gzip, br' });
     assert.equal(script.text, 'script');

@@ -24,6 +24,10 @@ export const PERMISSION_TABLE = {
   'POST /me/email/code': [SIGNED_IN, given.newAddress],
   'POST /me/email/confirm': [SIGNED_IN, given.emailCode],
 
+  'POST /me/activity': [
+    SIGNED_IN,
+    body({ acts: [{ shopId: '1', kind: 'missed_search', subject: 'saw' }] }),
+  ],
   'GET /me/businesses': [SIGNED_IN],
   'POST /businesses': [SIGNED_IN, body({ name: 'Coral Builders' })],
   'GET /businesses/:businessId': [MEMBERS],
@@ -31,6 +35,7 @@ export const PERMISSION_TABLE = {
   'DELETE /businesses/:businessId': [OWNER],
   'PUT /businesses/:businessId/delivery-options': [MANAGERS, body({ items: [] })],
   'GET /businesses/:businessId/dashboard': [MEMBERS],
+  'GET /businesses/:businessId/figures': [MEMBERS],
   'GET /businesses/:businessId/poster': [MEMBERS],
 
   'GET /businesses/:businessId/members': [MANAGERS],
@@ -120,6 +125,10 @@ export const PERMISSION_TABLE = {
   'GET /businesses/:businessId/deals': [MANAGERS],
   'POST /businesses/:businessId/deals': [MANAGERS, given.dealPlan],
   'GET /businesses/:businessId/deals/:dealId': [MANAGERS, given.deal],
+  'GET /businesses/:businessId/deals/:dealId/flyer': [MANAGERS, given.deal],
+  'GET /businesses/:businessId/deals/:dealId/picture': [MANAGERS, given.deal],
+  'GET /businesses/:businessId/deals/:dealId/tickets': [MANAGERS, given.deal],
+  'GET /businesses/:businessId/deals/:dealId/figures': [MANAGERS, given.deal],
   'PATCH /businesses/:businessId/deals/:dealId': [MANAGERS, given.deal],
   'DELETE /businesses/:businessId/deals/:dealId': [MANAGERS, given.deal],
   'POST /businesses/:businessId/deals/:dealId/end': [MANAGERS, given.deal],

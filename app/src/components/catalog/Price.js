@@ -1,4 +1,5 @@
 import { unitText } from '@lukluk/domain/catalog/sellingUnits';
+import { multiBuyText } from '@lukluk/domain/deals/wording';
 import { formatVatu } from '@lukluk/domain/money/format';
 import { addsVat } from '@lukluk/domain/money/vat';
 import { useTranslation } from 'react-i18next';
@@ -8,20 +9,21 @@ import { Text } from '../kit';
 const Note = (props) => <Text variant="small" color="muted" {...props} />;
 
 /**
- * The payable price, and any regular price struck out. `price` is what `priceAt` gives. Where it
- * `isCramped`, "from" takes a line of its own.
+ * The payable price or the multi-buy, and any regular price struck out. `price` is what `priceAt`
+ * gives. Where it `isCramped`, "from" takes a line of its own.
  */
 export function Price({ price, isFrom, isCramped, variant = 'price', align, style, children }) {
-  const { t } = useTranslation('storefront');
+  const { t, i18n } = useTranslation('storefront');
+  const { multiBuy } = price;
   const isReduced = price.dealPriceVt !== null;
   return (
     <View style={[align === 'right' ? styles.piled : styles.prices, style]}>
       {price.payableVt === null ? (
         <Note variant={variant === 'display' ? 'price' : 'small'}>{t('onRequest')}</Note>
       ) : (
-        <Text variant={variant} color={isReduced ? 'dealText' : 'ink'} align={align}>
+        <Text variant={variant} color={isReduced || multiBuy ? 'dealText' : 'ink'} align={align}>
           {isFrom && <Note style={styles.from}>{t('fromPrice') + (isCramped ? '\n' : ' ')}</Note>}
-          {formatVatu(price.payableVt)}
+          {multiBuy ? multiBuyText(i18n.language, multiBuy) : formatVatu(price.payableVt)}
         </Text>
       )}
       {isReduced && (
@@ -33,16 +35,17 @@ export function Price({ price, isFrom, isCramped, variant = 'price', align, styl
           {formatVatu(price.regularPayableVt)}
         </Note>
       )}
+      {multiBuy && <Note>{t('deals:each', { price: price.payableVt })}</Note>}
       {children}
     </View>
   );
 }
 
-/** The same with the product's unit, and the entered price of a shop that adds VAT. */
+/** The price of one, with the product's unit and the entered price of a shop that adds VAT. */
 export function FullPrice({ product, price, variant }) {
   const { t, i18n } = useTranslation('storefront');
   return (
-    <Price price={price} variant={variant}>
+    <Price price={{ ...price, multiBuy: null }} variant={variant}>
       {product.unit ? <Note>{unitText(i18n.language, product.unit)}</Note> : null}
       {addsVat(product.shop) && price.unitPriceVt !== null && (
         <Note style={styles.ownLine}>{t('plusVat', { price: price.unitPriceVt })}</Note>

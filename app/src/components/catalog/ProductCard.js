@@ -32,7 +32,7 @@ export const ProductCard = memo(function ProductCard({ product, label, size }) {
         <Text variant="label" numberOfLines={size.nameLines}>
           {label.name}
         </Text>
-        <ProductNotes label={label} />
+        <ProductNotes label={label} price={price} />
         <Price price={price} isFrom={label.isFromPrice} style={styles.price} />
       </View>
       <DealTag price={price} style={styles.tag} />

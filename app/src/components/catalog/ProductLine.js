@@ -31,9 +31,9 @@ function NarrowCells({ name, label, price, shopName, pricePlace }) {
         <Row wrap gap="none" style={styles.notes}>
           <DealTag price={price} style={styles.badge} />
           {shopName ? (
-            <StockBadge stock={label.stock} style={styles.badge} />
+            <StockBadge stock={label.stock} price={price} style={styles.badge} />
           ) : (
-            <ProductNotes label={label} />
+            <ProductNotes label={label} price={price} />
           )}
         </Row>
         {pricePlace === 'under' && <Price {...priced} />}
@@ -54,7 +54,7 @@ function TableCells({ name, label, price, shopName }) {
         <Aside>{label.detail}</Aside>
       </View>
       <Aside style={styles.column}>{shopName}</Aside>
-      <StockBadge stock={label.stock} style={styles.stockColumn} />
+      <StockBadge stock={label.stock} price={price} style={styles.stockColumn} />
       <Row style={styles.priceColumn}>
         <DealTag price={price} />
         <Price

@@ -5,15 +5,15 @@ import { TONES } from '../../theme/tones';
 import { Text } from '../kit';
 
 /** "box of 25 · Only 3 left", from a Label. Plenty in stock goes without saying. */
-export function ProductNotes({ label: { detail, stock } }) {
-  const note = stockNote(useLanguage(), stock);
+export function ProductNotes({ label: { detail, stock }, price }) {
+  const note = stockNote(useLanguage(), stock, price);
   if (!detail && !note) return null;
   return (
     <Text variant="small" color="muted" numberOfLines={3} style={styles.notes}>
       {detail && note ? `${detail} · ` : detail}
       {note && (
         <Text
-          variant={stock === null ? 'small' : 'caption'}
+          variant={stock === null && !price.whileStocksLast ? 'small' : 'caption'}
           color={stock === 0 ? 'ink' : TONES[note.tone].text}
         >
           {note.label}

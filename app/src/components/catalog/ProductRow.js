@@ -42,7 +42,7 @@ export const ProductRow = memo(function ProductRow({ product, label }) {
           <Text variant="small" color="muted" numberOfLines={1} style={styles.shop}>
             {product.shop.name}
           </Text>
-          <StockBadge stock={label.stock} />
+          <StockBadge stock={label.stock} price={price} />
         </Row>
         <View style={styles.price}>
           <Price price={price} isFrom={label.isFromPrice} />

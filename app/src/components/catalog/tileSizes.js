@@ -2,6 +2,8 @@
 // any place without drawing what lies before, and the server, which measures nothing, can draw it.
 import { photoOf } from '@lukluk/domain/catalog/arrangement';
 import { dotted, priceText, stockBadge, stockNote } from '@lukluk/domain/catalog/wording';
+import { priceAt } from '@lukluk/domain/deals/prices';
+import { multiBuyText } from '@lukluk/domain/deals/wording';
 import { bindUnits } from '@lukluk/domain/text/units';
 import { space, type } from '../../theme/tokens';
 import { PRODUCT_CARD, PRODUCT_LINE, PRODUCT_ROW } from './measures';
@@ -48,24 +50,49 @@ function linesOf(text, style, room) {
 
 const heightOf = (text, style, room) => linesOf(text, style, room) * style.lineHeight;
 
-const notesOf = (language, { detail, stock }) => dotted(detail, stockNote(language, stock)?.label);
+/** Under all the deals that it came with. One that ends on screen only leaves room to spare. */
+const dealPriceOf = (product) =>
+  product.deals.length > 0 ? priceAt(product, product.shop, new Date(0)) : undefined;
+
+const notesOf = (language, product, { detail, stock }) =>
+  dotted(detail, stockNote(language, stock, dealPriceOf(product))?.label);
 
 const amountWidth = ({ priceVt, payableVt = priceVt }, language, style) =>
   widthOf(priceText(language, payableVt), payableVt === null ? type.small : style);
 
+/** Of the amount that leads: a multi-buy's, or else the price of one. */
+function leadWidth(product, language, style) {
+  const multiBuy = dealPriceOf(product)?.multiBuy;
+  return multiBuy
+    ? widthOf(multiBuyText(language, multiBuy), style)
+    : amountWidth(product, language, style);
+}
+
+/** Of a struck price and the price of one, each on a line of its own. */
+const underLeadHeight = (price) =>
+  [price?.multiBuy, price && price.dealPriceVt !== null].filter(Boolean).length *
+  type.small.lineHeight;
+
 const fromWidth = ({ isFromPrice }) => (isFromPrice ? FROM_WIDTH : 0);
+
+function cardPricesHeight(product, label, language, room) {
+  const price = dealPriceOf(product);
+  const lead = fromWidth(label) + leadWidth(product, language, type.price);
+  if (price?.multiBuy)
+    return type.price.lineHeight * (lead > room ? 2 : 1) + underLeadHeight(price);
+  const struck = price ? amountWidth(product, language, type.small) : 0;
+  return type.price.lineHeight * (lead + struck > room ? 2 : 1);
+}
 
 export function cardSize(product, label, { width, fontScale, language }) {
   const { pictureRatio, inset, textInset } = PRODUCT_CARD;
   const pictureHeight = Math.round(width * pictureRatio);
   const padding = 2 * (inset + textInset);
   const room = (width - padding) / fontScale;
-  const struck = product.deals.length > 0 ? amountWidth(product, language, type.small) : 0;
-  const prices = fromWidth(label) + amountWidth(product, language, type.price) + struck;
   const words =
     heightOf(label.name, type.label, room) +
-    heightOf(notesOf(language, label), type.small, room) +
-    type.price.lineHeight * (prices > room ? 2 : 1);
+    heightOf(notesOf(language, product, label), type.small, room) +
+    cardPricesHeight(product, label, language, room);
   return {
     pictureHeight,
     nameLines: MOST_LINES,
@@ -79,7 +106,7 @@ export const rowSize = (product, label, { fontScale }) => ({
 
 /** The price stands beside the name, or cramped there, or under it: whichever leaves it room. */
 function placePrice(product, label, language, room) {
-  const besideAmount = room - amountWidth(product, language, type.strong) - space.sm;
+  const besideAmount = room - leadWidth(product, language, type.strong) - space.sm;
   if (besideAmount - fromWidth(label) >= PRODUCT_LINE.easyName) {
     return { pricePlace: 'beside', nameRoom: besideAmount - fromWidth(label) };
   }
@@ -90,13 +117,14 @@ function placePrice(product, label, language, room) {
 
 /** Of all that follows a line's name. A deal's tag shares the last line of it, if it fits. */
 function notesHeight(product, label, { language, namesShop }, room) {
-  const notes = notesOf(language, label);
+  const notes = notesOf(language, product, label);
   const [height, lastWidth] = namesShop
     ? [
         heightOf(label.detail, type.small, room) +
           heightOf(product.shop.name, type.small, room) +
           BADGE_HEIGHT,
-        widthOf(stockBadge(language, label.stock).label, type.caption) + BADGE_PADDING,
+        widthOf(stockBadge(language, label.stock, dealPriceOf(product)).label, type.caption) +
+          BADGE_PADDING,
       ]
     : [heightOf(notes, type.small, room), widthOf(notes, type.small)];
   if (product.deals.length === 0) return height;
@@ -115,7 +143,7 @@ export function lineSize(product, label, setting) {
   const words = nameLines * type.label.lineHeight + notesHeight(product, label, setting, nameRoom);
   const price =
     type.strong.lineHeight * (label.isFromPrice && pricePlace === 'cramped' ? 2 : 1) +
-    (product.deals.length > 0 ? type.small.lineHeight : 0);
+    underLeadHeight(dealPriceOf(product));
   const content = pricePlace === 'under' ? words + price : Math.max(words, price - space.xs);
   return {
     pricePlace,

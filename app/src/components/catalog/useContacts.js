@@ -1,6 +1,7 @@
 import { shopLinks } from '@lukluk/domain/businesses/links';
 import { useTranslation } from 'react-i18next';
 import { linkOutTo, phoneUrl } from '../../platform/otherApps';
+import { countCall } from '../../services/activity';
 
 const ICONS = { call: 'call-outline', whatsapp: 'logo-whatsapp', facebook: 'logo-facebook' };
 
@@ -14,6 +15,6 @@ export function useContacts(shop) {
       way,
       icon: ICONS[way],
       label: t(`contact.${way}`),
-      link: linkOutTo(url),
+      link: linkOutTo(url, way === 'facebook' ? undefined : () => countCall(shop.id)),
     }));
 }

@@ -1,12 +1,16 @@
 // What a chat or a search engine shows of a page. Each reader takes the API's `call`, so it tells no
 // more than the API does, and is refused in the same way for what is not listed.
+import { pathOf } from '@lukluk/domain/api/endpoint';
 import { getProduct, getShop } from '@lukluk/domain/catalog/endpoints';
 import { dotted, priceText } from '@lukluk/domain/catalog/wording';
 import { getDeal } from '@lukluk/domain/deals/endpoints';
+import { getDealPicture } from '@lukluk/domain/deals/papers/endpoints';
+import { BEST_FEW } from '@lukluk/domain/deals/shapes';
 import { descriptionIn, periodText, startsText, titleIn } from '@lukluk/domain/deals/wording';
 import { dealPath, productPath, shopPath } from '@lukluk/domain/sharing/links';
 import { inLanguage, nameIn } from '@lukluk/domain/text/languages';
 import { stringsIn } from '../../plumbing/strings.js';
+import { fingerprintOf } from '../deals/papers/subject.js';
 import { productData } from './productData.js';
 
 /**
@@ -41,22 +45,28 @@ export async function previewProduct({ call, params, language, now, publicUrl })
   };
 }
 
+/** Chats keep a picture by its address, so the address changes with what the picture shows. */
+function dealPictureUrl(deal, shop, language) {
+  const version = fingerprintOf({ deal, shop }).slice(0, 12);
+  return `/api${pathOf(getDealPicture, { dealId: deal.id })}?language=${language}&v=${version}`;
+}
+
 export async function previewDeal({ call, params, language, now }) {
-  const deal = await call(getDeal, { params });
+  const deal = await call(getDeal, { params, query: { best: BEST_FEW } });
   const shop = await call(getShop, { params: { idOrSlug: deal.shop.slug } });
-  const page = { title: titleIn(language, deal), path: dealPath(deal) };
+  const pictureUrl = deal.phase === 'ended' ? shop.logoUrl : dealPictureUrl(deal, shop, language);
+  const page = { title: titleIn(language, deal), path: dealPath(deal), pictureUrl };
   const calendar = { language, timezone: shop.timezone, now };
   if (deal.phase !== 'live') {
     const when =
       deal.phase === 'ended' ? stringsIn(language, 'deals')('ended') : startsText(deal, calendar);
-    return { ...page, description: dotted(when, shop.name), pictureUrl: shop.logoUrl };
+    return { ...page, description: dotted(when, shop.name) };
   }
   // Dates rather than "Ends Sunday", since a chat keeps a preview for good.
   const period = periodText(deal, calendar);
   return {
     ...page,
     description: dotted(shop.name, period, descriptionIn(language, deal)),
-    pictureUrl: deal.imageUrl ?? shop.logoUrl,
   };
 }
 

@@ -57,7 +57,7 @@ export function createWorkerPool({ databaseUrl, logLevel }) {
      */
     inTurn: (work, { user, response }, job) =>
       takeTurn({ userId: user.id, isLong: work.isLong }, () => {
-        if (response.destroyed) throw callerLeft();
+        if (response?.destroyed) throw callerLeft();
         return job((task, input) => runNow(work, task, input));
       }),
     stop: () => pool.destroy(),

@@ -4,10 +4,13 @@ import { BusinessMenu } from '../../../components/businesses/BusinessMenu';
 import { ShopLogo } from '../../../components/catalog/ShopLogo';
 import { QueryState, Screen, Section } from '../../../components/kit';
 import { useBusiness, useDashboard } from '../../../services/businesses';
+import { useRefreshInbox } from '../../../services/inbox';
 import { useRefreshOnFocus } from '../../../services/queries';
 import { CountCards } from './CountCards';
 import { NewQuotesCard } from './NewQuotesCard';
+import { OrdersToPrepare } from './OrdersToPrepare';
 import { SetupSteps } from './SetupSteps';
+import { ShopFigures } from './ShopFigures';
 
 const SHORTCUTS = ['ProductEditor', 'Import', 'Shop', 'ShareShop'];
 
@@ -22,12 +25,13 @@ export function DashboardScreen({ route }) {
     <Screen
       title={t('dashboard.title')}
       actions={<ShopLogo shop={business} size={44} />}
-      onRefresh={dashboard.refetch}
+      onRefresh={useRefreshInbox(businessId)}
     >
       <QueryState query={dashboard}>
         {({ stepsLeft, newQuotes, ...counts }) => (
           <>
             <NewQuotesCard businessId={businessId} count={newQuotes} />
+            <OrdersToPrepare businessId={businessId} />
             {stepsLeft.length > 0 && can(business.role, 'editSettings') && (
               <SetupSteps businessId={businessId} stepsLeft={stepsLeft} />
             )}
@@ -38,6 +42,7 @@ export function DashboardScreen({ route }) {
       <Section title={t('dashboard.shortcuts')}>
         <BusinessMenu business={business} screens={SHORTCUTS} />
       </Section>
+      <ShopFigures businessId={businessId} />
     </Screen>
   );
 }

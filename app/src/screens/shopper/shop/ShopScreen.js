@@ -5,6 +5,7 @@ import { Catalog } from '../../../components/catalog/Catalog';
 import { useAddressFilters } from '../../../components/catalog/useAddressFilters';
 import { DealStrip } from '../../../components/deals/DealStrip';
 import { hasContent, QueryPlaceholder, Screen, ShopTheme } from '../../../components/kit';
+import { useCountedSearch, useCountedVisit } from '../../../services/activity';
 import {
   usePicks,
   useRefreshCatalog,
@@ -16,12 +17,15 @@ import {
 function LiveCatalog({ shop }) {
   const [filters, changeFilters] = useAddressFilters(readCatalogFilters);
   const showsDeals = shop.activeDeals > 0 && isFront(filters);
+  const products = useShopProducts(shop.id, filters);
+  useCountedVisit(shop.id);
+  useCountedSearch(shop.id, filters, products);
   return (
     <Catalog
       shop={shop}
       categories={useShopCategories(shop.id)}
       picks={usePicks(shop.id, { enabled: isFront(filters) })}
-      products={useShopProducts(shop.id, filters)}
+      products={products}
       filters={filters}
       onFilter={changeFilters}
       top={(width) => showsDeals && <DealStrip shopId={shop.id} width={width} isExpected />}

@@ -21,7 +21,12 @@ export const FONTS = {
   emoji: family('@expo-google-fonts/noto-emoji/400Regular/NotoEmoji_400Regular.ttf'),
 };
 
-const codePointsOf = memoize((font) => new Set(openSync(FONTS[font].normal).characterSet));
+const open = memoize((file) => openSync(file));
+
+/** One of FONTS as fontkit reads it. */
+export const faceOf = (font, bold) => open(FONTS[font][bold ? 'bold' : 'normal']);
+
+const codePointsOf = memoize((font) => new Set(faceOf(font).characterSet));
 
 const INVISIBLE = /[\n\p{Default_Ignorable_Code_Point}]/gu;
 const CONTROL = /(?!\n)\p{Cc}/gu;
