@@ -6,6 +6,7 @@ import { createModelTranslator } from '@lukluk/server/features/translation/engin
 import { createLogger } from '@lukluk/server/plumbing/logger';
 import { startServer } from '@lukluk/server/server';
 import { readSettings } from '@lukluk/server/settings';
+import { seedModeration } from './demo/moderation.js';
 import { DEMO_PASSWORD, DEMO_PEOPLE } from './demo/people.js';
 import { isEmpty, seedDemo } from './demo/seed.js';
 import { seedLargeShop } from './demo/seedLargeShop.js';
@@ -38,6 +39,7 @@ async function startApi() {
     ...process.env,
     DATABASE_URL: DEV_DATABASE_URL,
     PUBLIC_URL: APP_URL,
+    OPERATOR_EMAILS: DEMO_PEOPLE.operator.email,
     SMTP_URL: 'smtp://unused.invalid',
     MAIL_FROM: 'hello@lukluk.test',
   });
@@ -86,7 +88,8 @@ const { services, port, stop } = await startApi().catch(stopWith);
 const server = { services, url: `http://localhost:${port}` };
 if (await isEmpty(services.db)) {
   console.log('Seeding the demo shops…');
-  const { people } = await seedDemo(server);
+  const { people, shops } = await seedDemo(server);
+  await seedModeration({ people, shops });
   // Not awaited: it fills while Expo bundles the app.
   seedLargeShop(server, people.owner).catch(console.error);
 }

@@ -31,4 +31,10 @@ export const DEMO_PEOPLE = {
     phone: '+6785550105',
     does: 'owns the other shops',
   },
+  operator: {
+    email: 'operator@lukluk.test',
+    name: 'Anna Vira',
+    phone: '+6785550109',
+    does: 'moderates the marketplace',
+  },
 };

@@ -7,6 +7,7 @@ import { deskHandlers } from './desk';
 import { figuresHandlers } from './figures';
 import { inventoryHandlers } from './inventory';
 import { createKeyLedger } from './keys';
+import { operatorHandlers } from './operator';
 import { quotesHandlers } from './quotes';
 import { seed } from './seed';
 import { storefrontHandlers } from './storefront';
@@ -22,6 +23,7 @@ const FEATURES = [
   deskHandlers,
   comparisonsHandlers,
   translationHandlers,
+  operatorHandlers,
 ];
 
 const overTheWire = (value) => JSON.parse(JSON.stringify(value));

@@ -14,7 +14,7 @@ export const dealKeys = { list: (filters) => ['catalog', 'deals', filters] };
 export function useLiveDeals(filters) {
   const query = usePagedQuery(endpoints.listDeals, {
     queryKey: dealKeys.list(filters),
-    query: filters,
+    query: { ...filters, inTurns: true },
   });
   const loaded = query.data ?? [];
   const now = useServerNow(loaded.map(({ endsAt }) => endsAt));

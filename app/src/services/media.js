@@ -1,4 +1,5 @@
 import { uploadPicture } from '@lukluk/domain/media/endpoints';
+import { useRoute } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useApi } from '../api/ApiContext';
 import { fileForm } from '../platform/fileForm';
@@ -15,10 +16,11 @@ export function pictureForm(picture) {
 
 export function useUploadPicture() {
   const api = useApi();
+  const query = { businessId: useRoute().params?.businessId };
   return useMutation({
     async mutationFn({ picture, signal, onProgress }) {
       const body = await pictureForm(picture);
-      return api.call(uploadPicture, { body, subject: picture.uri, signal, onProgress });
+      return api.call(uploadPicture, { query, body, subject: picture.uri, signal, onProgress });
     },
   });
 }

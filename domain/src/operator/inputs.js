@@ -1,6 +1,6 @@
 import { z } from 'zod/v3';
 import { requiredPhone } from '../accounts/schemas.js';
-import { email, id, pictureUrl, text } from '../validation/fields.js';
+import { email, id, pictureUrl, text, tidied } from '../validation/fields.js';
 
 export const REPORT_REASONS = ['impostor', 'scam', 'forbidden', 'offensive', 'wrong', 'other'];
 
@@ -9,7 +9,7 @@ export const MAX_REASON_LENGTH = 1000;
 export const newReport = z.object({
   shopId: id,
   productId: id.optional(),
-  reason: z.enum(REPORT_REASONS),
+  reason: z.string().min(1).pipe(z.enum(REPORT_REASONS)),
   text: text(MAX_REASON_LENGTH).default(''),
 });
 
@@ -29,7 +29,9 @@ export const shopDecisions = act({
 export const newOwner = act({ email, replacesOwners: z.boolean().default(false) });
 
 /** With an `email`, that user comes back as the only owner. */
-export const restoration = act({ email: email.optional() });
+export const restoration = act({
+  email: tidied((typed) => typed.trim() || undefined, email.optional()),
+});
 
 export const productDecision = act({ hidden: z.boolean() });
 

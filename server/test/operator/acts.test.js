@@ -44,6 +44,11 @@ test('an act is logged and told once, with its reason, and the owner cannot reve
 
   assert.deepEqual(await actsOn('quick'), [['suspendShop', 'Took deposits']]);
   assert.equal((await mailTo(server, shop.owner)).match(/Took deposits/g).length, 1);
+  assert.equal(
+    (await addProduct(shop)).listed,
+    true,
+    'its members do not see every product as hidden',
+  );
   const own = await shop.owner.patch(shop.path, { suspended: false, verified: true });
   assert.deepEqual(
     [own.suspended, own.suspensionReason, own.verified],

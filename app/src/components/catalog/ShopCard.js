@@ -6,6 +6,7 @@ import { Badge, Card, makeStyles, Row, ShopTheme, Stack, Text } from '../kit';
 import { useOpeningStatus } from './hooks';
 import { OpenBadge } from './OpenBadge';
 import { ShopLogo } from './ShopLogo';
+import { MarkedName } from './MarkedName';
 import { Signboard } from './Signboard';
 
 const COVER_SHARE = 0.36;
@@ -53,9 +54,7 @@ export function ShopCard({ shop, style }) {
         <ShopLogo shop={shop} size={60} />
         <Stack gap="xxs" grow>
           <Row>
-            <Text variant="subheading" numberOfLines={2} grow>
-              {shop.name}
-            </Text>
+            <MarkedName shop={shop} variant="subheading" numberOfLines={2} grow />
             <DealCount shop={shop} />
           </Row>
           <About shop={shop} />
@@ -75,9 +74,7 @@ export function LargeShopCard({ shop, style }) {
         <Signboard shop={shop} coverShare={COVER_SHARE} coverSize="card">
           <Row gap="md" style={[styles.sign, shop.coverUrl && styles.clearOfCover]}>
             <ShopLogo shop={shop} size={60} onBrand />
-            <Text variant="price" color="onBrand" numberOfLines={2} grow>
-              {shop.name}
-            </Text>
+            <MarkedName shop={shop} variant="price" color="onBrand" numberOfLines={2} grow />
           </Row>
         </Signboard>
       </ShopTheme>

@@ -4,6 +4,7 @@ import { formatVatu } from '@lukluk/domain/money/format';
 import { withVat } from '@lukluk/domain/money/vat';
 import { useTranslation } from 'react-i18next';
 import { ListGroup, ListRow, Section, Text } from '../kit';
+import { ReportButton } from './ReportButton';
 import { useContacts } from './useContacts';
 import { WeekHours } from './WeekHours';
 
@@ -68,6 +69,7 @@ export function ShopDetails({ shop }) {
       </Section>
       <ShopContact shop={shop} />
       <DeliveryMethods shop={shop} />
+      <ReportButton shop={shop} />
     </>
   );
 }

@@ -1,6 +1,7 @@
 import { dotted } from '@lukluk/domain/catalog/wording';
 import { BackButton, Content, makeStyles, Picture, Row, Stack, Text, useLayout } from '../kit';
 import { BrandBand } from './BrandBand';
+import { MarkedName } from './MarkedName';
 import { SHOP_HEADER, wideHeaderHeight } from './measures';
 import { ShopActions } from './ShopActions';
 import { ShopHours } from './ShopHours';
@@ -16,9 +17,7 @@ function Identity({ shop, hasHours = true }) {
     <Row gap={isWide ? 'lg' : 'md'} grow>
       <ShopLogo shop={shop} size={isWide ? wide.logo : narrow.logo} onBrand />
       <Stack gap="none" grow>
-        <Text variant={isWide ? 'display' : 'price'} level={1} color="onBrand">
-          {shop.name}
-        </Text>
+        <MarkedName shop={shop} variant={isWide ? 'display' : 'price'} level={1} color="onBrand" />
         {about ? (
           <Text variant={isWide ? 'body' : 'small'} color="onBrand" numberOfLines={3}>
             {about}

@@ -4,9 +4,10 @@ import { useOnline } from '../../services/connection';
 import { Badge, Text, toast, Toggle } from '../kit';
 
 /** Says that shoppers do not see a product or category, and why. */
-export function HiddenBadge({ item: { visible, listed } }) {
+export function HiddenBadge({ item: { visible, listed, hiddenByOperator } }) {
   const { t } = useTranslation('inventory');
   if (listed) return null;
+  if (hiddenByOperator) return <Badge tone="danger" label={t('operator:owner.hidden')} />;
   const label = t(visible ? 'visibility.hiddenAbove' : 'visibility.hidden');
   return <Badge icon="eye-off-outline" label={label} />;
 }

@@ -3,6 +3,7 @@
 export { ShopSwitcher } from '../../components/businesses/ShopSwitcher';
 export { addDeferredStrings } from '../../i18n/deferredStrings';
 export { AccountScreen } from '../../screens/account/account/AccountScreen';
+export { PrivacyScreen } from '../../screens/account/privacy/PrivacyScreen';
 export { ProfileScreen } from '../../screens/account/profile/ProfileScreen';
 export { SignInScreen } from '../../screens/account/signIn/SignInScreen';
 export { PermissionGate } from '../../screens/app/PermissionGate';
@@ -31,6 +32,8 @@ export { ShareShopScreen } from '../../screens/business/share/ShareShopScreen';
 export { StaffScreen } from '../../screens/business/staff/StaffScreen';
 export { BusinessesScreen } from '../../screens/business/switcher/BusinessesScreen';
 export { TranslateScreen } from '../../screens/business/translate/TranslateScreen';
+export { OperatorScreen } from '../../screens/operator/OperatorScreen';
+export { ShopFileScreen } from '../../screens/operator/ShopFileScreen';
 export { CartScreen } from '../../screens/shopper/cart/CartScreen';
 export { ComparisonScreen } from '../../screens/shopper/comparison/ComparisonScreen';
 export { ListScreen } from '../../screens/shopper/list/ListScreen';
@@ -38,4 +41,5 @@ export { AskAboutProductScreen } from '../../screens/shopper/quotes/AskAboutProd
 export { MyQuotesScreen } from '../../screens/shopper/quotes/MyQuotesScreen';
 export { QuoteScreen } from '../../screens/shopper/quotes/QuoteScreen';
 export { RecentlyViewedScreen } from '../../screens/shopper/recent/RecentlyViewedScreen';
+export { ReportProductScreen, ReportShopScreen } from '../../screens/shopper/report/ReportScreen';
 export { BusinessTabLinks } from '../bars/BusinessTabLinks';

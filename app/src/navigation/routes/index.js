@@ -12,6 +12,7 @@ import { accountsRoutes } from './accounts';
 import { comparisonsRoutes } from './comparisons';
 import { dealsRoutes } from './deals';
 import { inventoryRoutes } from './inventory';
+import { operatorRoutes } from './operator';
 import { quotesRoutes } from './quotes';
 import { storefrontRoutes } from './storefront';
 import { translationRoutes } from './translation';
@@ -24,6 +25,7 @@ export const ROUTES = [
   ...accountsRoutes,
   ...inventoryRoutes,
   ...translationRoutes,
+  ...operatorRoutes,
   { name: 'NotFound', path: '*', screen: NotFoundScreen, parent: 'Home', tabBar: true },
 ];
 

@@ -13,11 +13,13 @@ export const shopIsListed = (shop) => isListedShopId(raw(`${shop}.id`));
 export const categoryIsListed = (category) =>
   sql`(${raw(category)}.listed and ${isListedShopId(raw(`${category}.business_id`))})`;
 
-/** A product is listed if it is visible, so is its category chain, and its shop is listed. */
-export const productIsListed = (product) => sql`(
+/** The part that a shop decides: the product is visible, and so is its category chain. */
+export const productIsSwitchedOn = (product) => sql`(
   ${raw(product)}.visible
-  and (${raw(product)}.category_id in (select id from categories where not listed)) is not true
-  and ${isListedShopId(raw(`${product}.business_id`))})`;
+  and (${raw(product)}.category_id in (select id from categories where not listed)) is not true)`;
+
+export const productIsListed = (product) =>
+  sql`(${productIsSwitchedOn(product)} and ${isListedShopId(raw(`${product}.business_id`))})`;
 
 /** A shop with no listed product is in no list of shops, though its own link works. */
 export const shopListsAProduct = (shop) => sql`(

@@ -3,6 +3,7 @@ import { Badge, Button, confirm, ListGroup, ListRow, Screen } from '../../../com
 import { useUnreadQuotes } from '../../../services/unreadQuotes';
 import { useSignOut } from '../../../services/signIn';
 import { useSignedIn } from '../../../stores/session';
+import { OperatorLink, PrivacyLink } from './AboutLinks';
 import { GuestCard, UserCard } from './IdentityCards';
 import { MyShops, SellPrompt } from './MyShops';
 import { Preferences } from './Preferences';
@@ -59,7 +60,9 @@ export function AccountScreen() {
       {isSignedIn ? <UserCard /> : <GuestCard />}
       <ShoppingLinks />
       {isSignedIn ? <MyShops /> : <SellPrompt />}
+      {isSignedIn && <OperatorLink />}
       <Preferences />
+      <PrivacyLink />
       {isSignedIn && <SignOutButton />}
     </Screen>
   );

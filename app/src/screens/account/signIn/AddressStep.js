@@ -87,6 +87,7 @@ export function AddressStep({ last, onCodeSent }) {
         <SubmitButton form={form} label={t(byPassword ? 'signIn.submit' : 'signIn.sendCode')} />
       </Form>
       <OtherMethods names={others} onChoose={changeMethod} />
+      <Button small variant="ghost" label={t('privacy:title')} to={{ screen: 'Privacy' }} />
     </Step>
   );
 }

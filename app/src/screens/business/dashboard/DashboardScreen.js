@@ -7,6 +7,7 @@ import { useBusiness, useDashboard } from '../../../services/businesses';
 import { useRefreshInbox } from '../../../services/inbox';
 import { useRefreshOnFocus } from '../../../services/queries';
 import { CountCards } from './CountCards';
+import { ListingNotice } from './ListingNotice';
 import { NewQuotesCard } from './NewQuotesCard';
 import { OrdersToPrepare } from './OrdersToPrepare';
 import { SetupSteps } from './SetupSteps';
@@ -30,6 +31,7 @@ export function DashboardScreen({ route }) {
       <QueryState query={dashboard}>
         {({ stepsLeft, newQuotes, ...counts }) => (
           <>
+            <ListingNotice business={business} activeListings={counts.activeListings} />
             <NewQuotesCard businessId={businessId} count={newQuotes} />
             <OrdersToPrepare businessId={businessId} />
             {stepsLeft.length > 0 && can(business.role, 'editSettings') && (

@@ -5,6 +5,7 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNameOf } from '../../../components/catalog/hooks';
 import { galleryBox } from '../../../components/catalog/measures';
+import { ReportButton } from '../../../components/catalog/ReportButton';
 import {
   Button,
   hasContent,
@@ -85,6 +86,7 @@ function ProductDetail({ query }) {
               to={{ screen: 'AskAboutProduct', params: { productId: product.id } }}
             />
             {shop && !isShopBeside && <AboutShop shop={shop} />}
+            <ReportButton product={product} />
           </Stack>
           {shop && isShopBeside && <AboutShop shop={shop} style={styles.shopBeside} />}
         </Stack>

@@ -4,7 +4,7 @@ import difference from 'lodash/difference.js';
 import sql, { empty, raw } from 'sql-template-tag';
 import { recordChange } from '../../changes/recording.js';
 import { findOwnProductIds } from '../inventory/productFilters.js';
-import { productIsListed } from '../listing.js';
+import { productIsSwitchedOn } from '../listing.js';
 import { EFFECTS } from './edits.js';
 
 const SAMPLES = 5;
@@ -24,7 +24,7 @@ async function planEdit(tx, { membership, selectedIds, edit, now }, locking) {
     with selected as materialized (
       select p.id, p.name_en, p.name_fr, p.price_vt as from_vt, after.price_vt as to_vt,
         ${effect.leftOutAs} as left_out_as,
-        ${productIsListed('p')} as is_listed, ${productIsListed('after')} as will_be_listed,
+        ${productIsSwitchedOn('p')} as is_listed, ${productIsSwitchedOn('after')} as will_be_listed,
         after.visible and not p.visible as is_switched_on
       from products p,
         lateral (select ${after('price_vt')}, ${after('visible')}, ${after('category_id')}, p.business_id) after

@@ -1,7 +1,7 @@
 // Which of a shop's products its owner's filters reach: for its list, its count and bulk edits.
 import sql from 'sql-template-tag';
 import { findMatches } from '../../search/engine/findMatches.js';
-import { productIsInCategory, productIsListed } from '../listing.js';
+import { productIsInCategory, productIsSwitchedOn } from '../listing.js';
 import { every, opaque } from '../lists/fragments.js';
 
 const idArray = (ids) => sql`${`{${ids}}`}::bigint[]`;
@@ -9,7 +9,7 @@ const idArray = (ids) => sql`${`{${ids}}`}::bigint[]`;
 /** The filters that no list has an index for, as conditions on a row `i` of product_index. */
 export const checksOf = (shopId, { hidden, outOfStock, noPhoto }) => [
   outOfStock && sql`not i.in_stock`,
-  hidden && sql`not ${productIsListed('i')}`,
+  hidden && sql`not ${productIsSwitchedOn('i')}`,
   // A variant shares the photos of the others.
   noPhoto &&
     sql`i.card_id not in (

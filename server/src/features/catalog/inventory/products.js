@@ -3,13 +3,13 @@ import sql, { empty } from 'sql-template-tag';
 import { insertion } from '../../../plumbing/db/fragments.js';
 import { versionedChanges } from '../../../plumbing/db/versions.js';
 import { machineFieldsOf, PRODUCT_TEXTS } from '../../translation/marks.js';
-import { productIsListed } from '../listing.js';
+import { productIsSwitchedOn } from '../listing.js';
 import { COMMON_COLUMNS } from '../products.js';
 import { explainRefusal, fieldConflict } from './refusals.js';
 
 export const ownProductColumns = sql`
   ${COMMON_COLUMNS}, p.desc_en, p.desc_fr, p.visible, p.hidden_by_operator, p.translation_status, p.version, p.updated_at,
-  ${productIsListed('p')} as listed, ${machineFieldsOf('p', PRODUCT_TEXTS)}`;
+  ${productIsSwitchedOn('p')} as listed, ${machineFieldsOf('p', PRODUCT_TEXTS)}`;
 
 const isProduct = ({ businessId, productId }) =>
   sql`p.id = ${productId} and p.business_id = ${businessId}`;

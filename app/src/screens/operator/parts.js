@@ -1,0 +1,40 @@
+import { formatPhone } from '@lukluk/domain/accounts/contact';
+import { dotted } from '@lukluk/domain/catalog/wording';
+import { DEFAULT_TIMEZONE, formatShopTime, inShopTime } from '@lukluk/domain/time/shopTime';
+import { useTranslation } from 'react-i18next';
+import { Badge, Chip, Row, Text } from '../../components/kit';
+import { useLanguage } from '../../stores/preferences';
+
+export const personText = ({ name, email, phone }) => dotted(name, email, formatPhone(phone));
+
+export const toShopFile = (shopId) => ({ screen: 'OperatorShop', params: { shopId } });
+
+export function useDateText() {
+  const language = useLanguage();
+  return (instant) => formatShopTime(inShopTime(instant, DEFAULT_TIMEZONE), 'date', language);
+}
+
+export const Detail = (props) => <Text selectable variant="small" color="muted" {...props} />;
+
+export function ShopChips({ shops }) {
+  if (shops.length === 0) return null;
+  return (
+    <Row wrap>
+      {shops.map(({ id, name }) => (
+        <Chip key={id} icon="storefront-outline" label={name} to={toShopFile(id)} />
+      ))}
+    </Row>
+  );
+}
+
+export function ShopBadges({ shop }) {
+  const { t } = useTranslation('operator');
+  return (
+    <Row wrap gap="xs">
+      {shop.verified && <Badge tone="success" label={t('states.verified')} />}
+      {shop.resembles && <Badge tone="warning" label={t('states.waiting')} />}
+      {shop.suspended && <Badge tone="danger" label={t('states.suspended')} />}
+      {shop.deletedAt && <Badge label={t('states.deleted')} />}
+    </Row>
+  );
+}
