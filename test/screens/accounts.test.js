@@ -80,3 +80,29 @@ test('a name that is typed back after a lost reply is the one that stays', async
   await user.press(await button('Save'));
   await waitFor(() => expect(api.data.user.name).toBe(name));
 });
+
+test('a newcomer with only a number gives just a name, and can add an address later', async () => {
+  const api = createMemoryApi();
+  api.data.hasGateway = true;
+  Object.assign(api.data.user, { name: '', email: null, phone: '+6785551234', phoneConfirmed: true });
+  const { user } = await renderApp('/account', { api });
+
+  await user.press(await link('Sign in or sign up'));
+  await user.press(await button('Get a code by SMS'));
+  await user.paste(await field('Phone number'), '555 1234');
+  await user.press(await button('Send me a code'));
+  await user.paste(await field('Six-digit code'), api.data.code);
+  await user.press(await button('Sign in'));
+  await user.paste(await field('Your name'), 'Leisale Tari');
+  await user.press(await button('Continue'));
+
+  await screen.findByText('Your texts come in English.');
+  await user.press(await link(/Leisale Tari/));
+  await user.press(await button(/Add an e-mail address/));
+  await user.paste(await field('E-mail address'), 'leisale@example.com');
+  await user.press(await button('Send me a code'));
+  await user.paste(await field('Six-digit code'), api.data.code);
+  await user.press(await button('Confirm'));
+  await button(/Set a password/);
+  expect(api.data.user.email).toBe('leisale@example.com');
+});

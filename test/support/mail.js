@@ -14,9 +14,8 @@ export async function mailsAbout(server, { user }, { reference }, { messages } =
 
 /** All that a user has been sent, as one text, once the queue is empty. */
 export async function mailTo(server, { user }) {
-  await eventually(async () => (await queuedMail(server)).length === 0);
-  return server.mailer.messages
-    .filter(({ to }) => to === user.email)
+  const mails = await noticesTo(server, user.email);
+  return mails
     .map(({ subject, text }) => `${subject}\n${text}`)
     .join('\n\n');
 }
@@ -25,5 +24,5 @@ export async function mailTo(server, { user }) {
 export async function noticesTo({ db, mailer, sms }, address) {
   const queued = sql`select from graphile_worker.jobs where task_identifier in ('sendMail', 'sendText')`;
   await eventually(async () => !(await db.row(queued)));
-  return [...mailer.messages, ...sms.messages].filter(({ to }) => to === address);
+  return [...mailer.messages, ...(sms?.messages ?? [])].filter(({ to }) => to === address);
 }

@@ -91,7 +91,8 @@ async function publicSubjects({ shop }) {
 
 describe('bad input', async () => {
   // Without limits, so that a 429 hides nothing.
-  const server = await startTestServer({ rateLimits: { async spend() {}, async reset() {} } });
+  const server = await startTestServer();
+  Object.assign(server.rateLimits, { async spend() {}, async spendAsSender() {} });
   after(server.stop);
 
   for (const { endpoint } of apiRoutes(server.services)) {

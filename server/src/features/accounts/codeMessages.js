@@ -22,7 +22,7 @@ export async function textCode(services, claim, language) {
   await rateLimits.spend(TEXTS_PER_IP, claim.ip);
   await allowCode(services, claim);
   await rateLimits.spend(TEXTS_PER_NUMBER, phone);
-  await takeTextForCode(services, phone);
+  await takeTextForCode(services);
   return issueCode(services, claim, (facts) =>
     sms.send({
       to: phone,

@@ -6,6 +6,8 @@ const DAY = 24 * 3600;
 // Anyone can ask for a code. The rest of the day's texts is kept for those who await a quotation.
 const SHARE_FOR_CODES = 0.75;
 
+const NOTICES_PER_NUMBER = { name: 'texts-notices', times: 40, perSeconds: DAY };
+
 const mayText = ({ smsPrefixes }, phone) => smsPrefixes.some((prefix) => phone.startsWith(prefix));
 
 async function takeOne({ rateLimits, logger }, name, times) {
@@ -14,9 +16,13 @@ async function takeOne({ rateLimits, logger }, name, times) {
   return isAllowed;
 }
 
-/** Whether a text may go to this number today. If so, it is counted. */
-export const takeText = async (services, phone) =>
-  mayText(services.settings, phone) && takeOne(services, 'texts', services.settings.smsPerDay);
+const takeText = (services) => takeOne(services, 'texts', services.settings.smsPerDay);
+
+/** Whether a notice may be texted to this number today. If so, it is counted. */
+export const takeTextForNotice = async (services, phone) =>
+  mayText(services.settings, phone) &&
+  (await services.rateLimits.allows(NOTICES_PER_NUMBER, phone)) &&
+  takeText(services);
 
 export function requireTextable(settings, phone) {
   if (mayText(settings, phone)) return;
@@ -25,9 +31,9 @@ export function requireTextable(settings, phone) {
 }
 
 /** Counts a text that carries a code, or throws. */
-export async function takeTextForCode(services, phone) {
+export async function takeTextForCode(services) {
   const forCodes = Math.ceil(services.settings.smsPerDay * SHARE_FOR_CODES);
-  if ((await takeOne(services, 'texts-codes', forCodes)) && (await takeText(services, phone)))
+  if ((await takeOne(services, 'texts-codes', forCodes)) && (await takeText(services)))
     return;
   throw new Problem(503, 'no_texts_left', 'No more text messages can be sent today.');
 }

@@ -1,5 +1,5 @@
 import { queueJob } from '../jobs/queue.js';
-import { takeText } from './textAllowance.js';
+import { takeTextForNotice } from './textAllowance.js';
 
 // About a day, after which a text is no longer news.
 const ATTEMPTS = 14;
@@ -13,7 +13,7 @@ export const textLane = (services) => ({
   tasks: {
     async sendText(message, { job }) {
       const isCounted = job.attempts > 1;
-      if (isCounted || (await takeText(services, message.to))) await services.sms.send(message);
+      if (isCounted || (await takeTextForNotice(services, message.to))) await services.sms.send(message);
     },
   },
 });
