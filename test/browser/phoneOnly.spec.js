@@ -1,5 +1,6 @@
+import { passDays } from '../support/chores.js';
 import { signInAt } from '../support/codes.js';
-import { addProduct, createShop } from '../support/factories.js';
+import { addProduct, createOperator, createShop } from '../support/factories.js';
 import { noticesTo } from '../support/mail.js';
 import { sendQuotation } from '../support/quotes.js';
 import { expect, expectAccessible, test } from './fixtures.js';
@@ -68,4 +69,20 @@ test('someone with only a number changes it, then adds an address to open a shop
   await fillCode(page, server.mailer, 'leisale@example.com');
   await press(page, 'Confirm');
   await expect(field(page, 'Shop name')).toBeVisible();
+});
+
+test('the operator gives back an account whose number has lapsed', async ({ server, pageFor }) => {
+  const old = await signInAt(server, { phone: PHONE });
+  await old.patch('/me', { name: 'Leisale Tari' });
+  passDays(server, 181);
+  await signInAt(server, { phone: PHONE });
+
+  const page = await pageFor(await createOperator(server));
+  await page.goto('/operator?list=users&q=Leisale');
+  await expect(page.getByText('Its number no longer opens it')).toBeVisible();
+  await press(page, 'Give the account back');
+  await field(page, 'Reason').fill('She named her last order');
+  await press(page.getByRole('dialog'), 'Give the account back');
+  await expect(page.getByText('Its number no longer opens it')).toBeHidden();
+  expect((await signInAt(server, { phone: PHONE })).user.id).toBe(old.user.id);
 });

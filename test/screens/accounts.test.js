@@ -84,7 +84,12 @@ test('a name that is typed back after a lost reply is the one that stays', async
 test('a newcomer with only a number gives just a name, and can add an address later', async () => {
   const api = createMemoryApi();
   api.data.hasGateway = true;
-  Object.assign(api.data.user, { name: '', email: null, phone: '+6785551234', phoneConfirmed: true });
+  Object.assign(api.data.user, {
+    name: '',
+    email: null,
+    phone: '+6785551234',
+    phoneConfirmed: true,
+  });
   const { user } = await renderApp('/account', { api });
 
   await user.press(await link('Sign in or sign up'));

@@ -15,9 +15,7 @@ export async function mailsAbout(server, { user }, { reference }, { messages } =
 /** All that a user has been sent, as one text, once the queue is empty. */
 export async function mailTo(server, { user }) {
   const mails = await noticesTo(server, user.email);
-  return mails
-    .map(({ subject, text }) => `${subject}\n${text}`)
-    .join('\n\n');
+  return mails.map(({ subject, text }) => `${subject}\n${text}`).join('\n\n');
 }
 
 /** All that has been sent to an address or a number, once the queues are empty. */

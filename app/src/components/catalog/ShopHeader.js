@@ -1,4 +1,6 @@
 import { dotted } from '@lukluk/domain/catalog/wording';
+import { replyTimeText } from '@lukluk/domain/quotes/waiting';
+import { useLanguage } from '../../stores/preferences';
 import { BackButton, Content, makeStyles, Picture, Row, Stack, Text, useLayout } from '../kit';
 import { BrandBand } from './BrandBand';
 import { MarkedName } from './MarkedName';
@@ -13,6 +15,7 @@ const { narrow, wide } = SHOP_HEADER;
 function Identity({ shop, hasHours = true }) {
   const { isWide } = useLayout();
   const about = dotted(shop.tagline, shop.town);
+  const replyTime = replyTimeText(useLanguage(), shop);
   return (
     <Row gap={isWide ? 'lg' : 'md'} grow>
       <ShopLogo shop={shop} size={isWide ? wide.logo : narrow.logo} onBrand />
@@ -21,6 +24,11 @@ function Identity({ shop, hasHours = true }) {
         {about ? (
           <Text variant={isWide ? 'body' : 'small'} color="onBrand" numberOfLines={3}>
             {about}
+          </Text>
+        ) : null}
+        {replyTime ? (
+          <Text variant="small" color="onBrand">
+            {replyTime[0].toUpperCase() + replyTime.slice(1)}
           </Text>
         ) : null}
         {hasHours && <ShopHours shop={shop} />}

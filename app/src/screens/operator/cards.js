@@ -1,6 +1,8 @@
+import { formatPhone } from '@lukluk/domain/accounts/contact';
 import { dotted } from '@lukluk/domain/catalog/wording';
 import * as endpoints from '@lukluk/domain/operator/endpoints';
 import { useTranslation } from 'react-i18next';
+import { PhoneField } from '../../components/accounts/fields';
 import { useNameOf } from '../../components/catalog/hooks';
 import { ShopLogo } from '../../components/catalog/ShopLogo';
 import { Badge, Button, Card, Icon, Row, Stack, Text } from '../../components/kit';
@@ -111,6 +113,7 @@ export function UserCard({ item: user }) {
         <Detail>{personText({ email, phone })}</Detail>
         <Detail>{t('since', { date: useDateText()(user.createdAt) })}</Detail>
       </Stack>
+      {!email && !user.phoneConfirmed && <Badge tone="warning" label={t('noWayIn')} />}
       <ShopChips shops={user.shops} />
       <Row wrap>
         <ActButton
@@ -121,6 +124,15 @@ export function UserCard({ item: user }) {
           params={{ userId: user.id }}
           body={{ suspended: !suspended }}
         />
+        <ActButton
+          kind="restoreAccount"
+          name={name}
+          endpoint={endpoints.restoreAccount}
+          params={{ userId: user.id }}
+          body={{ phone: formatPhone(phone) }}
+        >
+          <PhoneField autoComplete="off" />
+        </ActButton>
       </Row>
     </Card>
   );

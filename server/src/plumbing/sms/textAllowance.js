@@ -33,7 +33,6 @@ export function requireTextable(settings, phone) {
 /** Counts a text that carries a code, or throws. */
 export async function takeTextForCode(services) {
   const forCodes = Math.ceil(services.settings.smsPerDay * SHARE_FOR_CODES);
-  if ((await takeOne(services, 'texts-codes', forCodes)) && (await takeText(services)))
-    return;
+  if ((await takeOne(services, 'texts-codes', forCodes)) && (await takeText(services))) return;
   throw new Problem(503, 'no_texts_left', 'No more text messages can be sent today.');
 }

@@ -13,7 +13,8 @@ export const textLane = (services) => ({
   tasks: {
     async sendText(message, { job }) {
       const isCounted = job.attempts > 1;
-      if (isCounted || (await takeTextForNotice(services, message.to))) await services.sms.send(message);
+      if (isCounted || (await takeTextForNotice(services, message.to)))
+        await services.sms.send(message);
     },
   },
 });

@@ -1,6 +1,7 @@
 import { dotted } from '@lukluk/domain/catalog/wording';
 import { MAX_OFFERS } from '@lukluk/domain/comparisons/limits';
 import { hasRoomFor } from '@lukluk/domain/lists/askedSoFar';
+import { replyTimeText } from '@lukluk/domain/quotes/waiting';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ShopLogo } from '../../../../components/catalog/ShopLogo';
@@ -15,6 +16,7 @@ import {
   TickBox,
 } from '../../../../components/kit';
 import { StateBadge } from '../../../../components/quotes/StateBadge';
+import { useLanguage } from '../../../../stores/preferences';
 import { toggled } from '../../../../utils/lists';
 import { FindShopSheet } from './FindShopSheet';
 
@@ -29,6 +31,7 @@ function StockistRow({
   ...props
 }) {
   const { t } = useTranslation('lists');
+  const language = useLanguage();
   return (
     <ShopRow
       role="checkbox"
@@ -38,6 +41,7 @@ function StockistRow({
         t('shops.listed', { listed: listedCount, total: lines.length }),
         similarCount > 0 && t('shops.similar', { count: similarCount }),
         shop.town,
+        replyTimeText(language, shop),
       )}
       trailing={
         <>
