@@ -19,6 +19,14 @@ export const FONTS = {
     '@expo-google-fonts/noto-sans-sc/700Bold/NotoSansSC_700Bold.ttf',
   ),
   emoji: family('@expo-google-fonts/noto-emoji/400Regular/NotoEmoji_400Regular.ttf'),
+  korean: family(
+    '@expo-google-fonts/noto-sans-kr/400Regular/NotoSansKR_400Regular.ttf',
+    '@expo-google-fonts/noto-sans-kr/700Bold/NotoSansKR_700Bold.ttf',
+  ),
+  thai: family(
+    '@expo-google-fonts/noto-sans-thai/400Regular/NotoSansThai_400Regular.ttf',
+    '@expo-google-fonts/noto-sans-thai/700Bold/NotoSansThai_700Bold.ttf',
+  ),
 };
 
 const open = memoize((file) => openSync(file));
