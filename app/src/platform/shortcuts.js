@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 
 /** Whether arrows and shortcuts reach the app. They do only in a browser. */
-export const HAS_KEYS = Platform.OS === 'web';
+const HAS_KEYS = Platform.OS === 'web';
 
 const ARROW_STEPS = { ArrowUp: -1, ArrowDown: 1 };
 

@@ -47,7 +47,8 @@ const useStyles = makeStyles(({ type }) => ({
   font: systemFont,
   center: { textAlign: 'center' },
   right: { textAlign: 'right' },
-  grow: { flex: 1 },
+  // In a browser a long word would otherwise push its neighbours out of the row.
+  grow: { flex: 1, minWidth: 0 },
 }));
 
 const useColors = makeStyles(({ colors }) =>

@@ -1,10 +1,14 @@
+import { formatNumber } from '@lukluk/domain/money/format';
 import { useState } from 'react';
 import { TextInput } from 'react-native';
 import { makeStyles, useTheme } from '../../../../components/kit';
 import { useControlStyles } from '../../../../components/kit/Field';
+import { targetSize } from '../../../../platform/pointer';
 import { systemFont } from '../../../../theme/font';
 
-/** An input for a figure, small enough for a table. Its error is written elsewhere. */
+export const CELL_HEIGHT = targetSize(34);
+
+/** An input small enough for a table. Its error is written elsewhere. */
 export function Cell({ isInvalid, style, onBlur, ...props }) {
   const { colors } = useTheme();
   const control = useControlStyles();
@@ -28,11 +32,31 @@ export function Cell({ isInvalid, style, onBlur, ...props }) {
   );
 }
 
+const ungrouped = (figure) => figure.replaceAll('\u00a0', '');
+
+/**
+ * Shows "1150" as "1 150", except while it is typed in. Taking the focus leaves the text alone,
+ * since a change would lose the selection, and the next digit would be added to the old price.
+ */
+export function FigureCell({ value, onChangeText, onBlur, ...props }) {
+  const [typed, setTyped] = useState('');
+  function change(text) {
+    setTyped(text);
+    onChangeText(ungrouped(text));
+  }
+  function blur() {
+    setTyped('');
+    onBlur();
+  }
+  const shown = ungrouped(typed) === value ? typed : formatNumber(value);
+  return <Cell value={shown} onChangeText={change} onBlur={blur} {...props} />;
+}
+
 const useStyles = makeStyles(({ colors, radius, space }) => ({
   cell: {
     ...systemFont,
     width: '100%',
-    minHeight: 34,
+    minHeight: CELL_HEIGHT,
     paddingHorizontal: space.sm,
     paddingVertical: 0,
     fontSize: 15,

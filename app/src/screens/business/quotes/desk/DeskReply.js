@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DraftOffer, SubmitButton } from '../../../../components/form';
 import { Button, Card, Divider, Notice, Row, Stack, Text } from '../../../../components/kit';
-import { HAS_KEYS, onCtrlEnter } from '../../../../platform/shortcuts';
+import { IS_TOUCH } from '../../../../platform/pointer';
+import { onCtrlEnter } from '../../../../platform/shortcuts';
 import { useOnline } from '../../../../services/connection';
 import { ReplyTerms } from '../reply/ReplyTerms';
 import { readSoFar } from '../reply/replyValues';
@@ -41,7 +42,7 @@ export function DeskReply({ request, header, beside, takesFocus, openNext }) {
     <Row gap="md" align="flex-end">
       <Row gap="lg" grow style={styles.total}>
         <Text variant="small" color="muted" grow>
-          {HAS_KEYS && t('table.keys')}
+          {!IS_TOUCH && t('table.keys')}
         </Text>
         <RunningTotal soFar={soFar} vatSetup={shop} />
       </Row>

@@ -15,7 +15,7 @@ import {
 import { onUpOrDown } from '../../../../platform/shortcuts';
 import { drawnOnlyInView } from '../../../../platform/longRows';
 import { useLine } from '../reply/useLine';
-import { Cell } from './Cell';
+import { CELL_HEIGHT, FigureCell } from './Cell';
 import { columns } from './columns';
 import { OfferCell } from './OfferCell';
 
@@ -75,7 +75,7 @@ export const LineRow = memo(function LineRow({ onOpen, ...row }) {
   const figure = (field, { unit, ...props } = {}) => (
     <Column name={field}>
       {values.available && (
-        <Cell
+        <FigureCell
           {...line.numberInput(field)}
           isInvalid={line.errors[field]}
           onKeyPress={onUpOrDown((step) => inputs.focusNext(index, field, step))}
@@ -93,7 +93,7 @@ export const LineRow = memo(function LineRow({ onOpen, ...row }) {
 
   return (
     <View role="row" style={styles.line}>
-      <View style={columns.row}>
+      <View style={[columns.row, styles.figures]}>
         <Column name="available">
           {requested ? (
             <Checkbox
@@ -158,6 +158,7 @@ export const LineRow = memo(function LineRow({ onOpen, ...row }) {
 
 const useStyles = makeStyles(({ colors, space }) => ({
   line: { ...drawnOnlyInView(44), borderTopWidth: 1, borderColor: colors.line },
+  figures: { minHeight: CELL_HEIGHT + space.sm },
   control: { marginVertical: -1, outlineOffset: -4 },
   words: { paddingVertical: 1.5 },
   asked: { fontSize: 14, lineHeight: 18 },
@@ -168,6 +169,6 @@ const useStyles = makeStyles(({ colors, space }) => ({
     backgroundColor: colors.warningSoft,
     fontWeight: '700',
   },
-  unit: { position: 'absolute', top: 8, right: 9, pointerEvents: 'none' },
+  unit: { position: 'absolute', right: 9, lineHeight: CELL_HEIGHT, pointerEvents: 'none' },
   remarks: { paddingLeft: 42, paddingRight: 44, paddingBottom: space.xs },
 }));

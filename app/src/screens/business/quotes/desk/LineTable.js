@@ -2,8 +2,8 @@ import { memo, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, makeStyles, Row, Text, Touchable } from '../../../../components/kit';
-import { HAS_KEYS } from '../../../../platform/shortcuts';
 import { plainColumn } from '../../../../platform/longRows';
+import { IS_TOUCH, targetSize } from '../../../../platform/pointer';
 import { ItemSearch } from '../reply/ItemSearch';
 import { LineSheet } from '../reply/LineSheet';
 import { useReplyLines } from '../reply/useReplyLines';
@@ -87,7 +87,7 @@ export function LineTable({ request, form, takesFocus }) {
   const [opened, setOpened] = useState(null);
 
   useEffect(() => {
-    if (takesFocus && HAS_KEYS) inputs.focusSoon(0, 'match', 'unitPriceVt', 'item');
+    if (takesFocus && !IS_TOUCH) inputs.focusSoon(0, 'match', 'unitPriceVt', 'item');
   }, [takesFocus, inputs]);
 
   function closeSheet({ hasChosen }) {
@@ -124,6 +124,8 @@ export function LineTable({ request, form, takesFocus }) {
 const useStyles = makeStyles(({ colors, radius, space }) => ({
   headings: { minHeight: 32 },
   takeSure: {
+    minHeight: targetSize(0),
+    justifyContent: 'center',
     paddingHorizontal: space.sm,
     paddingVertical: space.xs,
     backgroundColor: colors.brand,

@@ -1,5 +1,6 @@
 import { formatPhone } from '@lukluk/domain/accounts/contact';
 import { dotted } from '@lukluk/domain/catalog/wording';
+import { onOneLine } from '@lukluk/domain/documents/paper';
 import { neededByText } from '@lukluk/domain/quotes/wording';
 import { useTranslation } from 'react-i18next';
 import { PdfButton } from '../../../../components/documents/PdfButton';
@@ -27,7 +28,7 @@ export function PaneHeader({ request, onClose, children }) {
             orderNumber,
             phone && formatPhone(phone),
             t(`storefront:delivery.${request.deliveryMethod}`),
-            request.deliveryAddress,
+            onOneLine(request.deliveryAddress),
             neededByText(i18n.language, request),
           )}
         </Text>

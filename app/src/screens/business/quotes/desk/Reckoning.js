@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { useFormField } from '../../../../components/form';
 import { Field, Row, Stack, Text } from '../../../../components/kit';
 import { useLanguage } from '../../../../stores/preferences';
-import { Cell } from './Cell';
+import { FigureCell } from './Cell';
 
 const Figure = ({ label, figure, variant }) => (
   <Row style={styles.row}>
@@ -24,7 +24,7 @@ function TypedFigure({ name, label, inputMode, style, children }) {
     <Field error={error}>
       <Row>
         <Text grow={!children}>{label}</Text>
-        <Cell
+        <FigureCell
           selectTextOnFocus
           aria-label={label}
           placeholder="0"

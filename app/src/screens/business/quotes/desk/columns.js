@@ -10,7 +10,7 @@ export const columns = StyleSheet.create({
   offered: { flex: 8 },
   stock: figure(52),
   qty: figure(64),
-  unitPriceVt: figure(88),
+  unitPriceVt: figure(96),
   readyInDays: figure(66),
   amount: figure(84),
   more: { width: 44, marginLeft: -6 },
