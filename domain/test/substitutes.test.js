@@ -29,6 +29,14 @@ test('another pack is proposed in the quantity that covers the line', () => {
   assert.equal(proposeQty(product('Roof paint 15 L'), paint), 3);
 });
 
+test('a pack may be told by its selling unit alone', () => {
+  const screws = (unit, productId) => ({ ...product('Roofing screws 65 mm', productId), unit });
+  const [small, large] = [screws('box of 25'), { ...screws('box of 100', '1'), qty: 2 }];
+  assert.equal(proposeQty(small, large), 8);
+  assert.equal(proposeCovers(small, 4, large), 1);
+  assert.equal(isSubstitute(small, typed('roofing screws 65mm box of 100')), true);
+});
+
 test('where the sizes cannot be compared, the shop must say what is covered', () => {
   const sheets = { ...product('Roofing sheet 3 m', '1'), qty: 24 };
   const longer = product('Roofing sheet 6 m');

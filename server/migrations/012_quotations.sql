@@ -7,6 +7,7 @@ alter table businesses
   add allows_part boolean not null default true;
 
 alter table quote_request_lines
+  add unit text,
   -- A multi-buy: so many for a price.
   add bundle_qty integer check (bundle_qty > 1),
   add bundle_price_vt integer,
@@ -27,6 +28,7 @@ create table quotation_lines (
   name_en text,
   name_fr text,
   sku text,
+  unit text,
   image_url text,
   available boolean not null,
   qty integer not null check (qty >= 0),
@@ -69,13 +71,15 @@ alter table quote_requests
   add order_line_ids bigint[],
   add order_total_vt numeric(16),
   add ready_at timestamptz,
-  add handed_over_at timestamptz;
+  add handed_over_at timestamptz,
+  -- Accepted under 1.0.0, which had no marks: most such orders are long done.
+  add predates_marks boolean not null default false;
 
 update quote_requests r set item_text = fold_text(array_to_string(array(
   select concat_ws(' ', name_en, name_fr, sku) from quote_request_lines where request_id = r.id), ' '));
 
 update quote_requests r
-set order_total_vt = q.total_vt, order_line_ids = array(
+set predates_marks = true, order_total_vt = q.total_vt, order_line_ids = array(
   select id from quotation_lines l
   where (l.request_id, l.revision) = (r.id, r.revision) and available order by position)
 from quotations q

@@ -137,6 +137,32 @@ test('a long reply has twelve lines in view, takes extras and remembers “whole
   await expect(field(desk, 'Unit price: Threading')).toHaveValue('300');
 });
 
+test('on a tablet the table fits a thumb, and shows units and grouped prices', async ({
+  server,
+  pageFor,
+}) => {
+  const shop = await createShop(server, { vatRegistered: false });
+  const chain = await addProduct(shop, { nameEn: 'Chain', unit: 'm', priceVt: 1150 });
+  const lines = [lineFor(chain, 10), { name: 'Anchor', qty: 1 }];
+  const request = await requestQuote(await createUser(server), shop, lines);
+  const tablet = await pageFor(shop.owner, { ...COMPUTER, hasTouch: true });
+  await tablet.goto(`/business/${shop.id}/quotes/${request.id}`);
+  await expect(link(tablet, /11\s500\sVT \+\s1\sto be priced/)).toBeVisible();
+
+  const price = field(tablet, 'Unit price: Chain (per metre)');
+  await expect(price).toHaveValue(/^1\s150$/);
+  expect((await price.boundingBox()).height).toBeGreaterThanOrEqual(44);
+  // The tablet's keyboard would cover the request.
+  await expect(price).not.toBeFocused();
+  await price.tap();
+  await keysTo(price, [], '12500');
+  await expect(price).toHaveValue('12500');
+  await keysTo(field(tablet, 'Unit price: Anchor'), ['Enter'], '900');
+  await expect(price).toHaveValue(/^12\s500$/);
+  await price.fill((await price.inputValue()).slice(0, -1));
+  await expect(main(tablet)).toContainText('Total to pay13 400 VT');
+});
+
 test('the inbox shows waits, finds a caller, and refuses in two presses', async ({
   server,
   pageFor,

@@ -34,6 +34,7 @@ function storeRequest(data, snapshot) {
     closedAt: null,
     readyAt: null,
     handedOverAt: null,
+    predatesMarks: false,
   };
   addEvent(request, 'shopper', 'submitted');
   data.requests.unshift(request);
@@ -134,7 +135,7 @@ function shopHandlers(data, named) {
   }
 
   const marking = (mark) => (call) => {
-    requireMarkable(named(call), mark, new Date());
+    requireMarkable(named(call), new Date());
     const { createdAt } = addEvent(named(call), 'shop', mark);
     return Object.assign(named(call), { [ORDER_MARKS[mark]]: createdAt });
   };

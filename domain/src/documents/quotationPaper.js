@@ -6,9 +6,8 @@ import { lineAmount } from '../money/pricing.js';
 import { answeredLines, offeredExtras } from '../quotes/lines.js';
 import { availableLineIds, currentDocument } from '../quotes/orders.js';
 import { isRefused } from '../quotes/states.js';
-import { lineRemarks, priceBreakdown, neededByText } from '../quotes/wording.js';
+import { lineRemarks, nameWithUnit, neededByText, priceBreakdown } from '../quotes/wording.js';
 import { stringsIn } from '../text/i18n.js';
-import { nameIn } from '../text/languages.js';
 import {
   cell,
   dayAt,
@@ -46,20 +45,19 @@ function askedCell(t, line, requested) {
 function lineRow(language, { line, requested, mark }) {
   const t = stringsIn(language, 'quotes');
   const asked = askedCell(t, line, requested);
-  const remarks = muted(dotted(...lineRemarks(language, line, requested)));
-  const askedName = requested && nameIn(language, requested);
+  const isShort = line.available && line.covers < requested?.qty;
+  const remarks = (isShort ? warning : muted)(dotted(...lineRemarks(language, line, requested)));
+  const askedName = requested && nameWithUnit(language, requested);
   if (!line.available) {
     const item = cell(askedName, warning(t('items.marks.unavailable')), remarks);
     return [item, asked, cell(NOTHING), cell(NOTHING), cell(NOTHING)];
   }
 
-  const name = nameIn(language, line);
+  const name = nameWithUnit(language, line);
   const isMatched = requested && !line.instead && name !== askedName;
   const askedAs = muted(isMatched && t('pdfs:quotation.askedAs', { item: askedName }));
-  const isShort = !line.instead && line.covers < requested?.qty;
-  const fewer = warning(isShort && t('items.marks.fewer', { qty: line.covers }));
   return [
-    cell(dotted(name, line.sku), askedAs, remarks, fewer, mark),
+    cell(dotted(name, line.sku), askedAs, remarks, mark),
     asked,
     cell(formatNumber(line.qty)),
     cell(formatVatu(line.unitPriceVt)),

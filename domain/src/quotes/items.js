@@ -7,6 +7,7 @@ export const itemOfProduct = (product) => ({
   nameEn: product.nameEn,
   nameFr: product.nameFr,
   sku: product.sku,
+  unit: product.unit,
   imageUrl: product.imageUrls[0] ?? null,
 });
 
@@ -16,7 +17,18 @@ export const typedItem = (name) => ({
   nameEn: name,
   nameFr: null,
   sku: null,
+  unit: null,
   imageUrl: null,
+});
+
+/** What a line calls its item. */
+export const itemOfLine = ({ productId, name, nameEn, nameFr, sku, unit }) => ({
+  productId,
+  name,
+  nameEn,
+  nameFr,
+  sku,
+  unit,
 });
 
 /** The same product or, where neither is one, the same typed name. */

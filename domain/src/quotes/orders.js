@@ -8,11 +8,11 @@ export const ORDER_MARKS = { ready: 'readyAt', handed_over: 'handedOverAt' };
 
 export const ORDER_STAGES = ['to_prepare', ...Object.keys(ORDER_MARKS)];
 
-/** One of ORDER_STAGES, or null for a request that has no order. */
-export function orderStage({ order, readyAt, handedOverAt }) {
-  if (!order) return null;
+/** One of ORDER_STAGES, or null for a request that has no order, or none whose stage is known. */
+export function orderStage({ order, readyAt, handedOverAt, predatesMarks }) {
   if (handedOverAt) return 'handed_over';
-  return readyAt ? 'ready' : 'to_prepare';
+  if (readyAt) return 'ready';
+  return order && !predatesMarks ? 'to_prepare' : null;
 }
 
 export const availableLineIds = ({ lines }) =>
@@ -45,10 +45,11 @@ export function buildOrder(request, lineIds, now) {
   return { lineIds: availableLineIds(part), totalVt: documentTotals(part, shop).totalVt };
 }
 
-/** Refuses a mark unless it takes the order forward. Ready may be skipped. */
-export function requireMarkable(request, mark, now) {
-  const stage = orderStage(request);
-  if (stage && ORDER_STAGES.indexOf(stage) < ORDER_STAGES.indexOf(mark)) return;
+/** An order takes marks until it is handed over. Ready may be skipped. */
+export const isMarkable = ({ order, handedOverAt }) => Boolean(order) && !handedOverAt;
+
+export function requireMarkable(request, now) {
+  if (isMarkable(request)) return;
   const message = 'Only an order that is yet to be handed over can be marked.';
   throw conflict('wrong_state', message, whereItStands(request, now));
 }

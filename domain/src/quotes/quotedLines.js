@@ -3,19 +3,15 @@
 import { invalidField } from '../api/problem.js';
 import { lineAt } from '../deals/prices.js';
 import { bundleSaving, lineAmount } from '../money/pricing.js';
-import { isSameItem, itemOfProduct, typedItem } from './items.js';
+import { isSameItem, itemOfLine, itemOfProduct, typedItem } from './items.js';
 import { MAX_EXTRAS } from './limits.js';
 
 const refuse = ({ position }, field, ...fault) =>
   invalidField(`lines.${position}.${field}`, ...fault);
 
-const firstOffer = ({ id, productId, name, nameEn, nameFr, sku, imageUrl, qty, unitPriceVt }) => ({
+const firstOffer = ({ id, imageUrl, qty, unitPriceVt, ...line }) => ({
   id,
-  productId,
-  name,
-  nameEn,
-  nameFr,
-  sku,
+  ...itemOfLine(line),
   imageUrl,
   qty,
   unitPriceVt,

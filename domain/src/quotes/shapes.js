@@ -13,6 +13,7 @@ const lineShape = z.object({
   nameEn: optionalText,
   nameFr: optionalText,
   sku: optionalText,
+  unit: optionalText,
   imageUrl: optionalText,
   qty: z.number(),
   savingVt: z.number(),
@@ -100,6 +101,8 @@ export const requestShape = z.object({
   closedAt: optionalText,
   readyAt: optionalText,
   handedOverAt: optionalText,
+  // Accepted under 1.0.0, so that its lack of marks tells nothing.
+  predatesMarks: z.boolean(),
 });
 
 /** What the shop's reply form needs besides the request. */

@@ -1,4 +1,5 @@
 // The words that a request's screens, notices and PDFs share.
+import { unitText } from '../catalog/sellingUnits.js';
 import { formatVatu } from '../money/format.js';
 import { documentTotals } from '../money/pricing.js';
 import { stringsIn } from '../text/i18n.js';
@@ -35,13 +36,20 @@ export function priceBreakdown(language, document, vatSetup) {
   ];
 }
 
+/** "Rope 12 mm (per metre)": what a line's quantity counts. */
+export function nameWithUnit(language, line) {
+  const name = nameIn(language, line);
+  return line.unit ? `${name} (${unitText(language, line.unit)})` : name;
+}
+
 /** All that must be read with a quoted line's name and figures. An extra has no `requested` line. */
 export function lineRemarks(language, line, requested) {
   const t = stringsIn(language, 'quotes');
   const { available, instead, covers, extra, savingVt, readyInDays, note } = line;
   const ofOffer = [
     instead &&
-      t('remarks.instead', { covers, qty: requested.qty, item: nameIn(language, requested) }),
+      t('remarks.instead', { covers, qty: requested.qty, item: nameWithUnit(language, requested) }),
+    !instead && covers < requested?.qty && t('remarks.fewer', { covers, qty: requested.qty }),
     extra && t('remarks.extra'),
     savingVt > 0 && t('remarks.saving', { saving: savingVt }),
     readyInDays > 0 && t('remarks.wait', { count: readyInDays }),

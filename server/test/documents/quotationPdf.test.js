@@ -3,9 +3,11 @@ import { after, describe, it } from 'node:test';
 import times from 'lodash/times.js';
 import { askBanyan } from '../../../test/support/banyan.js';
 import { addProduct, createShop, createUser } from '../../../test/support/factories.js';
+import { mailsAbout } from '../../../test/support/mail.js';
 import { assertInOrder, pagesOf, squeezed } from '../../../test/support/pdfs.js';
 import {
   decideOn,
+  lineFor,
   pathOfRequest,
   requestQuote,
   sendQuotation,
@@ -87,7 +89,7 @@ describe("a quotation's PDF", async () => {
     assertInOrder((await pdfOf(shopper, request))[0], [
       'Note from the buyer For Friday’s ship',
       'Bush knife 18 in',
-      'Asked for as “busnaef” Only 2 3 2',
+      'Asked for as “busnaef” Only 2 of 3 3 2',
       'Anchor Not available 1 – – –',
     ]);
   });
@@ -104,7 +106,30 @@ describe("a quotation's PDF", async () => {
     assert.doesNotMatch(page, /\d VT|Total|Valid|NBV/);
   });
 
-  it('loses no text: Chinese, emoji, unbroken words, and 500 lines', async () => {
+  it('keeps the selling units of the day, as the mail does', async () => {
+    const shop = await createShop(server);
+    const shopper = await createUser(server);
+    const rope = await addProduct(shop, { nameEn: 'Rope', unit: 'MTR' });
+    const large = await addProduct(shop, { nameEn: 'Screws', unit: 'box of 100' });
+    const small = await addProduct(shop, { nameEn: 'Screws', unit: 'box of 25' });
+    const request = await requestQuote(shopper, shop, [lineFor(rope, 150), lineFor(large, 2)]);
+    await shop.owner.patch(`${shop.path}/products/${rope.id}`, { unit: 'roll' });
+    const lines = [{ qty: 90 }, { instead: { productId: small.id }, qty: 8, covers: 2 }];
+    await sendQuotation(shop, request, { lines });
+
+    const [page] = await pdfOf(shopper, request);
+    const [mail] = await mailsAbout(server, shopper, request);
+    for (const text of [page, mail.text]) {
+      assertInOrder(text, [
+        'Rope (per metre)',
+        'Only 90 of 150',
+        'Screws (box of 25)',
+        'Instead of Screws (box of 100)',
+      ]);
+    }
+  });
+
+  it('loses no text: Chinese, Korean, Thai, emoji, unbroken words, and 500 lines', async () => {
     const long = (letter, length) => letter.repeat(length);
     const shop = await createShop(server, {
       name: `华记五金店 ${long('W', 114)}`,
@@ -113,7 +138,7 @@ describe("a quotation's PDF", async () => {
     await shop.owner.patch(shop.path, { terms: long('Ж', 4000) });
     const shopper = await createUser(server, { name: '陳美麗 Nguyễn' });
     const names = [
-      '水泥 40 kg 🔨',
+      '水泥 김치 ข้าวหอมมะลิ 40 kg 🔨',
       long('M', 300),
       `${long('A', 30)}钉${long('B', 100)}`,
       ...times(497, (index) => `<b>Œillet</b> (\\) n° ${index}.`),

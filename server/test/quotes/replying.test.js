@@ -38,6 +38,7 @@ describe("a shop's reply", () => {
       nameEn: 'Roof paint 10 L',
       nameFr: 'Peinture 10 L',
       sku: null,
+      unit: null,
       imageUrl: null,
       qty: 4,
       unitPriceVt: 7500,

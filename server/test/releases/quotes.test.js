@@ -57,4 +57,13 @@ describe("1.0.0's requests", async () => {
       assert.deepEqual(rest, closedAt ? [[state, closedAt]] : []);
     }
   });
+
+  it('are not listed as orders to prepare, and can still be marked', async () => {
+    const owner = apiClient(server.url, FIRST_RELEASE.people.tamtam.token);
+    const accepted = requests.find(({ order, shop }) => order && shop.slug === 'tamtam-traders');
+    const inbox = `/businesses/${accepted.businessId}/quote-requests`;
+    assert.deepEqual((await owner.get(`${inbox}?stage=to_prepare`)).items, []);
+    await owner.post(`${pathOfRequest(accepted)}/ready`);
+    assert.equal((await owner.get(`${inbox}?stage=ready`)).items[0].id, accepted.id);
+  });
 });

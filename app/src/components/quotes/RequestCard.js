@@ -1,11 +1,10 @@
 import { dotted } from '@lukluk/domain/catalog/wording';
-import { formatVatu } from '@lukluk/domain/money/format';
-import { headlineTotal } from '@lukluk/domain/quotes/lines';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useNameOf } from '../catalog/hooks';
 import { ShopLogo } from '../catalog/ShopLogo';
 import { Badge, Card, Row, Stack, Text } from '../kit';
+import { HeadlineTotal } from './HeadlineTotal';
 import { useRequestStatus, useShopTimeText } from './hooks';
 import { StateBadge } from './StateBadge';
 
@@ -17,7 +16,6 @@ export function RequestCard({ request, trailing, ...props }) {
   const nameOf = useNameOf();
   const { reference, shop, lines, createdAt, order, unread, unreadMessages } = request;
   const timeText = useShopTimeText(shop);
-  const totalVt = headlineTotal(request);
   const isOffer = useRequestStatus(request).status === 'quoted' || order !== null;
   const itemNames = lines.slice(0, MOST_ITEMS_NAMED).map(nameOf).join(', ');
   return (
@@ -47,11 +45,12 @@ export function RequestCard({ request, trailing, ...props }) {
             label={t('timeline.unread', { count: unreadMessages })}
           />
         )}
-        {totalVt !== null && (
-          <Text variant="price" color={isOffer ? 'ink' : 'muted'} style={styles.total}>
-            {formatVatu(totalVt)}
-          </Text>
-        )}
+        <HeadlineTotal
+          request={request}
+          variant="price"
+          color={isOffer ? 'ink' : 'muted'}
+          style={styles.total}
+        />
       </Row>
     </Card>
   );

@@ -4,9 +4,9 @@ import { isSameItem } from '@lukluk/domain/quotes/items';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useNameOf } from '../catalog/hooks';
 import { ProductPicture } from '../catalog/ProductPicture';
 import { Badge, makeStyles, Row, Stack, Text, TickBox, Touchable } from '../kit';
+import { useLineName } from './hooks';
 
 export const sumText = ({ qty, unitPriceVt }) =>
   unitPriceVt === null ? formatNumber(qty) : `${formatNumber(qty)} × ${formatVatu(unitPriceVt)}`;
@@ -97,7 +97,7 @@ function Sum({ line, isLeftOut }) {
 
 function AsAsked({ asked, offered }) {
   const { t } = useTranslation('quotes');
-  const item = useNameOf()(asked);
+  const item = useLineName()(asked);
   const { available, instead, covers } = offered;
   if (available && instead) {
     return <Aside>{t('remarks.instead', { item, covers, qty: asked.qty })}</Aside>;
@@ -122,7 +122,7 @@ export const RequestLine = memo(function RequestLine({
 }) {
   const { t } = useTranslation('quotes');
   const styles = useStyles();
-  const nameOf = useNameOf();
+  const nameOf = useLineName();
   const isUnavailable = offered?.available === false;
   const line = offered?.available ? offered : asked;
   const Surface = onToggle ? Touchable : View;

@@ -1,8 +1,8 @@
-import { formatVatu } from '@lukluk/domain/money/format';
 import { headlineTotal, shortLines } from '@lukluk/domain/quotes/lines';
 import { useTranslation } from 'react-i18next';
 import { ShopLogo } from '../catalog/ShopLogo';
 import { Card, makeStyles, Notice, Row, Stack, Text } from '../kit';
+import { HeadlineTotal } from './HeadlineTotal';
 import { useRequestStatus, useShopTimeText } from './hooks';
 import { StateBadge } from './StateBadge';
 
@@ -53,7 +53,7 @@ export function RequestSummary({ request, side }) {
             <Text variant="label" color="muted">
               {t(totalKey(request))}
             </Text>
-            <Text variant="display">{formatVatu(totalVt)}</Text>
+            <HeadlineTotal request={request} variant="display" />
           </Stack>
         </Row>
       )}

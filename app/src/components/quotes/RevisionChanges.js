@@ -3,9 +3,8 @@ import { quotationChanges } from '@lukluk/domain/quotes/revisions';
 import { cannotSupply } from '@lukluk/domain/quotes/states';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useNameOf } from '../catalog/hooks';
 import { Notice, Row, Stack, Text } from '../kit';
-import { useShopTimeText } from './hooks';
+import { useLineName, useShopTimeText } from './hooks';
 
 // A refusal has these in the API, and never showed them.
 const UNSEEN_IN_REFUSAL = ['totalVt', 'validUntil', 'deliveryFeeVt', 'refusalReason'];
@@ -21,7 +20,7 @@ function Change({ change, line, shop }) {
   const { t, i18n } = useTranslation('quotes');
   const timeText = useShopTimeText(shop);
   const write = {
-    item: useNameOf(),
+    item: useLineName(),
     qty: formatNumber,
     covers: formatNumber,
     readyInDays: formatNumber,
@@ -59,7 +58,7 @@ function Change({ change, line, shop }) {
  */
 export function RevisionChanges({ request, since = request.previousQuotation }) {
   const { t } = useTranslation('quotes');
-  const nameOf = useNameOf();
+  const nameOf = useLineName();
   const { shop, quotation } = request;
   if (!since || since.revision === quotation.revision || cannotSupply(quotation)) return null;
 

@@ -1,5 +1,6 @@
 import { ORDER_MARKS, orderStage } from '@lukluk/domain/quotes/orders';
 import { allows, isRefused, stateAt } from '@lukluk/domain/quotes/states';
+import { nameWithUnit } from '@lukluk/domain/quotes/wording';
 import { formatShopTime, fromShopTime } from '@lukluk/domain/time/shopTime';
 import { useTranslation } from 'react-i18next';
 import { useServerNow } from '../../services/clock';
@@ -24,6 +25,12 @@ export function useRequestStatus(request) {
 export function useShopTimeText({ timezone }) {
   const language = useLanguage();
   return (time, format) => formatShopTime(fromShopTime(time, timezone), format, language);
+}
+
+/** Returns a function that names a line's item, with its selling unit. */
+export function useLineName() {
+  const language = useLanguage();
+  return (line) => nameWithUnit(language, line);
 }
 
 /** Says whether a document's prices hold their VAT. For a shop that charges none it is null. */

@@ -13,6 +13,7 @@ const offerShape = productShape.pick({
   nameEn: true,
   nameFr: true,
   sku: true,
+  unit: true,
   stock: true,
   imageUrls: true,
   priceVt: true,

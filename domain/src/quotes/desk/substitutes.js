@@ -5,8 +5,12 @@ import { readMeasures } from '../../names/readMeasures.js';
 import { isSameItem } from '../items.js';
 import { MAX_QUANTITY } from '../limits.js';
 
+/** A pack's size may be in the selling unit alone: "Roofing screws, box of 25". */
+const asSold = ({ name, unit }) => (unit ? `${name}, ${unit}` : name);
+
 function isAnotherSize(item, requested) {
-  const { missing, extra } = compareMeasures(readMeasures(requested.name), readMeasures(item.name));
+  const [wanted, offered] = [requested, item].map((line) => readMeasures(asSold(line)));
+  const { missing, extra } = compareMeasures(wanted, offered);
   return missing.length > 0 && extra.length > 0;
 }
 
@@ -17,11 +21,13 @@ export function isSubstitute(item, requested) {
 }
 
 /** How many of a substitute make up the requested line: 2 × 20 L takes 4 × 10 L. */
-export const proposeQty = (item, { name, qty }) =>
-  Math.min(packsNeeded(qty, name, item.name) ?? qty, MAX_QUANTITY);
+export function proposeQty(item, requested) {
+  const needed = packsNeeded(requested.qty, asSold(requested), asSold(item));
+  return Math.min(needed ?? requested.qty, MAX_QUANTITY);
+}
 
 /** How much of the requested line `qty` of a substitute cover, or null if the sizes do not tell. */
 export function proposeCovers(item, qty, requested) {
-  const covered = packsCovered(qty, item.name, requested.name);
+  const covered = packsCovered(qty, asSold(item), asSold(requested));
   return covered === null ? null : Math.min(covered, requested.qty);
 }

@@ -15,17 +15,18 @@ export function isInState(state, now) {
   return sql`state = ${state}`;
 }
 
+const IS_MARKABLE = sql`(state = 'accepted' and handed_over_at is null)`;
+
 /** `orderStage`, for each stage. */
 export const IS_AT_STAGE = {
-  to_prepare: sql`(state = 'accepted' and ready_at is null and handed_over_at is null)`,
-  ready: sql`(state = 'accepted' and ready_at is not null and handed_over_at is null)`,
+  to_prepare: sql`(${IS_MARKABLE} and ready_at is null and not predates_marks)`,
+  ready: sql`(${IS_MARKABLE} and ready_at is not null)`,
   handed_over: sql`(state = 'accepted' and handed_over_at is not null)`,
 };
 
 /** One side or the other has yet to act. */
-export const isUnfinished = (now) => sql`(
-  state = 'submitted' or ${isInState('quoted', now)}
-  or ${IS_AT_STAGE.to_prepare} or ${IS_AT_STAGE.ready})`;
+export const isUnfinished = (now) =>
+  sql`(state = 'submitted' or ${isInState('quoted', now)} or ${IS_MARKABLE})`;
 
 /** To follow `from`: the messages of the request that `side` has yet to read. */
 export const unreadBy = (side) => sql`

@@ -6,8 +6,12 @@ import { lineAmount } from '@lukluk/domain/money/pricing';
 import { headlineTotal } from '@lukluk/domain/quotes/lines';
 import { currentDocument } from '@lukluk/domain/quotes/orders';
 import { latestContacts } from '@lukluk/domain/quotes/requests';
-import { lineRemarks, neededByText, priceBreakdown } from '@lukluk/domain/quotes/wording';
-import { nameIn } from '@lukluk/domain/text/languages';
+import {
+  lineRemarks,
+  nameWithUnit,
+  neededByText,
+  priceBreakdown,
+} from '@lukluk/domain/quotes/wording';
 import { visibleLine } from '@lukluk/domain/text/visibleLine';
 import { formatShopTime, fromShopTime } from '@lukluk/domain/time/shopTime';
 import compact from 'lodash/compact.js';
@@ -28,7 +32,7 @@ const cited = (text) => setOffBy('> ')(text.split('\n'));
 
 function listItems(request, language) {
   const t = stringsIn(language, 'quotes');
-  const counted = (line) => `${formatNumber(line.qty)} × ${nameIn(language, line)}`;
+  const counted = (line) => `${formatNumber(line.qty)} × ${nameWithUnit(language, line)}`;
   function priced(line) {
     const requested = request.lines.find(({ id }) => id === line.id);
     const offer = line.available

@@ -15,7 +15,7 @@ export async function markOrder(tx, { requestId, mark, author }, context) {
   const [request] = await lockRequests(tx, [requestId], now);
   const field = ORDER_MARKS[mark];
   if (request[field]) return request;
-  requireMarkable(request, mark, now);
+  requireMarkable(request, now);
 
   const marked = { ...request, [field]: now.toISOString() };
   await updateRequest(tx, request, { [field]: now });

@@ -5,7 +5,7 @@ import { insertion, jsonb } from '../../plumbing/db/fragments.js';
 /** What a line `l`, of a request or of a quotation, says of its item and its price. */
 export const LINE_FIELDS = sql`
   l.id::text, l.product_id::text as "productId", coalesce(l.name_en, l.name_fr) as name,
-  l.name_en as "nameEn", l.name_fr as "nameFr", l.sku, l.image_url as "imageUrl", l.qty,
+  l.name_en as "nameEn", l.name_fr as "nameFr", l.sku, l.unit, l.image_url as "imageUrl", l.qty,
   l.unit_price_vt as "unitPriceVt", l.saving_vt as "savingVt"`;
 
 const LINES_JSON = sql`(
@@ -53,14 +53,15 @@ export async function insertQuotation(tx, { lines, ...columns }) {
   const numbered = lines.map((line, index) => ({ ...line, position: index + 1 }));
   await tx.rows(sql`
     insert into quotation_lines (request_id, revision, id, kind, position, product_id, name_en,
-      name_fr, sku, image_url, available, qty, covers, unit_price_vt, saving_vt, ready_in_days, note)
+      name_fr, sku, unit, image_url, available, qty, covers, unit_price_vt, saving_vt,
+      ready_in_days, note)
     select ${columns.requestId}, ${columns.revision},
       coalesce(id, nextval(pg_get_serial_sequence('quote_request_lines', 'id'))),
       case when extra then 'extra' when instead is null then 'requested' else 'instead' end,
-      position, "productId", "nameEn", "nameFr", sku, "imageUrl", available, qty, covers,
+      position, "productId", "nameEn", "nameFr", sku, unit, "imageUrl", available, qty, covers,
       "unitPriceVt", "savingVt", "readyInDays", note
     from jsonb_to_recordset(${jsonb(numbered)}) as line (
       id bigint, extra boolean, instead jsonb, position integer, "productId" bigint, "nameEn" text,
-      "nameFr" text, sku text, "imageUrl" text, available boolean, qty integer, covers integer,
-      "unitPriceVt" integer, "savingVt" numeric, "readyInDays" integer, note text)`);
+      "nameFr" text, sku text, unit text, "imageUrl" text, available boolean, qty integer,
+      covers integer, "unitPriceVt" integer, "savingVt" numeric, "readyInDays" integer, note text)`);
 }

@@ -35,14 +35,14 @@ async function insertRequest(tx, { lines, shop, shopper, ...fields }, now) {
   };
   const { id } = await tx.row(sql`insert into quote_requests ${insertion(columns)} returning id`);
   await tx.rows(sql`
-    insert into quote_request_lines (request_id, product_id, name_en, name_fr, sku, image_url,
+    insert into quote_request_lines (request_id, product_id, name_en, name_fr, sku, unit, image_url,
       qty, unit_price_vt, regular_price_vt, deal_id, saving_vt, bundle_qty, bundle_price_vt)
-    select ${id}, "productId", "nameEn", "nameFr", sku, "imageUrl", qty, "unitPriceVt",
+    select ${id}, "productId", "nameEn", "nameFr", sku, unit, "imageUrl", qty, "unitPriceVt",
       "regularPriceVt", "dealId", "savingVt", (bundle ->> 'qty')::int, (bundle ->> 'priceVt')::int
     from jsonb_to_recordset(${jsonb(lines)}) as line (
-      "productId" bigint, "nameEn" text, "nameFr" text, sku text, "imageUrl" text, qty integer,
-      "unitPriceVt" integer, "regularPriceVt" integer, "dealId" bigint, "savingVt" numeric,
-      bundle jsonb)`);
+      "productId" bigint, "nameEn" text, "nameFr" text, sku text, unit text, "imageUrl" text,
+      qty integer, "unitPriceVt" integer, "regularPriceVt" integer, "dealId" bigint,
+      "savingVt" numeric, bundle jsonb)`);
   const request = await findRequest(tx, id, now);
   await recordEvent(tx, request, { kind: 'submitted', author: shopperOf(request) }, now);
   return request;

@@ -2,18 +2,19 @@ import { dotted } from '@lukluk/domain/catalog/wording';
 import { differencesText } from '@lukluk/domain/matching/wording';
 import { formatVatu } from '@lukluk/domain/money/format';
 import { useTranslation } from 'react-i18next';
-import { useNameOf } from '../../../../components/catalog/hooks';
 import { Badge, Icon, makeStyles, Row, Stack, Text, Touchable } from '../../../../components/kit';
+import { useLineName } from '../../../../components/quotes/hooks';
+import { targetSize } from '../../../../platform/pointer';
 import { useLanguage } from '../../../../stores/preferences';
 import { isInstead } from '../reply/lineValues';
 import { offerOfProduct } from '../reply/offers';
-import { Cell } from './Cell';
+import { CELL_HEIGHT, FigureCell } from './Cell';
 
 function BestMatch({ row: { index, matches, actions, inputs } }) {
   const { t } = useTranslation('desk');
   const styles = useStyles();
   const offer = offerOfProduct(matches[0]);
-  const name = useNameOf()(offer);
+  const name = useLineName()(offer);
   const differences = differencesText(useLanguage(), matches[0].differences);
   const price = offer.unitPriceVt === null ? t('search.noPrice') : formatVatu(offer.unitPriceVt);
   const details = differences || price;
@@ -97,7 +98,7 @@ export function OfferCell({ row, line, onSearch }) {
             <Text variant="small" color="muted">
               {t('table.covers')}
             </Text>
-            <Cell
+            <FigureCell
               {...line.numberInput('covers')}
               isInvalid={line.errors.covers}
               style={styles.covers}
@@ -117,12 +118,12 @@ export function OfferCell({ row, line, onSearch }) {
 }
 
 const useStyles = makeStyles(({ colors, radius, space }) => ({
-  opener: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  opener: { minHeight: targetSize(0), flexDirection: 'row', alignItems: 'center', gap: space.xs },
   name: { flexShrink: 1, fontWeight: '700' },
-  empty: { minHeight: 34, justifyContent: 'center' },
+  empty: { minHeight: CELL_HEIGHT, justifyContent: 'center' },
   match: {
     flex: 1,
-    minHeight: 36,
+    minHeight: targetSize(36),
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
@@ -130,6 +131,18 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
     backgroundColor: colors.brandSoft,
     borderRadius: radius.sm,
   },
-  search: { padding: 7, borderRadius: radius.sm },
-  covers: { width: 42, minHeight: 20, paddingHorizontal: space.xs, fontSize: 13, borderRadius: 6 },
+  search: {
+    width: targetSize(32),
+    height: targetSize(32),
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.sm,
+  },
+  covers: {
+    width: 48,
+    minHeight: targetSize(20),
+    paddingHorizontal: space.xs,
+    fontSize: 13,
+    borderRadius: 6,
+  },
 }));

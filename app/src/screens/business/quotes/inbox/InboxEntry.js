@@ -1,11 +1,10 @@
 import { dotted } from '@lukluk/domain/catalog/wording';
-import { formatVatu } from '@lukluk/domain/money/format';
-import { headlineTotal } from '@lukluk/domain/quotes/lines';
 import { currentDocument, orderStage } from '@lukluk/domain/quotes/orders';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useNameOf } from '../../../../components/catalog/hooks';
 import { Badge, Row, Stack, Text } from '../../../../components/kit';
+import { HeadlineTotal } from '../../../../components/quotes/HeadlineTotal';
 import { useShopTimeText } from '../../../../components/quotes/hooks';
 import { StateBadge } from '../../../../components/quotes/StateBadge';
 import { Waited } from './Waited';
@@ -27,7 +26,6 @@ export function InboxEntry({ request, namesItems }) {
   const { lines } = request.order ? currentDocument(request) : request;
   const byName = request.quotation ? 0 : lines.filter(({ productId }) => !productId).length;
   const since = waitingSince(request);
-  const totalVt = headlineTotal(request);
   return (
     <Stack gap="xxs">
       <Row>
@@ -65,11 +63,7 @@ export function InboxEntry({ request, namesItems }) {
             label={String(unreadMessages)}
           />
         )}
-        {totalVt !== null && (
-          <Text variant="label" style={styles.total}>
-            {formatVatu(totalVt)}
-          </Text>
-        )}
+        <HeadlineTotal request={request} variant="label" style={styles.total} />
       </Row>
     </Stack>
   );

@@ -2,8 +2,8 @@ import { dotted } from '@lukluk/domain/catalog/wording';
 import { formatVatu } from '@lukluk/domain/money/format';
 import { useTranslation } from 'react-i18next';
 import { Differences } from '../../../../components/catalog/Differences';
-import { useNameOf } from '../../../../components/catalog/hooks';
 import { Icon, makeStyles, Stack, Text, Touchable } from '../../../../components/kit';
+import { useLineName } from '../../../../components/quotes/hooks';
 
 function ProductOffer({ offer: { product, unitPriceVt } }) {
   const { t } = useTranslation('desk');
@@ -12,7 +12,7 @@ function ProductOffer({ offer: { product, unitPriceVt } }) {
   return (
     <>
       <Stack gap="none" grow>
-        <Text variant="label">{useNameOf()(product)}</Text>
+        <Text variant="label">{useLineName()(product)}</Text>
         {details ? (
           <Text variant="small" color={stock === 0 ? 'warning' : 'muted'}>
             {details}

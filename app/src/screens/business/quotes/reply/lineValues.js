@@ -1,6 +1,6 @@
 // One line of the reply form: how it starts, how an edit changes it, and what is sent for it.
 import { quantity, quotedLine } from '@lukluk/domain/quotes/inputs';
-import { isSameItem } from '@lukluk/domain/quotes/items';
+import { isSameItem, itemOfLine } from '@lukluk/domain/quotes/items';
 import { lastPriceOf, savingAsRequested } from '@lukluk/domain/quotes/quotedLines';
 import { isSubstitute, proposeCovers, proposeQty } from '@lukluk/domain/quotes/desk/substitutes';
 import { amount } from '@lukluk/domain/validation/fields';
@@ -14,7 +14,7 @@ import { z } from 'zod/v3';
  * @property {string} qty
  * @property {string} unitPriceVt
  * @property {boolean} available
- * @property {{ productId, name, nameEn, nameFr, sku }} [item] unless it is the requested one
+ * @property {{ productId, name, nameEn, nameFr, sku, unit }} [item] unless it is the requested one
  * @property {string} [covers] for an item that is offered instead
  * @property {number} [savingVt]
  * @property {string} [readyInDays]
@@ -22,14 +22,6 @@ import { z } from 'zod/v3';
  */
 
 const asText = (number) => String(number ?? '');
-
-const itemOf = ({ productId, name, nameEn, nameFr, sku }) => ({
-  productId,
-  name,
-  nameEn,
-  nameFr,
-  sku,
-});
 
 const withoutBlanks = ({ item, covers, savingVt, readyInDays, note, ...line }) => ({
   ...line,
@@ -60,7 +52,7 @@ export function startingLine(quoted, requested) {
     qty: asText(quoted.qty || requested.qty),
     unitPriceVt: asText(lastPriceOf(quoted)),
     available: quoted.available,
-    item: !isAsAsked && itemOf(quoted),
+    item: !isAsAsked && itemOfLine(quoted),
     covers: quoted.instead ? asText(quoted.covers) : undefined,
     savingVt: quoted.savingVt,
     readyInDays: quoted.readyInDays && asText(quoted.readyInDays),
@@ -105,7 +97,7 @@ export function offerOnLine({ readyInDays, note }, requested, offer) {
   if (isSameItem(offer, requested)) return withoutBlanks(line);
   const isOther = isSubstitute(offer, requested);
   return editLine(line, requested, {
-    item: itemOf(offer),
+    item: itemOfLine(offer),
     covers: isOther ? '' : undefined,
     qty: asText(isOther ? proposeQty(offer, requested) : requested.qty),
     unitPriceVt: asText(offer.unitPriceVt),
@@ -116,7 +108,7 @@ export const extraLine = (offer) => ({
   qty: '1',
   unitPriceVt: asText(offer.unitPriceVt),
   available: true,
-  item: itemOf(offer),
+  item: itemOfLine(offer),
 });
 
 /** Nothing is left to the server's defaults, so that what is sent is what was on the screen. */

@@ -2,13 +2,13 @@ import { dotted } from '@lukluk/domain/catalog/wording';
 import { lineAmount } from '@lukluk/domain/money/pricing';
 import { quantity } from '@lukluk/domain/quotes/inputs';
 import { useTranslation } from 'react-i18next';
-import { useNameOf } from '../../../../components/catalog/hooks';
+import { useLineName } from '../../../../components/quotes/hooks';
 import { isInstead, readLine } from './lineValues';
 
 /** What a row of the table and a phone's card both make of a ReplyRow. */
 export function useLine({ index, values, requested, product, errors = {}, actions, inputs }) {
   const { t } = useTranslation('desk');
-  const nameOf = useNameOf();
+  const nameOf = useLineName();
   const { item = requested, available, savingVt } = values;
   const name = nameOf(requested ?? item);
   const figures = available ? readLine(values) : undefined;

@@ -1,4 +1,5 @@
 import { can } from '@lukluk/domain/businesses/roles';
+import { isMarkable } from '@lukluk/domain/quotes/orders';
 import { useTranslation } from 'react-i18next';
 import { Text } from '../../../../components/kit';
 import { useRequestStatus } from '../../../../components/quotes/hooks';
@@ -8,7 +9,7 @@ import { useBusiness } from '../../../../services/businesses';
 export function useNextStep(request) {
   const role = useBusiness(request.businessId).data?.role;
   const isOpen = useRequestStatus(request).can('quote');
-  if (!isOpen && (!request.order || request.handedOverAt)) return null;
+  if (!isOpen && !isMarkable(request)) return null;
   if (!can(role, 'replyToQuotes')) return 'askManager';
   return isOpen ? 'reply' : 'mark';
 }
