@@ -86,6 +86,10 @@ async function walk() {
       );
     }
   }
+  for (const paper of ['flyer', 'tickets', 'picture']) {
+    const path = `${shop.path}/deals/${deal.id}/${paper}`;
+    seen[path] = await hasTrace(await shop.owner.send('GET', path));
+  }
   const sitemaps = await readSitemaps();
   for (const page of [`/shops/${shop.slug}`, `/products/${product.id}`, `/deals/${deal.id}`]) {
     seen[page] = /zanzibar/i.test((await site.open(page)).text.replaceAll(page, ''));

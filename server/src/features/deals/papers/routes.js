@@ -4,6 +4,7 @@ import { shopDate } from '@lukluk/domain/time/shopTime';
 import QuickLRU from 'quick-lru';
 import { route } from '../../../plumbing/http/route.js';
 import { stringsIn } from '../../../plumbing/strings.js';
+import { requireListedShop } from '../../catalog/shops.js';
 import { documentHandler, drawInTurn } from '../../documents/drawing.js';
 import { findSharedDeal } from '../liveDeals.js';
 import { findCountedDeal, fingerprintOf, readAnnouncement, readSubject } from './subject.js';
@@ -22,6 +23,7 @@ function fileOf(paper, subject) {
 
 function forManagers(services, paper) {
   async function read({ params, query, user, now }) {
+    await requireListedShop(services.db, params.businessId, now);
     const deal = await findCountedDeal(services.db, params);
     if (!deal) throw notFound('deal');
     const language = query.language ?? user.language;
