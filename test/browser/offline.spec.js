@@ -56,6 +56,7 @@ test('pages come from the server while it answers, so a new release is picked up
   pageFor,
 }) => {
   const shop = await createShop(server);
+  await addProduct(shop);
   const page = await pageFor(shop.owner, { serviceWorkers: 'allow' });
   await page.goto('/');
   await keptOnDevice(page, shop.name);
@@ -68,6 +69,7 @@ test('pages come from the server while it answers, so a new release is picked up
 
 test('a network that leads nowhere counts as offline', async ({ page, server }) => {
   const shop = await createShop(server);
+  await addProduct(shop);
   await page.route('/api/**', (route) => route.abort());
   await page.goto('/');
   await expect(banner(page)).toBeVisible();
@@ -79,6 +81,7 @@ test('a network that leads nowhere counts as offline', async ({ page, server }) 
 
 test('a call that takes over 20 seconds ends with a way to try again', async ({ page, server }) => {
   const shop = await createShop(server);
+  await addProduct(shop);
   await page.route(
     ({ pathname }) => pathname === '/api/shops',
     () => {},

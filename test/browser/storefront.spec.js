@@ -90,8 +90,16 @@ test('Home filters by town and open now, and its badges flip by themselves', asy
   page,
   server,
 }) => {
-  await createShop(server, { town: 'Port Vila', hours: everyDay('08:00', '17:00') });
-  await createShop(server, { name: 'Reef', town: 'Luganville', hours: everyDay('17:00', '02:00') });
+  await addProduct(
+    await createShop(server, { town: 'Port Vila', hours: everyDay('08:00', '17:00') }),
+  );
+  await addProduct(
+    await createShop(server, {
+      name: 'Reef',
+      town: 'Luganville',
+      hours: everyDay('17:00', '02:00'),
+    }),
+  );
   await page.clock.install({ time: '2027-01-11T16:50:00+11:00' });
   await page.goto('/');
   await expect(link(page, 'Reef')).toContainText(/Closed\s*Opens 17:00/);
