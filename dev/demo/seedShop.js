@@ -55,12 +55,25 @@ async function seedProducts(shop) {
   return products;
 }
 
-async function seedDeal(shop, { picture, days, category, ...fields }, now) {
+/** Specials are written by product name, each as its `priceVt` and perhaps a `qty`. */
+function termsOf(shop, specials) {
+  const terms = { prices: {}, bundles: {}, whileStocksLast: [] };
+  for (const [name, { qty, priceVt, whileStocksLast }] of Object.entries(specials)) {
+    const { id } = shop.products.find(({ nameEn }) => nameEn === name);
+    if (qty) terms.bundles[id] = { qty, priceVt };
+    else terms.prices[id] = priceVt;
+    if (whileStocksLast) terms.whileStocksLast.push(id);
+  }
+  return terms;
+}
+
+async function seedDeal(shop, { picture, days, category, specials = {}, ...fields }, now) {
   const today = inShopTime(now, shop.timezone).startOf('day');
   const [startsAt, endsAt] = days.map((offset) => today.plus({ days: offset }).toISO());
   const products = category ? shop.products.filter((one) => one.category.startsWith(category)) : [];
   return shop.owner.post(`${shop.path}/deals`, {
     ...fields,
+    ...termsOf(shop, specials),
     startsAt,
     endsAt,
     productIds: products.map(({ id }) => id),

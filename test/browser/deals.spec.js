@@ -136,7 +136,7 @@ test('a manager abroad plans a deal, duplicates it and sees that day', async ({
   await expectAccessible(page);
   await button(page, 'Schedule deal').click();
 
-  await button(page, 'Duplicate to next week').click();
+  await button(page, 'Duplicate').click();
   await expect(page.getByRole('group', { name: 'Paint week' })).toHaveText([
     /In 3 days20% off 2 productsMon 11 Jan to Sun 17 Jan \(Vanuatu time\)/,
     /In 10 days20% off 2 productsMon 18 Jan to Sun 24 Jan/,
@@ -146,7 +146,7 @@ test('a manager abroad plans a deal, duplicates it and sees that day', async ({
 
   await link(page, 'See my catalog on another day').click();
   await expect(page.getByText('No deal runs at this time.')).toBeVisible();
-  await button(page, /Sat 9 Jan, 09:00/).click();
+  await button(page, /Sat 9 Jan 2027, 09:00/).click();
   await field(page, 'Day').fill('2027-01-19');
   await button(page, 'Show my catalog').click();
   await expect(button(page, /Paint week/)).toContainText('Ends Sunday');

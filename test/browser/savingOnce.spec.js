@@ -88,12 +88,12 @@ test('a deal is started once, and duplicated once for each time that it is meant
   await expect(page).toHaveURL(/deals$/);
   expect(await countDeals()).toBe(1);
 
-  await pressAndLoseReply(page, 'Duplicate to next week');
+  await pressAndLoseReply(page, 'Duplicate');
   await page.reload();
-  await button(page, 'Duplicate to next week').first().click();
+  await button(page, 'Duplicate').first().click();
   await expect(page.getByText('Copy scheduled')).toBeVisible();
   expect(await countDeals()).toBe(2);
-  await button(page, 'Duplicate to next week').first().click();
+  await button(page, 'Duplicate').first().click();
   await expect.poll(countDeals).toBe(3);
 });
 

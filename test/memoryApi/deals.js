@@ -1,7 +1,11 @@
 import * as shoppers from '@lukluk/domain/deals/endpoints';
 import { phaseAt } from '@lukluk/domain/deals/phases';
 import * as managers from '@lukluk/domain/deals/planner/endpoints';
-import { NO_TERMS, termsAfter } from '@lukluk/domain/deals/planner/terms';
+import { nextFreeDates, repeatsOf, runTogether } from '@lukluk/domain/deals/planner/repeats';
+import { isSteepCut, NO_TERMS, offersOf, termsAfter } from '@lukluk/domain/deals/planner/terms';
+import { readPastedSpecials } from '@lukluk/domain/deals/specials/endpoints';
+import { readLines } from '@lukluk/domain/deals/specials/readLines';
+import { settleLines, sortOutcomes } from '@lukluk/domain/deals/specials/settleLines';
 import { byId, nextId, onePage } from './replies';
 
 const BLANK = {
@@ -42,10 +46,44 @@ export function dealsHandlers(data) {
       ['', shop.id].includes(query.shop) && ['', shop.town].includes(query.town);
     return onePage(inPhase('live').filter(isWanted));
   }
-  function create({ params: { businessId }, body }) {
-    const terms = termsAfter(NO_TERMS, body);
-    data.deals.push({ ...BLANK, ...body, ...terms, businessId, id: nextId(data.deals) });
+  function add(deal) {
+    data.deals.push({ ...deal, id: nextId(data.deals) });
     return data.deals.at(-1);
+  }
+  function create({ params: { businessId }, body }) {
+    const deal = add({ ...BLANK, ...body, ...termsAfter(NO_TERMS, body), businessId });
+    const { timezone } = byId(data.shops, businessId);
+    for (const dates of body.repeat ? repeatsOf(deal, body.repeat, timezone) : [])
+      add({ ...deal, ...dates });
+    return deal;
+  }
+  function duplicate({ params }) {
+    const deal = byId(data.deals, params.dealId);
+    const { timezone } = byId(data.shops, params.businessId);
+    return add({ ...deal, ...nextFreeDates(deal, { taken: [], timezone, now: new Date() }) });
+  }
+  function timeline({ query: { from: startsAt, until: endsAt } }) {
+    const items = data.deals.filter((deal) => runTogether(deal, { startsAt, endsAt }));
+    return { items, total: items.length };
+  }
+  function check({ body }) {
+    const steepCuts = data.products.flatMap((product) =>
+      offersOf(body, product.id)
+        .filter((offer) => isSteepCut(product.priceVt, offer))
+        .map((offer) => ({
+          ...product,
+          productId: product.id,
+          regularPriceVt: product.priceVt,
+          ...offer,
+        })),
+    );
+    return { ...warningsOf(body), productCount: body.productIds.length, steepCuts };
+  }
+  function readPasted({ body }) {
+    const lines = readLines(
+      body.text.split('\n').map((text, at) => ({ row: at + 1, cells: [text] })),
+    );
+    return sortOutcomes(lines, settleLines(lines, data.products));
   }
   function update({ params, body }) {
     const deal = byId(data.deals, params.dealId);
@@ -61,7 +99,19 @@ export function dealsHandlers(data) {
     [managers.endDeal, ({ params }) => update({ params, body: { endsAt: new Date() } })],
     [managers.getOwnDeal, ({ params }) => byId(data.deals, params.dealId)],
     [managers.listPlannedDeals, ({ query }) => onePage(inPhase(query.phase))],
-    [managers.checkDeal, ({ body }) => warningsOf(body)],
+    [managers.checkDeal, check],
+    [managers.duplicateDeal, duplicate],
+    [managers.getDealTimeline, timeline],
+    [
+      managers.previewChosenProducts,
+      ({ query }) =>
+        onePage(
+          query.ids
+            .map((id) => byId(data.products, id))
+            .map((one) => ({ ...one, listed: one.visible })),
+        ),
+    ],
+    [readPastedSpecials, readPasted],
     [managers.previewDeals, ({ query }) => onePage(inPhase('live', new Date(query.at)))],
     [
       managers.previewProducts,

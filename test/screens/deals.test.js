@@ -44,9 +44,31 @@ test('the editor schedules a deal with a set price, and warns of a sold-out prod
   expect(api.data.deals).toMatchObject([{ title: 'Ladder week', prices: { 2: 9500 } }]);
 });
 
+test('the editor takes a pasted multi-buy, asks about a steep cut, and repeats the deal', async () => {
+  const { user, api } = await renderApp('/business/1/deals/new', { signedIn: true });
+  await user.paste(await screen.findByLabelText('Title'), 'Specials');
+  await user.press(await find('button', 'Paste or upload specials'));
+  const list = 'Claw hammer 3 for 2500 while stocks last\nLadder 95\nAnchor 500';
+  await user.paste(await screen.findByLabelText('Your specials'), list);
+  await user.press(await find('button', 'Add these specials'));
+  expect(await screen.findByText('Row 3: Anchor 500')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Multi-buy quantity of Claw hammer')).toHaveDisplayValue('3');
+
+  await user.press(await find('radio', 'Weekly'));
+  await user.press(await find('button', 'Start deal now'));
+  await user.press(await find('button', 'Yes, that is right'));
+  expect(await find('heading', 'Scheduled')).toBeOnTheScreen();
+  const terms = {
+    bundles: { 1: { qty: 3, priceVt: 2500 } },
+    prices: { 2: 95 },
+    whileStocksLast: ['1'],
+  };
+  expect(api.data.deals).toMatchObject(Array(4).fill(terms));
+});
+
 test('the planner duplicates a live deal into the future', async () => {
   const { user } = await renderWithDeal('/business/1/deals');
-  await user.press(await find('button', 'Duplicate to next week'));
+  await user.press(await find('button', 'Duplicate'));
   expect(await find('heading', 'Scheduled')).toBeOnTheScreen();
   expect(screen.getAllByText('20% off 1 product')).toHaveLength(2);
 });

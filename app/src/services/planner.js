@@ -1,11 +1,15 @@
 import * as endpoints from '@lukluk/domain/deals/planner/endpoints';
-import { datesNextWeek } from '@lukluk/domain/deals/planner/schedule';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useApi } from '../api/ApiContext';
 import { useLanguage } from '../stores/preferences';
-import { serverNow } from '../stores/serverClock';
 import { businessKey, refreshBusiness } from './businesses';
-import { useApiQuery, usePagedQuery } from './queries';
+import {
+  itemsOf,
+  useApiMutation,
+  useApiQuery,
+  usePagedQuery,
+  useResultsMeanwhile,
+} from './queries';
 
 const plannerKey = (businessId, ...more) => [...businessKey(businessId), 'planner', ...more];
 
@@ -19,22 +23,34 @@ export const usePlannedDeals = (businessId, phase) =>
     query: { phase },
   });
 
+/** `period` is `{ from, until }`. */
+export const useDealTimeline = (businessId, period) =>
+  useApiQuery(endpoints.getDealTimeline, {
+    queryKey: plannerKey(businessId, 'timeline', period),
+    params: { businessId },
+    query: period,
+  });
+
 export const useOwnDeal = (businessId, dealId) =>
   useApiQuery(endpoints.getOwnDeal, {
     queryKey: plannerKey(businessId, 'deal', dealId),
     params: { businessId, dealId },
   });
 
-export function useDealCheck(businessId, outline, { enabled }) {
+export function useDealCheck(businessId, outline) {
   const api = useApi();
   return useQuery({
     queryKey: plannerKey(businessId, 'check', outline),
     queryFn: ({ signal }) =>
       api.call(endpoints.checkDeal, { params: { businessId }, body: outline, signal }),
-    enabled,
+    enabled: Boolean(outline),
+    placeholderData: useResultsMeanwhile(),
     ...UNCACHED,
   });
 }
+
+export const useCheckDealNow = (businessId) =>
+  useApiMutation(endpoints.checkDeal, { params: { businessId } });
 
 /** A mutation that takes a category's id, or none for the whole shop. */
 export function usePickableIds(businessId) {
@@ -68,11 +84,18 @@ export const useEndDeal = (deal) => useDealEdit(deal, (call) => call(endpoints.e
 
 export const useDeleteDeal = (deal) => useDealEdit(deal, (call) => call(endpoints.deleteDeal));
 
-export const useDuplicateDeal = (deal, timezone) =>
-  useDealEdit(deal, async (call) => {
-    const original = await call(endpoints.getOwnDeal);
-    const dates = datesNextWeek(original, timezone, serverNow());
-    return call(endpoints.createDeal, { ...original, ...dates });
+export const useDuplicateDeal = (deal) =>
+  useDealEdit(deal, (call) => call(endpoints.duplicateDeal));
+
+export const useChosenAsOf = (businessId, at, ids) =>
+  useApiQuery(endpoints.previewChosenProducts, {
+    queryKey: plannerKey(businessId, 'chosen', at, ids),
+    params: { businessId },
+    query: { at, ids: ids.join() },
+    select: itemsOf,
+    enabled: ids.length > 0,
+    placeholderData: useResultsMeanwhile(),
+    meta: { stored: false },
   });
 
 const usePreview = (endpoint, businessId, query) =>

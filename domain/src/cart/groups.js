@@ -51,7 +51,7 @@ export const withoutLine = (group, productId) => ({
 
 /** Adds to the product's line, and notes the price that the shopper is looking at. */
 export function withProduct(group, product, qty, now) {
-  const { unitPriceVt, dealPriceVt } = priceAt(product, product.shop, now);
+  const { unitPriceVt, dealPriceVt, multiBuy } = priceAt(product, product.shop, now);
   return withLine(
     { ...group, shop: { ...group.shop, ...product.shop } },
     {
@@ -59,6 +59,7 @@ export function withProduct(group, product, qty, now) {
       qty: Math.min(MAX_QUANTITY, qty + (findLine(group, product.id)?.qty ?? 0)),
       priceVtSnapshot: unitPriceVt,
       vatSnapshot: vatSetupOf(product.shop),
+      multiBuySnapshot: multiBuy,
       wasOnDeal: dealPriceVt !== null,
       product: copyOf(product),
       listed: true,

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, beforeEach, describe, it } from 'node:test';
 import { MAX_DEAL_PRODUCTS } from '@lukluk/domain/deals/planner/inputs';
+import { MOST_BARS } from '@lukluk/domain/deals/planner/timeline';
 import sql from 'sql-template-tag';
 import {
   addCategory,
@@ -168,11 +169,24 @@ describe('the planner', () => {
       notShown: false,
       overlaps,
     };
-    const checked = warnings;
+    const checked = { ...warnings, productCount: 3, steepCuts: [] };
     assert.deepEqual(await check(), checked);
     const deal = await addDeal(shop, outline);
     assert.deepEqual(await check(deal.id), checked);
     assert.deepEqual((await planned('scheduled'))[0].warnings, warnings);
+  });
+
+  it('lays out any weeks, however many deals come before them, and ended ones last', async () => {
+    const weekly = { ...january(1, 2), repeat: { every: 'week', times: 30 } };
+    for (let count = 0; count < MOST_BARS; count++) await addDeal(shop, january(2, 3));
+    await addDeal(shop, { title: 'Fridays', ...weekly });
+    const timeline = ({ startsAt, endsAt }) =>
+      read(`/planner/timeline?from=${startsAt}&until=${endsAt}`);
+
+    assert.equal((await timeline(january(190, 211))).items.length, 3);
+    const { items, total } = await timeline(january(2, 29));
+    assert.equal(total, MOST_BARS + 3);
+    assert.equal(items.filter(({ title }) => title === 'Fridays').length, 3);
   });
 
   it("counts once each request that had a deal's products while it ran", async () => {

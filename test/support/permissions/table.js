@@ -133,6 +133,20 @@ export const PERMISSION_TABLE = {
   'DELETE /businesses/:businessId/deals/:dealId': [MANAGERS, given.deal],
   'POST /businesses/:businessId/deals/:dealId/end': [MANAGERS, given.deal],
   'GET /businesses/:businessId/planner': [MANAGERS, () => ({ query: { phase: 'live' } })],
+  'POST /businesses/:businessId/deals/:dealId/duplicate': [MANAGERS, given.deal],
+  'GET /businesses/:businessId/planner/timeline': [
+    MANAGERS,
+    () => ({ query: { from: '2098-01-01T00:00:00Z', until: '2098-02-01T00:00:00Z' } }),
+  ],
+  'POST /businesses/:businessId/planner/specials': [
+    MANAGERS,
+    () => ({ body: { text: 'Saw 900' } }),
+  ],
+  'POST /businesses/:businessId/planner/specials/file': [MANAGERS, given.priceList],
+  'GET /businesses/:businessId/preview/chosen': [
+    MANAGERS,
+    () => ({ query: { ...given.anotherDay().query, ids: '1' } }),
+  ],
   'POST /businesses/:businessId/planner/check': [MANAGERS, given.dealPlan],
   'GET /businesses/:businessId/planner/product-ids': [MANAGERS],
   'GET /businesses/:businessId/preview/deals': [MANAGERS, given.anotherDay],

@@ -3,10 +3,13 @@ import { Notice } from '../kit';
 import { useTitleOf } from './hooks';
 
 /** What would keep a deal from doing what its manager expects. With nothing, it draws nothing. */
-export function DealWarnings({ warnings: { hiddenProducts, soldOutProducts, overlaps } }) {
+export function DealWarnings({ warnings }) {
+  const { notShown, hiddenProducts, soldOutProducts, notLoweredProducts, overlaps } = warnings;
   const { t } = useTranslation('planner');
   const titleOf = useTitleOf();
   const lines = [
+    notShown && t('warnings.notShown'),
+    notLoweredProducts > 0 && t('warnings.notLowered', { count: notLoweredProducts }),
     soldOutProducts > 0 && t('warnings.soldOut', { count: soldOutProducts }),
     hiddenProducts > 0 && t('warnings.hidden', { count: hiddenProducts }),
     ...overlaps.map((other) =>

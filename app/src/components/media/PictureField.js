@@ -6,8 +6,17 @@ import { pictureTraits } from './Thumbnails';
 import { UploadStatus } from './UploadStatus';
 import { usePictureUploads } from './usePictureUploads';
 
-/** A form's field that holds one picture's address, or null. `shape` is 'square' or 'wide'. */
-export function PictureField({ name, label, hint, shape = 'square' }) {
+/**
+ * A form's field that holds one picture's address, or null. Its `shape`, 'square' or 'wide', and
+ * its `fit` are those in which shoppers get the picture.
+ */
+export function PictureField({
+  name,
+  label,
+  hint,
+  shape = 'square',
+  fit = shape === 'square' ? 'contain' : 'cover',
+}) {
   const { t } = useTranslation('inventory');
   const styles = useStyles();
   const { value: url, error, onChange } = useFormField(name, pictureTraits(label));
@@ -16,12 +25,7 @@ export function PictureField({ name, label, hint, shape = 'square' }) {
     <Field label={label} hint={hint} error={error}>
       <Stack gap="sm">
         <Row gap="md">
-          <Picture
-            url={url}
-            label={label}
-            fit={shape === 'square' ? 'contain' : 'cover'}
-            style={[styles.picture, styles[shape]]}
-          />
+          <Picture url={url} label={label} fit={fit} style={[styles.picture, styles[shape]]} />
           <Row wrap grow gap="xs">
             <PickButtons
               label={t(url ? 'pictures.change' : 'actions.choose')}

@@ -1,14 +1,14 @@
 import { z } from 'zod/v3';
 import { endpoint } from '../../api/endpoint.js';
 import { pageOf, pageQuery } from '../../api/paging.js';
-import { catalogQuery, optionalId, searchText } from '../../catalog/filters.js';
-import { listItemShape } from '../../catalog/shapes.js';
+import { catalogQuery, idList, optionalId, searchText } from '../../catalog/filters.js';
+import { listItemShape, productShape } from '../../catalog/shapes.js';
 import { resultsOf } from '../../search/shapes.js';
 import { instant } from '../../validation/fields.js';
 import { DEAL_PHASES } from '../phases.js';
 import { dealShape } from '../shapes.js';
 import { dealChanges, dealOutline, newDeal } from './inputs.js';
-import { dealWarningsShape, ownDealShape, plannedDealShape } from './shapes.js';
+import { dealCheckShape, ownDealShape, plannedDealShape, timelineShape } from './shapes.js';
 
 const access = 'manageDeals';
 
@@ -47,10 +47,24 @@ export const endDeal = endpoint('POST /businesses/:businessId/deals/:dealId/end'
   reply: ownDealShape,
 });
 
+/** Copies a deal to the first week, or month, to come that has no copy of it. */
+export const duplicateDeal = endpoint('POST /businesses/:businessId/deals/:dealId/duplicate', {
+  access,
+  creates: true,
+  reply: ownDealShape,
+  status: 201,
+});
+
 export const listPlannedDeals = endpoint('GET /businesses/:businessId/planner', {
   access,
   query: pageQuery({ phase: z.enum(DEAL_PHASES) }),
   reply: pageOf(plannedDealShape),
+});
+
+export const getDealTimeline = endpoint('GET /businesses/:businessId/planner/timeline', {
+  access,
+  query: z.object({ from: instant, until: instant }),
+  reply: timelineShape,
 });
 
 /** The warnings that a deal would have if it were saved. Nothing is stored. */
@@ -58,7 +72,7 @@ export const checkDeal = endpoint('POST /businesses/:businessId/planner/check', 
   access,
   creates: false,
   body: dealOutline,
-  reply: dealWarningsShape,
+  reply: dealCheckShape,
 });
 
 /** All of a category's products, or the whole shop's, if one deal can take that many. */
@@ -66,6 +80,13 @@ export const listPickableIds = endpoint('GET /businesses/:businessId/planner/pro
   access,
   query: z.object({ category: optionalId }),
   reply: z.object({ productIds: z.array(z.string()) }),
+});
+
+/** Any of the shop's products, hidden ones too, with the deals that they are on `at` an instant. */
+export const previewChosenProducts = endpoint('GET /businesses/:businessId/preview/chosen', {
+  access,
+  query: z.object({ at: instant, ids: idList }),
+  reply: pageOf(productShape.extend({ listed: z.boolean() })),
 });
 
 export const previewDeals = endpoint('GET /businesses/:businessId/preview/deals', {

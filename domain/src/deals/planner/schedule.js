@@ -61,11 +61,3 @@ export function datesInNewZone(deal, { from, to }, now) {
   const endsAt = moved(end) > startsAt ? moved(end) : new Date(+startsAt + (end - start));
   return { startsAt, endsAt };
 }
-
-/** The same weekdays and times a week later or, if that has begun too, in the first week to come. */
-export function datesNextWeek(deal, timezone, now) {
-  const [start, end] = [deal.startsAt, deal.endsAt].map((at) => inShopTime(at, timezone));
-  const weeksAgo = inShopTime(now, timezone).diff(start, 'weeks').weeks;
-  const later = { weeks: Math.max(0, Math.floor(weeksAgo)) + 1 };
-  return { startsAt: toInstant(start.plus(later)), endsAt: toInstant(end.plus(later)) };
-}

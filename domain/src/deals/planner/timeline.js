@@ -2,14 +2,15 @@ import { inShopTime } from '../../time/shopTime.js';
 
 export const MOST_BARS = 12;
 
-/**
- * Lays deals over `weeks` weeks, which begin `weeksAhead` after this one's Monday. Every position is
- * a share of the whole, from 0 to 1; `nowAt` is null when the present is out of view.
- */
-export function layOutTimeline(deals, { now, timezone, weeks, weeksAhead = 0 }) {
+/** The Mondays that bound `weeks` weeks, which begin `weeksAhead` after this one. */
+export function mondaysOf({ now, timezone, weeks, weeksAhead = 0 }) {
   const first = inShopTime(now, timezone).startOf('week').plus({ weeks: weeksAhead });
-  const mondays = Array.from({ length: weeks + 1 }, (_, week) => first.plus({ weeks: week }));
-  const shareOf = (instant) => (new Date(instant) - first) / (mondays.at(-1) - first);
+  return Array.from({ length: weeks + 1 }, (_, week) => first.plus({ weeks: week }));
+}
+
+/** Every position is a share of the whole, from 0 to 1. `nowAt` is null when it is out of view. */
+export function layOutTimeline(deals, mondays, now) {
+  const shareOf = (instant) => (new Date(instant) - mondays[0]) / (mondays.at(-1) - mondays[0]);
   const bars = deals
     .map((deal) => ({
       deal,
@@ -19,5 +20,5 @@ export function layOutTimeline(deals, { now, timezone, weeks, weeksAhead = 0 }) 
     .filter(({ from, to }) => from < to)
     .sort((a, b) => a.from - b.from || a.to - b.to);
   const nowAt = shareOf(now);
-  return { mondays, bars, nowAt: nowAt >= 0 && nowAt < 1 ? nowAt : null };
+  return { bars, nowAt: nowAt >= 0 && nowAt < 1 ? nowAt : null };
 }

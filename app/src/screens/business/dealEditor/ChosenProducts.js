@@ -1,7 +1,6 @@
 import { useFormikContext } from 'formik';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useNameOf } from '../../../components/catalog/hooks';
 import {
   Button,
   Divider,
@@ -13,9 +12,11 @@ import {
   Stack,
   Text,
 } from '../../../components/kit';
-import { DealProduct, SetPriceField } from './DealProduct';
-import { PAGE_LENGTH, useOfferedProducts } from './offeredProducts';
+import { PAGE_LENGTH, useChosenPage } from './offeredProducts';
+import { ColumnHeadings, SpecialRow } from './SpecialRow';
 import { useChosenProducts } from './useChosenProducts';
+
+const LEAST_WIDTH_FOR_COLUMNS = 720;
 
 function Pages({ page, pageCount, onTurn }) {
   const { t } = useTranslation('planner');
@@ -45,7 +46,8 @@ function Pages({ page, pageCount, onTurn }) {
 function FaultOnAnotherPage({ page, onTurn }) {
   const { t } = useTranslation('planner');
   const { values, errors } = useFormikContext();
-  const index = values.productIds.findIndex((id) => errors[`prices.${id}`]);
+  const faultyIds = new Set(Object.keys(errors).map((path) => path.split('.')[1]));
+  const index = values.productIds.findIndex((id) => faultyIds.has(id));
   const faultyPage = Math.floor(index / PAGE_LENGTH);
   if (index < 0 || faultyPage === page) return null;
   return (
@@ -55,28 +57,19 @@ function FaultOnAnotherPage({ page, onTurn }) {
   );
 }
 
-export function ChosenProducts({ business, input }) {
+export function ChosenProducts({ width }) {
   const { t } = useTranslation('planner');
-  const nameOf = useNameOf();
+  const inColumns = width >= LEAST_WIDTH_FOR_COLUMNS;
   const { ids, remove } = useChosenProducts();
   const [turnedTo, turnTo] = useState(0);
   const pageCount = Math.ceil(ids.length / PAGE_LENGTH);
   const page = Math.min(turnedTo, pageCount - 1);
-  const { query, products } = useOfferedProducts(business, input, page);
+  const { query, products } = useChosenPage(page);
 
   const renderProduct = (product) => (
     <Stack key={product.id} gap="sm">
       <Divider />
-      <Row gap="xs">
-        <DealProduct product={product} isChosen />
-        <IconButton
-          icon="close"
-          color="muted"
-          label={t('products.remove', { name: nameOf(product) })}
-          onPress={() => remove([product.id])}
-        />
-      </Row>
-      <SetPriceField product={product} />
+      <SpecialRow product={product} inColumns={inColumns} />
     </Stack>
   );
 
@@ -89,6 +82,7 @@ export function ChosenProducts({ business, input }) {
         <Button small variant="ghost" label={t('products.removeAll')} onPress={() => remove(ids)} />
       </Row>
       <FaultOnAnotherPage page={page} onTurn={turnTo} />
+      {inColumns && <ColumnHeadings />}
       <QueryState query={query} skeleton={<SkeletonList count={1} />}>
         {() => products.map(renderProduct)}
       </QueryState>

@@ -1,5 +1,5 @@
 import { phaseAt } from '@lukluk/domain/deals/phases';
-import { newDeal } from '@lukluk/domain/deals/planner/inputs';
+import { dealReplacing } from '@lukluk/domain/deals/planner/inputs';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,6 +13,8 @@ import { DealPreview } from './DealPreview';
 import { inputOf, newValues, valuesOf } from './dealValues';
 import { ProductFields } from './ProductFields';
 import { ScheduleFields } from './ScheduleFields';
+import { TypedDeal } from './TypedDeal';
+import { useSteepCutCheck } from './useSteepCutCheck';
 import { WordingFields } from './WordingFields';
 
 const PREVIEW_WIDTH = 375;
@@ -37,8 +39,9 @@ function useDealForm({ id: businessId, timezone }, deal, productIds) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const save = useSaveDeal({ businessId, id: deal?.id });
+  const checkSteepCuts = useSteepCutCheck(businessId, deal);
   return useForm({
-    schema: newDeal,
+    schema: dealReplacing(deal),
     initialValues: useMemo(
       () => (deal ? valuesOf(deal, timezone) : { ...newValues(timezone, serverNow()), productIds }),
       [deal, productIds, timezone],
@@ -48,7 +51,8 @@ function useDealForm({ id: businessId, timezone }, deal, productIds) {
     valuesOf: (saved) => valuesOf(saved, timezone),
     draftKey: `deal/${businessId}/${deal?.id ?? 'new'}`,
     namespace: 'planner',
-    async onSubmit(input) {
+    async onSubmit(input, values) {
+      await checkSteepCuts(inputOf(values, timezone));
       const saved = await save.mutateAsync(input);
       toast(t('saved'));
       navigation.goBack();
@@ -66,9 +70,8 @@ export function DealForm({ business, deal, productIds }) {
   const input = inputOf(form.values, business.timezone);
   const phase = phaseAt(input, serverNow());
   const column = [styles.column, { paddingHorizontal: gutter }];
-  const preview = (
-    <DealPreview business={business} input={input} width={isWide ? PREVIEW_WIDTH : contentWidth} />
-  );
+  const preview = <DealPreview width={isWide ? PREVIEW_WIDTH : contentWidth} />;
+  const formWidth = isWide ? contentWidth - PREVIEW_WIDTH - 2 * gutter : contentWidth;
 
   return (
     <Screen
@@ -83,22 +86,24 @@ export function DealForm({ business, deal, productIds }) {
         />
       }
     >
-      <Content style={styles.columns}>
-        <ScrollView keyboardShouldPersistTaps="handled" style={styles.fields}>
-          <Form form={form} gap="xl" style={column}>
-            <WordingFields business={business} />
-            <ScheduleFields timezone={business.timezone} input={input} />
-            <ProductFields business={business} dealId={deal?.id} input={input} />
-            {!isWide && preview}
-            {deal && <DeleteDeal deal={deal} timezone={business.timezone} />}
-          </Form>
-        </ScrollView>
-        {isWide && (
-          <ScrollView style={styles.beside} contentContainerStyle={column}>
-            {preview}
+      <TypedDeal business={business} stored={deal} input={input}>
+        <Content style={styles.columns}>
+          <ScrollView keyboardShouldPersistTaps="handled" style={styles.fields}>
+            <Form form={form} gap="xl" style={column}>
+              <WordingFields business={business} />
+              <ScheduleFields timezone={business.timezone} input={input} />
+              <ProductFields width={formWidth} />
+              {!isWide && preview}
+              {deal && <DeleteDeal deal={deal} timezone={business.timezone} />}
+            </Form>
           </ScrollView>
-        )}
-      </Content>
+          {isWide && (
+            <ScrollView style={styles.beside} contentContainerStyle={column}>
+              {preview}
+            </ScrollView>
+          )}
+        </Content>
+      </TypedDeal>
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { phaseAt } from '@lukluk/domain/deals/phases';
+import { isSale } from '@lukluk/domain/deals/planner/terms';
 import { useTranslation } from 'react-i18next';
 import { columnsIn, PRODUCT_CARD } from '../../../components/catalog/measures';
 import { TileRows } from '../../../components/catalog/TileRow';
@@ -6,41 +6,58 @@ import { useTileRows } from '../../../components/catalog/useTileRows';
 import { SlimDealBanner } from '../../../components/deals/DealBanner';
 import { Section, ShopTheme, Text } from '../../../components/kit';
 import { AsOfContext } from '../../../context/AsOfContext';
-import { serverNow } from '../../../stores/serverClock';
+import { usePreviewProducts } from '../../../services/planner';
+import { DealText } from '../preview/DealText';
 import { hasDates } from './dealValues';
-import { percentOffIn, useOfferedProducts } from './offeredProducts';
+import { asOffered, percentOffIn, useChosenPage } from './offeredProducts';
+import { useTypedDeal } from './TypedDeal';
 
-function ShopWindow({ business, input, width }) {
+function FirstTiles({ products, width }) {
+  const typed = useTypedDeal();
+  const arrange = useTileRows({ layout: typed.business.layout, width });
+  const first = products.slice(0, columnsIn(width, PRODUCT_CARD).count);
+  return <TileRows rows={arrange(first.map((product) => asOffered(product, typed)))} />;
+}
+
+function ChosenTiles({ width }) {
+  const { products } = useChosenPage();
+  return <FirstTiles products={products.filter(({ listed }) => listed)} width={width} />;
+}
+
+function SaleTiles({ width }) {
+  const { business, input, seenAt } = useTypedDeal();
+  const { data = [] } = usePreviewProducts(business.id, seenAt, { category: input.categoryIds[0] });
+  return <FirstTiles products={data.filter(({ priceVt }) => priceVt !== null)} width={width} />;
+}
+
+function ShopWindow({ width }) {
   const { t } = useTranslation('planner');
-  const arrange = useTileRows({ layout: business.layout, width });
-  const { products } = useOfferedProducts(business, input);
-  const shown = products
-    .filter(({ listed }) => listed)
-    .slice(0, columnsIn(width, PRODUCT_CARD).count);
-  const now = serverNow();
+  const { business, input, seenAt, check } = useTypedDeal();
   const deal = {
     ...input,
     title: input.title.trim() || t('wording.example'),
     percentOff: percentOffIn(input),
-    productCount: input.productIds.length,
+    productCount: check ? check.productCount - check.hiddenProducts : input.productIds.length,
     shop: business,
   };
   return (
-    <AsOfContext value={phaseAt(input, now) === 'live' ? now : new Date(input.startsAt)}>
+    <AsOfContext value={new Date(seenAt)}>
       <SlimDealBanner deal={deal} />
-      <TileRows rows={arrange(shown)} />
+      <DealText deal={deal} />
+      {isSale(input) ? <SaleTiles width={width} /> : <ChosenTiles width={width} />}
     </AsOfContext>
   );
 }
 
 /** The real banner and cards, as they would be when shoppers first see them. */
-export function DealPreview({ business, input, width }) {
+export function DealPreview({ width }) {
   const { t } = useTranslation('planner');
+  const { business, input } = useTypedDeal();
   return (
     <Section title={t('whatShoppersSee')}>
       {hasDates(input) ? (
         <ShopTheme shop={business}>
-          <ShopWindow business={business} input={input} width={width} />
+          <ShopWindow width={width} />
         </ShopTheme>
       ) : (
         <Text color="muted">{t('previewNeedsDates')}</Text>

@@ -1,25 +1,26 @@
 import { dotted, priceText } from '@lukluk/domain/catalog/wording';
 import { priceUnderDeal } from '@lukluk/domain/deals/prices';
 import { formatVatu } from '@lukluk/domain/money/format';
-import { addsVat } from '@lukluk/domain/money/vat';
 import { useTranslation } from 'react-i18next';
 import { useNameOf } from '../../../components/catalog/hooks';
 import { ProductPicture } from '../../../components/catalog/ProductPicture';
 import { StockBadge } from '../../../components/catalog/StockBadge';
-import { AmountField, useFormField } from '../../../components/form';
 import { Badge, makeStyles, Row, Stack, Text } from '../../../components/kit';
 import { useLanguage } from '../../../stores/preferences';
+import { percentOffIn } from './offeredProducts';
+import { useTypedDeal } from './TypedDeal';
 
-/** An `offeredProduct` with its entered price, and what the deal makes of that. */
+/** A product with its entered price, and what the deal's percentage makes of that. */
 export function DealProduct({ product, isChosen }) {
   const { t } = useTranslation('planner');
   const styles = useStyles();
   const nameOf = useNameOf();
   const language = useLanguage();
-  const dealPriceVt = priceUnderDeal(product.priceVt, product.deals[0]);
+  const { business: shop, input } = useTypedDeal();
+  const dealPriceVt = priceUnderDeal(product.priceVt, { percentOff: percentOffIn(input) });
   return (
     <Row gap="md" grow>
-      <ProductPicture product={product} size="thumb" style={styles.picture} />
+      <ProductPicture product={{ ...product, shop }} size="thumb" style={styles.picture} />
       <Stack gap="xxs" grow>
         <Text variant="label" numberOfLines={2}>
           {nameOf(product)}
@@ -36,27 +37,6 @@ export function DealProduct({ product, isChosen }) {
         </Row>
       </Stack>
     </Row>
-  );
-}
-
-/** Drawn only while the deal sets a price for each product. */
-export function SetPriceField({ product }) {
-  const { t } = useTranslation('planner');
-  const nameOf = useNameOf();
-  const { value: discount } = useFormField('discount');
-  if (discount !== 'prices' || product.priceVt === null) return null;
-  const [{ setPriceVt }] = product.deals;
-  return (
-    <AmountField
-      name={`prices.${product.id}`}
-      label={t('products.priceOf', { name: nameOf(product) })}
-      hideLabel
-      placeholder={t('products.price')}
-      suffix={t(addsVat(product.shop) ? 'products.vatuPlusVat' : 'products.vatu')}
-      hint={
-        setPriceVt !== null && setPriceVt >= product.priceVt ? t('products.notLower') : undefined
-      }
-    />
   );
 }
 

@@ -1,39 +1,64 @@
 import { dotted } from '@lukluk/domain/catalog/wording';
-import { dealOutline } from '@lukluk/domain/deals/planner/inputs';
-import { MAX_PERCENT_OFF } from '@lukluk/domain/deals/planner/terms';
+import { isSale, MAX_PERCENT_OFF } from '@lukluk/domain/deals/planner/terms';
 import { useFormikContext } from 'formik';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { DealWarnings } from '../../../components/deals/DealWarnings';
 import { NumberField, SegmentedField, useFieldTraits } from '../../../components/form';
-import { Button, Card, Notice, Section } from '../../../components/kit';
-import { useDealCheck } from '../../../services/planner';
+import { Button, Card, Notice, Row, Section } from '../../../components/kit';
+import { CategoriesField } from './CategoriesField';
 import { ChosenProducts } from './ChosenProducts';
-import { DISCOUNTS } from './dealValues';
+import { choosesProducts, COVERS, DISCOUNTS } from './dealValues';
+import { PasteSpecials } from './PasteSpecials';
 import { ProductPicker } from './ProductPicker';
+import { useTypedDeal } from './TypedDeal';
+import { UnreadRows } from './UnreadRows';
 import { useChosenProducts } from './useChosenProducts';
 
-function DiscountFields({ hasProducts }) {
+/** For products whose page has not been opened. */
+function useOfferTraits(form) {
+  const { t } = useTranslation('planner');
+  useFieldTraits(form, 'prices.*', { label: t('products.price') });
+  useFieldTraits(form, 'bundles.*', {
+    label: t('products.multiBuy'),
+    show: (bundle) => bundle && `${bundle.qty} ${t('products.for')} ${bundle.priceVt}`,
+  });
+  useFieldTraits(form, 'whileStocksLast', {
+    label: t('deals:whileStocksLast'),
+    show: ({ length: count }) => t('products.chosen', { count }),
+    isSet: true,
+  });
+}
+
+function DiscountFields() {
   const { t } = useTranslation('planner');
   const form = useFormikContext();
-  const { discount } = form.values;
+  const { discount, covers } = form.values;
   const show = (kind, { percentOff }) =>
     dotted(t(`discount.kinds.${kind}`), kind === 'percent' && `${percentOff} %`);
-  // For products whose page has not been opened.
-  useFieldTraits(form, 'prices.*', { label: t('products.price') });
+  useOfferTraits(form);
   return (
     <>
       <SegmentedField
         name="discount"
-        traits={{ show, governs: ['percentOff', 'prices'] }}
+        traits={{ show, governs: ['percentOff', 'covers', 'categoryIds', 'prices', 'bundles'] }}
         label={t('discount.label')}
         hint={t(`discount.hints.${discount}`, { max: MAX_PERCENT_OFF })}
         options={DISCOUNTS.map((value) => ({ value, label: t(`discount.kinds.${value}`) }))}
       />
       {discount === 'percent' && (
-        <NumberField name="percentOff" label={t('discount.percentOff')} suffix="%" />
+        <>
+          <NumberField name="percentOff" label={t('discount.percentOff')} suffix="%" />
+          <SegmentedField
+            name="covers"
+            label={t('covers.label')}
+            hint={covers === 'products' ? undefined : t(`covers.hints.${covers}`)}
+            options={COVERS.map((value) => ({ value, label: t(`covers.kinds.${value}`) }))}
+          />
+          {covers === 'categories' && <CategoriesField />}
+        </>
       )}
-      {discount !== 'none' && !hasProducts && <Notice message={t('discount.needsProducts')} />}
     </>
   );
 }
@@ -54,33 +79,53 @@ function DeletedProducts() {
   );
 }
 
-export function ProductFields({ business, dealId, input }) {
+function Warnings() {
   const { t } = useTranslation('planner');
-  const [isPicking, setPicking] = useState(false);
-  const { startsAt, endsAt, productIds } = input;
-  const outline = { dealId, startsAt, endsAt, productIds };
-  const hasProducts = productIds.length > 0;
-  const { data: warnings } = useDealCheck(business.id, outline, {
-    enabled: hasProducts && !isPicking && dealOutline.safeParse(outline).success,
-  });
-
+  const { input, check } = useTypedDeal();
+  if (check) return <DealWarnings warnings={check} />;
+  const coversNothing = input.productIds.length === 0 && !isSale(input);
   return (
-    <Section title={t('products.heading')}>
-      <Card gap="lg">
-        <DiscountFields hasProducts={hasProducts} />
+    coversNothing && input.discount !== 'none' && <Notice message={t('discount.needsProducts')} />
+  );
+}
+
+function ProductTable({ width }) {
+  const { t } = useTranslation('planner');
+  const { productIds, discount } = useFormikContext().values;
+  const [isPicking, setPicking] = useState(false);
+  const [unread, setUnread] = useState([]);
+  const look = { variant: 'soft', style: styles.way };
+  return (
+    <>
+      <Row wrap>
         <Button
           label={t('products.choose')}
           icon="add"
-          variant="soft"
           onPress={() => setPicking(true)}
+          {...look}
         />
-        {warnings && <DealWarnings warnings={warnings} />}
-        <DeletedProducts />
-        {hasProducts && !isPicking && <ChosenProducts business={business} input={input} />}
+        {discount !== 'percent' && <PasteSpecials onUnread={setUnread} {...look} />}
+      </Row>
+      <UnreadRows rows={unread} onChange={setUnread} />
+      <Warnings />
+      <DeletedProducts />
+      {productIds.length > 0 && !isPicking && <ChosenProducts width={width} />}
+      {isPicking && <ProductPicker onClose={() => setPicking(false)} />}
+    </>
+  );
+}
+
+export function ProductFields({ width }) {
+  const { t } = useTranslation('planner');
+  const { values } = useFormikContext();
+  return (
+    <Section title={t('products.heading')}>
+      <Card gap="lg">
+        <DiscountFields />
+        {choosesProducts(values) ? <ProductTable width={width} /> : <Warnings />}
       </Card>
-      {isPicking && (
-        <ProductPicker business={business} input={input} onClose={() => setPicking(false)} />
-      )}
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ way: { flexGrow: 1, flexBasis: 220 } });

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { useNameOf } from '../../../components/catalog/hooks';
@@ -23,8 +23,9 @@ import {
 import { useOwnProducts } from '../../../services/inventory';
 import { usePickableIds } from '../../../services/planner';
 import { useLanguage } from '../../../stores/preferences';
-import { DealProduct, SetPriceField } from './DealProduct';
-import { offeredProduct } from './offeredProducts';
+import { DealProduct } from './DealProduct';
+import { OfferFields } from './OfferFields';
+import { useTypedDeal } from './TypedDeal';
 import { useChosenProducts } from './useChosenProducts';
 
 function Choice({ product }) {
@@ -44,7 +45,7 @@ function Choice({ product }) {
           <TickBox isTicked={isChosen} />
         </Row>
       </Touchable>
-      {isChosen && <SetPriceField product={product} />}
+      {isChosen && <OfferFields product={product} />}
     </Stack>
   );
 }
@@ -53,12 +54,7 @@ function AddAll({ businessId, category }) {
   const { t } = useTranslation('planner');
   const pickable = usePickableIds(businessId);
   const { add } = useChosenProducts();
-  // Products that are ticked while the ids are on their way must stay.
-  const latestAdd = useRef(add);
-  useEffect(() => {
-    latestAdd.current = add;
-  });
-  const onSuccess = ({ productIds }) => latestAdd.current(productIds);
+  const onSuccess = ({ productIds }) => add(productIds);
   return (
     <>
       <Button
@@ -75,7 +71,8 @@ function AddAll({ businessId, category }) {
   );
 }
 
-export function ProductPicker({ business, input, onClose }) {
+export function ProductPicker({ onClose }) {
+  const { business, input } = useTypedDeal();
   const { t } = useTranslation('planner');
   const styles = useStyles();
   const { height } = useLayout();
@@ -104,7 +101,7 @@ export function ProductPicker({ business, input, onClose }) {
       </Row>
       <FlatList
         data={query.data ?? []}
-        renderItem={({ item }) => <Choice product={offeredProduct(item, business, input)} />}
+        renderItem={({ item }) => <Choice product={item} />}
         ListEmptyComponent={hasContent(query) ? noMatch : <QueryPlaceholder query={query} />}
         ListFooterComponent={<NextPageState query={query} />}
         {...usePaging(query)}

@@ -3,6 +3,7 @@ import { datesOf, quickPicks } from '@lukluk/domain/deals/planner/schedule';
 import { formatShopTime, inShopTime } from '@lukluk/domain/time/shopTime';
 import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useForeignZoneName, usePeriodOf } from '../../../components/deals/hooks';
 import {
   DateField,
@@ -23,6 +24,7 @@ import {
 } from '../../../components/kit';
 import { serverNow } from '../../../stores/serverClock';
 import { hasDates } from './dealValues';
+import { RepeatFields } from './RepeatFields';
 
 function QuickPicks({ timezone }) {
   const { t } = useTranslation('planner');
@@ -58,13 +60,13 @@ function DayAndTime({ instant, day, time, hint }) {
   const fault = errors[instant];
   const error = fault && errorText(fault.code === 'invalid' ? { code: 'required' } : fault);
   return (
-    <Row align="flex-start" grow={isWide}>
+    <Row wrap align="flex-start" grow={isWide}>
       <DateField
         name={`schedule.${day}`}
         label={t(`schedule.${day}`)}
         hint={hint}
         error={error}
-        grow
+        style={styles.day}
       />
       {values.schedule.hasTimes && (
         <TimeField name={`schedule.${time}`} label={t(`schedule.${time}`)} />
@@ -85,7 +87,7 @@ export function ScheduleFields({ timezone, input }) {
     },
   });
   const period = hasDates(input) && periodOf(input);
-  const isPast = period && phaseAt(input, serverNow()) === 'ended';
+  const phase = period && phaseAt(input, serverNow());
   const Days = useLayout().isWide ? Row : Stack;
   return (
     <Section title={t('schedule.heading')} hint={t('schedule.hint')}>
@@ -103,8 +105,19 @@ export function ScheduleFields({ timezone, input }) {
         </Days>
         <SwitchField name="schedule.hasTimes" label={t('schedule.hasTimes')} />
         {period && <Notice tone="neutral" icon="calendar" message={period} />}
-        {isPast && <Notice tone="warning" message={t('schedule.past')} />}
+        {phase === 'ended' && <Notice tone="warning" message={t('schedule.past')} />}
+        <RepeatFields />
+        {(phase === 'scheduled' || input.repeat) && (
+          <SwitchField
+            name="announced"
+            label={t('schedule.announce')}
+            hint={t('schedule.announceHint')}
+          />
+        )}
       </Card>
     </Section>
   );
 }
+
+// Any narrower, a date loses its year.
+const styles = StyleSheet.create({ day: { flexGrow: 1, flexBasis: 180 } });

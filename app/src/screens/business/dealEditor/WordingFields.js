@@ -18,7 +18,7 @@ export function WordingFields({ business: { bilingual } }) {
           name="imageUrl"
           label={t('wording.picture')}
           hint={t('wording.pictureHint')}
-          shape="square"
+          fit="cover"
         />
       </Card>
     </Section>

@@ -1,5 +1,6 @@
 // A deal as the editor's fields hold it, and back.
 import { datesOf, quickPicks, scheduleOf, wholeDays } from '@lukluk/domain/deals/planner/schedule';
+import { hasOffers, NO_TERMS } from '@lukluk/domain/deals/planner/terms';
 
 const BLANK = {
   title: '',
@@ -7,40 +8,74 @@ const BLANK = {
   description: '',
   descriptionFr: '',
   imageUrl: null,
+  announced: false,
   percentOff: '',
   productIds: [],
+  categoryIds: [],
   prices: {},
+  bundles: {},
+  whileStocksLast: [],
 };
+
+export const ONCE = 'never';
+
+const NO_REPEAT = { every: ONCE, times: '4' };
 
 export const DISCOUNTS = ['none', 'percent', 'prices'];
 
-function discountOf({ percentOff, prices }) {
-  if (percentOff) return 'percent';
-  return Object.keys(prices).length > 0 ? 'prices' : 'none';
+/** What a percentage can be taken off. */
+export const COVERS = ['products', 'categories', 'shop'];
+
+function discountOf(deal) {
+  if (deal.percentOff) return 'percent';
+  return hasOffers(deal) ? 'prices' : 'none';
+}
+
+function coverOf({ wholeShop, categoryIds }) {
+  if (wholeShop) return 'shop';
+  return categoryIds?.length > 0 ? 'categories' : 'products';
 }
 
 export const newValues = (timezone, now) => ({
   ...BLANK,
   discount: 'none',
+  covers: 'products',
   schedule: wholeDays(quickPicks(now, timezone).thisWeek),
+  repeat: NO_REPEAT,
 });
 
 export const valuesOf = (deal, timezone) => ({
   ...Object.fromEntries(Object.entries(BLANK).map(([name, blank]) => [name, deal[name] ?? blank])),
   discount: discountOf(deal),
+  covers: coverOf(deal),
   schedule: scheduleOf(deal, timezone),
+  repeat: NO_REPEAT,
 });
 
+export const choosesProducts = ({ discount, covers }) =>
+  discount !== 'percent' || covers === 'products';
+
+const isTyped = (offer) => typeof offer === 'object' || String(offer ?? '').trim() !== '';
+
 /** What was typed for another kind of discount, or for a product since removed, is left out. */
-export function inputOf({ schedule, discount, percentOff, prices, ...fields }, timezone) {
-  const isTyped = (id) => String(prices[id] ?? '').trim() !== '';
-  const priced = discount === 'prices' ? fields.productIds.filter(isTyped) : [];
-  return {
-    ...fields,
-    ...datesOf(schedule, timezone),
-    percentOff: discount === 'percent' ? percentOff : null,
-    prices: Object.fromEntries(priced.map((id) => [id, prices[id]])),
-  };
+function termsOf(values) {
+  const { discount, covers, productIds, categoryIds, whileStocksLast } = values;
+  const terms = { ...NO_TERMS, percentOff: discount === 'percent' ? values.percentOff : null };
+  if (!choosesProducts(values))
+    return covers === 'shop' ? { ...terms, wholeShop: true } : { ...terms, categoryIds };
+
+  const offered = discount === 'prices' ? productIds : [];
+  const typed = (offers) =>
+    Object.fromEntries(offered.filter((id) => isTyped(offers[id])).map((id) => [id, offers[id]]));
+  const [prices, bundles] = [values.prices, values.bundles].map(typed);
+  return { ...terms, productIds, whileStocksLast, prices, bundles };
 }
+
+export const inputOf = ({ schedule, repeat, ...fields }, timezone) => ({
+  ...fields,
+  ...datesOf(schedule, timezone),
+  ...termsOf(fields),
+  repeat: repeat.every === ONCE ? null : repeat,
+});
 
 export const hasDates = ({ startsAt, endsAt }) => Boolean(startsAt) && endsAt > startsAt;

@@ -19,7 +19,6 @@ export function DealActions({ deal, timezone, editor }) {
       <Row wrap grow gap="xs">
         <Button
           label={t('duplicate.label')}
-          aria-label={t('duplicate.inFull')}
           icon={contentWidth >= LEAST_WIDTH_FOR_ICON && 'copy-outline'}
           needsNetwork
           {...LOOK}
@@ -31,14 +30,15 @@ export function DealActions({ deal, timezone, editor }) {
           <Button label={t('actions.edit')} to={editor} {...LOOK} />
         )}
       </Row>
-      {isLive ? (
+      {(isLive || (deal.phase === 'scheduled' && deal.announced)) && (
         <IconButton
           icon="share-social-outline"
           label={t('actions.share')}
           variant="secondary"
           onPress={() => share(deal)}
         />
-      ) : (
+      )}
+      {!isLive && (
         <IconButton
           icon="trash-outline"
           label={t('remove.label')}

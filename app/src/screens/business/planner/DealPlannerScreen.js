@@ -35,12 +35,12 @@ function PhaseSection({ phase, deals, query, ...calendar }) {
   );
 }
 
-function Plan({ business, plan: { deals, sections, now } }) {
+function Plan({ business, plan: { sections, now } }) {
   const { t } = useTranslation('planner');
   const calendar = { timezone: business.timezone, now };
   return (
     <>
-      <Timeline deals={deals} {...calendar} />
+      <Timeline businessId={business.id} {...calendar} />
       <ListGroup>
         <ListRow
           icon="eye-outline"

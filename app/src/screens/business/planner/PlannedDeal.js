@@ -1,4 +1,6 @@
+import { dotted } from '@lukluk/domain/catalog/wording';
 import { daysUntil, lastDayOf } from '@lukluk/domain/deals/calendar';
+import { isSale } from '@lukluk/domain/deals/planner/terms';
 import { formatShopTime, inShopTime } from '@lukluk/domain/time/shopTime';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -26,14 +28,21 @@ function TimeBadge({ deal, timezone, now }) {
   }
   const start = inShopTime(deal.startsAt, timezone);
   const time = formatShopTime(start, 'time', i18n.language);
-  return <Badge label={t('startsIn', { count: daysUntil(start, now), time })} />;
+  const startsIn = t('startsIn', { count: daysUntil(start, now), time });
+  return <Badge label={dotted(startsIn, deal.announced && t('announced'))} />;
 }
 
-function termsText(t, { percentOff, productCount, setPriceCount }) {
-  if (productCount === 0) return t('terms.announcement');
+function termsText(t, deal) {
+  const { percentOff, wholeShop, categoryIds, productCount, setPriceCount, bundleCount } = deal;
+  if (wholeShop) return t('terms.wholeShop', { percentOff });
+  if (isSale(deal)) return t('terms.categories', { percentOff, count: categoryIds.length });
   if (percentOff) return t('terms.percent', { percentOff, count: productCount });
-  if (setPriceCount > 0) return t('terms.prices', { count: setPriceCount });
-  return t('terms.featured', { count: productCount });
+  if (productCount === 0) return t('terms.announcement');
+  const offers = dotted(
+    setPriceCount && t('terms.prices', { count: setPriceCount }),
+    bundleCount && t('terms.bundles', { count: bundleCount }),
+  );
+  return offers || t('terms.featured', { count: productCount });
 }
 
 export function PlannedDeal({ deal, timezone, now, width }) {

@@ -1,23 +1,38 @@
-import { layOutTimeline } from '@lukluk/domain/deals/planner/timeline';
+import { phaseAt } from '@lukluk/domain/deals/phases';
+import { layOutTimeline, mondaysOf } from '@lukluk/domain/deals/planner/timeline';
 import { formatShopTime } from '@lukluk/domain/time/shopTime';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Card, IconButton, makeStyles, Row, Text, useLayout } from '../../../components/kit';
+import {
+  Card,
+  ErrorNotice,
+  IconButton,
+  makeStyles,
+  Row,
+  Text,
+  useLayout,
+} from '../../../components/kit';
+import { useDealTimeline } from '../../../services/planner';
 import { useLanguage } from '../../../stores/preferences';
 import { percent, TimelineBar } from './TimelineBar';
 
 const WEEKS_IN_VIEW = { narrow: 4, wide: 8 };
-const MOST_BARS = 12;
 
 /** A picture of the coming weeks. The cards below it hold the same facts, and the buttons. */
-export function Timeline({ deals, timezone, now }) {
+export function Timeline({ businessId, timezone, now }) {
   const { t } = useTranslation('planner');
   const styles = useStyles();
   const language = useLanguage();
   const weeks = WEEKS_IN_VIEW[useLayout().isWide ? 'wide' : 'narrow'];
   const [weeksAhead, setWeeksAhead] = useState(0);
-  const { mondays, bars, nowAt } = layOutTimeline(deals, { now, timezone, weeks, weeksAhead });
+  const mondays = mondaysOf({ now, timezone, weeks, weeksAhead });
+  const { data, error, refetch } = useDealTimeline(businessId, {
+    from: mondays[0].toUTC().toISO(),
+    until: mondays.at(-1).toUTC().toISO(),
+  });
+  const deals = data?.items.map((deal) => ({ ...deal, phase: phaseAt(deal, now) })) ?? [];
+  const { bars, nowAt } = layOutTimeline(deals, mondays, now);
   const dayOf = (day) => formatShopTime(day, 'day', language);
 
   return (
@@ -48,15 +63,16 @@ export function Timeline({ deals, timezone, now }) {
           ))}
         </Row>
         {nowAt !== null && <View style={[styles.now, { left: percent(nowAt) }]} />}
-        {bars.slice(0, MOST_BARS).map((bar) => (
+        {bars.map((bar) => (
           <TimelineBar key={bar.deal.id} {...bar} />
         ))}
       </View>
-      {(bars.length === 0 || bars.length > MOST_BARS) && (
+      {!data && <ErrorNotice error={error} onRetry={refetch} />}
+      {(data?.total === 0 || data?.total > bars.length) && (
         <Text variant="small" color="muted" align="center">
           {bars.length === 0
             ? t('timeline.empty')
-            : t('timeline.more', { count: bars.length - MOST_BARS })}
+            : t('timeline.more', { count: data.total - bars.length })}
         </Text>
       )}
     </Card>

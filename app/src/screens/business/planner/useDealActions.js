@@ -10,7 +10,7 @@ export function useDealActions(deal, timezone, { onRemoved } = {}) {
   const { t } = useTranslation('planner');
   const navigation = useNavigation();
   const errorText = useErrorText('planner');
-  const title = useTitleOf()(deal);
+  const titleOf = useTitleOf();
   const periodOf = usePeriodOf(timezone);
 
   const action = (mutation, { question, onDone }) => ({
@@ -23,10 +23,10 @@ export function useDealActions(deal, timezone, { onRemoved } = {}) {
     },
   });
 
-  const askedFirst = (name, afterwards) => ({
+  const askedFirst = (name, message, afterwards) => ({
     question: {
-      title: t(`${name}.question`, { title }),
-      message: t(`${name}.consequence`),
+      title: t(`${name}.question`, { title: titleOf(deal) }),
+      message,
       confirmLabel: t(`${name}.label`),
     },
     onDone() {
@@ -42,9 +42,12 @@ export function useDealActions(deal, timezone, { onRemoved } = {}) {
     });
   }
 
+  const other = deal.warnings?.overlaps[0];
+  const afterEnding = other ? t('end.withOthers', { other: titleOf(other) }) : t('end.consequence');
+
   return {
-    duplicate: action(useDuplicateDeal(deal, timezone), { onDone: offerToEdit }),
-    end: action(useEndDeal(deal), askedFirst('end')),
-    remove: action(useDeleteDeal(deal), askedFirst('remove', onRemoved)),
+    duplicate: action(useDuplicateDeal(deal), { onDone: offerToEdit }),
+    end: action(useEndDeal(deal), askedFirst('end', afterEnding)),
+    remove: action(useDeleteDeal(deal), askedFirst('remove', t('remove.consequence'), onRemoved)),
   };
 }

@@ -5,16 +5,27 @@ import { Catalog } from '../../../components/catalog/Catalog';
 import { useAddressFilters } from '../../../components/catalog/useAddressFilters';
 import { BannerRow } from '../../../components/deals/BannerRow';
 import { BannerSkeleton } from '../../../components/deals/DealBanner';
-import { ErrorNotice, Notice } from '../../../components/kit';
+import { useTitleOf } from '../../../components/deals/hooks';
+import { ErrorNotice, Notice, Stack } from '../../../components/kit';
 import { PICKS_QUERY, useShopCategories } from '../../../services/catalog';
 import { usePreviewDeals, usePreviewProducts } from '../../../services/planner';
+import { DealText } from './DealText';
 
-function DealsAsOf({ query, ...row }) {
+function DealsAsOf({ query, chosenId, ...row }) {
+  const titleOf = useTitleOf();
   const { t } = useTranslation('planner');
   if (query.isLoading) return <BannerSkeleton />;
   if (!query.data) return <ErrorNotice error={query.error} onRetry={query.refetch} />;
   if (query.data.length === 0) return <Notice tone="neutral" message={t('preview.noDeals')} />;
-  return <BannerRow query={query} deals={query.data} {...row} />;
+  const opened = query.data.filter(({ id, productCount }) => id === chosenId || productCount === 0);
+  return (
+    <Stack>
+      <BannerRow query={query} deals={query.data} {...row} />
+      {opened.map((deal) => (
+        <DealText key={deal.id} deal={deal} title={titleOf(deal)} />
+      ))}
+    </Stack>
+  );
 }
 
 export function CatalogAsOf({ business, at }) {
@@ -33,7 +44,14 @@ export function CatalogAsOf({ business, at }) {
       onFilter={changeFilters}
       offersDeals
       top={(width) =>
-        !filters.q && <DealsAsOf query={deals} width={width} onChoose={showProductsOf} />
+        !filters.q && (
+          <DealsAsOf
+            query={deals}
+            chosenId={filters.deal}
+            width={width}
+            onChoose={showProductsOf}
+          />
+        )
       }
     />
   );

@@ -49,7 +49,7 @@ export function MomentBar({ moment, onChange }) {
   const [isChoosing, setChoosing] = useState(false);
   const zoneName = useForeignZoneName(moment.zoneName);
   const time = formatShopTime(moment, 'time', i18n.language);
-  const day = formatShopTime(moment, 'weekdayAndDay', i18n.language);
+  const day = formatShopTime(moment, 'weekdayAndDate', i18n.language);
   const step = (days) => () => onChange(`${moment.plus({ days }).toISODate()}T${time}`);
 
   return (

@@ -1,5 +1,6 @@
 import { blocksSending, flagOf } from '@lukluk/domain/cart/review';
 import { payableWhenAdded } from '@lukluk/domain/cart/terms';
+import { lineAt } from '@lukluk/domain/deals/prices';
 import { formatVatu } from '@lukluk/domain/money/format';
 import { lineAmount } from '@lukluk/domain/money/pricing';
 import { addsVat } from '@lukluk/domain/money/vat';
@@ -24,6 +25,7 @@ import {
 } from '../../../components/kit';
 import { removeCartLine, setCartLine } from '../../../stores/cart';
 import { serverNow } from '../../../stores/serverClock';
+import { MultiBuyNote } from './MultiBuyNote';
 
 function Warnings({ line, price }) {
   const { t } = useTranslation('quotes');
@@ -64,7 +66,12 @@ export const CartLine = memo(function CartLine({ line, isLocked, error, onError 
               {item}
             </Text>
             <FullPrice product={product} price={price} variant="label" />
-            <DealTag price={price} />
+            {(price.dealPriceVt !== null || !price.multiBuy) && <DealTag price={price} />}
+            {price.whileStocksLast && (
+              <Text variant="small" color="muted">
+                {t('deals:whileStocksLast')}
+              </Text>
+            )}
             {product.stock === null && <StockBadge stock={null} />}
           </Stack>
         </Touchable>
@@ -89,7 +96,7 @@ export const CartLine = memo(function CartLine({ line, isLocked, error, onError 
         {price.unitPriceVt !== null && (
           <Stack gap="none" align="flex-end">
             <Text variant="subheading">
-              {error ? '–' : formatVatu(lineAmount({ qty, ...price }))}
+              {error ? '–' : formatVatu(lineAmount(lineAt(product, qty, serverNow())))}
             </Text>
             {addsVat(product.shop) && (
               <Text variant="small" color="muted">
@@ -99,7 +106,11 @@ export const CartLine = memo(function CartLine({ line, isLocked, error, onError 
           </Stack>
         )}
       </Row>
-      {error && <Notice tone="danger" message={error} />}
+      {error ? (
+        <Notice tone="danger" message={error} />
+      ) : (
+        <MultiBuyNote line={line} item={item} isLocked={isLocked} />
+      )}
       {!isLocked && !error && <Warnings line={line} price={price} />}
     </Stack>
   );

@@ -2,17 +2,19 @@ import * as endpoints from '@lukluk/domain/deals/planner/endpoints';
 import { replyOnce } from '../../../plumbing/db/once.js';
 import { route } from '../../../plumbing/http/route.js';
 import { inBulkTransaction } from '../../changes/bulkTransaction.js';
+import { specialsRoutes } from '../specials/routes.js';
 import { readPickableIds } from './dealProducts.js';
 import {
   createDeal,
   deleteDeal,
+  duplicateDeal,
   endDeal,
   readOwnDeals,
   requireOwnDeal,
   updateDeal,
 } from './ownDeals.js';
-import { readPlannedDeals } from './plan.js';
-import { previewDeals, previewProducts } from './preview.js';
+import { readPlannedDeals, readTimeline } from './plan.js';
+import { previewChosenProducts, previewDeals, previewProducts } from './preview.js';
 import { checkDeal } from './warnings.js';
 
 /** Any of these may price thousands of products. */
@@ -30,6 +32,7 @@ function writingRoutes(services) {
     creating(endpoints.createDeal, (tx, { params, body, now }) =>
       createDeal(tx, params.businessId, body, now),
     ),
+    creating(endpoints.duplicateDeal, (tx, { params, now }) => duplicateDeal(tx, params, now)),
     editing(endpoints.updateDeal, (tx, { params, body, now }) => updateDeal(tx, params, body, now)),
     editing(endpoints.endDeal, (tx, { params, now }) => endDeal(tx, params, now)),
     editing(endpoints.deleteDeal, (tx, { params }) => deleteDeal(tx, params)),
@@ -42,6 +45,9 @@ const readingRoutes = ({ db, searchIndex }) => [
   route(endpoints.listPlannedDeals, ({ params, query, now }) =>
     readPlannedDeals(db, params.businessId, query, now),
   ),
+  route(endpoints.getDealTimeline, ({ params, query, now }) =>
+    readTimeline(db, params.businessId, query, now),
+  ),
   route(endpoints.checkDeal, ({ params, body, now }) =>
     checkDeal(db, params.businessId, body, now),
   ),
@@ -52,7 +58,10 @@ const readingRoutes = ({ db, searchIndex }) => [
   route(endpoints.previewProducts, ({ params, query }) =>
     previewProducts({ db, searchIndex }, params.businessId, query),
   ),
+  route(endpoints.previewChosenProducts, ({ params, query }) =>
+    previewChosenProducts(db, params.businessId, query),
+  ),
 ];
 
 export const plannerRoutes = (services) =>
-  [readingRoutes, writingRoutes].flatMap((routesOf) => routesOf(services));
+  [readingRoutes, writingRoutes, specialsRoutes].flatMap((routesOf) => routesOf(services));

@@ -1,4 +1,5 @@
 import { idList } from '@lukluk/domain/catalog/filters';
+import { isSale } from '@lukluk/domain/deals/planner/terms';
 import { periodText, titleIn } from '@lukluk/domain/deals/wording';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,6 +18,8 @@ import { usePlannedDeals } from '../../../../services/planner';
 import { useLanguage } from '../../../../stores/preferences';
 import { EditSheet } from './EditSheet';
 
+const takesProducts = (deal) => !isSale(deal);
+
 function DealChoice({ query, timezone, ...choice }) {
   const { t } = useTranslation('deals');
   const language = useLanguage();
@@ -27,10 +30,11 @@ function DealChoice({ query, timezone, ...choice }) {
     hint: periodText(deal, { language, timezone, now }),
     detail: deal.percentOff && t('percentOff', { percent: deal.percentOff }),
   });
+  const options = query.data?.filter(takesProducts).map(optionOf);
   return (
     <>
       <QueryState query={query} skeleton={<Skeleton height={64} />}>
-        {(deals) => deals.length > 0 && <RadioGroup options={deals.map(optionOf)} {...choice} />}
+        {() => options.length > 0 && <RadioGroup options={options} {...choice} />}
       </QueryState>
       <NextPageButton query={query} small variant="ghost" label={t('actions.showMore')} />
     </>
@@ -61,7 +65,8 @@ export function DealSheet(props) {
   const [dealId, setDealId] = useState(null);
   const live = usePlannedDeals(businessId, 'live');
   const scheduled = usePlannedDeals(businessId, 'scheduled');
-  const deals = live.data && scheduled.data && [...live.data, ...scheduled.data];
+  const deals =
+    live.data && scheduled.data && [...live.data, ...scheduled.data].filter(takesProducts);
   const chosen = deals?.find(({ id }) => id === dealId);
   const choice = { timezone, value: dealId, onChange: setDealId };
   return (

@@ -1,0 +1,48 @@
+import { dealOutline } from '@lukluk/domain/deals/planner/inputs';
+import { isSale } from '@lukluk/domain/deals/planner/terms';
+import { createContext, useContext, useEffect, useState } from 'react';
+import { useDealCheck } from '../../../services/planner';
+import { serverNow } from '../../../stores/serverClock';
+import { hasDates } from './dealValues';
+
+/**
+ * @typedef {object} TypedDeal the deal in the editor, as it stands
+ * @property {object} business
+ * @property {object} [stored] the deal that is being edited
+ * @property {object} input what would be saved, as it is typed
+ * @property {string} seenAt when shoppers would first see it
+ * @property {object} [check] the server's warnings and count, once it covers something
+ */
+
+const PAUSE_MS = 400;
+
+const TypedDealContext = createContext(null);
+
+/** @returns {TypedDeal} */
+export const useTypedDeal = () => useContext(TypedDealContext);
+
+/** The outline as it was when the typing last paused, or null if it was not valid. */
+function useSettledOutline(typed) {
+  const [outline, setOutline] = useState(null);
+  const written = JSON.stringify(typed);
+  useEffect(() => {
+    const settle = () => setOutline(dealOutline.safeParse(JSON.parse(written)).data ?? null);
+    const pause = setTimeout(settle, PAUSE_MS);
+    return () => clearTimeout(pause);
+  }, [written]);
+  return outline;
+}
+
+export function TypedDeal({ business, stored, input, children }) {
+  const [openedAt] = useState(() => serverNow().toISOString());
+  const seenAt = hasDates(input) && input.startsAt > openedAt ? input.startsAt : openedAt;
+  const coversSomething = input.productIds.length > 0 || isSale(input);
+  const outline = useSettledOutline(coversSomething ? { ...input, dealId: stored?.id } : null);
+  const { data } = useDealCheck(business.id, outline);
+  const check = coversSomething && outline ? data : undefined;
+  return (
+    <TypedDealContext value={{ business, stored, input, seenAt, check }}>
+      {children}
+    </TypedDealContext>
+  );
+}

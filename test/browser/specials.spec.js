@@ -1,0 +1,158 @@
+import { addCategory, addDeal, addProduct, createShop, createUser } from '../support/factories.js';
+import { expect, expectAccessible, test } from './fixtures.js';
+
+const FRIDAY = '2027-01-08T09:00:00+11:00';
+const IN_THE_FOURTH_WEEK = '2027-02-02T09:00:00+11:00';
+
+const link = (scope, name) => scope.getByRole('link', { name });
+const button = (scope, name) => scope.getByRole('button', { name, exact: true });
+const radio = (page, name) => page.getByRole('radio', { name, exact: true });
+const field = (page, label) => page.getByLabel(label, { exact: true });
+
+/** A grocer, its tin of mackerel, and forty specials as its spreadsheet has them. */
+async function openGrocer(server) {
+  const shop = await createShop(server, { name: 'Lagoon Grocer', pricesIncludeVat: true });
+  const tin = await addProduct(shop, { nameEn: 'Tinned mackerel 425 g', priceVt: 200 });
+  const rows = ['Product\tOffer', 'tinned mackerel 425g\t3 for 500\twhile stocks last'];
+  for (let kilos = 1; kilos < 40; kilos++) {
+    await addProduct(shop, { nameEn: `Rice ${kilos} kg`, sku: `R-${kilos}`, priceVt: 200 * kilos });
+    rows.push(`R-${kilos}\t${(170 * kilos).toLocaleString('en')}`);
+  }
+  return { shop, tin, list: rows.join('\n') };
+}
+
+test('forty pasted specials run for four weeks, and seven tins cost 1 200 VT', async ({
+  pageFor,
+  server,
+}) => {
+  server.clock.runFrom(FRIDAY);
+  const { shop, tin, list } = await openGrocer(server);
+  const manager = await pageFor(shop.owner);
+  await manager.goto(`/business/${shop.id}/deals`);
+
+  await link(manager, 'Plan your first deal').click();
+  await field(manager, 'Title').fill('Weekly specials');
+  await button(manager, 'Next week').click();
+  await radio(manager, 'Weekly').click();
+  await button(manager, 'Paste or upload specials').click();
+  await field(manager, 'Your specials').fill(list);
+  await button(manager, 'Add these specials').click();
+  await expect(field(manager, 'Deal price of Rice 10 kg')).toHaveValue('1700');
+  await expectAccessible(manager);
+  await button(manager, 'Schedule deal').click();
+
+  const weeks = manager.getByRole('group', { name: 'Weekly specials' });
+  await expect(weeks).toHaveText(
+    ['11 Jan', '18 Jan', '25 Jan', '1 Feb'].map(
+      (day) => new RegExp(`Set prices on 39 products · 1 multi-buyMon ${day}`),
+    ),
+  );
+
+  server.clock.runFrom(IN_THE_FOURTH_WEEK);
+  const shopper = await pageFor(await createUser(server));
+  await shopper.goto(`/products/${tin.id}`);
+  await shopper.getByRole('textbox', { name: /Quantity/ }).fill('5');
+  await button(shopper, 'Add to cart').click();
+  await shopper.goto('/cart');
+  const line = shopper.getByRole('listitem').filter({ hasText: 'Tinned mackerel' });
+  await expect(line).toContainText(/One more makes 3 for 500\sVT/);
+  await button(line, /^Add 1/).click();
+  await expect(line).toContainText(/1\s000\sVT.*saves you 200\sVT/);
+  await line.getByRole('textbox').fill('7');
+  await expect(line).toContainText(/While stocks last.*1\s200\sVT/);
+  await button(shopper, /^Send/).click();
+  await expect(line.getByRole('textbox')).toHaveCount(0);
+
+  const [{ id }] = (await shop.owner.get(`${shop.path}/quote-requests`)).items;
+  await manager.goto(`/business/${shop.id}/quotes/${id}/reply`);
+  await Promise.all([
+    manager.waitForResponse('**/quotation'),
+    button(manager, /^Send quotation/).click(),
+  ]);
+  await shopper.goto(`/quotes/${id}`);
+  await expect(button(shopper, /^Accept/)).toBeVisible();
+  await expect(line).toContainText(/1\s200\sVT/);
+});
+
+test('a multi-buy that ends while it is in the cart is flagged', async ({ page, server }) => {
+  const shop = await createShop(server);
+  const { id } = await addProduct(shop);
+  const deal = await addDeal(shop, { bundles: { [id]: { qty: 2, priceVt: 1500 } } });
+  await page.goto(`/products/${id}`);
+  await page.getByRole('textbox', { name: /Quantity/ }).fill('2');
+  await button(page, 'Add to cart').click();
+  await shop.owner.post(`${shop.path}/deals/${deal.id}/end`);
+  await page.goto('/cart');
+  await expect(page.getByRole('listitem').first()).toContainText(
+    /2\s000\sVT.*Its multi-buy has ended/,
+  );
+});
+
+test('a sale on a category is previewed and ended with the other deal in mind', async ({
+  pageFor,
+  server,
+}) => {
+  const shop = await createShop(server);
+  const { id: categoryId } = await addCategory(shop, { nameEn: 'Paint' });
+  const primer = await addProduct(shop, { nameEn: 'Primer', priceVt: 2000, categoryId });
+  await addProduct(shop, { nameEn: 'Roof paint', categoryId });
+  await addDeal(shop, { percentOff: 30, productIds: [primer.id] });
+  const page = await pageFor(shop.owner);
+
+  await page.goto(`/business/${shop.id}/deals/new`);
+  await field(page, 'Title').fill('Paint sale');
+  await radio(page, 'Percentage').click();
+  await field(page, 'Percentage off').fill('20');
+  await radio(page, 'Categories').click();
+  await button(page, 'Categories: Choose').click();
+  await page.getByRole('checkbox', { name: 'Paint' }).click();
+  await button(page, 'Done').click();
+  await expect(page.getByText(/^(1\s610|1\s840|920)\sVT$/)).toHaveText([/1\s610/, /920/]);
+  await button(page, 'Start deal now').click();
+
+  const sale = page.getByRole('group', { name: 'Paint sale' });
+  await expect(sale).toContainText('20% off 1 category');
+  await button(sale, 'End now').click();
+  await expect(page.getByRole('dialog')).toContainText('another deal, such as “Cyclone season”');
+});
+
+test('a price of 0 is refused, and one of over 90% off is asked about', async ({
+  pageFor,
+  server,
+}) => {
+  const shop = await createShop(server);
+  const { id } = await addProduct(shop);
+  const deal = await addDeal(shop, { prices: { [id]: 790 } });
+  const dealPrice = async () => (await server.guest.get(`/products/${id}`)).dealPriceVt;
+  const page = await pageFor(shop.owner);
+  await page.goto(`/business/${shop.id}/deals/${deal.id}`);
+
+  await field(page, 'Deal price of Claw hammer').fill('0');
+  await button(page, 'Save').click();
+  await expect(page.getByText('A deal price is at least 1 VT.')).toBeVisible();
+  await field(page, 'Deal price of Claw hammer').fill('79');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('dialog')).toContainText(/79\sVT instead of 1\s000\sVT/);
+  await button(page, 'Go back and correct').click();
+  await expect(page.getByText('Not saved yet')).toBeVisible();
+  expect(await dealPrice()).toBe(790);
+
+  await button(page, 'Save').click();
+  await button(page, 'Yes, that is right').click();
+  await expect.poll(dealPrice).toBe(79);
+});
+
+test("at 320 px a date has room for its year, and the preview has an announcement's text", async ({
+  pageFor,
+  server,
+}) => {
+  const shop = await createShop(server);
+  const deal = await addDeal(shop, { description: 'Free delivery in town.' });
+  const page = await pageFor(shop.owner, { viewport: { width: 320, height: 640 } });
+  await page.goto(`/business/${shop.id}/deals/${deal.id}`);
+  await expect(field(page, 'Starts at')).toBeVisible();
+  expect((await field(page, 'First day').boundingBox()).width).toBeGreaterThan(150);
+
+  await page.goto(`/business/${shop.id}/preview`);
+  await expect(page.getByText('Free delivery in town.')).toBeVisible();
+});
