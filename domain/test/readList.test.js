@@ -75,6 +75,15 @@ describe('a message', () => {
     assert.deepEqual(itemsIn(['5 spades', ...talk].join('\n')), ['5 × spades']);
   });
 
+  it('sets aside what the list is for, its order number, and a name beside the thanks', () => {
+    const openings = ['need quote for classroom roof', 'Je voudrais un devis pour la toiture'];
+    const endings = ['Thanks, Kalo', 'Merci. Marie', 'For the new toilet block', 'PO 2027-014'];
+    for (const line of openings) assertRead(`${line}\n2 saws`, ['2 × saws'], [line]);
+    for (const line of [...openings, ...endings]) assertRead(`2 saws\n${line}`, ['2 × saws'], [line]);
+    assertRead('Price for cement please', ['1 × cement']);
+    assertRead('I need mesh for slab\n2 saws', ['1 × mesh for slab', '2 × saws']);
+  });
+
   it('takes a list in capitals, or with no quantities, for items', () => {
     assertRead('CEMENT\nSAND\n2 SPADES', ['1 × CEMENT', '1 × SAND', '2 × SPADES']);
     assertRead('rice\nMilo\nsugar', ['1 × rice', '1 × Milo', '1 × sugar']);

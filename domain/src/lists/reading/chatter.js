@@ -37,6 +37,7 @@ const AROUND_THE_ASKING = wordsIn(`
 // Their article is no quantity.
 const ASKING_PHRASES =
   /\b(?:a|an|un|une|wan) (?=(?:quot|price|list|devis|prix|kwot|praes))|\btu (?=peux)/gi;
+const PURPOSE = startingWith('for, pour, blong, blo');
 const OWNERS = startingWith('my, our, mon, ma, mes, notre, nos, haos');
 
 const ENDING = new RegExp(
@@ -52,7 +53,8 @@ const INSTRUCTION = startingWith(`
   address(?! (?:book|label)), (?:needed )?(?:by|before) (?:next|the|\\w+day), urgent, asap, from, sent from, let me,
   (?:sub ?|sous[ -]|grand )?total, vat, tva, budget, (?:note|nb|ps|date|name|nom|subject|objet|re|attn|to) ?:,
   livraison, (?:a )?livrer, livrez, appele[rz], adresse, avant, envoye de, mon numero, my number,
-  ringim, kolem, delivarem, dilivarem, karem i (?:go|kam), bae, namba blong`);
+  ringim, kolem, delivarem, dilivarem, karem i (?:go|kam), bae, namba blong,
+  (?:l?po|purchase order|bon de commande)(?= ?(?:no|n°|[#:.])* ?\\d)`);
 const ADDRESS =
   /https?:|www\.|\S@\S+\.\w|^<.*>$|\+678|^\D{0,25}(?<![\w-])[57]\d\d ?\d{4}$|^[57]\d\d ?\d{4}\b/;
 const DATE =
@@ -75,11 +77,12 @@ export const opensAsTalk = (text) => OPENING.test(fold(text));
 
 /**
  * Takes "Hi Tom, I need", "please" and a price off a clause. `isTalk` says that it was a sentence,
- * and `isWanted` that the sentence asks for the `text` that is left.
+ * and `isWanted` that the sentence asks for the `text` that is left. With `isPurpose`, that may as well
+ * be the job as the goods: "a quote for the roof".
  */
 export function withoutChatter(clause) {
   const text = clause.replace(ENDING, '').replace(PRICE, '');
-  if (!opensAsTalk(clause)) return { text, isTalk: false };
+  if (!opensAsTalk(clause)) return { text, isTalk: false, isPurpose: PURPOSE.test(fold(text)) };
 
   const words = text
     .replace(ASKING_PHRASES, '')
@@ -93,7 +96,7 @@ export function withoutChatter(clause) {
   if (from < 0 || to < 0) return { text: '', isTalk: true };
 
   const rest = words.slice(to).join(' ');
-  const isWanted =
-    plain.slice(from, to).some((word) => WANTING.has(word)) && !OWNERS.test(fold(rest));
-  return { text: rest, isTalk: true, isWanted };
+  const asking = plain.slice(from, to);
+  const isWanted = asking.some((word) => WANTING.has(word)) && !OWNERS.test(fold(rest));
+  return { text: rest, isTalk: true, isWanted, isPurpose: asking.some((word) => PURPOSE.test(word)) };
 }

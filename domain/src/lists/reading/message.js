@@ -72,7 +72,9 @@ export function readMessage(lines) {
     if (isAside) return null;
     if (counted) return counted.qty > 0 ? counted : null;
     const isSignature =
-      signOff > 0 && at > signOff && !lines[at].isListed && !clause.isWanted && !hasMeasure(text);
+      signOff > 0 && at >= signOff && !lines[at].isListed && !clause.isWanted && !hasMeasure(text);
+    const isAroundList = firstCounted >= 0 && (at < firstCounted || at > lastCounted);
+    if (isAroundList && clause.isPurpose && !hasMeasure(text)) return null;
     if (isSignature || isHeading(text, lines[at], lines[at + 1])) return null;
     return mayBeGoods(clause, lines[at], at < firstCounted)
       ? { qty: 1, name: tidyName(text) }
