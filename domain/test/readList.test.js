@@ -79,7 +79,8 @@ describe('a message', () => {
     const openings = ['need quote for classroom roof', 'Je voudrais un devis pour la toiture'];
     const endings = ['Thanks, Kalo', 'Merci. Marie', 'For the new toilet block', 'PO 2027-014'];
     for (const line of openings) assertRead(`${line}\n2 saws`, ['2 × saws'], [line]);
-    for (const line of [...openings, ...endings]) assertRead(`2 saws\n${line}`, ['2 × saws'], [line]);
+    for (const line of [...openings, ...endings])
+      assertRead(`2 saws\n${line}`, ['2 × saws'], [line]);
     assertRead('Price for cement please', ['1 × cement']);
     assertRead('I need mesh for slab\n2 saws', ['1 × mesh for slab', '2 × saws']);
   });

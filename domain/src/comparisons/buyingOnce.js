@@ -7,6 +7,7 @@ import { canAccept } from './offers.js';
 import { cellOf, wantedRows } from './pricedRows.js';
 import { purchaseOf, supplierOf, takenIn } from './purchases.js';
 import { cheapestLineIds } from './split.js';
+import { suggestPairs } from './suggestions.js';
 
 /**
  * Those of `lineIds` whose row has an order already, or is supplied by another of them. Each comes
@@ -38,6 +39,9 @@ function boughtTwiceIn(comparisons, lineIds, now) {
   return [...new Map(found.map((bought) => [bought.lineId, bought])).values()];
 }
 
+/** A call that names no lines may come from a program that has no way to confirm. */
+export const allowsBuyingTwice = ({ buyTwice, parts, lineIds }) => buyTwice ?? !(parts || lineIds);
+
 /** Refuses newly `accepted` requests that would buy a row of `comparisons` twice. */
 export function requireBoughtOnce(comparisons, accepted, now) {
   const lineIds = accepted.flatMap(({ order }) => order.lineIds);
@@ -65,10 +69,11 @@ export function rivalsOf(request, comparisons, now) {
 
 /**
  * The cheapest Purchase of the rows that the `ordered` lines leave out, from the offers still open
- * and with no row bought again. Null if none of them can be had.
+ * and with no row bought again. Null if none of them can be had, or while two rows may be one item.
  */
 export function restToBuy(comparison, now, ordered = orderedLineIds(comparison)) {
   const judged = offersAt(comparison, now);
+  if (suggestPairs(judged.rows).length > 0) return null;
   const isBought = (row) => takenIn(row, ordered).length > 0;
   const bought = judged.rows.filter(isBought);
   const sparesBought = ({ requestId, quotation }) =>

@@ -6,6 +6,7 @@ import { cellOf, priceRows, wantedRows } from './pricedRows.js';
 import { purchaseOf } from './purchases.js';
 import { priceSameGoods } from './sameGoods.js';
 import { findSplit } from './split.js';
+import { suggestPairs } from './suggestions.js';
 import { verdictOn } from './verdict.js';
 
 /** Offers come in the order in which they are shown, and each row has a cell for each, in turn. */
@@ -37,16 +38,19 @@ function offersAsTheyStood(comparison, chosen) {
 
 /**
  * Sets a comparison's requests side by side as of `now` or, after a choice, as they stood then.
- * `split` and `choice` are Purchases, or null.
+ * `split` and `choice` are Purchases, or null. There is no split while there are `nearMatches`, since it
+ * would buy one item under both of its names.
  */
 export function compareOffers(comparison, now) {
   const chosen = chosenIn(comparison);
   const isChosen = chosen.length > 0;
   const judged = isChosen ? offersAsTheyStood(comparison, chosen) : offersAt(comparison, now);
+  const nearMatches = suggestPairs(judged.rows);
   return {
     ...judged,
+    nearMatches,
     bestRequestIds: judged.verdict.requestIds,
-    split: findSplit(judged),
+    split: nearMatches.length === 0 ? findSplit(judged) : null,
     chosenRequestId: chosen[0]?.id ?? null,
     choice: isChosen ? purchaseOf(judged, orderedLineIds(comparison)) : null,
   };

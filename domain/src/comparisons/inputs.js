@@ -66,8 +66,7 @@ export const choice = buyer
   .refine((body) => body.parts || body.revision !== undefined, {
     path: ['revision'],
     ...fault('required', 'is needed with a requestId'),
-  })
-  .transform((body) => ({ ...body, buyTwice: body.buyTwice ?? !body.parts }));
+  });
 
 const itemName = nullableName(MAX_ITEM_NAME_LENGTH).default(null);
 

@@ -10,7 +10,8 @@ export const optionsFor = (row, offers) =>
   );
 
 /** Whether buying from several shops is possible, even if it does not pay. */
-export function canMix({ split, offers, itemCount }) {
+export function canMix({ split, offers, itemCount, choice, nearMatches }) {
+  if (choice || nearMatches.length > 0) return false;
   const useful = offers.filter((offer) => canAccept(offer) && offer.rowsInFull > 0);
   const allowsPart = useful.some(({ quotation }) => quotation.allowsPart);
   return Boolean(split) || (allowsPart && useful.length > 1 && itemCount > 1);

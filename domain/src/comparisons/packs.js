@@ -10,23 +10,24 @@ export function otherPacksFor({ name, wantedQty }, line) {
   return Math.min(packsNeeded(wantedQty, name, line.name), MAX_QUANTITY);
 }
 
+/** Two rows that are being paired: first the one that gives the name and the pack size. */
+export const keptFirst = (row, other) => (other.item && !row.item ? [other, row] : [row, other]);
+
+export const pairEdit = (row, other) => ({ type: 'pair', lineId: row.id, otherLineId: other.id });
+
 /**
- * How to join two rows of `compareOffers`: the one `kept` gives the name and quantity. If `needsQty`,
- * their sizes differ and cannot be compared, so `edits` takes how many of `joining` make up `kept`.
+ * How to join two rows of `compareOffers`. If `needsQty`, their sizes differ and cannot be compared,
+ * so `edits` takes how many of `joining` make up `kept`.
  */
 export function pairingOf(row, other) {
-  const [kept, joining] = other.item && !row.item ? [other, row] : [row, other];
+  const [kept, joining] = keptFirst(row, other);
   const isOtherSize = compareNames(readNames(kept), readNames(joining))?.fit === 'other_size';
-
-  const packEdits = (givenQty) =>
-    joining.cells.flatMap(({ line }) => {
-      const qty = line && (otherPacksFor(kept, line) ?? givenQty);
-      return qty ? { type: 'setPacksNeeded', lineId: line.id, qty } : [];
-    });
+  const packEdits = (qty) =>
+    joining.lineIds.map((lineId) => ({ type: 'setPacksNeeded', lineId, qty }));
   return {
     kept,
     joining,
     needsQty: isOtherSize && packRatio(kept.name, joining.name) === null,
-    edits: (qty) => [{ type: 'pair', lineId: kept.id, otherLineId: joining.id }, ...packEdits(qty)],
+    edits: (qty) => [pairEdit(kept, joining), ...(qty ? packEdits(qty) : [])],
   };
 }

@@ -1,7 +1,8 @@
 // An edit names rows by their lines, so it means the same when repeated or sent from a stale screen.
 import { badRequest, conflict } from '../api/problem.js';
+import { onceForEach } from '../names/remember.js';
 import { arrangeRows, keepLines, newRow, replaceLines, requestIdsByLine } from './arrangement.js';
-import { otherPacksFor } from './packs.js';
+import { keptFirst, otherPacksFor } from './packs.js';
 import { wantedIn } from './pricedRows.js';
 
 function rowOf(rows, lineId) {
@@ -15,16 +16,42 @@ const changeRow = (rows, row, changes) =>
 
 const union = (...lists) => [...new Set(lists.flat())];
 
+const linesByIdIn = onceForEach(
+  (requests) => new Map(requests.flatMap(({ lines }) => lines.map((line) => [line.id, line]))),
+);
+
+const linesOf = (row, requests) => row.lineIds.map((lineId) => linesByIdIn(requests).get(lineId));
+
+/** The `{ lineId, qty }` of each line in another pack, for what two rows want once they are one. */
+function packsOncePaired(kept, joining, requests) {
+  const [first, second] = [kept, joining].map((row) => {
+    const lines = linesOf(row, requests);
+    return { row, lines, ...wantedIn(row, lines) };
+  });
+  const isSettled = kept.item || otherPacksFor(first, second);
+  const wantedQty = Math.max(first.wantedQty, isSettled ? 0 : second.wantedQty);
+  const wanted = { name: first.name, wantedQty };
+
+  return [first, second].flatMap(({ row, lines, ...before }) => {
+    // "The same amount" as the other lines of its row holds only while that amount does.
+    const isUnchanged = before.wantedQty === wantedQty && !otherPacksFor(wanted, before);
+    const settledIds = isUnchanged || lines.length === 1 ? row.sameAmountLineIds : [];
+    return lines
+      .filter(({ id }) => !settledIds.includes(id))
+      .map((line) => ({ lineId: line.id, qty: otherPacksFor(wanted, line) }))
+      .filter(({ qty }) => qty);
+  });
+}
+
 function pair(rows, { lineId, otherLineId }, requests) {
-  const [row, other] = [rowOf(rows, lineId), rowOf(rows, otherLineId)];
+  const [row, other] = keptFirst(rowOf(rows, lineId), rowOf(rows, otherLineId));
   if (row === other) return rows;
   const requestIdOf = requestIdsByLine(requests);
   const lineIds = [...row.lineIds, ...other.lineIds];
   if (new Set(lineIds.map((id) => requestIdOf.get(id))).size < lineIds.length) {
     throw conflict('same_request', 'Two lines of one request cannot be the same item.');
   }
-  return changeRow(rows, row, {
-    item: row.item ?? other.item,
+  const paired = changeRow(rows, row, {
     lineIds,
     sameAmountLineIds: union(row.sameAmountLineIds, other.sameAmountLineIds),
     packsNeeded: { ...row.packsNeeded, ...other.packsNeeded },
@@ -32,6 +59,7 @@ function pair(rows, { lineId, otherLineId }, requests) {
     unlikeLineIds: union(row.unlikeLineIds, other.unlikeLineIds),
     dropped: row.dropped && other.dropped,
   }).filter((kept) => kept !== other);
+  return packsOncePaired(row, other, requests).reduce(setPacksNeeded, paired);
 }
 
 function unpair(rows, { lineId }) {
@@ -121,10 +149,9 @@ export function addMatchedLines(comparison, sent, { itemLineIds, items = [] }) {
   }
 
   const requests = [...comparison.requests, ...sent.map(({ request }) => request)];
-  const linesById = new Map(requests.flatMap(({ lines }) => lines.map((line) => [line.id, line])));
   itemRows.forEach((row, item) => {
     row.item = items[item] ?? row.item;
-    const lines = row.lineIds.map((lineId) => linesById.get(lineId));
+    const lines = linesOf(row, requests);
     if (lines.length > 0) notePacks(row, lines, added[item]);
   });
   return union(rows, itemRows);

@@ -67,6 +67,8 @@ const rowShape = z.object({
   dropped: z.boolean(),
 });
 
+const namedRowShape = rowShape.pick({ id: true, name: true });
+
 /**
  * Rows travel without their cells, and offers without their shortfalls. The app gets those by giving
  * this to `compareOffers`, which also lets an offer expire on time while the phone is offline.
@@ -83,6 +85,8 @@ export const comparisonShape = z.object({
   bestRequestIds: ids,
   verdict: verdictShape,
   split: splitShape.nullable(),
+  // Rows that may be one item. There is no split until each two are paired or kept apart.
+  nearMatches: z.array(z.object({ row: namedRowShape, other: namedRowShape })),
   offers: z.array(offerShape),
   rows: z.array(rowShape),
   requests: z.array(requestShape),

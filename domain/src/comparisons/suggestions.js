@@ -1,8 +1,13 @@
+// Rows that may be one item under two names. Until the shopper says, buying both may be buying twice.
 import { compareNames, readNames } from '../names/compareNames.js';
+import { otherPacksFor } from './packs.js';
 
 const LEAST_SCORE = 0.5;
-// Every row is tried against every other, on the shopper's phone.
-const MOST_ROWS_TRIED = 300;
+// Another size halves a score.
+const LEAST_SCORE_OF_OTHER_PACK = 0.35;
+// Names are slow to read and to compare. Further rows get their turn as these are paired.
+const MOST_ROWS_TRIED = 200;
+const MOST_TRIES_A_ROW = 3;
 
 /** Whether two rows could be one: no request has a line in both. */
 export const canPair = (a, b) =>
@@ -13,22 +18,56 @@ const mayPair = (a, b) =>
   !a.unlikeLineIds.some((lineId) => b.lineIds.includes(lineId)) &&
   !b.unlikeLineIds.some((lineId) => a.lineIds.includes(lineId));
 
+/** The rows that some request lacks, taken from each request in turn. */
+function rowsToTry(rows) {
+  const counts = [];
+  return rows
+    .filter((row) => !row.dropped && row.cells.some(({ line }) => !line))
+    .map((row) => {
+      const column = row.cells.findIndex(({ line }) => line?.id === row.id);
+      counts[column] = (counts[column] ?? 0) + 1;
+      return { row, turn: counts[column] };
+    })
+    .sort((a, b) => a.turn - b.turn)
+    .slice(0, MOST_ROWS_TRIED)
+    .map(({ row }) => row);
+}
+
+/** A row's `clues` are its sizes and what its words mean, which are quick to compare. */
+function readRow(row) {
+  const names = readNames(row);
+  const clues = names.flatMap(({ terms, measures }) => [
+    ...terms.flatMap(({ key, meanings }) => (meanings.length > 0 ? meanings : key)),
+    ...measures.map(({ value }) => value),
+  ]);
+  return { row, names, clues: [...new Set(clues)] };
+}
+
+const likeliestFor = ({ row, clues }, others) =>
+  others
+    .filter((other) => mayPair(row, other.row))
+    .map((other) => ({ other, shared: other.clues.filter((clue) => clues.includes(clue)).length }))
+    .sort((a, b) => b.shared - a.shared || a.other.clues.length - b.other.clues.length)
+    .slice(0, MOST_TRIES_A_ROW)
+    .map(({ other }) => other);
+
+/** Another size is another item, unless it is only another pack of the same. */
+const isNear = ({ row, other, fit, score }) =>
+  fit === 'other_size'
+    ? score >= LEAST_SCORE_OF_OTHER_PACK && otherPacksFor(row, other)
+    : score >= LEAST_SCORE;
+
 /**
- * Near matches among the rows of `compareOffers`, to offer as "Same item?": `{ row, other, fit }`,
- * the likeliest first, and each row at most once.
+ * Near matches among priced rows, to offer as "Same item?": `{ row, other, fit }`, the likeliest
+ * first, and each row at most once.
  */
 export function suggestPairs(rows) {
-  const partial = rows
-    .filter((row) => !row.dropped && row.cells.some(({ line }) => !line))
-    .slice(0, MOST_ROWS_TRIED)
-    .map((row) => ({ row, names: readNames(row) }));
-
-  const near = partial.flatMap(({ row, names }, index) =>
-    partial
-      .slice(index + 1)
-      .filter((other) => mayPair(row, other.row))
-      .map((other) => ({ row, other: other.row, ...compareNames(names, other.names) }))
-      .filter(({ score, fit }) => score >= LEAST_SCORE && fit !== 'other_size'),
+  const tried = rowsToTry(rows);
+  const read = tried.filter((row) => tried.some((other) => mayPair(row, other))).map(readRow);
+  const near = read.flatMap((one, index) =>
+    likeliestFor(one, read.slice(index + 1))
+      .map(({ row, names }) => ({ row: one.row, other: row, ...compareNames(one.names, names) }))
+      .filter(isNear),
   );
 
   const taken = new Set();

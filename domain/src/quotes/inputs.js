@@ -118,7 +118,7 @@ export const acceptance = buyer.extend({
   lineIds: lineIds.optional(),
   // These two concern the comparisons that hold the request.
   closeOthers: z.boolean().default(false),
-  buyTwice: z.boolean().default(true),
+  buyTwice: z.boolean().optional(),
 });
 
 /** Needed only by a member who has sent a request to their own shop. */

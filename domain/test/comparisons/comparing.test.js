@@ -2,7 +2,6 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import fc from 'fast-check';
 import { joinsAsChoice } from '../../src/comparisons/choice.js';
-import { pairingOf } from '../../src/comparisons/packs.js';
 import { stillMissing } from '../../src/comparisons/purchases.js';
 import { addMatchedLines, rowsAfterSwap } from '../../src/comparisons/rowEdits.js';
 import { suggestPairs } from '../../src/comparisons/suggestions.js';
@@ -171,7 +170,7 @@ describe('rows', () => {
   });
 
   test('want the largest quantity, unless a line is the same amount in another pack size', () => {
-    const requests = [offer(1, [['Rice 40 kg', 5, 1900]]), offer(2, [['Rice 20 kg', 10, 1000, 9]])];
+    const requests = [offer(1, [['Rice 40 kg', 5, 1900]]), offer(2, [['Small rice', 10, 1000, 9]])];
     assert.equal(compare(requests, pair).rows[0].wantedQty, 10);
 
     const marked = compare(requests, pair, {
@@ -191,13 +190,24 @@ describe('rows', () => {
     ];
     const sent = requests.map((request) => ({ request, matches: [{ item: 0 }] }));
     const rows = addMatchedLines({ requests: [], rows: [] }, sent, { itemLineIds: [null] });
-    const edits = pairingOf(...compare(requests).rows).edits();
-    for (const made of [comparisonOf(requests, { rows }), comparisonOf(requests, { edits })]) {
+    for (const made of [comparisonOf(requests, { rows }), compare(requests, pair)]) {
       assert.deepEqual(made.bestRequestIds, ['1']);
       assert.deepEqual(made.offers[1].shortfalls, [
         { rowId: '100', supply: 'short', suppliedQty: 20, wantedQty: 40 },
       ]);
     }
+  });
+
+  test('work out each pack again when pairing makes the row want more', () => {
+    const requests = [
+      offer(1, [['Cement 40 kg', 20, 1200]]),
+      offer(2, [['Cement 25 kg', 32, 700]]),
+      offer(3, [['Portland cement 40 kg', 30, 1200]]),
+    ];
+    const marked = [pair, { type: 'setSameAmount', lineId: '200', sameAmount: true }];
+    const { rows, bestRequestIds } = compare(requests, ...marked, { ...pair, otherLineId: '300' });
+    assert.deepEqual([rows[0].wantedQty, rows[0].packsNeeded], [30, { 200: 48 }]);
+    assert.deepEqual(bestRequestIds, ['3']);
   });
 
   test('keep their name in each language, when paired and when a shop is asked again', () => {

@@ -69,6 +69,53 @@ describe('the split', () => {
   });
 });
 
+describe('while two rows may be one item', () => {
+  const withNails = (number, ...items) => offer(number, [['Nails', 1, 100], ...items], PART);
+  const answer = (type) => ({ type, lineId: '101', otherLineId: '201' });
+
+  for (const other of [
+    ['Portland cement 40kg', 20, 1100],
+    [' = Ciment 40 kg', 20, 1100],
+    ['Cement 25 kg', 32, 700],
+  ]) {
+    test(`no split buys both Cement 40 kg and ${other[0]}`, () => {
+      const requests = [withNails(1, ['Cement 40 kg', 20, 1200]), withNails(2, other)];
+      const unanswered = compare(requests);
+      assert.deepEqual([unanswered.split, canMix(unanswered)], [null, false]);
+      assert.equal(restToBuy(compare([accepted(requests[0]), requests[1]]), NOW), null);
+      assert.deepEqual(compare(requests, answer('pair')).bestRequestIds, ['2']);
+      assert.equal(compare(requests, answer('keepApart')).split.rowsInFull, 3);
+    });
+  }
+
+  test('each finds its match in the other language, however the lists are ordered', () => {
+    const listOf = (number, names) =>
+      offer(
+        number,
+        names.split(', ').map((name) => [name, 1, 9]),
+      );
+    const { nearMatches } = compare([
+      listOf(1, 'Cement, Hammer, Sugar, Rice, Shovel, Wheelbarrow'),
+      listOf(2, 'Brouette, Pelle, Riz, Sucre, Marteau, Ciment'),
+    ]);
+    assert.deepEqual(
+      nearMatches.map(({ row, other }) => +row.id + +other.id),
+      Array(6).fill(305),
+    );
+  });
+
+  test('no split buys a long list twice', () => {
+    const bolts = (name) =>
+      Array.from({ length: 400 }, (_, row) => [`${name} M10 × ${row + 20} mm`, 1, 50]);
+    const { split, nearMatches } = compare([
+      offer(10, bolts('Galvanised coach bolt'), PART),
+      offer(20, bolts('Coach bolt galv.'), PART),
+    ]);
+    assert.equal(split, null);
+    assert.ok(nearMatches.every(({ row, other }) => other.id - row.id === 1000));
+  });
+});
+
 describe('for any offers, the split', () => {
   const upTo = (max, min = 0) => fc.integer({ min, max });
   const answer = fc.constantFrom(2, 2, 2, 2, 2, 3, 1, 0, 0, { readyInDays: 9 });

@@ -102,3 +102,9 @@ test('a choice says who was chosen and how that compared, in either language', (
   assert.match(said(choice.summary), /3 079 VT more than the best.*costs 10 638 VT less/);
   assert.match(said(comparisonView('fr', chosen).choice.summary), /3 079 VT de plus/);
 });
+
+test('rows that may be one item give a caveat in place of a split', () => {
+  const view = viewOf([offer(1, [['Rice 25 kg', 1, 90]]), offer(2, [['Riz 25 kg', 1, 80]])]);
+  assert.equal(view.split, null);
+  assert.match(view.caveats.join(), /may be the same item/);
+});

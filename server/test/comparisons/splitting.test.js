@@ -1,7 +1,12 @@
 import assert from 'node:assert/strict';
 import { after, beforeEach, describe, it } from 'node:test';
 import { mailsAbout } from '../../../test/support/mail.js';
-import { decideOn, pathOfRequest } from '../../../test/support/quotes.js';
+import {
+  decideOn,
+  pathOfRequest,
+  requestQuote,
+  sendQuotation,
+} from '../../../test/support/quotes.js';
 import { raceFor } from '../../../test/support/races.js';
 import {
   askForSlab,
@@ -116,6 +121,30 @@ describe('a list that three shops have priced', async () => {
     }
   });
 
+  it('has no split until a rival’s own wording is paired', async () => {
+    const sent = await requestQuote(shopper, shops[1], [{ name: 'Ciment 20 kg', qty: 80 }], {
+      deliveryMethod: 'business_delivery',
+      deliveryAddress: 'Freswota 4',
+    });
+    await sendQuotation(shops[1], sent, { lines: [{ unitPriceVt: 500 }] });
+    const requestIds = pluck([...requests, sent], 'id');
+    const { split, nearMatches } = await shopper.patch(path, { requestIds });
+    const [row, other] = [banyan, sent].map(({ lines: [{ id, name }] }) => ({ id, name }));
+    assert.deepEqual([split, nearMatches], [null, [{ row, other }]]);
+
+    const edits = [{ type: 'pair', lineId: row.id, otherLineId: other.id }];
+    const paired = await shopper.post(`${path}/row-edits`, { edits });
+    assert.equal(paired.split.totalVt, 224_641 - 48_000 + 80 * 500 + 4000);
+  });
+
+  it('counts a multi-buy in the split and in its order', async () => {
+    await shops[1].reply(tamtam, { lines: [{}, { savingVt: 9200 }] });
+    const { split } = await shopper.get(path);
+    assert.deepEqual(pluck(split.parts, 'totalVt'), [185_000, 36_225]);
+    const { requests: closed } = await accept({ parts: split.parts });
+    assert.equal(closed.find(({ id }) => id === tamtam.id).order.totalVt, 185_000);
+  });
+
   describe('accepted from a quotation', () => {
     const rivalsOf = (request) => shopper.get(`${pathOfRequest(request)}/rivals`);
 
@@ -138,10 +167,17 @@ describe('a list that three shops have priced', async () => {
       assert.deepEqual((await rivalsOf(tamtam)).bought, bought);
       await assert.rejects(decideOn(shopper, tamtam, 'accept', { buyTwice: false }), refusal);
       await assert.rejects(acceptSplit(), refusal);
+      await assert.rejects(accept(part(tamtam, 0)), refusal);
+      await assert.rejects(decideOn(shopper, tamtam, 'accept', part(tamtam, 0)), refusal);
 
       await accept({ parts: [part(banyan, 1, 2)], closeOthers: false });
       const chosen = await accept({ parts: [part(tamtam, 0, 3)], buyTwice: true });
       assert.deepEqual([chosen.chosenRequestId, chosen.chosenRequestIds.length], [coral.id, 3]);
+    });
+
+    it('takes a second whole quotation from a call that cannot confirm', async () => {
+      for (const request of [coral, tamtam]) await decideOn(shopper, request, 'accept');
+      assert.deepEqual(await states(), ['quoted', 'accepted', 'accepted']);
     });
 
     it('stays chosen when another shop is asked afterwards', async () => {

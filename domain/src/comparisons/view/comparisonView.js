@@ -29,10 +29,11 @@ function rowViews(language, { rows, offers }) {
 }
 
 /** What could still overturn the verdict. */
-function caveatsOn(t, { verdict, offers, choice }) {
+function caveatsOn(t, { verdict, offers, choice, nearMatches }) {
   const waiting = offers.filter(({ standing }) => standing === 'waiting');
   const isAwaited = waiting.length > 0 && verdict.code !== 'waiting' && !choice;
   return [
+    nearMatches.length > 0 && t('caveats.unpaired'),
     verdict.mixesDelivery && t('caveats.delivery'),
     isAwaited && t('caveats.waiting', { count: waiting.length, shops: headingsOf(waiting) }),
   ].filter(Boolean);

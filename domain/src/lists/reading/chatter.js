@@ -98,5 +98,10 @@ export function withoutChatter(clause) {
   const rest = words.slice(to).join(' ');
   const asking = plain.slice(from, to);
   const isWanted = asking.some((word) => WANTING.has(word)) && !OWNERS.test(fold(rest));
-  return { text: rest, isTalk: true, isWanted, isPurpose: asking.some((word) => PURPOSE.test(word)) };
+  return {
+    text: rest,
+    isTalk: true,
+    isWanted,
+    isPurpose: asking.some((word) => PURPOSE.test(word)),
+  };
 }

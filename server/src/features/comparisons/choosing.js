@@ -1,6 +1,10 @@
 // Every way of accepting a quotation. It becomes the choice of each comparison that holds it.
 import { notFound } from '@lukluk/domain/api/problem';
-import { requireBoughtOnce, rivalsOf } from '@lukluk/domain/comparisons/buyingOnce';
+import {
+  allowsBuyingTwice,
+  requireBoughtOnce,
+  rivalsOf,
+} from '@lukluk/domain/comparisons/buyingOnce';
 import { partsOf } from '@lukluk/domain/comparisons/parts';
 import sql from 'sql-template-tag';
 import { lockUser } from '../accounts/users.js';
@@ -54,13 +58,14 @@ export async function acceptOffer(
   if (!comparison) throw notFound('comparison');
 
   const parts = partsOf(comparison, choice, context.now);
-  await placeOrders(tx, locked, { ...choice, parts }, context);
+  await placeOrders(tx, locked, { ...choice, parts, buyTwice: allowsBuyingTwice(choice) }, context);
   if (closeOthers) await closeRivals(tx, { ...locked, comparisons: [comparison] }, context);
 }
 
 export async function acceptQuotation(tx, { shopperId, requestId, closeOthers, ...body }, context) {
   const locked = await lockWithRivals(tx, { shopperId, requestIds: [requestId] }, context.now);
-  const [accepted] = await placeOrders(tx, locked, { ...body, parts: [body] }, context);
+  const choice = { ...body, parts: [body], buyTwice: allowsBuyingTwice(body) };
+  const [accepted] = await placeOrders(tx, locked, choice, context);
   if (closeOthers) await closeRivals(tx, locked, context);
   return accepted;
 }

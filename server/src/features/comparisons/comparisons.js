@@ -50,13 +50,13 @@ async function findStored(db, { shopperId, comparisonId }, now) {
   return { ...stored, requests: await findRequests(db, stored.requestIds, now) };
 }
 
-/** A shopper's comparison with its `requests`, and all that `compareOffers` makes of them. */
 /** All that `compareOffers` takes. */
 export async function readUnjudged(db, which, now) {
   const stored = await findStored(db, which, now);
   return { ...stored, earlierQuotations: await findEarlierQuotations(db, stored) };
 }
 
+/** A shopper's comparison with its `requests`, and all that `compareOffers` makes of them. */
 export async function readComparison(db, which, now) {
   const stored = await readUnjudged(db, which, now);
   return { ...stored, ...compareOffers(stored, now) };

@@ -1,5 +1,4 @@
 import { compareOffers } from '@lukluk/domain/comparisons/compare';
-import { suggestPairs } from '@lukluk/domain/comparisons/suggestions';
 import { comparisonView } from '@lukluk/domain/comparisons/view/comparisonView';
 import { createContext, useContext, useMemo } from 'react';
 import { useServerNow } from '../../../services/clock';
@@ -31,7 +30,6 @@ export function useJudged(stored, open) {
       ...judged,
       judgedAt,
       view,
-      nearMatches: suggestPairs(judged.rows),
       open,
       requestOf: (requestId) => judged.requests.find(({ id }) => id === requestId),
       offerOf: (requestId) => judged.offers.find((offer) => offer.requestId === requestId),

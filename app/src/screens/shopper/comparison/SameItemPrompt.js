@@ -1,4 +1,4 @@
-import { pairingOf } from '@lukluk/domain/comparisons/packs';
+import { pairEdit } from '@lukluk/domain/comparisons/packs';
 import { useTranslation } from 'react-i18next';
 import { Differences } from '../../../components/catalog/Differences';
 import {
@@ -52,7 +52,7 @@ export function SameItemPrompt() {
         <Button
           {...answer}
           label={t('sameItem.yes')}
-          onPress={() => apply(pairingOf(row, other).edits())}
+          onPress={() => apply([pairEdit(row, other)])}
         />
         <Button
           {...answer}

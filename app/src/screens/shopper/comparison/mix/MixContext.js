@@ -12,10 +12,6 @@ export const MixContext = createContext(null);
 /** As `useMixOf` gives it. */
 export const useMix = () => useContext(MixContext);
 
-// Until near matches are answered, a split may buy one thing under both of its names.
-const offersMix = (comparison) =>
-  !comparison.choice && comparison.nearMatches.length === 0 && canMix(comparison);
-
 // Requests that share no row are more likely unpaired than two halves of a list.
 const opensOnSplit = ({ split, rows }) => split && rows.some(({ lineIds }) => lineIds.length > 1);
 
@@ -27,7 +23,7 @@ export function useMixOf(comparison) {
   const language = useLanguage();
   const [{ isMixing, moves }, change, forget] = useKeptState(`mix-${comparison.id}`, UNTOUCHED);
   const { purchase, view } = useMemo(() => {
-    const mixed = offersMix(comparison) ? mixAfter(comparison, moves) : null;
+    const mixed = canMix(comparison) ? mixAfter(comparison, moves) : null;
     return { purchase: mixed, view: mixed && purchaseView(language, comparison, mixed) };
   }, [comparison, moves, language]);
 

@@ -1,5 +1,5 @@
 import { packCount } from '@lukluk/domain/comparisons/inputs';
-import { pairingOf } from '@lukluk/domain/comparisons/packs';
+import { pairEdit, pairingOf } from '@lukluk/domain/comparisons/packs';
 import { canPair } from '@lukluk/domain/comparisons/suggestions';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -90,7 +90,7 @@ export function PairAllSheet({ pairs, onClose }) {
   const [ticked, setTicked] = useState(pairs);
   const pairTicked = () =>
     apply(
-      ticked.flatMap(({ row, other }) => pairingOf(row, other).edits()),
+      ticked.map(({ row, other }) => pairEdit(row, other)),
       onClose,
     );
   return (
