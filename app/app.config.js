@@ -1,14 +1,27 @@
 const { BRAND_COLOR } = require('@lukluk/domain/branding/colors');
+const { APP_ID, LINKED_PATHS } = require('@lukluk/domain/sharing/appLinks');
+const { withAndroidManifest, withInfoPlist } = require('expo/config-plugins');
 const { version } = require('./package.json');
 const english = require('./assets/locales/en.json');
 
-const { PUBLIC_URL, SERVER_PORT, SENTRY_DSN, APP_STORE_URL } = process.env;
+const { PUBLIC_URL, SERVER_PORT, SENTRY_DSN, APP_STORE_URL, BUILD } = process.env;
 
-const APP_ID = 'vu.lukluk.app';
-const LINKED_PATHS = ['/shops', '/products', '/deals', '/quotes', '/comparisons', '/business'];
+// The stores take only a build whose number is higher than the last.
+const buildNumber = [...version.split('.'), BUILD || 0].reduce((sum, part) => sum * 100 + Number(part), 0);
 
 // Phones hand a web address to an app only over HTTPS.
 const linkedHost = PUBLIC_URL?.startsWith('https:') ? new URL(PUBLIC_URL).hostname : undefined;
+
+function refusePlainHttp(config) {
+  if (PUBLIC_URL && !linkedHost) {
+    throw new Error('PUBLIC_URL must begin with https: an installed app may not use plain HTTP.');
+  }
+  return config;
+}
+
+/** As a plugin it runs only for a native project, and leaves the web build alone. */
+const withHttpsOnly = (config) =>
+  withInfoPlist(withAndroidManifest(config, refusePlainHttp), refusePlainHttp);
 
 module.exports = {
   name: 'Lukluk',
@@ -20,6 +33,7 @@ module.exports = {
   locales: { en: './assets/locales/en.json', fr: './assets/locales/fr.json' },
   ios: {
     bundleIdentifier: APP_ID,
+    buildNumber: String(buildNumber),
     appStoreUrl: APP_STORE_URL || 'https://apps.apple.com/',
     supportsTablet: true,
     associatedDomains: linkedHost && [`applinks:${linkedHost}`],
@@ -28,6 +42,7 @@ module.exports = {
   },
   android: {
     package: APP_ID,
+    versionCode: buildNumber,
     playStoreUrl: `https://play.google.com/store/apps/details?id=${APP_ID}`,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BRAND_COLOR },
     intentFilters: linkedHost && [
@@ -41,6 +56,9 @@ module.exports = {
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
+    withHttpsOnly,
+    // Without it, an app built with Xcode 27 crashes at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     '@react-native-community/datetimepicker',
     ['expo-secure-store', { faceIDPermission: false }],
     [

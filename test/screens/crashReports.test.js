@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { createServer, request } from 'node:http';
 import { text } from 'node:stream/consumers';
 import { reportCrash, startCrashReports } from '../../app/src/services/crashReports';
-import { signIn } from '../../app/src/stores/session';
+import { signIn, signOut } from '../../app/src/stores/session';
 
 // Jest's React Native has no network, so Sentry's requests go out through Node.
 const fetchThroughNode = (url, { method, headers, body }) =>
@@ -22,10 +22,14 @@ test('a crash is reported with the user’s id and nothing else personal', async
   await signIn({ token: 'secret-token', user: { id: '42', name: 'Mere Kalo' } });
   reportCrash(new Error('No quote for mere@example.com on +678 555 1234'));
 
-  const [received, response] = await once(sink, 'request');
-  const envelope = await text(received);
-  response.end();
-  sink.close();
+  async function receive() {
+    const [received, response] = await once(sink, 'request');
+    return text(received).finally(() => response.end());
+  }
+  const envelope = await receive();
+  await signOut();
+  reportCrash(new Error('A guest’s crash'));
+  expect(await receive().finally(() => sink.close())).not.toContain('"user":');
 
   const event = JSON.parse(envelope.split('\n').at(-1));
   expect(event.user).toEqual({ id: '42' });

@@ -1,12 +1,15 @@
 import { quotationDocument } from '@lukluk/domain/documents/endpoints';
 import * as quotes from '@lukluk/domain/quotes/endpoints';
 import { screen } from '@testing-library/react-native';
+import { File } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
-import { saveFile } from '../../app/src/platform/saveFile';
 import { createMemoryApi } from '../memoryApi';
 import { renderApp } from './support/renderApp';
 
-jest.mock('../../app/src/platform/saveFile', () => ({ saveFile: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
+const PDF = { type: 'application/pdf', bytes: Uint8Array.from([37, 80, 68, 70]) };
 
 const button = (name) => screen.findByRole('button', { name });
 
@@ -22,7 +25,7 @@ it("hands a quotation's link and its PDF to the phone", async () => {
   });
   api.handle(quotationDocument.getLink, () => ({ path: null }));
   api.handle(quotationDocument.makeLink, () => ({ path: '/shared/abc' }));
-  api.handle(quotationDocument.getPdf, ({ query }) => ({ name: `${query.language}-${query.as}` }));
+  api.handle(quotationDocument.getPdf, ({ query }) => ({ ...PDF, name: `${query.language}-${query.as}.pdf` }));
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: Share.sharedAction });
 
   const { user } = await renderApp(`/quotes/${id}`, { api, signedIn: true });
@@ -30,5 +33,7 @@ it("hands a quotation's link and its PDF to the phone", async () => {
     await user.press(await button(name));
   }
   expect(JSON.stringify(share.mock.lastCall)).toContain('https://lukluk.test/shared/abc');
-  expect(saveFile).toHaveBeenCalledWith({ name: 'fr-file' });
+  const [uri, options] = shareAsync.mock.lastCall;
+  expect(options).toEqual({ mimeType: 'application/pdf', dialogTitle: 'fr-file.pdf' });
+  expect([...(await new File(uri).bytes())]).toEqual([...PDF.bytes]);
 });

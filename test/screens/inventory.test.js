@@ -77,10 +77,10 @@ test('a photo from the camera is shrunk to 1600 px and saved with the product', 
 });
 
 test('a denied photo permission leads to Settings, and the product still saves', async () => {
-  ImagePicker.requestMediaLibraryPermissionsAsync.mockResolvedValue({ granted: false });
+  ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
   const { user, api } = await startNewProduct();
-  await user.press(await button('Add photos'));
-  expect(await screen.findByText('Lukluk may not open your photos')).toBeOnTheScreen();
+  await user.press(await button('Take a photo'));
+  expect(await screen.findByText('Lukluk may not use the camera')).toBeOnTheScreen();
   await user.press(await button('Open Settings'));
   expect(openSettings).toHaveBeenCalled();
 

@@ -7,6 +7,7 @@ import { useMemo } from 'react';
 import { useApi } from '../api/ApiContext';
 import { useTheme } from '../context/ThemeContext';
 import { createStack, createTabs } from '../platform/navigators';
+import { recoverPictures } from '../stores/openPicker';
 import { AppFrame } from './AppFrame';
 import { BottomBar } from './bars/bars';
 import { linkingFor } from './linking';
@@ -81,6 +82,7 @@ export function Navigation({ path }) {
       linking={linking}
       theme={useNavigationTheme()}
       documentTitle={PAGE_TITLE}
+      onReady={() => recoverPictures(navigation)}
     >
       <Stack.Navigator
         UNSTABLE_router={stackRouter}

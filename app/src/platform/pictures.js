@@ -13,23 +13,18 @@ export function refuseAsUnreadable() {
 /** A browser's file chooser offers the camera by itself. */
 export const hasSeparateCamera = Platform.OS !== 'web';
 
-const SOURCES = {
-  library: {
-    askPermission: ImagePicker.requestMediaLibraryPermissionsAsync,
-    launch: ImagePicker.launchImageLibraryAsync,
-  },
-  camera: {
-    askPermission: ImagePicker.requestCameraPermissionsAsync,
-    launch: ImagePicker.launchCameraAsync,
-  },
+const LAUNCHERS = {
+  library: ImagePicker.launchImageLibraryAsync,
+  camera: ImagePicker.launchCameraAsync,
 };
 
 /** Lets the user choose up to `limit` pictures from the 'library' or the 'camera'. */
 export async function pickPictures(source, limit) {
-  const { askPermission, launch } = SOURCES[source];
-  const { granted } = await askPermission();
-  if (!granted) return { isDenied: true, pictures: [] };
-  const { assets } = await launch({
+  // The system's photo picker needs no permission: it hands over only what the user chooses.
+  if (source === 'camera' && !(await ImagePicker.requestCameraPermissionsAsync()).granted) {
+    return { isDenied: true, pictures: [] };
+  }
+  const { assets } = await LAUNCHERS[source]({
     mediaTypes: ['images'],
     allowsMultipleSelection: limit > 1,
     orderedSelection: true,

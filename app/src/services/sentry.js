@@ -13,6 +13,9 @@ const SENT_FIELDS = [
   'debug_meta',
 ];
 
+// Given no user, the native SDKs put an id of the installation in its place.
+const GUEST_ID = 'guest';
+
 const EMAIL_OR_PHONE = /[^\s@]+@[^\s@]+|\+?\d[\d -]{3,}\d/g;
 
 const withoutContacts = (exception) => ({
@@ -21,21 +24,26 @@ const withoutContacts = (exception) => ({
 });
 
 /** What went wrong and where in the code, with the user's id and nothing else about them. */
-const impersonal = (event) => ({
+const impersonal = (event, userId) => ({
   ...Object.fromEntries(SENT_FIELDS.map((field) => [field, event[field]])),
   exception: { values: event.exception?.values.map(withoutContacts) },
-  user: event.user?.id ? { id: event.user.id } : undefined,
+  user: userId ? { id: userId } : undefined,
 });
 
 export function startSentry(dsn) {
+  let userId;
   init({
     dsn,
-    beforeSend: impersonal,
+    beforeSend: (event) => impersonal(event, userId),
     // Native crashes do not pass through beforeSend, so nothing personal is collected for them.
     sendDefaultPii: false,
     maxBreadcrumbs: 0,
     enableAutoSessionTracking: false,
     sendClientReports: false,
   });
-  return { identify: (id) => setUser(id ? { id } : null), report: captureException };
+  function identify(id) {
+    userId = id;
+    setUser({ id: id ?? GUEST_ID });
+  }
+  return { identify, report: captureException };
 }

@@ -4,6 +4,9 @@ import { create } from 'zustand';
 /** `error` is why a row had to be set aside in this run, or null. */
 export const useUnreadableRow = create(() => ({ error: null }));
 
+/** By key, whether a row's latest state is only in memory. */
+export const useUnsavedRows = create(() => ({}));
+
 /** Each version has a key of its own, so an older app, such as a tab left open, never meets a newer row. */
 export const rowKey = (name, version) =>
   version === 1 ? `lukluk.${name}` : `lukluk.${name}.v${version}`;
@@ -38,10 +41,12 @@ export function deviceRow(layout) {
     if (!isRead) return;
     try {
       await AsyncStorage.setItem(key, JSON.stringify(row));
+      useUnsavedRows.setState({ [key]: false });
       if (outdatedKey) await AsyncStorage.removeItem(outdatedKey);
       outdatedKey = null;
     } catch {
       // With a full disk the state still lives in memory, and the next change tries again.
+      useUnsavedRows.setState({ [key]: true });
     }
   }
 

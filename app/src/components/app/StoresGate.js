@@ -8,7 +8,7 @@ import { TOKEN_KEY } from '../../platform/tokenStorage';
 import { hydrateStores, rehydrateStore } from '../../stores/persistedStore';
 import { usePreferences } from '../../stores/preferences';
 import { restoreSession } from '../../stores/session';
-import { useUnreadableRowNotice } from './useUnreadableRowNotice';
+import { useStorageNotices } from './useStorageNotices';
 
 function followPreferences({ language, colorScheme }) {
   if (language !== i18n.language) i18n.changeLanguage(language);
@@ -28,7 +28,7 @@ async function restoreDevice() {
 /** Holds the app back for the moment that it takes to read the session, the cart and the language. */
 export function StoresGate({ children }) {
   const [isRestored, setRestored] = useState(false);
-  useUnreadableRowNotice(isRestored);
+  useStorageNotices(isRestored);
 
   useEffect(() => {
     restoreDevice().then(() => setRestored(true));

@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { canOpenSettings, openSettings } from '../../platform/otherApps';
 import { Button, Notice } from '../kit';
 
-/** Says that the 'library' or the 'camera' is not allowed, and leads to where it can be. */
-export function DeniedNotice({ source, message }) {
+/** Says that the camera is not allowed, and leads to where it can be. */
+export function DeniedNotice({ message }) {
   const { t } = useTranslation('inventory');
   return (
-    <Notice tone="warning" title={t(`pictures.denied.${source}`)} message={message}>
+    <Notice tone="warning" title={t('pictures.denied.camera')} message={message}>
       {canOpenSettings && (
         <Button
           small

@@ -31,7 +31,7 @@ function Upload({ upload: { picture, progress, error }, onRetry, onDismiss }) {
 }
 
 /** What `usePictureUploads` has to say: each upload's progress or failure, or a denied permission. */
-export function UploadStatus({ uploader: { uploads, deniedSource, retry, dismiss } }) {
+export function UploadStatus({ uploader: { uploads, isCameraDenied, retry, dismiss } }) {
   const { t } = useTranslation('inventory');
   return (
     <>
@@ -43,7 +43,7 @@ export function UploadStatus({ uploader: { uploads, deniedSource, retry, dismiss
           onDismiss={() => dismiss(upload)}
         />
       ))}
-      {deniedSource && <DeniedNotice source={deniedSource} message={t('pictures.denied.hint')} />}
+      {isCameraDenied && <DeniedNotice message={t('pictures.denied.hint')} />}
     </>
   );
 }

@@ -1,9 +1,16 @@
+import { badRequest } from '@lukluk/domain/api/problem';
 import { useFormikContext } from 'formik';
 import { useEffect, useRef, useState } from 'react';
 import { useUploadPicture } from '../../services/media';
 import { usePicturePicker } from './usePicturePicker';
 
 const newUpload = (picture) => ({ picture, stopper: new AbortController(), progress: 0 });
+
+// It waits for a tap: sent at once, it would edit the form before its draft had been restored.
+const recoveredUpload = (picture) => ({
+  ...newUpload(picture),
+  error: badRequest('photo_interrupted', 'The app was restarted before this photo was added.'),
+});
 
 function useReportToForm(name, { uploads, retry, dismiss }) {
   const { setUploads } = useFormikContext();
@@ -36,7 +43,7 @@ function useReportToForm(name, { uploads, retry, dismiss }) {
 export function usePictureUploads(name, onStored) {
   const { mutateAsync: uploadPicture } = useUploadPicture();
   const [uploads, setUploads] = useState([]);
-  const picker = usePicturePicker();
+  const picker = usePicturePicker(name, (pictures) => setUploads(pictures.map(recoveredUpload)));
 
   const latest = useRef(null);
   useEffect(() => {
@@ -73,7 +80,7 @@ export function usePictureUploads(name, onStored) {
     await sendEach(...added);
   }
 
-  const uploader = { uploads, deniedSource: picker.deniedSource, pick, retry: sendEach, dismiss };
+  const uploader = { uploads, isCameraDenied: picker.isCameraDenied, pick, retry: sendEach, dismiss };
   useReportToForm(name, uploader);
   return uploader;
 }

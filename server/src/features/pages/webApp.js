@@ -4,6 +4,7 @@ import { DatabaseUnavailable } from '../../plumbing/db/database.js';
 import { guestCalls } from '../../plumbing/http/guestCalls.js';
 import { securityHeaders } from '../../plumbing/http/securityHeaders.js';
 import { serveSharedPage } from '../documents/visits.js';
+import { appLinks } from './appLinks.js';
 import { buildFiles, readBuild } from './build.js';
 import { fillPage } from './fillPage.js';
 import { previewDeal, previewProduct, previewShop, previewSite } from './previews.js';
@@ -62,7 +63,8 @@ export function webApp(services, routes) {
 
   return express
     .Router()
-    .use(sitemaps(services), redirectSpoiltLinks, buildFiles(settings.webDir), skipMissingFiles)
+    .use(appLinks(settings), sitemaps(services))
+    .use(redirectSpoiltLinks, buildFiles(settings.webDir), skipMissingFiles)
     .use(securityHeaders(settings, inlineScript))
     .get('/shops/:slug', servePage(previewShop))
     .get('/products/:productId', servePage(previewProduct))

@@ -102,15 +102,16 @@ export function TakePhotosScreen({ route, navigation }) {
   const batch = usePhotoBatch(businessId, 'camera');
   const walk = useProductsWithoutPhoto(businessId, category, batch.photos);
   const count = useMatchCount(businessId, { category, noPhoto: true }).data?.count;
-  const { pick, deniedSource } = usePicturePicker();
+  const { pick, isCameraDenied } = usePicturePicker('photo', addPhoto);
   const { product } = walk;
 
-  async function take(source) {
-    const [file] = await pick(source, 1);
+  function addPhoto([file], subject) {
     if (!file) return;
-    batch.add([{ id: `${product.id} ${file.uri}`, file, product }]);
+    batch.add([{ id: `${subject.id} ${file.uri}`, file, product: subject }]);
     batch.send();
   }
+
+  const take = async (source) => addPhoto(await pick(source, 1, product), product);
 
   function placeAndSend(photo, chosen) {
     batch.place(photo, chosen);
@@ -127,7 +128,7 @@ export function TakePhotosScreen({ route, navigation }) {
         />
         {count > 0 && <Text color="muted">{t('camera.left', { count })}</Text>}
       </Row>
-      {deniedSource && <DeniedNotice source={deniedSource} />}
+      {isCameraDenied && <DeniedNotice />}
       <ErrorNotice title={t('sending.stopped')} error={batch.interruption} onRetry={batch.send} />
       {product ? <Subject product={product} /> : <NoSubject walk={walk} />}
       {batch.isSending && (

@@ -5,13 +5,13 @@ import { Pager } from '../../../platform/Pager';
 import { TOUCH_SIZE } from '../../../theme/tokens';
 
 /** Pictures to swipe or step through. Only the one in view and its neighbours are downloaded. */
-export function Carousel({ urls, index, onIndexChange, renderPicture, ...box }) {
+export function Carousel({ urls, index, onIndexChange, isCovered, renderPicture, ...box }) {
   const { t } = useTranslation('storefront');
   const styles = useStyles();
   const step = (by) => () => onIndexChange((index + by + urls.length) % urls.length);
   return (
     <View style={box}>
-      <Pager index={index} onIndexChange={onIndexChange} {...box}>
+      <Pager index={index} onIndexChange={onIndexChange} isCovered={isCovered} {...box}>
         {urls.map((url, position) => (
           <View key={position} style={box}>
             {Math.abs(position - index) <= 1 &&
