@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, describe, it } from 'node:test';
+import { setTimeout as pause } from 'node:timers/promises';
 import times from 'lodash/times.js';
 import sql from 'sql-template-tag';
 import { eventually } from '../../../test/support/eventually.js';
@@ -8,6 +9,7 @@ import { countWaiting } from '../../../test/support/races.js';
 import { startTestServer } from '../../../test/support/testServer.js';
 import { createDatabase } from '../../src/plumbing/db/database.js';
 import { WaitEnded } from '../../src/plumbing/db/failures.js';
+import { takeThreadTurn } from '../../src/plumbing/http/threadTurns.js';
 import { createLogger } from '../../src/plumbing/logger.js';
 
 describe('while a shop’s products are locked', async () => {
@@ -72,4 +74,16 @@ describe('while a shop’s products are locked', async () => {
       await assert.doesNotReject(hasty.rows(sql`select`));
     });
   });
+});
+
+it('others are served between one user’s long turns on the request thread', async () => {
+  const served = [];
+  async function serve(userId, ms) {
+    await takeThreadTurn(userId);
+    Atomics.wait(new Int32Array(new SharedArrayBuffer(4)), 0, 0, ms);
+    served.push(userId);
+  }
+  await pause(0);
+  await Promise.all([serve('heavy', 30), serve('heavy', 30), pause(1).then(() => serve('light', 0))]);
+  assert.deepEqual(served, ['heavy', 'light', 'heavy']);
 });

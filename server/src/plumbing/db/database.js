@@ -123,9 +123,9 @@ export function createDatabase(
   }
 
   function withCallersClient(work) {
-    const { shares = [], signal } = callers.getStore() ?? {};
+    const { shares = [], signal, takeTurn } = callers.getStore() ?? {};
     const deadline = performance.now() + waitMs;
-    return within(shares, { signal, deadline }, () => withClient(work, signal));
+    return within(shares, { signal, deadline }, () => withClient(work, signal)).finally(takeTurn);
   }
 
   const queryableThrough = (borrow) =>
@@ -136,7 +136,10 @@ export function createDatabase(
     ...queryableThrough(withCallersClient),
     /** `work` runs again after a deadlock, so it must touch nothing but the database. */
     transaction: (work) => withCallersClient((client) => inTransaction(client, work)),
-    /** All that `work` asks counts against the caller's `shares`, and waits until its `signal`. */
+    /**
+     * All that `work` asks counts against the caller's `shares`, and waits until its `signal`. An
+     * answer is handed over, with the connection already free, once `takeTurn()` resolves.
+     */
     onBehalfOf: (caller, work) => callers.run(caller, work),
     /** For reading that many callers wait for, which must not depend on whoever began it. */
     forEveryone: queryableThrough(withClient),

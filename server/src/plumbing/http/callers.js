@@ -1,6 +1,7 @@
 // Who a call's connections count against. Reads have shares of their own, so that a shop can still
 // look at its products while its edits wait behind an import.
 import { setMaxListeners } from 'node:events';
+import { takeThreadTurn } from './threadTurns.js';
 
 const OF_A_USER = 3;
 const OF_A_SHOP = 4;
@@ -31,6 +32,6 @@ function signalOfLeaving(response) {
 /** Runs a call's `work` within its shares of connections. Public pages have the whole pool. */
 export function asCaller(db, endpoint, call, work) {
   if (!call.user && endpoint.method === 'GET') return work();
-  const caller = { shares: sharesOf(endpoint, call), signal: signalOfLeaving(call.response) };
+  const caller = { shares: sharesOf(endpoint, call), signal: signalOfLeaving(call.response), takeTurn: call.user && (() => takeThreadTurn(call.user.id)) };
   return db.onBehalfOf(caller, work);
 }
