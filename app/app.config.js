@@ -7,7 +7,10 @@ const english = require('./assets/locales/en.json');
 const { PUBLIC_URL, SERVER_PORT, SENTRY_DSN, APP_STORE_URL, BUILD } = process.env;
 
 // The stores take only a build whose number is higher than the last.
-const buildNumber = [...version.split('.'), BUILD || 0].reduce((sum, part) => sum * 100 + Number(part), 0);
+const buildNumber = [...version.split('.'), BUILD || 0].reduce(
+  (sum, part) => sum * 100 + Number(part),
+  0,
+);
 
 // Phones hand a web address to an app only over HTTPS.
 const linkedHost = PUBLIC_URL?.startsWith('https:') ? new URL(PUBLIC_URL).hostname : undefined;

@@ -47,7 +47,13 @@ const prefixList = z
 const fingerprintList = z
   .string()
   .transform((list) => list.toUpperCase().match(/[^\s,;]+/g) ?? [])
-  .pipe(z.array(z.string().regex(/^([\dA-F]{2}:){31}[\dA-F]{2}$/, 'must be SHA-256 fingerprints, such as 14:6D:…')));
+  .pipe(
+    z.array(
+      z
+        .string()
+        .regex(/^([\dA-F]{2}:){31}[\dA-F]{2}$/, 'must be SHA-256 fingerprints, such as 14:6D:…'),
+    ),
+  );
 
 const SETTINGS = {
   databaseUrl: ['DATABASE_URL', address(/^postgres(ql)?$/, 'postgres://user:secret@host/lukluk')],
@@ -68,12 +74,21 @@ const SETTINGS = {
   modelsDir: ['MODELS_DIR', folder('data/models')],
   kannelUrl: [
     'KANNEL_URL',
-    address(/^https?$/, 'http://gateway:13013/cgi-bin/sendsms?username=u&password=p&from=Lukluk').optional(),
+    address(
+      /^https?$/,
+      'http://gateway:13013/cgi-bin/sendsms?username=u&password=p&from=Lukluk',
+    ).optional(),
   ],
   smsPrefixes: ['SMS_PREFIXES', prefixList],
   smsPerDay: ['SMS_PER_DAY', count(1_000_000, 1000)],
   sentryDsn: ['SENTRY_DSN', address(/^https?$/, 'https://key@sentry.example/1').optional()],
-  appleTeamId: ['APPLE_TEAM_ID', z.string().regex(/^[A-Z\d]{10}$/, 'must be ten capitals and digits').optional()],
+  appleTeamId: [
+    'APPLE_TEAM_ID',
+    z
+      .string()
+      .regex(/^[A-Z\d]{10}$/, 'must be ten capitals and digits')
+      .optional(),
+  ],
   androidFingerprints: ['ANDROID_FINGERPRINTS', fingerprintList.optional()],
   minAppVersion: ['MIN_APP_VERSION', releasedVersion.default('0.0.0')],
   trustedProxies: ['TRUSTED_PROXIES', count(10, 0)],

@@ -25,7 +25,10 @@ it("hands a quotation's link and its PDF to the phone", async () => {
   });
   api.handle(quotationDocument.getLink, () => ({ path: null }));
   api.handle(quotationDocument.makeLink, () => ({ path: '/shared/abc' }));
-  api.handle(quotationDocument.getPdf, ({ query }) => ({ ...PDF, name: `${query.language}-${query.as}.pdf` }));
+  api.handle(quotationDocument.getPdf, ({ query }) => ({
+    ...PDF,
+    name: `${query.language}-${query.as}.pdf`,
+  }));
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: Share.sharedAction });
 
   const { user } = await renderApp(`/quotes/${id}`, { api, signedIn: true });

@@ -71,7 +71,9 @@ test('a deal that started while the phone slept shows on waking', async () => {
   await become('background');
   await add('Market day');
   api.handle(getDealSchedule, () => ({ nextChangeAt: null, fingerprint: 'after' }));
-  const clock = jest.spyOn(Date, 'now').mockImplementation(() => new Date().getTime() + 2 * HOUR_MS);
+  const clock = jest
+    .spyOn(Date, 'now')
+    .mockImplementation(() => new Date().getTime() + 2 * HOUR_MS);
   await become('active');
   expect(await screen.findAllByText('Market day').finally(clock.mockRestore)).not.toEqual([]);
 });

@@ -29,7 +29,10 @@ describe('a mail server that says no', async () => {
     it(`to an address (${text}) is not asked again, and sign-in blames the field`, async () => {
       toRecipient = reply(550, text);
       await assert.doesNotReject(deliver(server, MESSAGE));
-      await assert.rejects(askCode(), ({ details }) => details.fields.email.code === 'undeliverable');
+      await assert.rejects(
+        askCode(),
+        ({ details }) => details.fields.email.code === 'undeliverable',
+      );
     });
   }
 

@@ -56,7 +56,9 @@ describe('the site', async () => {
 describe('the native configuration', () => {
   it('takes the same links, adopts scenes, and numbers the build', async () => {
     const { ios, android } = await nativeConfigFor('https://lukluk.test');
-    assert.deepEqual(ios.entitlements['com.apple.developer.associated-domains'], ['applinks:lukluk.test']);
+    assert.deepEqual(ios.entitlements['com.apple.developer.associated-domains'], [
+      'applinks:lukluk.test',
+    ]);
     assertOpensScreensOnly(android.intentFilters[0].data.map(({ pathPrefix }) => pathPrefix));
     assert.ok(ios.infoPlist.UIApplicationSceneManifest);
     assert.ok(android.versionCode >= 2_000_000);

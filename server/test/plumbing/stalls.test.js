@@ -84,6 +84,10 @@ it('others are served between one user’s long turns on the request thread', as
     served.push(userId);
   }
   await pause(0);
-  await Promise.all([serve('heavy', 30), serve('heavy', 30), pause(1).then(() => serve('light', 0))]);
+  await Promise.all([
+    serve('heavy', 30),
+    serve('heavy', 30),
+    pause(1).then(() => serve('light', 0)),
+  ]);
   assert.deepEqual(served, ['heavy', 'light', 'heavy']);
 });

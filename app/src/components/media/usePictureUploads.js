@@ -80,7 +80,13 @@ export function usePictureUploads(name, onStored) {
     await sendEach(...added);
   }
 
-  const uploader = { uploads, isCameraDenied: picker.isCameraDenied, pick, retry: sendEach, dismiss };
+  const uploader = {
+    uploads,
+    isCameraDenied: picker.isCameraDenied,
+    pick,
+    retry: sendEach,
+    dismiss,
+  };
   useReportToForm(name, uploader);
   return uploader;
 }

@@ -17,7 +17,11 @@ const forApple = (teamId) => ({
 const forAndroid = (fingerprints) => [
   {
     relation: ['delegate_permission/common.handle_all_urls'],
-    target: { namespace: 'android_app', package_name: APP_ID, sha256_cert_fingerprints: fingerprints },
+    target: {
+      namespace: 'android_app',
+      package_name: APP_ID,
+      sha256_cert_fingerprints: fingerprints,
+    },
   },
 ];
 

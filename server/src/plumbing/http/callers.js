@@ -32,6 +32,10 @@ function signalOfLeaving(response) {
 /** Runs a call's `work` within its shares of connections. Public pages have the whole pool. */
 export function asCaller(db, endpoint, call, work) {
   if (!call.user && endpoint.method === 'GET') return work();
-  const caller = { shares: sharesOf(endpoint, call), signal: signalOfLeaving(call.response), takeTurn: call.user && (() => takeThreadTurn(call.user.id)) };
+  const caller = {
+    shares: sharesOf(endpoint, call),
+    signal: signalOfLeaving(call.response),
+    takeTurn: call.user && (() => takeThreadTurn(call.user.id)),
+  };
   return db.onBehalfOf(caller, work);
 }

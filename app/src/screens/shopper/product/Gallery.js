@@ -48,6 +48,7 @@ export function Gallery({ product, urls, width, height }) {
       <View style={styles.frame}>
         <Carousel
           {...photos}
+          isCovered={view === 'photos'}
           width={width}
           height={height}
           renderPicture={(url, photo) => (
