@@ -39,6 +39,7 @@ import { isOperator } from './operator/operators.js';
 import { operatorRoutes } from './operator/routes.js';
 import { remindOperators } from './operator/workload.js';
 import { webApp } from './pages/webApp.js';
+import { refuseBlockedRequests } from './quotes/blocking/blockSender.js';
 import { followUpRequests } from './quotes/followUps.js';
 import { refreshReplyTimes } from './quotes/replyTimes.js';
 import { quoteRoutes } from './quotes/routes.js';
@@ -112,7 +113,7 @@ export const jobLanes = (services) => [
     ],
     {
       nightly: { remindOperators, sweepPictures },
-      frequent: { followUpRequests, refreshReplyTimes },
+      frequent: { followUpRequests, refreshReplyTimes, refuseBlockedRequests },
     },
   ),
 ];

@@ -5,7 +5,7 @@ import sql from 'sql-template-tag';
 import { newestFirst, toPageById } from '../../plumbing/db/paging.js';
 import { sendNotice } from '../../plumbing/notices.js';
 import { requireTextable } from '../../plumbing/sms/textAllowance.js';
-import { giveAccountBack } from '../accounts/phones.js';
+import { giveAccountBack, ownsPhone } from '../accounts/phones.js';
 import { USER_COLUMNS } from '../accounts/users.js';
 import { endInvitationsFrom } from '../members/invitationEnds.js';
 import { logAct, noticeFacts } from './acts.js';
@@ -50,6 +50,10 @@ export async function restoreAccount(acting, { userId, phone: typed }) {
   const { tx, settings, now } = acting;
   const phone = normalizePhone(typed);
   requireTextable(settings, phone);
+  const alreadyBack = await tx.row(sql`
+    ${SELECT_USERS} where u.id = ${userId} and ${ownsPhone(phone)}
+      and last_used_at > ${now}::timestamptz - interval '1 day'`);
+  if (alreadyBack) return alreadyBack;
   const user = await giveAccountBack(tx, { userId, phone }, now);
   if (!user) throw notFound('user');
 

@@ -1,31 +1,41 @@
 import { conflict } from '@lukluk/domain/api/problem';
 import sql from 'sql-template-tag';
+import { queueJob } from '../../../plumbing/jobs/queue.js';
 import { USER_COLUMNS } from '../../accounts/users.js';
-import { asMember } from '../participants.js';
 import { refuseRequest } from '../replying.js';
 import { storeBlock } from './blockedSenders.js';
 
-/** Refuses the next of a blocked sender's waiting requests, and says whether there was one. */
-async function refuseNext(tx, { businessId, userId }, author, context) {
+// The rest of a flood is refused in the background, so that the shop does not wait for it.
+const REFUSED_AT_ONCE = 10;
+
+/** Refuses the newest waiting request of a blocked sender, and says whether there was one. */
+async function refuseNext(tx, blockId, context) {
   const waiting = await tx.row(sql`
-    select id as request_id from quote_requests
-    where business_id = ${businessId} and shopper_id = ${userId} and state = 'submitted'
-    order by id limit 1 for no key update`);
-  return waiting && refuseRequest(tx, { ...waiting, author, reason: null, message: '' }, context);
+    select r.id, r.shop ->> 'name' as shop_name from blocked_senders block
+    join quote_requests r on (r.business_id, r.shopper_id) = (block.business_id, block.user_id)
+    where r.state = 'submitted' and block.id = coalesce(${blockId}, block.id)
+    order by r.id desc limit 1 for no key update of r skip locked`);
+  if (!waiting) return false;
+  const author = { userId: null, name: waiting.shopName, side: 'shop' };
+  await refuseRequest(tx, { requestId: waiting.id, author, reason: null, message: '' }, context);
+  return true;
 }
 
-export async function blockSender(
-  { db, settings: { publicUrl } },
-  { user, membership, params, now },
-) {
-  const shopper = await db.row(sql`
+/** A transaction each, so that clearing a flood keeps no lock for long. */
+export async function refuseBlockedRequests({ db, settings }, now, { blockId = null, most = Infinity } = {}) {
+  const context = { now, publicUrl: settings.publicUrl };
+  for (let refused = 0; refused < most; refused++) {
+    if (!(await db.transaction((tx) => refuseNext(tx, blockId, context)))) return;
+  }
+  await queueJob(db, 'refuseBlockedRequests', {});
+}
+
+export async function blockSender(services, { membership, params, now }) {
+  const shopper = await services.db.row(sql`
     select ${USER_COLUMNS} from users u join quote_requests r on r.shopper_id = u.id
     where r.id = ${params.requestId}`);
   if (!shopper) throw conflict('other_side_gone', 'The shopper is no longer on Lukluk.');
-  const block = await storeBlock(db, membership.businessId, shopper, now);
-
-  // A transaction each, so that clearing a flood keeps no lock for long.
-  const refuse = (tx) => refuseNext(tx, block, asMember(user), { now, publicUrl });
-  while (await db.transaction(refuse));
+  const block = await storeBlock(services.db, membership.businessId, shopper, now);
+  await refuseBlockedRequests(services, now, { blockId: block.id, most: REFUSED_AT_ONCE });
   return block;
 }
