@@ -22,7 +22,11 @@ async function refuseNext(tx, blockId, context) {
 }
 
 /** A transaction each, so that clearing a flood keeps no lock for long. */
-export async function refuseBlockedRequests({ db, settings }, now, { blockId = null, most = Infinity } = {}) {
+export async function refuseBlockedRequests(
+  { db, settings },
+  now,
+  { blockId = null, most = Infinity } = {},
+) {
   const context = { now, publicUrl: settings.publicUrl };
   for (let refused = 0; refused < most; refused++) {
     if (!(await db.transaction((tx) => refuseNext(tx, blockId, context)))) return;
