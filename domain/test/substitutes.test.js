@@ -42,4 +42,6 @@ test('where the sizes cannot be compared, the shop must say what is covered', ()
   const longer = product('Roofing sheet 6 m');
   assert.equal(proposeQty(longer, sheets), 24);
   assert.equal(proposeCovers(longer, 12, sheets), null);
+  const rope = { ...product('Rope 12 mm', '1'), unit: 'metre', qty: 50 };
+  assert.equal(proposeCovers({ ...product('Rope 12 mm'), unit: 'roll' }, 1, rope), null);
 });

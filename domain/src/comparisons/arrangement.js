@@ -1,4 +1,5 @@
 // Which lines of a comparison's requests share a row. A row holds at most one line of each request.
+import { withPackInName } from '../names/unitPacks.js';
 import { fold } from '../text/fold.js';
 
 /** Orders ids, which are decimal text, from the oldest. */
@@ -64,7 +65,7 @@ function placeByName(rows, lines, requestIdOf) {
   // Placed lines go first, then those in two languages, which join an English name to a French one.
   const turn = (line) => (rowOfLine.has(line.id) ? 0 : 3 - namesOf(line).length);
   for (const line of lines.sort((a, b) => turn(a) - turn(b) || byAge(a.id, b.id))) {
-    const names = namesOf(line).map(plainName);
+    const names = namesOf(withPackInName(line)).map(plainName);
     const row = rowOfLine.get(line.id) ?? place(line, names);
     for (const name of names) {
       const namesakes = rowsByName.get(name) ?? [];

@@ -1,13 +1,15 @@
 // Lines of one row may be packs of different sizes, whose quantities cannot be compared as they are.
 import { compareNames, readNames } from '../names/compareNames.js';
 import { packRatio, packsNeeded } from '../names/comparePacks.js';
+import { withPackInName } from '../names/unitPacks.js';
 import { MAX_QUANTITY } from '../quotes/limits.js';
 
 /** How many of a line's packs make up what is wanted. Null unless its name gives another size. */
 export function otherPacksFor({ name, wantedQty }, line) {
-  const ratio = line.name === name ? 1 : packRatio(name, line.name);
+  const own = withPackInName(line).name;
+  const ratio = own === name ? 1 : packRatio(name, own);
   if (!ratio || ratio === 1) return null;
-  return Math.min(packsNeeded(wantedQty, name, line.name), MAX_QUANTITY);
+  return Math.min(packsNeeded(wantedQty, name, own), MAX_QUANTITY);
 }
 
 /** Two rows that are being paired: first the one that gives the name and the pack size. */

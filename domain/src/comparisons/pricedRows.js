@@ -1,4 +1,5 @@
 import { lineAmount, totalsOfGoods } from '../money/pricing.js';
+import { withPackInName } from '../names/unitPacks.js';
 import { daysUntil } from './days.js';
 
 /**
@@ -28,7 +29,7 @@ const ownPacksOf = (row, line) =>
 export function wantedIn(row, lines) {
   const alike = lines.filter((line) => !ownPacksOf(row, line));
   if (alike.length === 0) alike.push({ ...lines[0], qty: ownPacksOf(row, lines[0]) });
-  const sources = row.item ? [row.item] : alike;
+  const sources = row.item ? [row.item] : alike.map(withPackInName);
   const firstGiven = (field) => sources.find((source) => source[field])?.[field] ?? null;
   const [nameEn, nameFr] = [firstGiven('nameEn'), firstGiven('nameFr')];
   const wantedQty = Math.max(...sources.map(({ qty }) => qty));

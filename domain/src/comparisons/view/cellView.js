@@ -3,6 +3,7 @@ import { formatNumber } from '../../money/format.js';
 import { lineAmount } from '../../money/pricing.js';
 import { compareNames, readNames } from '../../names/compareNames.js';
 import { packRatio } from '../../names/comparePacks.js';
+import { withPackInName } from '../../names/unitPacks.js';
 import { stringsIn } from '../../text/i18n.js';
 import { nameIn } from '../../text/languages.js';
 import { costOfGoods } from '../pricedRows.js';
@@ -38,7 +39,7 @@ function differsOnlyInPack({ line, quoted }) {
 
 /** The shop says what a substitute covers. This checks it against the two names. */
 const isSameAmount = ({ line, quoted }) =>
-  packRatio(line.name, quoted.name) === quoted.qty / line.qty;
+  packRatio(withPackInName(line).name, withPackInName(quoted).name) === quoted.qty / line.qty;
 
 /** The means to word cells in one language. */
 export function cellWriter(language) {
@@ -70,7 +71,11 @@ export function cellWriter(language) {
 
   function insteadRemark(cell, isUnderRow) {
     const { line, quoted } = cell;
-    const facts = { item: nameIn(language, line), qty: line.qty, covers: quoted.covers };
+    const facts = {
+      item: nameIn(language, withPackInName(line)),
+      qty: line.qty,
+      covers: quoted.covers,
+    };
     if (quoted.covers < line.qty) return t('quotes:remarks.instead', facts);
     return [
       !isUnderRow && t('remarks.instead', facts),
@@ -84,7 +89,7 @@ export function cellWriter(language) {
     t('remarks.packs', { packs: wantedQty, qty: row.wantedQty, item: nameIn(language, row) });
 
   const priced = (line, amountVt) => ({
-    name: line && nameIn(language, line),
+    name: line && nameIn(language, withPackInName(line)),
     qty: line && line.qty,
     amountVt,
     unitVt: amountVt === null ? null : fractionOf(amountVt, 1, line.qty),

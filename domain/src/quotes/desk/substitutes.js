@@ -2,11 +2,13 @@
 import { compareMeasures } from '../../names/compareMeasures.js';
 import { packsCovered, packsNeeded } from '../../names/comparePacks.js';
 import { readMeasures } from '../../names/readMeasures.js';
+import { withPackInName } from '../../names/unitPacks.js';
 import { isSameItem } from '../items.js';
 import { MAX_QUANTITY } from '../limits.js';
 
-/** A pack's size may be in the selling unit alone: "Roofing screws, box of 25". */
-const asSold = ({ name, unit }) => (unit ? `${name}, ${unit}` : name);
+/** A unit with no size counts too: a roll of rope does not stand for a metre of it. */
+const asSold = (line) =>
+  /^\D+$/.test(line.unit ?? '') ? `${line.name}, ${line.unit}` : withPackInName(line).name;
 
 function isAnotherSize(item, requested) {
   const [wanted, offered] = [requested, item].map((line) => readMeasures(asSold(line)));
