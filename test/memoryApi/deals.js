@@ -44,7 +44,11 @@ export function dealsHandlers(data) {
   function listLive({ query }) {
     const isWanted = ({ shop }) =>
       ['', shop.id].includes(query.shop) && ['', shop.town].includes(query.town);
-    return onePage(inPhase('live').filter(isWanted));
+    const withBest = (deal) => ({
+      ...deal,
+      bestProducts: deal.productIds.slice(0, query.best).map((id) => byId(data.products, id)),
+    });
+    return onePage(inPhase('live').filter(isWanted).map(withBest));
   }
   function add(deal) {
     data.deals.push({ ...deal, id: nextId(data.deals) });
@@ -93,6 +97,7 @@ export function dealsHandlers(data) {
   return [
     [shoppers.listDeals, listLive],
     [shoppers.getDeal, ({ params }) => described(byId(data.deals, params.dealId))],
+    [shoppers.listDealCategories, () => onePage([])],
     [shoppers.getDealSchedule, () => ({ nextChangeAt: null, fingerprint: 'unchanging' })],
     [managers.createDeal, create],
     [managers.updateDeal, update],

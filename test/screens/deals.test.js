@@ -18,7 +18,7 @@ const find = (role, name) => screen.findByRole(role, { name });
 test('a deal on the Deals tab opens in its shop', async () => {
   const { user } = await renderWithDeal('/deals');
   await user.press(await find('link', /Cyclone season/));
-  expect(await find('heading', 'Banyan Hardware')).toBeOnTheScreen();
+  expect(await find('link', 'Banyan Hardware')).toBeOnTheScreen();
   expect(await find('button', 'Share deal')).toBeOnTheScreen();
 });
 

@@ -2,7 +2,7 @@ import * as endpoints from '@lukluk/domain/deals/endpoints';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { useServerNow } from './clock';
-import { findListed, useApiQuery, usePagedQuery, useRefreshOnFocus } from './queries';
+import { findListed, itemsOf, useApiQuery, usePagedQuery, useRefreshOnFocus } from './queries';
 
 // Starts and ends are known ahead. Only a manager's edit has to be discovered by asking.
 const SCHEDULE_CHECK_MS = 60_000;
@@ -12,9 +12,12 @@ export const dealKeys = { list: (filters) => ['catalog', 'deals', filters] };
 
 /** `deals` is the query's data less those that have ended since, which works offline too. */
 export function useLiveDeals(filters) {
+  const client = useQueryClient();
   const query = usePagedQuery(endpoints.listDeals, {
     queryKey: dealKeys.list(filters),
     query: { ...filters, inTurns: true },
+    // Home's banners stand in until the best products come, and offline.
+    placeholderData: () => client.getQueryData(dealKeys.list({ ...filters, best: undefined })),
   });
   const loaded = query.data ?? [];
   const now = useServerNow(loaded.map(({ endsAt }) => endsAt));
@@ -39,6 +42,13 @@ export function useDeal(dealId) {
   const now = useServerNow([endsAt]);
   return { query, hasEnded: phase === 'ended' || now >= new Date(endsAt) };
 }
+
+export const useDealCategories = (dealId) =>
+  useApiQuery(endpoints.listDealCategories, {
+    queryKey: ['catalog', 'dealCategories', dealId],
+    params: { dealId },
+    select: itemsOf,
+  });
 
 /** Refreshes the deals and prices on show, the cart's too, whenever the live deals change. */
 export function useDealWatcher() {

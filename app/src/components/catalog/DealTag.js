@@ -6,5 +6,14 @@ import { Badge } from '../kit';
 export function DealTag({ price, style }) {
   const language = useLanguage();
   if (!price.deal) return null;
-  return <Badge tone="deal" icon="pricetag" label={dealTagText(language, price)} style={style} />;
+  // A multi-buy's saving is longer than a percentage, and needs the icon's room.
+  const isSaving = price.multiBuy && price.dealPriceVt === null;
+  return (
+    <Badge
+      tone="deal"
+      icon={!isSaving && 'pricetag'}
+      label={dealTagText(language, price)}
+      style={style}
+    />
+  );
 }

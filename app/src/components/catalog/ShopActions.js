@@ -33,7 +33,7 @@ export function LanguageSwitch(props) {
   );
 }
 
-export function ShareButton({ title, path, style }) {
+export function ShareButton({ title, path, ...props }) {
   const { t } = useTranslation();
   const share = useShareLink();
   return (
@@ -42,7 +42,7 @@ export function ShareButton({ title, path, style }) {
       variant="onBrand"
       label={t('actions.share')}
       onPress={() => share({ title, path })}
-      style={style}
+      {...props}
     />
   );
 }

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useTowns } from '../../services/catalog';
 import { SelectChip } from '../kit';
 
-export function TownChip({ town, onChange }) {
+export function TownChip({ town, onChange, style }) {
   const { t } = useTranslation('storefront');
   const towns = useTowns().data ?? [];
   return (
@@ -17,7 +17,7 @@ export function TownChip({ town, onChange }) {
       value={town}
       selected={Boolean(town)}
       onChange={onChange}
-      style={styles.chip}
+      style={[styles.chip, style]}
     />
   );
 }

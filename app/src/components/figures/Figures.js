@@ -4,6 +4,9 @@ import { useNameOf } from '../catalog/hooks';
 import { Card, Icon, makeStyles, QueryState, Row, Skeleton, Stack, Text } from '../kit';
 import { VisitsChart } from './VisitsChart';
 
+// In letters. A longer one would not fit half of a small phone.
+const LONGEST_LARGE_VALUE = 10;
+
 function Total({ name, icon, value }) {
   const { t } = useTranslation('figures');
   const styles = useStyles();
@@ -15,7 +18,7 @@ function Total({ name, icon, value }) {
           {t(name)}
         </Text>
       </Row>
-      <Text variant="price">{value}</Text>
+      <Text variant={value.length > LONGEST_LARGE_VALUE ? 'strong' : 'price'}>{value}</Text>
     </Card>
   );
 }
@@ -89,7 +92,8 @@ export function Figures({ query, note }) {
 const useStyles = makeStyles(({ space }) => ({
   half: { flexGrow: 1, flexShrink: 1, flexBasis: 300 },
   total: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: '40%',
     justifyContent: 'space-between',
     paddingVertical: space.md,
     paddingRight: space.xs,

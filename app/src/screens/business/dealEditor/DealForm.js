@@ -8,6 +8,7 @@ import { Form, SubmitButton, useForm } from '../../../components/form';
 import { Button, Content, makeStyles, Screen, toast, useLayout } from '../../../components/kit';
 import { useSaveDeal } from '../../../services/planner';
 import { serverNow } from '../../../stores/serverClock';
+import { showPapers } from '../planner/DealPapers';
 import { useDealActions } from '../planner/useDealActions';
 import { DealPreview } from './DealPreview';
 import { inputOf, newValues, valuesOf } from './dealValues';
@@ -40,6 +41,15 @@ function useDealForm({ id: businessId, timezone }, deal, productIds) {
   const navigation = useNavigation();
   const save = useSaveDeal({ businessId, id: deal?.id });
   const checkSteepCuts = useSteepCutCheck(businessId, deal);
+
+  function offerPapers(saved) {
+    function onPress() {
+      navigation.navigate('DealPlanner', { businessId });
+      showPapers(saved);
+    }
+    toast(t('saved'), { action: { label: t('dealPapers:open'), onPress } });
+  }
+
   return useForm({
     schema: dealReplacing(deal),
     initialValues: useMemo(
@@ -54,7 +64,7 @@ function useDealForm({ id: businessId, timezone }, deal, productIds) {
     async onSubmit(input, values) {
       await checkSteepCuts(inputOf(values, timezone));
       const saved = await save.mutateAsync(input);
-      toast(t('saved'));
+      offerPapers(saved);
       navigation.goBack();
       return saved;
     },

@@ -14,6 +14,7 @@ import {
   useLayout,
 } from '../../../components/kit';
 import { useBusiness } from '../../../services/businesses';
+import { DealPapersSheet } from './DealPapers';
 import { PlannedDeal } from './PlannedDeal';
 import { Timeline } from './Timeline';
 import { usePlan } from './usePlan';
@@ -84,6 +85,7 @@ export function DealPlannerScreen({ route }) {
       <QueryState query={plan.query}>
         {() => (plan.deals.length > 0 ? <Plan business={business} plan={plan} /> : noDeals)}
       </QueryState>
+      <DealPapersSheet />
     </Screen>
   );
 }

@@ -2,35 +2,40 @@ import { dotted } from '@lukluk/domain/catalog/wording';
 import { descriptionIn } from '@lukluk/domain/deals/wording';
 import { ShopLogo } from '../../../components/catalog/ShopLogo';
 import { DealBanner, linkToDeal } from '../../../components/deals/DealBanner';
-import { Card, Icon, makeStyles, Row, Stack, Text } from '../../../components/kit';
+import { Card, Icon, makeStyles, Row, Stack, Text, Touchable } from '../../../components/kit';
 import { useLanguage } from '../../../stores/preferences';
+import { BestProducts } from './BestProducts';
 
 export function DealCard({ deal, width }) {
   const styles = useStyles();
   const { shop } = deal;
   const about = dotted(shop.town, descriptionIn(useLanguage(), deal));
   return (
-    <Card flush to={linkToDeal(deal)} style={{ width }}>
-      <DealBanner deal={deal} style={styles.banner} />
-      <Row gap="md" style={styles.shop}>
-        <ShopLogo shop={shop} size={40} />
-        <Stack gap="none" grow>
-          <Text variant="strong" numberOfLines={1}>
-            {shop.name}
-          </Text>
-          {about ? (
-            <Text variant="small" color="muted" numberOfLines={1}>
-              {about}
+    <Card flush style={{ width }}>
+      <Touchable to={linkToDeal(deal)} style={styles.link}>
+        <DealBanner deal={deal} style={styles.banner} />
+        <Row gap="md" style={styles.shop}>
+          <ShopLogo shop={shop} size={40} />
+          <Stack gap="none" grow>
+            <Text variant="strong" numberOfLines={1}>
+              {shop.name}
             </Text>
-          ) : null}
-        </Stack>
-        <Icon name="chevron-forward" size={18} color="muted" />
-      </Row>
+            {about ? (
+              <Text variant="small" color="muted" numberOfLines={1}>
+                {about}
+              </Text>
+            ) : null}
+          </Stack>
+          <Icon name="chevron-forward" size={18} color="muted" />
+        </Row>
+      </Touchable>
+      <BestProducts products={deal.bestProducts ?? []} />
     </Card>
   );
 }
 
 const useStyles = makeStyles(({ space }) => ({
+  link: { outlineOffset: -3 },
   banner: { borderRadius: 0 },
   shop: { paddingHorizontal: space.lg, paddingVertical: space.md },
 }));

@@ -1,52 +1,85 @@
 import { readCatalogFilters } from '@lukluk/domain/catalog/addresses';
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Catalog } from '../../../components/catalog/Catalog';
+import { StyleSheet } from 'react-native';
+import { isNarrowed, NoMatches } from '../../../components/catalog/NoMatches';
+import { ProductList } from '../../../components/catalog/ProductList';
 import { useAddressFilters } from '../../../components/catalog/useAddressFilters';
+import { useContacts } from '../../../components/catalog/useContacts';
 import { DealDetails } from '../../../components/deals/DealDetails';
-import { useShareDeal } from '../../../components/deals/hooks';
-import { Button } from '../../../components/kit';
-import { useRefreshCatalog, useShopCategories, useShopProducts } from '../../../services/catalog';
+import { Button, Stack, Text } from '../../../components/kit';
+import { useCountedVisit } from '../../../services/activity';
+import { useRefreshCatalog, useShopProducts } from '../../../services/catalog';
+import { useDealCategories } from '../../../services/deals';
+import { space } from '../../../theme/tokens';
+import { DealFilters } from './DealFilters';
+import { DealLead, FlyerButton } from './DealLead';
 
-/** The deal's shop, with the deal at the top and, unless the shopper searches, only its products. */
-export function DealCatalog({ deal, shop }) {
+function WholeShopButton({ shop, q, ...look }) {
   const { t } = useTranslation('deals');
-  const navigation = useNavigation();
-  const share = useShareDeal();
-  const [chosen, changeFilters] = useAddressFilters(readCatalogFilters);
-  const showsDeal = !chosen.q;
-  const filters = showsDeal && deal.productCount > 0 ? { ...chosen, deal: deal.id } : chosen;
-  const wholeShop = { screen: 'Shop', params: { slug: shop.slug } };
+  const to = { screen: 'Shop', params: { slug: shop.slug, q } };
+  return <Button label={t('wholeShop')} variant="soft" to={to} {...look} />;
+}
 
-  function filter(changes) {
-    const { category, deal: dealFilter } = { ...filters, ...changes };
-    const leavesDeal = showsDeal && (category || dealFilter !== filters.deal);
-    if (leavesDeal) navigation.navigate(wholeShop.screen, { ...wholeShop.params, ...changes });
-    else changeFilters(changes);
-  }
-
-  const details = (
-    <DealDetails deal={deal}>
-      <Button
-        label={t('shareDeal')}
-        icon="share-social-outline"
-        variant="secondary"
-        small
-        onPress={() => share(deal)}
-      />
-      <Button label={t('wholeShop')} variant="soft" small to={wholeShop} />
-    </DealDetails>
-  );
-
+/** A deal with no products is its text. The shop's catalog follows it. */
+function Announcement({ deal, shop, hasProducts }) {
+  const { t } = useTranslation('storefront');
   return (
-    <Catalog
-      shop={shop}
-      categories={useShopCategories(shop.id)}
-      products={useShopProducts(shop.id, filters)}
-      filters={filters}
-      onFilter={filter}
-      top={() => showsDeal && details}
+    <>
+      <DealDetails deal={deal}>
+        {useContacts(shop).map(({ way, icon, label, link }) => (
+          <Button key={way} small variant="secondary" icon={icon} label={label} {...link} />
+        ))}
+        <FlyerButton deal={deal} />
+        <WholeShopButton shop={shop} small />
+      </DealDetails>
+      {hasProducts && <Text variant="heading">{t('product.moreFrom', { name: shop.name })}</Text>}
+    </>
+  );
+}
+
+/** A live deal and its products. */
+export function DealCatalog({ deal, shop }) {
+  const [filters, onFilter] = useAddressFilters(readCatalogFilters);
+  const isAnnouncement = deal.productCount === 0;
+  const categories = useDealCategories(deal.id);
+  const products = useShopProducts(
+    shop.id,
+    isAnnouncement ? filters : { ...filters, deal: deal.id },
+  );
+  useCountedVisit(shop.id, 'deal_visit', deal.id);
+  return (
+    <ProductList
+      query={products}
+      isWaiting={categories.isLoading}
+      layout={shop.layout}
+      subject={[filters.q, filters.category].join()}
+      header={
+        <Stack gap="sm" style={styles.header}>
+          {isAnnouncement ? (
+            <Announcement deal={deal} shop={shop} hasProducts={products.data?.length > 0} />
+          ) : (
+            <>
+              <DealLead deal={deal} shop={shop} />
+              <DealFilters
+                deal={deal}
+                categories={categories.data ?? []}
+                filters={filters}
+                onFilter={onFilter}
+              />
+            </>
+          )}
+        </Stack>
+      }
+      empty={
+        isNarrowed(filters) && (
+          <NoMatches filters={filters} onFilter={onFilter}>
+            <WholeShopButton shop={shop} q={filters.q} />
+          </NoMatches>
+        )
+      }
       onRefresh={useRefreshCatalog()}
     />
   );
 }
+
+const styles = StyleSheet.create({ header: { paddingTop: space.md, paddingBottom: space.xs } });

@@ -1,55 +1,87 @@
 import { startsText } from '@lukluk/domain/deals/wording';
+import { dealPath } from '@lukluk/domain/sharing/links';
 import { useTranslation } from 'react-i18next';
-import { BrandStatusBar } from '../../../components/catalog/BrandBand';
-import { useTitleOf } from '../../../components/deals/hooks';
+import { ShopBar } from '../../../components/catalog/ShopBar';
+import { DealSurface } from '../../../components/deals/DealSurface';
+import { useForeignZoneName, useTitleOf } from '../../../components/deals/hooks';
 import {
+  Badge,
   Button,
+  Card,
   EmptyState,
   hasContent,
+  makeStyles,
   QueryPlaceholder,
+  Row,
   Screen,
   ShopTheme,
+  Stack,
+  Text,
 } from '../../../components/kit';
 import { useShop } from '../../../services/catalog';
 import { useDeal } from '../../../services/deals';
 import { serverNow } from '../../../stores/serverClock';
 import { DealCatalog } from './DealCatalog';
 
-/** An ended deal, or one that is announced. */
-function IdleDeal({ deal }) {
-  const {
-    t,
-    i18n: { language },
-  } = useTranslation('deals');
-  const title = useTitleOf()(deal);
-  const { shop } = deal;
-  const notice =
-    deal.phase === 'scheduled'
-      ? {
-          title,
-          message: startsText(deal, { language, timezone: shop.timezone, now: serverNow() }),
-        }
-      : { title: t('ended'), message: t('endedHint', { title }) };
+function WaysOn({ shop, grow }) {
+  const { t } = useTranslation('deals');
   return (
-    <EmptyState icon="hourglass-outline" {...notice}>
+    <>
       <Button
+        grow={grow}
         label={t('visit', { name: shop.name })}
         to={{ screen: 'Shop', params: { slug: shop.slug } }}
       />
-      <Button label={t('otherDeals')} variant="secondary" to={{ screen: 'Deals' }} />
+      <Button grow={grow} label={t('otherDeals')} variant="secondary" to={{ screen: 'Deals' }} />
+    </>
+  );
+}
+
+function EndedDeal({ deal, title }) {
+  const { t } = useTranslation('deals');
+  return (
+    <EmptyState icon="hourglass-outline" title={t('ended')} message={t('endedHint', { title })}>
+      <WaysOn shop={deal.shop} />
     </EmptyState>
   );
 }
 
+function AnnouncedDeal({ deal, title }) {
+  const { t, i18n } = useTranslation('deals');
+  const styles = useStyles();
+  const { timezone } = deal.shop;
+  const zoneName = useForeignZoneName(timezone);
+  const starts = startsText(deal, { language: i18n.language, timezone, now: serverNow() });
+  return (
+    <Card flush style={styles.card}>
+      <DealSurface style={styles.part}>
+        <Badge tone="onDeal" icon="megaphone-outline" label={t('comingSoon')} />
+        <Text variant="display" level={1} color="onDeal">
+          {title}
+        </Text>
+        <Text variant="subheading" level={0} color="onDeal">
+          {zoneName ? `${starts} (${zoneName})` : starts}
+        </Text>
+      </DealSurface>
+      <Stack style={styles.part}>
+        <Text>{t('comingSoonHint')}</Text>
+        <Row wrap>
+          <WaysOn grow shop={deal.shop} />
+        </Row>
+      </Stack>
+    </Card>
+  );
+}
+
 export function DealScreen({ route }) {
+  const { t } = useTranslation('deals');
   const { query, hasEnded } = useDeal(route.params.dealId);
   const deal = query.data;
   const shopQuery = useShop(deal?.shop.slug);
   const titleOf = useTitleOf();
 
-  const isIdle = hasEnded || deal?.phase === 'scheduled';
-  const needed = isIdle ? [query] : [query, shopQuery];
-  const awaited = needed.find((each) => !hasContent(each));
+  const isLive = deal?.phase !== 'scheduled' && !hasEnded;
+  const awaited = (isLive ? [query, shopQuery] : [query]).find((each) => !hasContent(each));
   if (awaited) {
     return (
       <Screen>
@@ -57,17 +89,31 @@ export function DealScreen({ route }) {
       </Screen>
     );
   }
+  const shop = shopQuery.data ?? deal.shop;
+  const title = titleOf(deal);
+  const bar = (
+    <ShopBar shop={shop} shared={{ title, path: dealPath(deal), label: t('shareDeal') }} />
+  );
   return (
-    <ShopTheme shop={shopQuery.data ?? deal.shop}>
-      {isIdle ? (
-        <Screen title={deal.shop.name}>
-          <IdleDeal deal={deal} />
+    <ShopTheme shop={shop}>
+      {hasEnded ? (
+        <Screen title={shop.name}>
+          <EndedDeal deal={deal} title={title} />
         </Screen>
       ) : (
-        <Screen title={titleOf(deal)} header={<BrandStatusBar />} width="wide" scroll={false}>
-          <DealCatalog deal={deal} shop={shopQuery.data} />
+        <Screen title={title} header={bar} width={isLive ? 'wide' : 'regular'} scroll={!isLive}>
+          {isLive ? (
+            <DealCatalog deal={deal} shop={shop} />
+          ) : (
+            <AnnouncedDeal deal={deal} title={title} />
+          )}
         </Screen>
       )}
     </ShopTheme>
   );
 }
+
+const useStyles = makeStyles(({ space }) => ({
+  card: { marginTop: space.lg },
+  part: { gap: space.md, padding: space.xl },
+}));

@@ -4,9 +4,11 @@ import { inRowsOf } from '../../../components/catalog/TileRow';
 import { TownChip } from '../../../components/catalog/TownChip';
 import { Button, EmptyState, PagedList, Row, Screen, useLayout } from '../../../components/kit';
 import { useLiveDeals } from '../../../services/deals';
+import { SHOWN_PRODUCTS } from './BestProducts';
 import { DealCard } from './DealCard';
 
 const DEAL_CARD = { minWidth: 340 };
+const TITLE_WIDTH = 124;
 
 function NoDeals({ town, onClear }) {
   const { t } = useTranslation('deals');
@@ -25,15 +27,22 @@ function NoDeals({ town, onClear }) {
 export function DealsScreen({ navigation, route }) {
   const { t } = useTranslation('deals');
   const { town } = route.params ?? {};
-  const { query, deals } = useLiveDeals({ town });
-  const columns = columnsIn(useLayout('wide').contentWidth, DEAL_CARD);
+  const { query, deals } = useLiveDeals({ town, best: SHOWN_PRODUCTS });
+  const { contentWidth } = useLayout('wide');
+  const columns = columnsIn(contentWidth, DEAL_CARD);
   const chooseTown = (chosen) => navigation.setParams({ town: chosen });
 
   return (
     <Screen
       title={t('tabs.Deals')}
       subtitle={t('endingSoonest')}
-      actions={<TownChip town={town} onChange={chooseTown} />}
+      actions={
+        <TownChip
+          town={town}
+          onChange={chooseTown}
+          style={{ maxWidth: contentWidth - TITLE_WIDTH }}
+        />
+      }
       width="wide"
       scroll={false}
     >

@@ -1,10 +1,12 @@
 import { picturesOf } from '@lukluk/domain/catalog/variants/pickers';
+import { productPath } from '@lukluk/domain/sharing/links';
 import { isId } from '@lukluk/domain/validation/fields';
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNameOf } from '../../../components/catalog/hooks';
 import { galleryBox } from '../../../components/catalog/measures';
+import { ShopBar } from '../../../components/catalog/ShopBar';
 import { ReportButton } from '../../../components/catalog/ReportButton';
 import {
   Button,
@@ -17,6 +19,7 @@ import {
   Stack,
   useLayout,
 } from '../../../components/kit';
+import { useCountedVisit } from '../../../services/activity';
 import { useGroup, useProduct, useRefreshCatalog, useShop } from '../../../services/catalog';
 import { forgetView, recordView } from '../../../stores/viewHistory';
 import { AboutShop } from './AboutShop';
@@ -25,7 +28,6 @@ import { AtOtherShops } from './AtOtherShops';
 import { Gallery } from './Gallery';
 import { MoreProducts } from './MoreProducts';
 import { Description, ProductSummary } from './ProductSummary';
-import { ShopBar } from './ShopBar';
 import { useCameByLink } from './useCameByLink';
 import { VariantPickers } from './VariantPickers';
 
@@ -44,6 +46,7 @@ function ProductDetail({ query }) {
   // A shop that shares its link does not send its own customers to its rivals.
   const showsOtherShops = !useCameByLink();
   useFocusEffect(useCallback(() => recordView(product.id), [product.id]));
+  useCountedVisit(product.shop.id, 'product_view', product.id);
 
   function chooseVariant({ id }) {
     if (id === product.id) return;
@@ -57,7 +60,12 @@ function ProductDetail({ query }) {
       <Screen
         title={name}
         width="wide"
-        header={<ShopBar shop={shop ?? product.shop} product={product} />}
+        header={
+          <ShopBar
+            shop={shop ?? product.shop}
+            shared={{ title: name, path: productPath(product) }}
+          />
+        }
         footer={!isWide && <AddToCart product={product} />}
         onRefresh={useRefreshCatalog()}
       >

@@ -1,3 +1,4 @@
+import { multiBuyText } from '@lukluk/domain/deals/wording';
 import { inLanguage } from '@lukluk/domain/text/languages';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,15 +10,18 @@ import { Icon, makeStyles, Row, Stack, Text, Touchable } from '../../../componen
 import { useLanguage } from '../../../stores/preferences';
 import { TOUCH_SIZE } from '../../../theme/tokens';
 
-function DealLink({ price: { deal, payableVt, regularPayableVt } }) {
+function DealLink({ price: { deal, payableVt, regularPayableVt, multiBuy } }) {
   const { t } = useTranslation('storefront');
   const styles = useStyles();
   const saving = regularPayableVt - payableVt;
+  const otherwise = multiBuy
+    ? t('deals:multiBuy.buy', { qty: multiBuy.qty, saving: multiBuy.savingVt })
+    : t('product.inDeal');
   return (
     <Touchable to={{ screen: 'Deal', params: { dealId: deal.id } }} style={styles.deal}>
       <Icon name="pricetag" size={16} color="dealText" />
       <Text variant="strong" color="dealText" grow>
-        {saving > 0 ? t('product.saving', { saving }) : t('product.inDeal')}
+        {saving > 0 ? t('product.saving', { saving }) : otherwise}
       </Text>
       <Text variant="label" color="dealText">
         {t('product.seeDeal')}
@@ -31,6 +35,7 @@ function DealLink({ price: { deal, payableVt, regularPayableVt } }) {
 export function ProductSummary({ product, children }) {
   const { t } = useTranslation('storefront');
   const nameOf = useNameOf();
+  const language = useLanguage();
   const price = usePrice(product);
   return (
     <Stack gap="sm">
@@ -38,9 +43,14 @@ export function ProductSummary({ product, children }) {
         {nameOf(product)}
       </Text>
       <FullPrice product={product} price={price} variant="display" />
+      {price.multiBuy && (
+        <Text variant="title" level={0} color="dealText">
+          {multiBuyText(language, price.multiBuy)}
+        </Text>
+      )}
       <Row wrap>
         <DealTag price={price} />
-        <StockBadge stock={product.stock} />
+        <StockBadge stock={product.stock} price={price} />
         {product.sku ? (
           <Text variant="small" color="muted" selectable>
             {t('product.sku', { sku: product.sku })}

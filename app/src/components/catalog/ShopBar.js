@@ -1,22 +1,13 @@
-import { BrandBand, BrandStatusBar } from '../../../components/catalog/BrandBand';
-import { useNameOf } from '../../../components/catalog/hooks';
-import { PRODUCT_PAGE } from '../../../components/catalog/measures';
-import { LanguageSwitch, ShareButton } from '../../../components/catalog/ShopActions';
-import { ShopLogo } from '../../../components/catalog/ShopLogo';
-import {
-  BackButton,
-  Content,
-  makeStyles,
-  Text,
-  Touchable,
-  useLayout,
-} from '../../../components/kit';
-import { BAR_HEIGHT, TOUCH_SIZE } from '../../../theme/tokens';
+import { BrandBand, BrandStatusBar } from './BrandBand';
+import { PRODUCT_PAGE } from './measures';
+import { LanguageSwitch, ShareButton } from './ShopActions';
+import { ShopLogo } from './ShopLogo';
+import { BackButton, Content, makeStyles, Text, Touchable, useLayout } from '../kit';
+import { BAR_HEIGHT, TOUCH_SIZE } from '../../theme/tokens';
 
-/** Keeps a product inside its shop: the shop's colour, and a link to its catalog. */
-export function ShopBar({ shop, product }) {
+/** Keeps a product or a deal inside its shop. `shared` is the page's own `{ title, path }`. */
+export function ShopBar({ shop, shared }) {
   const styles = useStyles();
-  const nameOf = useNameOf();
   const { isWide } = useLayout();
   return (
     <>
@@ -31,7 +22,7 @@ export function ShopBar({ shop, product }) {
             </Text>
           </Touchable>
           {shop.bilingual && <LanguageSwitch variant="onBrand" />}
-          <ShareButton title={nameOf(product)} path={`/products/${product.id}`} />
+          <ShareButton {...shared} />
         </Content>
       </BrandBand>
     </>

@@ -1,0 +1,90 @@
+import { getOwnFlyer, getOwnPicture, getOwnTickets } from '@lukluk/domain/deals/papers/endpoints';
+import { mostProductsOn } from '@lukluk/domain/deals/papers/limits';
+import { LANGUAGES } from '@lukluk/domain/text/languages';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { create } from 'zustand';
+import { useTitleOf } from '../../../components/deals/hooks';
+import {
+  Button,
+  ListGroup,
+  ListRow,
+  OfflineReason,
+  Segmented,
+  Sheet,
+  Stack,
+  toast,
+} from '../../../components/kit';
+import { useErrorText } from '../../../i18n/errorText';
+import { useSaveDocument } from '../../../services/documents';
+
+const PAPERS = [
+  { name: 'flyer', icon: 'newspaper-outline', endpoint: getOwnFlyer },
+  { name: 'picture', icon: 'image-outline', endpoint: getOwnPicture },
+  { name: 'tickets', icon: 'pricetags-outline', endpoint: getOwnTickets },
+];
+
+const useShown = create(() => ({ deal: null }));
+
+/** Opens the planner's sheet, from a deal's card or from the editor that has just saved it. */
+export const showPapers = (deal) => useShown.setState({ deal });
+
+const close = () => showPapers(null);
+
+function Paper({ paper: { name, icon, endpoint }, deal, language }) {
+  const { t } = useTranslation('dealPapers');
+  const errorText = useErrorText('documents');
+  const save = useSaveDocument(endpoint, { businessId: deal.businessId, dealId: deal.id });
+  const count = mostProductsOn(name, deal);
+  const hint = t(`${name}.hint`);
+  const isSaved = save.isSuccess && save.variables === language;
+  const onError = (error) => toast(errorText(error), { failed: true });
+  return (
+    <ListRow
+      icon={icon}
+      title={t(`${name}.title`)}
+      subtitle={deal.productCount > count ? t('withBest', { hint, count }) : hint}
+      trailing={
+        <Button
+          small
+          needsNetwork
+          variant={isSaved ? 'soft' : 'primary'}
+          icon={isSaved ? 'checkmark' : 'download-outline'}
+          label={t(`${name}.format`)}
+          aria-label={t(`${name}.save`)}
+          busy={save.isPending}
+          onPress={() => save.mutate(language, { onError })}
+        />
+      }
+    />
+  );
+}
+
+/** Saves a deal's flyer, picture and shelf tickets, in either language. `showPapers` opens it. */
+export function DealPapersSheet() {
+  const { t, i18n } = useTranslation('dealPapers');
+  const titleOf = useTitleOf();
+  const { deal } = useShown();
+  const [chosen, setLanguage] = useState(null);
+  const language = chosen ?? i18n.language;
+  useEffect(() => close, []);
+  if (!deal) return null;
+  return (
+    <Sheet title={titleOf(deal)} onClose={close}>
+      <Stack>
+        <Segmented
+          label={t('storefront:language.label')}
+          options={LANGUAGES.map((lng) => ({ value: lng, label: t('language', { lng }) }))}
+          value={language}
+          onChange={setLanguage}
+        />
+        <ListGroup>
+          {PAPERS.map((paper) => (
+            <Paper key={paper.name} paper={paper} deal={deal} language={language} />
+          ))}
+        </ListGroup>
+        <OfflineReason />
+      </Stack>
+    </Sheet>
+  );
+}
