@@ -1,4 +1,5 @@
 import { addCategory, addDeal, addProduct, createShop, createUser } from '../support/factories.js';
+import { fileForm, plainPicture } from '../support/uploads.js';
 import { expect, expectAccessible, test } from './fixtures.js';
 
 const FRIDAY = '2027-01-08T09:00:00+11:00';
@@ -60,7 +61,7 @@ test('forty pasted specials run for four weeks, and seven tins cost 1 200 VT', a
   await expect(line).toContainText(/1\s000\sVT.*saves you 200\sVT/);
   await line.getByRole('textbox').fill('7');
   await expect(line).toContainText(/While stocks last.*1\s200\sVT/);
-  await button(shopper, /^Send/).click();
+  await button(shopper, /^Request quote/).click();
   await expect(line.getByRole('textbox')).toHaveCount(0);
 
   const [{ id }] = (await shop.owner.get(`${shop.path}/quote-requests`)).items;
@@ -142,16 +143,21 @@ test('a price of 0 is refused, and one of over 90% off is asked about', async ({
   await expect.poll(dealPrice).toBe(79);
 });
 
-test("at 320 px a date has room for its year, and the preview has an announcement's text", async ({
+test('at 320 px a date keeps its year, the picture is cut as in the banner, and the preview has the text', async ({
   pageFor,
   server,
 }) => {
   const shop = await createShop(server);
-  const deal = await addDeal(shop, { description: 'Free delivery in town.' });
+  const { url: imageUrl } = await shop.owner.post(
+    '/media',
+    fileForm(await plainPicture('teal').png().toBuffer()),
+  );
+  const deal = await addDeal(shop, { description: 'Free delivery in town.', imageUrl });
   const page = await pageFor(shop.owner, { viewport: { width: 320, height: 640 } });
   await page.goto(`/business/${shop.id}/deals/${deal.id}`);
   await expect(field(page, 'Starts at')).toBeVisible();
   expect((await field(page, 'First day').boundingBox()).width).toBeGreaterThan(150);
+  await expect(page.getByRole('img', { name: 'Picture' })).toHaveCSS('object-fit', 'cover');
 
   await page.goto(`/business/${shop.id}/preview`);
   await expect(page.getByText('Free delivery in town.')).toBeVisible();

@@ -1,11 +1,15 @@
 import { needsAddress, offeredDelivery } from '../businesses/delivery.js';
-import { priceAt } from '../deals/prices.js';
-import { documentTotals } from '../money/pricing.js';
+import { lineAt, priceAt } from '../deals/prices.js';
+import { bundleSaving, documentTotals } from '../money/pricing.js';
 import { MAX_REQUEST_LINES } from '../quotes/limits.js';
 import { lineToSend, recheckLine } from '../quotes/lines.js';
 import { changedTerms, payableWhenAdded } from './terms.js';
 
 const BLOCKING_FLAGS = ['unlisted', 'out_of_stock'];
+
+const hasLostMultiBuy = ({ product, qty, priceVtSnapshot, multiBuySnapshot }, now) =>
+  lineAt(product, qty, now).savingVt <
+  bundleSaving({ qty, unitPriceVt: priceVtSnapshot }, multiBuySnapshot);
 
 /** What has changed about a line since it was added: a reason of `recheckLine`, or how its price has. */
 export function flagOf(line, now) {
@@ -14,7 +18,8 @@ export function flagOf(line, now) {
   if (blocksSending(change?.reason)) return change.reason;
   // By what is paid, since a change of VAT may undo or outweigh one in the entered price.
   const { payableVt, dealPriceVt } = priceAt(product, product.shop, now);
-  if (payableVt === payableWhenAdded(line)) return null;
+  if (payableVt === payableWhenAdded(line))
+    return hasLostMultiBuy(line, now) ? 'multi_buy_ended' : null;
   if (payableVt === null) return 'price_withdrawn';
   if (line.priceVtSnapshot === null) return 'price_given';
   return wasOnDeal && dealPriceVt === null ? 'deal_ended' : 'price_changed';

@@ -46,6 +46,14 @@ test('seven tins at 3 for 500 cost 1 200 in the request, the quotation and the c
   );
 });
 
+test("a shopper's list is told of the multi-buy", async () => {
+  await addDeal(shop, { bundles });
+  const list = { items: [{ nameEn: tin.nameEn }], includeShopIds: [shop.id] };
+  const { items } = await guest.post('/stockists', list);
+  const { matches } = items.find((stockist) => stockist.shop.id === shop.id);
+  assert.deepEqual(matches[0][0].bundles, [THREE_FOR_500]);
+});
+
 test('a product can have a set price, a bundle and "while stocks last", each edited alone', async () => {
   const deal = await addDeal(shop, { bundles, whileStocksLast: [tin.id] });
   await edit(deal, { prices: { [tin.id]: 180 } });
