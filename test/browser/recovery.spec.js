@@ -82,7 +82,9 @@ test('a crash shows a recovery screen, from which the app starts again', async (
     localStorage['lukluk.queries'] = stored.replaceAll('"hours":[]', '"hours":null');
   });
 
-  await page.reload();
+  // Home itself would arrive with fresh replies, which replace the stored ones.
+  await page.goto('/cart');
+  await page.getByRole('link', { name: 'Home', exact: true }).click();
   await expect(page.getByRole('alert')).toContainText('Your cart and drafts are safe.');
   await button(page, 'Start again').click();
   await expect(link(page, shop.name)).toBeVisible();
