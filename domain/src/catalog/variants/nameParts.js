@@ -35,6 +35,9 @@ export const SIZE_RANKS = new Map(
 
 const BEFORE_A_SIZE = /^(size|sz|taille|pointure)$/;
 const SHADE = /^(dark|light|pale|bright|off|royal|fonce|foncee|clair|claire)$/;
+// The word lists know these only as goods, so that a search for one finds no paint.
+const COLOUR_OF_GOODS = /^(cream|creme|charcoal|terracotta|bronze)$/;
+const NUMBER_SIGN = /^(no\.?|n°|#)$/;
 const TIMES = /^[x×*]$/;
 // Shoes and clothes stop here. A larger number by itself is likelier a model, as in "Canon 545".
 const LARGEST_BARE_SIZE = 60;
@@ -60,7 +63,9 @@ export const textOf = (parts) => parts.map(({ gap, text }, at) => (at ? gap : ''
 
 const plainOf = (words) => words.map(({ plain }) => plain).join(' ');
 const meaningsOf = (words) => phraseOf(words.map(({ stem }) => stem))?.meanings ?? [];
-const colourOf = (words) => meaningsOf(words).find(({ kind }) => kind === 'colour');
+const colourKeyOf = (words) =>
+  meaningsOf(words).find(({ kind }) => kind === 'colour')?.phrases[0].key ??
+  plainOf(words).match(COLOUR_OF_GOODS)?.[0];
 
 /** "1 1/2" and "5 000" are one number each, but "50×25 3 m" is two measures. */
 const endsNumber = (before, plain) =>
@@ -82,6 +87,13 @@ function measureAt(words, start) {
   return key ? { kind: 'size', key, end } : undefined;
 }
 
+/** A gauge is one number, so "No. 14 150 mm" is not 14 150 mm. */
+function gaugeAt(words, start) {
+  const [sign, number] = words.slice(start, start + 2).map(({ plain }) => plain);
+  const key = NUMBER_SIGN.test(sign) && /^\d+$/.test(number) && sizeKey(number);
+  return key ? { kind: 'size', key, end: start + 2 } : undefined;
+}
+
 function letterSizeAt(words, start) {
   // An "L bracket" and an "S hook" are shapes.
   if (start === 0 && words[0].plain.length === 1) return undefined;
@@ -94,7 +106,7 @@ function letterSizeAt(words, start) {
 function colourAt(words, start) {
   const isShade = (at) => SHADE.test(words[at]?.plain);
   const first = isShade(start) ? start + 1 : start;
-  const last = [first + 2, first + 1].find((end) => colourOf(words.slice(first, end)));
+  const last = [first + 2, first + 1].find((end) => colourKeyOf(words.slice(first, end)));
   if (!last) return undefined;
   // Brown sugar and white spirit are goods of their own, and orange juice is not orange paint.
   const isGoods = (from, to) => meaningsOf(words.slice(from, to))[0]?.kind === 'thing';
@@ -104,14 +116,10 @@ function colourAt(words, start) {
   }
   const end = isShade(last) && words[last].plain !== 'light' ? last + 1 : last;
   const shade = plainOf([...words.slice(start, first), ...words.slice(last, end)]);
-  return {
-    kind: 'colour',
-    key: `${shade} ${colourOf(words.slice(first, last)).phrases[0].key}`,
-    end,
-  };
+  return { kind: 'colour', key: `${shade} ${colourKeyOf(words.slice(first, last))}`, end };
 }
 
-const sizeAt = (words, start) => letterSizeAt(words, start) ?? measureAt(words, start);
+const sizeAt = (words, start) => letterSizeAt(words, start) ?? gaugeAt(words, start) ?? measureAt(words, start);
 
 /** @returns {NamePart[]} */
 export function partsOfName(name) {
