@@ -51,7 +51,7 @@ function MoveSheet({ category, removal, onDeleted, onClose }) {
         value={moveTo}
         hint={
           willBeListed !== category.listed &&
-          t(`categories.moving.${willBeListed ? 'shown' : 'hidden'}`)
+          t(`categories.moving.${willBeListed ? 'stayHidden' : 'hidden'}`)
         }
         error={
           error &&

@@ -83,11 +83,17 @@ async function emptyInto(tx, { businessId, categoryId }, targetId, now) {
   }
   for (const child of childrenOf(others, categoryId))
     refuseTwin(others, { parentId: targetId }, child);
+  // What the category was hiding must not go public because it is deleted.
+  const { wouldAppear } = await tx.row(sql`
+    select exists (select from categories where id = ${categoryId} and not listed)
+      and not exists (select from categories where id = ${targetId} and not listed) as would_appear`);
+  const visibility = sql`visible = visible and ${!wouldAppear}`;
   await tx.rows(sql`
-    update categories set parent_id = ${targetId}, version = version + 1
+    update categories set parent_id = ${targetId}, ${visibility}, version = version + 1
     where business_id = ${businessId} and parent_id = ${categoryId}`);
   await tx.rows(sql`
-    update products set category_id = ${targetId}, version = version + 1, updated_at = ${now}
+    update products
+    set category_id = ${targetId}, ${visibility}, version = version + 1, updated_at = ${now}
     where business_id = ${businessId} and category_id = ${categoryId}`);
   if (!targetId) return;
   // A price list that still names it means the other.
