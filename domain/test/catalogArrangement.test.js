@@ -61,6 +61,12 @@ it("labels a group's item with the group's name and stock, and one variant with 
   });
 });
 
+it('says "from" where a deal may lower only one of several equal prices', () => {
+  const group = { nameEn: 'Gloves', options: [], variantCount: 2, pricesVary: false };
+  const isFrom = (deals) => labelOf('en', { group, standsForGroup: true, deals }).isFromPrice;
+  assert.deepEqual([isFrom([]), isFrom([{ hasDiscount: true }])], [false, true]);
+});
+
 it("words the usual units in the reader's language, and leaves the others as typed", () => {
   const UNITS = [
     ['EA', 'each', 'l’unité'],

@@ -25,6 +25,11 @@ const SUGGESTED = {
   'Water tank 5 000 L | Water tank 500 L': 'Water tank: Size | 500 L | 5 000 L',
   'Pine 50×25 2.4 m | Pine 50×25 3 m | Pine 100×50 3 m':
     'Pine: Size,Length | 50×25,2.4 m | 50×25,3 m | 100×50,3 m',
+  'Gloss enamel Cream 1L | Gloss enamel White 4L':
+    'Gloss enamel: Size,Colour | 1L,Cream | 4L,White',
+  'Hand cream 50 ml | Hand cream 200 ml': 'Hand cream: Size | 50 ml | 200 ml',
+  'Screw No. 14 150 mm | Screw No. 14 50 mm | Screw No. 8 50 mm':
+    'Screw: Size,Length | No. 8,50 mm | No. 14,50 mm | No. 14,150 mm',
   'Hi-vis vest Orange | Hi-vis vest Yellow': 'Hi-vis vest: Colour | Orange | Yellow',
 };
 
@@ -39,6 +44,8 @@ for (const [names, expected] of Object.entries(SUGGESTED)) {
 test('goods that differ by more than a size or a colour are no family', () => {
   const pairs = [
     'Brown sugar 1kg | White sugar 1kg',
+    'Ice cream 2 L | Ice blue 2 L',
+    'Charcoal 4 kg | Cream 1 kg',
     'Canon 545 | Canon 546',
     'L bracket | S bracket',
     'Spark plug B7HS | Spark plug B8HS',
@@ -124,6 +131,11 @@ test('pickers tell what is sold out or comes only in another colour, and photos 
       [variants[4], false, false, true],
     ],
   );
+  const dealValues = (chosen) =>
+    pickersFor(group, chosen, (variant) => variant === variants[3])
+      .flatMap(({ values }) => values.filter(({ leadsToDeal }) => leadsToDeal))
+      .map(({ value }) => value);
+  assert.deepEqual([dealValues(variants[0]), dealValues(variants[3])], [['9', 'Brown'], []]);
   assert.deepEqual(
     [picturesOf(variants[0], group), picturesOf(variants[0])],
     [['black'], ['brown']],

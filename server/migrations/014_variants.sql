@@ -35,11 +35,9 @@ create unique index products_options_key on products (
   group_id, fold_text(option_values[1]), fold_text(option_values[2]), fold_text(option_values[3])
 ) nulls not distinct where group_id is not null;
 
--- A category's products and photos are counted from these two alone.
+-- A category's tile finds a photo here.
 create index products_with_photo on products (business_id, category_id, visible, id)
-  include (group_id) where image_urls <> '{}';
-create index products_without_photo on products (business_id, category_id, visible, group_id)
-  where image_urls = '{}';
+  where image_urls <> '{}';
 
 -- These two repeat domain/src/text/sortKey.js, and a property test holds them equal.
 create function number_key(written text) returns text
@@ -203,14 +201,11 @@ analyze card_index;
 -- A product's `group` as the API sends it, so that a page of cards need not read every variant.
 create table group_summaries (
   group_id bigint primary key references product_groups on delete cascade,
-  business_id bigint not null,
-  has_photo boolean not null,
   summary json not null
 );
-create index on group_summaries (business_id, group_id) where has_photo;
 
 create view fresh_group_summaries as
-select g.id as group_id, g.business_id, image_url is not null as has_photo,
+select g.id as group_id,
   json_build_object(
     'id', g.id::text, 'nameEn', g.name_en, 'nameFr', g.name_fr,
     'options', array(
@@ -247,7 +242,7 @@ begin
   insert into card_index select * from fresh_cards(ids);
   if group_ids = '{}' then return; end if;
   insert into group_summaries select * from fresh_group_summaries where group_id = any (group_ids)
-  on conflict (group_id) do update set has_photo = excluded.has_photo, summary = excluded.summary;
+  on conflict (group_id) do update set summary = excluded.summary;
 end $$;
 
 create function refresh_product_cards() returns trigger language plpgsql as $$

@@ -10,13 +10,8 @@ export function byId(items, id) {
 
 export const nextId = (items) => String(Math.max(0, ...items.map(({ id }) => Number(id))) + 1);
 
-export const countsOf = (products) => ({
-  productCount: products.length,
-  photoCount: products.filter(({ imageUrls, group }) => imageUrls[0] ?? group?.imageUrl).length,
-});
-
 export function counted(category, products) {
   const own = products.filter(({ categoryId }) => categoryId === category.id);
   const [photo = null] = own.flatMap(({ imageUrls }) => imageUrls);
-  return { ...category, ...countsOf(own), tileImageUrl: category.imageUrl ?? photo };
+  return { ...category, productCount: own.length, tileImageUrl: category.imageUrl ?? photo };
 }

@@ -6,7 +6,7 @@ import { listElsewhere } from '@lukluk/domain/matching/endpoints';
 import { compareNames, readNames } from '@lukluk/domain/names/compareNames';
 import * as search from '@lukluk/domain/search/endpoints';
 import { fold } from '@lukluk/domain/text/fold';
-import { byId, counted, countsOf, onePage } from './replies';
+import { byId, counted, onePage } from './replies';
 
 const holds = (text, typed = '') => fold(text).includes(fold(typed));
 
@@ -43,7 +43,10 @@ export function storefrontHandlers(data) {
   function categoriesOf(shopId) {
     const categories = data.categories.filter(({ businessId }) => businessId === shopId);
     const products = productsOf(shopId);
-    return { ...onePage(categories.map((each) => counted(each, products))), ...countsOf(products) };
+    return {
+      ...onePage(categories.map((each) => counted(each, products))),
+      productCount: products.length,
+    };
   }
 
   const productsWith = (ids) => ids.flatMap((id) => listedProducts().filter((it) => it.id === id));

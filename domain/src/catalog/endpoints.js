@@ -4,7 +4,6 @@ import { pageOf, pageQuery, wholeListQuery } from '../api/paging.js';
 import { catalogQuery, idList, searchText } from './filters.js';
 import {
   countedCategoryShape,
-  countsShape,
   groupDetailShape,
   listedShopShape,
   listItemShape,
@@ -32,7 +31,7 @@ export const getShop = endpoint('GET /shops/:idOrSlug', {
 export const listShopCategories = endpoint('GET /shops/:shopId/categories', {
   access: 'public',
   query: wholeListQuery,
-  reply: pageOf(countedCategoryShape).merge(countsShape),
+  reply: pageOf(countedCategoryShape).extend({ productCount: z.number() }),
 });
 
 export const listShopProducts = endpoint('GET /shops/:shopId/products', {

@@ -8,7 +8,7 @@ import { dotted } from './wording.js';
  * @property {string} name
  * @property {string} detail such as "4 sizes · per metre", or ''
  * @property {?number} stock
- * @property {boolean} isFromPrice other variants cost more
+ * @property {boolean} isFromPrice other variants may cost more, as entered or for lack of its deal
  */
 
 /** One variant's count says nothing of the others'. */
@@ -24,6 +24,7 @@ export function labelOf(language, item) {
     name: nameIn(language, group || item),
     detail: dotted(group && optionsText(language, group), unitText(language, item.unit)),
     stock: group ? groupStock(item) : item.stock,
-    isFromPrice: Boolean(group?.pricesVary),
+    isFromPrice:
+      Boolean(group) && (group.pricesVary || item.deals.some(({ hasDiscount }) => hasDiscount)),
   };
 }

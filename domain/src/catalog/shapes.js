@@ -60,13 +60,11 @@ export const categoryShape = z.object({
   sortOrder: z.number(),
 });
 
-/** `photoCount` is how many of the products show a photo, their own or their group's. */
-export const countsShape = z.object({ productCount: z.number(), photoCount: z.number() });
-
-/** The counts include its subcategories. `tileImageUrl` is its owner's picture, or a product's. */
-export const countedCategoryShape = categoryShape
-  .merge(countsShape)
-  .extend({ tileImageUrl: optionalText });
+/** The count includes its subcategories. `tileImageUrl` is its owner's picture, or a product's. */
+export const countedCategoryShape = categoryShape.extend({
+  productCount: z.number(),
+  tileImageUrl: optionalText,
+});
 
 /** A multi-buy: `qty` for `priceVt`. */
 export const bundleShape = z.object({ qty: z.number(), priceVt: z.number() });
@@ -115,8 +113,14 @@ export const productShape = z.object({
   shop: shopSummaryShape,
 });
 
-/** An item that `standsForGroup` is the cheapest variant that passes the list's filters. */
-export const listItemShape = productShape.extend({ standsForGroup: z.boolean().optional() });
+/**
+ * An item that `standsForGroup` is the cheapest variant that passes the list's filters.
+ * `variantOnDeal` is another, whose deal the group's card must not hide.
+ */
+export const listItemShape = productShape.extend({
+  standsForGroup: z.boolean().optional(),
+  variantOnDeal: productShape.pick({ id: true, priceVt: true, deals: true }).optional(),
+});
 
 export const groupDetailShape = namesShape.extend({
   id: z.string(),

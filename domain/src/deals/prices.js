@@ -67,6 +67,17 @@ export function priceAt({ priceVt, deals }, vatSetup, now) {
   };
 }
 
+/** `priceAt` for a list's item. A group earns a tag from the deal of a dearer variant too. */
+export function itemPriceAt(item, vatSetup, now) {
+  const price = priceAt(item, vatSetup, now);
+  if (price.deal || !item.variantOnDeal) return price;
+  return { ...price, deal: priceAt(item.variantOnDeal, vatSetup, now).deal };
+}
+
+/** The moments at which `itemPriceAt` may change. */
+export const dealEndsOf = ({ deals, variantOnDeal }) =>
+  [...deals, ...(variantOnDeal?.deals ?? [])].map(({ endsAt }) => endsAt);
+
 /** A line of `qty` of a product at `now`: its best single price, and the `bundle` that saves most. */
 export function lineAt({ priceVt, deals }, qty, now) {
   const live = dealsAt({ priceVt, deals }, now);

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { itemPriceAt } from '@lukluk/domain/deals/prices';
 import sql from 'sql-template-tag';
 import {
   addCategory,
@@ -66,6 +67,30 @@ test('a group is one card, which tells only of its listed variants', async () =>
   assert.equal((await editProduct(group.variants[0], { visible: false })).group.variantCount, 1);
   const [last] = await cards();
   assert.deepEqual([last.payableVt, last.standsForGroup], [7400, undefined]);
+});
+
+test("a group's card and row bear the marks of its dearer variants, while those are listed", async () => {
+  const { shop, group, editProduct } = await shopWithBoots();
+  const dearest = group.variants.at(-1);
+  const deal = await addDeal(shop, { percentOff: 5, productIds: [dearest.id] });
+  await editProduct(dearest, { featured: true });
+  const lists = [
+    `${shop.path}/products?grouped=true`,
+    `/shops/${shop.id}/products?grouped=true&sort=price`,
+    `/search?grouped=true&shop=${shop.id}&q=boot`,
+  ];
+  const cardAt = async (list) => (await shop.owner.get(list)).items[0];
+  async function expectTag(dealId) {
+    for (const list of lists) {
+      const price = itemPriceAt(await cardAt(list), shop, new Date());
+      assert.deepEqual([price.payableVt, price.deal?.id], [6900, dealId], list);
+    }
+  }
+
+  await expectTag(deal.id);
+  assert.equal((await cardAt(lists[0])).variants.featured, true);
+  await editProduct(dearest, { visible: false });
+  await expectTag(undefined);
 });
 
 test('pickers get the listed variants, and their values in order and in both languages', async () => {
@@ -141,6 +166,7 @@ test("the owner's row of a group adds up its variants, also in a search, and SKU
         maxPriceVt: 7400,
         stock: 7,
         visibleCount: 2,
+        featured: false,
         imageUrl: PHOTO,
       },
     ],
@@ -278,6 +304,6 @@ test('cards stay true when variants, their deals and their category change at on
       [],
     );
   }
-  await shop.owner.delete(shop.path);
+  await db.rows(sql`delete from businesses where id = ${shop.id}`);
   assert.deepEqual(await db.rows(sql`select from card_index where business_id = ${shop.id}`), []);
 });

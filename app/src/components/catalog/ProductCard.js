@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { TOUCH_SIZE } from '../../theme/tokens';
 import { makeStyles, Text } from '../kit';
 import { DealTag } from './DealTag';
-import { usePrice } from './hooks';
+import { useItemPrice } from './hooks';
 import { PRODUCT_CARD } from './measures';
 import { Price } from './Price';
 import { ProductNotes } from './ProductNotes';
@@ -15,7 +15,7 @@ const { inset, textInset } = PRODUCT_CARD;
 /** A product in a photo grid. Where its words take another line, the picture gives way. */
 export const ProductCard = memo(function ProductCard({ product, label, size }) {
   const styles = useStyles();
-  const price = usePrice(product);
+  const price = useItemPrice(product);
   return (
     <ProductTile
       product={product}

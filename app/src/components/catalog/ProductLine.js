@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { TOUCH_SIZE } from '../../theme/tokens';
 import { makeStyles, Row, Stack, Text } from '../kit';
 import { DealTag } from './DealTag';
-import { usePrice } from './hooks';
+import { useItemPrice } from './hooks';
 import { PRODUCT_LINE } from './measures';
 import { Price } from './Price';
 import { ProductNotes } from './ProductNotes';
@@ -73,7 +73,7 @@ function TableCells({ name, label, price, shopName }) {
 export const ProductLine = memo(function ProductLine(props) {
   const { product, label, size, namesShop, isFirst, isLast } = props;
   const styles = useStyles();
-  const price = usePrice(product);
+  const price = useItemPrice(product);
   const Cells = size.pricePlace === 'column' ? TableCells : NarrowCells;
   return (
     <ProductTile

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { TOUCH_SIZE } from '../../theme/tokens';
 import { makeStyles, Row, ShopTheme, Stack, Text, useLayout } from '../kit';
 import { DealTag } from './DealTag';
-import { usePrice } from './hooks';
+import { useItemPrice } from './hooks';
 import { PRODUCT_ROW } from './measures';
 import { Price } from './Price';
 import { ProductPicture } from './ProductPicture';
@@ -13,7 +13,7 @@ import { StockBadge } from './StockBadge';
 /** A product among those of other shops: with its shop's name and its stock. */
 export const ProductRow = memo(function ProductRow({ product, label }) {
   const styles = useStyles();
-  const price = usePrice(product);
+  const price = useItemPrice(product);
   const isCramped = useLayout().contentWidth < PRODUCT_ROW.minWidth;
   return (
     <ProductTile

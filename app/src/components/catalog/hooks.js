@@ -1,4 +1,4 @@
-import { priceAt } from '@lukluk/domain/deals/prices';
+import { dealEndsOf, itemPriceAt, priceAt } from '@lukluk/domain/deals/prices';
 import { nameIn } from '@lukluk/domain/text/languages';
 import { openingStatus } from '@lukluk/domain/time/openingHours';
 import { useContext, useMemo } from 'react';
@@ -13,12 +13,15 @@ export function useNameOf() {
   return (named) => nameIn(language, named);
 }
 
-/** What `priceAt` gives, kept current as the product's deals end. */
-export function usePrice(product) {
+function useCurrentPrice(product, priceOf) {
   const asOf = useContext(AsOfContext);
-  const now = useServerNow(product.deals.map(({ endsAt }) => endsAt));
-  return priceAt(product, product.shop, asOf ?? now);
+  const now = useServerNow(dealEndsOf(product));
+  return priceOf(product, product.shop, asOf ?? now);
 }
+
+/** What `priceAt` and `itemPriceAt` give, kept current as deals end. */
+export const usePrice = (product) => useCurrentPrice(product, priceAt);
+export const useItemPrice = (item) => useCurrentPrice(item, itemPriceAt);
 
 /** What `openingStatus` gives, kept current. */
 export function useOpeningStatus({ hours, timezone }) {

@@ -127,7 +127,7 @@ function notesHeight(product, label, { language, namesShop }, room) {
           BADGE_PADDING,
       ]
     : [heightOf(notes, type.small, room), widthOf(notes, type.small)];
-  if (product.deals.length === 0) return height;
+  if (product.deals.length === 0 && !product.variantOnDeal) return height;
   return lastWidth + DEAL_TAG_WIDTH > room ? height + BADGE_HEIGHT : Math.max(height, BADGE_HEIGHT);
 }
 

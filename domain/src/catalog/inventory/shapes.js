@@ -23,7 +23,7 @@ export const ownProductShape = productDetailShape
 
 /** A row that `standsForGroup` has `variants`: the totals of those that pass the list's filters. */
 export const ownListItemShape = ownProductShape
-  .merge(listItemShape.pick({ deals: true, standsForGroup: true }))
+  .merge(listItemShape.pick({ deals: true, standsForGroup: true, variantOnDeal: true }))
   .extend({
     variants: z
       .object({
@@ -32,6 +32,7 @@ export const ownListItemShape = ownProductShape
         maxPriceVt: z.number().nullable(),
         stock: z.number().nullable(),
         visibleCount: z.number(),
+        featured: z.boolean(),
         imageUrl: z.string().nullable(),
       })
       .optional(),

@@ -119,7 +119,8 @@ function colourAt(words, start) {
   return { kind: 'colour', key: `${shade} ${colourKeyOf(words.slice(first, last))}`, end };
 }
 
-const sizeAt = (words, start) => letterSizeAt(words, start) ?? gaugeAt(words, start) ?? measureAt(words, start);
+const sizeAt = (words, start) =>
+  letterSizeAt(words, start) ?? gaugeAt(words, start) ?? measureAt(words, start);
 
 /** @returns {NamePart[]} */
 export function partsOfName(name) {

@@ -21,14 +21,16 @@ const variantsOf = ({ id, variants }) => variants.filter(({ group }) => group?.i
 /**
  * The group's options. Each of their values has the `variant` that picking it leads to, and says
  * whether it `isChosen`, whether that variant `isSoldOut`, and whether it `changesOthers`, as where
- * size 12 comes only in another colour.
+ * size 12 comes only in another colour. It `leadsToDeal` if one of its variants `hasDeal`, and the
+ * chosen one has none.
  */
-export const pickersFor = (group, chosen) =>
+export const pickersFor = (group, chosen, hasDeal = () => false) =>
   group.options.map(({ name, values }, at) => ({
     name,
     values: values.flatMap((choice) => {
       const hasIt = ({ optionValues }) => isSame(choice.value, optionValues[at]);
-      const variant = closestTo(chosen, variantsOf(group).filter(hasIt));
+      const variants = variantsOf(group).filter(hasIt);
+      const variant = closestTo(chosen, variants);
       if (!variant) return [];
       return {
         ...choice,
@@ -36,6 +38,7 @@ export const pickersFor = (group, chosen) =>
         isChosen: hasIt(chosen),
         isSoldOut: isSoldOut(variant),
         changesOthers: sharedValues(variant, chosen) < group.options.length - 1,
+        leadsToDeal: !hasDeal(chosen) && variants.some(hasDeal),
       };
     }),
   }));

@@ -3,25 +3,23 @@ import { slicePage } from '../../plumbing/db/paging.js';
 import { categoryIsListed, productIsListed } from './listing.js';
 
 /**
- * How many products `p` that meet `counting` each category has, in it and below it, how many of
- * them show a photo, and one such photo. The row with a null id is for the whole shop.
+ * How many products `p` that meet `counting` each category has, in it and below it, and a photo of
+ * one. The row with a null id is for the whole shop.
  */
 const selectTotals = (businessId, counting) => sql`
-  with shelves (business_id, category_id, visible, products, photos, pictured_id) as (
-    select business_id, category_id, visible, count(*), count(*), min(id)
+  with shelves (business_id, category_id, visible, products, pictured_id) as (
+    select business_id, category_id, visible, 0, min(id)
     from products where business_id = ${businessId} and image_urls <> '{}' group by 1, 2, 3
     union all
-    select business_id, category_id, visible, count(*), count(*) filter (where group_id in (
-        select group_id from group_summaries where business_id = ${businessId} and has_photo
-      )), null
-    from products where business_id = ${businessId} and image_urls = '{}' group by 1, 2, 3
+    select business_id, category_id, visible, count(*), null
+    from products where business_id = ${businessId} group by 1, 2, 3
   ), totals as (
     select unnest(c.path || null::bigint) as id, sum(products) as product_count,
-      sum(photos) as photo_count, min(pictured_id) as pictured_id
+      min(pictured_id) as pictured_id
     from shelves p left join categories c on c.id = p.category_id and c.business_id = ${businessId}
     where ${counting} group by 1
   )
-  select id, product_count, photo_count,
+  select id, product_count,
     (select image_urls[1] from products where id = pictured_id) as product_image_url
   from totals`;
 
@@ -40,7 +38,7 @@ export async function readCountedCategories(db, businessId, { showing, counting 
   );
   const totals = await db.rows(selectTotals(businessId, counting), { prepared: true });
   const totalsById = new Map(totals.map(({ id, ...counts }) => [id, counts]));
-  const totalsOf = (id) => ({ productCount: 0, photoCount: 0, ...totalsById.get(id) });
+  const totalsOf = (id) => ({ productCount: 0, ...totalsById.get(id) });
   const items = categories.map((category) => {
     const { productImageUrl = null, ...counts } = totalsOf(category.id);
     return { ...category, ...counts, tileImageUrl: category.imageUrl ?? productImageUrl };

@@ -1,7 +1,7 @@
 import { priceAt } from '@lukluk/domain/deals/prices';
-import sql from 'sql-template-tag';
+import sql, { empty } from 'sql-template-tag';
 import { liveSalesOver } from './dealCover.js';
-import { dealIsLive, productIsListed } from './listing.js';
+import { dealIsLive, productIsListed, productIsSwitchedOn } from './listing.js';
 import { AS_WRITTEN } from './lists/fragments.js';
 
 /** What shoppers and members alike get of a product `p`. pg reads JSON faster than arrays. */
@@ -31,6 +31,22 @@ export const liveDealsColumn = (now) => sql`
     order by deal_id
   )) as deals`;
 
+/** Follows the columns of a list, if it is `grouped`: another listed variant that is on a deal. */
+export const andVariantOnDeal = (grouped, now) =>
+  grouped
+    ? sql`, case when p.group_id is not null then (
+        select to_json(variant) from (
+          select product_id from card_index c
+          where card_id = p.group_id and product_id <> p.id and ends_at < 'infinity'
+            and ${dealIsLive('c', now)} and in_stock and ${productIsSwitchedOn('c')}
+          order by ends_at desc limit 1
+        ) other, lateral (
+          select p.id::text, p.price_vt as "priceVt", ${liveDealsColumn(now)}
+          from products p where p.id = other.product_id ${AS_WRITTEN}
+        ) variant
+      ) end as variant_on_deal`
+    : empty;
+
 /** What `toProduct` needs of a product `p` and its shop `b`. */
 export const productColumns = (now) => sql`
   ${COMMON_COLUMNS}, ${liveDealsColumn(now)},
@@ -46,9 +62,13 @@ export function toProduct(row, now) {
   return row;
 }
 
+export const listItemColumns = (grouped, now) =>
+  sql`${productColumns(now)} ${andVariantOnDeal(grouped, now)}`;
+
 /** The only listed variant of a group stands for nothing but itself. */
 export function toListItem(row, now, leadsItsGroup) {
   row.standsForGroup = (leadsItsGroup && row.group?.variantCount > 1) || undefined;
+  row.variantOnDeal = (row.standsForGroup && row.variantOnDeal) ?? undefined;
   return toProduct(row, now);
 }
 

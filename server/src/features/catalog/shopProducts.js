@@ -5,7 +5,7 @@ import { opaque } from './lists/fragments.js';
 import { byName, byPrice } from './lists/orders.js';
 import { readProductPage } from './lists/page.js';
 import { readLiveSales, siftingFor } from './lists/sales.js';
-import { productColumns, toListItem } from './products.js';
+import { listItemColumns, toListItem } from './products.js';
 
 function readFromTables(db, list, { sort, language, inStock }, sales) {
   const sifting = siftingFor(sales, list);
@@ -37,7 +37,7 @@ async function readFromMemory({ db, searchIndex }, list, { sort, inStock }) {
 /** A page of a shop's catalog as of `now`. `query` is what `catalogQuery` gives. */
 export async function readShopProducts(services, shopId, query, now) {
   const { category: categoryId, deal, featured, grouped, sort, cursor, limit } = query;
-  const columns = productColumns(opaque(now, 'timestamptz'));
+  const columns = listItemColumns(grouped, opaque(now, 'timestamptz'));
   const list = { columns, shopId, categoryId, deal, featured, grouped, now, cursor, limit };
   const isByPrice = sort !== 'name';
   const sales = isByPrice || deal ? await readLiveSales(services.db, shopId, now) : [];

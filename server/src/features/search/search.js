@@ -1,7 +1,7 @@
 import { isId } from '@lukluk/domain/validation/fields';
 import { wholeList } from '../../plumbing/db/paging.js';
 import { opaque } from '../catalog/lists/fragments.js';
-import { productColumns, toListItem } from '../catalog/products.js';
+import { listItemColumns, toListItem } from '../catalog/products.js';
 import { findListedShop } from '../catalog/shops.js';
 import { shelvesOfCategory } from './categoryFilter.js';
 import { readResultPage } from './resultPage.js';
@@ -22,7 +22,7 @@ export async function searchProducts({ db, searchIndex }, query, now) {
     sort,
     grouped,
     nearFollowsFull: sort === 'relevance',
-    columns: productColumns(opaque(now, 'timestamptz')),
+    columns: listItemColumns(grouped, opaque(now, 'timestamptz')),
     now,
     cursor,
     limit,

@@ -1,5 +1,5 @@
 // What a row shows of a product or a group, in the table and on a phone alike.
-import { priceAt } from '@lukluk/domain/deals/prices';
+import { dealEndsOf, itemPriceAt } from '@lukluk/domain/deals/prices';
 import { formatNumber } from '@lukluk/domain/money/format';
 import { useTranslation } from 'react-i18next';
 import { DealTag } from '../../../components/catalog/DealTag';
@@ -28,17 +28,20 @@ export function Thumbnail({ product: { imageUrls, variants, group }, size }) {
 }
 
 function LiveDealTag({ product, business }) {
-  const now = useServerNow(product.deals.map(({ endsAt }) => endsAt));
-  return <DealTag price={priceAt(product, business, now)} />;
+  const now = useServerNow(dealEndsOf(product));
+  return <DealTag price={itemPriceAt(product, business, now)} />;
 }
 
 export function Marks({ product, business }) {
   const { t } = useTranslation('productList');
-  const { variants, deals, featured } = product;
+  const { variants, deals, variantOnDeal } = product;
+  const { featured } = variants ?? product;
   const isPartlyHidden = variants?.visibleCount > 0 && variants.visibleCount < variants.ids.length;
   return (
     <>
-      {deals?.length > 0 && <LiveDealTag product={product} business={business} />}
+      {(deals?.length > 0 || variantOnDeal) && (
+        <LiveDealTag product={product} business={business} />
+      )}
       {featured && <Badge tone="info" icon="star" label={t('featured')} />}
       {isPartlyHidden ? (
         <Badge

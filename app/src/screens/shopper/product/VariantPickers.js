@@ -1,10 +1,12 @@
 import { pickersFor } from '@lukluk/domain/catalog/variants/pickers';
 import { optionLabel } from '@lukluk/domain/catalog/variants/wording';
 import { dotted } from '@lukluk/domain/catalog/wording';
+import { dealEndsOf, priceAt } from '@lukluk/domain/deals/prices';
 import { useTranslation } from 'react-i18next';
 import { useNameOf } from '../../../components/catalog/hooks';
 import {
   ErrorNotice,
+  Icon,
   makeStyles,
   Row,
   Select,
@@ -14,26 +16,31 @@ import {
   Touchable,
 } from '../../../components/kit';
 import { pressedState } from '../../../platform/ariaStates';
+import { useServerNow } from '../../../services/clock';
 import { TOUCH_SIZE } from '../../../theme/tokens';
 
 const MOST_BUTTONS = 24;
 
 /** Returns a function that gives what a shopper should know before picking a value, or ''. */
-function useWarningOf() {
+function useNoteOf() {
   const { t } = useTranslation('storefront');
-  return ({ isSoldOut, changesOthers }) =>
-    dotted(isSoldOut && t('stock.out'), changesOthers && t('product.changesOthers'));
+  return ({ leadsToDeal, isSoldOut, changesOthers }) =>
+    dotted(
+      leadsToDeal && t('deals:deal'),
+      isSoldOut && t('stock.out'),
+      changesOthers && t('product.changesOthers'),
+    );
 }
 
 function ValueButton({ choice, onChoose }) {
   const styles = useStyles();
   const name = useNameOf()(choice);
-  const warning = useWarningOf()(choice);
+  const note = useNoteOf()(choice);
   const { variant, isChosen, isSoldOut, changesOthers } = choice;
-  const usualColor = warning ? 'muted' : 'ink';
+  const usualColor = isSoldOut || changesOthers ? 'muted' : 'ink';
   return (
     <Touchable
-      label={dotted(name, warning)}
+      label={dotted(name, note)}
       {...pressedState(isChosen)}
       setsParams={{ variant: variant.id }}
       onPress={() => onChoose(variant)}
@@ -44,10 +51,13 @@ function ValueButton({ choice, onChoose }) {
         isChosen && styles.chosen,
       ]}
     >
+      {choice.leadsToDeal && (
+        <Icon name="pricetag" size={14} color={isChosen ? 'onBrand' : 'dealText'} />
+      )}
       <Text
         variant="label"
         color={isChosen ? 'onBrand' : usualColor}
-        style={isSoldOut && styles.struck}
+        style={[styles.name, isSoldOut && styles.struck]}
       >
         {name}
       </Text>
@@ -59,13 +69,13 @@ function ValueButton({ choice, onChoose }) {
 function Picker({ name, values, count = values.length, onChoose }) {
   const { t, i18n } = useTranslation('storefront');
   const nameOf = useNameOf();
-  const warningOf = useWarningOf();
+  const noteOf = useNoteOf();
   const label = optionLabel(i18n.language, name);
   if (count > MOST_BUTTONS) {
     return (
       <Select
         label={label}
-        options={values.map((it) => ({ value: it.value, label: nameOf(it), hint: warningOf(it) }))}
+        options={values.map((it) => ({ value: it.value, label: nameOf(it), hint: noteOf(it) }))}
         value={values.find(({ isChosen }) => isChosen)?.value}
         onChange={(picked) => onChoose(values.find(({ value }) => value === picked).variant)}
       />
@@ -108,8 +118,10 @@ const ownPickers = (product, isLoading) =>
 export function VariantPickers({ product, group, onChoose }) {
   const { t } = useTranslation('storefront');
   const styles = useStyles();
+  const now = useServerNow((group.data?.variants ?? []).flatMap(dealEndsOf));
+  const hasDeal = (variant) => priceAt(variant, variant.shop, now).deal !== null;
   const pickers = group.data
-    ? pickersFor(group.data, product)
+    ? pickersFor(group.data, product, hasDeal)
     : ownPickers(product, group.isLoading);
   return (
     <Stack gap="lg" style={styles.pickers}>
@@ -132,6 +144,8 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
     minWidth: 48,
     minHeight: TOUCH_SIZE,
     maxWidth: '100%',
+    flexDirection: 'row',
+    gap: space.xs,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: 14,
@@ -143,5 +157,6 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
   soldOut: { backgroundColor: colors.well, borderColor: colors.line },
   changesOthers: { borderStyle: 'dashed', borderColor: colors.outline },
   chosen: { backgroundColor: colors.brand, borderColor: colors.brand },
+  name: { flexShrink: 1 },
   struck: { textDecorationLine: 'line-through' },
 }));

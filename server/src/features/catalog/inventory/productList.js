@@ -4,17 +4,19 @@ import { readResultPage } from '../../search/resultPage.js';
 import { opaque } from '../lists/fragments.js';
 import { byName } from '../lists/orders.js';
 import { readProductPage } from '../lists/page.js';
-import { liveDealsColumn } from '../products.js';
+import { andVariantOnDeal, liveDealsColumn } from '../products.js';
 import { readByColumn } from './columnOrders.js';
 import { checksOf, findShownIds, passesFilters } from './productFilters.js';
 import { ownProductColumns } from './products.js';
 
-const columnsAt = (now) =>
-  sql`${ownProductColumns}, ${liveDealsColumn(opaque(now, 'timestamptz'))}`;
+function columnsOf(grouped, now) {
+  const moment = opaque(now, 'timestamptz');
+  return sql`${ownProductColumns}, ${liveDealsColumn(moment)} ${andVariantOnDeal(grouped, moment)}`;
+}
 
 function readSorted(db, shopId, { sort = 'name', ...query }, now) {
   const { ids, category, featured, grouped, language, cursor, limit } = query;
-  const columns = columnsAt(now);
+  const columns = columnsOf(grouped, now);
   if (ids || !sort.endsWith('name')) return readByColumn(db, shopId, { ...query, sort }, columns);
   return readProductPage(db, {
     columns,
@@ -40,7 +42,7 @@ async function readByRelevance({ db, searchIndex }, shopId, query, now) {
     passes: (slot) => passing.has(index.products.id[slot]),
     sort: 'relevance',
     grouped,
-    columns: columnsAt(now),
+    columns: columnsOf(grouped, now),
     now,
     cursor,
     limit,
@@ -54,7 +56,7 @@ async function readVariantTotals(db, shopId, filters, items) {
   const rows = await db.rows(sql`
     select group_id, json_agg(p.id::text order by p.id) as ids,
       min(price_vt) as min_price_vt, max(price_vt) as max_price_vt, sum(stock)::numeric as stock,
-      count(*) filter (where p.visible)::int as visible_count,
+      count(*) filter (where p.visible)::int as visible_count, bool_or(p.featured) as featured,
       (
         select image_urls[1] from products
         where group_id = p.group_id and image_urls <> '{}' order by id + 0 limit 1
@@ -77,7 +79,8 @@ export async function readOwnProducts(services, shopId, asked, now) {
   const totals = query.grouped ? await readVariantTotals(db, shopId, query, page.items) : {};
   const items = page.items.map((item) => {
     const variants = totals[item.group?.id];
-    return { match, ...item, variants, standsForGroup: variants && true };
+    const variantOnDeal = (variants && item.variantOnDeal) ?? undefined;
+    return { match, ...item, variants, variantOnDeal, standsForGroup: variants && true };
   });
   return { ...page, items };
 }
