@@ -75,6 +75,7 @@ test('a crash shows a recovery screen, from which the app starts again', async (
   server,
 }) => {
   const shop = await createShop(server);
+  await addProduct(shop);
   await page.goto('/');
   await expectStored(page, 'lukluk.queries', shop.name);
   await page.addInitScript(() => {
