@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, beforeEach, describe, it } from 'node:test';
+import { DEFAULT_TIMEZONE, shopDate } from '@lukluk/domain/time/shopTime';
 import { mailsAbout } from '../../../test/support/mail.js';
 import {
   decideOn,
@@ -15,6 +16,8 @@ import {
   SLAB_ITEMS,
 } from '../../../test/support/roofAndSlab.js';
 import { startTestServer } from '../../../test/support/testServer.js';
+
+const DELIVERED = { deliveryMethod: 'business_delivery', deliveryAddress: 'Freswota 4' };
 
 const pluck = (list, key) => list.map((item) => item[key]);
 const idsAt = ({ lines }, ...positions) => positions.map((position) => lines[position].id);
@@ -122,10 +125,7 @@ describe('a list that three shops have priced', async () => {
   });
 
   it('has no split until a rival’s own wording is paired', async () => {
-    const sent = await requestQuote(shopper, shops[1], [{ name: 'Ciment 20 kg', qty: 80 }], {
-      deliveryMethod: 'business_delivery',
-      deliveryAddress: 'Freswota 4',
-    });
+    const sent = await requestQuote(shopper, shops[1], [{ name: 'Ciment 20 kg', qty: 80 }], DELIVERED);
     await sendQuotation(shops[1], sent, { lines: [{ unitPriceVt: 500 }] });
     const requestIds = pluck([...requests, sent], 'id');
     const { split, nearMatches } = await shopper.patch(path, { requestIds });
@@ -135,6 +135,25 @@ describe('a list that three shops have priced', async () => {
     const edits = [{ type: 'pair', lineId: row.id, otherLineId: other.id }];
     const paired = await shopper.post(`${path}/row-edits`, { edits });
     assert.equal(paired.split.totalVt, 224_641 - 48_000 + 80 * 500 + 4000);
+  });
+
+  it('splits plain requests by name, and keeps the day that they were needed by', async () => {
+    const lines = SLAB_ITEMS.map(({ nameEn, qty }) => ({ name: nameEn, qty }));
+    const neededBy = shopDate(server.clock.now(), DEFAULT_TIMEZONE);
+    const requestIds = [];
+    for (const [at, shop] of shops.entries()) {
+      const sent = await requestQuote(shopper, shop, lines, { ...DELIVERED, neededBy });
+      const prices = lines.map((_, row) => ({ unitPriceVt: row === at ? 100 : 5000 }));
+      prices[2].readyInDays = at === 2 ? 3 : 0;
+      await sendQuotation(shop, sent, { allowsPart: true, lines: prices });
+      requestIds.push(sent.id);
+    }
+    const sellersIf = async (fields) => {
+      const { split } = await shopper.post('/comparisons', { requestIds, ...fields });
+      return new Set(pluck(split.parts, 'requestId'));
+    };
+    assert.deepEqual(await sellersIf({}), new Set(requestIds.slice(0, 2)));
+    assert.deepEqual(await sellersIf({ neededBy: null }), new Set(requestIds));
   });
 
   it('counts a multi-buy in the split and in its order', async () => {

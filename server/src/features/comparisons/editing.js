@@ -79,10 +79,15 @@ export async function saveComparison(tx, current, changes) {
   if (requests !== current.requests) await setRequests(tx, current.id, requests);
 }
 
+/** The first day by which the shops were told that the goods are needed. A past order's does not count. */
+const firstNeeded = (requests) =>
+  requests.flatMap(({ neededBy, order }) => (neededBy && !order ? neededBy : [])).sort()[0];
+
 export async function createComparison(tx, { shopperId, requestIds, ...fields }, { now }) {
   const shopper = await lockUser(tx, shopperId);
   const requests = await requireOwnRequests(tx, { shopperId, requestIds }, now);
-  return insertComparison(tx, shopper, { ...fields, requests, rows: [] }, now);
+  const { name, neededBy = firstNeeded(requests) } = fields;
+  return insertComparison(tx, shopper, { name, neededBy, requests, rows: [] }, now);
 }
 
 export async function updateComparison(tx, { name, neededBy, version, ...which }, { now }) {
