@@ -35,6 +35,12 @@ export function purchaseOf({ offers, rows, itemCount, verdict }, wantedLineIds) 
   return { parts, lineIds, totalVt, rowsInFull, savingVt };
 }
 
+/** Whether the choice takes less of an offer, or more, than that offer's total counts. */
+export const isChosenInPart = ({ choice, offers }) =>
+  (choice?.parts ?? []).some(
+    (part) => part.totalVt !== offers.find(({ requestId }) => requestId === part.requestId).totalVt,
+  );
+
 /** What a purchase leaves to be found elsewhere, as `{ row, qty }`. */
 export const missingFrom = ({ lineIds }, rows) =>
   wantedRows(rows).flatMap((row) => {

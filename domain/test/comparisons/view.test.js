@@ -108,3 +108,20 @@ test('rows that may be one item give a caveat in place of a split', () => {
   assert.equal(view.split, null);
   assert.match(view.caveats.join(), /may be the same item/);
 });
+
+test('after a split, the table says what was ordered where, and what is to be paid', () => {
+  const { rows, footRows } = viewOf([
+    accepted(banyan, ['101', '102']),
+    accepted(tamtam, ['200', '203']),
+    coral,
+  ]);
+  const orderedAt = ({ cells }) =>
+    cells.findIndex(({ marks }) => pluck(marks, 'text').includes('Ordered'));
+  assert.deepEqual(rows.map(orderedAt), [0, 1, 1, 0]);
+  const toPay = footRows.filter(({ label }) => label.includes('to pay'));
+  assert.deepEqual(
+    toPay.map(({ cells }) => pluck(cells, 'amountVt')),
+    [[115_000, 109_641, null]],
+  );
+  assert.ok(!pluck(viewOf([banyan, accepted(tamtam)]).footRows, 'kind').includes('ordered'));
+});

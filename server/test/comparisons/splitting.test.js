@@ -125,7 +125,12 @@ describe('a list that three shops have priced', async () => {
   });
 
   it('has no split until a rival’s own wording is paired', async () => {
-    const sent = await requestQuote(shopper, shops[1], [{ name: 'Ciment 20 kg', qty: 80 }], DELIVERED);
+    const sent = await requestQuote(
+      shopper,
+      shops[1],
+      [{ name: 'Ciment 20 kg', qty: 80 }],
+      DELIVERED,
+    );
     await sendQuotation(shops[1], sent, { lines: [{ unitPriceVt: 500 }] });
     const requestIds = pluck([...requests, sent], 'id');
     const { split, nearMatches } = await shopper.patch(path, { requestIds });

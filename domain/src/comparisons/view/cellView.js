@@ -22,6 +22,7 @@ import { costOfGoods } from '../pricedRows.js';
 
 const TONES = {
   lowest: 'success',
+  ordered: 'brand',
   wait: 'info',
   more: 'neutral',
   not_asked: 'neutral',

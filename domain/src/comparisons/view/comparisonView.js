@@ -4,6 +4,7 @@ import { stringsIn } from '../../text/i18n.js';
 import { nameIn } from '../../text/languages.js';
 import { DEFAULT_TIMEZONE, formatShopTime, fromShopTime, inShopTime } from '../../time/shopTime.js';
 import { chosenIn } from '../choice.js';
+import { isChosenInPart } from '../purchases.js';
 import { cellWriter } from './cellView.js';
 import { columnViews } from './columnView.js';
 import { footRows } from './footRows.js';
@@ -11,20 +12,24 @@ import { purchaseView } from './purchaseView.js';
 import { headingsOf, verdictSentences } from './reasons.js';
 
 /** Each cell is a CellView, and `isCounted` if its offer's total holds it. */
-function rowViews(language, { rows, offers }) {
-  const { cellView } = cellWriter(language);
+function rowViews(language, comparison) {
+  const { rows, offers, choice } = comparison;
+  const { cellView, mark } = cellWriter(language);
   const counted = new Set(offers.flatMap(({ lineIds }) => lineIds));
+  const ordered = isChosenInPart(comparison) ? choice.lineIds : new Set();
+
+  function underRow(row, cell) {
+    const view = cellView(row, cell, { isUnderRow: true });
+    if (ordered.has(cell.line?.id)) view.marks.push(mark('ordered'));
+    return Object.assign(view, { isCounted: counted.has(cell.line?.id) });
+  }
   return rows.map((row) => ({
     id: row.id,
     name: nameIn(language, row),
     qty: row.wantedQty,
     dropped: row.dropped,
     differs: row.differs,
-    cells: row.cells.map((cell) =>
-      Object.assign(cellView(row, cell, { isUnderRow: true }), {
-        isCounted: counted.has(cell.line?.id),
-      }),
-    ),
+    cells: row.cells.map((cell) => underRow(row, cell)),
   }));
 }
 

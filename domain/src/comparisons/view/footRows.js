@@ -3,6 +3,7 @@ import { sumOf } from '../../money/amounts.js';
 import { stringsIn } from '../../text/i18n.js';
 import { nameIn } from '../../text/languages.js';
 import { formatShopTime, fromShopTime } from '../../time/shopTime.js';
+import { isChosenInPart } from '../purchases.js';
 import { cellWriter, qtyAndName } from './cellView.js';
 
 const MOST_GOODS_NAMED = 2;
@@ -24,7 +25,8 @@ function sameGoodsHint(language, { sameGoods: { items }, rows }) {
 export function footRows(language, comparison, rowViews) {
   const t = stringsIn(language, 'comparisons');
   const { mark, extraViews } = cellWriter(language);
-  const { offers, sameGoods } = comparison;
+  const { offers, sameGoods, choice } = comparison;
+  const isInPart = isChosenInPart(comparison);
 
   const columns = offers.map((offer, column) => {
     const extras = extraViews(offer);
@@ -36,7 +38,7 @@ export function footRows(language, comparison, rowViews) {
   });
   const row = (kind, cellOf, hint = '') => ({
     kind,
-    label: t(`foot.${kind}`),
+    label: t(`foot.${kind === 'total' && isInPart ? 'wholeOffer' : kind}`),
     hint,
     cells: columns.map((column) => ({ ...BLANK, ...(column.totalVt !== null && cellOf(column)) })),
   });
@@ -64,6 +66,10 @@ export function footRows(language, comparison, rowViews) {
       amountVt: totalVt,
       text: t(shop.vatRegistered ? 'offer.vat' : 'offer.noVat', { vat: vatVt }),
     })),
+    isInPart &&
+      row('ordered', ({ requestId }) => ({
+        amountVt: choice.parts.find((part) => part.requestId === requestId)?.totalVt ?? null,
+      })),
     Object.keys(sameGoods?.totals ?? {}).length > 1 &&
       row('sameGoods', sameGoodsCell, sameGoodsHint(language, comparison)),
     row('validUntil', ({ quotation, shop }) => ({
