@@ -36,3 +36,16 @@ it('answers 503 while the database is down, then recovers by itself, jobs includ
   await queueMail(db, { to: 'mere@example.com', subject: 'After', text: '' });
   assert.equal((await eventually(() => mailer.messages[0])).subject, 'After');
 });
+
+it('runs a job whose handing over was cut short', async (test) => {
+  const { db, mailer, stop } = await startTestServer();
+  test.after(stop);
+  await db.transaction(async (tx) => {
+    await queueMail(tx, { to: 'mere@example.com', subject: 'Lost', text: '' });
+    // As the queue leaves a job that it gave to a runner who never heard.
+    await tx.rows(sql`
+      update graphile_worker._private_jobs
+      set locked_by = (select min(id) from job_runners), locked_at = now() - interval '1 minute'`);
+  });
+  assert.equal((await eventually(() => mailer.messages[0])).subject, 'Lost');
+});

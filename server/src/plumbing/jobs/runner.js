@@ -18,12 +18,21 @@ const beat = (db, runnerId) =>
     )
     select graphile_worker.force_unlock_workers(array_agg(id)) from silent having count(*) > 0`);
 
+// A connection that is cut as a job is handed over leaves it locked by workers who never got it.
+const findLostJob = (db, { id, running }) =>
+  db.row(sql`
+    select from graphile_worker.jobs
+    where locked_by = ${id} and locked_at < now() - interval '15 seconds'
+      and id <> all (${[...running]}) limit 1`);
+
 async function startWorkers({ db, logger }, { tasks, concurrency, crontab }) {
   const events = new EventEmitter();
   events.on('job:error', ({ job, error }) =>
     logger.warn({ task: job.task_identifier, attempt: job.attempts, err: error }, 'job failed'),
   );
-  const workers = { stopped: false };
+  const workers = { stopped: false, running: new Set() };
+  events.on('job:start', ({ job }) => workers.running.add(job.id));
+  events.on('job:complete', ({ job }) => workers.running.delete(job.id));
   events.once('pool:create', ({ workerPool }) => (workers.id = workerPool.id));
   events.once('stop', () => (workers.stopped = true));
   workers.runner = await run({
@@ -48,6 +57,13 @@ export async function startJobRunner(services, lane) {
   async function keepAlive() {
     // The queue's workers give up for good when an outage outlasts their retries.
     if (workers.stopped) workers = await startWorkers(services, lane);
+    await beat(services.db, workers.id);
+    if (!(await findLostJob(services.db, workers))) return;
+
+    // The queue frees only all of a runner's jobs, so those under way must end first.
+    await workers.runner.stop();
+    await services.db.rows(sql`select graphile_worker.force_unlock_workers(${[workers.id]})`);
+    workers = await startWorkers(services, lane);
     await beat(services.db, workers.id);
   }
   function check() {

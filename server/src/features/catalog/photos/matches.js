@@ -1,7 +1,6 @@
 import { photoMatcher } from '@lukluk/domain/catalog/photos/matching';
 import keyBy from 'lodash/keyBy.js';
 import sql from 'sql-template-tag';
-import { inTurns } from '../../../plumbing/inTurns.js';
 import { findAddedFiles } from './addedFiles.js';
 
 /** Variants share their photos, so a group stands for its first one. */
@@ -17,7 +16,7 @@ const readNames = (db, businessId) =>
 
 async function matchByName(db, businessId, files) {
   const matcher = photoMatcher(files);
-  await inTurns(await readNames(db, businessId), matcher.consider);
+  for (const named of await readNames(db, businessId)) matcher.consider(named);
   return matcher.matches();
 }
 

@@ -1,12 +1,12 @@
 import * as endpoints from '@lukluk/domain/catalog/photos/endpoints';
 import { route } from '../../../plumbing/http/route.js';
 import { receivePicture } from '../../media/receivePicture.js';
+import { scanCatalog } from '../scanning.js';
 import { addPhoto } from './addedFiles.js';
-import { matchPhotos } from './matches.js';
 
 export const photoRoutes = (services) => [
-  route(endpoints.matchPhotos, async ({ params, body }) => ({
-    items: await matchPhotos(services.db, params.businessId, body.files),
+  route(endpoints.matchPhotos, async (call) => ({
+    items: await scanCatalog(services.workers, call, 'matchPhotos', call.body),
   })),
   route(endpoints.addProductPhoto, async (call) => {
     const { url } = await receivePicture(services, call);

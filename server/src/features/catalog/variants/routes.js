@@ -6,12 +6,13 @@ import pick from 'lodash/pick.js';
 import { replyOnce } from '../../../plumbing/db/once.js';
 import { route } from '../../../plumbing/http/route.js';
 import { findListedVariants } from '../products.js';
+import { scanCatalog } from '../scanning.js';
 import { inBulkTransaction } from '../../changes/bulkTransaction.js';
 import { readChange } from '../../changes/recentChanges.js';
 import { recordIn, startChange } from '../../changes/recording.js';
 import { saveGroups } from './groups.js';
 import { dissolveGroup, readOwnGroup, saveOwnGroup, updateGroup } from './ownGroup.js';
-import { proposeGroup, readSuggestions } from './suggestions.js';
+import { proposeGroup } from './suggestions.js';
 
 async function createGroups(tx, { membership, body: { groups }, now }) {
   const details = groups.length === 1 ? pick(groups[0], 'nameEn', 'nameFr') : {};
@@ -22,7 +23,7 @@ async function createGroups(tx, { membership, body: { groups }, now }) {
   return { ids, change: await readChange(tx, changeId) };
 }
 
-export const variantRoutes = ({ db, searchIndex }) => [
+export const variantRoutes = ({ db, searchIndex, workers }) => [
   route(getGroup, async ({ params, now }) => {
     const variants = await findListedVariants(db, params.groupId, now);
     if (variants.length === 0) throw notFound('group');
@@ -47,7 +48,7 @@ export const variantRoutes = ({ db, searchIndex }) => [
   route(endpoints.proposeGroup, ({ params, body }) =>
     proposeGroup(db, params.businessId, body.productIds),
   ),
-  route(endpoints.listGroupSuggestions, ({ params, query }) =>
-    readSuggestions(db, params.businessId, query),
+  route(endpoints.listGroupSuggestions, (call) =>
+    scanCatalog(workers, call, 'suggestGroups', call.query),
   ),
 ];

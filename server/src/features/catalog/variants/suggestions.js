@@ -5,7 +5,6 @@ import { typedPartOf } from '@lukluk/domain/translation/machineTexts';
 import sortBy from 'lodash/sortBy.js';
 import sql from 'sql-template-tag';
 import { slicePage } from '../../../plumbing/db/paging.js';
-import { inTurns } from '../../../plumbing/inTurns.js';
 import { machineFieldsOf, NAMES } from '../../translation/marks.js';
 
 // A page must fit in the body of the request that confirms it.
@@ -20,13 +19,12 @@ async function readNames(db, businessId, condition) {
 
 async function suggestGroups(db, businessId) {
   const families = new Map();
-  await inTurns(await readNames(db, businessId, sql`group_id is null`), (product) => {
+  for (const product of await readNames(db, businessId, sql`group_id is null`)) {
     const family = familyOf(product);
     if (family && !families.has(family)) families.set(family, []);
     families.get(family)?.push(product);
-  });
-  const suggestions = [];
-  await inTurns(families.values(), (family) => suggestions.push(suggestionFor(family)));
+  }
+  const suggestions = [...families.values()].map((family) => suggestionFor(family));
   return sortBy(suggestions.filter(Boolean), ({ variants }) => -variants.length);
 }
 
