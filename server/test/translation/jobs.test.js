@@ -5,6 +5,7 @@ import { translationLane } from '@lukluk/server/features/translation/batches';
 import { createModelTranslator } from '@lukluk/server/features/translation/engine/modelTranslator';
 import { startJob } from '@lukluk/server/features/translation/jobs';
 import { supervise } from '@lukluk/server/features/translation/supervisor';
+import { TranslatorHangs } from '@lukluk/server/features/translation/supervisor';
 import sql from 'sql-template-tag';
 import { wordListTranslator } from '../../../dev/standIns/wordList.js';
 import { addHammers } from '../../../test/support/bulkProducts.js';
@@ -184,6 +185,14 @@ describe('translation jobs', async () => {
       ['failed', 'nothing_translated', 2, 150, null],
     );
     assert.deepEqual((await shop.owner.get(`${shop.path}/changes`)).items, []);
+  });
+
+  it('stops at a batch on which the translator hangs at every try', async (test) => {
+    const shop = await shopOfHammers(150);
+    const hang = () => Promise.reject(new TranslatorHangs());
+    const { mock } = test.mock.method(translator, 'translate', hang);
+    const { status, failure } = await translate(shop);
+    assert.deepEqual([status, failure.code, mock.callCount()], ['failed', 'translator_failed', 3]);
   });
 
   it('gives no category the name of its sibling', async (test) => {

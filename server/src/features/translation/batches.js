@@ -1,9 +1,10 @@
 import { ACTIVE_STATUSES } from '@lukluk/domain/translation/jobs';
 import sql from 'sql-template-tag';
 import { changeStands } from '../changes/recording.js';
-import { MODEL_MISSING } from './failures.js';
+import { MODEL_MISSING, TRANSLATOR_FAILED } from './failures.js';
 import { advanceJob, endJob, lockJob } from './jobs.js';
 import { saveBatch } from './saving.js';
+import { TranslatorHangs } from './supervisor.js';
 import { readTexts } from './texts.js';
 import { readWording } from './wording.js';
 
@@ -26,21 +27,23 @@ async function untilCancelled({ db, logger }, batch, work) {
   return work(cancelled.signal).finally(() => clearInterval(poll));
 }
 
-/** A map from each source text to its translation. It is empty when every try failed. */
+/** A map from each source text to its translation: empty if every try failed, null if all hung. */
 async function translateWithRetries({ db, translateInTurn, logger }, batch, texts, signal) {
   if (texts.length === 0) return new Map();
   const { businessId, direction } = batch;
   const wording = await readWording(db, batch, texts);
   const call = { businessId, direction, texts, wording, signal, isBatch: true };
+  let hangs = 0;
   for (let attempt = 0; attempt <= RETRIES && !signal.aborted; attempt++) {
     try {
       const translations = await translateInTurn(call);
       return new Map(texts.map((source, index) => [source, translations[index]]));
     } catch (err) {
       if (!signal.aborted) logger.warn({ err, attempt }, 'translation failed');
+      if (err instanceof TranslatorHangs) hangs++;
     }
   }
-  return new Map();
+  return hangs > RETRIES ? null : new Map();
 }
 
 /** Safe to run twice, as it is after a crash: only the run that deletes the batch saves it. */
@@ -52,10 +55,8 @@ async function translateBatch(services, payload, shutdown) {
     where id = job_id and ${isBatch(payload)} and status = any(${ACTIVE_STATUSES})
     returning business_id, direction, scope, batch.*`);
   if (!batch) return;
-  if (!translator.hasModel(batch.direction)) {
-    await db.transaction((tx) => endJob(tx, jobId, 'failed', MODEL_MISSING));
-    return;
-  }
+  const fail = (failure) => db.transaction((tx) => endJob(tx, jobId, 'failed', failure));
+  if (!translator.hasModel(batch.direction)) return fail(MODEL_MISSING);
 
   const texts = {
     categories: await readTexts(db, batch, 'categories', batch.categoryIds),
@@ -68,6 +69,8 @@ async function translateBatch(services, payload, shutdown) {
   );
   // The queue keeps the batch for the next server.
   shutdown.throwIfAborted();
+  // Batch after batch, it would hold a place that other shops wait for.
+  if (!translations) return fail(TRANSLATOR_FAILED);
 
   await db.transaction(async (tx) => {
     const job = await lockJob(tx, jobId);

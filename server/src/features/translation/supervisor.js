@@ -15,6 +15,10 @@ const CALLS_AT_ONCE = 3;
 // A batch of long descriptions takes many minutes, so silence is timed, and not the whole call.
 export const LONGEST_SILENCE_MS = 60_000;
 
+export class TranslatorHangs extends Error {
+  message = 'The translator hangs';
+}
+
 async function unlessAborted(signal, work) {
   signal.throwIfAborted();
   return Promise.race([work(), once(signal, 'abort').then(() => signal.throwIfAborted())]);
@@ -35,10 +39,7 @@ export function supervise(translator) {
     let timer;
     function onProgress() {
       clearTimeout(timer);
-      timer = setTimeout(
-        () => silence.abort(new Error('The translator hangs')),
-        LONGEST_SILENCE_MS,
-      );
+      timer = setTimeout(() => silence.abort(new TranslatorHangs()), LONGEST_SILENCE_MS);
     }
     onProgress();
     return unlessAborted(signal, () =>
