@@ -27,6 +27,40 @@ end $$;
 create trigger forget_undone_import after update of undone_at on catalog_changes
 for each row when (new.kind = 'import') execute function forget_undone_import();
 
+-- What a product was before it was first renamed, moved or hidden. It stands in for what no import
+-- has said. A field that is left out is not known.
+create table product_origins (
+  product_id bigint primary key references products on delete cascade,
+  origin jsonb not null
+);
+
+create function origin_of(product products) returns jsonb language sql immutable
+return jsonb_build_object(
+  'nameEn', product.name_en, 'nameFr', product.name_fr,
+  'categoryId', product.category_id::text, 'visible', product.visible
+);
+
+-- Of what 1.0.0 stored, only the versions tell that a product or its category was edited.
+insert into product_origins
+select p.id, case when p.version > 1 then '{}' else origin_of(p) - 'categoryId' end
+from products p
+where p.version > 1 or p.category_id in (
+  select home.id from categories home join categories above on above.id = any (home.path)
+  where above.version > 1
+);
+
+create function note_product_origin() returns trigger language plpgsql as $$
+begin
+  insert into product_origins values (old.id, origin_of(old)) on conflict do nothing;
+  return new;
+end $$;
+
+create trigger note_product_origin before update of name_en, name_fr, category_id, visible on products
+for each row when (
+  old.name_en <> new.name_en or old.name_fr <> new.name_fr
+  or old.category_id <> coalesce(new.category_id, 0) or old.visible > new.visible
+) execute function note_product_origin();
+
 -- Where a category was before it was moved or renamed. A till goes on listing it there.
 create table former_category_paths (
   id bigint generated always as identity primary key,

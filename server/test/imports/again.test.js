@@ -79,6 +79,23 @@ describe('importing a till’s list again', async () => {
     assert.deepEqual(shoppers.shown, { count: 1, names: ['Apex'] });
   });
 
+  it('keeps the edits of a product made by hand, and takes what is new to it', async () => {
+    const shop = await createShop(server);
+    const [tools, sale] = [await addCategory(shop), await addCategory(shop, { nameEn: 'Sale' })];
+    for (const sku of 'AB') {
+      const { id } = await addProduct(shop, { sku, nameEn: 'Axe', categoryId: tools.id });
+      const edits = { nameEn: 'Hatchet', categoryId: sale.id, visible: false };
+      await shop.owner.patch(`${shop.path}/products/${id}`, edits);
+    }
+    const list = csv('SKU,Name,Price,Category,Active', 'A,AXE,1,TOOLS,Y', 'B,Pick,2,Garden,Y');
+    await importFile(shop, list);
+    assert.equal((await importFile(shop, list)).unchanged, 2);
+    assert.deepEqual(await productTable(shop, 'nameEn', 'category', 'visible', 'priceVt'), [
+      ['Hatchet', 'Sale', false, 1],
+      ['Pick', 'Garden', false, 2],
+    ]);
+  });
+
   it('takes what the till has changed, says what that shows, and forgets it after an undo', async () => {
     const { shop, roofing, edit } = await imported();
     await edit(`categories/${roofing.id}`, { visible: false });

@@ -25,6 +25,7 @@ const NOT_USES = [
   'import_choices.choices',
   'last_imported.said',
   'last_imported.said_before',
+  'product_origins.origin',
   'quote_requests.shopper',
   'translation_jobs.failure',
   // Copies, which matter only while the original stands.

@@ -73,6 +73,17 @@ describe('a machine’s text', async () => {
     assert.deepEqual(await french(), [null, null, []]);
   });
 
+  it('does not come back as typed when an edited export is imported twice', async () => {
+    const { shop, french } = await translatedRice();
+    const exported = await (await shop.owner.send('GET', `${shop.path}/export`)).text();
+    const edited = exported.replace('Rice', 'Flour').replace('White', 'Brown');
+    await importFile(shop, edited);
+    assert.equal((await importFile(shop, edited)).unchanged, 1);
+    assert.deepEqual(await french(), [null, null, []]);
+    await importFile(shop, edited.replace('Riz', 'Farine'));
+    assert.deepEqual(await french(), ['Farine', null, []]);
+  });
+
   it('comes back with an undo, as a machine’s, unless its source has moved on', async () => {
     const { shop, product, edit, french } = await translatedRice();
     const list = csv('SKU,Name (English),Price', 'R1,Flour,900');

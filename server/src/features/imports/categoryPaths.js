@@ -14,9 +14,9 @@ export const joinPath = (names) => names.filter(Boolean).join(' > ');
 /** What two spellings of a path share. */
 export const pathKey = (path) => nameKey(joinPath(namesInPath(path)));
 
-/** Each category's `{ categoryEn, categoryFr }` paths, by its id. */
+/** Each category's `{ categoryEn, categoryFr }` paths, by its id. Null stands for none. */
 export function pathsById(categories) {
-  const paths = new Map();
+  const paths = new Map([[null, { categoryEn: null, categoryFr: null }]]);
   for (const category of inTreeOrder(categories)) {
     const above = paths.get(category.parentId);
     paths.set(category.id, {

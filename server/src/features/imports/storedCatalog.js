@@ -1,10 +1,9 @@
 import { notFound } from '@lukluk/domain/api/problem';
 import once from 'lodash/once.js';
 import sql from 'sql-template-tag';
+import { machineFieldsOf, PRODUCT_TEXTS } from '../translation/marks.js';
 import { pathsById } from './categoryPaths.js';
 import { nameKey, optionsText } from './planning/keys.js';
-
-const NO_CATEGORY = { categoryEn: null, categoryFr: null };
 
 export async function readShop(db, businessId) {
   const shop = await db.row(sql`
@@ -25,15 +24,19 @@ async function readProducts(tx, businessId, paths) {
   await tx.rows(sql`
     declare shop_products cursor for
     select id, category_id, sku, name_en, name_fr, desc_en, desc_fr, price_vt, stock, visible, unit,
-      featured, group_id, option_values, said as last_imported
-    from products left join last_imported on product_id = id
+      featured, group_id, option_values, said as last_imported, origin,
+      ${machineFieldsOf('p', PRODUCT_TEXTS)}
+    from products p
+      left join last_imported on last_imported.product_id = id
+      left join product_origins on product_origins.product_id = id
     where business_id = ${businessId} order by id`);
+  const withPaths = (item) => item && { ...paths.get(item.categoryId), ...item };
   const products = [];
   let rows;
   do {
     // All at once, they would be in memory twice.
     rows = await tx.rows(sql`fetch 2000 from shop_products`);
-    products.push(...rows.map((row) => ({ ...NO_CATEGORY, ...paths.get(row.categoryId), ...row })));
+    products.push(...rows.map((row) => ({ ...withPaths(row), origin: withPaths(row.origin) })));
   } while (rows.length > 0);
   await tx.rows(sql`close shop_products`);
   return products;

@@ -3,6 +3,7 @@ import memoize from 'lodash/memoize.js';
 import { joinPath, namesInPath, pathKey } from '../categoryPaths.js';
 import { rowFault } from '../refusals.js';
 import { mainName, nameKey } from './keys.js';
+import { movesShownBy, renamingsShownBy } from './unrecordedMoves.js';
 
 /** The `{ nameEn, nameFr }` of each level of a row's category. */
 function levelsOf({ categoryEn, categoryFr }) {
@@ -17,40 +18,11 @@ function levelsOf({ categoryEn, categoryFr }) {
   }));
 }
 
-const isCalled = ({ nameEn, nameFr }, name) =>
-  [nameEn, nameFr].some((own) => own && nameKey(own) === nameKey(name));
-
-/**
- * By path, the categories that the file's own products show to have been moved, though no move is
- * on record: they are in one of that name, which is further down or hidden.
- */
-function movesShownBy(entries, byId) {
-  const moves = new Map();
-  const seen = new Set();
-  for (const { values, matches, source } of entries) {
-    const [path, home] = [values.categoryEn ?? values.categoryFr, matches[0]?.categoryId];
-    if (!path || !home || source.isExport || seen.has(`${home} ${path}`)) continue;
-    seen.add(`${home} ${path}`);
-    const names = namesInPath(path);
-    const line = byId.get(home).path.map((id) => byId.get(id));
-    names.forEach((name, depth) => {
-      const place = line.findIndex((category) => isCalled(category, name));
-      const isFurtherDown =
-        place > depth &&
-        names.slice(0, depth).every((above, at) => isCalled(line[place - depth + at], above));
-      if (isFurtherDown || line[place]?.listed === false) {
-        moves.set(pathKey(joinPath(names.slice(0, depth + 1))), line[place]);
-      }
-    });
-  }
-  return moves;
-}
-
 /**
  * Finds the categories that entries name, in either language, and wherever the owner has put them
  * since. Those that the shop lacks gather in `added`, each with its `parent`, and no id yet.
  */
-export function planCategories({ categories: stored, formerPaths }, entries) {
+export function planCategories({ categories: stored, formerPaths }, entries, isOwnersEdit) {
   const top = { id: null, listed: true, path: [] };
   const added = [];
   const childrenByName = new Map([top, ...stored].map((category) => [category, new Map()]));
@@ -80,6 +52,7 @@ export function planCategories({ categories: stored, formerPaths }, entries) {
   }
 
   const moved = new Map([
+    ...renamingsShownBy(entries, byId, isOwnersEdit),
     ...movesShownBy(entries, byId),
     ...formerPaths.map(({ names, categoryId }) => [pathKey(joinPath(names)), byId.get(categoryId)]),
   ]);

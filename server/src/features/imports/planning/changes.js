@@ -49,6 +49,11 @@ export function valuesFor(product, { values, variant, ifNew, isInStock }) {
   return meant;
 }
 
-/** Those of an entry's values that the product does not have yet. */
+/** Those of an entry's values that the product does not have yet, but for a machine's old texts. */
 export const changedValues = (product, entry) =>
-  pickBy(valuesFor(product, entry), (value, field) => !isAsStored(product, entry, field, value));
+  pickBy(
+    valuesFor(product, entry),
+    (value, field) =>
+      !isAsStored(product, entry, field, value) &&
+      value !== product.lastImported?.outdated?.[field],
+  );

@@ -96,8 +96,8 @@ const hide = (product) => ({ product, values: { visible: false }, note: noteOfMi
 export function planImport({ entries, unread }, catalog, { hideMissing, overwriteEdits }) {
   matchEntries(entries, catalog.products);
   if (unread.length > 0) matchEntries(unread, catalog.products);
-  const categories = planCategories(catalog, entries);
   const isOwnersEdit = overwriteEdits ? () => false : isEditedSince;
+  const categories = planCategories(catalog, entries, isOwnersEdit);
 
   const stepOf = new Map();
   for (const subject of bySubject(entries)) {
