@@ -103,7 +103,7 @@ describe('Comparison', () => {
     await user.press(await button(/^Roofing sheet 3/));
     await user.press(await button('Pair with another item'));
     await user.press(await button('Roofing sheet 2.4 m'));
-    await user.type(screen.getByLabelText('Quantity needed'), '3');
+    await user.type(await screen.findByLabelText('Quantity needed'), '3');
     await user.press(await button('Save'));
     expect(await screen.findByText('Only 2')).toBeVisible();
   });
