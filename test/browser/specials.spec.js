@@ -1,4 +1,7 @@
+import { readFile } from 'node:fs/promises';
+import sharp from 'sharp';
 import { addCategory, addDeal, addProduct, createShop, createUser } from '../support/factories.js';
+import { readPdf } from '../support/pdfs.js';
 import { fileForm, plainPicture } from '../support/uploads.js';
 import { expect, expectAccessible, test } from './fixtures.js';
 
@@ -9,6 +12,11 @@ const link = (scope, name) => scope.getByRole('link', { name });
 const button = (scope, name) => scope.getByRole('button', { name, exact: true });
 const radio = (page, name) => page.getByRole('radio', { name, exact: true });
 const field = (page, label) => page.getByLabel(label, { exact: true });
+
+async function save(page, name) {
+  const [download] = await Promise.all([page.waitForEvent('download'), button(page, name).click()]);
+  return readFile(await download.path());
+}
 
 /** A grocer, its tin of mackerel, and forty specials as its spreadsheet has them. */
 async function openGrocer(server) {
@@ -48,6 +56,14 @@ test('forty pasted specials run for four weeks, and seven tins cost 1 200 VT', a
       (day) => new RegExp(`Set prices on 39 products · 1 multi-buyMon ${day}`),
     ),
   );
+
+  await button(weeks.last(), /^Flyer and tickets/).click();
+  for (const paper of [/^Save the flyer/, /^Save the shelf tickets/]) {
+    const text = (await readPdf(await save(manager, paper))).join();
+    for (const price of [/3 for 500\sVT/, /6\s630\sVT/]) expect(text).toMatch(price);
+  }
+  const { width, height } = await sharp(await save(manager, /^Save the picture/)).metadata();
+  expect([width, height]).toEqual([1080, 1080]);
 
   server.clock.runFrom(IN_THE_FOURTH_WEEK);
   const shopper = await pageFor(await createUser(server));
