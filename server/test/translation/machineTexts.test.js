@@ -84,6 +84,18 @@ describe('a machine’s text', async () => {
     assert.deepEqual(await french(), ['Farine', null, []]);
   });
 
+  it('does not keep the products of an import that is undone', async () => {
+    const shop = await createShop(server);
+    const list = csv('Name,Price,Category', 'Flour,1,', 'Hammer,2,Tools');
+    const { changeId } = await importFile(shop, list);
+    await translate(shop);
+    const [[flourId]] = await productTable(shop, 'id');
+    await shop.owner.patch(`${shop.path}/products/${flourId}`, { nameFr: 'Farine de blé' });
+    await undo(shop, { id: changeId });
+    assert.deepEqual(await productTable(shop, 'nameEn'), [['Flour']]);
+    assert.deepEqual((await shop.owner.get(`${shop.path}/categories`)).items, []);
+  });
+
   it('comes back with an undo, as a machine’s, unless its source has moved on', async () => {
     const { shop, product, edit, french } = await translatedRice();
     const list = csv('SKU,Name (English),Price', 'R1,Flour,900');

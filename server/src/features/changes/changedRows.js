@@ -10,13 +10,24 @@ export const isRecordedRow = ({ key }) =>
     ' and ',
   );
 
+/** The columns of `t` that a machine's translation wrote, which is no one's edit. */
+function translatedColumns({ rules }) {
+  const names = rules
+    .filter(({ isText }) => isText)
+    .flatMap(({ columns: [text, mark] }) =>
+      [text, mark].map((column) => `case when t.${mark} is not null then '${column}' end`),
+    );
+  return raw(`array[${names}]::text[]`);
+}
+
 /** Deletes the rows that a change made, but not those that have been edited or used since. */
 export async function removeNewRows(tx, change, table) {
   const { count } = await tx.row(sql`
     with removed as (
       delete from ${raw(table.name)} t using changed_rows r
       where ${isRecordOf(change, table)} and ${isRecordedRow(table)} and r.before is null
-        and r.after is not null and differing_columns(r.after, to_jsonb(t)) = '{}'
+        and r.after is not null
+        and differing_columns(r.after, to_jsonb(t)) <@ ${translatedColumns(table)}
         and (${table.isInUse ?? sql`false`}) is false
       returning 1
     ) select count(*)::int from removed`);

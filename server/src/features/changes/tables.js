@@ -17,10 +17,11 @@ import sql from 'sql-template-tag';
  * @property {Function} [isBlocked] `(change)`: true where they cannot go back. In a row that was
  *   deleted they are then null.
  * @property {boolean} [isUnique] an index lets only one row have each value
+ * @property {boolean} [isText] the columns are a text and its mark
  */
 
 // A text's mark says that a machine wrote it.
-const withItsMark = (column) => ({ columns: [column, `${column}_mark`] });
+const withItsMark = (column) => ({ columns: [column, `${column}_mark`], isText: true });
 
 const hasName = ['name_en', 'name_fr'].map((column) => ({
   ...withItsMark(column),
