@@ -1,5 +1,4 @@
 // A shop's choices of columns, sheets and encoding are used again for files with the same headings.
-import { isUtf8 } from 'node:buffer';
 import { hash } from 'node:crypto';
 import groupBy from 'lodash/groupBy.js';
 import sql from 'sql-template-tag';
@@ -21,13 +20,13 @@ export async function readEarlierChoices(db, businessId) {
   return rows.map(({ key, choices }) => ({ key, ...choices }));
 }
 
-/** Text that is valid UTF-8 was saved as that, whatever the till wrote last time. */
+/** The encoding that the owner picked for a file that began with the same headings. */
 export function earlierEncoding(bytes, earlierChoices) {
   const fits = ({ encoding, headings }) => {
     const start = encoding && headingKey(startOf(bytes, encoding));
     return start && headings.every((heading) => start.includes(heading));
   };
-  return isUtf8(bytes) ? undefined : earlierChoices.find(fits)?.encoding;
+  return earlierChoices.find(fits)?.encoding;
 }
 
 /** What is chosen for tables that have the same headings, or undefined if nothing ever was. */

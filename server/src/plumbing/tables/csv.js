@@ -6,24 +6,16 @@ import { chardet } from 'jschardet';
 import { tooManyRows, TOP_ROWS, unclosedQuote, unreadableFile } from './refusals.js';
 import { separatorOf } from './separator.js';
 
-// What Excel, LibreOffice and tills write English and French in.
-const USUAL_ENCODINGS = [
-  'ascii',
-  'utf-8',
-  'utf-8-sig',
-  'utf-16',
-  'utf-16-le',
-  'utf-16-be',
-  'windows-1252',
-  'macroman',
-  'cp850',
-];
+const UNICODE = ['ascii', 'utf-8', 'utf-8-sig', 'utf-16', 'utf-16-le', 'utf-16-be'];
+// What else Excel, LibreOffice and tills write English and French in.
+const WESTERN = ['windows-1252', 'macroman', 'cp850'];
 
 const PIECE_BYTES = 65_536;
 
-function encodingOf(bytes) {
+function encodingOf(bytes, codePages = WESTERN) {
   const { encoding } = chardet.detect(bytes, {
-    includeEncodings: USUAL_ENCODINGS,
+    includeEncodings: [...UNICODE, ...codePages],
+    noMatchEncoding: codePages[0],
     maxBytes: bytes.length,
   });
   if (!encoding) throw unreadableFile();
@@ -63,7 +55,7 @@ function toRow({ record, raw }, row) {
   return { row, cells, hasStrayQuote };
 }
 
-export async function readCsv(bytes, { encoding = encodingOf(bytes), isHeading }) {
+export async function readCsv(bytes, { codePages, encoding = encodingOf(bytes, codePages), isHeading }) {
   const rows = [];
   const parser = parse({
     delimiter: separatorOf(startOf(bytes, encoding), isHeading),

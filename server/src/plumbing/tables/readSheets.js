@@ -21,8 +21,9 @@ import { isZip, readWorkbook } from './xlsx.js';
 
 /**
  * @param {Uint8Array} bytes
- * @param {object} [options] both are for text
+ * @param {object} [options] all are for text
  * @param {string} [options.encoding] one of ENCODINGS, where the user has chosen it
+ * @param {string[]} [options.codePages] what the file may be in besides Unicode: Western, unless given
  * @param {(cell: string) => *} [options.isHeading] a row of headings tells the separator for sure
  * @returns {Promise<{ sheets: Sheet[], encoding: string | null }>}
  */

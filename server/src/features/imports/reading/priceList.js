@@ -66,8 +66,10 @@ export const tablesRead = ({ tables }) => tables.filter(({ leftOut }) => !leftOu
 
 /** @returns {Promise<PriceList>} */
 export async function readPriceList(bytes, options, { shop, earlierChoices }) {
+  const picked = earlierEncoding(bytes, earlierChoices);
   const { sheets, encoding } = await readSheets(bytes, {
-    encoding: options.encoding ?? earlierEncoding(bytes, earlierChoices),
+    encoding: options.encoding,
+    codePages: picked && [picked],
     isHeading: readHeading,
   });
   const tables = sheets.map((sheet, at) => {
