@@ -91,6 +91,18 @@ describe('merging a price list into a catalog', async () => {
     ]);
   });
 
+  it('reads that one of two columns of codes which the shop has for its SKUs', async () => {
+    const shop = await createShop(server);
+    await addProduct(shop, { nameEn: 'Axe', sku: '931001' });
+    const list = csv('Item ID,Barcode,Name,Price', '1,931001,Axe,450 ea', '2,931002,Saw,2');
+    assert.equal((await importFile(await createShop(server), list)).firstCreated[0].sku, '1');
+    await importFile(shop, list);
+    assert.deepEqual(await productTable(shop, 'sku', 'priceVt'), [
+      ['931001', 450],
+      ['931002', 2],
+    ]);
+  });
+
   it('finds 0042 by 42 only where that can mean nothing else', async () => {
     const shop = await createShop(server);
     const stored = { '0042': 'Axe', '007': 'Bolt', '07': 'Chisel', '0050': 'Drill', 9: 'Edger' };

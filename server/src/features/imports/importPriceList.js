@@ -8,6 +8,7 @@ import { markBulkWrite } from '../search/index/changeLog.js';
 import { applyPlan } from './applyPlan.js';
 import { keepChoices, readEarlierChoices } from './earlierChoices.js';
 import { planImport } from './planning/plan.js';
+import { fieldsByCodes } from './reading/codeColumn.js';
 import { readEntries } from './reading/entries.js';
 import { fieldsByLanguage } from './reading/languages.js';
 import { readPriceList, tablesRead } from './reading/priceList.js';
@@ -18,9 +19,10 @@ import { atOneMoment, knownFrom, readCatalog, readShop } from './storedCatalog.j
 const LARGE_IMPORT = 1000;
 
 function readRows(priceList, known, { shop, fileName, includeRows }) {
-  for (const table of priceList.tables) {
-    if (!table.isSettled)
-      Object.assign(table, { fields: fieldsByLanguage(table, known), isSettled: true });
+  for (const table of priceList.tables.filter(({ isSettled }) => !isSettled)) {
+    table.fields = fieldsByLanguage(table, known);
+    table.fields = fieldsByCodes(table, known);
+    table.isSettled = true;
   }
   const tables = tablesRead(priceList);
   const lists = priceList.tables.filter(({ leftOut }) => !leftOut || leftOut === 'switched_off');

@@ -74,11 +74,16 @@ export function knownFrom(products) {
   const keysOf = (field) =>
     once(() => new Set(products.flatMap((one) => one[field] ?? []).map(nameKey)));
   const [english, french, skus] = ['nameEn', 'nameFr', 'sku'].map(keysOf);
+  const pairKey = (sku, name) => `${nameKey(sku)}\n${nameKey(name)}`;
+  const pairsOf = ({ sku, nameEn, nameFr }) =>
+    [nameEn, nameFr].flatMap((name) => (sku && name ? pairKey(sku, name) : []));
+  const pairs = once(() => new Set(products.flatMap(pairsOf)));
   const inEnglish = products.filter(({ nameEn }) => nameEn).length;
   const mainLanguage = inEnglish * 2 >= products.length ? 'en' : 'fr';
   return {
     mainLanguage: products.length > 0 ? mainLanguage : undefined,
     isProduct: (text) => [english, french, skus].some((keys) => keys().has(nameKey(text))),
+    isSkuOf: (sku, name) => pairs().has(pairKey(sku, name)),
     /** Of a name that the shop has in one language only. */
     languageOf(name) {
       const [isEnglish, isFrench] = [english, french].map((keys) => keys().has(nameKey(name)));

@@ -55,7 +55,10 @@ function toRow({ record, raw }, row) {
   return { row, cells, hasStrayQuote };
 }
 
-export async function readCsv(bytes, { codePages, encoding = encodingOf(bytes, codePages), isHeading }) {
+export async function readCsv(
+  bytes,
+  { codePages, encoding = encodingOf(bytes, codePages), isHeading },
+) {
   const rows = [];
   const parser = parse({
     delimiter: separatorOf(startOf(bytes, encoding), isHeading),

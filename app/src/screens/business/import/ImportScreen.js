@@ -77,7 +77,7 @@ export function ImportScreen({ route }) {
     );
   }
   return (
-    <Screen title={t('title')} subtitle={business.name}>
+    <Screen title={t('title')}>
       {checkFailure}
       <ImportCard onChooseFile={chooseFile} />
       <ExportCard businessId={businessId} />

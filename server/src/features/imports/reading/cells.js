@@ -24,7 +24,7 @@ import {
   yesOrNo,
 } from './words.js';
 
-const PER_UNIT = / ?(?:\/ ?| per | par | (?=each$))(\p{L}{1,12}[23²³]?)$/iu;
+const PER_UNIT = / ?(?:\/ ?| per | par | (?=ea(?:ch)?$))(\p{L}{1,12}[23²³]?)$/iu;
 const PIECES = / ?(\+|pcs?|pi[eè]ces?|ea|each|unit[eé]?s?)$/i;
 
 const failing = (code, message, more) => ({ fault: { code, message, ...more } });

@@ -22,7 +22,7 @@ const HEADINGS = {
     any: `sku, product sku, item sku, variant sku, sku code, ugs, item code, product code, stock code,
       code article, code produit, référence, réf, référence article, référence produit, réf article,
       réf produit, code, item no, item number, stock no, stock number, product no, product number,
-      ref no, code no, no article, n article, part no, part number, plu, plu code, plu no, 货号,
+      item id, ref no, code no, no article, n article, part no, part number, plu, plu code, plu no, 货号,
       商品编码, 编码, barcode, code barre, code barres, ean, upc, 条码, 商品条码, 条形码`,
   },
   name: {
