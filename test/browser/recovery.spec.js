@@ -85,9 +85,10 @@ test('a crash shows a recovery screen, from which the app starts again', async (
 
   // Home itself would arrive with fresh replies, which replace the stored ones.
   await page.goto('/cart');
-  await page.getByRole('link', { name: 'Home', exact: true }).click();
+  await link(page, /^Shops$/).click();
   await expect(page.getByRole('alert')).toContainText('Your cart and drafts are safe.');
   await button(page, 'Start again').click();
+  await link(page, /^Shops$/).click();
   await expect(link(page, shop.name)).toBeVisible();
 });
 
