@@ -85,8 +85,17 @@ export function narrowProducts(products, filters, { categories, now }) {
   const narrowed = new Set(
     passing.filter((product) => product.group && !isMatch(product)).map(({ group }) => group.id),
   );
+  // A pick with a cheaper variant would give its group a wrong "from" price.
+  const isUndercut = ({ group, priceVt }) =>
+    featured &&
+    products.some(
+      (other) =>
+        other.group?.id === group.id &&
+        !other.featured &&
+        (other.priceVt ?? Infinity) < (priceVt ?? Infinity),
+    );
   const items = oneOfEachGroup(matches, priceOf).map((product) =>
-    product.group?.variantCount > 1 && !narrowed.has(product.group.id)
+    product.group?.variantCount > 1 && !narrowed.has(product.group.id) && !isUndercut(product)
       ? { ...product, standsForGroup: true }
       : product,
   );

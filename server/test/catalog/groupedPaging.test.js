@@ -145,7 +145,14 @@ function assertShown(items, query) {
       .filter((other) => cardOf(query, other).id === cardOf(query, item).id);
     assert.ok(rivals.some(({ id }) => id === item.id));
     assert.equal(item.payableVt, min(rivals.map(({ payableVt }) => payableVt)) ?? null);
-    assert.equal(Boolean(item.standsForGroup), query.grouped && item.group?.variantCount > 1);
+    const undercuts = ({ group, featured, priceVt }) =>
+      group?.id === item.group.id &&
+      !featured &&
+      (priceVt ?? Infinity) < (item.priceVt ?? Infinity);
+    assert.equal(
+      Boolean(item.standsForGroup),
+      query.grouped && item.group?.variantCount > 1 && !(query.featured && listed.some(undercuts)),
+    );
   }
 }
 

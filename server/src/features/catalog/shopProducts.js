@@ -1,11 +1,18 @@
-import sql from 'sql-template-tag';
+import sql, { empty } from 'sql-template-tag';
 import { readPageByPrice } from '../search/resultPage.js';
-import { productIsListed } from './listing.js';
+import { productIsListed, productIsSwitchedOn } from './listing.js';
 import { opaque } from './lists/fragments.js';
 import { byName, byPrice } from './lists/orders.js';
 import { readProductPage } from './lists/page.js';
 import { readLiveSales, siftingFor } from './lists/sales.js';
 import { listItemColumns, toListItem } from './products.js';
+
+// A pick with a cheaper variant is shown as itself, since its price is not its group's "from".
+const AND_IS_UNDERCUT = sql`, exists (
+  select from products other
+  where other.group_id = p.group_id and not other.featured and ${productIsSwitchedOn('other')}
+    and other.price_vt is not null and (other.price_vt < p.price_vt) is not false
+) as is_undercut`;
 
 function readFromTables(db, list, { sort, language, inStock }, sales) {
   const sifting = siftingFor(sales, list);
@@ -37,7 +44,8 @@ async function readFromMemory({ db, searchIndex }, list, { sort, inStock }) {
 /** A page of a shop's catalog as of `now`. `query` is what `catalogQuery` gives. */
 export async function readShopProducts(services, shopId, query, now) {
   const { category: categoryId, deal, featured, grouped, sort, cursor, limit } = query;
-  const columns = listItemColumns(grouped, opaque(now, 'timestamptz'));
+  const columns = sql`
+    ${listItemColumns(grouped, opaque(now, 'timestamptz'))} ${featured ? AND_IS_UNDERCUT : empty}`;
   const list = { columns, shopId, categoryId, deal, featured, grouped, now, cursor, limit };
   const isByPrice = sort !== 'name';
   const sales = isByPrice || deal ? await readLiveSales(services.db, shopId, now) : [];
@@ -46,5 +54,8 @@ export async function readShopProducts(services, shopId, query, now) {
     isByPrice && sales.length > 0
       ? await readFromMemory(services, list, query)
       : await readFromTables(services.db, list, query, sales);
-  return { items: items.map((row) => toListItem(row, now, grouped)), nextCursor };
+  return {
+    items: items.map((row) => toListItem(row, now, grouped && !row.isUndercut)),
+    nextCursor,
+  };
 }
