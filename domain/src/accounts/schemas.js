@@ -11,9 +11,10 @@ import {
 } from '../validation/fields.js';
 
 export const CODE_DIGITS = 6;
-/** The length of a new code once too many wrong ones have been tried for its address. */
-export const LONG_CODE_DIGITS = 10;
 export const CODE_MINUTES = 10;
+/** The code that signs in once strangers have used up an address's limits. */
+export const LONG_CODE_DIGITS = 10;
+export const LONG_CODE_MINUTES = 30;
 /** Carriers give numbers out again, so one does not open an account that was unused for this long. */
 export const NUMBER_LAPSES_DAYS = 180;
 export const MIN_PASSWORD_LENGTH = 8;

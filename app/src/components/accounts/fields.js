@@ -1,5 +1,5 @@
 // Text fields with the keypad and the autofill hints that each kind of detail needs.
-import { CODE_DIGITS, MIN_PASSWORD_LENGTH } from '@lukluk/domain/accounts/schemas';
+import { CODE_DIGITS, LONG_CODE_MINUTES, MIN_PASSWORD_LENGTH } from '@lukluk/domain/accounts/schemas';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDeviceCodes } from '../../stores/deviceCodes';
@@ -49,13 +49,14 @@ export function PhoneField(props) {
   );
 }
 
-export function CodeField(props) {
+export function CodeField({ hint, ...props }) {
   const { t } = useTranslation('accounts');
-  const { digits } = useDeviceCodes();
+  const isLong = useDeviceCodes(({ digits }) => digits > CODE_DIGITS);
   return (
     <TextField
       name="code"
-      label={t(digits > CODE_DIGITS ? 'fields.longCode' : 'fields.code')}
+      label={t(isLong ? 'fields.longCode' : 'fields.code')}
+      hint={isLong ? t('fields.longCodeHint', { minutes: LONG_CODE_MINUTES }) : hint}
       inputMode="numeric"
       autoComplete="one-time-code"
       autoFocus

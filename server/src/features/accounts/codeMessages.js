@@ -3,15 +3,14 @@ import { badRequest } from '@lukluk/domain/api/problem';
 import { composeMail } from '../../plumbing/mail/composeMail.js';
 import { composeText } from '../../plumbing/sms/composeText.js';
 import { requireTextable, takeTextForCode } from '../../plumbing/sms/textAllowance.js';
-import { allowCode, issueCode } from './codes.js';
+import { issueCode } from './codes.js';
 import { TEXTS_PER_IP, TEXTS_PER_NUMBER } from './limits.js';
 
-export async function mailCode(services, claim, language) {
+export function mailCode(services, claim, language) {
   const key = claim.userId ? 'addressCode' : 'code';
-  await allowCode(services, claim);
-  return issueCode(services, claim, (facts) =>
-    services.mailer.send({ to: claim.address, ...composeMail(language, key, facts) }),
-  );
+  return issueCode(services, claim, {
+    send: (facts) => services.mailer.send({ to: claim.address, ...composeMail(language, key, facts) }),
+  });
 }
 
 export async function textCode(services, claim, language) {
@@ -20,14 +19,10 @@ export async function textCode(services, claim, language) {
   if (!sms) throw badRequest('sms_unavailable', 'This server does not send text messages.');
   requireTextable(settings, phone);
   await rateLimits.spend(TEXTS_PER_IP, claim.ip);
-  await allowCode(services, claim);
-  await rateLimits.spend(TEXTS_PER_NUMBER, phone);
-  await takeTextForCode(services);
-  return issueCode(services, claim, (facts) =>
-    sms.send({
-      to: phone,
-      text: composeText(language, 'code', facts),
-      validMinutes: facts.minutes,
-    }),
-  );
+  return issueCode(services, claim, {
+    limits: [[TEXTS_PER_NUMBER, phone]],
+    pay: () => takeTextForCode(services),
+    send: (facts) =>
+      sms.send({ to: phone, text: composeText(language, 'code', facts), validMinutes: facts.minutes }),
+  });
 }

@@ -1,13 +1,13 @@
-// Wrong guesses lock nobody out. Once an address has had its share, six-digit codes stop working for
-// it, and its new codes are too long to guess.
+// A stranger can use up an address's codes, or its guesses at them. A device with a key then signs
+// in with the address's long code, which is too long to guess and is sent once for all who ask.
 import { randomInt } from 'node:crypto';
-import { CODE_DIGITS, CODE_MINUTES, LONG_CODE_DIGITS } from '@lukluk/domain/accounts/schemas';
+import { CODE_DIGITS, CODE_MINUTES, LONG_CODE_DIGITS, LONG_CODE_MINUTES } from '@lukluk/domain/accounts/schemas';
 import { invalidField, Problem } from '@lukluk/domain/api/problem';
 import * as argon2 from '@node-rs/argon2';
 import sql from 'sql-template-tag';
 import { insertion } from '../../plumbing/db/fragments.js';
 import { AddressRefused } from '../../plumbing/mail/refusals.js';
-import { CODES, CODES_PER_IP, GUESSES_PER_IP, SHORT_CODE_GUESSES } from './limits.js';
+import { CODES, CODES_PER_IP, GUESSES_PER_IP, LONG_CODE_REQUESTS, SHORT_CODE_GUESSES } from './limits.js';
 
 /**
  * @typedef {object} Claim someone's claim to an address, which a code proves
@@ -18,8 +18,16 @@ import { CODES, CODES_PER_IP, GUESSES_PER_IP, SHORT_CODE_GUESSES } from './limit
  * @property {Date} now
  */
 
+/**
+ * @typedef {object} Channel how a code reaches an address
+ * @property {Function} send `({ code, minutes })`, directly: the job queue would keep it in clear
+ * @property {Function} [pay] counts the cost of one message, or throws
+ * @property {Array} [limits] its own on the address, each `[limit, subject]`
+ */
+
 const TRIES_PER_CODE = 5;
-const CODE_SECONDS = CODE_MINUTES * 60;
+const SHORT_CODE = { digits: CODE_DIGITS, minutes: CODE_MINUTES };
+const LONG_CODE = { digits: LONG_CODE_DIGITS, minutes: LONG_CODE_MINUTES };
 
 export const wrongCode = () => invalidField('code', 'wrong_code', 'is wrong, used or out of date');
 
@@ -44,45 +52,88 @@ const counts = ({ fromOne, fromAll }, { address, ip }) => [
   [fromAll, address],
 ];
 
-async function digitsFor(rateLimits, claim) {
-  for (const count of counts(SHORT_CODE_GUESSES, claim)) {
-    if (await rateLimits.isSpent(...count)) return LONG_CODE_DIGITS;
-  }
-  return CODE_DIGITS;
-}
-
-export async function allowCode({ rateLimits }, claim) {
-  await rateLimits.spend(CODES_PER_IP, claim.ip);
-  for (const count of counts(CODES, claim)) await rateLimits.spend(...count);
-}
-
-/**
- * Replaces the claim's code, and hands `{ code, minutes }` to `send`. It goes out directly, since
- * the job queue would keep it in clear.
- */
-export async function issueCode({ db, rateLimits, logger }, claim, send) {
-  const digits = await digitsFor(rateLimits, claim);
+async function drawCode({ digits, minutes }, now) {
   const code = String(randomInt(10 ** digits)).padStart(digits, '0');
-  const stored = {
-    ...keyOf(claim),
-    // A fast hash would hide nothing: there are only a million codes to try.
-    codeHash: await argon2.hash(code),
-    triesLeft: TRIES_PER_CODE,
-    expiresAt: new Date(claim.now.getTime() + CODE_SECONDS * 1000),
-  };
-  await db.rows(sql`
-    insert into one_time_codes ${insertion(stored)}
+  // A fast hash would hide nothing: there are only a million codes to try.
+  const codeHash = await argon2.hash(code);
+  const expiresAt = new Date(now.getTime() + minutes * 60_000);
+  return { facts: { code, minutes }, stored: { codeHash, expiresAt } };
+}
+
+const giveToClaim = (db, claim, stored) =>
+  db.rows(sql`
+    insert into one_time_codes ${insertion({ ...keyOf(claim), ...stored, triesLeft: TRIES_PER_CODE })}
     on conflict (subject, device_key) do update set (code_hash, tries_left, expires_at)
       = (excluded.code_hash, excluded.tries_left, excluded.expires_at)`);
+
+// No claim has this subject, so nobody can replace the row or use up its tries.
+const longCodeSubject = ({ address }) => `long code of ${address}`;
+
+/** Ends a code for every device that holds it, and gives a row for each. */
+const withdraw = (db, claim, codeHash) =>
+  db.rows(sql`
+    delete from one_time_codes
+    where subject in (${keyOf(claim).subject}, ${longCodeSubject(claim)}) and code_hash = ${codeHash}
+    returning subject`);
+
+async function deliver({ logger }, { send }, facts) {
   try {
-    await send({ code, minutes: CODE_MINUTES });
+    await send(facts);
   } catch (err) {
     if (err instanceof AddressRefused)
       throw invalidField('email', 'undeliverable', 'cannot receive mail');
     logger.error({ err }, 'code not sent');
     throw new Problem(503, 'code_not_sent', 'The code could not be sent. Try again shortly.');
   }
-  return { expiresInSeconds: CODE_SECONDS, digits };
+}
+
+async function sendShortCode(services, claim, channel) {
+  await channel.pay?.();
+  const { facts, stored } = await drawCode(SHORT_CODE, claim.now);
+  await giveToClaim(services.db, claim, stored);
+  await deliver(services, channel, facts);
+  return { expiresInSeconds: CODE_MINUTES * 60, digits: CODE_DIGITS };
+}
+
+/** Gives the claim tries of its own at the address's long code, which is sent only if none is live. */
+async function shareLongCode(services, claim, channel) {
+  const { db, rateLimits } = services;
+  const subject = longCodeSubject(claim);
+  await rateLimits.spend(LONG_CODE_REQUESTS, claim.address);
+  const { facts, stored } = await drawCode(LONG_CODE, claim.now);
+  await db.rows(
+    sql`delete from one_time_codes where subject = ${subject} and expires_at <= ${claim.now}`,
+  );
+  // The update changes nothing: it has the live row returned.
+  const live = await db.row(sql`
+    insert into one_time_codes ${insertion({ subject, ...stored, triesLeft: 0 })}
+    on conflict (subject, device_key) do update set tries_left = 0 returning code_hash, expires_at`);
+  await giveToClaim(db, claim, live);
+  if (live.codeHash === stored.codeHash) {
+    try {
+      await channel.pay?.();
+      await deliver(services, channel, facts);
+    } catch (error) {
+      await withdraw(db, claim, live.codeHash);
+      throw error;
+    }
+  }
+  const expiresInSeconds = Math.ceil((new Date(live.expiresAt) - claim.now) / 1000);
+  return { expiresInSeconds, digits: LONG_CODE_DIGITS };
+}
+
+/** Replaces the claim's code. */
+export async function issueCode(services, claim, { limits = [], ...channel }) {
+  const { rateLimits } = services;
+  const sendings = [...counts(CODES, claim), ...limits];
+  await rateLimits.spend(CODES_PER_IP, claim.ip);
+  if (claim.deviceKey && !claim.userId) {
+    for (const count of [...sendings, ...counts(SHORT_CODE_GUESSES, claim)]) {
+      if (await rateLimits.isSpent(...count)) return shareLongCode(services, claim, channel);
+    }
+  }
+  for (const count of sendings) await rateLimits.spend(...count);
+  return sendShortCode(services, claim, channel);
 }
 
 /** Uses up the claim's code, or throws. Call it outside transactions: a wrong try must count. */
@@ -101,9 +152,8 @@ export async function redeemCode({ db, rateLimits }, claim, code) {
   if (!(await argon2.verify(live.codeHash, code))) throw wrongCode();
 
   // Of two calls with the right code, only one finds it still there.
-  const used = await db.row(sql`
-    delete from one_time_codes where ${isOfClaim} and code_hash = ${live.codeHash} returning subject`);
-  if (!used) throw wrongCode();
+  const holders = await withdraw(db, claim, live.codeHash);
+  if (holders.length === 0) throw wrongCode();
   for (const count of [...counts(CODES, claim), ...guesses]) await rateLimits.reset(...count);
 }
 

@@ -11,10 +11,13 @@ export const CODES = {
   fromOne: { name: 'codes-from', times: 10, perSeconds: HOUR },
   fromAll: { name: 'codes', times: 30, perSeconds: HOUR },
 };
+// The owner may share the guesser's IP address, so a burst of wrong codes leaves room for theirs.
 export const SHORT_CODE_GUESSES = {
-  fromOne: { name: 'code-guesses-from', times: 15, perSeconds: HOUR },
-  fromAll: { name: 'code-guesses', times: 30, perSeconds: DAY },
+  fromOne: { name: 'code-guesses-from', times: 30, perSeconds: 6 * HOUR },
+  fromAll: { name: 'code-guesses', times: 45, perSeconds: 6 * HOUR },
 };
+// More than three IP addresses can make. Their tries have the odds of five guesses at six digits.
+export const LONG_CODE_REQUESTS = { name: 'long-codes', times: 10_000, perSeconds: HOUR };
 
 export const EMAIL_CODES_PER_USER = { name: 'email-codes', times: 20, perSeconds: DAY };
 export const PASSWORD_GUESSES_PER_EMAIL = { name: 'passwords', times: 10, perSeconds: HOUR / 4 };
