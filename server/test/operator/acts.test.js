@@ -108,6 +108,27 @@ test('no edit, import or undo shows a product that the operator has hidden', asy
   assert.equal(await listed(), 1);
 });
 
+test('a hidden product does not return as another, and its neighbours stay', async () => {
+  const shop = await createShop(server);
+  const [photo, brand] = [await addPicture(shop), await addPicture(shop)];
+  const fake = await addProduct(shop, { sku: 'H1', imageUrls: [photo, brand] });
+  await addProduct(shop, { nameEn: 'Saw', imageUrls: [brand] });
+  await operator.patch(`/operator/products/${fake.id}`, { hidden: true });
+  const edit = ({ id }, fields) => shop.owner.patch(`${shop.path}/products/${id}`, fields);
+  const listed = async () =>
+    (await guest.get(`/shops/${shop.id}/products`)).items.map(({ nameEn }) => nameEn).sort();
+
+  await edit(fake, { nameEn: 'Old', sku: 'X', imageUrls: [] });
+  await addProduct(shop, { nameEn: 'CLAW hammer' });
+  const mallet = await addProduct(shop, { nameEn: 'Mallet', imageUrls: [photo] });
+  await edit(await addProduct(shop, { nameEn: 'Gavel' }), { sku: 'H1' });
+  await addProduct(shop, { nameEn: 'Drill', imageUrls: [brand] });
+  assert.deepEqual(await listed(), ['Drill', 'Saw']);
+
+  await operator.patch(`/operator/products/${mallet.id}`, { hidden: false });
+  assert.deepEqual(await listed(), ['Drill', 'Mallet', 'Saw']);
+});
+
 test('a hidden picture leaves all that showed it, and can be neither fetched nor sent again', async () => {
   const shop = await createShop(server);
   const bytes = await newPicture();

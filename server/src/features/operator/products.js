@@ -18,7 +18,13 @@ export async function findProducts(db, shopId, { q, state, ...page }) {
   return toPageById(products, page);
 }
 
-/** While a product is hidden, a trigger keeps it from being made visible. */
+const forgetTraits = (tx, productId) =>
+  tx.rows(sql`
+    delete from hidden_traits h using products p
+    where p.id = ${productId} and h.business_id = p.business_id
+      and (h.product_id = p.id or h.trait = any (traits_of(sku, name_en, name_fr, image_urls)))`);
+
+/** While a product is hidden, triggers keep it from being made visible, or coming back as another. */
 export async function decideOnProduct(acting, { productId, hidden }) {
   const { tx, now } = acting;
   const product = await tx.row(sql`
@@ -32,6 +38,7 @@ export async function decideOnProduct(acting, { productId, hidden }) {
   await tx.rows(
     sql`update products set ${versionedChanges(product, changes)} where id = ${productId}`,
   );
+  if (!hidden) await forgetTraits(tx, productId);
   await logAndTell(acting, hidden ? 'hideProduct' : 'showProduct', {
     shop: product.shop,
     subject: product.nameEn ?? product.nameFr,
