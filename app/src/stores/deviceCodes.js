@@ -9,3 +9,5 @@ export const useDeviceCodes = persistedStore({ name: 'deviceCodes', version: 1 }
   deviceKey: null,
   digits: CODE_DIGITS,
 }));
+
+export const useIsCodeLong = () => useDeviceCodes(({ digits }) => digits > CODE_DIGITS);

@@ -1,4 +1,4 @@
-import { codeSignIn } from '@lukluk/domain/accounts/schemas';
+import { CODE_DIGITS, codeSignIn } from '@lukluk/domain/accounts/schemas';
 import { useTranslation } from 'react-i18next';
 import { withDeviceKey } from '../../services/codes';
 import { useRequestCode, useSignInWithCode } from '../../services/signIn';
@@ -9,6 +9,7 @@ import { CodeField, NewPasswordField } from './fields';
 /** `request` is the mutation that sends a code, and `input` what it takes. */
 export function ResendCode({ request, input }) {
   const { t } = useTranslation('accounts');
+  const onSuccess = ({ digits }) => toast(t(digits > CODE_DIGITS ? 'code.useLong' : 'code.resent'));
   return (
     <>
       <ErrorNotice error={request.error} />
@@ -17,7 +18,7 @@ export function ResendCode({ request, input }) {
         needsNetwork
         label={t('code.resend')}
         busy={request.isPending}
-        onPress={() => request.mutate(input, { onSuccess: () => toast(t('code.resent')) })}
+        onPress={() => request.mutate(input, { onSuccess })}
       />
     </>
   );

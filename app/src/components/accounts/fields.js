@@ -1,8 +1,8 @@
 // Text fields with the keypad and the autofill hints that each kind of detail needs.
-import { CODE_DIGITS, LONG_CODE_MINUTES, MIN_PASSWORD_LENGTH } from '@lukluk/domain/accounts/schemas';
+import { MIN_PASSWORD_LENGTH } from '@lukluk/domain/accounts/schemas';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDeviceCodes } from '../../stores/deviceCodes';
+import { useIsCodeLong } from '../../stores/deviceCodes';
 import { TextField } from '../form';
 import { IconButton, makeStyles } from '../kit';
 
@@ -49,14 +49,13 @@ export function PhoneField(props) {
   );
 }
 
-export function CodeField({ hint, ...props }) {
+export function CodeField(props) {
   const { t } = useTranslation('accounts');
-  const isLong = useDeviceCodes(({ digits }) => digits > CODE_DIGITS);
+  const isLong = useIsCodeLong();
   return (
     <TextField
       name="code"
       label={t(isLong ? 'fields.longCode' : 'fields.code')}
-      hint={isLong ? t('fields.longCodeHint', { minutes: LONG_CODE_MINUTES }) : hint}
       inputMode="numeric"
       autoComplete="one-time-code"
       autoFocus

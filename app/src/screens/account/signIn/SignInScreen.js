@@ -1,8 +1,9 @@
-import { CODE_MINUTES } from '@lukluk/domain/accounts/schemas';
+import { CODE_MINUTES, LONG_CODE_MINUTES } from '@lukluk/domain/accounts/schemas';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CodeForm } from '../../../components/accounts/CodeForm';
 import { Button, Screen, useStep } from '../../../components/kit';
+import { useIsCodeLong } from '../../../stores/deviceCodes';
 import { forgetSentCode, rememberSentCode, useSentCode } from '../../../stores/sentCode';
 import { useSignedIn } from '../../../stores/session';
 import { AddressStep } from './AddressStep';
@@ -14,12 +15,15 @@ const FIRST_TRY = { method: 'email', address: {} };
 function CodeStep({ method, address, onBack }) {
   const { t } = useTranslation('accounts');
   const { email, phone } = address;
-  const facts = { address: email ?? phone, minutes: CODE_MINUTES };
+  const sentTo = email ?? phone;
+  const message = useIsCodeLong()
+    ? t('code.long', { address: sentTo, minutes: LONG_CODE_MINUTES })
+    : t(email ? 'code.mailed' : 'code.texted', { address: sentTo, minutes: CODE_MINUTES });
   return (
     <Step
       icon="keypad-outline"
       title={t('code.title')}
-      message={t(email ? 'code.mailed' : 'code.texted', facts)}
+      message={message}
     >
       <CodeForm address={address} resetsPassword={method === 'reset'} />
       <Button
