@@ -9,8 +9,8 @@ import {
   createShop,
   createUser,
 } from '../../../test/support/factories.js';
-import { mailTo } from '../../../test/support/mail.js';
-import { lineFor, pathOfRequest, requestQuote } from '../../../test/support/quotes.js';
+import { mailsAbout, mailTo } from '../../../test/support/mail.js';
+import { decideOn, lineFor, pathOfRequest, requestQuote, sendQuotation } from '../../../test/support/quotes.js';
 import { startTestServer } from '../../../test/support/testServer.js';
 
 const server = await startTestServer();
@@ -43,6 +43,22 @@ test('owners are told of a deletion, and get back their staff and requests', asy
     items.map(({ id, state }) => [id, state]),
     [[request.id, 'cancelled']],
   );
+});
+
+test('a deletion is told to those who await an order, and not for one that 1.0.0 stored', async () => {
+  const shop = await createShop(server);
+  const [shopper, product] = [await createUser(server), await addProduct(shop)];
+  async function order() {
+    const request = await requestQuote(shopper, shop, [lineFor(product)]);
+    return decideOn(shopper, await sendQuotation(shop, request), 'accept');
+  }
+  const [old, awaited] = [await order(), await order()];
+  await server.db.rows(sql`update quote_requests set predates_marks = true where id = ${old.id}`);
+  const told = async (request) => (await mailsAbout(server, shopper, request)).length;
+  const before = await told(old);
+
+  await shop.owner.delete(shop.path);
+  assert.deepEqual([await told(old), await told(awaited)], [before, before + 1]);
 });
 
 test('a shop whose owner then deleted their account needs a new one', async () => {

@@ -26,7 +26,8 @@ export const IS_AT_STAGE = {
 
 /** One side or the other has yet to act. */
 export const isUnfinished = (now) =>
-  sql`(state = 'submitted' or ${isInState('quoted', now)} or ${IS_MARKABLE})`;
+  sql`(state = 'submitted' or ${isInState('quoted', now)}
+    or ${IS_AT_STAGE.to_prepare} or ${IS_AT_STAGE.ready})`;
 
 /** To follow `from`: the messages of the request that `side` has yet to read. */
 export const unreadBy = (side) => sql`
