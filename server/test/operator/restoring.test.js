@@ -10,7 +10,13 @@ import {
   createUser,
 } from '../../../test/support/factories.js';
 import { mailsAbout, mailTo } from '../../../test/support/mail.js';
-import { decideOn, lineFor, pathOfRequest, requestQuote, sendQuotation } from '../../../test/support/quotes.js';
+import {
+  decideOn,
+  lineFor,
+  pathOfRequest,
+  requestQuote,
+  sendQuotation,
+} from '../../../test/support/quotes.js';
 import { startTestServer } from '../../../test/support/testServer.js';
 
 const server = await startTestServer();

@@ -9,7 +9,8 @@ import { TEXTS_PER_IP, TEXTS_PER_NUMBER } from './limits.js';
 export function mailCode(services, claim, language) {
   const key = claim.userId ? 'addressCode' : 'code';
   return issueCode(services, claim, {
-    send: (facts) => services.mailer.send({ to: claim.address, ...composeMail(language, key, facts) }),
+    send: (facts) =>
+      services.mailer.send({ to: claim.address, ...composeMail(language, key, facts) }),
   });
 }
 
@@ -23,6 +24,10 @@ export async function textCode(services, claim, language) {
     limits: [[TEXTS_PER_NUMBER, phone]],
     pay: () => takeTextForCode(services),
     send: (facts) =>
-      sms.send({ to: phone, text: composeText(language, 'code', facts), validMinutes: facts.minutes }),
+      sms.send({
+        to: phone,
+        text: composeText(language, 'code', facts),
+        validMinutes: facts.minutes,
+      }),
   });
 }

@@ -1,13 +1,24 @@
 // A stranger can use up an address's codes, or its guesses at them. A device with a key then signs
 // in with the address's long code, which is too long to guess and is sent once for all who ask.
 import { randomInt } from 'node:crypto';
-import { CODE_DIGITS, CODE_MINUTES, LONG_CODE_DIGITS, LONG_CODE_MINUTES } from '@lukluk/domain/accounts/schemas';
+import {
+  CODE_DIGITS,
+  CODE_MINUTES,
+  LONG_CODE_DIGITS,
+  LONG_CODE_MINUTES,
+} from '@lukluk/domain/accounts/schemas';
 import { invalidField, Problem } from '@lukluk/domain/api/problem';
 import * as argon2 from '@node-rs/argon2';
 import sql from 'sql-template-tag';
 import { insertion } from '../../plumbing/db/fragments.js';
 import { AddressRefused } from '../../plumbing/mail/refusals.js';
-import { CODES, CODES_PER_IP, GUESSES_PER_IP, LONG_CODE_REQUESTS, SHORT_CODE_GUESSES } from './limits.js';
+import {
+  CODES,
+  CODES_PER_IP,
+  GUESSES_PER_IP,
+  LONG_CODE_REQUESTS,
+  SHORT_CODE_GUESSES,
+} from './limits.js';
 
 /**
  * @typedef {object} Claim someone's claim to an address, which a code proves

@@ -20,11 +20,7 @@ function CodeStep({ method, address, onBack }) {
     ? t('code.long', { address: sentTo, minutes: LONG_CODE_MINUTES })
     : t(email ? 'code.mailed' : 'code.texted', { address: sentTo, minutes: CODE_MINUTES });
   return (
-    <Step
-      icon="keypad-outline"
-      title={t('code.title')}
-      message={message}
-    >
+    <Step icon="keypad-outline" title={t('code.title')} message={message}>
       <CodeForm address={address} resetsPassword={method === 'reset'} />
       <Button
         variant="ghost"
