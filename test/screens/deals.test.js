@@ -6,10 +6,11 @@ import { renderApp } from './support/renderApp';
 const LIVE = { startsAt: '2020-01-01T00:00:00Z', endsAt: '2099-01-01T00:00:00Z' };
 
 /** Renders the app with one deal, of 20% off the claw hammer. */
-async function renderWithDeal(path, dates = LIVE) {
+async function renderWithDeal(path, dates = LIVE, role = 'owner') {
   const api = createMemoryApi();
   const body = { title: 'Cyclone season', percentOff: 20, productIds: ['1'], ...dates };
   await api.call(createDeal, { params: { businessId: '1' }, body });
+  api.data.role = role;
   return renderApp(path, { signedIn: true, api });
 }
 
@@ -71,6 +72,14 @@ test('the planner duplicates a live deal into the future', async () => {
   await user.press(await find('button', 'Duplicate'));
   expect(await find('heading', 'Scheduled')).toBeOnTheScreen();
   expect(screen.getAllByText('20% off 1 product')).toHaveLength(2);
+});
+
+test('staff read the planner, and can change nothing in it', async () => {
+  await renderWithDeal('/business/1/deals', LIVE, 'staff');
+  expect(await screen.findByText('Cyclone season')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /Flyer/ })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /Duplicate|End now/ })).toBeNull();
+  expect(screen.queryByRole('link', { name: /New|Cyclone season/ })).toBeNull();
 });
 
 test('the catalog of another day shows a deal from its start, and has no cart', async () => {

@@ -6,6 +6,7 @@ const MANAGERS = ['owner', 'manager'];
 export const PERMISSIONS = {
   viewBusiness: ROLES,
   viewQuotes: ROLES,
+  viewDeals: ROLES,
   editCatalog: ROLES,
   replyToQuotes: MANAGERS,
   manageDeals: MANAGERS,

@@ -23,6 +23,6 @@ export const getShopFigures = endpoint('GET /businesses/:businessId/figures', {
 });
 
 export const getDealFigures = endpoint('GET /businesses/:businessId/deals/:dealId/figures', {
-  access: 'manageDeals',
+  access: 'viewDeals',
   reply: figuresShape,
 });

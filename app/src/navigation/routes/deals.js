@@ -17,7 +17,7 @@ export const dealsRoutes = [
     name: 'DealPlanner',
     path: '/business/:businessId/deals',
     screen: deferred('DealPlannerScreen'),
-    access: 'manageDeals',
+    access: 'viewDeals',
   },
   {
     name: 'DealEditor',
@@ -31,7 +31,7 @@ export const dealsRoutes = [
     path: '/business/:businessId/preview',
     screen: deferred('CatalogPreviewScreen'),
     parent: 'DealPlanner',
-    access: 'manageDeals',
+    access: 'viewDeals',
     steps: ['category'],
   },
 ];

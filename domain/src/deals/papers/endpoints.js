@@ -5,7 +5,7 @@ import { documentEndpoint } from '../../documents/documentEndpoint.js';
 import { LANGUAGES } from '../../text/languages.js';
 
 const forManagers = (paper) =>
-  documentEndpoint(`GET /businesses/:businessId/deals/:dealId/${paper}`, { access: 'manageDeals' });
+  documentEndpoint(`GET /businesses/:businessId/deals/:dealId/${paper}`, { access: 'viewDeals' });
 
 export const getOwnFlyer = forManagers('flyer');
 export const getOwnPicture = forManagers('picture');

@@ -10,27 +10,25 @@ import { dealShape } from '../shapes.js';
 import { dealChanges, dealOutline, newDeal } from './inputs.js';
 import { dealCheckShape, ownDealShape, plannedDealShape, timelineShape } from './shapes.js';
 
-const access = 'manageDeals';
-
 export const listOwnDeals = endpoint('GET /businesses/:businessId/deals', {
-  access,
+  access: 'viewDeals',
   query: pageQuery(),
   reply: pageOf(ownDealShape),
 });
 
 export const getOwnDeal = endpoint('GET /businesses/:businessId/deals/:dealId', {
-  access,
+  access: 'viewDeals',
   reply: ownDealShape,
 });
 
 export const updateDeal = endpoint('PATCH /businesses/:businessId/deals/:dealId', {
-  access,
+  access: 'manageDeals',
   body: dealChanges,
   reply: ownDealShape,
 });
 
 export const createDeal = endpoint('POST /businesses/:businessId/deals', {
-  access,
+  access: 'manageDeals',
   creates: true,
   amendedBy: updateDeal,
   body: newDeal,
@@ -38,38 +36,38 @@ export const createDeal = endpoint('POST /businesses/:businessId/deals', {
   status: 201,
 });
 
-export const deleteDeal = endpoint('DELETE /businesses/:businessId/deals/:dealId', { access });
+export const deleteDeal = endpoint('DELETE /businesses/:businessId/deals/:dealId', { access: 'manageDeals' });
 
 /** Ends a live deal at the server's present time. */
 export const endDeal = endpoint('POST /businesses/:businessId/deals/:dealId/end', {
-  access,
+  access: 'manageDeals',
   creates: false,
   reply: ownDealShape,
 });
 
 /** Copies a deal to the first week, or month, to come that has no copy of it. */
 export const duplicateDeal = endpoint('POST /businesses/:businessId/deals/:dealId/duplicate', {
-  access,
+  access: 'manageDeals',
   creates: true,
   reply: ownDealShape,
   status: 201,
 });
 
 export const listPlannedDeals = endpoint('GET /businesses/:businessId/planner', {
-  access,
+  access: 'viewDeals',
   query: pageQuery({ phase: z.enum(DEAL_PHASES) }),
   reply: pageOf(plannedDealShape),
 });
 
 export const getDealTimeline = endpoint('GET /businesses/:businessId/planner/timeline', {
-  access,
+  access: 'viewDeals',
   query: z.object({ from: instant, until: instant }),
   reply: timelineShape,
 });
 
 /** The warnings that a deal would have if it were saved. Nothing is stored. */
 export const checkDeal = endpoint('POST /businesses/:businessId/planner/check', {
-  access,
+  access: 'manageDeals',
   creates: false,
   body: dealOutline,
   reply: dealCheckShape,
@@ -77,26 +75,26 @@ export const checkDeal = endpoint('POST /businesses/:businessId/planner/check', 
 
 /** All of a category's products, or the whole shop's, if one deal can take that many. */
 export const listPickableIds = endpoint('GET /businesses/:businessId/planner/product-ids', {
-  access,
+  access: 'manageDeals',
   query: z.object({ category: optionalId }),
   reply: z.object({ productIds: z.array(z.string()) }),
 });
 
 /** Any of the shop's products, hidden ones too, with the deals that they are on `at` an instant. */
 export const previewChosenProducts = endpoint('GET /businesses/:businessId/preview/chosen', {
-  access,
+  access: 'manageDeals',
   query: z.object({ at: instant, ids: idList }),
   reply: pageOf(productShape.extend({ listed: z.boolean() })),
 });
 
 export const previewDeals = endpoint('GET /businesses/:businessId/preview/deals', {
-  access,
+  access: 'viewDeals',
   query: pageQuery({ at: instant }),
   reply: pageOf(dealShape),
 });
 
 export const previewProducts = endpoint('GET /businesses/:businessId/preview/products', {
-  access,
+  access: 'viewDeals',
   query: catalogQuery.extend({ at: instant, q: searchText }),
   reply: resultsOf(listItemShape),
 });

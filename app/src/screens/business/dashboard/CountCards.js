@@ -24,7 +24,7 @@ const CARDS = [
     icon: 'pricetag-outline',
     tone: 'dealSoft',
     screen: 'DealPlanner',
-    permission: 'manageDeals',
+    permission: 'viewDeals',
   },
 ];
 

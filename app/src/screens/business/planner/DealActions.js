@@ -9,7 +9,7 @@ import { useDealActions } from './useDealActions';
 const LOOK = { small: true, variant: 'secondary' };
 const LEAST_WIDTH_FOR_ICON = 340;
 
-export function DealActions({ deal, timezone, editor }) {
+function ManagerActions({ deal, timezone, editor }) {
   const { t } = useTranslation('planner');
   const { contentWidth } = useLayout();
   const isOnline = useOnline();
@@ -17,20 +17,6 @@ export function DealActions({ deal, timezone, editor }) {
   const { duplicate, end, remove } = useDealActions(deal, timezone);
   const isLive = deal.phase === 'live';
   return (
-    <Stack gap="xs">
-      <Row wrap gap="xs">
-        {deal.phase !== 'ended' && (
-          <Button
-            small
-            grow
-            variant="soft"
-            icon="newspaper-outline"
-            label={t('dealPapers:open')}
-            onPress={() => showPapers(deal)}
-          />
-        )}
-        {deal.phase !== 'scheduled' && <DealFiguresButton small grow variant="soft" deal={deal} />}
-      </Row>
       <Row align="flex-end" gap="xs">
         <Row wrap grow gap="xs">
           <Button
@@ -64,6 +50,27 @@ export function DealActions({ deal, timezone, editor }) {
           />
         )}
       </Row>
+  );
+}
+
+export function DealActions({ deal, timezone, editor, canManage }) {
+  const { t } = useTranslation('planner');
+  return (
+    <Stack gap="xs">
+      <Row wrap gap="xs">
+        {deal.phase !== 'ended' && (
+          <Button
+            small
+            grow
+            variant="soft"
+            icon="newspaper-outline"
+            label={t('dealPapers:open')}
+            onPress={() => showPapers(deal)}
+          />
+        )}
+        {deal.phase !== 'scheduled' && <DealFiguresButton small grow variant="soft" deal={deal} />}
+      </Row>
+      {canManage && <ManagerActions deal={deal} timezone={timezone} editor={editor} />}
     </Stack>
   );
 }

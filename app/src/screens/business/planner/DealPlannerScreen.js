@@ -1,3 +1,4 @@
+import { can } from '@lukluk/domain/businesses/roles';
 import { useTranslation } from 'react-i18next';
 import { columnsIn } from '../../../components/catalog/measures';
 import {
@@ -21,14 +22,14 @@ import { usePlan } from './usePlan';
 
 const DEAL_CARD = { minWidth: 420 };
 
-function PhaseSection({ phase, deals, query, ...calendar }) {
+function PhaseSection({ phase, deals, query, ...forEachDeal }) {
   const { t } = useTranslation('planner');
   const { width } = columnsIn(useLayout().contentWidth, DEAL_CARD);
   return (
     <Section title={t(`phases.${phase}`)}>
       <Row wrap gap="md" align="stretch">
         {deals.map((deal) => (
-          <PlannedDeal key={deal.id} deal={deal} width={Math.floor(width)} {...calendar} />
+          <PlannedDeal key={deal.id} deal={deal} width={Math.floor(width)} {...forEachDeal} />
         ))}
       </Row>
       <NextPageButton query={query} variant="secondary" label={t('actions.showMore')} />
@@ -36,7 +37,7 @@ function PhaseSection({ phase, deals, query, ...calendar }) {
   );
 }
 
-function Plan({ business, plan: { sections, now } }) {
+function Plan({ business, canManage, plan: { sections, now } }) {
   const { t } = useTranslation('planner');
   const calendar = { timezone: business.timezone, now };
   return (
@@ -51,7 +52,7 @@ function Plan({ business, plan: { sections, now } }) {
       </ListGroup>
       <OfflineReason />
       {sections.map((section) => (
-        <PhaseSection key={section.phase} {...section} {...calendar} />
+        <PhaseSection key={section.phase} canManage={canManage} {...section} {...calendar} />
       ))}
     </>
   );
@@ -61,6 +62,7 @@ export function DealPlannerScreen({ route }) {
   const { t } = useTranslation('planner');
   const { businessId } = route.params;
   const business = useBusiness(businessId).data;
+  const canManage = can(business.role, 'manageDeals');
   const plan = usePlan(businessId);
   const newDeal = { screen: 'DealEditor', params: { businessId, dealId: 'new' } };
 
@@ -69,21 +71,21 @@ export function DealPlannerScreen({ route }) {
       icon="pricetags-outline"
       tone="dealSoft"
       title={t('empty')}
-      message={t('emptyHint')}
+      message={canManage ? t('emptyHint') : undefined}
     >
-      <Button label={t('planFirst')} to={newDeal} />
+      {canManage && <Button label={t('planFirst')} to={newDeal} />}
     </EmptyState>
   );
 
   return (
     <Screen
       title={t('tabs.DealPlanner')}
-      actions={<Button small icon="add" label={t('newDealBriefly')} to={newDeal} />}
+      actions={canManage && <Button small icon="add" label={t('newDealBriefly')} to={newDeal} />}
       width="wide"
       onRefresh={plan.query.refetch}
     >
       <QueryState query={plan.query}>
-        {() => (plan.deals.length > 0 ? <Plan business={business} plan={plan} /> : noDeals)}
+        {() => (plan.deals.length > 0 ? <Plan business={business} canManage={canManage} plan={plan} /> : noDeals)}
       </QueryState>
       <DealPapersSheet />
     </Screen>

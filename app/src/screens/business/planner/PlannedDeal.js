@@ -45,15 +45,16 @@ function termsText(t, deal) {
   return offers || t('terms.featured', { count: productCount });
 }
 
-export function PlannedDeal({ deal, timezone, now, width }) {
+export function PlannedDeal({ deal, timezone, now, width, canManage }) {
   const { t } = useTranslation('planner');
   const styles = useStyles();
   const title = useTitleOf()(deal);
   const periodOf = usePeriodOf(timezone);
   const editor = { screen: 'DealEditor', params: { businessId: deal.businessId, dealId: deal.id } };
+  const Summary = canManage ? Touchable : View;
   return (
     <Card role="group" aria-label={title} style={{ width }}>
-      <Touchable to={editor} style={styles.summary}>
+      <Summary {...(canManage && { to: editor })} style={styles.summary}>
         <View style={styles.art}>
           <DealArt deal={deal} size={48} />
         </View>
@@ -79,9 +80,9 @@ export function PlannedDeal({ deal, timezone, now, width }) {
             </Row>
           )}
         </Stack>
-      </Touchable>
+      </Summary>
       {deal.phase !== 'ended' && deal.warnings && <DealWarnings warnings={deal.warnings} />}
-      <DealActions deal={deal} timezone={timezone} editor={editor} />
+      <DealActions deal={deal} timezone={timezone} editor={editor} canManage={canManage} />
     </Card>
   );
 }
