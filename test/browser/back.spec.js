@@ -114,6 +114,7 @@ test('Back retraces a long trail of related products, each where it was left', a
 
 test('Back works while a reloaded page still waits for its script', async ({ page, server }) => {
   const shop = await createShop(server);
+  await addProduct(shop);
   await enterShop(page);
   await expect(page).toHaveURL(`/shops/${shop.slug}`);
   const script = new Promise((hold) => page.route('**/index-*.js', hold, { times: 1 }));
