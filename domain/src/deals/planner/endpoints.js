@@ -36,7 +36,9 @@ export const createDeal = endpoint('POST /businesses/:businessId/deals', {
   status: 201,
 });
 
-export const deleteDeal = endpoint('DELETE /businesses/:businessId/deals/:dealId', { access: 'manageDeals' });
+export const deleteDeal = endpoint('DELETE /businesses/:businessId/deals/:dealId', {
+  access: 'manageDeals',
+});
 
 /** Ends a live deal at the server's present time. */
 export const endDeal = endpoint('POST /businesses/:businessId/deals/:dealId/end', {

@@ -17,39 +17,39 @@ function ManagerActions({ deal, timezone, editor }) {
   const { duplicate, end, remove } = useDealActions(deal, timezone);
   const isLive = deal.phase === 'live';
   return (
-      <Row align="flex-end" gap="xs">
-        <Row wrap grow gap="xs">
-          <Button
-            label={t('duplicate.label')}
-            icon={contentWidth >= LEAST_WIDTH_FOR_ICON && 'copy-outline'}
-            needsNetwork
-            {...LOOK}
-            {...duplicate}
-          />
-          {isLive ? (
-            <Button label={t('end.label')} needsNetwork {...LOOK} {...end} />
-          ) : (
-            <Button label={t('actions.edit')} to={editor} {...LOOK} />
-          )}
-        </Row>
-        {(isLive || (deal.phase === 'scheduled' && deal.announced)) && (
-          <IconButton
-            icon="share-social-outline"
-            label={t('actions.share')}
-            variant="secondary"
-            onPress={() => share(deal)}
-          />
-        )}
-        {!isLive && (
-          <IconButton
-            icon="trash-outline"
-            label={t('remove.label')}
-            variant="danger"
-            disabled={!isOnline}
-            {...remove}
-          />
+    <Row align="flex-end" gap="xs">
+      <Row wrap grow gap="xs">
+        <Button
+          label={t('duplicate.label')}
+          icon={contentWidth >= LEAST_WIDTH_FOR_ICON && 'copy-outline'}
+          needsNetwork
+          {...LOOK}
+          {...duplicate}
+        />
+        {isLive ? (
+          <Button label={t('end.label')} needsNetwork {...LOOK} {...end} />
+        ) : (
+          <Button label={t('actions.edit')} to={editor} {...LOOK} />
         )}
       </Row>
+      {(isLive || (deal.phase === 'scheduled' && deal.announced)) && (
+        <IconButton
+          icon="share-social-outline"
+          label={t('actions.share')}
+          variant="secondary"
+          onPress={() => share(deal)}
+        />
+      )}
+      {!isLive && (
+        <IconButton
+          icon="trash-outline"
+          label={t('remove.label')}
+          variant="danger"
+          disabled={!isOnline}
+          {...remove}
+        />
+      )}
+    </Row>
   );
 }
 

@@ -85,7 +85,13 @@ export function DealPlannerScreen({ route }) {
       onRefresh={plan.query.refetch}
     >
       <QueryState query={plan.query}>
-        {() => (plan.deals.length > 0 ? <Plan business={business} canManage={canManage} plan={plan} /> : noDeals)}
+        {() =>
+          plan.deals.length > 0 ? (
+            <Plan business={business} canManage={canManage} plan={plan} />
+          ) : (
+            noDeals
+          )
+        }
       </QueryState>
       <DealPapersSheet />
     </Screen>
