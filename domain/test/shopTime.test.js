@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
-import { formatShopTime, fromShopTime } from '../src/time/shopTime.js';
+import { formatShopTime, fromShopTime, inShopTime } from '../src/time/shopTime.js';
 
 it('names days and months on an iPhone, where a name alone is a literal part', (t) => {
   const { formatToParts } = Intl.DateTimeFormat.prototype;
@@ -14,4 +14,18 @@ it('names days and months on an iPhone, where a name alone is a literal part', (
   assert.equal(formatShopTime(sunday, 'weekdayAndDay', 'fr'), 'dim. 10 janv.');
   assert.equal(formatShopTime(sunday, 'date', 'fr'), '10 janvier 2027');
   assert.equal(formatShopTime(sunday, 'dayAndTime', 'en'), '10 Jan, 08:30');
+});
+
+it('asks once for the offset at an instant, and keeps zones and instants apart', (t) => {
+  const { mock } = t.mock.method(Intl.DateTimeFormat.prototype, 'formatToParts');
+  const sydneyGoesBack = Date.parse('2027-04-03T16:00:00Z');
+  const offsets = () =>
+    ['Australia/Sydney', 'Pacific/Efate'].flatMap((timezone) =>
+      [sydneyGoesBack - 1, sydneyGoesBack].map((instant) => inShopTime(instant, timezone).offset),
+    );
+
+  assert.deepEqual(offsets(), [660, 600, 660, 660]);
+  mock.resetCalls();
+  assert.deepEqual(offsets(), [660, 600, 660, 660]);
+  assert.equal(mock.callCount(), 0);
 });

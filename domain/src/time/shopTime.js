@@ -5,13 +5,37 @@ export const DEFAULT_TIMEZONE = 'Pacific/Efate';
 
 export const isTimezone = (name) => IANAZone.isValidZone(name);
 
+const MOST_OFFSETS = 1000;
+
+const zones = new Map();
+const offsets = new Map();
+
+/** Luxon asks Intl for the offset at each step, which is slow, and a page's shops share their times. */
+class RememberingZone extends IANAZone {
+  offset(milliseconds) {
+    const key = `${this.name} ${milliseconds}`;
+    if (!offsets.has(key)) {
+      if (offsets.size === MOST_OFFSETS) offsets.clear();
+      offsets.set(key, super.offset(milliseconds));
+    }
+    return offsets.get(key);
+  }
+}
+
+/** `timezone` is a name, or the zone of another time. */
+function zoneOf(timezone) {
+  if (typeof timezone !== 'string') return timezone;
+  if (!zones.has(timezone)) zones.set(timezone, new RememberingZone(timezone));
+  return zones.get(timezone);
+}
+
 /** An instant (a Date, ISO text or milliseconds) as the shop's wall clock shows it. */
 export const inShopTime = (instant, timezone) =>
-  DateTime.fromJSDate(new Date(instant), { zone: timezone });
+  DateTime.fromJSDate(new Date(instant), { zone: zoneOf(timezone) });
 
 /** What the shop's wall clock means by "2027-01-11" or "2027-01-11T08:30". */
 export const fromShopTime = (wallClock, timezone) =>
-  DateTime.fromISO(wallClock, { zone: timezone });
+  DateTime.fromISO(wallClock, { zone: zoneOf(timezone) });
 
 /** The shop's calendar date at an instant, as "2027-01-11". */
 export const shopDate = (instant, timezone) => inShopTime(instant, timezone).toISODate();
