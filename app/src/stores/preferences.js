@@ -1,13 +1,10 @@
 import { LANGUAGES } from '@lukluk/domain/text/languages';
-import { getLocales } from 'expo-localization';
 import { useContext } from 'react';
+import { deviceLanguages } from '../platform/deviceLanguages';
 import { ViewerContext } from '../platform/ViewerContext';
 import { persistedStore } from './persistedStore';
 
-const deviceLanguage = () =>
-  getLocales()
-    .map(({ languageCode }) => languageCode)
-    .find((code) => LANGUAGES.includes(code)) ?? LANGUAGES[0];
+const deviceLanguage = () => deviceLanguages().find((code) => LANGUAGES.includes(code)) ?? LANGUAGES[0];
 
 export const COLOR_SCHEMES = ['system', 'light', 'dark'];
 
