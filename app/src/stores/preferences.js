@@ -4,7 +4,8 @@ import { deviceLanguages } from '../platform/deviceLanguages';
 import { ViewerContext } from '../platform/ViewerContext';
 import { persistedStore } from './persistedStore';
 
-const deviceLanguage = () => deviceLanguages().find((code) => LANGUAGES.includes(code)) ?? LANGUAGES[0];
+const deviceLanguage = () =>
+  deviceLanguages().find((code) => LANGUAGES.includes(code)) ?? LANGUAGES[0];
 
 export const COLOR_SCHEMES = ['system', 'light', 'dark'];
 
