@@ -44,6 +44,7 @@ test('a shopper reports a product, and the operator hides it and suspends its sh
   const owner = await pageFor(shop.owner);
   await owner.goto(`/business/${shop.id}`);
   await expect(main(owner)).toContainText(/suspended this shop.*Sells fakes/);
+  await expect(link(main(owner), /View my catalog|Share my shop/)).toHaveCount(0);
 });
 
 test('a verified shop has its mark, and the owner of a look-alike learns why it waits', async ({

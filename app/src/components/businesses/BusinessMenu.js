@@ -24,10 +24,16 @@ const ENTRIES = {
   Home: entry('bag-handle-outline', 'viewBusiness', () => undefined),
 };
 
+// They lead to the shop's own link, which opens nothing while the operator withholds it.
+const PUBLIC_SCREENS = ['Shop', 'ShareShop'];
+
 /** Links to those of `screens` that the member's role may open. */
 export function BusinessMenu({ business, screens }) {
   const { t } = useTranslation('businesses');
-  const allowed = screens.filter((screen) => can(business.role, ENTRIES[screen].permission));
+  const closed = business.suspended || business.resembles ? PUBLIC_SCREENS : [];
+  const allowed = screens.filter(
+    (screen) => can(business.role, ENTRIES[screen].permission) && !closed.includes(screen),
+  );
   if (allowed.length === 0) return null;
   return (
     <ListGroup>
