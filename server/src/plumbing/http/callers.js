@@ -1,6 +1,6 @@
 // Who a call's connections count against. Reads have shares of their own, so that a shop can still
 // look at its products while its edits wait behind an import.
-import { setMaxListeners } from 'node:events';
+import { signalOfLeaving } from './leaving.js';
 import { takeThreadTurn } from './threadTurns.js';
 
 const OF_A_USER = 3;
@@ -19,14 +19,6 @@ function sharesOf({ method, signature }, { user, membership, body }) {
     shopId && { name: `${kind} of shop ${shopId}`, size: OF_A_SHOP },
     kind === 'writes' && { name: kind, size: OF_ALL_WRITES },
   ].filter(Boolean);
-}
-
-function signalOfLeaving(response) {
-  const leaving = new AbortController();
-  setMaxListeners(0, leaving.signal);
-  if (response.destroyed) leaving.abort();
-  response.once('close', () => response.writableEnded || leaving.abort());
-  return leaving.signal;
 }
 
 /** Runs a call's `work` within its shares of connections. Public pages have the whole pool. */

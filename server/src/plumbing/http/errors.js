@@ -1,5 +1,5 @@
 import { badRequest, notFound, Problem, tooLarge, unavailable } from '@lukluk/domain/api/problem';
-import { DatabaseUnavailable } from '../db/database.js';
+import { DatabaseUnavailable, WaitEnded } from '../db/failures.js';
 
 function toProblem(error) {
   if (error instanceof Problem) return error;
@@ -18,7 +18,8 @@ function toProblem(error) {
 /** Writes every error reply. */
 export const replyWithError = (logger) => (error, request, response, next) => {
   const { status, code, message, details } = toProblem(error);
-  if (status >= 500) logger.error({ requestId: request.id, err: error }, 'request failed');
+  const isAbandoned = error instanceof WaitEnded && response.destroyed;
+  if (status >= 500 && !isAbandoned) logger.error({ requestId: request.id, err: error }, 'request failed');
   if (response.headersSent) return next(error);
   if (details.retryAfterSeconds) response.set('retry-after', details.retryAfterSeconds);
   response.set('cache-control', 'no-store');

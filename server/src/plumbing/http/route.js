@@ -9,6 +9,7 @@ import { isId, isStorable } from '@lukluk/domain/validation/fields';
 import express from 'express';
 import { replyOnce } from '../db/once.js';
 import { asCaller } from './callers.js';
+import { requireCaller } from './leaving.js';
 
 const MAX_BODY_BYTES = 1024 * 1024;
 
@@ -103,6 +104,7 @@ export const serve =
     const readInput = async () => {
       if (endpoint.query) call.query = parseInput(endpoint.query, request.query);
       if (!endpoint.body) return;
+      requireCaller(request);
       await readJson(request, response);
       call.body = parseInput(endpoint.body, request.body ?? {});
     };

@@ -2,11 +2,13 @@ import { promisify } from 'node:util';
 import { badRequest } from '@lukluk/domain/api/problem';
 import { fileTooLarge, MEGABYTE } from '@lukluk/domain/api/uploads';
 import multer from 'multer';
+import { requireCaller } from './leaving.js';
 
 const PART_LIMITS = { files: 1, fields: 10, fieldSize: 10_000, fieldNestingDepth: 0 };
 
 /** The bytes of a multipart request's `file`. */
 export async function receiveFile({ request, response }, maxMegabytes) {
+  requireCaller(request);
   const upload = multer({
     defParamCharset: 'utf8',
     limits: { ...PART_LIMITS, fileSize: maxMegabytes * MEGABYTE },

@@ -1,6 +1,7 @@
 // Heavy work gets a thread of its own, while the API goes on answering.
-import { badRequest, Problem } from '@lukluk/domain/api/problem';
+import { Problem } from '@lukluk/domain/api/problem';
 import { Piscina } from 'piscina';
+import { callerLeft } from '../http/leaving.js';
 import { createTurns } from './turns.js';
 
 const THREADS = 3;
@@ -8,8 +9,6 @@ const IDLE_MS = 30_000;
 const HEAP_MEGABYTES = 768;
 // Left to itself, each busy thread takes 48 for what it is about to throw away.
 const YOUNG_MEGABYTES = 12;
-
-const callerLeft = () => badRequest('caller_left', 'The caller left before its turn came.');
 
 /**
  * @typedef {object} Work one kind of heavy work, as a constant of its feature
