@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { writeToken } from '../../app/src/platform/tokenStorage';
 import { findCartGroup } from '../../app/src/stores/cart';
-import { useUnreadableRow } from '../../app/src/stores/deviceRow';
+import { useUnreadableRow, useUnsavedRows } from '../../app/src/stores/deviceRow';
 import { findDraft } from '../../app/src/stores/drafts';
 import { hydrateStores, persistedStore } from '../../app/src/stores/persistedStore';
 import { usePreferences } from '../../app/src/stores/preferences';
@@ -93,10 +93,11 @@ describe('a stored row', () => {
     expect(useUnreadableRow.getState().error.message).toBe('lukluk.notes cannot be read.');
   });
 
-  it('is not written over after a failure to read it', async () => {
+  it('is not written over after a failure to read it, and counts as unsaved', async () => {
     await AsyncStorage.setItem('lukluk.notes', row(1, { notes: ['one'] }));
     AsyncStorage.getItem.mockRejectedValueOnce(new Error('The disk is busy.'));
     await (await open({ version: 1 })).setState(adding('two'));
+    expect(useUnsavedRows.getState()['lukluk.notes']).toBe(true);
     expect((await open({ version: 1 })).getState().notes).toEqual(['one']);
   });
 });

@@ -35,10 +35,14 @@ async function setAside({ key, text }, cause) {
 /** The storage of one zustand store. It never writes over a row that it has not read. */
 export function deviceRow(layout) {
   let isRead = false;
+  let hasReadFailed = false;
   let outdatedKey = null;
 
   async function setItem(key, row) {
-    if (!isRead) return;
+    if (!isRead) {
+      if (hasReadFailed) useUnsavedRows.setState({ [key]: true });
+      return;
+    }
     try {
       await AsyncStorage.setItem(key, JSON.stringify(row));
       useUnsavedRows.setState({ [key]: false });
@@ -59,7 +63,7 @@ export function deviceRow(layout) {
     }
   }
 
-  async function getItem(key) {
+  async function read(key) {
     const found = await findNewestRow(layout.name, layout.version);
     const row = found && (await open(found));
     isRead = true;
@@ -69,6 +73,12 @@ export function deviceRow(layout) {
     }
     return row;
   }
+
+  const getItem = (key) =>
+    read(key).catch((error) => {
+      hasReadFailed = true;
+      throw error;
+    });
 
   return { getItem, setItem, removeItem: AsyncStorage.removeItem };
 }
