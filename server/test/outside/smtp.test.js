@@ -25,7 +25,11 @@ describe('a mail server that says no', async () => {
   after(() => server.stop().then(sink.stop));
   const askCode = () => server.guest.post('/auth/code', { email: MESSAGE.to });
 
-  for (const text of ['5.1.1 User unknown in relay recipient table', 'No such user here', '<ports.authority@example.com>: no such user']) {
+  for (const text of [
+    '5.1.1 User unknown in relay recipient table',
+    'No such user here',
+    '<ports.authority@example.com>: no such user',
+  ]) {
     it(`to an address (${text}) is not asked again, and sign-in blames the field`, async () => {
       toRecipient = reply(550, text);
       await assert.doesNotReject(deliver(server, MESSAGE));

@@ -19,7 +19,8 @@ function toProblem(error) {
 export const replyWithError = (logger) => (error, request, response, next) => {
   const { status, code, message, details } = toProblem(error);
   const isAbandoned = error instanceof WaitEnded && response.destroyed;
-  if (status >= 500 && !isAbandoned) logger.error({ requestId: request.id, err: error }, 'request failed');
+  if (status >= 500 && !isAbandoned)
+    logger.error({ requestId: request.id, err: error }, 'request failed');
   if (response.headersSent) return next(error);
   if (details.retryAfterSeconds) response.set('retry-after', details.retryAfterSeconds);
   response.set('cache-control', 'no-store');
