@@ -98,6 +98,13 @@ test('before the start, the papers have the prices that the catalog will, under 
   assert.equal(await scan(flyer), `http://lukluk.test/deals/${deal.id}`);
 });
 
+test('beside a multi-buy, the price of one keeps its unit', async () => {
+  const onions = await addProduct(shop, { nameEn: 'Onions', priceVt: 200, unit: 'kg' });
+  const deal = await addDeal(shop, { bundles: { [onions.id]: { qty: 3, priceVt: 500 } } });
+  for (const paper of ['flyer', 'tickets'])
+    assertInOrder((await read(deal, paper))[0], ['3 for 575 VT', '230 VT per kg']);
+});
+
 test('French, long and Chinese names stay on the page, and a lost photo stops nothing', async () => {
   const png = await plainPicture('red').png().toBuffer();
   const { url } = await shop.owner.post('/media', fileForm(png));

@@ -12,6 +12,8 @@ export const GAP = 9;
 // The sizes of a card's letters, at the `width` and `height` for which they were chosen.
 const PICTURED = { width: 176, height: 190, name: 13, price: 24, note: 11, tag: 11.5 };
 const PLAIN = { width: 150, height: 124, name: 14, price: 28, note: 10.5, tag: 11 };
+// With no photo in a row that has some, the name takes the photo's place.
+const AMONG_PICTURED = { ...PICTURED, name: 15 };
 
 const termsOf = ({ limit, until, endsEarly }) => dotted(limit, endsEarly && until);
 
@@ -40,9 +42,15 @@ function priceNotes(frame, { was, single, unit }, size) {
   ];
 }
 
-/** `noteLines` is the same along a row, so that its prices stand level. */
-function card(frame, special, noteLines) {
-  const model = special.photoUrl ? PICTURED : PLAIN;
+function modelFor({ photoUrl }, row) {
+  if (photoUrl) return PICTURED;
+  return row.some((other) => other.photoUrl) ? AMONG_PICTURED : PLAIN;
+}
+
+/** A card is laid out with the specials of its `row` in mind, so that their prices stand level. */
+function card(frame, special, row) {
+  const model = modelFor(special, row);
+  const noteLines = row.some(termsOf) ? 2 : 1;
   const modelHeight = model.height + (noteLines - 1) * model.note * LEADING;
   const scale = Math.min(frame.width / model.width, frame.height / modelHeight);
   const lineOf = (part) => model[part] * scale * LEADING;
@@ -53,9 +61,10 @@ function card(frame, special, noteLines) {
   const [, underTag] = cutTop(inside, 1.5 * lineOf('tag'));
   const figuresHeight = lineOf('price') + noteLines * lineOf('note');
   const wordsHeight = figuresHeight + (special.photoUrl ? 2.1 : 3.1) * lineOf('name');
+  const margin = model === PLAIN ? Math.max(0, (underTag.height - wordsHeight) / 2) : 0;
   const [photoRoom, wordsRoom] = special.photoUrl
     ? cutBottom(inside, wordsHeight, 2 * scale)
-    : [null, inset(underTag, 0, Math.max(0, (underTag.height - wordsHeight) / 2))];
+    : [null, inset(underTag, 0, margin)];
   const [nameRoom, figures] = cutBottom(wordsRoom, figuresHeight);
   const [priceRoom, notes] = cutTop(figures, lineOf('price'));
   const [noteRoom, termsRoom] = cutTop(notes, lineOf('note'));
@@ -80,9 +89,8 @@ export function cardGrid(frame, rows, columns) {
     const y = top;
     top += height + GAP;
     const left = frame.x + (step * (columns - specials.length)) / 2;
-    const noteLines = specials.some(termsOf) ? 2 : 1;
     return specials.flatMap((special, column) =>
-      card({ x: left + column * step, y, width: step - GAP, height }, special, noteLines),
+      card({ x: left + column * step, y, width: step - GAP, height }, special, specials),
     );
   });
 }

@@ -56,7 +56,7 @@ function priceEnd(product, shop, at) {
  * @property {string} tag "−17%"
  * @property {string} price "790 VT" or "3 for 500 VT"
  * @property {string} unit "per kg"
- * @property {string} single "200 VT each", beside a multi-buy
+ * @property {string} single "200 VT each" or "200 VT per kg", beside a multi-buy
  * @property {string} was the regular price of one, where that is lowered
  * @property {string} limit "While stocks last"
  * @property {string} until when this price ends
@@ -70,11 +70,14 @@ function specialsOf({ deal, shop, products, language, at }) {
     const day = formatShopTime(lastDayOf({ endsAt }, timezone), 'date', language);
     return t('until', { date: withHour(day, endsAt, { language, timezone }) });
   });
+  const singleText = (price, unit) =>
+    unit ? `${formatVatu(price)} ${unit}` : t('deals:each', { price });
   return products.map((product) => {
     const price = priceAt(product, shop, at);
     const { multiBuy, payableVt } = price;
     const isLowered = price.dealPriceVt !== null;
     const endsAt = priceEnd(product, shop, at) ?? deal.endsAt;
+    const unit = unitText(language, product.unit);
     return {
       name: bindUnits(nameIn(language, product)),
       sku: product.sku,
@@ -82,8 +85,8 @@ function specialsOf({ deal, shop, products, language, at }) {
       photoUrl: product.photoUrl,
       tag: isLowered || multiBuy ? dealTagText(language, price) : '',
       price: multiBuy ? multiBuyText(language, multiBuy) : priceText(language, payableVt),
-      unit: multiBuy ? '' : unitText(language, product.unit),
-      single: multiBuy ? t('deals:each', { price: payableVt }) : '',
+      unit: multiBuy ? '' : unit,
+      single: multiBuy ? singleText(payableVt, unit) : '',
       was: isLowered ? formatVatu(price.regularPayableVt) : '',
       limit: price.whileStocksLast ? t('deals:whileStocksLast') : '',
       until: untilText(endsAt),
