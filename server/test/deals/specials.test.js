@@ -83,6 +83,13 @@ test('works out a percentage and "3 for 2" from the regular price', async () => 
   assert.deepEqual(specials.map(briefly), ['RICE-5: 1 for 760', '9300633: 3 for 400']);
 });
 
+test('"buy 2 get 1 free" is 3 for the price of 2', async () => {
+  for (const offer of ['Buy 2 get 1 free', '2+1 free', '2 achetés = 1 offert']) {
+    const { specials } = await paste(`Tinned mackerel 425 g ${offer}`);
+    assert.deepEqual(specials.map(briefly), ['9300633: 3 for 400'], offer);
+  }
+});
+
 test('says why a row was left out, and offers the products that it may mean', async () => {
   const { specials, unread } = await paste(
     'RICE-5\t790',

@@ -1,4 +1,4 @@
-// Offers as shops write them: "790", "3 for 500", "3 for 2", "20% off".
+// Offers as shops write them: "790", "3 for 500", "3 for 2", "buy 2 get 1 free", "20% off".
 import { priceUnderDeal } from '../prices.js';
 
 /**
@@ -19,6 +19,8 @@ const MULTI_BUY = new RegExp(
   String.raw`^(?:(?:buy|any|les|lot de) )?(\d{1,3}) ?(?:for|pour|blong|à|[x×/=]) ?${PRICE}$`,
   'iu',
 );
+const SOME_FREE =
+  /^(?:buy )?([1-9]\d?)(?: get | ?\+ ?| achet[eé]e?s? ?= ?)([1-9]) (?:free|(?:offert|gratuit)e?s?)$/i;
 const PERCENTAGE = /^[-−]?([1-9]\d?) ?%(?: off)?$/i;
 
 /** @returns {?WrittenOffer} */
@@ -27,6 +29,8 @@ export function readOffer(written) {
   const text = written.replace(/\s+/g, ' ').replace(/[ .!]+$/, '');
   const [, qty, priceOfAll] = MULTI_BUY.exec(text) ?? [];
   if (qty > 0) return { qty: Number(qty), price: priceOfAll };
+  const [, paid, free] = SOME_FREE.exec(text) ?? [];
+  if (paid) return { qty: Number(paid) + Number(free), price: paid };
   const [, percentOff] = PERCENTAGE.exec(text) ?? [];
   if (percentOff) return { qty: 1, percentOff: Number(percentOff) };
   const [, price] = SINGLE.exec(text) ?? [];
