@@ -11,11 +11,12 @@ import { serverNow } from '../../../stores/serverClock';
 import { showPapers } from '../planner/DealPapers';
 import { useDealActions } from '../planner/useDealActions';
 import { DealPreview } from './DealPreview';
-import { inputOf, newValues, valuesOf } from './dealValues';
+import { choosesProducts, inputOf, newValues, valuesOf } from './dealValues';
 import { ProductFields } from './ProductFields';
 import { ScheduleFields } from './ScheduleFields';
 import { TypedDeal } from './TypedDeal';
 import { useSteepCutCheck } from './useSteepCutCheck';
+import { useUnreadRows } from './useUnreadRows';
 import { WordingFields } from './WordingFields';
 
 const PREVIEW_WIDTH = 375;
@@ -36,7 +37,7 @@ function DeleteDeal({ deal, timezone }) {
   );
 }
 
-function useDealForm({ id: businessId, timezone }, deal, productIds) {
+function useDealForm({ id: businessId, timezone }, deal, productIds, unread) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const save = useSaveDeal({ businessId, id: deal?.id });
@@ -62,6 +63,7 @@ function useDealForm({ id: businessId, timezone }, deal, productIds) {
     draftKey: `deal/${businessId}/${deal?.id ?? 'new'}`,
     namespace: 'planner',
     async onSubmit(input, values) {
+      if (choosesProducts(values)) await unread.check();
       await checkSteepCuts(inputOf(values, timezone));
       const saved = await save.mutateAsync(input);
       offerPapers(saved);
@@ -76,7 +78,8 @@ export function DealForm({ business, deal, productIds }) {
   const { t } = useTranslation('planner');
   const styles = useStyles();
   const { isWide, contentWidth, gutter } = useLayout('wide');
-  const form = useDealForm(business, deal, productIds);
+  const unread = useUnreadRows();
+  const form = useDealForm(business, deal, productIds, unread);
   const input = inputOf(form.values, business.timezone);
   const phase = phaseAt(input, serverNow());
   const column = [styles.column, { paddingHorizontal: gutter }];
@@ -102,7 +105,7 @@ export function DealForm({ business, deal, productIds }) {
             <Form form={form} gap="xl" style={column}>
               <WordingFields business={business} />
               <ScheduleFields timezone={business.timezone} input={input} />
-              <ProductFields width={formWidth} />
+              <ProductFields width={formWidth} unread={unread} />
               {!isWide && preview}
               {deal && <DeleteDeal deal={deal} timezone={business.timezone} />}
             </Form>

@@ -89,11 +89,10 @@ function Warnings() {
   );
 }
 
-function ProductTable({ width }) {
+function ProductTable({ width, unread }) {
   const { t } = useTranslation('planner');
   const { productIds, discount } = useFormikContext().values;
   const [isPicking, setPicking] = useState(false);
-  const [unread, setUnread] = useState([]);
   const look = { variant: 'soft', style: styles.way };
   return (
     <>
@@ -104,9 +103,9 @@ function ProductTable({ width }) {
           onPress={() => setPicking(true)}
           {...look}
         />
-        {discount !== 'percent' && <PasteSpecials onUnread={setUnread} {...look} />}
+        {discount !== 'percent' && <PasteSpecials onUnread={unread.setRows} {...look} />}
       </Row>
-      <UnreadRows rows={unread} onChange={setUnread} />
+      <UnreadRows rows={unread.rows} onChange={unread.setRows} />
       <Warnings />
       <DeletedProducts />
       {productIds.length > 0 && !isPicking && <ChosenProducts width={width} />}
@@ -115,14 +114,15 @@ function ProductTable({ width }) {
   );
 }
 
-export function ProductFields({ width }) {
+/** `unread` is what `useUnreadRows` gives. */
+export function ProductFields({ width, unread }) {
   const { t } = useTranslation('planner');
   const { values } = useFormikContext();
   return (
     <Section title={t('products.heading')}>
       <Card gap="lg">
         <DiscountFields />
-        {choosesProducts(values) ? <ProductTable width={width} /> : <Warnings />}
+        {choosesProducts(values) ? <ProductTable width={width} unread={unread} /> : <Warnings />}
       </Card>
     </Section>
   );

@@ -1,5 +1,6 @@
 import { dotted } from '@lukluk/domain/catalog/wording';
 import { useFormikContext } from 'formik';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useNameOf } from '../../../components/catalog/hooks';
@@ -28,10 +29,16 @@ function MultiBuyTick({ product, inColumns }) {
   const { t } = useTranslation('planner');
   const { values, setFieldValue } = useFormikContext();
   const { id } = product;
+  // A second tap brings back what the first one took away.
+  const putAside = useRef(new Map());
   if (values.discount !== 'prices') return null;
   function change(isMultiBuy) {
-    setFieldValue(`bundles.${id}`, isMultiBuy ? NEW_BUNDLE : undefined);
-    if (isMultiBuy) setFieldValue(`prices.${id}`, undefined);
+    const typed = { price: values.prices[id], bundle: values.bundles[id] };
+    const fresh = isMultiBuy ? { bundle: NEW_BUNDLE } : { price: typed.price };
+    const { price, bundle } = putAside.current.get(isMultiBuy) ?? fresh;
+    putAside.current.set(!isMultiBuy, typed);
+    setFieldValue(`bundles.${id}`, bundle);
+    setFieldValue(`prices.${id}`, price);
   }
   return (
     <Tick
