@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import { addCategory, addDeal, addProduct, createShop, createUser } from '../support/factories.js';
 import { readPdf } from '../support/pdfs.js';
+import { requestQuote } from '../support/quotes.js';
 import { fileForm, plainPicture } from '../support/uploads.js';
 import { expect, expectAccessible, test } from './fixtures.js';
 
@@ -89,6 +90,67 @@ test('forty pasted specials run for four weeks, and seven tins cost 1 200 VT', a
   await shopper.goto(`/quotes/${id}`);
   await expect(button(shopper, /^Accept/)).toBeVisible();
   await expect(line).toContainText(/1\s200\sVT/);
+});
+
+async function tinsOnMultiBuy(server) {
+  const shop = await createShop(server, { pricesIncludeVat: true });
+  const tin = await addProduct(shop, { nameEn: 'Tinned mackerel 425 g', priceVt: 200 });
+  await addDeal(shop, { bundles: { [tin.id]: { qty: 3, priceVt: 500 } } });
+  return shop;
+}
+
+test('seven tins cost 1 200 VT from a list', async ({ pageFor, server }) => {
+  await tinsOnMultiBuy(server);
+  const page = await pageFor(await createUser(server));
+  await page.goto('/');
+  await link(page, /Get quotes for a list/).click();
+  await page.getByRole('textbox', { name: 'Type an item' }).fill('7 tinned mackerel 425 g');
+  await page.keyboard.press('Enter');
+  await button(page, 'Continue with 1 shop').click();
+  await expect(page.getByText(/about 1\s200\sVT/)).toBeVisible();
+  await button(page, 'Request quote').click();
+  await expect(page.getByRole('main')).toContainText(/Total at catalog prices1\s200\sVT/);
+});
+
+test('tins that were asked for by name are quoted with their multi-buy', async ({
+  pageFor,
+  server,
+}) => {
+  const shop = await tinsOnMultiBuy(server);
+  const lines = [{ name: 'tinned mackerel', qty: 7 }];
+  const { id } = await requestQuote(await createUser(server), shop, lines);
+  const quoted = async () => (await shop.owner.get(`/quote-requests/${id}`)).quotation?.totalVt;
+  const page = await pageFor(shop.owner, { viewport: { width: 1280, height: 800 } });
+  await page.goto(`/business/${shop.id}/quotes/${id}`);
+  await button(page, /^Take Tinned mackerel/).click();
+  await expect(page.getByRole('main')).toContainText(/1\s200\sVT/);
+  await page.getByRole('textbox', { name: /^Quantity/ }).fill('9');
+  await button(page, /^Send quotation/).click();
+  await expect.poll(quoted).toBe(1500);
+});
+
+test('neither a pasted row nor a typed price is dropped unasked', async ({ pageFor, server }) => {
+  const shop = await createShop(server);
+  const { id } = await addProduct(shop);
+  const deals = async () => (await shop.owner.get(`${shop.path}/deals`)).items;
+  const page = await pageFor(shop.owner);
+  await page.goto(`/business/${shop.id}/deals/new`);
+  await field(page, 'Title').fill('Tool week');
+  await button(page, 'Paste or upload specials').click();
+  await field(page, 'Your specials').fill('Claw hammer 790\nAnvil 9000');
+  await button(page, 'Add these specials').click();
+  const multiBuy = page.getByRole('checkbox', { name: /^Multi-buy/ });
+  await multiBuy.check();
+  await multiBuy.uncheck();
+
+  await button(page, 'Start deal now').click();
+  await expect(page.getByRole('dialog')).toContainText('Anvil 9000');
+  await button(page, 'Go back and correct').click();
+  await expect(page.getByText('Not saved yet')).toBeVisible();
+  expect(await deals()).toEqual([]);
+  await button(page, 'Start deal now').click();
+  await button(page, 'Save anyway').click();
+  await expect.poll(deals).toMatchObject([{ prices: { [id]: 790 } }]);
 });
 
 test('a multi-buy that ends while it is in the cart is flagged', async ({ page, server }) => {

@@ -1,10 +1,12 @@
+import { withBundles } from '@lukluk/domain/deals/prices';
 import { compareNames, readNames } from '@lukluk/domain/names/compareNames';
 import * as api from '@lukluk/domain/quotes/desk/endpoints';
 import { fold } from '@lukluk/domain/text/fold';
 import { byId, onePage } from './replies';
 
 export function deskHandlers(data) {
-  const productsOf = (id) => data.products.filter(({ businessId }) => businessId === id);
+  const productsOf = (id) =>
+    data.products.filter(({ businessId }) => businessId === id).map(withBundles);
 
   function listMatches({ params }) {
     const { businessId, lines } = byId(data.requests, params.requestId);

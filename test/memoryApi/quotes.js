@@ -1,3 +1,4 @@
+import { withBundles } from '@lukluk/domain/deals/prices';
 import { afterDecision } from '@lukluk/domain/quotes/decisions';
 import * as api from '@lukluk/domain/quotes/endpoints';
 import { requireAllowed } from '@lukluk/domain/quotes/guards';
@@ -154,7 +155,7 @@ function shopHandlers(data, named) {
   return [
     [api.listInbox, (call) => onePage(filtered('shop', inboxOf(call), call.query))],
     [api.countInbox, countInbox],
-    [api.getReplyFacts, () => ({ allowsPart, products: data.products })],
+    [api.getReplyFacts, () => ({ allowsPart, products: data.products.map(withBundles) })],
     [api.sendQuotation, answer],
     [api.refuseRequest, (call) => answer(call, refusalReply(named(call), call.body, new Date()))],
     [api.markReady, marking('ready')],

@@ -78,6 +78,12 @@ export function itemPriceAt(item, vatSetup, now) {
 export const dealEndsOf = ({ deals, variantOnDeal }) =>
   [...deals, ...(variantOnDeal?.deals ?? [])].map(({ endsAt }) => endsAt);
 
+/** A product that was just read, with the `bundles` of its multi-buys: for replies that have no `deals`. */
+export const withBundles = (product) => ({
+  ...product,
+  bundles: product.deals.flatMap(({ bundle }) => bundle ?? []),
+});
+
 /** A line of `qty` of a product at `now`: its best single price, and the `bundle` that saves most. */
 export function lineAt({ priceVt, deals }, qty, now) {
   const live = dealsAt({ priceVt, deals }, now);

@@ -1,7 +1,7 @@
 // From a wanted list and a shop's matches to the request that the shop will get.
 import { DELIVERY_METHODS, offeredDelivery } from '../businesses/delivery.js';
 import { isCloseFit } from '../matching/fits.js';
-import { bundleSaving, documentTotals } from '../money/pricing.js';
+import { bestBundleSaving, documentTotals } from '../money/pricing.js';
 import { packsNeeded } from '../names/comparePacks.js';
 import { MAX_QUANTITY } from '../quotes/limits.js';
 import { nameIn } from '../text/languages.js';
@@ -57,10 +57,7 @@ export function listMethod({ details: { deliveryMethod } }, shops) {
 function lineToAsk({ item, match, qty }, language) {
   if (!match) return { name: nameIn(language, item), qty };
   const line = { productId: match.productId, unitPriceVt: match.unitPriceVt, qty };
-  return {
-    ...line,
-    savingVt: Math.max(0, ...match.bundles.map((bundle) => bundleSaving(line, bundle))),
-  };
+  return { ...line, savingVt: bestBundleSaving(line, match.bundles) };
 }
 
 /** Stockists with their `totals` and `delivery`. One that `lacksMethod` has none until it is chosen. */

@@ -17,6 +17,10 @@ export function bundleSaving({ qty, unitPriceVt }, bundle) {
   return Math.floor(qty / bundle.qty) * savingOnEach;
 }
 
+/** Of several multi-buys, the one that gives the lower amount applies. */
+export const bestBundleSaving = (line, bundles) =>
+  Math.max(0, ...bundles.map((bundle) => bundleSaving(line, bundle)));
+
 /** @param {PricedLine} line one that is unavailable or unpriced comes to nothing */
 export const lineAmount = ({ qty, unitPriceVt, savingVt, available = true }) =>
   available ? Math.max(0, qty * (unitPriceVt ?? 0) - (savingVt ?? 0)) : 0;

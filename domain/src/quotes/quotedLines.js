@@ -1,8 +1,8 @@
 // From the lines of a shop's reply to those of its quotation. What a line leaves out stays as it was
 // last quoted or, the first time, as it was requested.
 import { invalidField } from '../api/problem.js';
-import { lineAt } from '../deals/prices.js';
-import { bundleSaving, lineAmount } from '../money/pricing.js';
+import { lineAt, withBundles } from '../deals/prices.js';
+import { bestBundleSaving, bundleSaving, lineAmount } from '../money/pricing.js';
 import { isSameItem, itemOfLine, itemOfProduct, typedItem } from './items.js';
 import { MAX_EXTRAS } from './limits.js';
 
@@ -39,11 +39,18 @@ export const lastPriceOf = ({ available, unitPriceVt }) =>
 const isPricedAs = (line, other) =>
   isSameItem(line, other) && line.unitPriceVt === other.unitPriceVt;
 
-/** The multi-buy that a request kept holds while the line has the same product at the same price. */
-export const savingAsRequested = (line, requested) =>
-  requested && isPricedAs(line, requested) ? bundleSaving(line, requested.bundle) : 0;
+/**
+ * What was requested has the multi-buy that the request kept, and any other `product` today's
+ * `bundles`. Neither holds once the shop gives a price of its own.
+ */
+export function multiBuySaving(line, requested, product) {
+  if (requested && isSameItem(line, requested))
+    return isPricedAs(line, requested) ? bundleSaving(line, requested.bundle) : 0;
+  const isAtTodaysPrice = product && line.unitPriceVt === (product.dealPriceVt ?? product.priceVt);
+  return isAtTodaysPrice ? bestBundleSaving(line, product.bundles) : 0;
+}
 
-function savingOf(line, answer, start, requested) {
+function savingOf(line, answer, start, { requested, products }) {
   if (answer.savingVt !== undefined) {
     const max = lineAmount({ qty: line.qty, unitPriceVt: line.unitPriceVt });
     if (answer.savingVt <= max) return answer.savingVt;
@@ -51,11 +58,12 @@ function savingOf(line, answer, start, requested) {
   }
   if ('savingVt' in start && isPricedAs(line, start) && line.qty === start.qty)
     return start.savingVt;
-  return savingAsRequested(line, requested);
+  const product = products.find(({ id }) => id === line.productId);
+  return multiBuySaving(line, requested, product && withBundles(product));
 }
 
 /** `start`, with whatever the answer gives. To give a figure is to offer the line. */
-function withFigures(start, answer, requested) {
+function withFigures(start, answer, { products }, requested) {
   const givesFigure = answer.qty > 0 || answer.unitPriceVt !== undefined;
   const {
     available = start.available || givesFigure,
@@ -69,7 +77,7 @@ function withFigures(start, answer, requested) {
   }
 
   const line = { ...start, available, qty, unitPriceVt: unitPriceVt ?? 0, readyInDays, note };
-  return { ...line, savingVt: savingOf(line, answer, start, requested) };
+  return { ...line, savingVt: savingOf(line, answer, start, { requested, products }) };
 }
 
 /** Which `item` answers a requested line, and whether it is offered instead. */
@@ -106,7 +114,7 @@ function answerLine(answer, requested, lastQuoted, catalog) {
   const start =
     earlier.find((line) => isSameItem(line, item)) ??
     offerAfresh(answer, item, requested.qty, catalog);
-  const line = withFigures(start, answer, requested);
+  const line = withFigures(start, answer, catalog, requested);
   return {
     ...line,
     id: requested.id,
@@ -120,7 +128,12 @@ function extraLine(answer, lastQuoted, catalog) {
   const item = answer.productId || answer.name ? answer : lastQuoted;
   const start =
     lastQuoted && isSameItem(lastQuoted, item) ? lastQuoted : offerAfresh(answer, item, 1, catalog);
-  return { ...withFigures(start, answer), id: lastQuoted?.id ?? null, extra: true, covers: 0 };
+  return {
+    ...withFigures(start, answer, catalog),
+    id: lastQuoted?.id ?? null,
+    extra: true,
+    covers: 0,
+  };
 }
 
 /** An extra is the same line as before if it has that line's id or, with none, its item. */

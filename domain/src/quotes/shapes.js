@@ -1,5 +1,6 @@
 import { z } from 'zod/v3';
 import { DELIVERY_METHODS } from '../businesses/delivery.js';
+import { bundleShape } from '../catalog/shapes.js';
 import { shopperSnapshotShape, shopSnapshotShape } from './snapshots.js';
 import { REFUSAL_REASONS, REQUEST_STATES } from './states.js';
 
@@ -23,7 +24,7 @@ const lineShape = z.object({
 const requestLineShape = lineShape.extend({
   unitPriceVt: z.number().nullable(),
   regularPriceVt: z.number().nullable(),
-  bundle: z.object({ qty: z.number(), priceVt: z.number() }).nullable(),
+  bundle: bundleShape.nullable(),
   dealId: optionalText,
   dealEnded: z.boolean(),
 });
@@ -116,6 +117,7 @@ export const replyFactsShape = z.object({
       stock: z.number().nullable(),
       priceVt: z.number().nullable(),
       dealPriceVt: z.number().nullable(),
+      bundles: z.array(bundleShape),
     }),
   ),
 });

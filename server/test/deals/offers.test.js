@@ -46,6 +46,17 @@ test('seven tins at 3 for 500 cost 1 200 in the request, the quotation and the c
   );
 });
 
+test('a product that the shop offers has its multi-buy, at any quantity and at no other price', async () => {
+  await addDeal(shop, { bundles });
+  const request = await requestQuote(await createUser(server), shop, [{ name: 'Tinfis', qty: 4 }]);
+  const totalFor = async (reply) => (await sendQuotation(shop, request, reply)).quotation.totalVt;
+  const productId = tin.id;
+  assert.equal(await totalFor({ lines: [{ productId, qty: 7 }] }), 1200);
+  assert.equal(await totalFor({ lines: [{ qty: 9 }] }), 1500);
+  assert.equal(await totalFor({ extras: [{ productId, qty: 3 }] }), 2000);
+  assert.equal(await totalFor({ lines: [{ unitPriceVt: 190 }] }), 1710);
+});
+
 test("a shopper's list is told of the multi-buy", async () => {
   await addDeal(shop, { bundles });
   const list = { items: [{ nameEn: tin.nameEn }], includeShopIds: [shop.id] };

@@ -85,7 +85,13 @@ describe("a shop's reply", () => {
       products.map(({ stock }) => stock),
       [300, 120, 1, 12, 3],
     );
-    assert.deepEqual(products[4], { id: smallTin.id, stock: 3, priceVt: 8000, dealPriceVt: null });
+    assert.deepEqual(products[4], {
+      id: smallTin.id,
+      stock: 3,
+      priceVt: 8000,
+      dealPriceVt: null,
+      bundles: [],
+    });
   });
 
   it('keeps the tax number, payment details and terms of its day, which are never public', async () => {

@@ -3,22 +3,24 @@ import { z } from 'zod/v3';
 import { endpoint } from '../../api/endpoint.js';
 import { pageOf } from '../../api/paging.js';
 import { searchText } from '../../catalog/filters.js';
-import { productShape } from '../../catalog/shapes.js';
+import { bundleShape, productShape } from '../../catalog/shapes.js';
 import { FITS } from '../../matching/fits.js';
 import { differenceShape } from '../../names/shapes.js';
 
 // It has no `deals`, by which the app would take a hidden product for one that shoppers can see.
-const offerShape = productShape.pick({
-  id: true,
-  nameEn: true,
-  nameFr: true,
-  sku: true,
-  unit: true,
-  stock: true,
-  imageUrls: true,
-  priceVt: true,
-  dealPriceVt: true,
-});
+const offerShape = productShape
+  .pick({
+    id: true,
+    nameEn: true,
+    nameFr: true,
+    sku: true,
+    unit: true,
+    stock: true,
+    imageUrls: true,
+    priceVt: true,
+    dealPriceVt: true,
+  })
+  .extend({ bundles: z.array(bundleShape) });
 
 const matchShape = offerShape.extend({ fit: z.enum(FITS), differences: z.array(differenceShape) });
 

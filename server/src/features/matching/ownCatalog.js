@@ -1,4 +1,5 @@
 // What a shop may offer in a quotation: its own products, hidden and sold-out ones too.
+import { withBundles } from '@lukluk/domain/deals/prices';
 import { isCloseFit } from '@lukluk/domain/matching/fits';
 import keyBy from 'lodash/keyBy.js';
 import { wholeList } from '../../plumbing/db/paging.js';
@@ -14,7 +15,7 @@ const MOST_FOUND = 8;
 async function readPrices(db, shopId, matches, now) {
   const ids = matches.map(({ id }) => id);
   const products = keyBy(await findShopProducts(db, shopId, ids, now), 'id');
-  return (match) => (products[match.id] ? { ...match, ...products[match.id] } : []);
+  return (match) => (products[match.id] ? { ...match, ...withBundles(products[match.id]) } : []);
 }
 
 const isAnotherThing = ({ differences }) => differences.some(({ kind }) => kind === 'thing');

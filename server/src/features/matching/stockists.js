@@ -1,3 +1,4 @@
+import { withBundles } from '@lukluk/domain/deals/prices';
 import { countStocked } from '@lukluk/domain/matching/fits';
 import { compareNames, readNames } from '@lukluk/domain/names/compareNames';
 import keyBy from 'lodash/keyBy.js';
@@ -33,12 +34,12 @@ function verdictOn(item, product) {
   return { fit: 'possible', differences: [], ...verdict };
 }
 
-const toMatch = ({ id, nameEn, nameFr, priceVt, dealPriceVt, deals }, { fit, differences }) => ({
+const toMatch = ({ id, nameEn, nameFr, priceVt, dealPriceVt, bundles }, { fit, differences }) => ({
   productId: id,
   nameEn,
   nameFr,
   unitPriceVt: dealPriceVt ?? priceVt,
-  bundles: deals.flatMap(({ bundle }) => bundle ?? []),
+  bundles,
   fit,
   differences,
 });
@@ -59,7 +60,7 @@ async function priceMatches(db, { shopId, matches }, items, now) {
       products[id] ? { id, ...verdictOn(item, products[id]) } : [],
     );
     return unionBy(origins, matches[at], 'id').flatMap((match) =>
-      products[match.id] ? toMatch(products[match.id], match) : [],
+      products[match.id] ? toMatch(withBundles(products[match.id]), match) : [],
     );
   });
 }

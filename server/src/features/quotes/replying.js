@@ -1,5 +1,6 @@
 // A shop's answer to a request: a quotation, a correction or a refusal.
 import { accessDenied, conflict } from '@lukluk/domain/api/problem';
+import { withBundles } from '@lukluk/domain/deals/prices';
 import { requireAllowed } from '@lukluk/domain/quotes/guards';
 import { MAX_REVISIONS } from '@lukluk/domain/quotes/limits';
 import { buildQuotation, refusalReply } from '@lukluk/domain/quotes/quotations';
@@ -23,16 +24,20 @@ async function findQuoteSettings(db, { businessId }) {
   return settings;
 }
 
+/** The products of `lines` and of the request's last quotation, as they are today. */
+const findProductsOf = (db, { businessId, quotation }, lines, now) =>
+  findShopProducts(db, businessId, productIdsIn([...lines, ...(quotation?.lines ?? [])]), now);
+
 export async function readReplyFacts(db, requestId, now) {
   const request = await findRequest(db, requestId, now);
   const { allowsPart } = await findQuoteSettings(db, request);
-  const ids = productIdsIn([...request.lines, ...(request.quotation?.lines ?? [])]);
-  return { allowsPart, products: await findShopProducts(db, request.businessId, ids, now) };
+  const products = await findProductsOf(db, request, request.lines, now);
+  return { allowsPart, products: products.map(withBundles) };
 }
 
 async function draftQuotation(tx, request, reply, now) {
   const business = await findQuoteSettings(tx, request);
-  const products = await findShopProducts(tx, request.businessId, productIdsIn(reply.lines), now);
+  const products = await findProductsOf(tx, request, reply.lines, now);
   return buildQuotation(request, reply, { business, products, now });
 }
 

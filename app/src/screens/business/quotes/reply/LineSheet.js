@@ -45,7 +45,7 @@ function Wait({ value = '', error, onChange }) {
 
 function LineOptions({ row, line, onSearch, onClose }) {
   const { t } = useTranslation('desk');
-  const { index, values, requested, actions } = row;
+  const { index, values, requested, product, actions } = row;
   const andClose = (act) => () => {
     onClose();
     act();
@@ -73,7 +73,7 @@ function LineOptions({ row, line, onSearch, onClose }) {
           label={t('line.isInstead')}
           value={isInstead(values)}
           onChange={(isOn) =>
-            actions.edit(index, { covers: isOn ? '' : undefined, qty: values.qty })
+            actions.edit(index, { covers: isOn ? '' : undefined, qty: values.qty }, product)
           }
         />
       )}

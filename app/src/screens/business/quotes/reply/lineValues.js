@@ -1,7 +1,7 @@
 // One line of the reply form: how it starts, how an edit changes it, and what is sent for it.
 import { quantity, quotedLine } from '@lukluk/domain/quotes/inputs';
 import { isSameItem, itemOfLine } from '@lukluk/domain/quotes/items';
-import { lastPriceOf, savingAsRequested } from '@lukluk/domain/quotes/quotedLines';
+import { lastPriceOf, multiBuySaving } from '@lukluk/domain/quotes/quotedLines';
 import { isSubstitute, proposeCovers, proposeQty } from '@lukluk/domain/quotes/desk/substitutes';
 import { amount } from '@lukluk/domain/validation/fields';
 import memoize from 'lodash/memoize';
@@ -76,14 +76,14 @@ export const readLine = oncePerLine((line) => {
   return areReadable(figures) ? figures : undefined;
 });
 
-/** Applies `changes`. The saving, and what a substitute covers, follow the figures. */
-export function editLine(before, requested, changes) {
+/** Applies `changes` to a line of `product`. The saving, and what a substitute covers, follow the figures. */
+export function editLine(before, requested, changes, product) {
   const line = { ...before, ...changes };
   const figures = figuresOf(line);
   if ('qty' in changes || 'unitPriceVt' in changes) {
     const offer = { ...(line.item ?? requested), ...figures };
     line.savingVt =
-      changes.savingVt ?? (areReadable(figures) && savingAsRequested(offer, requested));
+      changes.savingVt ?? (areReadable(figures) && multiBuySaving(offer, requested, product));
   }
   if ('qty' in changes && isInstead(line) && figures.qty) {
     line.covers = asText(proposeCovers(line.item, figures.qty, requested) ?? line.covers);
@@ -96,12 +96,13 @@ export function offerOnLine({ readyInDays, note }, requested, offer) {
   const line = { ...asRequested(requested), readyInDays, note };
   if (isSameItem(offer, requested)) return withoutBlanks(line);
   const isOther = isSubstitute(offer, requested);
-  return editLine(line, requested, {
+  const changes = {
     item: itemOfLine(offer),
     covers: isOther ? '' : undefined,
     qty: asText(isOther ? proposeQty(offer, requested) : requested.qty),
     unitPriceVt: asText(offer.unitPriceVt),
-  });
+  };
+  return editLine(line, requested, changes, offer.product);
 }
 
 export const extraLine = (offer) => ({

@@ -15,7 +15,7 @@ export function useLine({ index, values, requested, product, errors = {}, action
   const stock = product?.stock ?? null;
   const listPriceVt = product?.priceVt ?? null;
   const labelOf = (field) => t('line.ofItem', { field: t(`line.${field}`), item: name });
-  const set = (field) => (value) => actions.edit(index, { [field]: value });
+  const set = (field) => (value) => actions.edit(index, { [field]: value }, product);
   const mark = isInstead(values) ? 'instead' : !requested && 'extra';
 
   return {

@@ -67,9 +67,11 @@ function useLineActions({ lines: requested }, { setValues }, onProductChosen) {
     }
 
     return {
-      edit: (index, changes) =>
+      edit: (index, changes, product) =>
         changeLines((lines) =>
-          lines.map((line, at) => (at === index ? editLine(line, requested[at], changes) : line)),
+          lines.map((line, at) =>
+            at === index ? editLine(line, requested[at], changes, product) : line,
+          ),
         ),
       offer: (index, offer) => offerEach({ [index]: offer }),
       offerEach,
@@ -91,10 +93,10 @@ export function useReplyLines(request, form) {
   const inputs = useLineInputs(form);
   useLineTraits(request, form);
 
-  const products = useMemo(
-    () => keyBy([...chosen, ...(facts?.products ?? [])], 'id'),
-    [chosen, facts],
-  );
+  const products = useMemo(() => {
+    const proposed = matched?.flatMap(({ matches }) => matches) ?? [];
+    return keyBy([...proposed, ...chosen, ...(facts?.products ?? [])], 'id');
+  }, [matched, chosen, facts]);
   const matchedLines = useMemo(() => keyBy(matched, 'lineId'), [matched]);
   const errors = lineErrors(form);
   const rows = allLines(form.values).map((values, index) => {
