@@ -50,33 +50,50 @@ async function startWorkers({ db, logger }, { tasks, concurrency, crontab }) {
 }
 
 /** Runs one lane of tasks. Each lane has workers of its own, so that none starves another. */
-export async function startJobRunner(services, lane) {
-  let workers = await startWorkers(services, lane);
-  let checks = Promise.resolve();
+export async function startJobRunner(services, lane, { heartbeatMs = HEARTBEAT_MS } = {}) {
+  const { db, logger } = services;
+  let workers;
 
-  async function keepAlive() {
+  async function start() {
+    workers = await startWorkers(services, lane);
+    await beat(db, workers.id);
+  }
+
+  async function recover() {
     // The queue's workers give up for good when an outage outlasts their retries.
-    if (workers.stopped) workers = await startWorkers(services, lane);
-    await beat(services.db, workers.id);
-    if (!(await findLostJob(services.db, workers))) return;
+    if (workers.stopped) await start();
+    if (!(await findLostJob(db, workers))) return;
 
     // The queue frees only all of a runner's jobs, so those under way must end first.
     await workers.runner.stop();
-    await services.db.rows(sql`select graphile_worker.force_unlock_workers(${[workers.id]})`);
-    workers = await startWorkers(services, lane);
-    await beat(services.db, workers.id);
+    await db.rows(sql`select graphile_worker.force_unlock_workers(${[workers.id]})`);
+    await start();
   }
-  function check() {
-    checks = checks.then(keepAlive).catch((err) => services.logger.warn({ err }, 'no heartbeat'));
+
+  function repeat(step, failure) {
+    let steps = Promise.resolve();
+    const timer = setInterval(() => {
+      steps = steps.then(step).catch((err) => logger.warn({ err }, failure));
+    }, heartbeatMs);
+    return function stopRepeating() {
+      clearInterval(timer);
+      return steps;
+    };
   }
-  await keepAlive();
-  const heartbeat = setInterval(check, HEARTBEAT_MS);
+
+  await start();
+  // It beats on while jobs are being finished, or another runner would do them again.
+  const stopBeating = repeat(() => beat(db, workers.id), 'no heartbeat');
+  const stopRecovering = repeat(recover, 'jobs not recovered');
 
   return {
     async stop() {
-      clearInterval(heartbeat);
-      await checks;
-      if (!workers.stopped) await workers.runner.stop();
+      try {
+        await stopRecovering();
+        if (!workers.stopped) await workers.runner.stop();
+      } finally {
+        await stopBeating();
+      }
     },
   };
 }
