@@ -174,7 +174,7 @@ for (const [choice, photoCount] of [
     const { id, version } = await addProduct(shop);
     const page = await pageFor(shop.owner);
     await page.goto(`/business/${shop.id}/products/${id}`);
-    await page.route('**/api/media', (route) => route.fulfill({ status: 503 }), { times: 1 });
+    await page.route(/\/api\/media\b/, (route) => route.fulfill({ status: 503 }), { times: 1 });
     const chooser = page.waitForEvent('filechooser');
     await button(page, 'Add photos').click();
     await (

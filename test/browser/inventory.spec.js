@@ -26,7 +26,7 @@ test('an owner adds a product with photos and a new category, then deletes it', 
   await page.getByLabel('Stock').fill('12');
   await expect(page.getByText('Shoppers pay 1 150 VT with VAT.')).toBeVisible();
 
-  await page.route('**/api/media', (route) => route.fulfill({ status: 503 }), { times: 1 });
+  await page.route(/\/api\/media\b/, (route) => route.fulfill({ status: 503 }), { times: 1 });
   await chooseFiles(page, 'Add photos', [
     await pictureFile(plainPicture('transparent', 2000, 1000), 'png'),
     await pictureFile(plainPicture('teal'), 'jpeg'),

@@ -57,13 +57,14 @@ test('Back from a related product shows the first', async () => {
 
 test('Back leads from the items of asking to the shops, and loses no pick', async () => {
   const api = createMemoryApi();
-  const lines = ['Rope for anchors', 'Sail', 'Mast'].map((name) => ({ name, qty: 2 }));
+  const lines = ['Anchor rope', 'Sail', 'Mast'].map((name) => ({ name, qty: 2 }));
   addRequest(api.data, { businessId: '1', deliveryMethod: 'collection', note: '', lines });
   const { user } = await openOverHome('/ask?requestId=1', { api, signedIn: true });
   await user.press(await button('Continue with 1 shop'));
   await user.press(await button(/Reef Supplies/));
-  await user.press(await button(/Rope for anchors/));
+  await user.press(await button(/Anchor rope/));
   await user.press(screen.getByRole('radio', { name: /by name/ }));
+  await user.press(await button('Done'));
 
   await goBack();
   await user.press(await button('Continue with 1 shop'));

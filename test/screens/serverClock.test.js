@@ -1,6 +1,6 @@
 import { act, renderHook } from '@testing-library/react-native';
 import { useServerNow } from '../../app/src/services/clock';
-import { rehydrateStore } from '../../app/src/stores/persistedStore';
+import { hydrateStores, rehydrateStore } from '../../app/src/stores/persistedStore';
 import {
   catchUpServerClock,
   markServerClock,
@@ -14,6 +14,7 @@ const HOUR = 3_600_000;
 const elapsed = () => serverNow() - SERVER_MS;
 const turnDeviceClock = (ms) => jest.setSystemTime(Date.now() + ms);
 
+beforeAll(() => hydrateStores());
 beforeEach(() => {
   jest.useFakeTimers({ now: new Date('2019-05-01T00:00:00Z') });
   syncServerClock(SERVER_MS, 0);
