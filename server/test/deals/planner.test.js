@@ -207,6 +207,20 @@ describe('the planner', () => {
     await ask(hammer);
     assert.equal((await planned('ended'))[0].requestCount, 2);
   });
+
+  it('counts requests as its figures do: under a better deal too, and none from a member', async () => {
+    await addDeal(shop, { productIds: [hammer.id], percentOff: 10 });
+    await addDeal(shop, { productIds: [hammer.id], percentOff: 30 });
+    const lines = [lineFor(await server.guest.get(`/products/${hammer.id}`), 1)];
+    for (const sender of [await createUser(server), shop.owner]) await requestQuote(sender, shop, lines);
+
+    const counts = [];
+    for (const { id, requestCount } of await planned('live')) {
+      const { requests } = await shop.owner.get(`${shop.path}/deals/${id}/figures`);
+      counts.push(requestCount, requests);
+    }
+    assert.deepEqual(counts, [1, 1, 1, 1]);
+  });
 });
 
 describe('the catalog on another day', () => {

@@ -2,12 +2,10 @@
 import { notFound } from '@lukluk/domain/api/problem';
 import { fromShopTime, inShopTime, shopDate } from '@lukluk/domain/time/shopTime';
 import sql from 'sql-template-tag';
-import { isMemberOf } from './counting.js';
+import { IS_FROM_SHOPPER, REQUESTS_OF_DEAL } from './requests.js';
 
 const TOP = 5;
 const MOST_CHARTED_DAYS = 31;
-
-const IS_FROM_SHOPPER = sql`not ${isMemberOf(sql`r.business_id`, sql`r.shopper_id`)}`;
 
 /**
  * @typedef {object} Scope conditions that say what the figures are of
@@ -70,14 +68,15 @@ export async function readDealFigures(db, { businessId, dealId }, now) {
     first: shopDate(deal.startsAt, deal.timezone),
     last: shopDate(Math.min(now, Date.parse(deal.endsAt) - 1), deal.timezone),
   };
-  const hasItsPrice = sql`r.id in (select request_id from quote_request_lines where deal_id = ${dealId})`;
+  const isOfDeal = sql`r.id in (
+    select counted.id from deals d, lateral (${REQUESTS_OF_DEAL}) counted where d.id = ${dealId})`;
   return readFigures(db, businessId, dates, {
     isVisit: sql`kind = 'deal_visit' and subject = ${deal.id}`,
     isCall: sql`kind = 'deal_call' and subject = ${deal.id}`,
     isProduct: sql`(${deal.wholeShop}
       or p.id in (select product_id from deal_products where deal_id = ${dealId})
       or p.category_id in (select id from categories where path && ${deal.categoryIds}::bigint[]))`,
-    isRequest: hasItsPrice,
-    isOrder: hasItsPrice,
+    isRequest: isOfDeal,
+    isOrder: isOfDeal,
   });
 }

@@ -2,6 +2,7 @@ import { MOST_BARS } from '@lukluk/domain/deals/planner/timeline';
 import sql, { empty, raw } from 'sql-template-tag';
 import { readCursor, toPage } from '../../../plumbing/db/paging.js';
 import { dealIsLive } from '../../catalog/listing.js';
+import { REQUESTS_OF_DEAL } from '../../figures/requests.js';
 import { datePosition } from '../liveDeals.js';
 import { reviewDeals } from './warnings.js';
 
@@ -12,14 +13,7 @@ const PHASES = {
   ended: { holds: (now) => sql`d.ends_at <= ${now}`, date: 'ends_at', order: 'desc' },
 };
 
-/** Requests that were sent while the deal `d` ran, and had any of its products. */
-const requestCount = sql`(
-  select count(distinct r.id)::int
-  from quote_requests r join quote_request_lines line on line.request_id = r.id
-  where r.business_id = d.business_id and ${dealIsLive('d', raw('r.created_at'))}
-    and (line.deal_id = d.id
-      or line.product_id in (select product_id from deal_products where deal_id = d.id))
-)`;
+const requestCount = sql`(select count(*)::int from (${REQUESTS_OF_DEAL}) counted)`;
 
 export async function readPlannedDeals(db, businessId, { phase, cursor, limit }, now) {
   const { holds, date, order } = PHASES[phase];
