@@ -50,6 +50,13 @@ export const addGroup = (shop, fields) =>
     ...fields,
   });
 
+/** Edits a group as it stands now. */
+export async function editGroup(shop, { id }, changes) {
+  const path = `${shop.path}/product-groups/${id}`;
+  const { version } = await shop.owner.get(path);
+  return shop.owner.patch(path, { version, ...changes });
+}
+
 /** A deal that is live unless its dates are given. */
 export const addDeal = (shop, fields) =>
   shop.owner.post(`${shop.path}/deals`, {

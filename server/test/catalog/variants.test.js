@@ -208,6 +208,15 @@ test("a form cannot put back a variant's stock that someone has changed since", 
   await assert.rejects(shop.owner.patch(path, group), { code: 'stale_version' });
 });
 
+test("an edit that names no version cannot drop a colleague's variant", async () => {
+  const { shop, group, path } = await shopWithBoots();
+  const { version, variants } = group;
+  const added = { optionValues: ['11', 'Black'], priceVt: 7600 };
+  const colleagues = await shop.owner.patch(path, { version, variants: [...variants, added] });
+  await assert.rejects(shop.owner.patch(path, { variants }), ({ details }) => 'version' in details.fields);
+  assert.deepEqual(await shop.owner.get(path), colleagues);
+});
+
 test('a name is kept unless it would not tell its variant from the others', async () => {
   const shop = await createShop(server);
   const variants = [];
@@ -241,7 +250,7 @@ test('a group that pickers could not show is refused whole', async () => {
   ];
   for (const [variant, field, code] of refusals) {
     await assert.rejects(
-      shop.owner.patch(path, { variants: [eight, variant] }),
+      shop.owner.patch(path, { version: group.version, variants: [eight, variant] }),
       faultOn(field, code),
     );
   }

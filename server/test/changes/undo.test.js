@@ -11,7 +11,7 @@ import {
   addGroup,
   addMember,
   addProduct,
-  createShop,
+  createShop, editGroup,
 } from '../../../test/support/factories.js';
 import { startTestServer } from '../../../test/support/testServer.js';
 
@@ -156,7 +156,7 @@ describe('an undo', () => {
     await shop.owner.delete(`${shop.path}/categories/${attic.id}`);
     await shop.owner.delete(`${shop.path}/deals/${deal.id}`);
     const variants = [large, { optionValues: ['m'], priceVt: 600 }];
-    await shop.owner.patch(`${shop.path}/product-groups/${group.id}`, { variants });
+    await editGroup(shop, group, { variants });
 
     assert.deepEqual(keptBy(await undo(shop, change)), [5, 0]);
     const { sku, categoryId, visible } = await read(shop, hammer);
@@ -189,7 +189,7 @@ describe('an undo', () => {
     const coloured = { ...group, optionNames: ['Size', 'Colour'], variants };
     const change = await record(shop, (tx) => saveGroups(tx, shop.id, [coloured], new Date()));
     const path = `${shop.path}/product-groups/${group.id}`;
-    await shop.owner.patch(path, {
+    await editGroup(shop, group, {
       variants: [...variants, { optionValues: ['M', 'Blue'], priceVt: 1 }],
     });
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, describe, it } from 'node:test';
 import { editInBulk, undo } from '../../../test/support/changes.js';
-import { addCategory, addGroup, addProduct, createShop } from '../../../test/support/factories.js';
+import { addCategory, addGroup, addProduct, createShop, editGroup } from '../../../test/support/factories.js';
 import { csv, importFile, productTable } from '../../../test/support/priceLists.js';
 import { startTestServer } from '../../../test/support/testServer.js';
 import { translate } from '../../../test/support/translation.js';
@@ -147,12 +147,10 @@ describe('a machine’s text', async () => {
     const { changeId } = await translate(shop);
     await importFile(shop, await (await shop.owner.send('GET', `${shop.path}/export`)).text());
     assert.equal((await shop.owner.get(`${shop.path}/changes`)).items[0].id, changeId);
-    for (const path of [`categories/${category.id}`, `product-groups/${group.id}`]) {
-      assert.equal(
-        (await shop.owner.patch(`${shop.path}/${path}`, { nameEn: 'Basin' })).nameFr,
-        null,
-      );
-    }
+    const renaming = { nameEn: 'Basin' };
+    const renamed = await shop.owner.patch(`${shop.path}/categories/${category.id}`, renaming);
+    assert.equal(renamed.nameFr, null);
+    assert.equal((await editGroup(shop, group, renaming)).nameFr, null);
   });
 
   it('is not proposed as the name of a new group', async () => {
@@ -172,7 +170,7 @@ describe('a machine’s text', async () => {
     const { id, variants } = await addGroup(shop, { nameEn: 'Bucket' });
     await translate(shop);
     async function frenchAfter(changes) {
-      const group = await shop.owner.patch(`${shop.path}/product-groups/${id}`, changes);
+      const group = await editGroup(shop, { id }, changes);
       return [group, ...group.variants].map(({ nameFr }) => nameFr);
     }
     const resized = ['M', 'XL', 'XXL'].map((size, at) => ({

@@ -27,7 +27,10 @@ export const categoryOrder = async (scene) => ({
   body: { ids: [(await category(scene)).categoryId] },
 });
 
-export const group = async ({ shop }) => ({ groupId: (await addGroup(shop)).id });
+export async function group({ shop }) {
+  const { id, version } = await addGroup(shop);
+  return { groupId: id, body: { version } };
+}
 
 export const productsToGroup = async ({ shop }) => ({
   body: { productIds: [(await addProduct(shop)).id, (await addProduct(shop)).id] },

@@ -37,7 +37,8 @@ const groupOf = (variants) =>
 
 export const newGroup = groupOf(groupFields.variants);
 
-export const groupChanges = changesTo(groupFields);
+/** `variants` replaces the list, so an edit with no `version` could drop one that it never saw. */
+export const groupChanges = changesTo(groupFields).required({ version: true });
 
 /** These only gather products: they neither make nor edit any. */
 export const newGroups = z.object({

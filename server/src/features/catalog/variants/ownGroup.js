@@ -82,7 +82,7 @@ export const updateGroup = (db, ids, { version, ...changes }, now) =>
       select from products where business_id = ${ids.businessId} and group_id = ${ids.groupId}
       order by id for no key update`);
     const current = await readOwnGroup(tx, ids);
-    if ((version ?? current.version) !== current.version) throw staleVersion(current);
+    if (version !== current.version) throw staleVersion(current);
     const group = { ...current, ...changes };
     const machineFields = current.machineFields.filter((field) => group[field] === current[field]);
     return saveOwnGroup(tx, ids.businessId, { ...group, machineFields }, now);
