@@ -4,6 +4,7 @@ import { after, test } from 'node:test';
 import { fold } from '@lukluk/domain/text/fold';
 import { nameIn } from '@lukluk/domain/text/languages';
 import orderBy from 'lodash/orderBy.js';
+import pg from 'pg';
 import sql from 'sql-template-tag';
 import { addCategory, addDeal, createShop } from '../../../test/support/factories.js';
 import { readAllPages } from '../../../test/support/lists.js';
@@ -19,11 +20,11 @@ async function stockShop(fields) {
   const top = await addCategory(shop, { nameEn: 'Building' });
   const fixings = await addCategory(shop, { nameEn: 'Screws and bolts', parentId: top.id });
   const rows = await db.rows(sql`
-    insert into products (business_id, category_id, name_en, name_fr, price_vt, stock, visible)
+    insert into products (business_id, category_id, name_en, name_fr, price_vt, stock, visible, featured)
     select ${shop.id}, (${[top.id, fixings.id]}::bigint[])[n % 3],
       (array['Screw', 'screwdriver', 'Étau', 'Generator'])[n % 4 + 1] || ' ' || n % 9,
       case when n % 5 = 0 then 'Divers' end,
-      100 + n % 17 * 10 + n % 4 / 3 * 90000, n % 7, n % 11 > 0
+      100 + n % 17 * 10 + n % 4 / 3 * 90000, n % 7, n % 11 > 0, n % 40 = 0
     from generate_series(1, 400) n returning id`);
   const ids = rows.map(({ id }) => id);
   const everyNth = (step) => ids.filter((_, at) => at % step === 0);
@@ -36,11 +37,12 @@ async function stockShop(fields) {
     startsAt: '2098-01-01T00:00:00Z',
   });
   await addDeal(shop, { prices: Object.fromEntries(everyNth(6).map((id) => [id, 150])) });
-  return { ...shop, top, ids };
+  return { ...shop, top, fixings, ids };
 }
 
 const shop = await stockShop();
 const other = await stockShop({ pricesIncludeVat: true });
+const sale = await addDeal(other, { categoryIds: [other.fixings.id], percentOff: 15 });
 await db.rows(sql`analyze`);
 const products = await findListedProducts(db, [...shop.ids, ...other.ids], clock.now());
 
@@ -70,22 +72,42 @@ async function assertPaged(path, expected, orders) {
   }
 }
 
-const CATALOG_FILTERS = {
-  'limit=50': () => true,
-  'inStock=true': ({ stock }) => stock > 0,
-  [`category=${shop.top.id}`]: ({ categoryId }) => categoryId !== null,
-  'deal=any': ({ deals }) => deals.length > 0,
-  'deal=2': onDeal('2'),
-  'deal=3': onDeal('3'),
-  [`deal=3&category=${shop.top.id}`]: (product) => product.categoryId && onDeal('3')(product),
-};
+const all = () => true;
+const isOnAnyDeal = ({ deals }) => deals.length > 0;
 
-for (const [query, isWanted] of Object.entries(CATALOG_FILTERS)) {
-  test(`a catalog with ${query} gives each product once, in order`, () =>
-    assertPaged(`/shops/${shop.id}/products?${query}`, products.filter(inShop).filter(isWanted), {
-      ...NAME_ORDERS,
-      ...PRICE_ORDERS,
-    }));
+// The shop, the query, which products it gives, and its way of listing by name and then by price.
+// A way is the column that tells its runs apart, or 'memory'.
+const CATALOGS = [
+  [shop, 'limit=50', all, 'business_id', 'business_id'],
+  [shop, 'inStock=true', ({ stock }) => stock > 0, 'business_id', 'business_id'],
+  [shop, 'featured=true&limit=4', ({ featured }) => featured, 'product_id', 'product_id'],
+  [shop, `category=${shop.top.id}`, ({ categoryId }) => categoryId, 'category_id', 'category_id'],
+  [shop, 'deal=any', isOnAnyDeal, 'deal_id', 'business_id'],
+  [shop, 'deal=2', onDeal('2'), 'deal_id', 'business_id'],
+  [shop, 'deal=3', onDeal('3'), 'deal_id', 'business_id'],
+  [shop, `deal=3&category=${shop.top.id}`, (product) => product.categoryId && onDeal('3')(product), 'category_id', 'category_id'],
+  [other, 'limit=60', all, 'business_id', 'memory'],
+  [other, 'deal=any&limit=60', isOnAnyDeal, 'business_id', 'memory'],
+  [other, `deal=${sale.id}`, onDeal(sale.id), 'category_id', 'memory'],
+];
+
+/** The ways of listing that a spy on the database has seen. */
+function waysSeenBy({ mock }) {
+  const wayOf = ({ arguments: [{ text = '' }] }) =>
+    text.includes('page (product_id)') ? 'memory' : (/(\w+) = run\.id/.exec(text)?.[1] ?? []);
+  return [...new Set(mock.calls.flatMap(wayOf))];
+}
+
+for (const [{ id }, query, isWanted, ...ways] of CATALOGS) {
+  test(`a catalog with ${query} gives each product once, in order`, async (t) => {
+    const expected = products.filter(({ businessId }) => businessId === id).filter(isWanted);
+    const spy = t.mock.method(pg.Client.prototype, 'query');
+    for (const [at, orders] of [NAME_ORDERS, PRICE_ORDERS].entries()) {
+      spy.mock.resetCalls();
+      await assertPaged(`/shops/${id}/products?${query}`, expected, orders);
+      assert.deepEqual(waysSeenBy(spy), [ways[at]]);
+    }
+  });
 }
 
 const SEARCHES = {

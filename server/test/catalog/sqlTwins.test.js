@@ -9,6 +9,7 @@ import { isStorable } from '@lukluk/domain/validation/fields';
 import fc from 'fast-check';
 import sql from 'sql-template-tag';
 import { startTestServer } from '../../../test/support/testServer.js';
+import { skuKey } from '../../src/features/imports/planning/keys.js';
 
 const server = await startTestServer();
 after(() => server.stop());
@@ -57,6 +58,14 @@ test('SQL folds text as the domain does', () =>
   fc.assert(
     fc.asyncProperty(fc.string({ unit: characters, size: 'medium' }), async (text) => {
       assert.deepEqual(await db.row(sql`select fold_text(${text})`), { foldText: fold(text) });
+    }),
+    RUNS,
+  ));
+
+test('SQL tells SKUs apart as an import does', () =>
+  fc.assert(
+    fc.asyncProperty(fc.string({ unit: characters, size: 'medium' }), async (sku) => {
+      assert.deepEqual(await db.row(sql`select sku_key(${sku})`), { skuKey: skuKey(sku) });
     }),
     RUNS,
   ));
