@@ -8,12 +8,24 @@ import cloneDeep from 'lodash/cloneDeep.js';
 import mapValues from 'lodash/mapValues.js';
 import set from 'lodash/set.js';
 import { zodToJsonSchema } from 'zod-to-json-schema';
-import { addDeal, addProduct } from '../../../test/support/factories.js';
+import { wordListTranslator } from '../../../dev/standIns/wordList.js';
+import { publicRow } from '../../../test/support/permissions/publicCalls.js';
 import { createScene } from '../../../test/support/permissions/scene.js';
 import { PERMISSION_TABLE } from '../../../test/support/permissions/table.js';
 import { startTestServer } from '../../../test/support/testServer.js';
 
 const RUNS_PER_PART = 6;
+
+// One caller cannot succeed twice with the same call to these.
+const ENDS_ITS_SCENE = [
+  'POST /auth/sign-out',
+  'DELETE /me',
+  'PUT /me/password',
+  'POST /auth/password',
+  'POST /invitations/:membershipId/accept',
+  'DELETE /businesses/:businessId',
+  'POST /businesses/:businessId/leave',
+];
 
 const asCursor = (value) => Buffer.from(JSON.stringify(value)).toString('base64url');
 
@@ -84,26 +96,23 @@ async function send(client, endpoint, { params, query, body }) {
   return response.status;
 }
 
-async function publicSubjects({ shop }) {
-  const [product, deal] = [await addProduct(shop), await addDeal(shop)];
-  return { shopId: shop.id, idOrSlug: shop.slug, productId: product.id, dealId: deal.id };
-}
-
 describe('bad input', async () => {
   // Without limits, so that a 429 hides nothing.
-  const server = await startTestServer();
+  const server = await startTestServer({ translator: wordListTranslator });
   Object.assign(server.rateLimits, { async spend() {}, async spendAsSender() {} });
   after(server.stop);
 
   for (const { endpoint } of apiRoutes(server.services)) {
     it(`causes no 5xx on ${endpoint.signature}`, async () => {
-      const [[name], prepare] = PERMISSION_TABLE[endpoint.signature] ?? [['guest'], publicSubjects];
-      const scene = await createScene(server);
-      const client = scene.callers[name];
+      const [[name], prepare] = PERMISSION_TABLE[endpoint.signature] ?? publicRow(endpoint.signature);
+      let scene, client;
       async function validCall() {
-        const { body, ...params } = (await prepare?.(scene, client)) ?? {};
+        if (!scene || ENDS_ITS_SCENE.includes(endpoint.signature)) scene = await createScene(server);
+        client = scene.callers[name];
+        const { query, body, ...params } = (await prepare?.(scene, client)) ?? {};
         return {
           params: { businessId: scene.shop.id, ...params },
+          query,
           body: endpoint.method === 'GET' ? undefined : body,
         };
       }
@@ -117,7 +126,7 @@ describe('bad input', async () => {
           const status = await send(client, endpoint, set(cloneDeep(call), part, value));
           assert.ok(status < 500, `got ${status}`);
           // A success may have used up its subject, as accepting a quotation does.
-          if (status < 300 && endpoint.body) call = await validCall();
+          if (status < 300 && endpoint.method !== 'GET') call = await validCall();
         },
       );
       await fc.assert(property, {
@@ -125,6 +134,10 @@ describe('bad input', async () => {
         numRuns: RUNS_PER_PART * parts.length,
         endOnFailure: true,
       });
+
+      // Were the unspoiled call refused too, the others would not have got as far as the handler.
+      const status = await send(client, endpoint, call);
+      assert.ok(status < 300, `the unspoiled call got ${status}`);
     });
   }
 
