@@ -37,6 +37,17 @@ async function saved(page, control) {
 
 const textOf = async (download) => (await readPdf(await readFile(await download.path()))).join();
 
+test('under a multi-buy, what is sold by the kilo is not priced "each"', async ({ page, server }) => {
+  const shop = await createShop(server, { pricesIncludeVat: true });
+  const onions = await addProduct(shop, { nameEn: 'Onions', priceVt: 200, unit: 'kg' });
+  const deal = await addDeal(shop, { bundles: { [onions.id]: { qty: 3, priceVt: 500 } } });
+  for (const path of ['/deals', '/search?q=onions', `/deals/${deal.id}`]) {
+    await page.goto(path);
+    await expect(link(page, /Onions/)).toContainText(/3 for 500\sVT1 for 200\sVT/);
+  }
+  await expect(link(page, /Onions/)).toContainText('per kg');
+});
+
 test("a deal's page has prices at once, keeps to the deal, and gives its link and flyer", async ({
   page,
   server,

@@ -8,11 +8,21 @@ import { Text } from '../kit';
 
 const Note = (props) => <Text variant="small" color="muted" {...props} />;
 
+/** Under a multi-buy. "Each" would contradict a `unit` such as "per kg". */
+function PriceOfOne({ payableVt, unit }) {
+  const { t } = useTranslation('deals');
+  return (
+    <Note>
+      {unit ? t('multiBuy.offer', { qty: 1, priceVt: payableVt }) : t('each', { price: payableVt })}
+    </Note>
+  );
+}
+
 /**
  * The payable price or the multi-buy, and any regular price struck out. `price` is what `priceAt`
  * gives. Where it `isCramped`, "from" takes a line of its own.
  */
-export function Price({ price, isFrom, isCramped, variant = 'price', align, style, children }) {
+export function Price({ price, unit, isFrom, isCramped, variant = 'price', align, style, children }) {
   const { t, i18n } = useTranslation('storefront');
   const { multiBuy } = price;
   const isReduced = price.dealPriceVt !== null;
@@ -35,7 +45,7 @@ export function Price({ price, isFrom, isCramped, variant = 'price', align, styl
           {formatVatu(price.regularPayableVt)}
         </Note>
       )}
-      {multiBuy && <Note>{t('deals:each', { price: price.payableVt })}</Note>}
+      {multiBuy && <PriceOfOne payableVt={price.payableVt} unit={unit} />}
       {children}
     </View>
   );

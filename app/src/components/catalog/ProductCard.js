@@ -33,7 +33,7 @@ export const ProductCard = memo(function ProductCard({ product, label, size }) {
           {label.name}
         </Text>
         <ProductNotes label={label} price={price} />
-        <Price price={price} isFrom={label.isFromPrice} style={styles.price} />
+        <Price price={price} unit={product.unit} isFrom={label.isFromPrice} style={styles.price} />
       </View>
       <DealTag price={price} style={styles.tag} />
     </ProductTile>

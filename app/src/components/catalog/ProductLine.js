@@ -19,9 +19,9 @@ const Aside = ({ children, ...props }) =>
     </Text>
   ) : null;
 
-function NarrowCells({ name, label, price, shopName, pricePlace }) {
+function NarrowCells({ name, label, price, unit, shopName, pricePlace }) {
   const styles = useStyles();
-  const priced = { price, isFrom: label.isFromPrice, variant: 'strong' };
+  const priced = { price, unit, isFrom: label.isFromPrice, variant: 'strong' };
   return (
     <Row grow>
       <Stack gap="none" grow>
@@ -45,7 +45,7 @@ function NarrowCells({ name, label, price, shopName, pricePlace }) {
   );
 }
 
-function TableCells({ name, label, price, shopName }) {
+function TableCells({ name, label, price, unit, shopName }) {
   const styles = useStyles();
   return (
     <Row gap="md" grow>
@@ -59,6 +59,7 @@ function TableCells({ name, label, price, shopName }) {
         <DealTag price={price} />
         <Price
           price={price}
+          unit={unit}
           isFrom={label.isFromPrice}
           variant="strong"
           align="right"
@@ -98,6 +99,7 @@ export const ProductLine = memo(function ProductLine(props) {
         }
         label={label}
         price={price}
+        unit={product.unit}
         shopName={namesShop && product.shop.name}
         pricePlace={size.pricePlace}
       />

@@ -45,7 +45,7 @@ export const ProductRow = memo(function ProductRow({ product, label }) {
           <StockBadge stock={label.stock} price={price} />
         </Row>
         <View style={styles.price}>
-          <Price price={price} isFrom={label.isFromPrice} />
+          <Price price={price} unit={product.unit} isFrom={label.isFromPrice} />
         </View>
       </Stack>
       <DealTag price={price} style={styles.tag} />
