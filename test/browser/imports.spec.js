@@ -30,6 +30,10 @@ test('an owner says which column is the price, imports a list and exports it', a
   await expectAccessible(page);
 
   await button(page, 'Import 2 products').click();
+  await expect(page.getByRole('link', { name: 'Group variants' })).toBeVisible();
+  await page.getByRole('link', { name: 'Add many photos' }).click();
+  await expect(button(page, 'Choose a folder')).toBeVisible();
+  await button(page, 'Back').click();
   await button(page, 'See my products').click();
   await expect(page.getByRole('link', { name: 'Thé' })).toContainText('0042');
 

@@ -1,12 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { UndoButton } from '../../../components/changes/UndoButton';
-import { Button, EmptyState, Screen, Stack, Text } from '../../../components/kit';
+import { Button, EmptyState, Row, Screen, Stack, Text } from '../../../components/kit';
+import { CatalogLinks } from '../productList/CatalogLinks';
 import { Counts } from './Counts';
 import { RefusedRows, WarnedRows } from './ReportRows';
 
-export function ImportResult({ businessId, report, hidMissing, onChooseFile, onUndone }) {
+export function ImportResult({ business, report, hidMissing, onChooseFile, onUndone }) {
   const { t } = useTranslation('imports');
+  const businessId = business.id;
   const navigation = useNavigation();
   const seeProducts = () => navigation.popTo('Products', { businessId });
   const title = t('result.title', { count: report.created + report.updated });
@@ -22,6 +24,12 @@ export function ImportResult({ businessId, report, hidMissing, onChooseFile, onU
         message={hidMissing ? t('result.hidden', { count: report.missing.count }) : undefined}
       />
       <Counts report={report} />
+      {report.created > 0 && (
+        <Row wrap justify="center">
+          {/* Variants share their photos, so grouping comes first. */}
+          <CatalogLinks business={business} screens={['SuggestedGroups', 'AddPhotos']} />
+        </Row>
+      )}
       <RefusedRows report={report} />
       <WarnedRows report={report} />
       {report.changeId && (

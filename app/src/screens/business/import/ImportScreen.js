@@ -48,7 +48,7 @@ export function ImportScreen({ route }) {
   if (importing.data) {
     return (
       <ImportResult
-        businessId={businessId}
+        business={business}
         report={importing.data}
         hidMissing={importing.variables.hideMissing}
         onChooseFile={chooseFile}
