@@ -37,7 +37,10 @@ async function saved(page, control) {
 
 const textOf = async (download) => (await readPdf(await readFile(await download.path()))).join();
 
-test('under a multi-buy, what is sold by the kilo is not priced "each"', async ({ page, server }) => {
+test('under a multi-buy, what is sold by the kilo is not priced "each"', async ({
+  page,
+  server,
+}) => {
   const shop = await createShop(server, { pricesIncludeVat: true });
   const onions = await addProduct(shop, { nameEn: 'Onions', priceVt: 200, unit: 'kg' });
   const deal = await addDeal(shop, { bundles: { [onions.id]: { qty: 3, priceVt: 500 } } });

@@ -114,3 +114,25 @@ test('an upload outlasts a lost connection, a bad file and a visit elsewhere', a
   await button(page, 'Leave them out').click();
   await expect(page).toHaveURL(/\/products$/);
 });
+
+test('an upload stops when the shop has no room for pictures, and goes on once it has', async ({
+  server,
+  pageFor,
+}) => {
+  const { shop, page } = await openPhotos(server, pageFor);
+  const { shopPicturesMb } = server.settings;
+  const heard = [];
+  await page.route(UPLOADS, (route) => heard.push(route.request().url()) && route.continue());
+  const names = ['Axe.jpg', 'Axe (2).jpg', 'Axe (3).jpg'];
+  await chooseFiles(page, 'Choose photos', await photoFiles(names));
+
+  server.settings.shopPicturesMb = 0;
+  await button(page, 'Add 3 photos').click();
+  await expect(page.getByText('no room for more pictures')).toBeVisible();
+  await expect(button(page, 'Add 3 photos')).toBeVisible();
+  expect(heard).toHaveLength(1);
+
+  server.settings.shopPicturesMb = shopPicturesMb;
+  await button(page, 'Add 3 photos').click();
+  await expect.poll(() => photoCounts(shop)).toEqual([3, 0, 0, 0]);
+});

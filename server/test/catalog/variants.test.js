@@ -213,7 +213,10 @@ test("an edit that names no version cannot drop a colleague's variant", async ()
   const { version, variants } = group;
   const added = { optionValues: ['11', 'Black'], priceVt: 7600 };
   const colleagues = await shop.owner.patch(path, { version, variants: [...variants, added] });
-  await assert.rejects(shop.owner.patch(path, { variants }), ({ details }) => 'version' in details.fields);
+  await assert.rejects(
+    shop.owner.patch(path, { variants }),
+    ({ details }) => 'version' in details.fields,
+  );
   assert.deepEqual(await shop.owner.get(path), colleagues);
 });
 

@@ -11,7 +11,8 @@ import {
   addGroup,
   addMember,
   addProduct,
-  createShop, editGroup,
+  createShop,
+  editGroup,
 } from '../../../test/support/factories.js';
 import { startTestServer } from '../../../test/support/testServer.js';
 

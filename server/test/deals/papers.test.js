@@ -101,9 +101,15 @@ test('before the start, the papers have the prices that the catalog will, under 
 test('a product on request is counted only where it is printed', async () => {
   const pump = await addProduct(shop, { nameEn: 'Pump', priceVt: null });
   const productIds = [rice.id, (await addProduct(shop)).id, pump.id];
-  for (const [percentOff, count] of [[20, 2], [null, 3]]) {
+  for (const [percentOff, count] of [
+    [20, 2],
+    [null, 3],
+  ]) {
     const deal = await addDeal(shop, { productIds, percentOff });
-    for (const [page] of [await read(deal, 'flyer'), await pagesOf(guest, `/deals/${deal.id}/flyer`)]) {
+    for (const [page] of [
+      await read(deal, 'flyer'),
+      await pagesOf(guest, `/deals/${deal.id}/flyer`),
+    ]) {
       assert.equal(page.includes('Pump'), !percentOff);
       assertInOrder(page, [`Scan for all ${count} specials`]);
     }

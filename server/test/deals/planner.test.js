@@ -212,7 +212,8 @@ describe('the planner', () => {
     await addDeal(shop, { productIds: [hammer.id], percentOff: 10 });
     await addDeal(shop, { productIds: [hammer.id], percentOff: 30 });
     const lines = [lineFor(await server.guest.get(`/products/${hammer.id}`), 1)];
-    for (const sender of [await createUser(server), shop.owner]) await requestQuote(sender, shop, lines);
+    for (const sender of [await createUser(server), shop.owner])
+      await requestQuote(sender, shop, lines);
 
     const counts = [];
     for (const { id, requestCount } of await planned('live')) {

@@ -104,10 +104,12 @@ describe('bad input', async () => {
 
   for (const { endpoint } of apiRoutes(server.services)) {
     it(`causes no 5xx on ${endpoint.signature}`, async () => {
-      const [[name], prepare] = PERMISSION_TABLE[endpoint.signature] ?? publicRow(endpoint.signature);
+      const [[name], prepare] =
+        PERMISSION_TABLE[endpoint.signature] ?? publicRow(endpoint.signature);
       let scene, client;
       async function validCall() {
-        if (!scene || ENDS_ITS_SCENE.includes(endpoint.signature)) scene = await createScene(server);
+        if (!scene || ENDS_ITS_SCENE.includes(endpoint.signature))
+          scene = await createScene(server);
         client = scene.callers[name];
         const { query, body, ...params } = (await prepare?.(scene, client)) ?? {};
         return {

@@ -1,7 +1,13 @@
 import assert from 'node:assert/strict';
 import { after, describe, it } from 'node:test';
 import { editInBulk, undo } from '../../../test/support/changes.js';
-import { addCategory, addGroup, addProduct, createShop, editGroup } from '../../../test/support/factories.js';
+import {
+  addCategory,
+  addGroup,
+  addProduct,
+  createShop,
+  editGroup,
+} from '../../../test/support/factories.js';
 import { csv, importFile, productTable } from '../../../test/support/priceLists.js';
 import { startTestServer } from '../../../test/support/testServer.js';
 import { translate } from '../../../test/support/translation.js';

@@ -22,7 +22,16 @@ function PriceOfOne({ payableVt, unit }) {
  * The payable price or the multi-buy, and any regular price struck out. `price` is what `priceAt`
  * gives. Where it `isCramped`, "from" takes a line of its own.
  */
-export function Price({ price, unit, isFrom, isCramped, variant = 'price', align, style, children }) {
+export function Price({
+  price,
+  unit,
+  isFrom,
+  isCramped,
+  variant = 'price',
+  align,
+  style,
+  children,
+}) {
   const { t, i18n } = useTranslation('storefront');
   const { multiBuy } = price;
   const isReduced = price.dealPriceVt !== null;

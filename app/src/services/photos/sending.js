@@ -15,7 +15,8 @@ const RETRIES = 4;
 const FAULTS_OF_ONE_PHOTO = [400, 404, 409, 413];
 
 const isAboutPhoto = (error) =>
-  !(error instanceof Problem) || FAULTS_OF_ONE_PHOTO.includes(error.status);
+  !(error instanceof Problem) ||
+  (FAULTS_OF_ONE_PHOTO.includes(error.status) && error.code !== 'pictures_full');
 
 /** It waits out a lost connection. Sending again is safe, since the server adds a photo once. */
 function useAddPhoto(businessId) {

@@ -22,7 +22,12 @@ function BestProduct({ product, isPictured }) {
         {nameOf(product)}
       </Text>
       {isPictured && <DealTag price={price} style={styles.tag} />}
-      <Price price={price} unit={product.unit} variant="strong" align={isPictured ? undefined : 'right'} />
+      <Price
+        price={price}
+        unit={product.unit}
+        variant="strong"
+        align={isPictured ? undefined : 'right'}
+      />
     </Touchable>
   );
 }
