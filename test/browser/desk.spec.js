@@ -1,4 +1,4 @@
-import { addProduct, createShop, createUser } from '../support/factories.js';
+import { addDeal, addProduct, createShop, createUser } from '../support/factories.js';
 import { mailsAbout } from '../support/mail.js';
 import { lineFor, pathOfRequest, requestQuote } from '../support/quotes.js';
 import { expect, expectAccessible, test } from './fixtures.js';
@@ -189,4 +189,25 @@ test('the inbox shows waits, finds a caller, and refuses in two presses', async 
   expect((await anne.get(pathOfRequest(request))).quotation.refusalReason).toBe('not_sold');
   await desk.goBack();
   await expect(link(desk, /Anne Bule.*Cannot supply/)).toBeVisible();
+});
+
+test('a product that was searched for keeps its multi-buy in a reloaded reply', async ({
+  server,
+  pageFor,
+}) => {
+  const shop = await createShop(server, { vatRegistered: false });
+  const tin = await addProduct(shop, { nameEn: 'Mackerel', sku: 'M-425', priceVt: 200 });
+  await addDeal(shop, { bundles: { [tin.id]: { qty: 3, priceVt: 500 } } });
+  const lines = [lineFor(await addProduct(shop, { priceVt: 1000 }))];
+  const request = await requestQuote(await createUser(server), shop, lines);
+  const desk = await pageFor(shop.owner, COMPUTER);
+  await desk.goto(`/business/${shop.id}/quotes/${request.id}`);
+  await field(desk, 'Add an item').pressSequentially('m-425');
+  await keysTo(field(desk, 'Quantity: Mackerel'), ['Enter'], '3');
+  await expect(main(desk)).toContainText(/Total to pay1\s500\sVT/);
+
+  await desk.reload();
+  await button(desk, 'Restore draft').click();
+  await field(desk, 'Quantity: Mackerel').fill('6');
+  await expect(main(desk)).toContainText(/Total to pay2\s000\sVT/);
 });

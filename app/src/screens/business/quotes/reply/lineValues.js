@@ -5,6 +5,7 @@ import { lastPriceOf, multiBuySaving } from '@lukluk/domain/quotes/quotedLines';
 import { isSubstitute, proposeCovers, proposeQty } from '@lukluk/domain/quotes/desk/substitutes';
 import { amount } from '@lukluk/domain/validation/fields';
 import memoize from 'lodash/memoize';
+import pick from 'lodash/pick';
 import { z } from 'zod/v3';
 
 /**
@@ -15,6 +16,7 @@ import { z } from 'zod/v3';
  * @property {string} unitPriceVt
  * @property {boolean} available
  * @property {{ productId, name, nameEn, nameFr, sku, unit }} [item] unless it is the requested one
+ * @property {object} [product] the item's stock and prices when it was chosen, which a draft keeps
  * @property {string} [covers] for an item that is offered instead
  * @property {number} [savingVt]
  * @property {string} [readyInDays]
@@ -23,9 +25,10 @@ import { z } from 'zod/v3';
 
 const asText = (number) => String(number ?? '');
 
-const withoutBlanks = ({ item, covers, savingVt, readyInDays, note, ...line }) => ({
+const withoutBlanks = ({ item, product, covers, savingVt, readyInDays, note, ...line }) => ({
   ...line,
   ...(item && { item }),
+  ...(product && { product }),
   ...(covers !== undefined && { covers }),
   ...(savingVt && { savingVt }),
   ...(readyInDays && { readyInDays }),
@@ -91,26 +94,27 @@ export function editLine(before, requested, changes, product) {
   return withoutBlanks(line);
 }
 
+const chosenFrom = (offer) => ({
+  item: itemOfLine(offer),
+  product: offer.product && pick(offer.product, 'stock', 'priceVt', 'dealPriceVt', 'bundles'),
+  unitPriceVt: asText(offer.unitPriceVt),
+});
+
 /** Answers a requested line with `offer`: an item, with its `unitPriceVt` if it has one. */
 export function offerOnLine({ readyInDays, note }, requested, offer) {
   const line = { ...asRequested(requested), readyInDays, note };
   if (isSameItem(offer, requested)) return withoutBlanks(line);
   const isOther = isSubstitute(offer, requested);
   const changes = {
-    item: itemOfLine(offer),
+    ...chosenFrom(offer),
     covers: isOther ? '' : undefined,
     qty: asText(isOther ? proposeQty(offer, requested) : requested.qty),
-    unitPriceVt: asText(offer.unitPriceVt),
   };
   return editLine(line, requested, changes, offer.product);
 }
 
-export const extraLine = (offer) => ({
-  qty: '1',
-  unitPriceVt: asText(offer.unitPriceVt),
-  available: true,
-  item: itemOfLine(offer),
-});
+export const extraLine = (offer) =>
+  withoutBlanks({ qty: '1', available: true, ...chosenFrom(offer) });
 
 /** Nothing is left to the server's defaults, so that what is sent is what was on the screen. */
 export const lineInput = oncePerLine((line) => {

@@ -1,7 +1,7 @@
 import { dotted } from '@lukluk/domain/catalog/wording';
 import { MAX_EXTRAS } from '@lukluk/domain/quotes/limits';
 import keyBy from 'lodash/keyBy';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNameOf } from '../../../../components/catalog/hooks';
 import { useFieldTraits } from '../../../../components/form';
@@ -45,7 +45,7 @@ function useLineTraits(request, form) {
 }
 
 /** Each starts from the values last drawn, so one press must call only one of them. */
-function useLineActions({ lines: requested }, { setValues }, onProductChosen) {
+function useLineActions({ lines: requested }, { setValues }) {
   return useMemo(() => {
     function changeLines(change) {
       setValues((values) => {
@@ -54,11 +54,8 @@ function useLineActions({ lines: requested }, { setValues }, onProductChosen) {
         return { ...values, lines: lines.slice(0, count), extras: lines.slice(count) };
       });
     }
-    const remember = (offers) =>
-      onProductChosen((earlier) => [...earlier, ...offers.flatMap(({ product }) => product ?? [])]);
 
     function offerEach(byIndex) {
-      remember(Object.values(byIndex));
       changeLines((lines) =>
         lines.map((line, at) =>
           byIndex[at] ? offerOnLine(line, requested[at], byIndex[at]) : line,
@@ -75,28 +72,24 @@ function useLineActions({ lines: requested }, { setValues }, onProductChosen) {
         ),
       offer: (index, offer) => offerEach({ [index]: offer }),
       offerEach,
-      add(offer) {
-        remember([offer]);
-        changeLines((lines) => [...lines, extraLine(offer)]);
-      },
+      add: (offer) => changeLines((lines) => [...lines, extraLine(offer)]),
       remove: (index) => changeLines((lines) => lines.filter((line, at) => at !== index)),
     };
-  }, [requested, setValues, onProductChosen]);
+  }, [requested, setValues]);
 }
 
 /** The lines of a reply, as `rows` for a table or for cards. */
 export function useReplyLines(request, form) {
   const facts = useReplyFacts(request).data;
   const matched = useOwnMatches(request).data;
-  const [chosen, setChosen] = useState([]);
-  const actions = useLineActions(request, form, setChosen);
+  const actions = useLineActions(request, form);
   const inputs = useLineInputs(form);
   useLineTraits(request, form);
 
   const products = useMemo(() => {
     const proposed = matched?.flatMap(({ matches }) => matches) ?? [];
-    return keyBy([...proposed, ...chosen, ...(facts?.products ?? [])], 'id');
-  }, [matched, chosen, facts]);
+    return keyBy([...proposed, ...(facts?.products ?? [])], 'id');
+  }, [matched, facts]);
   const matchedLines = useMemo(() => keyBy(matched, 'lineId'), [matched]);
   const errors = lineErrors(form);
   const rows = allLines(form.values).map((values, index) => {
@@ -105,7 +98,7 @@ export function useReplyLines(request, form) {
       index,
       values,
       requested,
-      product: products[(values.item ?? requested).productId],
+      product: products[(values.item ?? requested).productId] ?? values.product,
       matches: matchedLines[values.id]?.matches,
       errors: errors[index],
       actions,
