@@ -6,6 +6,7 @@ import { partsOf } from '@lukluk/domain/comparisons/parts';
 import { addMatchedLines, editRows } from '@lukluk/domain/comparisons/rowEdits';
 import { findStockists } from '@lukluk/domain/matching/endpoints';
 import { compareNames, readNames } from '@lukluk/domain/names/compareNames';
+import { sideBySide } from '@lukluk/domain/names/unitPacks';
 import { afterDecision } from '@lukluk/domain/quotes/decisions';
 import { acceptQuotation } from '@lukluk/domain/quotes/endpoints';
 import { closingAction } from '@lukluk/domain/quotes/states';
@@ -84,7 +85,7 @@ export function comparisonsHandlers(data) {
       .filter(({ businessId, stock }) => businessId === shop.id && stock > 0)
       .map((product) => ({
         ...product,
-        ...compareNames(readNames(item), readNames(product)),
+        ...compareNames(...sideBySide(item, product).map(readNames)),
         productId: product.id,
         unitPriceVt: product.priceVt,
         bundles: [],

@@ -1,5 +1,6 @@
 import { withBundles } from '@lukluk/domain/deals/prices';
 import { compareNames, readNames } from '@lukluk/domain/names/compareNames';
+import { sideBySide } from '@lukluk/domain/names/unitPacks';
 import * as api from '@lukluk/domain/quotes/desk/endpoints';
 import { fold } from '@lukluk/domain/text/fold';
 import { byId, onePage } from './replies';
@@ -12,7 +13,10 @@ export function deskHandlers(data) {
     const { businessId, lines } = byId(data.requests, params.requestId);
     const matchesOf = (line) =>
       productsOf(businessId)
-        .map((product) => ({ ...product, ...compareNames(readNames(line), readNames(product)) }))
+        .map((product) => ({
+          ...product,
+          ...compareNames(...sideBySide(line, product).map(readNames)),
+        }))
         .filter(({ fit }) => fit);
     const named = lines.filter(({ productId }) => !productId);
     return onePage(named.map((line) => ({ lineId: line.id, matches: matchesOf(line) })));

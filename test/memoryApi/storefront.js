@@ -4,6 +4,7 @@ import { narrowProducts } from '@lukluk/domain/catalog/narrowing';
 import { groupDetailOf } from '@lukluk/domain/catalog/variants/optionValues';
 import { listElsewhere } from '@lukluk/domain/matching/endpoints';
 import { compareNames, readNames } from '@lukluk/domain/names/compareNames';
+import { sideBySide } from '@lukluk/domain/names/unitPacks';
 import * as search from '@lukluk/domain/search/endpoints';
 import { fold } from '@lukluk/domain/text/fold';
 import { byId, counted, onePage } from './replies';
@@ -54,7 +55,10 @@ export function storefrontHandlers(data) {
   const elsewhere = (wanted) =>
     listedProducts()
       .filter(({ businessId }) => businessId !== wanted.businessId)
-      .map((product) => ({ ...product, ...compareNames(readNames(wanted), readNames(product)) }))
+      .map((product) => ({
+        ...product,
+        ...compareNames(...sideBySide(wanted, product).map(readNames)),
+      }))
       .filter(({ fit }) => fit);
 
   const towns = () => [...new Set(data.shops.map(({ town }) => town))].map((name) => ({ name }));

@@ -3,6 +3,7 @@ import { DELIVERY_METHODS, offeredDelivery } from '../businesses/delivery.js';
 import { isCloseFit } from '../matching/fits.js';
 import { bestBundleSaving, documentTotals } from '../money/pricing.js';
 import { packsNeeded } from '../names/comparePacks.js';
+import { asSold } from '../names/unitPacks.js';
 import { MAX_QUANTITY } from '../quotes/limits.js';
 import { nameIn } from '../text/languages.js';
 import { replacedBy } from './askedSoFar.js';
@@ -11,7 +12,7 @@ import { replacedBy } from './askedSoFar.js';
 export function workedOutQty(item, match) {
   const qty = isCloseFit(match)
     ? item.qty
-    : packsNeeded(item.qty, nameIn('en', item), nameIn('en', match));
+    : packsNeeded(item.qty, nameIn('en', asSold(item)), nameIn('en', asSold(match)));
   return qty <= MAX_QUANTITY ? qty : null;
 }
 

@@ -17,10 +17,14 @@ const NO_MATCHES = [];
 /** @type {Findings} */
 export const NO_FINDINGS = { shops: {}, matches: {} };
 
-export const toLookUp = ({ nameEn, nameFr, productIds }) => ({ nameEn, nameFr, productIds });
+export const toLookUp = ({ nameEn, nameFr, unit, productIds }) => ({
+  nameEn,
+  nameFr,
+  unit,
+  productIds,
+});
 
-export const keyOfItem = ({ nameEn, nameFr, productIds }) =>
-  [nameEn, nameFr, productIds].join('\n');
+export const keyOfItem = (item) => Object.values(toLookUp(item)).join('\n');
 
 /** An item's matches by shop, or undefined until it has been looked up. */
 export const foundFor = (findings, item) => findings.matches[keyOfItem(item)];

@@ -4,6 +4,8 @@ import { chosenIn } from '../comparisons/choice.js';
 import { compareOffers } from '../comparisons/compare.js';
 import { wantedRows } from '../comparisons/pricedRows.js';
 import { stillMissing } from '../comparisons/purchases.js';
+import { withPackInName } from '../names/unitPacks.js';
+import { MAX_ITEM_NAME_LENGTH } from '../quotes/limits.js';
 import { readItem } from './readList.js';
 
 /**
@@ -17,6 +19,7 @@ import { readItem } from './readList.js';
  * @property {number} qty
  * @property {?string} nameEn typed words go here, whatever their language
  * @property {?string} nameFr
+ * @property {?string} unit the selling unit of the product that it came from
  * @property {Object<string, Pick>} picks by shop
  * @property {string[]} productIds those that it came from, which are among its matches
  * @property {?string} lineId a line that stands for it in a request that was sent
@@ -54,15 +57,22 @@ export const emptyList = () => ({
   sentAs: null,
 });
 
+/** A shop that is asked by name must read the pack too. */
+function namesWithPack(item) {
+  const { nameEn, nameFr } = withPackInName(item);
+  const fitted = (name, bare) => (name?.length > MAX_ITEM_NAME_LENGTH ? bare : name);
+  return { nameEn: fitted(nameEn, item.nameEn), nameFr: fitted(nameFr, item.nameFr) };
+}
+
 /** @returns {WantedItem} */
 export const wantedItem = (
-  { qty, nameEn, nameFr = null, picks = {}, lineId = null, cartLine = null },
+  { qty, nameEn, nameFr = null, unit = null, picks = {}, lineId = null, cartLine = null },
   id,
 ) => ({
   id,
   qty,
-  nameEn,
-  nameFr,
+  ...namesWithPack({ nameEn, nameFr, unit }),
+  unit,
   picks,
   productIds: Object.values(picks).map(({ productId }) => productId),
   lineId,

@@ -17,6 +17,7 @@ const matchShape = verdictShape.extend({
   productId: z.string(),
   nameEn: z.string().nullable(),
   nameFr: z.string().nullable(),
+  unit: z.string().nullable(),
   unitPriceVt: z.number().nullable(),
   // Its multi-buys, without which a request's total could not be foretold.
   bundles: z.array(z.object({ qty: z.number(), priceVt: z.number() })),
@@ -35,7 +36,7 @@ export const findStockists = endpoint('POST /stockists', {
   access: 'public',
   body: z.object({
     items: z
-      .array(z.object({ nameEn: itemName, nameFr: itemName, productIds: fewIds }))
+      .array(z.object({ nameEn: itemName, nameFr: itemName, unit: itemName, productIds: fewIds }))
       .min(1)
       .max(MAX_REQUEST_LINES),
     exceptShopIds: fewIds,

@@ -1,5 +1,8 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { planLine } from '@lukluk/domain/lists/askPlans';
+import { toLookUp } from '@lukluk/domain/lists/stockists';
+import { wantedItem } from '@lukluk/domain/lists/wantedLists';
 import sql from 'sql-template-tag';
 import { addDeal, addProduct, createShop } from '../../../test/support/factories.js';
 import { startTestServer } from '../../../test/support/testServer.js';
@@ -64,6 +67,39 @@ test("another shop's way of writing a name comes before its lookalikes", async (
   const shop = await shopSelling(...Object.values(names).flat().reverse());
   for (const [nameEn, [right]] of Object.entries(names))
     assert.equal((await matchesAt(shop, { nameEn }))[0].nameEn, right);
+});
+
+test('a selling unit counts as much as a pack in the name', async () => {
+  const rivets = { nameEn: 'Rivets 4 mm' };
+  const chain = { nameEn: 'Chain 8 mm' };
+  const lime = { nameEn: 'Lime 20 kg' };
+  const shop = await shopSelling(
+    { ...rivets, unit: 'box of 25' },
+    { ...chain, unit: 'roll' },
+    { ...lime, unit: 'bag' },
+  );
+  for (const [wanted, isSure, qty] of [
+    [{ ...rivets, unit: 'box of 100' }, false, 8],
+    [{ nameEn: 'Rivets 4 mm, box of 100' }, false, 8],
+    [{ ...rivets, unit: 'Boîte de 25' }, true, 2],
+    [{ ...chain, unit: 'MTR' }, false, undefined],
+    [{ ...chain, unit: 'rouleau' }, true, 2],
+    [{ ...lime, unit: 'EA' }, true, 2],
+    [lime, true, 2],
+  ]) {
+    const item = wantedItem({ ...wanted, qty: 2 }, 0);
+    const [best] = await matchesAt(shop, toLookUp(item));
+    const line = planLine(item, [best], { productId: best.productId });
+    const found = [best.fit === 'sure', line.match && line.qty];
+    assert.deepEqual(found, [isSure, qty], JSON.stringify([wanted, found]));
+  }
+
+  const other = await shopSelling({ ...rivets, unit: 'box of 100' });
+  const { items } = await guest.get(`/products/${other.ids[0]}/elsewhere`);
+  assert.deepEqual(
+    items.map(({ fit }) => fit),
+    ['other_size'],
+  );
 });
 
 test('a shared size alone is no match', async () => {

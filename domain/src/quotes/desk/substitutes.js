@@ -2,16 +2,12 @@
 import { compareMeasures } from '../../names/compareMeasures.js';
 import { packsCovered, packsNeeded } from '../../names/comparePacks.js';
 import { readMeasures } from '../../names/readMeasures.js';
-import { withPackInName } from '../../names/unitPacks.js';
+import { asSold } from '../../names/unitPacks.js';
 import { isSameItem } from '../items.js';
 import { MAX_QUANTITY } from '../limits.js';
 
-/** A unit with no size counts too: a roll of rope does not stand for a metre of it. */
-const asSold = (line) =>
-  /^\D+$/.test(line.unit ?? '') ? `${line.name}, ${line.unit}` : withPackInName(line).name;
-
 function isAnotherSize(item, requested) {
-  const [wanted, offered] = [requested, item].map((line) => readMeasures(asSold(line)));
+  const [wanted, offered] = [requested, item].map((line) => readMeasures(asSold(line).name));
   const { missing, extra } = compareMeasures(wanted, offered);
   return missing.length > 0 && extra.length > 0;
 }
@@ -24,12 +20,12 @@ export function isSubstitute(item, requested) {
 
 /** How many of a substitute make up the requested line: 2 × 20 L takes 4 × 10 L. */
 export function proposeQty(item, requested) {
-  const needed = packsNeeded(requested.qty, asSold(requested), asSold(item));
+  const needed = packsNeeded(requested.qty, asSold(requested).name, asSold(item).name);
   return Math.min(needed ?? requested.qty, MAX_QUANTITY);
 }
 
 /** How much of the requested line `qty` of a substitute cover, or null if the sizes do not tell. */
 export function proposeCovers(item, qty, requested) {
-  const covered = packsCovered(qty, asSold(item), asSold(requested));
+  const covered = packsCovered(qty, asSold(item).name, asSold(requested).name);
   return covered === null ? null : Math.min(covered, requested.qty);
 }

@@ -1,5 +1,6 @@
 // Ranks the candidates for one item, and leaves out those that are not worth showing.
 import { readNames, verdictOn } from '@lukluk/domain/names/compareNames';
+import { sideBySide } from '@lukluk/domain/names/unitPacks';
 import { wordsOf } from '@lukluk/domain/text/fold';
 import orderBy from 'lodash/orderBy.js';
 import { isModelCode, piecesOf } from '../search/index/spellings.js';
@@ -27,12 +28,13 @@ const modelCodesIn = (names) =>
 
 /** @returns {Match[]} the best first */
 export function judge(item, products) {
-  const wanted = readNames(item);
-  const codes = modelCodesIn(wanted);
+  const ownNames = readNames(item);
+  const namesOf = (named) => (named === item ? ownNames : readNames(named));
+  const codes = modelCodesIn(ownNames);
   const hasCode = ({ text }) => codes.some((code) => runTogether(text).includes(code));
   const lettering = compareLettering(item, products);
   const matches = products.flatMap((product, at) => {
-    const offered = readNames(product);
+    const [wanted, offered] = sideBySide(item, product).map(namesOf);
     const { fit, differences, relation, score: verdictScore } = verdictOn(wanted, offered);
     const score =
       WEIGHTS.search * product.searchScore +

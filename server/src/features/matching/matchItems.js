@@ -41,7 +41,7 @@ function shareOut(candidatesByShop, shopIds) {
 
 async function judgeEach(db, items, candidates) {
   const rows = await db.rows(sql`
-    select id, business_id, name_en, name_fr from products
+    select id, business_id, name_en, name_fr, unit from products
     where id = any (${candidates.flat().map(({ id }) => id)})`);
   const products = keyBy(rows, 'id');
   const withNames = ({ id, searchScore }) => (products[id] ? { ...products[id], searchScore } : []);

@@ -1,6 +1,7 @@
 import { withBundles } from '@lukluk/domain/deals/prices';
 import { countStocked } from '@lukluk/domain/matching/fits';
 import { compareNames, readNames } from '@lukluk/domain/names/compareNames';
+import { sideBySide } from '@lukluk/domain/names/unitPacks';
 import keyBy from 'lodash/keyBy.js';
 import orderBy from 'lodash/orderBy.js';
 import sumBy from 'lodash/sumBy.js';
@@ -34,10 +35,14 @@ function verdictOn(item, product) {
   return { fit: 'possible', differences: [], ...verdict };
 }
 
-const toMatch = ({ id, nameEn, nameFr, priceVt, dealPriceVt, bundles }, { fit, differences }) => ({
+const toMatch = (
+  { id, nameEn, nameFr, unit, priceVt, dealPriceVt, bundles },
+  { fit, differences },
+) => ({
   productId: id,
   nameEn,
   nameFr,
+  unit,
   unitPriceVt: dealPriceVt ?? priceVt,
   bundles,
   fit,
@@ -57,7 +62,7 @@ async function priceMatches(db, { shopId, matches }, items, now) {
   );
   return items.map((item, at) => {
     const origins = item.productIds.flatMap((id) =>
-      products[id] ? { id, ...verdictOn(item, products[id]) } : [],
+      products[id] ? { id, ...verdictOn(...sideBySide(item, products[id])) } : [],
     );
     return unionBy(origins, matches[at], 'id').flatMap((match) =>
       products[match.id] ? toMatch(withBundles(products[match.id]), match) : [],

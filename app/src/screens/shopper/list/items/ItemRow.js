@@ -1,6 +1,7 @@
 import { dotted } from '@lukluk/domain/catalog/wording';
 import { withQuantity } from '@lukluk/domain/lists/listEdits';
 import { availabilityOf } from '@lukluk/domain/lists/stockists';
+import { asSold } from '@lukluk/domain/names/unitPacks';
 import { MAX_QUANTITY } from '@lukluk/domain/quotes/limits';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -36,7 +37,7 @@ export const ItemRow = memo(function ItemRow({
 
   function whatShopsHave() {
     if (!found) return isLookingUp ? t('row.looking') : '';
-    if (nearest) return t('row.nearest', { count, product: nameOf(nearest) });
+    if (nearest) return t('row.nearest', { count, product: nameOf(asSold(nearest)) });
     if (count === 0) return t('row.unlisted');
     return dotted(t('row.shops', { count }), fromVt !== null && t('row.from', { price: fromVt }));
   }

@@ -9,12 +9,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNameOf } from '../../../../components/catalog/hooks';
 import { Button, Input, RadioGroup, Stack } from '../../../../components/kit';
+import { useLineName } from '../../../../components/quotes/hooks';
 import { useLanguage } from '../../../../stores/preferences';
 
 /** Starts empty: the item's own quantity, left by oversight, could buy half of what is needed. */
 function OwnQuantity({ line: { item, match, picked, qty }, onChange }) {
   const { t } = useTranslation('lists');
   const nameOf = useNameOf();
+  const productName = useLineName();
   const [text, setText] = useState(match ? String(qty) : '');
 
   function type(typed) {
@@ -24,7 +26,7 @@ function OwnQuantity({ line: { item, match, picked, qty }, onChange }) {
 
   return (
     <Input
-      label={t('pick.howMany', { product: nameOf(picked) })}
+      label={t('pick.howMany', { product: productName(picked) })}
       inputMode="numeric"
       value={text}
       error={!match && t('pick.quantityNeeded', { qty: item.qty, item: nameOf(item) })}
@@ -46,7 +48,7 @@ function OwnQuantity({ line: { item, match, picked, qty }, onChange }) {
 function AtShop({ shop, line, onPick }) {
   const { t } = useTranslation('lists');
   const language = useLanguage();
-  const nameOf = useNameOf();
+  const nameOf = useLineName();
   const { item, matches, picked } = line;
 
   function optionFor(match) {

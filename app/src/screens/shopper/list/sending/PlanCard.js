@@ -1,5 +1,6 @@
 import { dotted } from '@lukluk/domain/catalog/wording';
 import { withVat } from '@lukluk/domain/money/vat';
+import { withPackInName } from '@lukluk/domain/names/unitPacks';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNameOf } from '../../../../components/catalog/hooks';
@@ -11,7 +12,7 @@ function PlanLine({ shop, line: { item, match, qty }, hasChanged, onPress }) {
   const { t } = useTranslation('lists');
   const nameOf = useNameOf();
   const wanted = t('counted', { qty: item.qty, name: nameOf(item) });
-  const asked = t('counted', { qty, name: nameOf(match ?? item) });
+  const asked = t('counted', { qty, name: nameOf(match ? withPackInName(match) : item) });
   const priceVt = match?.unitPriceVt ?? null;
   return (
     <ListRow
