@@ -1,4 +1,5 @@
 import { addProduct, createOperator, createShop, createUser } from '../support/factories.js';
+import { compareRoofAndSlab, createSlabShops } from '../support/roofAndSlab.js';
 import { expect, expectAccessible, test } from './fixtures.js';
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
@@ -19,6 +20,7 @@ test('a shopper reports a product, and the operator hides it and suspends its sh
 }) => {
   const shop = await createShop(server);
   const product = await addProduct(shop);
+  await addProduct(shop, { nameEn: 'Saw' });
   const shopper = await pageFor(await createUser(server));
   await shopper.goto(`/products/${product.id}`);
   await link(shopper, 'Report this product').click();
@@ -34,8 +36,10 @@ test('a shopper reports a product, and the operator hides it and suspends its sh
   await expectAccessible(page);
   await act(page, 'Hide product', 'Counterfeit');
   await link(page, 'Banyan Hardware').click();
+  await expect(link(main(page), 'View')).toHaveCount(2);
   await act(page, 'Suspend', 'Sells fakes');
   await expect(button(page, 'Lift the suspension')).toBeVisible();
+  await expect(link(main(page), 'View')).toHaveCount(0);
   await page.goto('/operator?list=log');
   await expect(main(page)).toContainText(
     /Shop suspended.*Sells fakes.*Product hidden.*Counterfeit/,
@@ -45,6 +49,41 @@ test('a shopper reports a product, and the operator hides it and suspends its sh
   await owner.goto(`/business/${shop.id}`);
   await expect(main(owner)).toContainText(/suspended this shop.*Sells fakes/);
   await expect(link(main(owner), /View my catalog|Share my shop/)).toHaveCount(0);
+});
+
+test('a suspended shop’s shoppers are warned, and neither side is offered a way on', async ({
+  server,
+  pageFor,
+}) => {
+  const shops = await createSlabShops(server);
+  const { shopper, requests, path } = await compareRoofAndSlab(server, shops);
+  const [fake, unasked] = [shops[1], await createShop(server, { name: 'Quick Cash' })];
+  const operator = await createOperator(server);
+  for (const { id } of [fake, unasked])
+    await operator.patch(`/operator/shops/${id}`, { suspended: true });
+
+  const page = await pageFor(shopper);
+  await page.goto(path);
+  await expect(main(page)).toContainText(/Tamtam Traders.*Shop suspended/);
+  await page.goto(`/quotes/${requests[1].id}`);
+  await expect(main(page)).toContainText('Lukluk has suspended Tamtam Traders. Do not pay');
+  await expect(button(page, /^Accept|^Call/).or(page.getByRole('textbox'))).toHaveCount(0);
+  await expectAccessible(page);
+
+  const desk = await pageFor(fake.owner);
+  await desk.goto(`/business/${fake.id}/quotes/${requests[1].id}`);
+  await expect(main(desk)).toContainText('Your shop is suspended');
+  await expect(link(desk, 'Correct quotation').or(desk.getByRole('textbox'))).toHaveCount(0);
+
+  const owner = await pageFor(unasked.owner);
+  await owner.goto(`/business/${unasked.id}/quotes`);
+  await expect(main(owner)).toContainText('suspended this shop');
+  await expect(link(owner, /Share/)).toHaveCount(0);
+  await owner.goto(`/business/${unasked.id}/appearance`);
+  await owner.getByRole('textbox', { name: /Tagline/ }).fill('Cheapest in town');
+  await button(owner, 'Save').click();
+  await expect(owner.getByText('Saved')).toBeVisible();
+  expect(await owner.getByText('View my catalog').count()).toBe(0);
 });
 
 test('a verified shop has its mark, and the owner of a look-alike learns why it waits', async ({

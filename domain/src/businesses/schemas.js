@@ -97,6 +97,9 @@ export const businessShape = shopShape.extend({
   createdAt: z.string(),
 });
 
+/** While the operator withholds a shop, its own link opens nothing. */
+export const isWithheld = ({ suspended, resembles }) => Boolean(suspended || resembles);
+
 export const SETUP_STEPS = ['logo', 'hours', 'delivery', 'product'];
 
 export const dashboardShape = z.object({

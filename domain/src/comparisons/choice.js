@@ -19,7 +19,7 @@ export const orderedLineIds = (comparison) =>
 
 /** A request just before the first of `chosen` was accepted. `earlierQuotations` were corrected since. */
 export function asItStood(request, chosen, earlierQuotations) {
-  if (chosen.includes(request)) return { ...request, state: 'quoted' };
+  if (chosen.includes(request)) return { ...request, state: 'quoted', shopSuspended: false };
   const chosenAt = chosen[0].closedAt;
   if (request.closedAt && request.closedAt < chosenAt) return request;
 

@@ -10,14 +10,15 @@ import { cellOf, costOfGoods } from './pricedRows.js';
 /** Offers are listed in this order. */
 export const STANDINGS = ['complete', 'incomplete', 'waiting', 'closed'];
 
-export const isOpen = ({ state, quotation }) => state === 'quoted' && !cannotSupply(quotation);
+export const isOpen = ({ state, quotation, shopSuspended }) =>
+  state === 'quoted' && !shopSuspended && !cannotSupply(quotation);
 
 /** Whether an offer is open, and has something to buy. */
 export const canAccept = ({ standing }) => standing === 'complete' || standing === 'incomplete';
 
 function standingOf(request, { isPriced, complete }) {
   if (isPriced && isOpen(request)) return complete ? 'complete' : 'incomplete';
-  return request.state === 'submitted' ? 'waiting' : 'closed';
+  return request.state === 'submitted' && !request.shopSuspended ? 'waiting' : 'closed';
 }
 
 /** What must be taken of a quotation to get the lines wanted of it, and its totals. */
@@ -67,6 +68,7 @@ export function toOffer(request, wanted) {
     reference: request.reference,
     shop,
     state: request.state,
+    shopSuspended: Boolean(request.shopSuspended),
     standing: standingOf(request, { isPriced, complete }),
     complete,
     quotation,

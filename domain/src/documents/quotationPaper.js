@@ -5,7 +5,7 @@ import { formatNumber, formatVatu } from '../money/format.js';
 import { lineAmount } from '../money/pricing.js';
 import { answeredLines, offeredExtras } from '../quotes/lines.js';
 import { availableLineIds, currentDocument } from '../quotes/orders.js';
-import { isRefused } from '../quotes/states.js';
+import { isHalted, isRefused } from '../quotes/states.js';
 import { lineRemarks, nameWithUnit, neededByText, priceBreakdown } from '../quotes/wording.js';
 import { stringsIn } from '../text/i18n.js';
 import {
@@ -140,6 +140,7 @@ function particularsBlock(language, request) {
 
 function standingOf(t, request) {
   if (isRefused(request)) return null;
+  if (isHalted(request)) return t('states.halted');
   if (isTakenInPart(request)) return t('pdfs:quotation.acceptedInPart');
   // That a quotation is quoted goes without saying.
   return request.state !== 'quoted' && t(`states.${request.state}`);

@@ -7,8 +7,14 @@ export const whereItStands = (request, now) => ({
   revision: request.quotation?.revision ?? 0,
 });
 
+export function requireTrading(request, now) {
+  if (!request.shopSuspended) return;
+  throw conflict('shop_suspended', 'Lukluk has suspended this shop.', whereItStands(request, now));
+}
+
 /** Refuses an action that the request does not allow, or one based on an earlier revision. */
 export function requireAllowed(request, { action, revision }, now) {
+  if (TRANSITIONS[action].isTrade) requireTrading(request, now);
   const current = whereItStands(request, now);
   if (!TRANSITIONS[action].from.includes(current.state)) {
     throw conflict('wrong_state', `Cannot ${action} a request that is ${current.state}.`, current);

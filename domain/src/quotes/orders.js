@@ -1,7 +1,7 @@
 // An order is the lines of a quotation that its shopper accepted.
 import { conflict, invalidField } from '../api/problem.js';
 import { documentTotals } from '../money/pricing.js';
-import { whereItStands } from './guards.js';
+import { requireTrading, whereItStands } from './guards.js';
 
 /** The marks that a shop puts on an order, each with the field of a request that holds its time. */
 export const ORDER_MARKS = { ready: 'readyAt', handed_over: 'handedOverAt' };
@@ -49,6 +49,7 @@ export function buildOrder(request, lineIds, now) {
 export const isMarkable = ({ order, handedOverAt }) => Boolean(order) && !handedOverAt;
 
 export function requireMarkable(request, now) {
+  requireTrading(request, now);
   if (isMarkable(request)) return;
   const message = 'Only an order that is yet to be handed over can be marked.';
   throw conflict('wrong_state', message, whereItStands(request, now));

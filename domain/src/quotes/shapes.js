@@ -81,6 +81,7 @@ export const requestShape = z.object({
   shop: shopSnapshotShape,
   // Today's, for calling and writing. Each is null once that side is deleted.
   contacts: contactsShape,
+  shopSuspended: z.boolean().default(false),
   organisation: z.string(),
   orderNumber: z.string(),
   deliveryMethod: z.enum(DELIVERY_METHODS),

@@ -8,9 +8,10 @@ export const REQUEST_STATES = [
   'cancelled',
 ];
 
+// A suspended shop does no trade, but its shoppers can still turn it down.
 export const TRANSITIONS = {
-  quote: { from: ['submitted', 'quoted'], to: 'quoted' },
-  accept: { from: ['quoted'], to: 'accepted' },
+  quote: { from: ['submitted', 'quoted'], to: 'quoted', isTrade: true },
+  accept: { from: ['quoted'], to: 'accepted', isTrade: true },
   decline: { from: ['quoted'], to: 'declined' },
   cancel: { from: ['submitted'], to: 'cancelled' },
 };
@@ -23,11 +24,16 @@ export const cannotSupply = (quotation) => !quotation.lines.some(({ available })
 
 export const isRefused = ({ quotation }) => quotation !== null && cannotSupply(quotation);
 
+/** Whether the suspension of its shop stops a request or an order that would otherwise go on. */
+export const isHalted = ({ shopSuspended, state, handedOverAt }) =>
+  Boolean(shopSuspended) && ['submitted', 'quoted', 'accepted'].includes(state) && !handedOverAt;
+
 export const REFUSAL_REASONS = ['out_of_stock', 'not_sold', 'cannot_deliver'];
 
 /** Whether one of TRANSITIONS can be made at `now`. */
 export const allows = (request, action, now) =>
   TRANSITIONS[action].from.includes(stateAt(request, now)) &&
+  !(TRANSITIONS[action].isTrade && request.shopSuspended) &&
   !(action === 'accept' && cannotSupply(request.quotation));
 
 /** How a shopper turns a request down: 'decline', 'cancel', or undefined once it is closed. */

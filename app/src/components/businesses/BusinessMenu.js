@@ -1,4 +1,5 @@
 import { can } from '@lukluk/domain/businesses/roles';
+import { isWithheld } from '@lukluk/domain/businesses/schemas';
 import { useTranslation } from 'react-i18next';
 import { ListGroup, ListRow } from '../kit';
 
@@ -24,13 +25,13 @@ const ENTRIES = {
   Home: entry('bag-handle-outline', 'viewBusiness', () => undefined),
 };
 
-// They lead to the shop's own link, which opens nothing while the operator withholds it.
+// They lead to the shop's own link.
 const PUBLIC_SCREENS = ['Shop', 'ShareShop'];
 
 /** Links to those of `screens` that the member's role may open. */
 export function BusinessMenu({ business, screens }) {
   const { t } = useTranslation('businesses');
-  const closed = business.suspended || business.resembles ? PUBLIC_SCREENS : [];
+  const closed = isWithheld(business) ? PUBLIC_SCREENS : [];
   const allowed = screens.filter(
     (screen) => can(business.role, ENTRIES[screen].permission) && !closed.includes(screen),
   );

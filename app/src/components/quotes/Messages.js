@@ -45,12 +45,20 @@ function AwaitingEvents({ timeline }) {
   return <ErrorNotice error={timeline.error} onRetry={timeline.refetch} />;
 }
 
+/** The key of why one cannot write, if there is a reason. */
+function whySilent({ contacts, shopSuspended }, side, isReadOnly) {
+  if (!contacts[otherSide(side)]) return `timeline.gone.${otherSide(side)}`;
+  if (shopSuspended) return 'timeline.suspended';
+  return isReadOnly && 'timeline.managersOnly';
+}
+
 function Conversation({ request, side, isReadOnly, style }) {
   const { t } = useTranslation('quotes');
   const timeline = useTimeline(request, side);
   const { mutate: markRead } = useMarkMessagesRead(request, side);
   const [isFocused, isOnline] = [useIsFocused(), useOnline()];
   const recipient = request.contacts[otherSide(side)];
+  const silence = whySilent(request, side, isReadOnly);
 
   // What staff read stays unread, for someone who can answer it.
   const isReading = isFocused && isOnline && !isReadOnly;
@@ -67,12 +75,10 @@ function Conversation({ request, side, isReadOnly, style }) {
       ) : (
         <AwaitingEvents timeline={timeline} />
       )}
-      {recipient && !isReadOnly ? (
-        <MessageBox request={request} side={side} recipient={recipient} />
+      {silence ? (
+        <Remark>{t(silence)}</Remark>
       ) : (
-        <Remark>
-          {t(recipient ? 'timeline.managersOnly' : `timeline.gone.${otherSide(side)}`)}
-        </Remark>
+        <MessageBox request={request} side={side} recipient={recipient} />
       )}
     </Card>
   );

@@ -40,7 +40,7 @@ export function NextSteps({ request }) {
   const styles = useStyles();
   const { reference, deliveryAddress, readyAt, handedOverAt, contacts } = request;
   const { shop } = latestContacts(request);
-  if (handedOverAt) return null;
+  if (handedOverAt || request.shopSuspended) return null;
   if (!contacts.shop) return <ShopGone request={request} />;
   return (
     <Section title={t('next.title')}>

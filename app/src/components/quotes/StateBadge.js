@@ -6,6 +6,7 @@ const LOOKS = {
   submitted: { tone: 'warning', icon: 'time-outline' },
   quoted: { tone: 'info', icon: 'document-text-outline' },
   cannotSupply: { tone: 'danger' },
+  halted: { tone: 'danger' },
   accepted: { tone: 'success', icon: 'checkmark' },
   ready: { tone: 'success', icon: 'cube-outline' },
   handed_over: { tone: 'neutral', icon: 'checkmark-done' },

@@ -1,5 +1,5 @@
 import { ORDER_MARKS, orderStage } from '@lukluk/domain/quotes/orders';
-import { allows, isRefused, stateAt } from '@lukluk/domain/quotes/states';
+import { allows, isHalted, isRefused, stateAt } from '@lukluk/domain/quotes/states';
 import { nameWithUnit } from '@lukluk/domain/quotes/wording';
 import { formatShopTime, fromShopTime } from '@lukluk/domain/time/shopTime';
 import { useTranslation } from 'react-i18next';
@@ -8,13 +8,14 @@ import { useLanguage } from '../../stores/preferences';
 
 function statusOf(request, now) {
   if (isRefused(request)) return 'cannotSupply';
+  if (isHalted(request)) return 'halted';
   const stage = orderStage(request);
   return stage in ORDER_MARKS ? stage : stateAt(request, now);
 }
 
 /**
  * Where a request stands, kept current as its quotation expires. `status` is its state, an order's
- * last mark ('ready' or 'handed_over'), or 'cannotSupply' for a refusal.
+ * last mark ('ready' or 'handed_over'), 'cannotSupply' for a refusal, or 'halted' by a suspension.
  */
 export function useRequestStatus(request) {
   const now = useServerNow([request.expiresAt]);

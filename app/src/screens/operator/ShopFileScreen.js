@@ -1,4 +1,5 @@
 import { formatPhone } from '@lukluk/domain/accounts/contact';
+import { isWithheld } from '@lukluk/domain/businesses/schemas';
 import { dotted } from '@lukluk/domain/catalog/wording';
 import { findProducts } from '@lukluk/domain/operator/endpoints';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +13,7 @@ import {
   Text,
 } from '../../components/kit';
 import { useShopFile } from '../../services/operator';
-import { ProductCard } from './cards';
+import { ProductCard, WithheldProductCard } from './cards';
 import { OperatorList } from './OperatorList';
 import { Detail, personText, ShopBadges, ShopChips, useDateText } from './parts';
 import { Pictures } from './Pictures';
@@ -79,7 +80,7 @@ export function ShopFileScreen({ route }) {
         name="products"
         endpoint={findProducts}
         params={{ shopId }}
-        card={ProductCard}
+        card={isWithheld(query.data) ? WithheldProductCard : ProductCard}
         icon="cube-outline"
         states={['hidden']}
         header={<Summary shop={query.data} />}

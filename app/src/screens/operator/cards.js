@@ -10,7 +10,7 @@ import { ActButton } from './ActButton';
 import { Detail, personText, ShopBadges, ShopChips, toShopFile, useDateText } from './parts';
 import { Pictures } from './Pictures';
 
-function ProductActs({ product }) {
+function ProductActs({ product, isWithheld }) {
   const { t } = useTranslation('operator');
   const { id: productId, hidden } = product;
   return (
@@ -23,7 +23,7 @@ function ProductActs({ product }) {
         params={{ productId }}
         body={{ hidden: !hidden }}
       />
-      {!hidden && (
+      {!hidden && !isWithheld && (
         <Button
           small
           variant="ghost"
@@ -46,18 +46,21 @@ function Heading({ text, badge }) {
   );
 }
 
-export function ProductCard({ item: product }) {
+export function ProductCard({ item: product, isWithheld }) {
   const { t } = useTranslation('operator');
   return (
     <Card gap="sm">
       <Heading text={useNameOf()(product)} badge={product.hidden && t('states.hidden')} />
       <Row wrap>
         <Pictures urls={product.imageUrls} />
-        <ProductActs product={product} />
+        <ProductActs product={product} isWithheld={isWithheld} />
       </Row>
     </Card>
   );
 }
+
+/** For a shop that shoppers cannot see, whose products have no page to open. */
+export const WithheldProductCard = (props) => <ProductCard {...props} isWithheld />;
 
 export function ReportCard({ item: report }) {
   const { t } = useTranslation('operator');

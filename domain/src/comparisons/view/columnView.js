@@ -1,6 +1,7 @@
 import { availableLineIds } from '../../quotes/orders.js';
 import { stringsIn } from '../../text/i18n.js';
 import { nameIn } from '../../text/languages.js';
+import { isHalted } from '../../quotes/states.js';
 import { canAccept, isOpen } from '../offers.js';
 
 const LONGEST_NAME_IN_MARK = 22;
@@ -25,6 +26,7 @@ function shortfallMarks(t, shortfalls) {
 }
 
 function closedText(t, offer) {
+  if (isHalted(offer)) return t('quotes:states.halted');
   if (isOpen(offer)) return t('offer.nothingSuits');
   return t(`quotes:states.${offer.state === 'quoted' ? 'cannotSupply' : offer.state}`);
 }

@@ -7,6 +7,7 @@ import { isPastRestoring } from '../businesses/deletion.js';
 import { passesFor } from '../businesses/lookAlikes.js';
 import { readShopPictures } from '../media/uses.js';
 import { IS_ENABLED_OWNER } from '../members/owners.js';
+import { tellShoppersOfSuspension } from '../quotes/suspension.js';
 import { logAndTell } from './acts.js';
 import { holdsText, personJson } from './fragments.js';
 
@@ -65,7 +66,7 @@ export async function readShopFile(db, shopId, now) {
 
 /** Only what changes is an act, so a decision that is sent twice is logged and told once. */
 export async function decideOnShop(acting, { shopId, suspended, verified, nameAllowed }) {
-  const { tx, reason, now } = acting;
+  const { tx, reason, now, settings } = acting;
   const shop = await lockShop(acting, shopId);
   async function act(kind, columns) {
     await tx.rows(sql`update businesses set ${assignments(columns)} where id = ${shopId}`);
@@ -75,6 +76,8 @@ export async function decideOnShop(acting, { shopId, suspended, verified, nameAl
   if (suspended === !shop.suspended) {
     const suspensionReason = suspended ? reason : '';
     await act(suspended ? 'suspendShop' : 'reinstateShop', { suspended, suspensionReason });
+    const context = { now, publicUrl: settings.publicUrl };
+    await tellShoppersOfSuspension(tx, { shopId, suspended }, context);
   }
   if (shop.resembles && (nameAllowed || verified)) await act('allowName', { resembles: null });
   if (verified === !shop.verified)

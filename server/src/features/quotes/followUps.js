@@ -23,8 +23,10 @@ async function followUpNext(tx, { isToCome, days, ...notice }, context) {
       where state = 'submitted' and ${isToCome} and created_at <= ${daysBefore(context.now, days)}
       order by created_at limit 1 for no key update skip locked)
     returning id, ${FIRST_REPLY_AT} as replied_at`);
-  if (due && !due.repliedAt)
-    await tell(tx, await findRequest(tx, due.id, context.now), notice, context);
+  if (due && !due.repliedAt) {
+    const request = await findRequest(tx, due.id, context.now);
+    if (!request.shopSuspended) await tell(tx, request, notice, context);
+  }
   return Boolean(due);
 }
 

@@ -1,4 +1,5 @@
 import { conflict } from '@lukluk/domain/api/problem';
+import { requireTrading } from '@lukluk/domain/quotes/guards';
 import { MAX_MESSAGES_A_SIDE } from '@lukluk/domain/quotes/limits';
 import { eventAsSeenBy, otherSide } from '@lukluk/domain/quotes/timeline';
 import sql from 'sql-template-tag';
@@ -29,6 +30,7 @@ export async function addMessage(tx, { author, text }, context) {
   if (!request.contacts[recipient]) {
     throw conflict('other_side_gone', `The ${recipient} is no longer on Lukluk.`);
   }
+  requireTrading(request, context.now);
   if (recipient === 'shop') await requireUnblocked(tx, request.businessId, { id: author.userId });
   const { count, isBurst } = await readSentSoFar(tx, author, context.now);
   if (count >= MAX_MESSAGES_A_SIDE) {

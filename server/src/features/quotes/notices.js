@@ -10,6 +10,8 @@ const REQUEST_NOTICES = { name: 'requests', fromOne: 60 };
 
 // These answer the reader's own act, once, so nobody can send a flood of them.
 const AWAITED = ['quoted', 'accepted', 'acceptedPart', 'readyToCollect', 'readyToDeliver'];
+// A shop must not be able to silence these by using up its allowance.
+const FROM_OPERATOR = ['shopSuspended', 'shopReinstated'];
 
 const addressOf = ({ email, phone }) => email ?? phone;
 
@@ -36,7 +38,7 @@ const AUDIENCES = {
 export async function tell(tx, request, { side, notice, text }, { publicUrl }) {
   const { readers, page, senderOf } = AUDIENCES[side];
   const link = publicUrl + page(request);
-  const limit = AWAITED.includes(notice) ? undefined : REQUEST_NOTICES;
+  const limit = [...AWAITED, ...FROM_OPERATOR].includes(notice) ? undefined : REQUEST_NOTICES;
   for (const reader of await tx.rows(readers(request))) {
     const facts = { ...noticeFacts(request, reader.language, text), link };
     await sendNotice(tx, reader, `quotes.${notice}`, facts, { sender: senderOf(request), limit });

@@ -43,6 +43,7 @@ export async function selectRequests(db, chosen, now, options) {
   const rows = await db.rows(
     sql`
     select r.*, ${linesJson(now)} as lines, ${CONTACTS_JSON} as contacts,
+      exists (select from businesses where id = r.business_id and suspended) as shop_suspended,
       ${quotationJson(sql`r.id`, sql`r.revision`)} as quotation,
       ${quotationJson(sql`r.id`, COMPARED_REVISION)} as previous_quotation,
       (select count(*)::int from ${unreadBy('shopper')}) as unread_messages,

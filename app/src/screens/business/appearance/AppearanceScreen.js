@@ -1,4 +1,4 @@
-import { businessChanges, readColor } from '@lukluk/domain/businesses/schemas';
+import { businessChanges, isWithheld, readColor } from '@lukluk/domain/businesses/schemas';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { Form, SubmitButton, useForm } from '../../../components/form';
@@ -51,7 +51,7 @@ export function AppearanceScreen({ route, navigation }) {
     draftKey: `appearance/${businessId}`,
     async onSubmit(look) {
       const saved = await update.mutateAsync(look);
-      toast(t('saved'), { action: viewCatalog });
+      toast(t('saved'), { action: isWithheld(saved) ? undefined : viewCatalog });
       return saved;
     },
   });

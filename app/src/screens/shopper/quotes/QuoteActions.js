@@ -60,7 +60,7 @@ export function DecisionBar({ request, choice, closing, onAccept }) {
 export function OtherActions({ request, closing }) {
   const { t } = useTranslation('quotes');
   const { can } = useRequestStatus(request);
-  const phone = request.contacts.shop?.phone;
+  const phone = !request.shopSuspended && request.contacts.shop?.phone;
   return (
     <Stack gap="sm">
       <Button
@@ -78,7 +78,7 @@ export function OtherActions({ request, closing }) {
             onPress={() => callPhone(phone)}
           />
         ) : null}
-        {request.businessId && (
+        {request.businessId && !request.shopSuspended && (
           <Button
             grow
             variant="secondary"

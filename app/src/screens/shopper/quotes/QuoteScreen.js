@@ -62,7 +62,9 @@ function Quote({ query }) {
       onAccept={() => setAccepting(true)}
     />
   ) : (
-    status === 'expired' && request.businessId && <AskAgainButton request={request} />
+    status === 'expired' &&
+    request.businessId &&
+    !request.shopSuspended && <AskAgainButton request={request} />
   );
   const messages = <Messages request={request} side="shopper" />;
   const areMessagesFirst = hadNews && !isWide;

@@ -1,13 +1,18 @@
+import { isWithheld } from '@lukluk/domain/businesses/schemas';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button, EmptyState } from '../../../../components/kit';
+import { useBusiness } from '../../../../services/businesses';
+import { ListingNotice } from '../../dashboard/ListingNotice';
 import { useInboxFilters } from './views';
 
 export function EmptyInbox({ businessId }) {
   const { t } = useTranslation('desk');
   const navigation = useNavigation();
   const { view, q } = useInboxFilters();
+  const business = useBusiness(businessId).data;
   if (!view && !q) {
+    if (isWithheld(business)) return <ListingNotice business={business} />;
     return (
       <EmptyState
         icon="receipt-outline"

@@ -9,7 +9,7 @@ import { useBusiness } from '../../../../services/businesses';
 export function useNextStep(request) {
   const role = useBusiness(request.businessId).data?.role;
   const isOpen = useRequestStatus(request).can('quote');
-  if (!isOpen && !isMarkable(request)) return null;
+  if (request.shopSuspended || (!isOpen && !isMarkable(request))) return null;
   if (!can(role, 'replyToQuotes')) return 'askManager';
   return isOpen ? 'reply' : 'mark';
 }
