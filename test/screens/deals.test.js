@@ -57,6 +57,7 @@ test('the editor takes a pasted multi-buy, asks about a steep cut, and repeats t
 
   await user.press(await find('radio', 'Weekly'));
   await user.press(await find('button', 'Start deal now'));
+  await user.press(await find('button', 'Save anyway'));
   await user.press(await find('button', 'Yes, that is right'));
   expect(await find('heading', 'Scheduled')).toBeOnTheScreen();
   const terms = {

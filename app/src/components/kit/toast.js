@@ -88,6 +88,12 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
   words: { flexShrink: 1, paddingVertical: space.md, pointerEvents: 'none' },
   message: { flexShrink: 1 },
   // A long label wraps, and so leaves the message its room.
-  action: { minHeight: TOUCH_SIZE, maxWidth: 160, paddingVertical: space.sm, justifyContent: 'center', paddingLeft: space.sm },
+  action: {
+    minHeight: TOUCH_SIZE,
+    maxWidth: 160,
+    paddingVertical: space.sm,
+    justifyContent: 'center',
+    paddingLeft: space.sm,
+  },
   actionLabel: { textDecorationLine: 'underline' },
 }));
