@@ -37,6 +37,18 @@ test('nothing passes between a suspended shop and its shoppers until it is let b
   assert.equal((await decideOn(shopper, request, 'accept')).state, 'accepted');
 });
 
+test('its payment details are withheld until it is let back', async () => {
+  const { shop, shopper, request, suspend } = await bestOffer();
+  await shop.owner.patch(shop.path, { paymentDetails: 'NBV 0012345' });
+  await shop.reply(request, { discountPercent: 5 });
+  const shown = async () => (await shopper.get(pathOfRequest(request))).quotation.paymentDetails;
+
+  await suspend(true);
+  assert.equal(await shown(), '');
+  await suspend(false);
+  assert.equal(await shown(), 'NBV 0012345');
+});
+
 test('its offer is neither the best nor part of a split, and can be declined', async () => {
   const { shopper, request, path, comparison, suspend } = await bestOffer();
   assert.deepEqual(comparison.bestRequestIds, [request.id]);

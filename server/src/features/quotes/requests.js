@@ -28,11 +28,14 @@ const COMPARED_REVISION = sql`(
 
 function toRequest(row, now) {
   const state = stateAt(row, now);
+  // A suspended shop may be a fake one, so no screen or PDF says where to pay it.
+  const shown = (json) =>
+    json && { ...toQuotation(json), ...(row.shopSuspended && { paymentDetails: '' }) };
   return {
     ...row,
     state,
-    quotation: toQuotation(row.quotation),
-    previousQuotation: toQuotation(row.previousQuotation),
+    quotation: shown(row.quotation),
+    previousQuotation: shown(row.previousQuotation),
     order: row.orderLineIds && { lineIds: row.orderLineIds, totalVt: row.orderTotalVt },
     unread: state === 'quoted' && row.readRevision < row.revision,
   };
