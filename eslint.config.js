@@ -65,6 +65,11 @@ export default defineConfig([
       'no-restricted-syntax': ['error', LANGUAGE_TABLE, ZOD_4_ONLY],
     },
   },
+  {
+    // Vendure is installed only by those who run this benchmark.
+    files: ['bench/peers/vendure/**'],
+    rules: { 'import/no-unresolved': ['error', { ignore: ['^@vendure/'] }] },
+  },
   { files: ['test/screens/**'], languageOptions: { globals: globals.jest } },
   { files: ['**/*.test.js', '**/*.spec.js'], rules: { 'max-lines': ['error', 450] } },
 ]);
