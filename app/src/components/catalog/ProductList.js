@@ -81,7 +81,7 @@ export function ProductList({
   const { rows, getItemLayout, measurePart, bannerHeight } = useListRows(products, arrange);
   const [isPinned, setPinned] = useState(false);
   const [hasScrolled, setScrolled] = useState(false);
-  const { listRef, rememberPlace } = useListPlace(subject, bannerHeight);
+  const { listRef, rememberPlace, onContentSizeChange } = useListPlace(subject, bannerHeight);
   const { pullControl } = useRefresh(onRefresh);
   const paging = useRowPaging(query);
   const rowHeight = rows.find((row) => !isPart(row))?.height ?? PRODUCT_LINE.minHeight;
@@ -148,6 +148,7 @@ export function ProductList({
         </Content>
       }
       onScroll={followScroll}
+      onContentSizeChange={onContentSizeChange}
       scrollEventThrottle={32}
       onViewableItemsChanged={paging.onViewableRowsChanged}
       onEndReached={() => products && areLatest && paging.onEndReached()}

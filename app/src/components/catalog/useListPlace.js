@@ -16,10 +16,10 @@ export function useListPlace(subject, startOffset) {
     shown.current.subject = subject;
   }, [subject, startOffset]);
 
-  const { onScroll } = useScrollPlace(listRef);
+  const { onScroll, onContentSizeChange } = useScrollPlace(listRef);
   function rememberPlace(event) {
     shown.current.offset = event.nativeEvent.contentOffset.y;
     onScroll(event);
   }
-  return { listRef, rememberPlace };
+  return { listRef, rememberPlace, onContentSizeChange };
 }

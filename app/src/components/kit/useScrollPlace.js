@@ -1,8 +1,9 @@
 import { useFocusEffect, useNavigation, useRoute } from '@react-navigation/native';
 import { useCallback, useDeferredValue, useEffect, useRef } from 'react';
 
-// A list that is mounted again takes a few batches of rows to reach its former length.
-const GROWING_MS = 1000;
+// A list that is mounted again, or was shorter in the step after, takes a few batches of rows to
+// reach its former length.
+const GROWING_MS = 3000;
 
 // By step of the history. They outlive the screens that are unmounted for lying deep in it.
 const offsets = new Map();
@@ -38,12 +39,14 @@ export function useScrollPlace(ref) {
   // Long lists draw a step's rows in the background, and cannot be scrolled to them before.
   const step = useDeferredValue(latestStep);
   const offset = useRef(0);
-  const mounting = useRef(null);
+  const placedStep = useRef(null);
+  const unreached = useRef(null);
 
   useFocusEffect(
     useCallback(() => {
       const left = offsets.get(step);
-      mounting.current ??= { left, until: performance.now() + GROWING_MS };
+      placedStep.current = step;
+      unreached.current = { left, until: performance.now() + GROWING_MS };
       if (left === undefined) offsets.set(step, offset.current);
       else returnTo(ref.current, left);
     }, [ref, step]),
@@ -65,11 +68,13 @@ export function useScrollPlace(ref) {
       // On the web, a screen that is out of view measures nothing.
       if (layoutMeasurement.height === 0) return;
       offset.current = contentOffset.y;
-      if (step === latestStep) offsets.set(step, contentOffset.y);
+      if (Math.abs(contentOffset.y - unreached.current?.left) <= 1) unreached.current = null;
+      // A late event of the step before must not replace the place that this one returns to.
+      if (placedStep.current === latestStep) offsets.set(latestStep, contentOffset.y);
       for (const listener of scrollListeners) listener();
     },
     onContentSizeChange() {
-      const { left, until } = mounting.current ?? {};
+      const { left, until } = unreached.current ?? {};
       if (left && ref.current && performance.now() < until) jumpTo(ref.current, left);
     },
   };
