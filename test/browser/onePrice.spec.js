@@ -98,6 +98,9 @@ for (const [list, pathOf] of Object.entries(LONG_LISTS)) {
     const shop = await createShop(server, { pricesIncludeVat: true });
     await addHammers(server.db, shop, 300);
     const page = await pageFor(shop.owner);
+    const fetchedPages = new Set();
+    const isLaterPage = (url) => /\/products\?.*cursor=/.test(url);
+    page.on('request', (request) => isLaterPage(request.url()) && fetchedPages.add(request.url()));
     await open(page, pathOf(shop));
 
     const hammer = (number) => link(page, new RegExp(`Hammer ${number}\\s`));
@@ -117,14 +120,13 @@ for (const [list, pathOf] of Object.entries(LONG_LISTS)) {
     await page.waitForLoadState('networkidle');
 
     await server.db.rows(sql`update products set price_vt = 2000`);
-    // The product's screen shows the same list, so it may still be asking for the same pages.
-    const fetchedPages = new Set();
-    const isPage = (request) => /\/products\?(?!.*featured)/.test(request.url());
-    page.on('request', (request) => isPage(request) && fetchedPages.add(request.url()));
+    const passedPages = [...fetchedPages].slice(0, 3);
+    expect(passedPages).toHaveLength(3);
+    fetchedPages.clear();
     await page.goBack();
     await expect(late).toContainText(/2\s000\sVT/);
     expect(await late.boundingBox()).toEqual(place);
-    expect(fetchedPages.size).toBeLessThanOrEqual(3);
+    expect(passedPages.filter((url) => fetchedPages.has(url))).toEqual([]);
 
     await scrollTo(early, -600);
     await expect(early).toContainText(/2\s000\sVT/);
