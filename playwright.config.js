@@ -5,6 +5,8 @@ export default defineConfig({
   testDir: 'test/browser',
   fullyParallel: true,
   forbidOnly: true,
+  // A shared CI machine can stall a browser. A test that passes on its retry is reported as flaky.
+  retries: process.env.CI ? 1 : 0,
   workers: '50%',
   timeout: 120_000,
   expect: { timeout: 15_000 },
