@@ -40,7 +40,9 @@ test('a shopper reports a product, and the operator hides it and suspends its sh
   await act(page, 'Suspend', 'Sells fakes');
   await expect(button(page, 'Lift the suspension')).toBeVisible();
   await expect(link(main(page), 'View')).toHaveCount(0);
-  await page.goto('/operator?list=log');
+  await button(page, 'Back').click();
+  await expect(main(page)).toContainText('No report is waiting');
+  await button(page, 'Log').click();
   await expect(main(page)).toContainText(
     /Shop suspended.*Sells fakes.*Product hidden.*Counterfeit/,
   );

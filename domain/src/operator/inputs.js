@@ -24,6 +24,7 @@ export const shopDecisions = act({
   suspended: decision,
   verified: decision,
   nameAllowed: decision,
+  closesReports: decision,
 });
 
 export const newOwner = act({ email, replacesOwners: z.boolean().default(false) });

@@ -10,13 +10,13 @@ const personShape = z.object({
   name: z.string(),
   email: optionalText,
   phone: z.string(),
+  suspended: z.boolean(),
 });
 
 const shopNameShape = shopShape.pick({ id: true, name: true });
 
 export const moderatedUserShape = personShape.extend({
   phoneConfirmed: z.boolean(),
-  suspended: z.boolean(),
   createdAt: z.string(),
   shops: z.array(shopNameShape),
 });
@@ -44,13 +44,15 @@ export const moderatedShopShape = shopShape
 /** `pictureUrls` leaves out those of products. `namesakes` are the shops whose names look like its. */
 export const shopFileShape = moderatedShopShape.extend({
   pictureUrls: z.array(z.string()),
-  namesakes: z.array(shopNameShape),
+  namesakes: z.array(moderatedShopShape),
+  counts: z.object({ products: z.number(), openRequests: z.number(), openReports: z.number() }),
 });
 
 export const moderatedProductShape = namesShape.extend({
   id: z.string(),
   imageUrls: z.array(z.string()),
   hidden: z.boolean(),
+  listed: z.boolean(),
 });
 
 /** `productName` is the name as it was reported. `product` is null once that has been deleted. */
@@ -60,7 +62,7 @@ export const reportShape = z.object({
   text: z.string(),
   createdAt: z.string(),
   reporter: personShape.nullable(),
-  shop: shopNameShape,
+  shop: moderatedShopShape,
   productName: optionalText,
   product: moderatedProductShape.nullable(),
 });

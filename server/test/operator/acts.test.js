@@ -11,6 +11,7 @@ import {
   createUser,
 } from '../../../test/support/factories.js';
 import { mailTo } from '../../../test/support/mail.js';
+import { lineFor, requestQuote } from '../../../test/support/quotes.js';
 import { startTestServer } from '../../../test/support/testServer.js';
 import { addPicture, fileForm, newPicture } from '../../../test/support/uploads.js';
 
@@ -78,6 +79,35 @@ test('a report waits for the operator, and the shop hears nothing of it', async 
   assert.deepEqual((await operator.get('/operator/reports')).items, []);
   assert.deepEqual(await actsOn('reef'), [['closeReport', 'Already gone']]);
   assert.doesNotMatch(await mailTo(server, shop.owner), /plastic|Already gone/);
+});
+
+test('a shop’s file counts what is under way, and one decision closes all its reports', async () => {
+  const [fake, other] = [await createShop(server, { name: 'Mirage' }), await createShop(server)];
+  const product = await addProduct(fake);
+  const shopper = await createUser(server);
+  await requestQuote(shopper, fake, [lineFor(product)]);
+  await shopper.post('/reports', { shopId: fake.id, productId: product.id, reason: 'scam' });
+  for (const { id } of [fake, other])
+    await shopper.post('/reports', { shopId: id, reason: 'scam' });
+  const path = `/operator/shops/${fake.id}`;
+  const openReports = async () => (await operator.get('/operator/reports')).items;
+  assert.deepEqual((await operator.get(path)).counts, {
+    products: 1,
+    openRequests: 1,
+    openReports: 2,
+  });
+  assert.equal((await openReports())[0].product.listed, true);
+
+  await operator.patch(path, { suspended: true });
+  const [first] = await openReports();
+  assert.deepEqual([first.shop.suspended, first.product.listed], [true, false]);
+
+  await operator.patch(path, { closesReports: true, reason: 'Dealt with' });
+  assert.deepEqual(
+    (await openReports()).map(({ shop }) => shop.id),
+    [other.id],
+  );
+  assert.deepEqual((await actsOn('mirage'))[0], ['closeReports', 'Dealt with']);
 });
 
 test('no edit, import or undo shows a product that the operator has hidden', async () => {

@@ -10,7 +10,7 @@ import { useAct } from '../../services/operator';
  * Says what the act of that `kind` does to `name`, and asks for its reason. `body` holds the rest of
  * the endpoint's input, and the children are the fields for any of it.
  */
-export function ActSheet({ kind, name, endpoint, params, body, onClose, children }) {
+export function ActSheet({ kind, name, endpoint, params, body, isGrave, onClose, children }) {
   const { t } = useTranslation('operator');
   const act = useAct(endpoint, params);
   const form = useForm({
@@ -28,7 +28,7 @@ export function ActSheet({ kind, name, endpoint, params, body, onClose, children
     <Sheet
       title={name ?? label}
       onClose={onClose}
-      footer={<SubmitButton form={form} label={label} />}
+      footer={<SubmitButton form={form} label={label} variant={isGrave ? 'danger' : 'primary'} />}
     >
       <Text color="muted">{t(`acts.${kind}.effect`)}</Text>
       <Form form={form}>
@@ -52,7 +52,9 @@ export function ActButton({ variant = 'secondary', ...act }) {
         label={t(`acts.${act.kind}.label`)}
         onPress={() => setOpened(act)}
       />
-      {opened && <ActSheet {...opened} onClose={() => setOpened(null)} />}
+      {opened && (
+        <ActSheet {...opened} isGrave={variant === 'danger'} onClose={() => setOpened(null)} />
+      )}
     </>
   );
 }

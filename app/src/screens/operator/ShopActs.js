@@ -1,3 +1,4 @@
+import { isWithheld } from '@lukluk/domain/businesses/schemas';
 import { appointOwner, decideOnShop, restoreShop } from '@lukluk/domain/operator/endpoints';
 import { useTranslation } from 'react-i18next';
 import { EmailField } from '../../components/accounts/fields';
@@ -8,6 +9,7 @@ import { ActButton } from './ActButton';
 export function ShopActs({ shop }) {
   const { t } = useTranslation('operator');
   const { name, slug, verified, suspended, resembles } = shop;
+  const { openReports } = shop.counts;
   const onShop = { name, params: { shopId: shop.id }, endpoint: decideOnShop };
 
   if (shop.deletedAt) {
@@ -42,13 +44,24 @@ export function ShopActs({ shop }) {
         <EmailField autoComplete="off" />
         <SwitchField name="replacesOwners" label={t('shop.replacesOwners')} />
       </ActButton>
-      <ActButton
-        {...onShop}
-        kind={suspended ? 'reinstateShop' : 'suspendShop'}
-        variant={suspended ? 'secondary' : 'danger'}
-        body={{ suspended: !suspended }}
-      />
-      {!suspended && !resembles && (
+      {suspended ? (
+        <ActButton {...onShop} kind="reinstateShop" body={{ suspended: false }} />
+      ) : (
+        <ActButton
+          {...onShop}
+          kind="suspendShop"
+          variant="danger"
+          body={{ suspended: true, closesReports: openReports > 0 }}
+        >
+          {openReports > 0 && (
+            <SwitchField
+              name="closesReports"
+              label={t('shop.closesReports', { count: openReports })}
+            />
+          )}
+        </ActButton>
+      )}
+      {!isWithheld(shop) && (
         <Button small variant="ghost" label={t('view')} to={{ screen: 'Shop', params: { slug } }} />
       )}
     </Row>

@@ -1,5 +1,3 @@
-import { formatPhone } from '@lukluk/domain/accounts/contact';
-import { isWithheld } from '@lukluk/domain/businesses/schemas';
 import { dotted } from '@lukluk/domain/catalog/wording';
 import { findProducts } from '@lukluk/domain/operator/endpoints';
 import { useTranslation } from 'react-i18next';
@@ -8,21 +6,22 @@ import {
   hasContent,
   Notice,
   QueryPlaceholder,
+  Row,
   Screen,
   Section,
   Text,
 } from '../../components/kit';
 import { useShopFile } from '../../services/operator';
-import { ProductCard, WithheldProductCard } from './cards';
+import { ProductCard, SuspendUser } from './cards';
 import { OperatorList } from './OperatorList';
-import { Detail, personText, ShopBadges, ShopChips, useDateText } from './parts';
+import { personText, ShopIdentity, ShopLink, useDateText } from './parts';
 import { Pictures } from './Pictures';
 import { ShopActs } from './ShopActs';
 
 function Summary({ shop }) {
   const { t } = useTranslation('operator');
   const dateText = useDateText();
-  const { resembles, deletedAt, deletedBy, namesakes, pictureUrls } = shop;
+  const { resembles, deletedAt, deletedBy, counts, owners, namesakes, pictureUrls } = shop;
   return (
     <>
       {resembles && <Notice tone="warning" message={t('shop.resembles', { resembles })} />}
@@ -33,25 +32,32 @@ function Summary({ shop }) {
           message={deletedBy && personText(deletedBy)}
         />
       )}
-      <Card gap="sm">
-        <ShopBadges shop={shop} />
-        <Detail>
-          {dotted(
-            shop.town,
-            formatPhone(shop.phone),
-            t('since', { date: dateText(shop.createdAt) }),
-          )}
-        </Detail>
-        {shop.owners.map((owner) => (
-          <Text key={owner.id} selectable>
-            {t('shop.owner', { owner: personText(owner) })}
-          </Text>
-        ))}
+      <Card>
+        <Row>
+          <ShopIdentity shop={shop} />
+        </Row>
+        <Text variant="small">
+          {dotted(...Object.entries(counts).map(([name, count]) => t(`shop.${name}`, { count })))}
+        </Text>
         <ShopActs shop={shop} />
       </Card>
       {namesakes.length > 0 && (
         <Section title={t('shop.namesakes')}>
-          <ShopChips shops={namesakes} />
+          {namesakes.map((other) => (
+            <ShopLink key={other.id} shop={other} />
+          ))}
+        </Section>
+      )}
+      {owners.length > 0 && (
+        <Section title={t('shop.owners', { count: owners.length })}>
+          {owners.map((owner) => (
+            <Card key={owner.id} gap="sm">
+              <Text selectable>{personText(owner)}</Text>
+              <Row>
+                <SuspendUser user={owner} />
+              </Row>
+            </Card>
+          ))}
         </Section>
       )}
       {pictureUrls.length > 0 && (
@@ -80,7 +86,7 @@ export function ShopFileScreen({ route }) {
         name="products"
         endpoint={findProducts}
         params={{ shopId }}
-        card={isWithheld(query.data) ? WithheldProductCard : ProductCard}
+        card={ProductCard}
         icon="cube-outline"
         states={['hidden']}
         header={<Summary shop={query.data} />}

@@ -4,15 +4,14 @@ import * as endpoints from '@lukluk/domain/operator/endpoints';
 import { useTranslation } from 'react-i18next';
 import { PhoneField } from '../../components/accounts/fields';
 import { useNameOf } from '../../components/catalog/hooks';
-import { ShopLogo } from '../../components/catalog/ShopLogo';
-import { Badge, Button, Card, Icon, Row, Stack, Text } from '../../components/kit';
+import { Badge, Button, Card, Divider, Row, Stack, Text, Touchable } from '../../components/kit';
 import { ActButton } from './ActButton';
-import { Detail, personText, ShopBadges, ShopChips, toShopFile, useDateText } from './parts';
+import { Detail, personText, ShopChips, ShopLink, useDateText } from './parts';
 import { Pictures } from './Pictures';
 
-function ProductActs({ product, isWithheld }) {
+function ProductActs({ product }) {
   const { t } = useTranslation('operator');
-  const { id: productId, hidden } = product;
+  const { id: productId, hidden, listed } = product;
   return (
     <>
       <ActButton
@@ -23,7 +22,7 @@ function ProductActs({ product, isWithheld }) {
         params={{ productId }}
         body={{ hidden: !hidden }}
       />
-      {!hidden && !isWithheld && (
+      {listed && (
         <Button
           small
           variant="ghost"
@@ -46,38 +45,35 @@ function Heading({ text, badge }) {
   );
 }
 
-export function ProductCard({ item: product, isWithheld }) {
+export function ProductCard({ item: product }) {
   const { t } = useTranslation('operator');
   return (
     <Card gap="sm">
       <Heading text={useNameOf()(product)} badge={product.hidden && t('states.hidden')} />
       <Row wrap>
         <Pictures urls={product.imageUrls} />
-        <ProductActs product={product} isWithheld={isWithheld} />
+        <ProductActs product={product} />
       </Row>
     </Card>
   );
 }
 
-/** For a shop that shoppers cannot see, whose products have no page to open. */
-export const WithheldProductCard = (props) => <ProductCard {...props} isWithheld />;
-
 export function ReportCard({ item: report }) {
   const { t } = useTranslation('operator');
-  const { shop, product, reporter } = report;
-  const name = report.productName ?? shop.name;
+  const { shop, product, productName, reporter } = report;
   return (
     <Card gap="sm">
-      <Heading text={name} badge={product?.hidden && t('states.hidden')} />
+      <ShopLink shop={shop} surface={Touchable} />
+      <Divider />
+      {productName && <Heading text={productName} badge={product?.hidden && t('states.hidden')} />}
       <Badge tone="warning" label={t(`report.reasons.${report.reason}`)} />
       {report.text ? <Text selectable>{report.text}</Text> : null}
       <Detail>{dotted(useDateText()(report.createdAt), reporter && personText(reporter))}</Detail>
       {product && <Pictures urls={product.imageUrls} />}
-      <ShopChips shops={[shop]} />
       <Row wrap>
         <ActButton
           kind="closeReport"
-          name={name}
+          name={productName ?? shop.name}
           endpoint={endpoints.closeReport}
           params={{ reportId: report.id }}
         />
@@ -87,28 +83,28 @@ export function ReportCard({ item: report }) {
   );
 }
 
-export function ShopCard({ item: shop }) {
+export const ShopCard = ({ item }) => <ShopLink shop={item} />;
+
+const nameOfUser = ({ name, email, phone }) => name || email || phone;
+
+export function SuspendUser({ user }) {
+  const { id: userId, suspended } = user;
   return (
-    <Card to={toShopFile(shop.id)}>
-      <Row gap="md">
-        <ShopLogo shop={shop} size={44} />
-        <Stack gap="xxs" grow>
-          <Text variant="strong">{shop.name}</Text>
-          <Detail selectable={false}>
-            {dotted(shop.town, ...shop.owners.map(({ email }) => email))}
-          </Detail>
-          <ShopBadges shop={shop} />
-        </Stack>
-        <Icon name="chevron-forward" size={18} color="muted" />
-      </Row>
-    </Card>
+    <ActButton
+      kind={suspended ? 'reinstateUser' : 'suspendUser'}
+      variant={suspended ? 'secondary' : 'danger'}
+      name={nameOfUser(user)}
+      endpoint={endpoints.decideOnUser}
+      params={{ userId }}
+      body={{ suspended: !suspended }}
+    />
   );
 }
 
 export function UserCard({ item: user }) {
   const { t } = useTranslation('operator');
   const { email, phone, suspended } = user;
-  const name = user.name || email || phone;
+  const name = nameOfUser(user);
   return (
     <Card gap="sm">
       <Stack gap="xxs">
@@ -119,14 +115,7 @@ export function UserCard({ item: user }) {
       {!email && !user.phoneConfirmed && <Badge tone="warning" label={t('noWayIn')} />}
       <ShopChips shops={user.shops} />
       <Row wrap>
-        <ActButton
-          kind={suspended ? 'reinstateUser' : 'suspendUser'}
-          variant={suspended ? 'secondary' : 'danger'}
-          name={name}
-          endpoint={endpoints.decideOnUser}
-          params={{ userId: user.id }}
-          body={{ suspended: !suspended }}
-        />
+        <SuspendUser user={user} />
         <ActButton
           kind="restoreAccount"
           name={name}

@@ -2,12 +2,13 @@ import { formatPhone } from '@lukluk/domain/accounts/contact';
 import { dotted } from '@lukluk/domain/catalog/wording';
 import { DEFAULT_TIMEZONE, formatShopTime, inShopTime } from '@lukluk/domain/time/shopTime';
 import { useTranslation } from 'react-i18next';
-import { Badge, Chip, Row, Text } from '../../components/kit';
+import { ShopLogo } from '../../components/catalog/ShopLogo';
+import { Badge, Card, Chip, Icon, Row, Stack, Text } from '../../components/kit';
 import { useLanguage } from '../../stores/preferences';
 
 export const personText = ({ name, email, phone }) => dotted(name, email, formatPhone(phone));
 
-export const toShopFile = (shopId) => ({ screen: 'OperatorShop', params: { shopId } });
+const toShopFile = (shopId) => ({ screen: 'OperatorShop', params: { shopId } });
 
 export function useDateText() {
   const language = useLanguage();
@@ -27,7 +28,7 @@ export function ShopChips({ shops }) {
   );
 }
 
-export function ShopBadges({ shop }) {
+function ShopBadges({ shop }) {
   const { t } = useTranslation('operator');
   return (
     <Row wrap gap="xs">
@@ -36,5 +37,32 @@ export function ShopBadges({ shop }) {
       {shop.suspended && <Badge tone="danger" label={t('states.suspended')} />}
       {shop.deletedAt && <Badge label={t('states.deleted')} />}
     </Row>
+  );
+}
+
+/** Enough to tell a shop from one that copies it. */
+export function ShopIdentity({ shop }) {
+  const { t } = useTranslation('operator');
+  const since = t('since', { date: useDateText()(shop.createdAt) });
+  return (
+    <Row gap="md" grow>
+      <ShopLogo shop={shop} size={44} />
+      <Stack gap="xxs" grow>
+        <Text variant="strong">{shop.name}</Text>
+        <Detail selectable={false}>{dotted(shop.town, formatPhone(shop.phone), since)}</Detail>
+        <ShopBadges shop={shop} />
+      </Stack>
+    </Row>
+  );
+}
+
+export function ShopLink({ shop, surface: Surface = Card }) {
+  return (
+    <Surface to={toShopFile(shop.id)}>
+      <Row>
+        <ShopIdentity shop={shop} />
+        <Icon name="chevron-forward" size={18} color="muted" />
+      </Row>
+    </Surface>
   );
 }

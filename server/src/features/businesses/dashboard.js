@@ -1,18 +1,17 @@
 import { accessDenied } from '@lukluk/domain/api/problem';
 import { SETUP_STEPS } from '@lukluk/domain/businesses/schemas';
 import sql from 'sql-template-tag';
+import { countOf } from '../../plumbing/db/fragments.js';
 import { dealIsLive, productIsListed } from '../catalog/listing.js';
-
-const count = (rows) => sql`(select count(*)::int from ${rows})`;
 
 export async function readDashboard(db, businessId, now) {
   const ofShop = sql`business_id = ${businessId}`;
   const figures = await db.row(sql`
     select p.total_products, p.active_listings,
-      ${count(sql`categories where ${ofShop}`)} as categories,
-      ${count(sql`memberships where ${ofShop} and enabled and status = 'active'`)} as staff,
-      ${count(sql`deals d where ${ofShop} and ${dealIsLive('d', now)}`)} as active_deals,
-      ${count(sql`quote_requests where ${ofShop} and state = 'submitted'`)} as new_quotes,
+      ${countOf(sql`categories where ${ofShop}`)} as categories,
+      ${countOf(sql`memberships where ${ofShop} and enabled and status = 'active'`)} as staff,
+      ${countOf(sql`deals d where ${ofShop} and ${dealIsLive('d', now)}`)} as active_deals,
+      ${countOf(sql`quote_requests where ${ofShop} and state = 'submitted'`)} as new_quotes,
       b.logo_url is not null as has_logo, b.hours <> '[]' as has_hours, b.delivery_chosen
     from businesses b, (
       select count(*)::int as total_products,

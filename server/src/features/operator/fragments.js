@@ -7,7 +7,8 @@ export const holdsText = (columns, text = '') => sql`not exists (
   where strpos(fold_text(concat_ws(' ', ${columns})), word) = 0)`;
 
 export const personJson = (userId) => sql`(
-  select json_build_object('id', id::text, 'name', name, 'email', email, 'phone', phone)
+  select json_build_object(
+    'id', id::text, 'name', name, 'email', email, 'phone', phone, 'suspended', suspended)
   from users where id = ${userId})`;
 
 /** Of a shop `b`. */

@@ -2,13 +2,14 @@ import { notFound } from '@lukluk/domain/api/problem';
 import sql, { empty } from 'sql-template-tag';
 import { newestFirst, toPageById } from '../../plumbing/db/paging.js';
 import { versionedChanges } from '../../plumbing/db/versions.js';
+import { productIsListed } from '../catalog/listing.js';
 import { logAndTell } from './acts.js';
 import { holdsText, SHOP_NAME_JSON } from './fragments.js';
 
 /** Of a product `p`. Named so that they also serve as JSON. */
 export const PRODUCT_COLUMNS = sql`
   p.id::text, p.name_en as "nameEn", p.name_fr as "nameFr", p.image_urls as "imageUrls",
-  p.hidden_by_operator as hidden`;
+  p.hidden_by_operator as hidden, ${productIsListed('p')} as listed`;
 
 export async function findProducts(db, shopId, { q, state, ...page }) {
   const products = await db.rows(sql`
@@ -43,5 +44,5 @@ export async function decideOnProduct(acting, { productId, hidden }) {
     shop: product.shop,
     subject: product.nameEn ?? product.nameFr,
   });
-  return { ...product, hidden };
+  return tx.row(sql`select ${PRODUCT_COLUMNS} from products p where id = ${productId}`);
 }

@@ -1,4 +1,6 @@
 import { notFound } from '@lukluk/domain/api/problem';
+import keyBy from 'lodash/keyBy.js';
+import map from 'lodash/map.js';
 import sql from 'sql-template-tag';
 import { insertion } from '../../plumbing/db/fragments.js';
 import { oldestFirst, toPageById } from '../../plumbing/db/paging.js';
@@ -7,6 +9,7 @@ import { requireListedShop } from '../catalog/shops.js';
 import { logAct } from './acts.js';
 import { personJson, SHOP_NAME_JSON } from './fragments.js';
 import { PRODUCT_COLUMNS } from './products.js';
+import { readShops } from './shops.js';
 
 export const REPORTS_PER_USER = { name: 'reports', times: 30, perSeconds: 24 * 3600 };
 
@@ -26,12 +29,13 @@ export async function createReport({ tx, user, body: { shopId, ...fields }, now 
 
 export async function listOpenReports(db, page) {
   const reports = await db.rows(sql`
-    select r.*, ${personJson(sql`r.reporter_id`)} as reporter, ${SHOP_NAME_JSON} as shop, (
+    select r.*, ${personJson(sql`r.reporter_id`)} as reporter, (
       select to_json(found) from (select ${PRODUCT_COLUMNS} from products p where id = r.product_id) found
     ) as product
-    from reports r join businesses b on b.id = r.business_id
-    where r.closed_at is null ${oldestFirst('r.id', page)}`);
-  return toPageById(reports, page);
+    from reports r where r.closed_at is null ${oldestFirst('r.id', page)}`);
+  const shops = keyBy(await readShops(db, map(reports, 'businessId')), 'id');
+  const withShops = reports.map((report) => ({ ...report, shop: shops[report.businessId] }));
+  return toPageById(withShops, page);
 }
 
 /** The shop is not told: it hears only of what the operator did about it. */

@@ -1,12 +1,13 @@
 import sql from 'sql-template-tag';
+import { countOf } from '../../plumbing/db/fragments.js';
 import { sendNotice } from '../../plumbing/notices.js';
 import { USER_COLUMNS } from '../accounts/users.js';
 import { WAITING_NAMES } from './shops.js';
 
 export const countWaiting = (db) =>
   db.row(sql`
-    select (select count(*)::int from reports where closed_at is null) as reports,
-      (select count(*)::int from ${WAITING_NAMES}) as names`);
+    select ${countOf(sql`reports where closed_at is null`)} as reports,
+      ${countOf(WAITING_NAMES)} as names`);
 
 /** One e-mail a day while anything waits, so that no number of reports makes a flood. */
 export async function remindOperators({ db, settings }) {

@@ -21,3 +21,6 @@ export const assignments = (fields) =>
 /** A jsonb value. Left alone, pg would send a JavaScript array as an SQL array. */
 export const jsonb = (value) =>
   value === undefined ? undefined : sql`${JSON.stringify(value)}::jsonb`;
+
+/** How many there are of `rows`, which is what would follow `from`. */
+export const countOf = (rows) => sql`(select count(*)::int from ${rows})`;
