@@ -124,7 +124,7 @@ for each row when (
 create table search_changes (
   transaction_id xid8 not null default pg_current_xact_id(),
   business_id bigint not null,
-  -- Null for a change to the shop itself, its members or its categories.
+  -- Null for a change to the shop itself, its members, categories or deals.
   product_ids bigint[],
   bulk_write_id text default current_setting('lukluk.bulk_write_id', true),
   logged_at timestamptz not null default clock_timestamp()
@@ -172,6 +172,8 @@ for each row execute function log_changed_shop('id');
 create trigger log_changes after insert or update or delete on memberships
 for each row execute function log_changed_shop('business_id');
 create trigger log_changes after insert or update or delete on categories
+for each row execute function log_changed_shop('business_id');
+create trigger log_changes after insert or update or delete on deals
 for each row execute function log_changed_shop('business_id');
 
 analyze deal_prices;

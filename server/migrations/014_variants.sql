@@ -204,6 +204,19 @@ create table group_summaries (
   summary json not null
 );
 
+-- The search index reads a group's summary with any one of its variants.
+create function log_changed_summaries() returns trigger language plpgsql as $$
+begin
+  insert into search_changes (business_id, product_ids)
+  select business_id, array_agg(id) from changed, lateral (
+    select id, business_id from products where group_id = changed.group_id order by id + 0 limit 1
+  ) variant group by 1;
+  return null;
+end $$;
+
+create trigger log_updates after update on group_summaries referencing new table as changed
+for each statement execute function log_changed_summaries();
+
 create view fresh_group_summaries as
 select g.id as group_id,
   json_build_object(
@@ -242,7 +255,8 @@ begin
   insert into card_index select * from fresh_cards(ids);
   if group_ids = '{}' then return; end if;
   insert into group_summaries select * from fresh_group_summaries where group_id = any (group_ids)
-  on conflict (group_id) do update set summary = excluded.summary;
+  on conflict (group_id) do update set summary = excluded.summary
+  where group_summaries.summary::text <> excluded.summary::text;
 end $$;
 
 create function refresh_product_cards() returns trigger language plpgsql as $$

@@ -24,12 +24,6 @@ alter table deals
 
 create index on deals (business_id, ends_at) where is_sale;
 
--- To the search index, a sale is part of its shop.
-create trigger log_new_sale after insert or update on deals
-for each row when (new.is_sale) execute function log_changed_shop('business_id');
-create trigger log_old_sale after update or delete on deals
-for each row when (old.is_sale) execute function log_changed_shop('business_id');
-
 update deals set sets_prices = true
 where id in (select deal_id from deal_products where set_price_vt is not null);
 

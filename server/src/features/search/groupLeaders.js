@@ -1,13 +1,17 @@
 // Which variant stands for its group in a grouped search.
+import { onFirstUse } from '@lukluk/domain/names/remember';
 import max from 'lodash/max.js';
 
 // A longer name costs a match less than this. Having the size or the SKU that was typed gains more.
 const AS_GOOD = 0.08;
 
 function lookUpOf({ id }, slots = []) {
-  const isThere = new Uint8Array(id.length);
-  for (const slot of slots) isThere[slot] = 1;
-  return (slot) => isThere[slot] === 1;
+  const table = onFirstUse(() => {
+    const isThere = new Uint8Array(id.length);
+    for (const slot of slots) isThere[slot] = 1;
+    return isThere;
+  });
+  return (slot) => table()[slot] === 1;
 }
 
 /**

@@ -1,18 +1,40 @@
 import { phaseAt } from '@lukluk/domain/deals/phases';
 import maxBy from 'lodash/maxBy.js';
 
-/** What the index's products cost at `now`, and which deals they are on. Both take a slot. */
-export function pricesAt(now, { deals, priceVt, regularPayableVt, shelf }) {
-  const phases = new Map();
-  function isLive(deal) {
-    if (!phases.has(deal.id)) phases.set(deal.id, phaseAt(deal, now));
-    return phases.get(deal.id) === 'live';
+const NONE = [];
+const NO_SALE = { live: NONE, best: undefined };
+
+/** A sale makes no offer of its own for each product. */
+const asShown = ({ id, percentOff, hasDiscount, endsAt }, offer) => ({
+  id,
+  percentOff,
+  setPriceVt: offer?.setPriceVt ?? null,
+  bundle: offer?.bundleQty ? { qty: offer.bundleQty, priceVt: offer.bundlePriceVt } : null,
+  whileStocksLast: offer?.whileStocksLast ?? false,
+  hasDiscount,
+  endsAt,
+});
+
+/** What the index's products cost at `now`, and which deals they are on. Most take a slot. */
+export function pricesAt(now, { products, shelves: { shops } }) {
+  const { offers, priceVt, regularPayableVt, shelf } = products;
+  const isLive = (deal) => phaseAt(deal, now) === 'live';
+
+  const liveById = new Map();
+  /** An offer may be read a moment before its deal is. */
+  function liveDealOf(slot, { dealId }) {
+    if (!liveById.has(dealId)) {
+      const deal = shops.get(shelf[slot].shopId).deals.get(dealId);
+      liveById.set(dealId, deal && isLive(deal) ? deal : undefined);
+    }
+    return liveById.get(dealId);
   }
+  const liveOffers = (slot) => offers[slot]?.filter((offer) => liveDealOf(slot, offer)) ?? NONE;
 
   const byShelf = new Map();
   function salesOver(slot) {
-    const sales = shelf[slot]?.sales;
-    if (!sales?.length || priceVt[slot] === null) return undefined;
+    const { sales } = shelf[slot];
+    if (sales.length === 0 || priceVt[slot] === null) return NO_SALE;
     if (!byShelf.has(sales)) {
       const live = sales.filter(isLive);
       byShelf.set(sales, { live, best: maxBy(live, 'percentOff') });
@@ -20,15 +42,25 @@ export function pricesAt(now, { deals, priceVt, regularPayableVt, shelf }) {
     return byShelf.get(sales);
   }
 
-  const lower = (price, deal) => (deal.payableVt < price && isLive(deal) ? deal.payableVt : price);
   return {
     payableVt(slot) {
-      const price = salesOver(slot)?.best?.payableOf(priceVt[slot]) ?? regularPayableVt[slot];
-      return deals[slot]?.reduce(lower, price) ?? price;
+      let price = salesOver(slot).best?.payableOf(priceVt[slot]) ?? regularPayableVt[slot];
+      for (const { payableVt } of liveOffers(slot)) price = Math.min(price, payableVt);
+      return price;
     },
-    isOnDeal(slot, id) {
-      const isWanted = (deal) => (id === 'any' || deal.id === Number(id)) && isLive(deal);
-      return deals[slot]?.some(isWanted) || salesOver(slot)?.live.some(isWanted);
-    },
+
+    isOnDeal: (slot, id) =>
+      liveOffers(slot).some(({ dealId }) => id === 'any' || dealId === id) ||
+      salesOver(slot).live.some((sale) => id === 'any' || sale.id === id),
+
+    /** The live deals that name a product, as opposed to the sales that cover it. */
+    ownDeals: (slot) => liveOffers(slot).map((offer) => asShown(liveDealOf(slot, offer), offer)),
+
+    sales: (slot) => salesOver(slot).live.map((sale) => asShown(sale)),
+
+    /** The most that any shop's sale takes off, in percent. */
+    deepestSale: () =>
+      maxBy([...shops.values()].flatMap(({ sales }) => sales).filter(isLive), 'percentOff')
+        ?.percentOff ?? 0,
   };
 }

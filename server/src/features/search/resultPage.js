@@ -1,4 +1,4 @@
-// Filters and orders the engine's matches, and reads one page of them from the database.
+// Filters and orders the engine's matches, and picks one page of them.
 import sql from 'sql-template-tag';
 import { z } from 'zod/v3';
 import { readCursor, toPage } from '../../plumbing/db/paging.js';
@@ -9,6 +9,7 @@ import { basisSchema, findMatches } from './engine/findMatches.js';
 import { isInSight } from './engine/lookUp.js';
 import { Shortlist } from './engine/shortlist.js';
 import { groupLeaders } from './groupLeaders.js';
+import { shuffled } from './index/catalogIndex.js';
 import { pricesAt } from './pricesAt.js';
 
 /**
@@ -21,7 +22,7 @@ import { pricesAt } from './pricesAt.js';
  * @property {'relevance' | 'price' | '-price'} sort
  * @property {boolean} [grouped] one product for each group
  * @property {boolean} [nearFollowsFull] otherwise near matches are given only if there is no full one
- * @property {object} columns what to select of the product `p` and its shop `b`
+ * @property {object} [columns] for rows: what to select of the product `p` and its shop `b`
  * @property {Date} [now] needed with a deal, and by price
  * @property {string} [cursor]
  * @property {number} limit
@@ -41,22 +42,35 @@ const POSITIONS = {
   '-price': positionIn('-price'),
 };
 
-/** A fixed, even order in which no two ids tie, so that no shop leads among equally good matches. */
-function shuffled(id) {
-  const mixed = Math.imul(id ^ (id >>> 16), 0x45d9f3b);
-  return Math.imul(mixed ^ (mixed >>> 16), 0x45d9f3b);
-}
+// How far rounding may take a sale's price below its exact share.
+const ROUNDING_VT = 3;
 
 const directionOf = (sort) => (sort === '-price' ? -1 : 1);
 
 /** Keys rise in either direction, and a price on request comes last. */
 const priceKey = (price, direction) => (price === ON_REQUEST ? price : direction * price);
 
+/** No slot's key is below `scale` times its value, which rules most out before they are priced. */
+function floorsOf(products, { sort, text }, { deepestSale }) {
+  if (sort === 'price') return { values: products.lowestOfferedVt, scale: 1 - deepestSale() / 100 };
+  if (sort === '-price') return { values: products.regularPayableVt, scale: -1 };
+  return { values: text ? undefined : products.shuffle, scale: 1 };
+}
+
+function forEachHopeful(slots, { values, scale }, shortlist, visit) {
+  for (let at = 0, { length } = slots ?? values; at < length; at++) {
+    const slot = slots ? slots[at] : at;
+    if (!values || scale * values[slot] - ROUNDING_VT <= shortlist.lastKey) visit(slot);
+  }
+}
+
 /** The first `size` of `slots`, or of all products in sight, that pass the filters and follow `after`. */
-function pickFirst({ products }, search, matches, { size, after }) {
+function pickFirst(index, search, matches, { size, after }) {
+  const { products } = index;
   const { sight, shelves, deal, grouped, sort, now } = search;
-  const { slots, scoreOf } = matches;
-  const { payableVt, isOnDeal } = pricesAt(now, products);
+  const { slots, scoreOf, match } = matches;
+  const prices = pricesAt(now, index);
+  const { payableVt, isOnDeal } = prices;
   const byPrice = sort !== 'relevance';
   const direction = directionOf(sort);
 
@@ -68,25 +82,32 @@ function pickFirst({ products }, search, matches, { size, after }) {
 
   const leaderOf = grouped && groupLeaders(products, matches, { passes, payableVt, byPrice });
   const first = new Shortlist(size, after);
-  for (let at = 0, { length } = slots ?? products.id; at < length; at++) {
-    const slot = slots ? slots[at] : at;
-    const group = grouped && products.group[slot];
-    const cardId = group ? group.id : products.id[slot];
+  forEachHopeful(slots, floorsOf(products, search, prices), first, (slot) => {
+    if (!passes(slot)) return;
     const key = byPrice ? priceKey(payableVt(slot), direction) : -scoreOf(slot);
+    if (key > first.lastKey) return;
+    const id = products.id[slot];
+    const group = grouped && products.group[slot];
+    const cardId = group ? group.id : id;
     const tieBreak = byPrice ? direction * cardId : shuffled(cardId);
-    if (!first.hasRoomFor(key, tieBreak) || !passes(slot)) continue;
-    const leader = group ? leaderOf(group) : { slot };
-    if (leader.slot === slot) first.add({ key, tieBreak, id: products.id[slot], ...leader });
-  }
+    if (!first.hasRoomFor(key, tieBreak)) return;
+    const { slot: leader, standsForGroup } = group ? leaderOf(group) : { slot };
+    if (leader === slot) first.add({ key, tieBreak, slot, id, match, standsForGroup });
+  });
   return first.entries;
 }
 
-/** With no text, all products match equally. Those of a shop or a category are the fewer to go through. */
+/** With no text, all products match in the shuffled order. A shop or a category has fewer to go through. */
 function matchAll(index, { shelves, sight: { shopId } }) {
   const chosen = shelves ?? (shopId && index.shelves.ofShop(shopId));
   const full = chosen ? [] : undefined;
   for (const shelf of chosen || []) for (const slot of shelf.slots) full.push(slot);
-  return { full, near: () => [], scoreOf: () => 1, correctionsFor: () => [] };
+  return {
+    full,
+    near: () => [],
+    scoreOf: (slot) => -index.products.shuffle[slot],
+    correctionsFor: () => [],
+  };
 }
 
 /** Up to `limit + 1` entries from a position on: full matches, and then near ones. */
@@ -95,8 +116,7 @@ function pickPage(index, search, { full, near, scoreOf }, position) {
   function add(match, slots, better) {
     const size = search.limit + 1 - entries.length;
     const after = position?.match === match ? position : undefined;
-    for (const entry of pickFirst(index, search, { slots, better, scoreOf }, { size, after }))
-      entries.push({ match, ...entry });
+    entries.push(...pickFirst(index, search, { match, slots, better, scoreOf }, { size, after }));
   }
   if (position?.match !== 'near') add('full', full, []);
   const hasFull = entries.length > 0 || position?.match === 'full';
@@ -123,11 +143,11 @@ async function readRows(db, entries, { columns, sight }) {
 }
 
 /**
- * A page of rows, each with its `match`, and the `corrections` that the first was found by.
+ * A page of entries, each with its `slot`, `id` and `match`, and the `corrections` that the first was found by.
  *
  * @param {Search} search
  */
-export async function readResultPage(db, index, search) {
+export function pickResultPage(index, search) {
   const { text, sight, sort, cursor, limit } = search;
   const position = readCursor(cursor, POSITIONS[sort]);
   const matches = text
@@ -139,7 +159,13 @@ export async function readResultPage(db, index, search) {
     ({ key, tieBreak, match }) => ({ sort, key, tieBreak, match, basis: matches.basis }),
   );
   const corrections = items.length > 0 ? matches.correctionsFor(items[0].slot) : [];
-  return { items: await readRows(db, items, search), nextCursor, corrections };
+  return { items, nextCursor, corrections };
+}
+
+/** The same page as rows of the database. */
+export async function readResultPage(db, index, search) {
+  const page = pickResultPage(index, search);
+  return { ...page, items: await readRows(db, page.items, search) };
 }
 
 /**

@@ -1,10 +1,9 @@
 import { isId } from '@lukluk/domain/validation/fields';
 import { wholeList } from '../../plumbing/db/paging.js';
-import { opaque } from '../catalog/lists/fragments.js';
-import { listItemColumns, toListItem } from '../catalog/products.js';
 import { findListedShop } from '../catalog/shops.js';
 import { shelvesOfCategory } from './categoryFilter.js';
-import { readResultPage } from './resultPage.js';
+import { productsAt } from './productsAt.js';
+import { pickResultPage } from './resultPage.js';
 
 /** A page of the listed products that match, priced as of `now`. */
 export async function searchProducts({ db, searchIndex }, query, now) {
@@ -13,7 +12,7 @@ export async function searchProducts({ db, searchIndex }, query, now) {
   if (shop && !shopId) return wholeList([]);
 
   const index = await searchIndex.current(shopId);
-  const page = await readResultPage(db, index, {
+  const page = pickResultPage(index, {
     text: q,
     sight: { shopId },
     shelves: category ? shelvesOfCategory(index, category, shopId) : undefined,
@@ -22,10 +21,9 @@ export async function searchProducts({ db, searchIndex }, query, now) {
     sort,
     grouped,
     nearFollowsFull: sort === 'relevance',
-    columns: listItemColumns(grouped, opaque(now, 'timestamptz')),
     now,
     cursor,
     limit,
   });
-  return { ...page, items: page.items.map((row) => toListItem(row, now, row.standsForGroup)) };
+  return { ...page, items: page.items.map(productsAt(now, index).listItemOf) };
 }

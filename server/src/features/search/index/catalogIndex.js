@@ -3,8 +3,9 @@ import { keysOf } from '@lukluk/domain/names/compareMeasures';
 import { readNames } from '@lukluk/domain/names/compareNames';
 import { isNamedAfterAnother } from '@lukluk/domain/names/goods';
 import { remembering } from '@lukluk/domain/names/remember';
+import minBy from 'lodash/minBy.js';
 import pull from 'lodash/pull.js';
-import { createPostings, PLACE, post } from './postings.js';
+import { createPostings, PLACE } from './postings.js';
 import { createShelves } from './shelves.js';
 import { createSkus } from './skus.js';
 import { keyIn, piecesOf, spellingsOf } from './spellings.js';
@@ -32,24 +33,36 @@ export const withRepeatsMarked = (keysByMeasure) =>
     ),
   );
 
+/** A fixed, even order in which no two ids tie, so that no shop leads among equally good matches. */
+export function shuffled(id) {
+  const mixed = Math.imul(id ^ (id >>> 16), 0x45d9f3b);
+  return Math.imul(mixed ^ (mixed >>> 16), 0x45d9f3b);
+}
+
+const KEPT_AS_READ = [
+  'nameEn',
+  'nameFr',
+  'sku',
+  'stock',
+  'inStock',
+  'unit',
+  'featured',
+  'imageUrlsJson',
+  'optionValues',
+  'priceVt',
+  'regularPayableVt',
+  'offers',
+  'wordingHash',
+];
+const WORKED_OUT = ['id', 'shelf', 'group', 'nameLength', 'lowestOfferedVt', 'shuffle'];
+
 export function createCatalogIndex() {
   const vocabulary = createVocabulary();
   const shelves = createShelves(vocabulary);
-  const [words, measures, skus] = [createPostings(), createPostings(), createSkus()];
-  const [slotsById, groupsById] = [new Map(), new Map()];
   // A list for each field, with a slot for each product: objects would be several times slower.
-  const products = {
-    id: [],
-    shelf: [],
-    group: [],
-    inStock: [],
-    featured: [],
-    priceVt: [],
-    regularPayableVt: [],
-    deals: [],
-    nameLength: [],
-    wordingHash: [],
-  };
+  const products = Object.fromEntries([...KEPT_AS_READ, ...WORKED_OUT].map((field) => [field, []]));
+  const [words, measures, skus] = [createPostings(), createPostings(), createSkus(products.sku)];
+  const [slotsById, groupsById] = [new Map(), new Map()];
 
   const listOf = remembering((word) => words.listOf(vocabulary.learn(word)));
   const listsOf = remembering((piece) => spellingsOf(piece).map(listOf));
@@ -58,8 +71,7 @@ export function createCatalogIndex() {
     const slot = products.id.length;
     const names = readNames(row);
     function postText(text, place) {
-      for (const piece of piecesOf(text))
-        for (const list of listsOf(piece)) post(list, slot, place);
+      for (const piece of piecesOf(text)) for (const list of listsOf(piece)) list.post(slot, place);
     }
     postText(row.descEn, PLACE.description);
     postText(row.descFr, PLACE.description);
@@ -67,19 +79,18 @@ export function createCatalogIndex() {
       postText(name.text, PLACE.name);
       for (const word of name.words) {
         const place = word === name.thing?.head ? PLACE.thing : PLACE.name;
-        post(listOf(word.text), slot, place);
+        listOf(word.text).post(slot, place);
         const asSynonym = keyIn(name.language, word.stem);
         // With an English name, a "clé plate" is known to be a spanner, and so is no key.
         if (name === names[0] && asSynonym !== word.stem && word.role !== 'small')
-          post(words.listOf(asSynonym), slot, place);
+          words.listOf(asSynonym).post(slot, place);
       }
       for (const keys of withRepeatsMarked(name.measures.map(keysOf)))
-        for (const key of keys) post(measures.listOf(key), slot, PLACE.name);
+        for (const key of keys) measures.listOf(key).post(slot, PLACE.name);
     }
     skus.add(slot, row.sku);
     products.id[slot] = Number(row.id);
     products.nameLength[slot] = Math.min(...names.map(lengthOf));
-    products.wordingHash[slot] = row.wordingHash;
     return slot;
   }
 
@@ -92,9 +103,13 @@ export function createCatalogIndex() {
     pull(products.group[slot]?.slots, slot);
   }
 
-  function groupWith(id) {
-    if (!groupsById.has(id)) groupsById.set(id, { id, slots: [] });
-    return groupsById.get(id);
+  function joinGroup(slot, { groupId, groupSummary }) {
+    if (!groupsById.has(groupId))
+      groupsById.set(groupId, { id: Number(groupId), summary: null, slots: [] });
+    const group = groupsById.get(groupId);
+    group.summary = groupSummary;
+    group.slots.push(slot);
+    return group;
   }
 
   function put(row) {
@@ -105,13 +120,11 @@ export function createCatalogIndex() {
     slotsById.set(id, slot);
     products.shelf[slot] = shelves.shelfFor(row);
     products.shelf[slot].slots.add(slot);
-    products.group[slot] = row.groupId && groupWith(Number(row.groupId));
-    products.group[slot]?.slots.push(slot);
-    products.inStock[slot] = row.inStock;
-    products.featured[slot] = row.featured;
-    products.priceVt[slot] = row.priceVt;
-    products.regularPayableVt[slot] = row.regularPayableVt;
-    products.deals[slot] = row.deals;
+    products.group[slot] = row.groupId && joinGroup(slot, row);
+    products.shuffle[slot] = shuffled(Number(row.groupId ?? id));
+    products.lowestOfferedVt[slot] =
+      minBy(row.offers, 'payableVt')?.payableVt ?? row.regularPayableVt;
+    for (const field of KEPT_AS_READ) products[field][slot] = row[field];
   }
 
   return {
@@ -121,6 +134,7 @@ export function createCatalogIndex() {
     measures,
     skus,
     products,
+    slotOf: (id) => slotsById.get(Number(id)),
     countProducts: () => slotsById.size,
 
     /** `rows` are those of `readProducts` for `ids`. A deleted product has none. */

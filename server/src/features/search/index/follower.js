@@ -1,10 +1,11 @@
+import { setImmediate as letOthersRun } from 'node:timers/promises';
 import chunk from 'lodash/chunk.js';
 import groupBy from 'lodash/groupBy.js';
 import uniq from 'lodash/uniq.js';
 import pLimit from 'p-limit';
 import { createCatalogIndex } from './catalogIndex.js';
 import { followsOn, lookAtEverything, lookSince } from './changeLog.js';
-import { readProducts, readSales, readShelves } from './rows.js';
+import { readProducts, readShop } from './rows.js';
 
 // Other requests are answered between two batches.
 const PRODUCTS_AT_ONCE = 400;
@@ -56,20 +57,30 @@ export function followCatalogs(db) {
   });
 
   async function load({ shopId, productIds }, into) {
-    if (productIds) into.setProducts(productIds, await readProducts(db, productIds));
-    else into.shelves.setShop(shopId, await readShelves(db, shopId), await readSales(db, shopId));
+    const rows = await inTurn(() =>
+      productIds ? readProducts(db, productIds) : readShop(db, shopId),
+    );
+    await letOthersRun();
+    if (productIds) into.setProducts(productIds, rows);
+    else into.shelves.setShop(shopId, rows);
   }
 
-  return async function catchUp(isNeeded = () => true) {
-    const current = await lookForChanges();
-    for (const batch of [...current.waiting].filter(isNeeded)) {
-      batch.loading ??= inTurn(load, batch, current.index).catch((error) => {
+  async function loadEach(batches, current) {
+    for (const batch of batches) {
+      batch.loading ??= load(batch, current.index).catch((error) => {
         batch.loading = undefined;
         throw error;
       });
       await batch.loading;
       current.waiting.delete(batch);
     }
+  }
+
+  return async function catchUp(isNeeded = () => true) {
+    const current = await lookForChanges();
+    const needed = [...current.waiting].filter(isNeeded).values();
+    // Two draw on the one list, so that PostgreSQL reads a batch while the one before is indexed.
+    await Promise.all([loadEach(needed, current), loadEach(needed, current)]);
     return current.index;
   };
 }

@@ -12,34 +12,54 @@ const placeOfBoth = (one, other) =>
   Math.min(one, other) >= PLACE.name ? Math.max(one, other) : Math.min(one, other);
 
 function intersect(fewer, more) {
-  const shared = [];
-  const stride = Math.ceil(Math.sqrt(more.length / fewer.length));
-  let at = 0;
-  for (const posting of fewer) {
-    const slot = slotOf(posting);
+  const shared = new Int32Array(fewer.length);
+  const stride = Math.ceil(Math.sqrt(more.length / (fewer.length || 1)));
+  let count = 0;
+  for (let own = 0, at = 0; own < fewer.length; own++) {
+    const slot = slotOf(fewer[own]);
     while (at + stride < more.length && slotOf(more[at + stride]) <= slot) at += stride;
     while (at + 1 < more.length && slotOf(more[at]) < slot) at++;
     if (slotOf(more[at]) !== slot) continue;
-    shared.push(postingOf(slot, placeOfBoth(placeOf(posting), placeOf(more[at]))));
+    shared[count++] = postingOf(slot, placeOfBoth(placeOf(fewer[own]), placeOf(more[at])));
   }
-  return shared;
+  return shared.subarray(0, count);
 }
 
-/** Slots must come in rising order. One that comes again keeps the better of its places. */
-export function post(list, slot, place) {
-  const last = list.length - 1;
-  if (last < 0 || slotOf(list[last]) !== slot) list.push(postingOf(slot, place));
-  else if (placeOf(list[last]) < place) list[last] = postingOf(slot, place);
+const NONE = new Int32Array(0);
+
+/** Postings are most of the index, and a typed array holds them in half the memory of a plain one. */
+class PostingList {
+  #room = NONE;
+  #length = 0;
+  #last = -1;
+
+  /** Slots must come in rising order. One that comes again keeps the better of its places. */
+  post(slot, place) {
+    const posting = postingOf(slot, place);
+    if (posting <= this.#last) return;
+    if (slotOf(this.#last) !== slot && ++this.#length > this.#room.length) {
+      const full = this.#room;
+      this.#room = new Int32Array(Math.ceil(1.4 * this.#length) + 6);
+      this.#room.set(full);
+    }
+    this.#room[this.#length - 1] = this.#last = posting;
+  }
+
+  get postings() {
+    return this.#room.subarray(0, this.#length);
+  }
 }
 
 export function createPostings() {
   const lists = new Map();
   return {
-    listOf: (key) => lists.get(key) ?? lists.set(key, []).get(key),
-    withAll: (keys) =>
-      keys
-        .map((key) => lists.get(key) ?? [])
+    listOf: (key) => lists.get(key) ?? lists.set(key, new PostingList()).get(key),
+    withAll(keys) {
+      if (!keys.every((key) => lists.has(key))) return NONE;
+      return keys
+        .map((key) => lists.get(key).postings)
         .sort((a, b) => a.length - b.length)
-        .reduce(intersect),
+        .reduce(intersect);
+    },
   };
 }

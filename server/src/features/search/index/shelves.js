@@ -10,10 +10,11 @@ import { keyIn, piecesOf, spellingsOf } from './spellings.js';
 /**
  * @typedef {object} Shelf The products that share a shop, a category and their `visible` switch.
  * @property {string} shopId
+ * @property {?string} categoryId
  * @property {boolean} listed whether shoppers may see them
  * @property {{ id: string, nameKeys: string[] }[]} categories from the top level down
  * @property {string[]} stems of those categories' names
- * @property {object[]} sales those of `readSales` that cover it, each with `payableOf(priceVt)`
+ * @property {object[]} sales those that cover it, each with `payableOf(priceVt)`
  * @property {Set<number>} slots
  */
 
@@ -33,10 +34,11 @@ const withAll = (byStem, phrase) =>
   );
 
 /** A shop has far fewer prices than products, so each is worked out once. */
-function withPrices(sale) {
+function withPrices(sale, vatSetup) {
   const payable = new Map();
   function payableOf(priceVt) {
-    if (!payable.has(priceVt)) payable.set(priceVt, withVat(priceUnderDeal(priceVt, sale), sale));
+    if (!payable.has(priceVt))
+      payable.set(priceVt, withVat(priceUnderDeal(priceVt, sale), vatSetup));
     return payable.get(priceVt);
   }
   return { ...sale, payableOf };
@@ -48,7 +50,15 @@ export function createShelves(vocabulary) {
   const stemsIn = (names) => names.flatMap(piecesOf).flatMap(spellingsOf).map(vocabulary.learn);
 
   function shopWith(id) {
-    if (!shops.has(id)) shops.set(id, { id, stems: [], shelves: new Map() });
+    if (!shops.has(id))
+      shops.set(id, {
+        id,
+        summary: null,
+        deals: new Map(),
+        sales: [],
+        stems: [],
+        shelves: new Map(),
+      });
     return shops.get(id);
   }
 
@@ -57,23 +67,35 @@ export function createShelves(vocabulary) {
     const { shelves } = shopWith(shopId);
     const key = `${categoryId} ${visible}`;
     if (!shelves.has(key))
-      shelves.set(key, { shopId, listed, categories: [], stems: [], sales: [], slots: new Set() });
+      shelves.set(key, {
+        shopId,
+        categoryId,
+        listed,
+        categories: [],
+        stems: [],
+        sales: [],
+        slots: new Set(),
+      });
     return shelves.get(key);
   }
 
   const ofShop = (shopId) => [...(shops.get(shopId)?.shelves.values() ?? [])];
 
   return {
+    /** By id, each shop's `summary`, its `deals` by id, and those of them that are `sales`. */
+    shops,
     shelfFor,
     ofShop,
     all: () => [...shops.keys()].flatMap(ofShop),
     inCategoriesWith: (phrase) => withAll(byCategoryStem, phrase),
     shopIdsWith: (phrase) => withAll(byShopStem, phrase).map(({ id }) => id),
 
-    /** Takes the rows of `readShelves` and `readSales`. A deleted shop has none. */
-    setShop(shopId, rows, saleRows) {
-      const sales = saleRows.map(withPrices);
-      refile(byShopStem, shopWith(shopId), stemsIn([rows[0]?.shopName]));
+    /** Takes what `readShop` gives. A deleted shop's summary stays until its products have gone. */
+    setShop(shopId, { summary = shopWith(shopId).summary, shelves: rows, deals }) {
+      const sales = deals.filter(({ isSale }) => isSale).map((sale) => withPrices(sale, summary));
+      const shop = shopWith(shopId);
+      Object.assign(shop, { summary, sales, deals: new Map(deals.map((deal) => [deal.id, deal])) });
+      refile(byShopStem, shop, stemsIn([summary?.name]));
       const categories = keyBy(
         rows.map(({ categoryId: id, nameEn, nameFr }) => {
           const names = [nameEn, nameFr].filter(Boolean);

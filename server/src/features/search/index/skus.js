@@ -1,14 +1,19 @@
 // SKUs are nearly all different, so they are filed by runs of three characters and not as words.
 import { fold, wordsOf } from '@lukluk/domain/text/fold';
-import { createPostings, PLACE, post, slotOf } from './postings.js';
+import { createPostings, PLACE, slotOf } from './postings.js';
 
 const RUN = 3;
 
 const bare = (sku) => wordsOf(sku).join('');
 
+/** Numbers are quicker to file than strings. Two runs may share one, since each find is checked. */
 function runsOf(text) {
-  const runs = [text.slice(0, RUN)];
-  for (let end = RUN + 1; end <= text.length; end++) runs.push(text.slice(end - RUN, end));
+  if (text.length < RUN) return [text];
+  const runs = [];
+  for (let at = 0; at + RUN <= text.length; at++)
+    runs.push(
+      (text.charCodeAt(at) << 14) ^ (text.charCodeAt(at + 1) << 7) ^ text.charCodeAt(at + 2),
+    );
   return runs;
 }
 
@@ -19,19 +24,18 @@ function extentOf(text, sku) {
   return typed.length >= RUN && whole.includes(typed) ? 'part' : undefined;
 }
 
-export function createSkus() {
+/** @param {?string[]} skus by slot */
+export function createSkus(skus) {
   const postings = createPostings();
-  const skus = [];
   const skuAt = (posting) => skus[slotOf(posting)];
 
   return {
     add(slot, sku) {
-      skus[slot] = sku;
       if (!sku) return;
       const parts = wordsOf(sku);
       const shortParts = parts.filter(({ length }) => length < RUN);
       for (const key of runsOf(parts.join('')).concat(shortParts))
-        post(postings.listOf(key), slot, PLACE.surroundings);
+        postings.listOf(key).post(slot, PLACE.surroundings);
     },
 
     /** The postings of SKUs with this whole part: "0042" or "xl" of BH-0042-XL. */
@@ -42,8 +46,7 @@ export function createSkus() {
 
     /** The `slot` of each SKU that holds the text, whatever its punctuation, and to what `extent`. */
     holding: (text) =>
-      postings
-        .withAll(runsOf(bare(text)))
+      [...postings.withAll(runsOf(bare(text)))]
         .map((posting) => ({ slot: slotOf(posting), extent: extentOf(text, skuAt(posting)) }))
         .filter(({ extent }) => extent),
   };

@@ -1,0 +1,58 @@
+// The index's products as shoppers get them. twins.test.js holds them equal to catalog/products.js'.
+import { priceAt } from '@lukluk/domain/deals/prices';
+import maxBy from 'lodash/maxBy.js';
+import { pricesAt } from './pricesAt.js';
+
+/** Gives `productOf(slot)`, and `listItemOf(entry)` for an entry of a result page, as of `now`. */
+export function productsAt(now, index) {
+  const { products, shelves } = index;
+  const { ownDeals, sales } = pricesAt(now, index);
+
+  function productOf(slot) {
+    const { shopId, categoryId } = products.shelf[slot];
+    const shop = shelves.shops.get(shopId).summary;
+    const priceVt = products.priceVt[slot];
+    const deals = ownDeals(slot)
+      .concat(sales(slot))
+      .sort((a, b) => a.id - b.id);
+    const { dealPriceVt, payableVt } = priceAt({ priceVt, deals }, shop, now);
+    return {
+      id: String(products.id[slot]),
+      businessId: shopId,
+      categoryId,
+      nameEn: products.nameEn[slot],
+      nameFr: products.nameFr[slot],
+      sku: products.sku[slot],
+      stock: products.stock[slot],
+      unit: products.unit[slot],
+      featured: products.featured[slot],
+      imageUrls: JSON.parse(products.imageUrlsJson[slot]),
+      group: products.group[slot]?.summary ?? null,
+      optionValues: products.optionValues[slot],
+      priceVt,
+      dealPriceVt,
+      payableVt,
+      deals,
+      shop,
+    };
+  }
+
+  function variantOnDeal(leader) {
+    const lastEndOf = (slot) => maxBy(ownDeals(slot), 'endsAt')?.endsAt;
+    const isOffered = (slot) =>
+      slot !== leader && products.inStock[slot] && products.shelf[slot].listed;
+    const slot = maxBy(products.group[leader].slots.filter(isOffered), lastEndOf);
+    if (slot === undefined) return undefined;
+    const { id, priceVt, deals } = productOf(slot);
+    return { id, priceVt, deals };
+  }
+
+  function listItemOf({ slot, match, standsForGroup }) {
+    const item = productOf(slot);
+    if (standsForGroup && item.group?.variantCount > 1)
+      Object.assign(item, { standsForGroup, variantOnDeal: variantOnDeal(slot) });
+    return Object.assign(item, { match });
+  }
+
+  return { productOf, listItemOf };
+}

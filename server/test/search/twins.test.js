@@ -1,0 +1,65 @@
+// Search answers from memory, and a shop's list from the database. Each edit must reach both alike.
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import sql from 'sql-template-tag';
+import { addCategory, addDeal, addProduct, createShop } from '../../../test/support/factories.js';
+import { startTestServer } from '../../../test/support/testServer.js';
+
+const server = await startTestServer();
+after(() => server.stop());
+
+const shop = await createShop(server);
+const edit = (path, changes) => shop.owner.patch(shop.path + path, changes);
+const category = await addCategory(shop);
+const [small, large, huge] = [
+  await addProduct(shop, { nameEn: 'Rice 1 kg', priceVt: 200, sku: 'R1', unit: 'bag' }),
+  await addProduct(shop, { nameEn: 'Rice 5 kg', priceVt: 900, featured: true }),
+  await addProduct(shop, { nameEn: 'Rice 25 kg', priceVt: null, categoryId: category.id }),
+  await addProduct(shop, { nameEn: 'Saw', nameFr: 'Scie', stock: null, categoryId: category.id }),
+].map(({ id }) => id);
+let group, deal;
+
+const EDITS = {
+  async grouping() {
+    const variants = [small, large, huge].map((productId) => ({
+      productId,
+      optionValues: [productId],
+    }));
+    await shop.owner.post(`${shop.path}/product-groups/batch`, {
+      groups: [{ nameEn: 'Rice', optionNames: ['Size'], variants }],
+    });
+    ({ group } = await server.guest.get(`/products/${small}`));
+  },
+  'a deal on a dearer variant': async () =>
+    (deal = await addDeal(shop, {
+      productIds: [large],
+      percentOff: null,
+      prices: { [large]: 800 },
+    })),
+  'a multi-buy': () =>
+    edit(`/deals/${deal.id}`, { bundles: { [large]: { qty: 2, priceVt: 1500 } } }),
+  'a sale': () => addDeal(shop, { wholeShop: true, percentOff: 33 }),
+  'a change of stock': () => edit(`/products/${small}`, { stock: 7 }),
+  'a change of the shop and its VAT': () =>
+    edit('', { name: 'Tamanu', vatRegistered: true, pricesIncludeVat: false }),
+  'the renaming of a group': () =>
+    server.db.rows(sql`update product_groups set name_fr = 'Riz' where id = ${group.id}`),
+  'the hiding of a category': () => edit(`/categories/${category.id}`, { visible: false }),
+  'the selling out of a variant': () => edit(`/products/${large}`, { stock: 0 }),
+  'the deleting of a variant': () => shop.owner.delete(`${shop.path}/products/${large}`),
+};
+
+for (const [name, makeEdit] of Object.entries(EDITS)) {
+  test(`search gives the items of the shop's list after ${name}`, async () => {
+    await makeEdit();
+    for (const filters of ['sort=price', 'sort=-price&grouped=true']) {
+      const { items } = await server.guest.get(`/shops/${shop.id}/products?${filters}`);
+      const found = await server.guest.get(`/search?${filters}`);
+      assert.notEqual(items.length, 0);
+      assert.deepEqual(
+        found.items,
+        items.map((item) => ({ ...item, match: 'full' })),
+      );
+    }
+  });
+}
