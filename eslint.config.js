@@ -59,7 +59,7 @@ export default defineConfig([
   },
   {
     files: ['{app,domain,server}/src/**'],
-    ignores: ['server/src/settings.js'],
+    ignores: ['server/src/settings.js', 'server/src/plumbing/http/replies.js'],
     rules: {
       'no-restricted-imports': ['error', { name: 'zod', message: USE_ZOD_3 }],
       'no-restricted-syntax': ['error', LANGUAGE_TABLE, ZOD_4_ONLY],

@@ -2,6 +2,7 @@ import { parse as parseQuery } from 'node:querystring';
 import { pathOf } from '@lukluk/domain/api/endpoint';
 import { signInRequired } from '@lukluk/domain/api/problem';
 import { queryStringOf } from '@lukluk/domain/api/queryString';
+import { replySchemaOf } from './replies.js';
 import { checkParams, parseInput } from './route.js';
 
 const isPublicRead = ({ endpoint }) => endpoint.access === 'public' && endpoint.method === 'GET';
@@ -17,7 +18,7 @@ export function guestCalls(routes) {
     if (!readable.has(signature)) throw signInRequired();
     const { endpoint, handle } = readable.get(signature);
     const query = endpoint.query && parseInput(endpoint.query, parseQuery(queryString));
-    return endpoint.reply.parse(await handle({ params: checkParams(params), query, now }));
+    return replySchemaOf(endpoint).parse(await handle({ params: checkParams(params), query, now }));
   }
 
   return (now) => {

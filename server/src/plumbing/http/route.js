@@ -10,6 +10,7 @@ import express from 'express';
 import { replyOnce } from '../db/once.js';
 import { asCaller } from './callers.js';
 import { requireCaller } from './leaving.js';
+import { replySchemaOf } from './replies.js';
 
 const MAX_BODY_BYTES = 1024 * 1024;
 
@@ -69,8 +70,7 @@ const attemptOf = (endpoint, { request, user, params, query, body, now }) => ({
 async function replyTo({ endpoint, handle, ownTransaction }, call, db) {
   async function run(more) {
     const result = await handle({ ...call, ...more });
-    // Parsing drops every field that the endpoint does not declare, so none leaks by accident.
-    return endpoint.reply?.parse(result);
+    return replySchemaOf(endpoint)?.parse(result);
   }
   if (!endpoint.creates) return run();
   const attempt = attemptOf(endpoint, call);
