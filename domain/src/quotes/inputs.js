@@ -16,14 +16,13 @@ import {
   MAX_ADDRESS_LENGTH,
   MAX_EXTRAS,
   MAX_ITEM_NAME_LENGTH,
-  MAX_LINE_NOTE_LENGTH,
   MAX_MESSAGE_LENGTH,
   MAX_ORDER_NUMBER_LENGTH,
   MAX_ORGANISATION_LENGTH,
   MAX_QUANTITY,
   MAX_REQUEST_LINES,
-  MAX_WAIT_DAYS,
 } from './limits.js';
+import { mapDetails } from './lineDetails.js';
 import { REFUSAL_REASONS } from './states.js';
 import { SIDES } from './timeline.js';
 
@@ -80,8 +79,7 @@ export const quotedLine = item
     unitPriceVt: unlessNull(amount),
     savingVt: unlessNull(amount),
     available: z.boolean().optional(),
-    readyInDays: unlessNull(wholeNumber(0, MAX_WAIT_DAYS)),
-    note: unlessNull(text(MAX_LINE_NOTE_LENGTH)),
+    ...mapDetails(({ schema }) => unlessNull(schema)),
   })
   .refine((line) => line.id || namesItem(line), itemNeeded)
   .refine(({ available, qty }) => available === false || qty !== 0, {

@@ -5,6 +5,7 @@ import { lineAt, withBundles } from '../deals/prices.js';
 import { bestBundleSaving, bundleSaving, lineAmount } from '../money/pricing.js';
 import { isSameItem, itemOfLine, itemOfProduct, typedItem } from './items.js';
 import { MAX_EXTRAS } from './limits.js';
+import { mapDetails } from './lineDetails.js';
 
 const refuse = ({ position }, field, ...fault) =>
   invalidField(`lines.${position}.${field}`, ...fault);
@@ -17,8 +18,7 @@ const firstOffer = ({ id, imageUrl, qty, unitPriceVt, ...line }) => ({
   unitPriceVt,
   available: true,
   instead: null,
-  readyInDays: 0,
-  note: '',
+  ...mapDetails(({ blank }) => blank),
 });
 
 /** An item that the line has not held before: one of the shop's at today's price, or a typed one. */
@@ -69,14 +69,13 @@ function withFigures(start, answer, { products }, requested) {
     available = start.available || givesFigure,
     qty = start.qty || (requested?.qty ?? 1),
     unitPriceVt = lastPriceOf(start),
-    readyInDays = start.readyInDays,
-    note = start.note,
   } = answer;
   if (available && unitPriceVt === null) {
     throw refuse(answer, 'unitPriceVt', 'required', 'is required');
   }
 
-  const line = { ...start, available, qty, unitPriceVt: unitPriceVt ?? 0, readyInDays, note };
+  const details = mapDetails((detail, name) => answer[name] ?? start[name]);
+  const line = { ...start, ...details, available, qty, unitPriceVt: unitPriceVt ?? 0 };
   return { ...line, savingVt: savingOf(line, answer, start, { requested, products }) };
 }
 

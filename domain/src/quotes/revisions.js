@@ -1,6 +1,7 @@
 import { isSameItem } from './items.js';
+import { DETAIL_NAMES } from './lineDetails.js';
 
-const LINE_FIELDS = ['qty', 'unitPriceVt', 'savingVt', 'readyInDays', 'note'];
+const LINE_FIELDS = ['qty', 'unitPriceVt', 'savingVt', ...DETAIL_NAMES];
 
 const TERMS = [
   'discountPercent',

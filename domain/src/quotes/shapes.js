@@ -1,6 +1,7 @@
 import { z } from 'zod/v3';
 import { DELIVERY_METHODS } from '../businesses/delivery.js';
 import { bundleShape } from '../catalog/shapes.js';
+import { mapDetails } from './lineDetails.js';
 import { shopperSnapshotShape, shopSnapshotShape } from './snapshots.js';
 import { REFUSAL_REASONS, REQUEST_STATES } from './states.js';
 
@@ -37,8 +38,7 @@ const quotedLineShape = lineShape.extend({
   extra: z.boolean(),
   // How many of the requested item it stands for, when it is available.
   covers: z.number(),
-  readyInDays: z.number(),
-  note: z.string(),
+  ...mapDetails(({ isNumber }) => (isNumber ? z.number() : z.string())),
 });
 
 /** Its lines answer the request's, with the same ids and in the same order. Extras follow them. */

@@ -5,6 +5,7 @@ import { documentTotals } from '../money/pricing.js';
 import { stringsIn } from '../text/i18n.js';
 import { nameIn } from '../text/languages.js';
 import { formatShopTime, fromShopTime } from '../time/shopTime.js';
+import { detailNamesFor, LINE_DETAILS } from './lineDetails.js';
 
 /** What a price breakdown calls its VAT, on screen and on paper. */
 export function vatLabel(language, { vatRegistered, vatRate, pricesIncludeVat }) {
@@ -42,19 +43,28 @@ export function nameWithUnit(language, line) {
   return line.unit ? `${name} (${unitText(language, line.unit)})` : name;
 }
 
+/** Each detail that a quoted line gives, as its `name` and a `text` such as "Ready in 14 days". */
+export function detailRemarks(language, line) {
+  const t = stringsIn(language, 'quotes');
+  const factsOf = (name) => ({ [LINE_DETAILS[name].isNumber ? 'count' : 'text']: line[name] });
+  return detailNamesFor(line)
+    .filter((name) => line[name])
+    .map((name) => ({ name, text: t(`lineDetails.${name}.remark`, factsOf(name)) }));
+}
+
 /** All that must be read with a quoted line's name and figures. An extra has no `requested` line. */
 export function lineRemarks(language, line, requested) {
   const t = stringsIn(language, 'quotes');
-  const { available, instead, covers, extra, savingVt, readyInDays, note } = line;
+  const { available, instead, covers, extra, savingVt } = line;
   const ofOffer = [
     instead &&
       t('remarks.instead', { covers, qty: requested.qty, item: nameWithUnit(language, requested) }),
     !instead && covers < requested?.qty && t('remarks.fewer', { covers, qty: requested.qty }),
     extra && t('remarks.extra'),
     savingVt > 0 && t('remarks.saving', { saving: savingVt }),
-    readyInDays > 0 && t('remarks.wait', { count: readyInDays }),
   ];
-  return [...(available ? ofOffer : []), note].filter(Boolean);
+  const details = detailRemarks(language, line).map(({ text }) => text);
+  return [...(available ? ofOffer : []), ...details].filter(Boolean);
 }
 
 /** "Needed by 20 January 2027", or nothing for a request that names no day. */

@@ -5,8 +5,9 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ProductPicture } from '../catalog/ProductPicture';
-import { Badge, makeStyles, Row, Stack, Text, TickBox, Touchable } from '../kit';
+import { makeStyles, Row, Stack, Text, TickBox, Touchable } from '../kit';
 import { useLineName } from './hooks';
+import { LineDetails } from './LineDetails';
 
 export const sumText = ({ qty, unitPriceVt }) =>
   unitPriceVt === null ? formatNumber(qty) : `${formatNumber(qty)} × ${formatVatu(unitPriceVt)}`;
@@ -50,9 +51,8 @@ const Aside = (props) => <Text variant="small" color="muted" {...props} />;
 
 function Marks({ asked, offered }) {
   const { t } = useTranslation('quotes');
-  const styles = useStyles();
   const changes = departures(asked, offered);
-  const { available = true, qty, savingVt, readyInDays } = offered ?? asked;
+  const { available = true, qty, savingVt } = offered ?? asked;
   const badges = [
     ...(changes.length > 0 ? changes : origins(asked, Boolean(offered))).map((mark) => ({
       ...MARKS[mark],
@@ -60,21 +60,8 @@ function Marks({ asked, offered }) {
     })),
     available &&
       savingVt > 0 && { ...MARKS.deal, label: t('remarks.saving', { saving: savingVt }) },
-    available &&
-      readyInDays > 0 && {
-        tone: 'warning',
-        icon: 'time-outline',
-        label: t('remarks.wait', { count: readyInDays }),
-      },
   ].filter(Boolean);
-  if (badges.length === 0) return null;
-  return (
-    <Row wrap gap="xs" style={styles.marks}>
-      {badges.map((badge) => (
-        <Badge key={badge.label} {...badge} />
-      ))}
-    </Row>
-  );
+  return <LineDetails line={offered ?? asked} badges={badges} />;
 }
 
 function Sum({ line, isLeftOut }) {
@@ -151,9 +138,6 @@ export const RequestLine = memo(function RequestLine({
           ) : null}
           {!isUnavailable && <Sum line={line} isLeftOut={isLeftOut} />}
           {asked && offered && <AsAsked asked={asked} offered={offered} />}
-          {offered?.note ? (
-            <Text variant="small">{t('items.note', { note: offered.note })}</Text>
-          ) : null}
           <Marks asked={asked} offered={offered} />
         </Stack>
       </Surface>
@@ -171,6 +155,5 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
     outlineOffset: -4,
   },
   picture: { width: 48, height: 48, borderRadius: radius.sm },
-  marks: { marginTop: space.xs },
   struck: { color: colors.muted, textDecorationLine: 'line-through' },
 }));

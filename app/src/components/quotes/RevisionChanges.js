@@ -1,4 +1,5 @@
 import { formatNumber, formatVatu } from '@lukluk/domain/money/format';
+import { LINE_DETAILS, mapDetails } from '@lukluk/domain/quotes/lineDetails';
 import { quotationChanges } from '@lukluk/domain/quotes/revisions';
 import { cannotSupply } from '@lukluk/domain/quotes/states';
 import { useTranslation } from 'react-i18next';
@@ -19,24 +20,27 @@ function wordFor({ field, after }, line) {
 function Change({ change, line, shop }) {
   const { t, i18n } = useTranslation('quotes');
   const timeText = useShopTimeText(shop);
+  const { field, before, after } = change;
   const write = {
+    ...mapDetails(({ isNumber }) => (isNumber ? formatNumber : (text) => text || '–')),
     item: useLineName(),
     qty: formatNumber,
     covers: formatNumber,
-    readyInDays: formatNumber,
     discountPercent: (percent) => percent.toLocaleString(i18n.language),
     unitPriceVt: formatVatu,
     savingVt: formatVatu,
     deliveryFeeVt: formatVatu,
     totalVt: formatVatu,
     validUntil: (date) => timeText(date, 'day'),
-  }[change.field];
-  const figures = write && { before: write(change.before), after: write(change.after) };
-  const variant = change.field === 'totalVt' ? 'label' : 'small';
+  }[field];
+  const figures = write && { before: write(before), after: write(after) };
+  const variant = field === 'totalVt' ? 'label' : 'small';
   return (
     <Row wrap gap="xs" justify="space-between">
       <Text variant={variant} style={styles.wrapping}>
-        {t(`changes.${wordFor(change, line)}`)}
+        {t(
+          field in LINE_DETAILS ? `lineDetails.${field}.label` : `changes.${wordFor(change, line)}`,
+        )}
       </Text>
       {figures && (
         <Text

@@ -1,5 +1,7 @@
 // Quotations in the database. Every revision is kept, and none is ever changed.
-import sql from 'sql-template-tag';
+import { DETAIL_NAMES } from '@lukluk/domain/quotes/lineDetails';
+import snakeCase from 'lodash/snakeCase.js';
+import sql, { raw } from 'sql-template-tag';
 import { insertion, jsonb } from '../../plumbing/db/fragments.js';
 
 /** What a line `l`, of a request or of a quotation, says of its item and its price. */
@@ -8,10 +10,18 @@ export const LINE_FIELDS = sql`
   l.name_en as "nameEn", l.name_fr as "nameFr", l.sku, l.unit, l.image_url as "imageUrl", l.qty,
   l.unit_price_vt as "unitPriceVt", l.saving_vt as "savingVt"`;
 
+const DETAILS = raw(DETAIL_NAMES.map((name) => `l.${snakeCase(name)} as "${name}"`).join());
+
+/** `[column, field]`, for what a quoted line stores as it is. */
+const STORED = [
+  ...['productId', 'nameEn', 'nameFr', 'sku', 'unit', 'imageUrl'],
+  ...['available', 'qty', 'covers', 'unitPriceVt', 'savingVt'],
+  ...DETAIL_NAMES,
+].map((field) => [snakeCase(field), field]);
+
 const LINES_JSON = sql`(
   select json_agg(line order by line.position) from (
-    select ${LINE_FIELDS}, l.position, l.available, l.covers, l.ready_in_days as "readyInDays",
-      l.note, l.kind = 'extra' as extra,
+    select ${LINE_FIELDS}, l.position, l.available, l.covers, ${DETAILS}, l.kind = 'extra' as extra,
       case l.kind when 'instead' then json_build_object(
         'productId', l.product_id::text, 'name', coalesce(l.name_en, l.name_fr)) end as instead
     from quotation_lines l where (l.request_id, l.revision) = (q.request_id, q.revision)
@@ -47,21 +57,21 @@ export async function findQuotationsAsOf(db, requestIds, instant) {
   return rows.map(({ json }) => toQuotation(json));
 }
 
+const toLineRow = (line, index) => ({
+  id: line.id,
+  kind: ['extra', 'instead'].find((kind) => line[kind]) ?? 'requested',
+  position: index + 1,
+  ...Object.fromEntries(STORED.map(([column, field]) => [column, line[field]])),
+});
+
 /** A new extra gets its id here. */
 export async function insertQuotation(tx, { lines, ...columns }) {
   await tx.rows(sql`insert into quotations ${insertion(columns)}`);
-  const numbered = lines.map((line, index) => ({ ...line, position: index + 1 }));
+  const stored = raw(STORED.map(([column]) => column).join());
   await tx.rows(sql`
-    insert into quotation_lines (request_id, revision, id, kind, position, product_id, name_en,
-      name_fr, sku, unit, image_url, available, qty, covers, unit_price_vt, saving_vt,
-      ready_in_days, note)
+    insert into quotation_lines (request_id, revision, id, kind, position, ${stored})
     select ${columns.requestId}, ${columns.revision},
       coalesce(id, nextval(pg_get_serial_sequence('quote_request_lines', 'id'))),
-      case when extra then 'extra' when instead is null then 'requested' else 'instead' end,
-      position, "productId", "nameEn", "nameFr", sku, unit, "imageUrl", available, qty, covers,
-      "unitPriceVt", "savingVt", "readyInDays", note
-    from jsonb_to_recordset(${jsonb(numbered)}) as line (
-      id bigint, extra boolean, instead jsonb, position integer, "productId" bigint, "nameEn" text,
-      "nameFr" text, sku text, unit text, "imageUrl" text, available boolean, qty integer,
-      covers integer, "unitPriceVt" integer, "savingVt" numeric, "readyInDays" integer, note text)`);
+      kind, position, ${stored}
+    from jsonb_populate_recordset(null::quotation_lines, ${jsonb(lines.map(toLineRow))})`);
 }

@@ -1,5 +1,6 @@
 import { dotted } from '@lukluk/domain/catalog/wording';
 import { formatNumber } from '@lukluk/domain/money/format';
+import { detailRemarks } from '@lukluk/domain/quotes/wording';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -14,6 +15,7 @@ import {
 } from '../../../../components/kit';
 import { onUpOrDown } from '../../../../platform/shortcuts';
 import { drawnOnlyInView } from '../../../../platform/longRows';
+import { readDetails } from '../reply/lineValues';
 import { useLine } from '../reply/useLine';
 import { CELL_HEIGHT, FigureCell } from './Cell';
 import { columns } from './columns';
@@ -33,14 +35,21 @@ function Stock({ line: { stock, isShort } }) {
 }
 
 /** What only some lines have, under their figures. */
-function Remarks({ line: { endedDeal, errors }, note }) {
-  const { t } = useTranslation('desk');
+function Remarks({ line: { endedDeal, errors, titleOf }, values }) {
+  const { t, i18n } = useTranslation('desk');
   const styles = useStyles();
   const faults = Object.entries(errors);
-  if (!note && !endedDeal && faults.length === 0) return null;
+  const remarks = detailRemarks(i18n.language, readDetails(values)).filter(
+    ({ name }) => !(name in columns),
+  );
+  if (remarks.length === 0 && !endedDeal && faults.length === 0) return null;
   return (
     <View role="cell" style={styles.remarks}>
-      {note ? <Text variant="small">{t('quoted', { text: note })}</Text> : null}
+      {remarks.map(({ name, text }) => (
+        <Text key={name} variant="small">
+          {text}
+        </Text>
+      ))}
       {endedDeal && (
         <Row wrap>
           <Text variant="small" color="dealText">
@@ -57,7 +66,7 @@ function Remarks({ line: { endedDeal, errors }, note }) {
       )}
       {faults.map(([field, error]) => (
         <Text key={field} role="alert" variant="small" color="danger" align="right">
-          {dotted(t(`line.${field}`), error)}
+          {dotted(titleOf(field), error)}
         </Text>
       ))}
     </View>
@@ -151,7 +160,7 @@ export const LineRow = memo(function LineRow({ onOpen, ...row }) {
           />
         </Column>
       </View>
-      <Remarks line={line} note={values.note} />
+      <Remarks line={line} values={values} />
     </View>
   );
 });

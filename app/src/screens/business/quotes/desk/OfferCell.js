@@ -109,7 +109,7 @@ export function OfferCell({ row, line, onSearch }) {
           </>
         ) : (
           <Text variant="small" color="muted" grow>
-            {line.details}
+            {line.facts}
           </Text>
         )}
       </Row>

@@ -1,5 +1,6 @@
 import { dotted } from '@lukluk/domain/catalog/wording';
 import { formatVatu } from '@lukluk/domain/money/format';
+import { DETAIL_NAMES } from '@lukluk/domain/quotes/lineDetails';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -14,16 +15,16 @@ import {
   Stack,
   Text,
 } from '../../../../components/kit';
+import { LineDetails } from '../../../../components/quotes/LineDetails';
 import { sumText } from '../../../../components/quotes/RequestLine';
 import { drawnOnlyInView } from '../../../../platform/longRows';
-import { isInstead } from './lineValues';
+import { isInstead, readDetails } from './lineValues';
 import { OfferRow } from './OfferRow';
 import { offerOfProduct } from './offers';
 import { useLine } from './useLine';
 
 function Heading({ row: { values, requested }, line }) {
   const { t } = useTranslation('desk');
-  const days = Number(values.readyInDays);
   const asked =
     requested &&
     (values.item
@@ -34,23 +35,14 @@ function Heading({ row: { values, requested }, line }) {
     line.badge,
     line.isUnmatched && { label: t('line.byName') },
     line.isShort && { tone: 'warning', label: stock },
-    values.available &&
-      days > 0 && { tone: 'warning', label: t('quotes:remarks.wait', { count: days }) },
   ].filter(Boolean);
   return (
     <Stack gap="xxs" grow>
       <Text variant="strong">{line.offeredName}</Text>
       <Text variant="small" color="muted">
-        {dotted(asked, line.details, !line.isShort && stock)}
+        {dotted(asked, line.facts, !line.isShort && stock)}
       </Text>
-      {values.note ? <Text variant="small">{t('quoted', { text: values.note })}</Text> : null}
-      {badges.length > 0 && (
-        <Row wrap gap="xs">
-          {badges.map((badge) => (
-            <Badge key={badge.label} {...badge} />
-          ))}
-        </Row>
-      )}
+      <LineDetails line={readDetails(values)} badges={badges} />
     </Stack>
   );
 }
@@ -59,7 +51,7 @@ function Figures({ row: { values, requested }, line }) {
   const { t } = useTranslation('desk');
   const styles = useStyles();
   const input = (field) => ({
-    label: t(`line.${field}`),
+    label: line.titleOf(field),
     error: line.errors[field],
     ...line.numberInput(field),
   });
@@ -86,7 +78,7 @@ export const LineCard = memo(function LineCard({ onOpen, ...row }) {
   const { index, values, requested, matches = [], actions } = row;
   const line = useLine(row);
   const { endedDeal, errors } = line;
-  const waitError = errors.readyInDays && dotted(t('line.readyInDays'), errors.readyInDays);
+  const faultInSheet = ['item', ...DETAIL_NAMES].find((field) => errors[field]);
 
   return (
     <Stack role="listitem" gap="sm" style={styles.line}>
@@ -123,7 +115,9 @@ export const LineCard = memo(function LineCard({ onOpen, ...row }) {
         </Notice>
       )}
       {values.available && <Figures row={row} line={line} />}
-      {(errors.item ?? waitError) && <Notice tone="danger" message={errors.item ?? waitError} />}
+      {faultInSheet && (
+        <Notice tone="danger" message={dotted(line.titleOf(faultInSheet), errors[faultInSheet])} />
+      )}
       <Row justify="space-between">
         {requested ? (
           <Checkbox

@@ -1,4 +1,4 @@
-import { MAX_LINE_NOTE_LENGTH } from '@lukluk/domain/quotes/limits';
+import { detailNamesFor, LINE_DETAILS } from '@lukluk/domain/quotes/lineDetails';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -15,30 +15,37 @@ import { ItemSearch } from './ItemSearch';
 import { isInstead } from './lineValues';
 import { useLine } from './useLine';
 
-const USUAL_WAITS = ['', '7', '14'];
+const USUAL_DAYS = { readyInDays: ['', '7', '14'] };
 
-function Wait({ value = '', error, onChange }) {
+function Detail({ name, value = '', line, onDone }) {
   const { t } = useTranslation('desk');
+  const { isWide } = useLayout();
+  const { isNumber, maxLength } = LINE_DETAILS[name];
+  const placeholder = t(`quotes:lineDetails.${name}.placeholder`);
+  const change = line.set(name);
   return (
     <Stack gap="sm">
       <Input
-        label={t('line.readyInDays')}
-        placeholder={t('line.now')}
-        inputMode="numeric"
-        value={value}
-        error={error}
-        onChangeText={onChange}
+        {...{ value, placeholder, maxLength }}
+        label={line.titleOf(name)}
+        inputMode={isNumber ? 'numeric' : 'text'}
+        autoFocus={isWide && name === 'note'}
+        error={line.errors[name]}
+        onChangeText={change}
+        onSubmitEditing={onDone}
       />
-      <Row wrap gap="xs">
-        {USUAL_WAITS.map((days) => (
-          <Chip
-            key={days}
-            label={days ? t('wait.days', { count: Number(days) }) : t('line.now')}
-            selected={value === days}
-            onPress={() => onChange(days)}
-          />
-        ))}
-      </Row>
+      {name in USUAL_DAYS && (
+        <Row wrap gap="xs">
+          {USUAL_DAYS[name].map((days) => (
+            <Chip
+              key={days}
+              label={days ? t('wait.days', { count: Number(days) }) : placeholder}
+              selected={value === days}
+              onPress={() => change(days)}
+            />
+          ))}
+        </Row>
+      )}
     </Stack>
   );
 }
@@ -52,22 +59,9 @@ function LineOptions({ row, line, onSearch, onClose }) {
   };
   return (
     <>
-      <Input
-        label={t('line.note')}
-        placeholder={t('line.notePlaceholder')}
-        autoFocus={useLayout().isWide}
-        maxLength={MAX_LINE_NOTE_LENGTH}
-        value={values.note ?? ''}
-        onChangeText={line.set('note')}
-        onSubmitEditing={onClose}
-      />
-      {values.available && (
-        <Wait
-          value={values.readyInDays}
-          error={line.errors.readyInDays}
-          onChange={line.set('readyInDays')}
-        />
-      )}
+      {detailNamesFor(values).map((name) => (
+        <Detail key={name} name={name} value={values[name]} line={line} onDone={onClose} />
+      ))}
       {requested?.productId === null && values.item?.productId && (
         <Checkbox
           label={t('line.isInstead')}

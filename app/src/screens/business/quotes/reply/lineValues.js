@@ -1,10 +1,12 @@
 // One line of the reply form: how it starts, how an edit changes it, and what is sent for it.
 import { quantity, quotedLine } from '@lukluk/domain/quotes/inputs';
 import { isSameItem, itemOfLine } from '@lukluk/domain/quotes/items';
+import { DETAIL_NAMES, detailNamesFor, mapDetails } from '@lukluk/domain/quotes/lineDetails';
 import { lastPriceOf, multiBuySaving } from '@lukluk/domain/quotes/quotedLines';
 import { isSubstitute, proposeCovers, proposeQty } from '@lukluk/domain/quotes/desk/substitutes';
 import { amount } from '@lukluk/domain/validation/fields';
 import memoize from 'lodash/memoize';
+import omitBy from 'lodash/omitBy';
 import pick from 'lodash/pick';
 import { z } from 'zod/v3';
 
@@ -19,21 +21,15 @@ import { z } from 'zod/v3';
  * @property {object} [product] the item's stock and prices when it was chosen, which a draft keeps
  * @property {string} [covers] for an item that is offered instead
  * @property {number} [savingVt]
- * @property {string} [readyInDays]
- * @property {string} [note]
+ * @property {string} [note] and so on, for each of LINE_DETAILS
  */
 
 const asText = (number) => String(number ?? '');
 
-const withoutBlanks = ({ item, product, covers, savingVt, readyInDays, note, ...line }) => ({
-  ...line,
-  ...(item && { item }),
-  ...(product && { product }),
-  ...(covers !== undefined && { covers }),
-  ...(savingVt && { savingVt }),
-  ...(readyInDays && { readyInDays }),
-  ...(note && { note }),
-});
+const OPTIONAL = ['item', 'product', 'savingVt', ...DETAIL_NAMES];
+
+const withoutBlanks = (line) =>
+  omitBy(line, (value, field) => (OPTIONAL.includes(field) ? !value : value === undefined));
 
 export const isInstead = ({ covers }) => covers !== undefined;
 
@@ -58,8 +54,7 @@ export function startingLine(quoted, requested) {
     item: !isAsAsked && itemOfLine(quoted),
     covers: quoted.instead ? asText(quoted.covers) : undefined,
     savingVt: quoted.savingVt,
-    readyInDays: quoted.readyInDays && asText(quoted.readyInDays),
-    note: quoted.note,
+    ...mapDetails((detail, name) => quoted[name] && asText(quoted[name])),
   });
 }
 
@@ -77,6 +72,12 @@ const oncePerLine = (work) => Object.assign(memoize(work), { cache: new WeakMap(
 export const readLine = oncePerLine((line) => {
   const figures = { ...figuresOf(line), savingVt: line.savingVt };
   return areReadable(figures) ? figures : undefined;
+});
+
+/** Those of its details that can be read, as a quoted line has them. */
+export const readDetails = (line) => ({
+  available: line.available,
+  ...mapDetails(({ schema }, name) => line[name] && schema.safeParse(line[name]).data),
 });
 
 /** Applies `changes` to a line of `product`. The saving, and what a substitute covers, follow the figures. */
@@ -101,8 +102,8 @@ const chosenFrom = (offer) => ({
 });
 
 /** Answers a requested line with `offer`: an item, with its `unitPriceVt` if it has one. */
-export function offerOnLine({ readyInDays, note }, requested, offer) {
-  const line = { ...asRequested(requested), readyInDays, note };
+export function offerOnLine(before, requested, offer) {
+  const line = { ...asRequested(requested), ...pick(before, DETAIL_NAMES) };
   if (isSameItem(offer, requested)) return withoutBlanks(line);
   const isOther = isSubstitute(offer, requested);
   const changes = {
@@ -118,9 +119,10 @@ export const extraLine = (offer) =>
 
 /** Nothing is left to the server's defaults, so that what is sent is what was on the screen. */
 export const lineInput = oncePerLine((line) => {
-  const { id, item, available, qty, unitPriceVt, covers, savingVt = 0, note = '' } = line;
+  const { id, item, available, qty, unitPriceVt, covers, savingVt = 0 } = line;
+  const details = mapDetails(({ blank }, name) => line[name]?.trim() || blank);
   // An unavailable line's figures are hidden, so what they hold must not stand in the way.
-  if (!available) return { id, available, note };
+  if (!available) return { id, available, ...pick(details, detailNamesFor(line)) };
   const named = item && (item.productId ? { productId: item.productId } : { name: item.name });
   return {
     id,
@@ -129,8 +131,7 @@ export const lineInput = oncePerLine((line) => {
     qty,
     unitPriceVt,
     savingVt,
-    readyInDays: line.readyInDays?.trim() || 0,
-    note,
+    ...details,
   };
 });
 

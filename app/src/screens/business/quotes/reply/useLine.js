@@ -1,6 +1,7 @@
 import { dotted } from '@lukluk/domain/catalog/wording';
 import { lineAmount } from '@lukluk/domain/money/pricing';
 import { quantity } from '@lukluk/domain/quotes/inputs';
+import { LINE_DETAILS } from '@lukluk/domain/quotes/lineDetails';
 import { useTranslation } from 'react-i18next';
 import { useLineName } from '../../../../components/quotes/hooks';
 import { isInstead, readLine } from './lineValues';
@@ -14,7 +15,9 @@ export function useLine({ index, values, requested, product, errors = {}, action
   const figures = available ? readLine(values) : undefined;
   const stock = product?.stock ?? null;
   const listPriceVt = product?.priceVt ?? null;
-  const labelOf = (field) => t('line.ofItem', { field: t(`line.${field}`), item: name });
+  const titleOf = (field) =>
+    t(field in LINE_DETAILS ? `quotes:lineDetails.${field}.label` : `line.${field}`);
+  const labelOf = (field) => t('line.ofItem', { field: titleOf(field), item: name });
   const set = (field) => (value) => actions.edit(index, { [field]: value }, product);
   const mark = isInstead(values) ? 'instead' : !requested && 'extra';
 
@@ -23,7 +26,7 @@ export function useLine({ index, values, requested, product, errors = {}, action
     offeredName: nameOf(item),
     isUnmatched: available && !values.item && !requested.productId,
     badge: mark && { label: t(`line.${mark}`), tone: mark === 'extra' ? 'info' : 'warning' },
-    details: dotted(
+    facts: dotted(
       item.sku,
       listPriceVt !== null &&
         listPriceVt !== figures?.unitPriceVt &&
@@ -45,6 +48,7 @@ export function useLine({ index, values, requested, product, errors = {}, action
       ...errors,
       ...(errors.covers && { covers: t('line.badCovers', { count: requested.qty }) }),
     },
+    titleOf,
     labelOf,
     set,
     numberInput: (field) => ({

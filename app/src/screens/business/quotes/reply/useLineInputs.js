@@ -1,9 +1,10 @@
+import { DETAIL_NAMES } from '@lukluk/domain/quotes/lineDetails';
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 
 /** Where the schema and the server report a fault. Extras count on from the requested lines. */
 const pathOf = (index, field) => `lines.${index}.${field}`;
 
-const FIELDS = ['covers', 'qty', 'unitPriceVt', 'readyInDays'];
+const FIELDS = ['covers', 'qty', 'unitPriceVt', ...DETAIL_NAMES];
 
 /** What the server held against a reply stands until the next edit. */
 const faultsOf = ({ errors, failure, values }) => ({

@@ -1,5 +1,6 @@
 import { dotted } from '@lukluk/domain/catalog/wording';
 import { MAX_EXTRAS } from '@lukluk/domain/quotes/limits';
+import { detailRemarks } from '@lukluk/domain/quotes/wording';
 import keyBy from 'lodash/keyBy';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +8,7 @@ import { useNameOf } from '../../../../components/catalog/hooks';
 import { useFieldTraits } from '../../../../components/form';
 import { sumText } from '../../../../components/quotes/RequestLine';
 import { useOwnMatches, useReplyFacts } from '../../../../services/inbox';
-import { editLine, extraLine, offerOnLine, readLine } from './lineValues';
+import { editLine, extraLine, offerOnLine, readDetails, readLine } from './lineValues';
 import { offerOfProduct } from './offers';
 import { allLines } from './replyValues';
 import { lineErrors, useLineInputs } from './useLineInputs';
@@ -26,15 +27,14 @@ import { lineErrors, useLineInputs } from './useLineInputs';
 
 /** Puts a line into words, for when a colleague has changed it too. */
 function useLineTraits(request, form) {
-  const { t } = useTranslation('desk');
+  const { t, i18n } = useTranslation('desk');
   const nameOf = useNameOf();
   const show = (line) =>
     line.available
       ? dotted(
           line.item && nameOf(line.item),
           readLine(line) && sumText(readLine(line)),
-          line.readyInDays && t('quotes:remarks.wait', { count: Number(line.readyInDays) }),
-          line.note,
+          ...detailRemarks(i18n.language, readDetails(line)).map(({ text }) => text),
         )
       : t('line.unavailable');
   useFieldTraits(form, 'lines.*', { label: (index) => nameOf(request.lines[index]), show });
