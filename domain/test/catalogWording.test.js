@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
-import { dealTagText, hoursLines, initialsOf, nextChangeText } from '../src/catalog/wording.js';
+import { dealTagText, hoursLine, initialsOf, nextChangeText } from '../src/catalog/wording.js';
 import { priceAt } from '../src/deals/prices.js';
 import { openingStatus } from '../src/time/openingHours.js';
 
@@ -19,14 +19,13 @@ it('says when a shop next closes or opens', () => {
   assert.equal(nextChangeText('fr', statusAt('09T12:00')), 'Ouvre lundi à 07:30');
 });
 
-it("gives a header today's hours, after the next opening while it is closed", () => {
-  const today = 'Today 07:30–11:30, 13:30–17:00';
-  const linesAt = (...when) => hoursLines('en', statusAt(...when));
-  assert.deepEqual(linesAt('11T09:00'), [today]);
-  assert.deepEqual(linesAt('11T12:00'), ['Opens 13:30', today]);
-  assert.deepEqual(linesAt('11T12:00', [monday('00:00', '00:00')]), ['Today 24 hours']);
-  assert.deepEqual(linesAt('12T01:00', [monday('18:00', '02:00')]), ['Until 02:00']);
-  assert.deepEqual(linesAt('11T12:00', []), ['About this shop']);
+it("gives a header today's hours or, on a day with none, the next change", () => {
+  const lineAt = (...when) => hoursLine('en', statusAt(...when));
+  assert.equal(lineAt('11T12:00'), 'Today 07:30–11:30, 13:30–17:00');
+  assert.equal(lineAt('10T12:00'), 'Opens tomorrow 07:30');
+  assert.equal(lineAt('11T12:00', [monday('00:00', '00:00')]), 'Today 24 hours');
+  assert.equal(lineAt('12T01:00', [monday('18:00', '02:00')]), 'Until 02:00');
+  assert.equal(lineAt('11T12:00', []), 'About this shop');
 });
 
 it("tags a deal with its percentage, and never overstates a set price's", () => {

@@ -96,6 +96,31 @@ test('a link shows its category among many, or says that it is hidden', async ({
   await expect(link(page, 'Bolt 10')).toBeVisible();
 });
 
+test('a deep category of a wordy shop opens with its products in view on a phone', async ({
+  page,
+  server,
+}) => {
+  const shop = await createShop(server, {
+    name: 'Namba Wan General Merchants and Sons (Santo) Limited',
+    tagline: 'Wholesale and retail hardware, marine goods and groceries since 1974',
+    phone: '+6785550110',
+    whatsapp: '+6785550111',
+    bilingual: true,
+  });
+  let category;
+  for (const nameEn of ['PLUMBING', 'PIPES AND FITTINGS', 'PVC PRESSURE', 'ELBOWS AND BENDS']) {
+    category = await addCategory(shop, { nameEn, parentId: category?.id });
+  }
+  await addProduct(shop, { nameEn: 'ELBOW 90DEG SOLVENT WELD 25MM', categoryId: category.id });
+  await page.setViewportSize({ width: 360, height: 640 });
+  await page.goto(`/shops/${shop.slug}?category=${category.id}`);
+  await expect(products(page)).toBeInViewport({ ratio: 1 });
+  await expect(button(page, 'PVC PRESSURE')).toBeInViewport({ ratio: 0.99 });
+
+  await button(page, 'PLUMBING').click();
+  await expect(heading(page, 'PLUMBING')).toBeVisible();
+});
+
 test('a group is one card, whose pickers show what is sold out and lead to the cart', async ({
   page,
   server,
@@ -183,8 +208,9 @@ test('a header keeps its links off the cover, and a logo on white in the dark', 
     await expect(async () => {
       const cover = await pictureOf(coverUrl).boundingBox();
       for (const control of [link(page, 'Call'), page.getByRole('radio', { name: 'FR' })]) {
-        const { x, y, width: across } = await control.boundingBox();
-        expect(y >= cover.y + cover.height || x + across <= cover.x).toBe(true);
+        const { x, y, width: across, height } = await control.boundingBox();
+        const sides = [y + height <= cover.y, y >= cover.y + cover.height, x + across <= cover.x];
+        expect(sides).toContain(true);
       }
     }).toPass();
   }

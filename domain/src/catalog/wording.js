@@ -35,15 +35,12 @@ export function nextChangeText(language, { state, changesAt, daysAhead }) {
   return t('hours.opensOn', { weekday: formatShopTime(changesAt, 'weekday', language), time });
 }
 
-/** The one or two lines beside a header's badge: when a closed shop opens, and today's hours. */
-export function hoursLines(language, status) {
+/** What stands beside a header's badge: today's hours or, on a day with none, the next change. */
+export function hoursLine(language, status) {
   const t = stringsIn(language, 'storefront');
-  const today = periodsText(language, status.todayPeriods);
-  const lines = [
-    status.state === 'closed' || !today ? nextChangeText(language, status) : '',
-    today && t('hours.today', { periods: today }),
-  ].filter(Boolean);
-  return lines.length > 0 ? lines : [t('shop.about')];
+  const periods = periodsText(language, status.todayPeriods);
+  if (periods) return t('hours.today', { periods });
+  return nextChangeText(language, status) || t('shop.about');
 }
 
 /** "1 250 VT", or "Price on request". */

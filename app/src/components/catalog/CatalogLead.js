@@ -1,5 +1,5 @@
-import { isFront } from '@lukluk/domain/catalog/browsing';
-import { pathTo } from '@lukluk/domain/catalog/categoryTree';
+import { categoryLevel, isFront } from '@lukluk/domain/catalog/browsing';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Row, Stack, Text } from '../kit';
@@ -13,14 +13,16 @@ function ListHeading({ title, shop, filters, ...bar }) {
   const { t } = useTranslation('storefront');
   return (
     <Row wrap gap="none" style={styles.heading}>
-      <View style={styles.title}>
-        <Text variant="heading">{title}</Text>
+      <Row wrap gap="none" align="baseline" style={styles.title}>
+        <Text variant="heading" style={styles.words}>
+          {title}
+        </Text>
         {shop.vatRegistered && (
           <Text variant="small" color="muted">
             {t('shop.withVat')}
           </Text>
         )}
-      </View>
+      </Row>
       <FilterBar filters={filters} usualOrder={filters.q ? 'relevance' : 'name'} {...bar} />
     </Row>
   );
@@ -37,21 +39,29 @@ export function CatalogLead({ top, isWaiting, categories, picks = [], width, ...
   const { t } = useTranslation('storefront');
   const nameOf = useNameOf();
   const { filters, onFilter } = list;
-  const path = pathTo(categories, filters.category).map((it) => ({ id: it.id, name: nameOf(it) }));
-  const title = path.at(-1)?.name ?? t(titleKeyOf(filters));
-  const trail = filters.featured && path.length === 0 ? [{ name: title }] : path;
+  const category = categories.find(({ id }) => id === filters.category);
+  const title = category ? nameOf(category) : t(titleKeyOf(filters));
+  const level = useMemo(
+    () => categoryLevel(categories, filters.category),
+    [categories, filters.category],
+  );
+  const trail = category
+    ? level.trail.map((step) => ({ id: step.id, name: nameOf(step) }))
+    : [{ name: title }];
   // A cached row may hold a product that has since been taken out of it.
   const featured = picks.filter((product) => product.featured);
-  const isLost = Boolean(filters.category) && path.length === 0;
-  const choose = (category) => onFilter({ category, featured: undefined });
+  const isLost = Boolean(filters.category) && !category;
+  const choose = (id) => onFilter({ category: id, featured: undefined });
   return (
     <View>
-      {trail.length > 0 && <Breadcrumb trail={trail} onChoose={choose} />}
+      {(category || filters.featured) && (
+        <Breadcrumb trail={trail} isListed={trail.at(-1)?.id === category?.id} onChoose={choose} />
+      )}
       <Stack>
         {top}
         {!isWaiting && (isFront(filters) || filters.category) && (
           <CategoryTiles
-            categories={categories}
+            level={level}
             categoryId={filters.category}
             width={width}
             onChoose={choose}
@@ -68,5 +78,6 @@ export function CatalogLead({ top, isWaiting, categories, picks = [], width, ...
 
 const styles = StyleSheet.create({
   heading: { columnGap: 8 },
-  title: { flexGrow: 1, flexShrink: 1 },
+  title: { flexGrow: 1, flexShrink: 1, columnGap: 8 },
+  words: { maxWidth: '100%' },
 });

@@ -6,6 +6,7 @@ import { BackButton, Content, makeStyles, Row, SearchBar, Stack, useLayout } fro
 import { BrandBand } from './BrandBand';
 import { CategoryTree } from './categories/CategoryTree';
 import { SIDEBAR_WIDTH, wideHeaderHeight } from './measures';
+import { LanguageSwitch } from './ShopActions';
 import { ShopLogo } from './ShopLogo';
 
 const FEWEST_WORTH_COUNTING = 20;
@@ -35,9 +36,10 @@ export function PinnedSearch({ shop, isPinned, hasBack, productCount, ...search 
         {isPinned && hasBack && <BackButton variant="onBrand" />}
         <ShopSearchBar
           {...search}
-          count={isPinned ? undefined : productCount}
+          count={isPinned || shop.bilingual ? undefined : productCount}
           style={styles.search}
         />
+        {!isPinned && shop.bilingual && <LanguageSwitch />}
         {isPinned && <ShopLogo shop={shop} size={44} onBrand />}
       </Row>
     </View>

@@ -1,46 +1,19 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Chip, OptionSheet, Row } from '../kit';
+import { Chip, Row, SelectChip } from '../kit';
+
+const SORTS = [undefined, 'price', '-price'];
 
 function Tick({ isOn, ...chip }) {
   return <Chip role="checkbox" aria-checked={isOn} selected={isOn} style={styles.chip} {...chip} />;
 }
 
-function SortChip({ sort, usualOrder, onChange }) {
-  const { t } = useTranslation('storefront');
-  const [isOpen, setOpen] = useState(false);
-  const labelOf = (value) => t(`sort.${value ?? usualOrder}`);
-  return (
-    <>
-      <Chip
-        label={labelOf(sort)}
-        aria-label={`${t('sort.title')}: ${labelOf(sort)}`}
-        icon="swap-vertical"
-        onPress={() => setOpen(true)}
-        style={styles.chip}
-      />
-      <OptionSheet
-        visible={isOpen}
-        title={t('sort.title')}
-        options={[undefined, 'price', '-price'].map((value) => ({ value, label: labelOf(value) }))}
-        value={sort}
-        onChange={onChange}
-        onClose={() => setOpen(false)}
-      />
-    </>
-  );
-}
-
-/**
- * In stock, On deal and the order, which wrap rather than lose a letter. `usualOrder` is what no
- * sort means: 'name' or 'relevance'.
- */
-export function FilterBar({ filters, usualOrder, offersDeals = true, onFilter }) {
+/** In stock, On deal and the order. `usualOrder` is what no sort means: 'name' or 'relevance'. */
+export function FilterChips({ filters, usualOrder, offersDeals = true, onFilter }) {
   const { t } = useTranslation('storefront');
   const { inStock, deal, sort } = filters;
   return (
-    <Row wrap style={styles.bar}>
+    <>
       <Tick
         label={t('stock.in')}
         aria-label={t('filters.inStockOnly')}
@@ -54,11 +27,24 @@ export function FilterBar({ filters, usualOrder, offersDeals = true, onFilter })
           onPress={() => onFilter({ deal: deal ? undefined : 'any' })}
         />
       )}
-      <SortChip
-        sort={sort}
-        usualOrder={usualOrder}
+      <SelectChip
+        label={t('sort.title')}
+        icon="swap-vertical"
+        trailingIcon={null}
+        options={SORTS.map((value) => ({ value, label: t(`sort.${value ?? usualOrder}`) }))}
+        value={sort}
         onChange={(chosen) => onFilter({ sort: chosen })}
+        style={styles.chip}
       />
+    </>
+  );
+}
+
+/** The same chips in a row of their own, which wraps rather than lose a letter. */
+export function FilterBar(chips) {
+  return (
+    <Row wrap style={styles.bar}>
+      <FilterChips {...chips} />
     </Row>
   );
 }

@@ -1,9 +1,11 @@
 import { unitText } from '@lukluk/domain/catalog/sellingUnits';
+import { priceText } from '@lukluk/domain/catalog/wording';
 import { multiBuyText } from '@lukluk/domain/deals/wording';
 import { formatVatu } from '@lukluk/domain/money/format';
 import { addsVat } from '@lukluk/domain/money/vat';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useLanguage } from '../../stores/preferences';
 import { Text } from '../kit';
 
 const Note = (props) => <Text variant="small" color="muted" {...props} />;
@@ -18,42 +20,37 @@ function PriceOfOne({ payableVt, unit }) {
   );
 }
 
-/**
- * The payable price or the multi-buy, and any regular price struck out. `price` is what `priceAt`
- * gives. Where it `isCramped`, "from" takes a line of its own.
- */
-export function Price({
-  price,
-  unit,
-  isFrom,
-  isCramped,
-  variant = 'price',
-  align,
-  style,
-  children,
-}) {
-  const { t, i18n } = useTranslation('storefront');
+function From() {
+  const { t } = useTranslation('storefront');
+  return <Note style={styles.from}>{`${t('fromPrice')} `}</Note>;
+}
+
+function RegularPrice({ priceVt }) {
+  const { t } = useTranslation('storefront');
+  return (
+    <Note role="img" aria-label={t('regularPrice', { price: priceVt })} style={styles.struck}>
+      {formatVatu(priceVt)}
+    </Note>
+  );
+}
+
+/** The payable price or the multi-buy, and any regular price struck out. `price` is from `priceAt`. */
+export function Price({ price, unit, isFrom, variant = 'price', align, style, children }) {
+  const language = useLanguage();
   const { multiBuy } = price;
   const isReduced = price.dealPriceVt !== null;
+  const lead = multiBuy ? multiBuyText(language, multiBuy) : priceText(language, price.payableVt);
   return (
     <View style={[align === 'right' ? styles.piled : styles.prices, style]}>
       {price.payableVt === null ? (
-        <Note variant={variant === 'display' ? 'price' : 'small'}>{t('onRequest')}</Note>
+        <Note variant={variant === 'display' ? 'price' : 'small'}>{lead}</Note>
       ) : (
-        <Text variant={variant} color={isReduced || multiBuy ? 'dealText' : 'ink'} align={align}>
-          {isFrom && <Note style={styles.from}>{t('fromPrice') + (isCramped ? '\n' : ' ')}</Note>}
-          {multiBuy ? multiBuyText(i18n.language, multiBuy) : formatVatu(price.payableVt)}
+        <Text variant={variant} color={isReduced || multiBuy ? 'dealText' : 'ink'}>
+          {isFrom && <From />}
+          {lead}
         </Text>
       )}
-      {isReduced && (
-        <Note
-          role="img"
-          aria-label={t('regularPrice', { price: price.regularPayableVt })}
-          style={styles.struck}
-        >
-          {formatVatu(price.regularPayableVt)}
-        </Note>
-      )}
+      {isReduced && <RegularPrice priceVt={price.regularPayableVt} />}
       {multiBuy && <PriceOfOne payableVt={price.payableVt} unit={unit} />}
       {children}
     </View>
@@ -75,7 +72,7 @@ export function FullPrice({ product, price, variant }) {
 
 const styles = StyleSheet.create({
   prices: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 5 },
-  piled: { alignItems: 'flex-end' },
+  piled: { alignItems: 'flex-end', marginLeft: 'auto' },
   from: { letterSpacing: 0 },
   struck: { textDecorationLine: 'line-through' },
   ownLine: { width: '100%' },

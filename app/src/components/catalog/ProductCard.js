@@ -19,6 +19,7 @@ export const ProductCard = memo(function ProductCard({ product, label, size }) {
   return (
     <ProductTile
       product={product}
+      width={size.width}
       isRinged={Boolean(price.deal)}
       style={styles.card}
       actionStyle={[styles.action, { top: size.pictureHeight - TOUCH_SIZE }]}

@@ -19,54 +19,52 @@ const Aside = ({ children, ...props }) =>
     </Text>
   ) : null;
 
-function NarrowCells({ name, label, price, unit, shopName, pricePlace }) {
+function NarrowCells({ name, amount, label, price, shopName, pricePlace }) {
   const styles = useStyles();
-  const priced = { price, unit, isFrom: label.isFromPrice, variant: 'strong' };
   return (
-    <Row grow>
+    <>
       <Stack gap="none" grow>
         {name}
-        {shopName && <Aside>{label.detail}</Aside>}
-        <Aside>{shopName}</Aside>
-        <Row wrap gap="none" style={styles.notes}>
-          <DealTag price={price} style={styles.badge} />
+        {shopName && (
+          <View style={styles.notes}>
+            <Aside style={styles.note}>{label.detail}</Aside>
+            <Aside color="brandText" numberOfLines={1} style={styles.note}>
+              {shopName}
+            </Aside>
+          </View>
+        )}
+        <View style={styles.notes}>
           {shopName ? (
             <StockBadge stock={label.stock} price={price} style={styles.badge} />
           ) : (
             <ProductNotes label={label} price={price} />
           )}
-        </Row>
-        {pricePlace === 'under' && <Price {...priced} />}
+          <DealTag price={price} style={styles.badge} />
+          {pricePlace === 'under' && amount}
+        </View>
       </Stack>
-      {pricePlace !== 'under' && (
-        <Price {...priced} align="right" isCramped={pricePlace === 'cramped'} />
-      )}
-    </Row>
+      {pricePlace === 'beside' && amount}
+    </>
   );
 }
 
-function TableCells({ name, label, price, unit, shopName }) {
+function TableCells({ name, amount, label, price, shopName }) {
   const styles = useStyles();
   return (
-    <Row gap="md" grow>
-      <View style={styles.nameColumn}>{name}</View>
-      <View style={styles.column}>
-        <Aside>{label.detail}</Aside>
+    <>
+      <View style={styles.nameColumn}>
+        {name}
+        <Aside numberOfLines={1}>{label.detail}</Aside>
       </View>
-      <Aside style={styles.column}>{shopName}</Aside>
+      <Aside color="brandText" style={styles.shopColumn}>
+        {shopName}
+      </Aside>
       <StockBadge stock={label.stock} price={price} style={styles.stockColumn} />
       <Row style={styles.priceColumn}>
         <DealTag price={price} />
-        <Price
-          price={price}
-          unit={unit}
-          isFrom={label.isFromPrice}
-          variant="strong"
-          align="right"
-          style={styles.toEnd}
-        />
+        {amount}
       </Row>
-    </Row>
+    </>
   );
 }
 
@@ -79,6 +77,7 @@ export const ProductLine = memo(function ProductLine(props) {
   return (
     <ProductTile
       product={product}
+      width={size.width}
       style={[styles.line, !isFirst && styles.joinedAbove, !isLast && styles.joinedBelow]}
       actionStyle={styles.action}
     >
@@ -97,9 +96,17 @@ export const ProductLine = memo(function ProductLine(props) {
             {label.name}
           </Text>
         }
+        amount={
+          <Price
+            price={price}
+            unit={product.unit}
+            isFrom={label.isFromPrice}
+            variant="strong"
+            align="right"
+          />
+        }
         label={label}
         price={price}
-        unit={product.unit}
         shopName={namesShop && product.shop.name}
         pricePlace={size.pricePlace}
       />
@@ -111,7 +118,7 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
   line: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.md,
+    gap: PRODUCT_LINE.gap,
     paddingLeft: PRODUCT_LINE.indent,
     paddingRight: PRODUCT_LINE.frame - PRODUCT_LINE.indent,
     outlineOffset: -3,
@@ -127,12 +134,17 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
     backgroundColor: colors.deal,
   },
   picture: { width: PRODUCT_LINE.picture, height: PRODUCT_LINE.picture, borderRadius: radius.sm },
-  notes: { columnGap: 6 },
+  notes: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: PRODUCT_LINE.gap,
+  },
+  note: { maxWidth: '100%' },
   badge: { marginTop: space.xxs },
   nameColumn: { flex: 1 },
-  column: { width: PRODUCT_LINE.column },
-  stockColumn: { width: 140 },
-  priceColumn: { minWidth: 216, paddingRight: space.sm },
-  toEnd: { flexGrow: 1 },
+  shopColumn: { width: PRODUCT_LINE.columns.shop },
+  stockColumn: { width: PRODUCT_LINE.columns.stock },
+  priceColumn: { minWidth: PRODUCT_LINE.columns.price, paddingRight: space.sm },
   action: { top: '50%', right: 10, marginTop: -TOUCH_SIZE / 2 },
 }));

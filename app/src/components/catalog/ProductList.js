@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useState } from 'react';
+import { memo, useCallback, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { isOnServer, rowsAtFirst } from '../../platform/firstScreen';
@@ -45,6 +45,13 @@ function useRowPaging(query) {
   return { onViewableRowsChanged, onEndReached };
 }
 
+const ListedRow = memo(function ListedRow({ row, maxWidth, paddingLeft, isOutgoing }) {
+  // The server draws every row, and a slow phone must not wait to lay them all out.
+  const lazily = isOnServer && drawnOnlyInView(row.height + row.gap);
+  const look = [styles.column, { maxWidth, paddingLeft }, lazily, isOutgoing && styles.outgoing];
+  return <TileRow row={row} style={look} />;
+});
+
 function PartialNotice() {
   const { t } = useTranslation();
   return (
@@ -75,7 +82,7 @@ export function ProductList({
   indent = 0,
   onRefresh = query.refetch,
 }) {
-  const { contentWidth, gutter, height } = useLayout();
+  const { contentWidth, maxWidth, gutter, height } = useLayout();
   const arrange = useTileRows({ layout, width: contentWidth - indent });
   const { products, areOutgoing, areLatest } = useDrawnProducts(query, isWaiting);
   const { rows, getItemLayout, measurePart, bannerHeight } = useListRows(products, arrange);
@@ -105,15 +112,11 @@ export function ProductList({
     ),
   };
 
-  // The server draws every row, and a slow phone must not wait to lay them all out.
-  const lazily = (row) => isOnServer && drawnOnlyInView(row.height + row.gap);
   const renderItem = ({ item }) =>
     isPart(item) ? (
       <View onLayout={measurePart(item)}>{parts[item]}</View>
     ) : (
-      <Content style={[column, lazily(item), areOutgoing && styles.outgoing]}>
-        <TileRow row={item} />
-      </Content>
+      <ListedRow row={item} maxWidth={maxWidth} isOutgoing={areOutgoing} {...column} />
     );
 
   function followScroll(event) {
@@ -161,6 +164,7 @@ export function ProductList({
 }
 
 const styles = StyleSheet.create({
+  column: { width: '100%', alignSelf: 'center' },
   header: { paddingBottom: TILE_GAP / 3 },
   notice: { marginBottom: TILE_GAP / 2 },
   outgoing: { opacity: 0.6 },

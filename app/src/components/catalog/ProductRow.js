@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import { TOUCH_SIZE } from '../../theme/tokens';
-import { makeStyles, Row, ShopTheme, Stack, Text, useLayout } from '../kit';
+import { makeStyles, Row, ShopTheme, Stack, Text } from '../kit';
 import { DealTag } from './DealTag';
 import { useItemPrice } from './hooks';
 import { PRODUCT_ROW } from './measures';
@@ -11,13 +11,14 @@ import { ProductTile } from './ProductTile';
 import { StockBadge } from './StockBadge';
 
 /** A product among those of other shops: with its shop's name and its stock. */
-export const ProductRow = memo(function ProductRow({ product, label }) {
+export const ProductRow = memo(function ProductRow({ product, label, size }) {
   const styles = useStyles();
   const price = useItemPrice(product);
-  const isCramped = useLayout().contentWidth < PRODUCT_ROW.minWidth;
+  const isCramped = size.width < PRODUCT_ROW.minWidth;
   return (
     <ProductTile
       product={product}
+      width={size.width}
       isRinged={Boolean(price.deal)}
       style={styles.row}
       actionStyle={styles.action}
@@ -54,12 +55,7 @@ export const ProductRow = memo(function ProductRow({ product, label }) {
 });
 
 const useStyles = makeStyles(({ radius, space }) => ({
-  row: {
-    minHeight: PRODUCT_ROW.height,
-    flexDirection: 'row',
-    gap: space.md,
-    paddingRight: space.sm,
-  },
+  row: { flexDirection: 'row', gap: space.md, paddingRight: space.sm },
   picture: { width: '30%', maxWidth: PRODUCT_ROW.height },
   thumbnail: {
     width: 66,

@@ -8,14 +8,14 @@ import { ChooseMark, QuickAdd, QuickAddLook } from './QuickAdd';
  * The frame of a card, line or row: a link to the product, with quick add laid over it. A group has
  * no quick add, since the shopper has yet to choose.
  */
-export function ProductTile({ product, isRinged, style, actionStyle, children }) {
+export function ProductTile({ product, width, isRinged, style, actionStyle, children }) {
   const styles = useStyles();
   const isPreview = Boolean(useContext(AsOfContext));
   const [Surface, Add] = isPreview ? [View, QuickAddLook] : [Touchable, QuickAdd];
   const Action = product.standsForGroup ? ChooseMark : Add;
   const link = !isPreview && { to: { screen: 'Product', params: { productId: product.id } } };
   return (
-    <View style={styles.tile}>
+    <View style={{ width }}>
       <Surface {...link} style={[styles.surface, style, isRinged && styles.ringed]}>
         {children}
       </Surface>
@@ -25,7 +25,6 @@ export function ProductTile({ product, isRinged, style, actionStyle, children })
 }
 
 const useStyles = makeStyles(({ colors, radius }) => ({
-  tile: { flexGrow: 1, flexShrink: 1 },
   surface: {
     flexGrow: 1,
     flexShrink: 1,

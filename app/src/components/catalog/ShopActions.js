@@ -11,14 +11,11 @@ import {
   Segmented,
   Text,
   Touchable,
-  useLayout,
   useShareLink,
 } from '../kit';
 import { useContacts } from './useContacts';
 
-const GAP = 6;
-const SWITCH_WIDTH = 96;
-const WORD_WIDTH = 72;
+const ROOM_FOR_ALL_WORDS = 520;
 
 export function LanguageSwitch(props) {
   const { t } = useTranslation('storefront');
@@ -39,7 +36,7 @@ export function ShareButton({ title, path, ...props }) {
   return (
     <IconButton
       icon="share-social-outline"
-      variant="onBrand"
+      color="onBrand"
       label={t('actions.share')}
       onPress={() => share({ title, path })}
       {...props}
@@ -47,10 +44,11 @@ export function ShareButton({ title, path, ...props }) {
   );
 }
 
-function Contact({ contact: { icon, label, link }, isWorded }) {
+/** One of `useContacts`, on the shop's colour. */
+export function Contact({ contact: { icon, label, link }, isWorded, style }) {
   const styles = useStyles();
   return (
-    <Touchable label={label} style={[styles.contact, isWorded && styles.worded]} {...link}>
+    <Touchable label={label} style={[styles.contact, style]} {...link}>
       <Icon name={icon} color="onBrand" />
       {isWorded && (
         <Text variant="label" color="onBrand">
@@ -61,28 +59,27 @@ function Contact({ contact: { icon, label, link }, isWorded }) {
   );
 }
 
-/** The buttons of a shop's header. Where `room` is short, WhatsApp and Facebook go by their logos. */
+/** A wide header's buttons. Where `room` is short, WhatsApp and Facebook go by their logos. */
 export function ShopActions({ shop, room }) {
   const styles = useStyles();
-  const { isWide } = useLayout();
-  const contacts = useContacts(shop);
-  const icons = (contacts.length + 1) * (TOUCH_SIZE + GAP);
-  const spare = room - icons - (shop.bilingual ? SWITCH_WIDTH : 0);
-  const isWorded = ({ way }) => spare >= WORD_WIDTH * (way === 'call' ? 1 : contacts.length);
   return (
-    <Row wrap style={spare < 0 ? styles.tight : styles.actions}>
-      {contacts.map((contact) => (
-        <Contact key={contact.way} contact={contact} isWorded={isWorded(contact)} />
+    <Row wrap style={styles.actions}>
+      {useContacts(shop).map((contact) => (
+        <Contact
+          key={contact.way}
+          contact={contact}
+          isWorded={contact.way === 'call' || room >= ROOM_FOR_ALL_WORDS}
+          style={styles.pill}
+        />
       ))}
-      <ShareButton title={shop.name} path={shopPath(shop)} style={!isWide && styles.apart} />
+      <ShareButton title={shop.name} path={shopPath(shop)} variant="onBrand" />
       {shop.bilingual && <LanguageSwitch variant="onBrand" />}
     </Row>
   );
 }
 
 const useStyles = makeStyles(({ colors, radius, space }) => ({
-  actions: { gap: GAP },
-  tight: { gap: space.xxs },
+  actions: { gap: 6 },
   contact: {
     minWidth: TOUCH_SIZE,
     minHeight: TOUCH_SIZE,
@@ -90,9 +87,10 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
+  },
+  pill: {
+    paddingHorizontal: space.md,
     backgroundColor: colors.brandVeil,
     borderRadius: radius.pill,
   },
-  worded: { paddingLeft: space.md, paddingRight: 14 },
-  apart: { marginLeft: 'auto' },
 }));

@@ -1,9 +1,13 @@
 import { formatPhone } from '@lukluk/domain/accounts/contact';
 import { offeredDelivery } from '@lukluk/domain/businesses/delivery';
+import { dotted, nextChangeText } from '@lukluk/domain/catalog/wording';
 import { formatVatu } from '@lukluk/domain/money/format';
 import { withVat } from '@lukluk/domain/money/vat';
+import { replyTimeText } from '@lukluk/domain/quotes/waiting';
+import { shopPath } from '@lukluk/domain/sharing/links';
 import { useTranslation } from 'react-i18next';
-import { ListGroup, ListRow, Section, Text } from '../kit';
+import { Button, ListGroup, ListRow, Section, Text, useShareLink } from '../kit';
+import { OpenBadge } from './OpenBadge';
 import { ReportButton } from './ReportButton';
 import { useContacts } from './useContacts';
 import { WeekHours } from './WeekHours';
@@ -60,15 +64,30 @@ export function ShopContact({ shop }) {
   );
 }
 
-export function ShopDetails({ shop }) {
-  const { t } = useTranslation('storefront');
+/** All about a shop, for which its header has no room. */
+export function ShopDetails({ shop, status }) {
+  const { t, i18n } = useTranslation('storefront');
+  const share = useShareLink();
+  const about = dotted(shop.tagline, replyTimeText(i18n.language, shop));
   return (
     <>
-      <Section title={t('shop.hours')} gap="xs">
+      {about ? <Text color="muted">{about}</Text> : null}
+      <Section
+        title={t('shop.hours')}
+        hint={nextChangeText(i18n.language, status)}
+        action={status.state !== 'unset' && <OpenBadge status={status} />}
+        gap="xs"
+      >
         <WeekHours shop={shop} />
       </Section>
       <ShopContact shop={shop} />
       <DeliveryMethods shop={shop} />
+      <Button
+        variant="soft"
+        icon="share-social-outline"
+        label={t('common:actions.share')}
+        onPress={() => share({ title: shop.name, path: shopPath(shop) })}
+      />
       <ReportButton shop={shop} />
     </>
   );

@@ -1,62 +1,68 @@
 import { dotted } from '@lukluk/domain/catalog/wording';
 import { replyTimeText } from '@lukluk/domain/quotes/waiting';
+import { memo } from 'react';
 import { useLanguage } from '../../stores/preferences';
 import { BackButton, Content, makeStyles, Picture, Row, Stack, Text, useLayout } from '../kit';
 import { BrandBand } from './BrandBand';
 import { MarkedName } from './MarkedName';
 import { SHOP_HEADER, wideHeaderHeight } from './measures';
-import { ShopActions } from './ShopActions';
+import { Contact, ShopActions } from './ShopActions';
 import { ShopHours } from './ShopHours';
 import { ShopLogo } from './ShopLogo';
 import { Signboard } from './Signboard';
+import { useContacts } from './useContacts';
 
 const { narrow, wide } = SHOP_HEADER;
 
-function Identity({ shop, hasHours = true }) {
+const LONGEST_LARGE_NAME = 24;
+
+function Identity({ shop }) {
+  const styles = useStyles();
   const { isWide } = useLayout();
-  const about = dotted(shop.tagline, shop.town);
-  const replyTime = replyTimeText(useLanguage(), shop);
+  const about = dotted(shop.tagline, shop.town, replyTimeText(useLanguage(), shop));
+  const [large, smaller] = isWide ? ['display', 'title'] : ['price', 'strong'];
   return (
-    <Row gap={isWide ? 'lg' : 'md'} grow>
+    <Row gap="lg" grow style={!isWide && styles.tight}>
       <ShopLogo shop={shop} size={isWide ? wide.logo : narrow.logo} onBrand />
       <Stack gap="none" grow>
-        <MarkedName shop={shop} variant={isWide ? 'display' : 'price'} level={1} color="onBrand" />
+        <MarkedName
+          shop={shop}
+          variant={shop.name.length > LONGEST_LARGE_NAME ? smaller : large}
+          level={1}
+          color="onBrand"
+          numberOfLines={2}
+        />
         {about ? (
-          <Text variant={isWide ? 'body' : 'small'} color="onBrand" numberOfLines={3}>
+          <Text variant={isWide ? 'body' : 'small'} color="onBrand" numberOfLines={1}>
             {about}
           </Text>
         ) : null}
-        {replyTime ? (
-          <Text variant="small" color="onBrand">
-            {replyTime[0].toUpperCase() + replyTime.slice(1)}
-          </Text>
-        ) : null}
-        {hasHours && <ShopHours shop={shop} />}
+        <ShopHours shop={shop} />
       </Stack>
     </Row>
   );
 }
 
+/** One way to reach the shop fits beside its name. More of them take a row. */
 function NarrowHeader({ shop, hasBack }) {
   const styles = useStyles();
-  const { width, contentWidth } = useLayout();
-  const areHoursBeside = width >= narrow.hoursBesideFrom;
-  const coverHeight = Math.min(contentWidth * narrow.coverRatio, narrow.tallestCover);
+  const contacts = useContacts(shop);
+  const height = Math.min(useLayout().width * narrow.coverRatio, narrow.tallestCover);
   return (
-    <BrandBand style={styles.narrow}>
-      <Row gap="none">
+    <BrandBand>
+      <Row gap="none" style={styles.narrow}>
         {hasBack && <BackButton color="onBrand" style={styles.back} />}
-        <Identity shop={shop} hasHours={areHoursBeside} />
+        <Identity shop={shop} />
+        {contacts.length === 1 && <Contact contact={contacts[0]} style={styles.lone} />}
       </Row>
-      {!areHoursBeside && <ShopHours shop={shop} />}
-      {shop.coverUrl && (
-        <Picture
-          url={shop.coverUrl}
-          size="screen"
-          style={[styles.cover, { height: coverHeight }]}
-        />
+      {shop.coverUrl && <Picture url={shop.coverUrl} size="screen" style={{ height }} />}
+      {contacts.length > 1 && (
+        <Row wrap style={styles.links}>
+          {contacts.map((contact) => (
+            <Contact key={contact.way} contact={contact} isWorded />
+          ))}
+        </Row>
       )}
-      <ShopActions shop={shop} room={contentWidth} />
     </BrandBand>
   );
 }
@@ -81,14 +87,16 @@ function WideHeader({ shop }) {
 }
 
 /** A shop's logo, name, hours, cover and buttons. Nothing lies on the cover. */
-export function ShopHeader({ shop, hasBack }) {
+export const ShopHeader = memo(function ShopHeader({ shop, hasBack }) {
   const Header = useLayout().isWide ? WideHeader : NarrowHeader;
   return <Header shop={shop} hasBack={hasBack} />;
-}
+});
 
-const useStyles = makeStyles(({ radius, space }) => ({
-  narrow: { gap: 10, paddingHorizontal: space.lg, paddingVertical: space.md },
-  back: { marginLeft: -14 },
-  cover: { borderRadius: radius.md },
+const useStyles = makeStyles(({ colors, space }) => ({
+  narrow: { paddingTop: 6, paddingBottom: 9, paddingHorizontal: space.lg },
+  lone: { marginRight: -space.md },
+  back: { marginLeft: -space.lg, marginRight: -space.xs },
+  tight: { gap: 10 },
+  links: { justifyContent: 'space-evenly', backgroundColor: colors.brandVeil },
   wide: { justifyContent: 'center', paddingVertical: space.lg },
 }));

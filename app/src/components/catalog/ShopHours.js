@@ -1,7 +1,7 @@
-import { hoursLines } from '@lukluk/domain/catalog/wording';
+import { hoursLine } from '@lukluk/domain/catalog/wording';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useLanguage } from '../../stores/preferences';
 import { TOUCH_SIZE } from '../../theme/tokens';
 import { Icon, Sheet, Text, Touchable } from '../kit';
@@ -13,7 +13,7 @@ import { ShopDetails } from './ShopDetails';
 export function ShopHours({ shop }) {
   const { t } = useTranslation('storefront');
   const status = useOpeningStatus(shop);
-  const [headline, detail] = hoursLines(useLanguage(), status);
+  const language = useLanguage();
   const [isOpen, setOpen] = useState(false);
   return (
     <>
@@ -24,20 +24,13 @@ export function ShopHours({ shop }) {
         style={styles.hours}
       >
         <OpenBadge status={status} />
-        <View style={styles.lines}>
-          <Text variant="small" color="onBrand">
-            {headline}
-          </Text>
-          {detail && (
-            <Text variant="small" color="onBrand">
-              {detail}
-            </Text>
-          )}
-        </View>
+        <Text variant="small" color="onBrand" style={styles.line}>
+          {hoursLine(language, status)}
+        </Text>
         <Icon name="chevron-down" size={14} color="onBrand" />
       </Touchable>
       <Sheet visible={isOpen} title={shop.name} onClose={() => setOpen(false)}>
-        <ShopDetails shop={shop} />
+        <ShopDetails shop={shop} status={status} />
       </Sheet>
     </>
   );
@@ -48,13 +41,13 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_SIZE,
     maxWidth: '100%',
     // A thumb's room, which takes little of the header's.
-    marginTop: -6,
-    marginBottom: -10,
+    marginTop: -8,
+    marginBottom: -11,
     paddingVertical: 10,
     alignSelf: 'flex-start',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 5,
   },
-  lines: { flexShrink: 1 },
+  line: { flexShrink: 1 },
 });

@@ -7,13 +7,11 @@ export const inRowsOf = (count, items) =>
   );
 
 /** `row` comes from `useTileRows`. */
-export function TileRow({ row: { Tile, tiles, height, gap, ...ends } }) {
+export function TileRow({ row: { Tile, tiles, height, gap, ...ends }, style }) {
   return (
-    <View style={[styles.row, { paddingBottom: gap }]}>
+    <View style={[styles.row, { height: height + gap, paddingBottom: gap }, style]}>
       {tiles.map((tile) => (
-        <View key={tile.product.id} style={{ width: tile.size.width, height }}>
-          <Tile {...tile} {...ends} />
-        </View>
+        <Tile key={tile.product.id} {...tile} {...ends} />
       ))}
     </View>
   );

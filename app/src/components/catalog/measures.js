@@ -1,5 +1,5 @@
 export const SHOP_HEADER = {
-  narrow: { logo: 48, hoursBesideFrom: 360, coverRatio: 5 / 16, tallestCover: 180 },
+  narrow: { logo: 44, coverRatio: 1 / 4, tallestCover: 160 },
   wide: { logo: 84, height: 128, heightWithCover: 184, coverShare: 0.5, fadeShare: 0.3 },
 };
 
@@ -12,9 +12,10 @@ export const SIDEBAR_WIDTH = 240;
 export const TILE_GAP = 12;
 
 export const CATEGORY_TILE = {
-  minWidth: 76,
+  minWidth: 84,
   maxWidth: 136,
-  picture: 48,
+  picture: 40,
+  pillPicture: 30,
   wideMinWidth: 120,
   widePicture: 56,
 };
@@ -36,12 +37,10 @@ export const PRODUCT_LINE = {
   indent: 14,
   // The indent, and the room for quick add.
   frame: 78,
-  // Widths at which a name reads with ease, and still reads.
-  easyName: 140,
-  leastName: 100,
-  // From this width on, its parts stand in columns.
-  tableFrom: 860,
-  column: 160,
+  gap: 10,
+  // The least room in which a name still reads: alone, above its shop's, and in a table.
+  leastName: { alone: 100, aboveShop: 220, inTable: 320 },
+  columns: { shop: 200, stock: 160, price: 216 },
 };
 
 export const PRODUCT_PAGE = {

@@ -4,6 +4,7 @@ import { photoOf } from '@lukluk/domain/catalog/arrangement';
 import { dotted, priceText, stockBadge, stockNote } from '@lukluk/domain/catalog/wording';
 import { priceAt } from '@lukluk/domain/deals/prices';
 import { multiBuyText } from '@lukluk/domain/deals/wording';
+import { sumOf } from '@lukluk/domain/money/amounts';
 import { bindUnits } from '@lukluk/domain/text/units';
 import { space, type } from '../../theme/tokens';
 import { PRODUCT_CARD, PRODUCT_LINE, PRODUCT_ROW } from './measures';
@@ -21,7 +22,8 @@ const LETTER_WIDTH = { regular: 0.6, bold: 0.67 };
 const NARROW_OR_WIDE = 0.28;
 const CAPITAL_EXTRA = 0.07;
 
-const MOST_LINES = 3;
+const MOST_LINES_ON_A_CARD = 3;
+const BORDERS = 2;
 const BADGE_HEIGHT = 24;
 const BADGE_PADDING = 20;
 const DEAL_TAG_WIDTH = 80;
@@ -45,10 +47,11 @@ function linesOf(text, style, room) {
     lines += taken;
     left = taken * room - widthOf(word, style);
   }
-  return Math.min(MOST_LINES, lines);
+  return lines;
 }
 
-const heightOf = (text, style, room) => linesOf(text, style, room) * style.lineHeight;
+const heightOf = (text, style, room, mostLines = Infinity) =>
+  Math.min(mostLines, linesOf(text, style, room)) * style.lineHeight;
 
 /** Under all the deals that it came with. One that ends on screen only leaves room to spare. */
 const dealPriceOf = (product) =>
@@ -90,12 +93,12 @@ export function cardSize(product, label, { width, fontScale, language }) {
   const padding = 2 * (inset + textInset);
   const room = (width - padding) / fontScale;
   const words =
-    heightOf(label.name, type.label, room) +
-    heightOf(notesOf(language, product, label), type.small, room) +
+    heightOf(label.name, type.label, room, MOST_LINES_ON_A_CARD) +
+    heightOf(notesOf(language, product, label), type.small, room, MOST_LINES_ON_A_CARD) +
     cardPricesHeight(product, label, language, room);
   return {
     pictureHeight,
-    nameLines: MOST_LINES,
+    nameLines: MOST_LINES_ON_A_CARD,
     height: pictureHeight + padding + space.xs + words * fontScale,
   };
 }
@@ -104,51 +107,72 @@ export const rowSize = (product, label, { fontScale }) => ({
   height: (PRODUCT_ROW.height + (label.detail ? type.small.lineHeight : 0)) * fontScale,
 });
 
-/** The price stands beside the name, or cramped there, or under it: whichever leaves it room. */
-function placePrice(product, label, language, room) {
-  const besideAmount = room - leadWidth(product, language, type.strong) - space.sm;
-  if (besideAmount - fromWidth(label) >= PRODUCT_LINE.easyName) {
-    return { pricePlace: 'beside', nameRoom: besideAmount - fromWidth(label) };
+/** Of boxes, each `{ width, height }` or missing, that stand side by side and wrap. */
+function flowHeight(boxes, room) {
+  const rows = [];
+  let left = -Infinity;
+  for (const { width, height } of boxes.filter(Boolean)) {
+    left -= PRODUCT_LINE.gap + width;
+    rows.push(left < 0 ? height : Math.max(rows.pop(), height));
+    if (left < 0) left = room - width;
   }
-  return besideAmount >= PRODUCT_LINE.leastName
-    ? { pricePlace: 'cramped', nameRoom: besideAmount }
-    : { pricePlace: 'under', nameRoom: room };
+  return sumOf(rows);
 }
 
-/** Of all that follows a line's name. A deal's tag shares the last line of it, if it fits. */
-function notesHeight(product, label, { language, namesShop }, room) {
-  const notes = notesOf(language, product, label);
-  const [height, lastWidth] = namesShop
-    ? [
-        heightOf(label.detail, type.small, room) +
-          heightOf(product.shop.name, type.small, room) +
-          BADGE_HEIGHT,
-        widthOf(stockBadge(language, label.stock, dealPriceOf(product)).label, type.caption) +
-          BADGE_PADDING,
-      ]
-    : [heightOf(notes, type.small, room), widthOf(notes, type.small)];
-  if (product.deals.length === 0 && !product.variantOnDeal) return height;
-  return lastWidth + DEAL_TAG_WIDTH > room ? height + BADGE_HEIGHT : Math.max(height, BADGE_HEIGHT);
+/** Of a line's name and all that is under it, which may end in the box of its price. */
+function wordsHeight(product, label, { language, namesShop }, room, priceBox) {
+  const note = (text, mostLines) =>
+    text && {
+      width: widthOf(text, type.small),
+      height: heightOf(text, type.small, room, mostLines),
+    };
+  const badge = (width) => ({ width, height: BADGE_HEIGHT });
+  const tag = (product.deals.length > 0 || product.variantOnDeal) && badge(DEAL_TAG_WIDTH);
+  const name = heightOf(label.name, type.label, room);
+  if (!namesShop) {
+    return name + flowHeight([note(notesOf(language, product, label)), tag, priceBox], room);
+  }
+  const stock = stockBadge(language, label.stock, dealPriceOf(product)).label;
+  return (
+    name +
+    flowHeight([note(label.detail), note(product.shop.name, 1)], room) +
+    flowHeight([badge(widthOf(stock, type.caption) + BADGE_PADDING), tag, priceBox], room)
+  );
+}
+
+/** The price has a column of its own, or stands beside the name or under it, whichever is lower. */
+function placePrice(product, label, setting, room) {
+  const { gap, columns, leastName } = PRODUCT_LINE;
+  const price = {
+    width: fromWidth(label) + leadWidth(product, setting.language, type.strong),
+    height: type.strong.lineHeight + underLeadHeight(dealPriceOf(product)),
+  };
+  const others = [setting.namesShop && columns.shop, columns.stock, columns.price].filter(Boolean);
+  const inTable = room - sumOf(others) - others.length * gap;
+  if (inTable >= leastName.inTable) {
+    const words =
+      heightOf(label.name, type.label, inTable) + heightOf(label.detail, type.small, inTable, 1);
+    return { pricePlace: 'column', nameRoom: inTable, height: Math.max(words, price.height) };
+  }
+
+  const under = wordsHeight(product, label, setting, room, price);
+  const nameRoom = room - gap - price.width;
+  if (nameRoom >= (setting.namesShop ? leastName.aboveShop : leastName.alone)) {
+    const height = Math.max(wordsHeight(product, label, setting, nameRoom), price.height);
+    if (height <= under) return { pricePlace: 'beside', nameRoom, height };
+  }
+  return { pricePlace: 'under', nameRoom: room, height: under };
 }
 
 export function lineSize(product, label, setting) {
-  const { width, fontScale, language, namesShop } = setting;
-  const { minHeight, padding, frame, picture, tableFrom, column } = PRODUCT_LINE;
-  if (width / fontScale >= tableFrom + (namesShop ? column : 0)) {
-    return { pricePlace: 'column', nameLines: MOST_LINES, height: minHeight * fontScale };
-  }
-  const room = (width - frame - (photoOf(product) ? picture + space.md : 0)) / fontScale;
-  const { pricePlace, nameRoom } = placePrice(product, label, language, room);
-  const nameLines = linesOf(label.name, type.label, nameRoom);
-  const words = nameLines * type.label.lineHeight + notesHeight(product, label, setting, nameRoom);
-  const price =
-    type.strong.lineHeight * (label.isFromPrice && pricePlace === 'cramped' ? 2 : 1) +
-    underLeadHeight(dealPriceOf(product));
-  const content = pricePlace === 'under' ? words + price : Math.max(words, price - space.xs);
+  const { width, fontScale } = setting;
+  const { minHeight, padding, frame, picture, gap } = PRODUCT_LINE;
+  const room = (width - frame - BORDERS - (photoOf(product) ? picture + gap : 0)) / fontScale;
+  const { pricePlace, nameRoom, height } = placePrice(product, label, setting, room);
   return {
     pricePlace,
     // The padding has room for one line more than was reckoned.
-    nameLines: nameLines + 1,
-    height: Math.max(minHeight, content + padding) * fontScale,
+    nameLines: linesOf(label.name, type.label, nameRoom) + 1,
+    height: Math.max(minHeight, height + padding) * fontScale,
   };
 }

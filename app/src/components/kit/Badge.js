@@ -1,17 +1,16 @@
 import { View } from 'react-native';
-import { makeStyles, useTheme } from '../../context/ThemeContext';
+import { makeStyles } from '../../context/ThemeContext';
 import { TONES } from '../../theme/tones';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
 export function Badge({ label, icon, tone = 'neutral', style, ...props }) {
-  const { colors } = useTheme();
   const styles = useStyles();
-  const { ground, text } = TONES[tone];
+  const { text } = TONES[tone];
   // The outer row keeps the pill from stretching in a column.
   return (
     <View style={[styles.row, style]} {...props}>
-      <View style={[styles.pill, { backgroundColor: colors[ground] }]}>
+      <View style={[styles.pill, styles[tone]]}>
         {icon && <Icon name={icon} size={13} color={text} />}
         <Text variant="caption" color={text} style={styles.label}>
           {label}
@@ -21,7 +20,10 @@ export function Badge({ label, icon, tone = 'neutral', style, ...props }) {
   );
 }
 
-const useStyles = makeStyles(({ radius, space }) => ({
+const useStyles = makeStyles(({ colors, radius, space }) => ({
+  ...Object.fromEntries(
+    Object.entries(TONES).map(([tone, { ground }]) => [tone, { backgroundColor: colors[ground] }]),
+  ),
   row: { flexDirection: 'row', maxWidth: '100%' },
   pill: {
     flexShrink: 1,

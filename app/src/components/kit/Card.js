@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { makeStyles } from '../../context/ThemeContext';
-import { space } from '../../theme/tokens';
+import { GAPS } from './layout';
 import { Touchable } from './Touchable';
 
 /** `flush` drops the padding. With `to` or `onPress` the whole card can be pressed. */
@@ -8,14 +8,14 @@ export function Card({ flush, gap = flush ? undefined : 'md', highlighted, style
   const styles = useStyles();
   const Surface = props.to || props.onPress ? Touchable : View;
   const look = [styles.card, flush && styles.flush, highlighted && styles.highlighted];
-  return <Surface style={[look, { gap: space[gap] }, style]} {...props} />;
+  return <Surface style={[look, GAPS[gap], style]} {...props} />;
 }
 
 export function Divider() {
   return <View style={useStyles().divider} />;
 }
 
-const useStyles = makeStyles(({ colors, radius }) => ({
+const useStyles = makeStyles(({ colors, radius, space }) => ({
   card: {
     padding: space.lg,
     backgroundColor: colors.card,

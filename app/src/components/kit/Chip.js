@@ -1,9 +1,8 @@
-import { ScrollView } from 'react-native';
 import { makeStyles } from '../../context/ThemeContext';
 import { pressedState } from '../../platform/ariaStates';
 import { TOUCH_SIZE } from '../../theme/tokens';
 import { Icon } from './Icon';
-import { Row, useLayout } from './layout';
+import { Row, SideScroll, useLayout } from './layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -27,19 +26,7 @@ export function Chip({ label, icon, trailingIcon, selected, style, ...props }) {
 
 /** Chips in one line that scrolls to the screen's edges. A wide window wraps them instead. */
 export function ChipRow({ children }) {
-  const styles = useStyles();
-  const { isWide, gutter } = useLayout();
-  if (isWide) return <Row wrap>{children}</Row>;
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={[styles.scroller, { marginHorizontal: -gutter }]}
-    >
-      <Row style={{ paddingHorizontal: gutter }}>{children}</Row>
-    </ScrollView>
-  );
+  return useLayout().isWide ? <Row wrap>{children}</Row> : <SideScroll>{children}</SideScroll>;
 }
 
 const useStyles = makeStyles(({ colors, radius, space }) => ({
@@ -57,5 +44,4 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
   },
   selected: { backgroundColor: colors.brand, borderColor: colors.brand },
   label: { flexShrink: 1 },
-  scroller: { flexGrow: 0, flexShrink: 0 },
 }));

@@ -13,7 +13,7 @@ export { FullWindow } from './FullWindow';
 export { Icon, IconTile } from './Icon';
 export { IconButton } from './IconButton';
 export { Input } from './Input';
-export { Content, Row, Section, Stack, useLayout } from './layout';
+export { Content, Row, Section, SideScroll, Stack, useLayout } from './layout';
 export { ListGroup, ListRow } from './ListRow';
 export { Notice, OfflineReason } from './Notice';
 export { fetchMore, NextPageButton, NextPageState, PagedList, usePaging } from './PagedList';

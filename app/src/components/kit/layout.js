@@ -1,7 +1,10 @@
 import { createContext, useContext } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CONTENT_WIDTHS, space, WIDE_WINDOW } from '../../theme/tokens';
 import { Text } from './Text';
+
+/** Around a card that is chosen or on deal. */
+const RING = 1;
 
 export const ContentWidthContext = createContext('wide');
 
@@ -28,15 +31,36 @@ export function Content({ style, ...props }) {
   );
 }
 
+const flow = (gap, align, justify, grow) => [
+  GAPS[gap],
+  ALIGNMENTS[align],
+  SPREADS[justify],
+  grow && styles.grow,
+];
+
 /** A column. `gap` names a step of the spacing scale, or is 'none'. */
 export function Stack({ gap = 'md', align, justify, grow, style, ...props }) {
-  const flow = { gap: space[gap], alignItems: align, justifyContent: justify };
-  return <View style={[flow, grow && styles.grow, style]} {...props} />;
+  return <View style={[flow(gap, align, justify, grow), style]} {...props} />;
 }
 
-export function Row({ gap = 'sm', align = 'center', wrap, style, ...props }) {
+export function Row({ gap = 'sm', align = 'center', justify, grow, wrap, style, ...props }) {
+  const look = [flow(gap, align, justify, grow), styles.row, wrap && styles.wrap, style];
+  return <View style={look} {...props} />;
+}
+
+/** A row that scrolls sideways, on a phone up to the screen's edges. */
+export function SideScroll({ gap = 'sm', style, ...props }) {
+  const { isWide, gutter } = useLayout();
+  const bleed = isWide ? RING : gutter;
   return (
-    <Stack gap={gap} align={align} style={[styles.row, wrap && styles.wrap, style]} {...props} />
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={[styles.scroller, { marginHorizontal: -bleed }, style]}
+      contentContainerStyle={[styles.scrolled, GAPS[gap], { paddingHorizontal: bleed }]}
+      {...props}
+    />
   );
 }
 
@@ -59,9 +83,20 @@ export function Section({ title, hint, action, children, ...props }) {
   );
 }
 
+// In a browser a style sheet is compiled once, and any other style at each render.
+const sheetOf = (names, styleOf) =>
+  StyleSheet.create(Object.fromEntries(names.map((name) => [name, styleOf(name)])));
+
+const ENDS = ['flex-start', 'center', 'flex-end'];
+export const GAPS = sheetOf(Object.keys(space), (step) => ({ gap: space[step] }));
+const ALIGNMENTS = sheetOf([...ENDS, 'stretch', 'baseline'], (alignItems) => ({ alignItems }));
+const SPREADS = sheetOf([...ENDS, 'space-between'], (justifyContent) => ({ justifyContent }));
+
 const styles = StyleSheet.create({
   content: { width: '100%', alignSelf: 'center' },
   grow: { flex: 1 },
   row: { flexDirection: 'row' },
   wrap: { flexWrap: 'wrap' },
+  scroller: { flexGrow: 0, flexShrink: 0 },
+  scrolled: { flexGrow: 1, paddingVertical: RING },
 });

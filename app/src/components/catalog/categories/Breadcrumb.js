@@ -3,39 +3,56 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { currentPageState } from '../../../platform/ariaStates';
 import { TOUCH_SIZE } from '../../../theme/tokens';
-import { Icon, Row, Text, Touchable } from '../../kit';
+import { Icon, SideScroll, Text, Touchable } from '../../kit';
+import { useChosenInView } from './useChosenInView';
 
-/** The way down to what is listed, of `{ id, name }`. `onChoose` gets an id, or none for the top. */
-export function Breadcrumb({ trail, onChoose }) {
+/**
+ * The way down from the shop's front, of `{ id, name }`, on one line. Its last step is no link if it
+ * `isListed`. `onChoose` gets an id, or none for the top.
+ */
+export function Breadcrumb({ trail, isListed, onChoose }) {
   const { t } = useTranslation('storefront');
-  const above = [{ name: t('categories.allProducts') }, ...trail.slice(0, -1)];
+  const last = trail.at(-1);
+  const { choices, chosen } = useChosenInView(last?.id);
+  const steps = [{ name: t('categories.allProducts') }, ...trail];
   return (
-    <Row role="navigation" aria-label={t('categories.trail')} gap="none" wrap style={styles.trail}>
-      {above.map(({ id, name }) => (
-        <Fragment key={id ?? 'top'}>
-          <Touchable
-            setsParams={{ category: id, featured: undefined }}
-            onPress={() => onChoose(id)}
-            style={styles.step}
-          >
-            <Text variant="label" color="brandText" numberOfLines={1}>
-              {name}
-            </Text>
-          </Touchable>
-          <Icon name="chevron-forward" size={14} color="muted" style={styles.gap} />
-        </Fragment>
-      ))}
-      <View {...currentPageState(true)} style={styles.step}>
-        <Text variant="label" numberOfLines={1}>
-          {trail.at(-1).name}
-        </Text>
-      </View>
-    </Row>
+    <SideScroll
+      role="navigation"
+      aria-label={t('categories.trail')}
+      gap="xs"
+      style={styles.trail}
+      {...choices}
+    >
+      {steps.map((step, depth) => {
+        const isCurrent = isListed && step === last;
+        const Step = isCurrent ? View : Touchable;
+        const link = {
+          setsParams: { category: step.id, featured: undefined },
+          onPress: () => onChoose(step.id),
+        };
+        return (
+          <Fragment key={depth}>
+            {depth > 0 && (
+              <Icon name="chevron-forward" size={14} color="muted" style={styles.arrow} />
+            )}
+            <Step
+              {...(isCurrent ? currentPageState(true) : link)}
+              {...(step === last && chosen)}
+              style={styles.step}
+            >
+              <Text variant="label" color={isCurrent ? 'ink' : 'brandText'}>
+                {step.name}
+              </Text>
+            </Step>
+          </Fragment>
+        );
+      })}
+    </SideScroll>
   );
 }
 
 const styles = StyleSheet.create({
-  trail: { marginTop: -4 },
-  step: { minHeight: TOUCH_SIZE, maxWidth: '100%', justifyContent: 'center' },
-  gap: { marginHorizontal: 6 },
+  trail: { marginTop: -8 },
+  step: { minHeight: TOUCH_SIZE, justifyContent: 'center' },
+  arrow: { alignSelf: 'center' },
 });

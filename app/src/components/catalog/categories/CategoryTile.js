@@ -1,33 +1,37 @@
 import { formatNumber } from '@lukluk/domain/money/format';
 import { pressedState } from '../../../platform/ariaStates';
+import { TOUCH_SIZE } from '../../../theme/tokens';
 import { Card, IconTile, makeStyles, Picture, Text, useLayout } from '../../kit';
 import { CATEGORY_TILE } from '../measures';
 
 /** `icon` stands in where there is no `pictureUrl`, or it fails to load. */
-export function CategoryTile({ name, count, pictureUrl, icon, isChosen, style, ...props }) {
+export function CategoryTile({ name, count, pictureUrl, icon, isChosen, isPill, style, ...props }) {
   const styles = useStyles();
   const { isWide } = useLayout();
-  const size = isWide ? CATEGORY_TILE.widePicture : CATEGORY_TILE.picture;
+  const { picture, widePicture, pillPicture } = CATEGORY_TILE;
+  const tilePicture = isWide ? widePicture : picture;
+  const size = isPill ? pillPicture : tilePicture;
   return (
     <Card
       label={name}
       {...pressedState(isChosen)}
       highlighted={isChosen}
-      gap="none"
-      style={[styles.tile, style]}
+      gap={isPill ? 'sm' : 'none'}
+      style={[styles.tile, isPill && styles.pill, style]}
       {...props}
     >
       <Picture
         url={pictureUrl}
         size="thumb"
         fallback={<IconTile name={icon} size={size} tone={isChosen ? 'brand' : 'info'} />}
-        style={[styles.picture, { width: size, height: size, borderRadius: size / 3 }]}
+        style={[!isPill && styles.above, { width: size, height: size, borderRadius: size / 3 }]}
       />
       <Text
-        variant={isWide ? 'label' : 'caption'}
+        variant={isWide || isPill ? 'label' : 'caption'}
         color={isChosen ? 'brandText' : 'ink'}
         align="center"
-        numberOfLines={2}
+        numberOfLines={isPill ? 1 : 2}
+        style={isPill && styles.shrinking}
       >
         {name}
       </Text>
@@ -40,6 +44,15 @@ export function CategoryTile({ name, count, pictureUrl, icon, isChosen, style, .
 
 const useStyles = makeStyles(({ radius, space }) => ({
   tile: { alignItems: 'center', padding: space.sm, borderRadius: radius.md },
-  picture: { marginTop: space.xxs, marginBottom: space.xs },
+  pill: {
+    minHeight: TOUCH_SIZE,
+    maxWidth: 280,
+    flexDirection: 'row',
+    paddingVertical: 0,
+    paddingLeft: 6,
+    paddingRight: space.md,
+  },
+  above: { marginBottom: space.xs },
+  shrinking: { flexShrink: 1 },
   count: { fontWeight: '400' },
 }));

@@ -1,11 +1,10 @@
-import { categoryLevel, tilesAndRest } from '@lukluk/domain/catalog/browsing';
+import { tilesAndRest } from '@lukluk/domain/catalog/browsing';
 import { sumOf } from '@lukluk/domain/money/amounts';
 import { formatNumber } from '@lukluk/domain/money/format';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
-import { space } from '../../../theme/tokens';
-import { OptionSheet, Row, useLayout } from '../../kit';
+import { StyleSheet } from 'react-native';
+import { OptionSheet, Row, SideScroll, useLayout } from '../../kit';
 import { useNameOf } from '../hooks';
 import { CATEGORY_TILE, columnsIn, evenColumns } from '../measures';
 import { categoryIcon } from './categoryIcon';
@@ -13,10 +12,12 @@ import { CategoryTile } from './CategoryTile';
 import { useChosenInView } from './useChosenInView';
 
 const MOST_ON_A_PHONE = 20;
-const MOST_WIDE_ROWS = 2;
+/** With their gaps, that leaves half of the fifth to show that the row scrolls. */
+const TILES_IN_VIEW = 4.8;
+const MOST_WIDE_PILLS = 10;
 const FEWEST_WIDE_COLUMNS = 5;
 
-function MoreTile({ categories, onChoose, style }) {
+function MoreTile({ categories, onChoose, ...look }) {
   const { t } = useTranslation('storefront');
   const nameOf = useNameOf();
   const [isOpen, setOpen] = useState(false);
@@ -27,7 +28,7 @@ function MoreTile({ categories, onChoose, style }) {
         count={sumOf(categories.map(({ productCount }) => productCount))}
         icon="ellipsis-horizontal"
         onPress={() => setOpen(true)}
-        style={style}
+        {...look}
       />
       <OptionSheet
         visible={isOpen}
@@ -44,7 +45,7 @@ function MoreTile({ categories, onChoose, style }) {
   );
 }
 
-function Tiles({ level: { trail, choices }, most, categoryId, chosenProps, onChoose, style }) {
+function Tiles({ level: { trail, choices }, most, categoryId, chosenProps, onChoose, ...look }) {
   const nameOf = useNameOf();
   const { tiles, rest } = tilesAndRest(choices, categoryId, most);
   return (
@@ -63,56 +64,55 @@ function Tiles({ level: { trail, choices }, most, categoryId, chosenProps, onCho
             {...(isChosen && chosenProps)}
             setsParams={{ category: next }}
             onPress={() => onChoose(next)}
-            style={style}
+            {...look}
           />
         );
       })}
-      {rest.length > 0 && <MoreTile categories={rest} onChoose={onChoose} style={style} />}
+      {rest.length > 0 && <MoreTile categories={rest} onChoose={onChoose} {...look} />}
     </>
   );
 }
 
-function Strip(tiles) {
-  const { gutter } = useLayout();
+function Strip({ isPill, ...tiles }) {
   const { choices, chosen } = useChosenInView(tiles.categoryId);
+  const minWidth = Math.min(useLayout().contentWidth / TILES_IN_VIEW, CATEGORY_TILE.minWidth);
+  const look = { isPill, style: !isPill && [styles.fitsName, { minWidth }] };
   return (
-    <ScrollView
-      {...choices}
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={{ marginHorizontal: -gutter }}
-      contentContainerStyle={[styles.strip, { paddingHorizontal: gutter }]}
-    >
-      <Tiles {...tiles} most={MOST_ON_A_PHONE} chosenProps={chosen} style={styles.fitsName} />
-    </ScrollView>
+    <SideScroll {...choices}>
+      <Tiles {...tiles} {...look} most={MOST_ON_A_PHONE} chosenProps={chosen} />
+    </SideScroll>
   );
 }
 
-/** Its rows are of like length: twelve tiles are six and six, not eight and four. */
-function Grid({ width, ...tiles }) {
+/** One row of tiles is enough: the sidebar lists every category. */
+function WideRow({ width, isPill, ...tiles }) {
   const fitting = columnsIn(width, { minWidth: CATEGORY_TILE.wideMinWidth }).count;
-  const count = Math.min(tiles.level.choices.length, fitting * MOST_WIDE_ROWS);
-  const inARow = Math.ceil(count / Math.ceil(count / fitting));
-  const columns = Math.max(inARow, Math.min(fitting, FEWEST_WIDE_COLUMNS));
-  const tileWidth = Math.floor(evenColumns(width, columns).width);
+  const columns = Math.min(fitting, Math.max(tiles.level.choices.length, FEWEST_WIDE_COLUMNS));
+  const look = isPill
+    ? { isPill, most: MOST_WIDE_PILLS }
+    : { most: columns, style: { width: Math.floor(evenColumns(width, columns).width) } };
   return (
-    <Row wrap gap="md" align="stretch">
-      <Tiles {...tiles} most={count} style={{ width: tileWidth }} />
+    <Row wrap gap={isPill ? 'sm' : 'md'} align="stretch">
+      <Tiles {...tiles} {...look} />
     </Row>
   );
 }
 
-/** One level of a shop's categories, as `categoryLevel` gives it. The chosen tile leads back up. */
-export function CategoryTiles({ categories, ...tiles }) {
-  const Layout = useLayout().isWide ? Grid : Strip;
-  const level = categoryLevel(categories, tiles.categoryId);
+/**
+ * A `level` of a shop's categories, from `categoryLevel`. Once one is chosen, they shrink to pills
+ * and leave the room to its products. The chosen one leads back up.
+ */
+export function CategoryTiles({ width, ...tiles }) {
+  const { isWide } = useLayout();
+  const { level, categoryId } = tiles;
   if (level.choices.length === 0) return null;
-  return <Layout key={level.trail.at(-1)?.id} level={level} {...tiles} />;
+  return isWide ? (
+    <WideRow {...tiles} isPill={Boolean(categoryId)} width={width} />
+  ) : (
+    <Strip key={level.trail.at(-1)?.id} {...tiles} isPill={Boolean(categoryId)} />
+  );
 }
 
 const styles = StyleSheet.create({
-  // The padding leaves room for the chosen tile's ring.
-  strip: { flexGrow: 1, gap: space.sm, paddingVertical: 1 },
-  fitsName: { flexGrow: 1, minWidth: CATEGORY_TILE.minWidth, maxWidth: CATEGORY_TILE.maxWidth },
+  fitsName: { flexGrow: 1, maxWidth: CATEGORY_TILE.maxWidth },
 });

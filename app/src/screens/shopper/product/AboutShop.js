@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { ShopCard } from '../../../components/catalog/ShopCard';
 import { DeliveryMethods } from '../../../components/catalog/ShopDetails';
 import { useContacts } from '../../../components/catalog/useContacts';
@@ -13,7 +14,16 @@ export function AboutShop({ shop, style }) {
         {contacts.length > 0 && (
           <Row wrap gap="xs">
             {contacts.map(({ way, icon, label, link }) => (
-              <Button key={way} small grow variant="soft" icon={icon} label={label} {...link} />
+              <Button
+                key={way}
+                small
+                grow
+                variant="soft"
+                icon={icon}
+                label={label}
+                style={styles.contact}
+                {...link}
+              />
             ))}
           </Row>
         )}
@@ -22,3 +32,6 @@ export function AboutShop({ shop, style }) {
     </Stack>
   );
 }
+
+// Three of them fit across a phone.
+const styles = StyleSheet.create({ contact: { paddingHorizontal: 6 } });

@@ -10,6 +10,8 @@ import { Icon, makeStyles, Row, Stack, Text, Touchable } from '../../../componen
 import { useLanguage } from '../../../stores/preferences';
 import { TOUCH_SIZE } from '../../../theme/tokens';
 
+const LONGEST_TITLE = 40;
+
 function DealLink({ price: { deal, payableVt, regularPayableVt, multiBuy } }) {
   const { t } = useTranslation('storefront');
   const styles = useStyles();
@@ -34,13 +36,13 @@ function DealLink({ price: { deal, payableVt, regularPayableVt, multiBuy } }) {
 /** `children`, the pickers of a variant, come before what only some variants have. */
 export function ProductSummary({ product, children }) {
   const { t } = useTranslation('storefront');
-  const nameOf = useNameOf();
+  const name = useNameOf()(product);
   const language = useLanguage();
   const price = usePrice(product);
   return (
     <Stack gap="sm">
-      <Text variant="title" selectable>
-        {nameOf(product)}
+      <Text variant={name.length > LONGEST_TITLE ? 'heading' : 'title'} level={1} selectable>
+        {name}
       </Text>
       <FullPrice product={product} price={price} variant="display" />
       {price.multiBuy && (

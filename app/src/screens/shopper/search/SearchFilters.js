@@ -43,7 +43,7 @@ function FilterChip({ title, anyLabel, chosenLabel, icon, Choices, ...choice }) 
   return (
     <>
       <Chip
-        label={label}
+        label={choice.value ? label : title}
         aria-label={`${title}: ${label}`}
         icon={icon}
         trailingIcon="chevron-down"

@@ -2,19 +2,12 @@ import { readSearchFilters } from '@lukluk/domain/catalog/addresses';
 import { useFocusEffect } from '@react-navigation/native';
 import { memo, useCallback, useDeferredValue, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FilterBar } from '../../../components/catalog/FilterBar';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FilterChips } from '../../../components/catalog/FilterBar';
 import { isNarrowed, NoMatches } from '../../../components/catalog/NoMatches';
 import { ProductList } from '../../../components/catalog/ProductList';
 import { useAddressFilters } from '../../../components/catalog/useAddressFilters';
-import {
-  Button,
-  ChipRow,
-  Content,
-  makeStyles,
-  Row,
-  Screen,
-  SearchBar,
-} from '../../../components/kit';
+import { Button, Content, makeStyles, Row, Screen, SearchBar, Text } from '../../../components/kit';
 import { useSearch } from '../../../services/catalog';
 import { MatchingShops } from './MatchingShops';
 import { CategoryFilter, ShopFilter } from './SearchFilters';
@@ -32,6 +25,17 @@ function AskShops({ q }) {
       label={t('search.askShops')}
       to={{ screen: 'List', params: { q } }}
     />
+  );
+}
+
+function Controls(filtering) {
+  const styles = useStyles();
+  return (
+    <Row wrap style={styles.controls}>
+      <ShopFilter {...filtering} />
+      <CategoryFilter {...filtering} />
+      <FilterChips usualOrder="relevance" {...filtering} />
+    </Row>
   );
 }
 
@@ -60,15 +64,7 @@ function Results({ filters, onFilter, controls }) {
 
 /** Memoised and given deferred filters, so that a search that starts holds up no key press. */
 const Findings = memo(function Findings({ filters, onFilter }) {
-  const controls = (
-    <>
-      <ChipRow>
-        <ShopFilter filters={filters} onFilter={onFilter} />
-        <CategoryFilter filters={filters} onFilter={onFilter} />
-      </ChipRow>
-      <FilterBar filters={filters} usualOrder="relevance" onFilter={onFilter} />
-    </>
-  );
+  const controls = <Controls filters={filters} onFilter={onFilter} />;
   const Body = isSearch(filters) ? Results : SearchIdeas;
   return <Body filters={filters} onFilter={onFilter} controls={controls} />;
 });
@@ -76,6 +72,7 @@ const Findings = memo(function Findings({ filters, onFilter }) {
 export function SearchScreen() {
   const { t } = useTranslation('storefront');
   const styles = useStyles();
+  const { top } = useSafeAreaInsets();
   const input = useRef(null);
   const [filters, onFilter] = useAddressFilters(readSearchFilters);
   const isSearching = isSearch(filters);
@@ -87,8 +84,11 @@ export function SearchScreen() {
   );
 
   return (
-    <Screen title={t('tabs.Search')} width="wide" scroll={false}>
-      <Content style={styles.bar}>
+    <Screen title={t('tabs.Search')} width="wide" scroll={false} header={null}>
+      <Content style={[styles.bar, { marginTop: top }]}>
+        <Text level={1} style={styles.spokenOnly}>
+          {t('tabs.Search')}
+        </Text>
         <SearchBar
           ref={input}
           value={filters.q}
@@ -102,5 +102,8 @@ export function SearchScreen() {
 }
 
 const useStyles = makeStyles(({ space }) => ({
-  bar: { paddingBottom: space.md },
+  bar: { paddingVertical: space.md },
+  // With the keyboard up, the results need the room that a title would take.
+  spokenOnly: { position: 'absolute', width: 1, height: 1, overflow: 'hidden' },
+  controls: { gap: 6, paddingBottom: space.sm },
 }));

@@ -1,5 +1,6 @@
 import { readCatalogFilters } from '@lukluk/domain/catalog/addresses';
 import { isFront } from '@lukluk/domain/catalog/browsing';
+import { memo, useDeferredValue } from 'react';
 import { BrandStatusBar } from '../../../components/catalog/BrandBand';
 import { Catalog } from '../../../components/catalog/Catalog';
 import { useAddressFilters } from '../../../components/catalog/useAddressFilters';
@@ -14,8 +15,8 @@ import {
   useShopProducts,
 } from '../../../services/catalog';
 
-function LiveCatalog({ shop }) {
-  const [filters, changeFilters] = useAddressFilters(readCatalogFilters);
+/** Memoised and given deferred filters, so that a search that starts holds up no key press. */
+const LiveCatalog = memo(function LiveCatalog({ shop, filters, onFilter }) {
   const showsDeals = shop.activeDeals > 0 && isFront(filters);
   const products = useShopProducts(shop.id, filters);
   useCountedVisit(shop.id);
@@ -27,15 +28,17 @@ function LiveCatalog({ shop }) {
       picks={usePicks(shop.id, { enabled: isFront(filters) })}
       products={products}
       filters={filters}
-      onFilter={changeFilters}
+      onFilter={onFilter}
       top={(width) => showsDeals && <DealStrip shopId={shop.id} width={width} isExpected />}
       onRefresh={useRefreshCatalog()}
     />
   );
-}
+});
 
 export function ShopScreen({ route }) {
   const query = useShop(route.params.slug);
+  const [latestFilters, onFilter] = useAddressFilters(readCatalogFilters);
+  const filters = useDeferredValue(latestFilters);
   if (!hasContent(query)) {
     return (
       <Screen>
@@ -46,7 +49,7 @@ export function ShopScreen({ route }) {
   return (
     <ShopTheme shop={query.data}>
       <Screen title={query.data.name} header={<BrandStatusBar />} width="wide" scroll={false}>
-        <LiveCatalog shop={query.data} />
+        <LiveCatalog shop={query.data} filters={filters} onFilter={onFilter} />
       </Screen>
     </ShopTheme>
   );
