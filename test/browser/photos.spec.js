@@ -11,6 +11,12 @@ const UPLOADS = /\/products\/\d+\/photos/;
 const photoCounts = async (shop) =>
   (await productTable(shop, 'imageUrls')).map(([urls]) => urls.length);
 
+const keptCopies = (page, { id }) =>
+  page.evaluate(
+    async (name) => (await (await caches.open(name)).keys()).length,
+    `photos/${id}/files`,
+  );
+
 async function openPhotos(server, pageFor) {
   const shop = await createShop(server);
   for (const [at, nameEn] of ['Axe', 'Bolt 8 mm', 'Bolt 10 mm', 'Saw'].entries()) {
@@ -40,7 +46,7 @@ async function drop(page, path) {
   }
 }
 
-test('a folder is placed, and goes on after a reload with no photo twice', async ({
+test('a folder is placed, goes on after a reload with no photo twice, and is undone', async ({
   server,
   pageFor,
 }) => {
@@ -75,15 +81,39 @@ test('a folder is placed, and goes on after a reload with no photo twice', async
   });
   await button(page, 'Add 5 photos').click();
   await expect.poll(() => photoCounts(shop)).toEqual([1, 1, 1, 0]);
+  await expect.poll(() => keptCopies(page, shop)).toBe(5);
   await page.reload();
   await session.detach();
 
-  await expect(page.getByText('Choose the same photos or folder again')).toBeVisible();
-  await chooseFiles(page, 'Choose a folder', folder);
   await button(page, 'Add 2 photos').click();
   await expect(page.getByText('All 5 photos are in your catalog.')).toBeVisible();
   expect(await photoCounts(shop)).toEqual([2, 1, 1, 1]);
   expect(heard).toHaveLength(5);
+  await expect.poll(() => keptCopies(page, shop)).toBe(0);
+
+  await button(page, 'Take these photos off again').click();
+  await button(page, 'Undo it').click();
+  await expect(button(page, 'Choose photos')).toBeVisible();
+  expect(await photoCounts(shop)).toEqual([0, 0, 0, 0]);
+});
+
+test('with no room for copies, photos that are chosen again go where they were put', async ({
+  server,
+  pageFor,
+}) => {
+  const { page } = await openPhotos(server, pageFor);
+  await page.evaluate(() => {
+    Cache.prototype.put = () => Promise.reject(new DOMException('', 'QuotaExceededError'));
+  });
+  const files = await photoFiles(['bolt.jpg']);
+  await chooseFiles(page, 'Choose photos', files);
+  await page.getByRole('button', { name: /^Bolt 10/ }).click();
+  await page.waitForFunction(() => JSON.stringify(localStorage).includes('isPlacedByHand'));
+  await page.reload();
+
+  await expect(page.getByText('Choose the same photos or folder again')).toBeVisible();
+  await chooseFiles(page, 'Choose photos', files);
+  await expect(button(page, 'Add 1 photo')).toBeVisible();
 });
 
 test('an upload outlasts a lost connection, a bad file and a visit elsewhere', async ({

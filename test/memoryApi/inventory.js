@@ -55,10 +55,6 @@ export function inventoryHandlers({ products, categories }) {
     ],
     [
       endpoints.countOwnProducts,
-      ({ params, query }) => ({ count: ofShop(products, params).filter(passes(query)).length }),
-    ],
-    [
-      endpoints.countOwnProducts,
       ({ params, query }) => {
         const ids = ofShop(products, params)
           .filter(passes(query))

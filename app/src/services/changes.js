@@ -3,6 +3,7 @@ import { createGroups, proposeGroup } from '@lukluk/domain/catalog/variants/endp
 import { listChanges, undoChange } from '@lukluk/domain/changes/endpoints';
 import { keepPreviousData, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useApi } from '../api/ApiContext';
+import { clearUndoneBatch } from '../stores/photoBatches';
 import { businessKey, refreshBusiness } from './businesses';
 import { usePagedQuery } from './queries';
 
@@ -18,7 +19,8 @@ function useChange(endpoint, businessId, callOf = (body) => ({ params: { busines
   const client = useQueryClient();
   return useMutation({
     mutationFn: (input) => api.call(endpoint, { ...callOf(input), isSlow: true }),
-    onSuccess() {
+    onSuccess({ id, undoneAt }) {
+      if (undoneAt) clearUndoneBatch(id);
       refreshBusiness(client, businessId);
     },
   });

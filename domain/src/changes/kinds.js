@@ -6,6 +6,7 @@ export const UNDO_DAYS = 30;
 const PERMISSION_FOR = {
   import: 'importProducts',
   translation: 'translateCatalog',
+  photos: 'editCatalog',
   prices: 'editCatalog',
   move: 'editCatalog',
   hide: 'editCatalog',

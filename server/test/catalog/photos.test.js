@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { after, describe, it } from 'node:test';
+import { undo } from '../../../test/support/changes.js';
 import { addGroup, addProduct, createShop } from '../../../test/support/factories.js';
+import { productTable } from '../../../test/support/priceLists.js';
 import { startTestServer } from '../../../test/support/testServer.js';
 import { fileForm, plainPicture } from '../../../test/support/uploads.js';
 
@@ -54,6 +56,26 @@ describe('many photos', async () => {
     await shop.owner.patch(`${shop.path}/products/${saw.id}`, { imageUrls: [] });
     assert.deepEqual(await match(shop, file), [[undefined, false]]);
     assert.equal((await add(shop, saw, 9, { fileKey: 'a' })).imageUrls.length, 1);
+  });
+
+  it('of one batch are one change, whose undo keeps the photos from before', async () => {
+    const shop = await createShop(server);
+    const axe = await addProduct(shop, { nameEn: 'Axe' });
+    const saw = await add(shop, await addProduct(shop, { nameEn: 'Saw' }), 7);
+    const addInBatch = (product, at) => add(shop, product, 8 + at, { batch: 'a', fileKey: at });
+    const added = await Promise.all([axe, saw, saw].map(addInBatch));
+
+    const { items: changes } = await shop.owner.get(`${shop.path}/changes`);
+    assert.deepEqual(
+      changes.map(({ id, kind, productCount }) => [id, kind, productCount]),
+      [[added[2].changeId, 'photos', 2]],
+    );
+    await undo(shop, changes[0]);
+    assert.deepEqual(await productTable(shop, 'imageUrls'), [[[]], [saw.imageUrls]]);
+
+    const again = await addInBatch(axe, 0);
+    assert.deepEqual(again.imageUrls, added[0].imageUrls);
+    assert.notEqual(again.changeId, changes[0].id);
   });
 
   it('fill a product to eight when sent at once, and no further', async () => {

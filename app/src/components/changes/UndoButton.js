@@ -3,7 +3,15 @@ import { Button, confirm } from '../kit';
 import { useUndo } from './useUndo';
 
 /** Asks, then undoes. `title` says what the change did. Other props go to the button. */
-export function UndoButton({ businessId, changeId, title, hasLaterOnes, onUndone, ...props }) {
+export function UndoButton({
+  businessId,
+  changeId,
+  title,
+  label,
+  hasLaterOnes,
+  onUndone,
+  ...props
+}) {
   const { t } = useTranslation('changes');
   const { undo, isPending } = useUndo(businessId);
 
@@ -23,8 +31,8 @@ export function UndoButton({ businessId, changeId, title, hasLaterOnes, onUndone
       needsNetwork
       variant="secondary"
       icon="arrow-undo-outline"
-      label={t('actions.undo')}
-      aria-label={t('undo.of', { title })}
+      label={label ?? t('actions.undo')}
+      aria-label={label ?? t('undo.of', { title })}
       busy={isPending}
       onPress={ask}
       {...props}

@@ -1,6 +1,7 @@
 export const CHANGE_ICONS = {
   import: 'cloud-upload-outline',
   translation: 'language-outline',
+  photos: 'images-outline',
   prices: 'cash-outline',
   move: 'folder-open-outline',
   hide: 'eye-off-outline',

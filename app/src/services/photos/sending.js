@@ -4,7 +4,7 @@ import { addProductPhoto } from '@lukluk/domain/catalog/photos/endpoints';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useApi } from '../../api/ApiContext';
 import { isRefusal } from '../../api/failures';
-import { changeBatch, changePhotos, findBatch } from '../../stores/photoBatches';
+import { changeBatch, changePhotos, findBatch, storeBatch } from '../../stores/photoBatches';
 import { refreshAroundProduct } from '../inventory';
 import { pictureForm } from '../media';
 
@@ -22,11 +22,11 @@ const isAboutPhoto = (error) =>
 function useAddPhoto(businessId) {
   const api = useApi();
   return useMutation({
-    async mutationFn({ photo: { file, fileKey, product }, signal }) {
+    async mutationFn({ photo: { file, fileKey, product }, batch, signal }) {
       if (signal.aborted) return null;
       const params = { businessId, productId: product.id };
       const body = await pictureForm(file);
-      return api.call(addProductPhoto, { params, query: { fileKey }, body, signal });
+      return api.call(addProductPhoto, { params, query: { fileKey, batch }, body, signal });
     },
     networkMode: 'online',
     retry: (failures, error) => failures < RETRIES && !isAboutPhoto(error) && !isRefusal(error),
@@ -47,14 +47,17 @@ export function usePhotoSending(businessId, name) {
       photo.isSending ? { ...photo, isSending: false } : photo,
     );
     changeBatch(name, { photos: atRest, stopper: undefined, interruption });
+    storeBatch(name);
     refreshAroundProduct(client, { businessId });
   }
 
   async function sendOne(photo, signal) {
     mark(photo, { isSending: true });
     try {
-      const saved = await addPhoto({ photo, signal });
-      if (!signal.aborted) changePhotos(name, (all) => withAdded(all, photo, saved));
+      const saved = await addPhoto({ photo, batch: findBatch(name).key, signal });
+      if (signal.aborted) return;
+      const photos = withAdded(findBatch(name).photos, photo, saved);
+      changeBatch(name, { photos, changeId: saved.changeId });
     } catch (error) {
       if (signal.aborted) return;
       if (isAboutPhoto(error)) mark(photo, { isSending: false, error });

@@ -10,6 +10,8 @@ import { photoOrderKey } from './fileNames.js';
  * @property {string} [fileKey] by which the server knows the file again
  * @property {object | null} product `{ id, nameEn, nameFr, sku, imageUrls }`
  * @property {object[]} candidates products that it may be of
+ * @property {boolean} [isPlacedByHand]
+ * @property {boolean} [isReopened] it was chosen before the app restarted
  * @property {boolean} [isSending]
  * @property {boolean} [isAdded]
  * @property {Error} [error] why it was refused

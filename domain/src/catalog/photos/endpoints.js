@@ -46,10 +46,13 @@ export const matchPhotos = endpoint('POST /businesses/:businessId/photo-matches'
   }),
 });
 
-/** Multipart `file`. It takes no key: a photo that the product has is never added again. */
+/**
+ * Multipart `file`. It takes no key: a photo that the product has is never added again. A user's
+ * photos with the same `batch` are one change, which can be undone.
+ */
 export const addProductPhoto = endpoint('POST /businesses/:businessId/products/:productId/photos', {
   access,
   creates: false,
-  query: z.object({ fileKey }),
-  reply: ownProductShape,
+  query: z.object({ fileKey, batch: requiredText(64).optional() }),
+  reply: ownProductShape.extend({ changeId: z.string().optional() }),
 });

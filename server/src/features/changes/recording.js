@@ -2,7 +2,7 @@
 import sql from 'sql-template-tag';
 import { insertion, jsonb } from '../../plumbing/db/fragments.js';
 import { holdBusiness } from '../businesses/access.js';
-import { readChange } from './recentChanges.js';
+import { isRecent, readChange } from './recentChanges.js';
 
 /** Returns the id of a change that is still empty. `kind` and `details` are as in `changeShape`. */
 export async function startChange(tx, { businessId, userId, kind, details = {}, now }) {
@@ -18,6 +18,18 @@ export async function startChange(tx, { businessId, userId, kind, details = {}, 
   };
   const { id } = await tx.row(sql`insert into catalog_changes ${insertion(change)} returning id`);
   return id;
+}
+
+/** The id of the user's change with these details, which is started unless one still stands. */
+export async function resumeChange(tx, change) {
+  const { businessId, userId, kind, details, now } = change;
+  await tx.rows(sql`select pg_advisory_xact_lock(hashtextextended('changes', ${businessId}))`);
+  const standing = await tx.row(sql`
+    select id from catalog_changes
+    where business_id = ${businessId} and made_by = ${userId} and kind = ${kind}
+      and details = ${jsonb(details)} and undone_at is null and ${isRecent(now)}
+    for no key update`);
+  return standing?.id ?? startChange(tx, change);
 }
 
 /** For a change that grows: false once it is undone. An undo waits for the caller's transaction. */

@@ -39,7 +39,6 @@ export function ImportResult({ business, report, hidMissing, onChooseFile, onUnd
             changeId={report.changeId}
             title={title}
             label={t('result.undo')}
-            aria-label={t('result.undo')}
             onUndone={onUndone}
           />
           <Text variant="small" color="muted" align="center">

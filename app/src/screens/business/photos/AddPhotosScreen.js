@@ -80,7 +80,7 @@ export function AddPhotosScreen({ route, navigation }) {
   if (batch.photos.length === 0) {
     return (
       <Screen title={t('title')} width="wide">
-        {batch.wasInterrupted && (
+        {batch.areFilesLost && (
           <Notice title={t('interrupted.title')} message={t('interrupted.message')}>
             <Button
               small

@@ -1,12 +1,29 @@
 import { MAX_PRODUCT_PICTURES } from '@lukluk/domain/catalog/inventory/inputs';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip, ChipRow, Notice, Text } from '../../../components/kit';
+import { UndoButton } from '../../../components/changes/UndoButton';
+import { Chip, ChipRow, Notice, Row, Text } from '../../../components/kit';
 import { PhotoList } from './PhotoList';
 
 const STANDINGS = ['ready', 'failed', 'unplaced', 'noRoom', 'added'];
 
 const ICONS = { failed: 'alert-circle', unplaced: 'help-circle-outline', added: 'checkmark' };
+
+function UndoPhotos({ businessId, batch: { changeId, standings } }) {
+  const { t } = useTranslation('photos');
+  const count = new Set(standings.added.map(({ product }) => product.id)).size;
+  return (
+    <Row>
+      <UndoButton
+        small
+        businessId={businessId}
+        changeId={changeId}
+        title={t('changes:titles.photos', { count })}
+        label={t('undo')}
+      />
+    </Row>
+  );
+}
 
 /** The chosen photos, by where they stand. When none is left of one kind, the next kind shows. */
 export function Matches({ businessId, batch, notices }) {
@@ -44,6 +61,9 @@ export function Matches({ businessId, batch, notices }) {
         <>
           {notices}
           {summary}
+          {shown === 'added' && batch.changeId && !batch.isSending && (
+            <UndoPhotos businessId={businessId} batch={batch} />
+          )}
         </>
       }
       onPlace={batch.place}

@@ -23,7 +23,7 @@ import {
 import { DeniedNotice } from '../../../components/media/DeniedNotice';
 import { usePicturePicker } from '../../../components/media/usePicturePicker';
 import { useMatchCount } from '../../../services/inventory';
-import { usePhotoBatch } from '../../../services/photos/batch';
+import { usePhotoBatch, useResumption } from '../../../services/photos/batch';
 import { useLanguage } from '../../../stores/preferences';
 import { PhotoList } from './PhotoList';
 import { SendingState } from './SendingState';
@@ -102,13 +102,18 @@ export function TakePhotosScreen({ route, navigation }) {
   const batch = usePhotoBatch(businessId, 'camera');
   const walk = useProductsWithoutPhoto(businessId, category, batch.photos);
   const count = useMatchCount(businessId, { category, noPhoto: true }).data?.count;
+  useResumption(batch, addAndSend);
   const { pick, isCameraDenied } = usePicturePicker('photo', addPhoto);
   const { product } = walk;
 
+  function addAndSend(photos) {
+    batch.add(photos);
+    batch.send();
+  }
+
   function addPhoto([file], subject) {
     if (!file) return;
-    batch.add([{ id: `${subject.id} ${file.uri}`, file, product: subject }]);
-    batch.send();
+    addAndSend([{ id: `${subject.id} ${file.uri}`, file, product: subject, isPlacedByHand: true }]);
   }
 
   const take = async (source) => addPhoto(await pick(source, 1, product), product);

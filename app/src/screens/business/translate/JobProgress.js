@@ -56,7 +56,6 @@ function Ended({ job: { businessId, direction, failure, failedNameCount, changeI
           businessId={businessId}
           changeId={changeId}
           label={t('undo')}
-          aria-label={t('undo')}
           title={t(`undoTitle.${direction}`)}
         />
       )}

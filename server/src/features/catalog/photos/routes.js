@@ -9,7 +9,8 @@ export const photoRoutes = (services) => [
     items: await scanCatalog(services.workers, call, 'matchPhotos', call.body),
   })),
   route(endpoints.addProductPhoto, async (call) => {
+    const { params, query, user, now } = call;
     const { url } = await receivePicture(services, call);
-    return addPhoto(services.db, call.params, { url, ...call.query }, call.now);
+    return addPhoto(services.db, params, { url, ...query }, { userId: user.id, now });
   }),
 ];
