@@ -80,7 +80,7 @@ const isOnAnyDeal = ({ deals }) => deals.length > 0;
 const CATALOGS = [
   [shop, 'limit=50', all, 'business_id', 'business_id'],
   [shop, 'inStock=true', ({ stock }) => stock > 0, 'business_id', 'business_id'],
-  [shop, 'featured=true&limit=4', ({ featured }) => featured, 'product_id', 'product_id'],
+  [shop, 'featured=true&limit=4', ({ featured }) => featured, 'card_id', 'card_id'],
   [shop, `category=${shop.top.id}`, ({ categoryId }) => categoryId, 'category_id', 'category_id'],
   [shop, 'deal=any', isOnAnyDeal, 'deal_id', 'business_id'],
   [shop, 'deal=2', onDeal('2'), 'deal_id', 'business_id'],

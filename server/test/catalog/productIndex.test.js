@@ -10,6 +10,25 @@ const server = await startTestServer();
 after(() => server.stop());
 const { guest, db, clock } = server;
 
+const KEPT_AND_FRESH = [
+  [sql`table product_index`, sql`table fresh_product_index`],
+  [sql`table deal_prices`, sql`table fresh_deal_prices`],
+  [sql`table card_index`, sql`select * from fresh_cards(array(select id from products))`],
+  [
+    sql`
+      select business_id, category_id, visible, priced, sum(products) from product_counts
+      group by 1, 2, 3, 4 having sum(products) <> 0`,
+    sql`table fresh_product_counts`,
+  ],
+];
+
+async function assertTablesAreTrue() {
+  for (const [kept, fresh] of KEPT_AND_FRESH) {
+    const differing = sql`(${kept} except all ${fresh}) union all (${fresh} except all ${kept})`;
+    assert.deepEqual(await db.rows(differing), []);
+  }
+}
+
 test('prices sort with their VAT: 1 100 incl. comes before 1 000 excl.', async () => {
   const excluding = await createShop(server);
   await addProduct(excluding, { nameEn: 'Rope excl.', priceVt: 1000 });
@@ -63,6 +82,19 @@ test('a deal prices and sorts its products from its start to its end, and shows 
   assert.deepEqual(await catalogAt('2027-01-11T13:00:00Z'), regular);
 });
 
+test('a discount passes over a product for as long as its price is on request', async () => {
+  const shop = await createShop(server);
+  const { id } = await addProduct(shop, { nameEn: 'Ladder', priceVt: 1000 });
+  const deal = await addDeal(shop, { productIds: [id], percentOff: 50 });
+  async function onDealAt(priceVt) {
+    await shop.owner.patch(`${shop.path}/products/${id}`, { priceVt });
+    const paths = [`/shops/${shop.id}/products?deal=any`, `/search?deal=${deal.id}`];
+    return Promise.all(paths.map((path) => namesAt(guest, path)));
+  }
+  assert.deepEqual(await onDealAt(null), [[], []]);
+  assert.deepEqual(await onDealAt(800), [['Ladder'], ['Ladder']]);
+});
+
 test('the index stays true when a product, its category, its deal and its shop change at once', async () => {
   const shop = await createShop(server);
   const category = await addCategory(shop);
@@ -75,12 +107,11 @@ test('the index stays true when a product, its category, its deal and its shop c
       addProduct(shop, { categoryId: category.id }),
       addDeal(shop, { productIds: [product.id], percentOff: round }),
       edit('', { name: `Shop ${round}`, vatRate: round }),
-      edit(`/products/${product.id}`, { priceVt: round * 1000 }),
+      edit(`/products/${product.id}`, { priceVt: round % 3 ? round * 1000 : null }),
       edit(`/categories/${category.id}`, { nameEn: `Aisle ${round * 100}` }),
       edit(`/deals/${deal.id}`, { percentOff: round }),
     ]);
-    assert.deepEqual(await db.rows(sql`table fresh_product_index except table product_index`), []);
-    assert.deepEqual(await db.rows(sql`table fresh_deal_prices except table deal_prices`), []);
+    await assertTablesAreTrue();
   }
 });
 
@@ -93,4 +124,5 @@ test("a shop's long transaction holds up neither another shop nor its own produc
     await addProduct(importing);
   });
   assert.equal((await fullMatches(guest, { q: 'reef hammer' })).length, 10);
+  await assertTablesAreTrue();
 });

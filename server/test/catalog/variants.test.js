@@ -303,7 +303,7 @@ test('cards stay true when variants, their deals and their category change at on
       shop.owner.patch(`${shop.path}/categories/${category.id}`, { visible: round % 2 === 0 }),
       shop.owner.delete(`${shop.path}/deals/${deal.id}`),
     ]);
-    const fresh = sql`select * from fresh_cards(array(select card_id from product_index))`;
+    const fresh = sql`select * from fresh_cards(array(select id from products union select id from product_groups))`;
     assert.deepEqual(
       await db.rows(
         sql`(${fresh} except all table card_index) union all (table card_index except all ${fresh})`,

@@ -14,9 +14,9 @@ export async function readDashboard(db, businessId, now) {
       ${countOf(sql`quote_requests where ${ofShop} and state = 'submitted'`)} as new_quotes,
       b.logo_url is not null as has_logo, b.hours <> '[]' as has_hours, b.delivery_chosen
     from businesses b, (
-      select count(*)::int as total_products,
-        count(*) filter (where ${productIsListed('products')})::int as active_listings
-      from products where ${ofShop}
+      select coalesce(sum(products), 0)::int as total_products,
+        coalesce(sum(products) filter (where ${productIsListed('counted')}), 0)::int as active_listings
+      from product_counts counted where ${ofShop}
     ) p
     where b.id = ${businessId}`);
   if (!figures) throw accessDenied();

@@ -7,17 +7,18 @@ import { categoryIsListed, productIsListed } from './listing.js';
  * one. The row with a null id is for the whole shop.
  */
 const selectTotals = (businessId, counting) => sql`
-  with shelves (business_id, category_id, visible, products, pictured_id) as (
-    select business_id, category_id, visible, 0, min(id)
-    from products where business_id = ${businessId} and image_urls <> '{}' group by 1, 2, 3
-    union all
-    select business_id, category_id, visible, count(*), null
-    from products where business_id = ${businessId} group by 1, 2, 3
-  ), totals as (
-    select unnest(c.path || null::bigint) as id, sum(products) as product_count,
-      min(pictured_id) as pictured_id
-    from shelves p left join categories c on c.id = p.category_id and c.business_id = ${businessId}
-    where ${counting} group by 1
+  with totals as (
+    select unnest(c.path || null::bigint) as id, sum(products)::int as product_count,
+      min(pictured.id) as pictured_id
+    from product_counts p
+    left join categories c on c.id = p.category_id and c.business_id = ${businessId}
+    left join lateral (
+      select id from products
+      where (business_id, category_id, visible) = (p.business_id, p.category_id, p.visible)
+        and image_urls <> '{}'
+      order by id limit 1
+    ) pictured on true
+    where p.business_id = ${businessId} and ${counting} group by 1
   )
   select id, product_count,
     (select image_urls[1] from products where id = pictured_id) as product_image_url

@@ -10,6 +10,9 @@ const isListedShopId = (businessId) => sql`${businessId} in (
 
 export const shopIsListed = (shop) => isListedShopId(raw(`${shop}.id`));
 
+/** The same of one shop, without reading which others are listed. */
+export const shopIdIsListed = (shopId) => sql`exists (select where ${isListedShopId(shopId)})`;
+
 export const categoryIsListed = (category) =>
   sql`(${raw(category)}.listed and ${isListedShopId(raw(`${category}.business_id`))})`;
 

@@ -13,21 +13,19 @@ export const COMMON_COLUMNS = sql`
 export const liveDealsColumn = (now) => sql`
   to_json(array(
     select json_build_object(
-      'id', deal_id::text, 'percentOff', d.percent_off, 'setPriceVt', link.set_price_vt,
-      'bundle', case when link.bundle_qty is not null
-        then json_build_object('qty', link.bundle_qty, 'priceVt', link.bundle_price_vt) end,
-      'whileStocksLast', link.while_stocks_last is true, 'hasDiscount', d.has_discount,
-      'endsAt', to_char(d.ends_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
+      'id', deal_id::text, 'percentOff', percent_off, 'setPriceVt', set_price_vt,
+      'bundle', case when bundle_qty is not null
+        then json_build_object('qty', bundle_qty, 'priceVt', bundle_price_vt) end,
+      'whileStocksLast', while_stocks_last, 'hasDiscount', has_discount,
+      'endsAt', to_char(ends_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
     )
     from (
-      select deal_id from deal_prices dp where dp.product_id = p.id and ${dealIsLive('dp', now)}
-      union all select id from ${liveSalesOver('p', now)}
+      select deal_id, ends_at, percent_off, has_discount, set_price_vt, bundle_qty, bundle_price_vt,
+        while_stocks_last
+      from deal_prices dp where dp.product_id = p.id and ${dealIsLive('dp', now)}
+      union all
+      select id, ends_at, percent_off, true, null, null, null, false from ${liveSalesOver('p', now)}
     ) live
-    cross join lateral (select * from deals where id = live.deal_id ${AS_WRITTEN}) d
-    left join lateral (
-      select set_price_vt, bundle_qty, bundle_price_vt, while_stocks_last from deal_products
-      where deal_id = live.deal_id and product_id = p.id ${AS_WRITTEN}
-    ) link on true
     order by deal_id
   )) as deals`;
 
@@ -47,23 +45,22 @@ export const andVariantOnDeal = (grouped, now) =>
       ) end as variant_on_deal`
     : empty;
 
-/** What `toProduct` needs of a product `p` and its shop `b`. */
-export const productColumns = (now) => sql`
-  ${COMMON_COLUMNS}, ${liveDealsColumn(now)},
-  b.slug, b.name, b.theme_color, b.vat_registered, b.vat_rate, b.prices_include_vat`;
+/** What `toProduct` needs of a product `p`. Given the `shopId` of all rows, it reads that shop once. */
+export const productColumns = (now, shopId = sql`p.business_id`) => sql`
+  ${COMMON_COLUMNS}, ${liveDealsColumn(now)}, (
+    select json_build_object(
+      'id', id::text, 'slug', slug, 'name', name, 'themeColor', theme_color,
+      'vatRegistered', vat_registered, 'vatRate', vat_rate, 'pricesIncludeVat', prices_include_vat)
+    from businesses where id = ${shopId} limit 1
+  ) as shop`;
 
 /** Completes the row in place, since copying a page of rows took a tenth of a request's time. */
 export function toProduct(row, now) {
-  const { businessId, slug, name, themeColor, vatRegistered, vatRate, pricesIncludeVat } = row;
-  row.shop = { id: businessId, slug, name, themeColor, vatRegistered, vatRate, pricesIncludeVat };
   const { dealPriceVt, payableVt } = priceAt(row, row.shop, now);
   row.dealPriceVt = dealPriceVt;
   row.payableVt = payableVt;
   return row;
 }
-
-export const listItemColumns = (grouped, now) =>
-  sql`${productColumns(now)} ${andVariantOnDeal(grouped, now)}`;
 
 /** The only listed variant of a group stands for nothing but itself. */
 export function toListItem(row, now, leadsItsGroup) {
@@ -73,9 +70,7 @@ export function toListItem(row, now, leadsItsGroup) {
 }
 
 const selectListedProducts = (now) => sql`
-  select ${productColumns(now)}, p.desc_en, p.desc_fr
-  from products p join businesses b on b.id = p.business_id
-  where ${productIsListed('p')}`;
+  select ${productColumns(now)}, p.desc_en, p.desc_fr from products p where ${productIsListed('p')}`;
 
 export async function findListedProduct(db, productId, now) {
   const row = await db.row(sql`${selectListedProducts(now)} and p.id = ${productId}`, {
@@ -102,7 +97,7 @@ export async function findListedProducts(db, ids, now) {
 /** Those of `ids` that are the shop's own, hidden ones too, priced as of `now`. For its members. */
 export async function findShopProducts(db, businessId, ids, now) {
   const rows = await db.rows(sql`
-    select ${productColumns(now)} from products p join businesses b on b.id = p.business_id
+    select ${productColumns(now)} from products p
     where p.business_id = ${businessId} and p.id = any(${ids}) order by p.id`);
   return rows.map((row) => toProduct(row, now));
 }

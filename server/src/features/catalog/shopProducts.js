@@ -1,11 +1,12 @@
 import sql, { empty } from 'sql-template-tag';
 import { readPageByPrice } from '../search/resultPage.js';
-import { productIsListed, productIsSwitchedOn } from './listing.js';
+import { productIsSwitchedOn, shopIdIsListed } from './listing.js';
 import { opaque } from './lists/fragments.js';
 import { byName, byPrice } from './lists/orders.js';
 import { readProductPage } from './lists/page.js';
+import { bigint } from './lists/runs.js';
 import { readLiveSales, siftingFor } from './lists/sales.js';
-import { listItemColumns, toListItem } from './products.js';
+import { andVariantOnDeal, productColumns, toListItem } from './products.js';
 
 // A pick with a cheaper variant is shown as itself, since its price is not its group's "from".
 const AND_IS_UNDERCUT = sql`, exists (
@@ -18,10 +19,15 @@ function readFromTables(db, list, { sort, language, inStock }, sales) {
   const sifting = siftingFor(sales, list);
   return readProductPage(db, {
     ...list,
-    order: sort === 'name' ? byName(language) : byPrice(sort, list.now),
+    order: sort === 'name' ? byName(language) : byPrice(sort),
     deal: sifting ? undefined : list.deal,
     onlyInCategoryIds: sifting?.categoryIds,
-    checks: [inStock && sql`i.in_stock`, sifting?.check, productIsListed('i')],
+    checks: [
+      inStock && sql`i.in_stock`,
+      sifting?.check,
+      productIsSwitchedOn('i'),
+      shopIdIsListed(bigint(list.shopId)),
+    ],
   });
 }
 
@@ -44,8 +50,10 @@ async function readFromMemory({ db, searchIndex }, list, { sort, inStock }) {
 /** A page of a shop's catalog as of `now`. `query` is what `catalogQuery` gives. */
 export async function readShopProducts(services, shopId, query, now) {
   const { category: categoryId, deal, featured, grouped, sort, cursor, limit } = query;
+  const moment = opaque(now, 'timestamptz');
   const columns = sql`
-    ${listItemColumns(grouped, opaque(now, 'timestamptz'))} ${featured ? AND_IS_UNDERCUT : empty}`;
+    ${productColumns(moment, bigint(shopId))} ${andVariantOnDeal(grouped, moment)}
+    ${featured ? AND_IS_UNDERCUT : empty}`;
   const list = { columns, shopId, categoryId, deal, featured, grouped, now, cursor, limit };
   const isByPrice = sort !== 'name';
   const sales = isByPrice || deal ? await readLiveSales(services.db, shopId, now) : [];

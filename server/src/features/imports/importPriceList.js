@@ -74,7 +74,7 @@ export async function importPriceList(db, { bytes, attempt, ...given }) {
     .catch(explainRefusal);
   // Until autovacuum came round, catalog queries would keep their plans for small tables.
   if (report.created >= LARGE_IMPORT) {
-    await db.rows(sql`analyze (skip_locked) categories, products, product_index`);
+    await db.rows(sql`analyze (skip_locked) categories, products, product_index, card_index`);
   }
   return report;
 }

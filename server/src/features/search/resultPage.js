@@ -3,7 +3,7 @@ import sql from 'sql-template-tag';
 import { z } from 'zod/v3';
 import { readCursor, toPage } from '../../plumbing/db/paging.js';
 import { productIsListed } from '../catalog/listing.js';
-import { checkedInTurn, opaque, WITH_PRODUCT_AND_SHOP } from '../catalog/lists/fragments.js';
+import { checkedInTurn, opaque, WITH_PRODUCT } from '../catalog/lists/fragments.js';
 import { ON_REQUEST, pricePosition } from '../catalog/lists/orders.js';
 import { basisSchema, findMatches } from './engine/findMatches.js';
 import { isInSight } from './engine/lookUp.js';
@@ -22,7 +22,7 @@ import { pricesAt } from './pricesAt.js';
  * @property {'relevance' | 'price' | '-price'} sort
  * @property {boolean} [grouped] one product for each group
  * @property {boolean} [nearFollowsFull] otherwise near matches are given only if there is no full one
- * @property {object} [columns] for rows: what to select of the product `p` and its shop `b`
+ * @property {object} [columns] for rows: what to select of the product `p`
  * @property {Date} [now] needed with a deal, and by price
  * @property {string} [cursor]
  * @property {number} limit
@@ -132,7 +132,7 @@ async function readRows(db, entries, { columns, sight }) {
   const rows = await db.rows(
     sql`
       select ${columns}
-      from unnest(${opaque(ids, 'bigint[]')}) page (product_id) ${WITH_PRODUCT_AND_SHOP}
+      from unnest(${opaque(ids, 'bigint[]')}) page (product_id) ${WITH_PRODUCT}
       where ${checkedInTurn([!sight.withUnlisted && productIsListed('p')])}`,
     { prepared: true },
   );

@@ -12,9 +12,12 @@ export const checksOf = (shopId, { hidden, outOfStock, noPhoto }) => [
   hidden && sql`not ${productIsSwitchedOn('i')}`,
   // A variant shares the photos of the others.
   noPhoto &&
-    sql`i.card_id not in (
-      select coalesce(group_id, id) from products
-      where business_id = ${opaque(shopId, 'bigint')} and image_urls <> '{}')`,
+    sql`i.product_id not in (
+      with pictured as (
+        select id, group_id from products
+        where business_id = ${opaque(shopId, 'bigint')} and image_urls <> '{}')
+      select id from pictured
+      union all select id from products where group_id in (select group_id from pictured))`,
 ];
 
 /** All of `ownProductFilters` but the text. */

@@ -20,7 +20,6 @@ export const every = (conditions) =>
 /** The same, but tested row by row in the order given, and never turned into a join or a scan. */
 export const checkedInTurn = (conditions) => sql`${every(conditions)} is true`;
 
-/** Follows a `from` item `page`: each of its products `p` and that one's shop `b`, by their keys. */
-export const WITH_PRODUCT_AND_SHOP = sql`
-  cross join lateral (select * from products where id = page.product_id ${AS_WRITTEN}) p
-  cross join lateral (select * from businesses where id = p.business_id limit 1) b`;
+/** Follows a `from` item `page`: each of its products `p`, by its key. */
+export const WITH_PRODUCT = sql`
+  cross join lateral (select * from products where id = page.product_id ${AS_WRITTEN}) p`;

@@ -1,13 +1,11 @@
 import sql from 'sql-template-tag';
 import { readCursor, toPage } from '../../../plumbing/db/paging.js';
-import { selectFirstCards } from './cardRuns.js';
-import { opaque, WITH_PRODUCT_AND_SHOP } from './fragments.js';
-import { selectFirstProducts } from './productRuns.js';
-import { inOrder } from './runs.js';
+import { inOrder, selectFirstCards } from './cards.js';
+import { WITH_PRODUCT } from './fragments.js';
 
 /**
  * @typedef {object} List
- * @property {object} columns what to select of the product `p` and its shop `b`
+ * @property {object} columns what to select of the product `p`
  * @property {import('./orders.js').Order} order
  * @property {string} shopId
  * @property {string} [categoryId]
@@ -15,23 +13,19 @@ import { inOrder } from './runs.js';
  * @property {string} [deal] the id of a live deal, or 'any'
  * @property {boolean} [featured] only the shop's picks
  * @property {boolean} [grouped] one product for each group
- * @property {object[]} checks conditions on a row `i` of product_index or card_index; falsy ones
- *   are skipped
+ * @property {object[]} checks conditions on a row `i` of card_index; falsy ones are skipped
  * @property {Date} now
  * @property {string} [cursor]
  * @property {number} limit
  */
 
-function readRows(db, list, position, count) {
-  const selectFirst = list.grouped ? selectFirstCards : selectFirstProducts;
-  return db.rows(
+const readRows = (db, list, position, count) =>
+  db.rows(
     sql`
-      select ${list.columns}, page.*
-      from (${selectFirst(list, position, opaque(count, 'integer'))}) page ${WITH_PRODUCT_AND_SHOP}
-      ${inOrder(list)}`,
+      select ${list.columns}, sort_key, card_id
+      from (${selectFirstCards(list, position, count)}) page ${WITH_PRODUCT} ${inOrder(list)}`,
     { prepared: true },
   );
-}
 
 /**
  * A page of a shop's products, found without reading many more.
@@ -46,5 +40,5 @@ export async function readProductPage(db, list) {
     if (rows.length <= limit)
       rows.push(...(await readRows(db, list, start, limit + 1 - rows.length)));
   }
-  return toPage(rows, limit, ({ sortKey, cardId, id }) => ({ key: sortKey, id: cardId ?? id }));
+  return toPage(rows, limit, ({ sortKey, cardId }) => ({ key: sortKey, id: cardId }));
 }

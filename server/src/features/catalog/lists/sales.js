@@ -1,9 +1,10 @@
 // A sale has no rows in the tables that lists are read from, so saving one costs the same in any shop.
-import sql from 'sql-template-tag';
+import sql, { raw } from 'sql-template-tag';
 import { liveSalesOver } from '../dealCover.js';
 import { dealIsLive } from '../listing.js';
 import { opaque } from './fragments.js';
-import { bigint, isLive } from './runs.js';
+import { ON_REQUEST } from './orders.js';
+import { isOnDeal } from './runs.js';
 
 /** A shop's live sales. Their `categoryIds` include subcategories. */
 export const readLiveSales = (db, shopId, now) =>
@@ -26,13 +27,10 @@ export function siftingFor(sales, list) {
   const isInSale = sql`(
     (${opaque(isEverywhere, 'boolean')}
       or i.category_id in (select unnest(${opaque(categoryIds, 'bigint[]')})))
-    and (select price_vt from products where id = i.product_id) is not null)`;
+    and i.payable_vt <> ${raw(String(ON_REQUEST))})`;
   if (list.deal !== 'any')
     return { check: isInSale, categoryIds: isEverywhere ? undefined : categoryIds };
-  const isLinked = sql`i.product_id in (
-    select product_id from deal_products where deal_id = any (array(
-      select id from deals d where business_id = ${bigint(list.shopId)} and ${isLive('d', list)})))`;
-  return { check: sql`(${isInSale} or ${isLinked})` };
+  return { check: sql`(${isInSale} or ${isOnDeal(list)})` };
 }
 
 /** What shoppers pay for the variant in a row `i` of card_index under its best live sale, or null. */
@@ -41,4 +39,4 @@ export const payableInSale = ({ now }) => sql`(
   from products p join businesses b on b.id = p.business_id, lateral (
     select max(percent_off) as percent_off from ${liveSalesOver('p', opaque(now, 'timestamptz'))}
   ) best
-  where i.card_id <> i.product_id and p.id = i.product_id and best.percent_off is not null)`;
+  where p.id = i.product_id and best.percent_off is not null)`;

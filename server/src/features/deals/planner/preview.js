@@ -20,7 +20,6 @@ export async function previewChosenProducts(db, shop, { at, ids }) {
   const then = new Date(at);
   const rows = await db.rows(sql`
     select ${productColumns(then)}, ${productIsListed('p')} as listed
-    from products p join businesses b on b.id = p.business_id
-    where p.business_id = ${shop} and p.id = any(${ids})`);
+    from products p where p.business_id = ${shop} and p.id = any(${ids})`);
   return wholeList(rows.map((row) => toProduct(row, then)));
 }

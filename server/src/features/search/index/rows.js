@@ -43,11 +43,11 @@ export const readProducts = (db, ids) =>
       p.group_id, (select summary from group_summaries where group_id = p.group_id) as group_summary,
       (
         select json_agg(json_build_object(
-          'dealId', deal_id::text, 'payableVt', payable_vt, 'setPriceVt', link.set_price_vt,
+          'dealId', deal_id::text, 'payableVt', payable_vt, 'setPriceVt', set_price_vt,
           'bundleQty', bundle_qty, 'bundlePriceVt', bundle_price_vt,
           'whileStocksLast', while_stocks_last
         ))
-        from deal_prices join deal_products link using (deal_id, product_id) where product_id = p.id
+        from deal_prices where product_id = p.id
       ) as offers
     from products p join product_index i on i.product_id = p.id
     where p.id = any (${ids}) and i.product_id = any (${ids})`);
