@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { codeSentTo } from '../../../test/support/codes.js';
+import { UNUSED_TEXTS_PER_IP } from '../../src/features/accounts/limits.js';
 import { startTestServer } from '../../../test/support/testServer.js';
 
 const server = await startTestServer({ env: { TRUSTED_PROXIES: '1' } });
@@ -87,6 +88,16 @@ test('a stranger who keeps asking for codes neither floods the owner nor keeps t
   await assert.rejects(stranger.enter(code), { status: 400 });
 });
 
+test('strangers elsewhere who use up the codes do not keep out a client with no key', async () => {
+  const email = 'eight@example.com';
+  const [owner, ...strangers] = [1, 2, 3, 4].map((host) => visitor(email, `192.0.2.${host}`));
+  for (const stranger of strangers) for (let asked = 0; asked < 10; asked++) await stranger.ask();
+  await strangers[0].miss(5, codeSentTo(server.mailer, email));
+
+  assert.ok(await owner.enter(await owner.ask()));
+  assert.equal(server.mailer.messages.filter(({ to }) => to === email).length, 30);
+});
+
 test('a long code is sent afresh if it did not go out, or has run out', async (t) => {
   t.after(() => server.clock.runFrom(Date.now()));
   const { owner } = await useUpCodes('seven@example.com');
@@ -111,4 +122,15 @@ test('a number whose texts for the day are used up still signs in', async () => 
   assert.equal(server.sms.messages.length, 21);
   const code = codeSentTo(server.sms, phone);
   assert.ok(await server.guest.post('/auth/verify', { phone, code, deviceKey: 'mine' }));
+});
+
+test('an IP address is held to account only for the texts that nobody entered', async () => {
+  const [phone, ip] = ['+6785550021', '192.0.2.100'];
+  const post = (path, body) =>
+    server.guest.post(path, { phone, ...body }, { 'x-forwarded-for': ip });
+  await server.rateLimits.spend(UNUSED_TEXTS_PER_IP, ip, UNUSED_TEXTS_PER_IP.times - 1);
+  await post('/auth/code');
+  await post('/auth/verify', { code: codeSentTo(server.sms, phone) });
+  await post('/auth/code');
+  await assert.rejects(post('/auth/code'), { status: 429 });
 });

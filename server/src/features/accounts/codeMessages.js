@@ -3,8 +3,8 @@ import { badRequest } from '@lukluk/domain/api/problem';
 import { composeMail } from '../../plumbing/mail/composeMail.js';
 import { composeText } from '../../plumbing/sms/composeText.js';
 import { requireTextable, takeTextForCode } from '../../plumbing/sms/textAllowance.js';
-import { issueCode } from './codes.js';
-import { TEXTS_PER_IP, TEXTS_PER_NUMBER } from './limits.js';
+import { issueCode, redeemCode } from './codes.js';
+import { TEXTS_PER_NUMBER, UNUSED_TEXTS_PER_IP } from './limits.js';
 
 export function mailCode(services, claim, language) {
   const key = claim.userId ? 'addressCode' : 'code';
@@ -19,10 +19,12 @@ export async function textCode(services, claim, language) {
   const phone = claim.address;
   if (!sms) throw badRequest('sms_unavailable', 'This server does not send text messages.');
   requireTextable(settings, phone);
-  await rateLimits.spend(TEXTS_PER_IP, claim.ip);
   return issueCode(services, claim, {
     limits: [[TEXTS_PER_NUMBER, phone]],
-    pay: () => takeTextForCode(services),
+    async pay() {
+      await rateLimits.spend(UNUSED_TEXTS_PER_IP, claim.ip);
+      await takeTextForCode(services);
+    },
     send: (facts) =>
       sms.send({
         to: phone,
@@ -30,4 +32,9 @@ export async function textCode(services, claim, language) {
         validMinutes: facts.minutes,
       }),
   });
+}
+
+export async function redeemTextedCode(services, claim, code) {
+  await redeemCode(services, claim, code);
+  await services.rateLimits.giveBack(UNUSED_TEXTS_PER_IP, claim.ip);
 }

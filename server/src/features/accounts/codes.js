@@ -1,5 +1,6 @@
 // A stranger can use up an address's codes, or its guesses at them. A device with a key then signs
 // in with the address's long code, which is too long to guess and is sent once for all who ask.
+// A caller with no key is pointed to the six-digit code that was sent last.
 import { randomInt } from 'node:crypto';
 import {
   CODE_DIGITS,
@@ -57,6 +58,11 @@ const keyOf = ({ address, userId, deviceKey = '' }) => ({
   deviceKey,
 });
 
+function isLiveFor(claim) {
+  const { subject, deviceKey } = keyOf(claim);
+  return sql`subject = ${subject} and device_key = ${deviceKey} and expires_at > ${claim.now}`;
+}
+
 // In this order, one IP address cannot use up what all of them share.
 const counts = ({ fromOne, fromAll }, { address, ip }) => [
   [fromOne, `${address} ${ip}`],
@@ -98,12 +104,17 @@ async function deliver({ logger }, { send }, facts) {
   }
 }
 
+const whatIsLeft = ({ expiresAt }, { digits }, { now }) => ({
+  expiresInSeconds: Math.ceil((new Date(expiresAt) - now) / 1000),
+  digits,
+});
+
 async function sendShortCode(services, claim, channel) {
   await channel.pay?.();
   const { facts, stored } = await drawCode(SHORT_CODE, claim.now);
   await giveToClaim(services.db, claim, stored);
   await deliver(services, channel, facts);
-  return { expiresInSeconds: CODE_MINUTES * 60, digits: CODE_DIGITS };
+  return whatIsLeft(stored, SHORT_CODE, claim);
 }
 
 /** Gives the claim tries of its own at the address's long code, which is sent only if none is live. */
@@ -129,33 +140,42 @@ async function shareLongCode(services, claim, channel) {
       throw error;
     }
   }
-  const expiresInSeconds = Math.ceil((new Date(live.expiresAt) - claim.now) / 1000);
-  return { expiresInSeconds, digits: LONG_CODE_DIGITS };
+  return whatIsLeft(live, LONG_CODE, claim);
+}
+
+/** Gives the claim's live code its tries again. Another is sent only once that one has run out. */
+async function repeatShortCode(services, claim, channel) {
+  const live = await services.db.row(sql`
+    update one_time_codes set tries_left = ${TRIES_PER_CODE}
+    where ${isLiveFor(claim)} returning expires_at`);
+  return live ? whatIsLeft(live, SHORT_CODE, claim) : sendShortCode(services, claim, channel);
 }
 
 /** Replaces the claim's code. */
 export async function issueCode(services, claim, { limits = [], ...channel }) {
   const { rateLimits } = services;
-  const sendings = [...counts(CODES, claim), ...limits];
+  const [fromOne, fromAll] = counts(CODES, claim);
+  const sendings = [fromOne, fromAll, ...limits];
   await rateLimits.spend(CODES_PER_IP, claim.ip);
   if (claim.deviceKey && !claim.userId) {
     for (const count of [...sendings, ...counts(SHORT_CODE_GUESSES, claim)]) {
       if (await rateLimits.isSpent(...count)) return shareLongCode(services, claim, channel);
     }
   }
-  for (const count of sendings) await rateLimits.spend(...count);
+  for (const count of [fromOne, ...limits]) await rateLimits.spend(...count);
+  if (!claim.userId && (await rateLimits.isSpent(...fromAll)))
+    return repeatShortCode(services, claim, channel);
+  await rateLimits.spend(...fromAll);
   return sendShortCode(services, claim, channel);
 }
 
 /** Uses up the claim's code, or throws. Call it outside transactions: a wrong try must count. */
 export async function redeemCode({ db, rateLimits }, claim, code) {
-  const { subject, deviceKey } = keyOf(claim);
-  const isOfClaim = sql`subject = ${subject} and device_key = ${deviceKey}`;
   const guesses = counts(SHORT_CODE_GUESSES, claim);
   await rateLimits.spend(GUESSES_PER_IP, claim.ip);
   const live = await db.row(sql`
     update one_time_codes set tries_left = tries_left - 1
-    where ${isOfClaim} and tries_left > 0 and expires_at > ${claim.now}
+    where ${isLiveFor(claim)} and tries_left > 0
     returning code_hash`);
   // With no code to hit, a guess has no chance, and so does not count against the address.
   if (!live) throw wrongCode();

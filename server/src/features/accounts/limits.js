@@ -25,4 +25,5 @@ export const PASSWORD_GUESSES_PER_EMAIL = { name: 'passwords', times: 10, perSec
 // The operator pays for each text message, so nothing clears these.
 export const TEXTS_PER_NUMBER = { name: 'texts-number', times: 20, perSeconds: DAY };
 export const TEXTS_PER_USER = { name: 'texts-user', times: 10, perSeconds: DAY };
-export const TEXTS_PER_IP = { name: 'texts-ip', times: 300, perSeconds: HOUR };
+// A code that is entered gives its text back. So one IP address cannot waste all of a day's texts.
+export const UNUSED_TEXTS_PER_IP = { name: 'texts-ip', times: 300, perSeconds: DAY };

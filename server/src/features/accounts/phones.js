@@ -3,8 +3,8 @@ import { NUMBER_LAPSES_DAYS } from '@lukluk/domain/accounts/schemas';
 import { conflict } from '@lukluk/domain/api/problem';
 import sql from 'sql-template-tag';
 import { insertion } from '../../plumbing/db/fragments.js';
-import { textCode } from './codeMessages.js';
-import { claimTo, redeemCode, wrongCode } from './codes.js';
+import { redeemTextedCode, textCode } from './codeMessages.js';
+import { claimTo, wrongCode } from './codes.js';
 import { TEXTS_PER_USER } from './limits.js';
 import { lockUser, updateUser } from './users.js';
 
@@ -58,7 +58,7 @@ export async function sendPhoneCode(services, call) {
 export async function confirmPhone(services, call) {
   const { user, body, now } = call;
   const phone = numberToConfirm(user);
-  await redeemCode(services, claimTo(phone, call), body.code);
+  await redeemTextedCode(services, claimTo(phone, call), body.code);
   return services.db.transaction(async (tx) => {
     const holder = await lockNumber(tx, phone, now);
     if (numberToConfirm(await lockUser(tx, user.id)) !== phone) throw wrongCode();

@@ -3,7 +3,7 @@ import { normalizePhone } from '@lukluk/domain/accounts/phone';
 import { Problem } from '@lukluk/domain/api/problem';
 import { LANGUAGES } from '@lukluk/domain/text/languages';
 import sql from 'sql-template-tag';
-import { mailCode, textCode } from './codeMessages.js';
+import { mailCode, redeemTextedCode, textCode } from './codeMessages.js';
 import { claimTo, redeemCode, wrongCode } from './codes.js';
 import { signUpByEmail } from './emails.js';
 import { checkPassword, storePassword } from './passwords.js';
@@ -14,18 +14,20 @@ import { USER_COLUMNS } from './users.js';
 const wrongCredentials = () =>
   new Problem(401, 'wrong_credentials', 'The e-mail address or the password is wrong.');
 
-/** The address or number in a body, the `condition` that finds its account, and how to make one. */
+const BY_EMAIL = { send: mailCode, redeem: redeemCode, signUp: signUpByEmail };
+const BY_PHONE = { send: textCode, redeem: redeemTextedCode, signUp: signUpByPhone };
+
+/** The address or number in a body, the `condition` that finds its account, and its way's steps. */
 function wayIn({ email, phone: typed }) {
-  if (email) return { address: email, condition: sql`email = ${email}`, signUp: signUpByEmail };
+  if (email) return { ...BY_EMAIL, address: email, condition: sql`email = ${email}` };
   const phone = normalizePhone(typed);
-  return { address: phone, condition: ownsPhone(phone), signUp: signUpByPhone };
+  return { ...BY_PHONE, address: phone, condition: ownsPhone(phone) };
 }
 
 export async function sendSignInCode(services, call) {
-  const { email, language } = call.body;
-  const { address, condition } = wayIn(call.body);
+  const { language } = call.body;
+  const { address, condition, send } = wayIn(call.body);
   const reader = await services.db.row(sql`select language from users where ${condition}`);
-  const send = email ? mailCode : textCode;
   return send(services, claimTo(address, call), language ?? reader?.language ?? LANGUAGES[0]);
 }
 
@@ -41,8 +43,8 @@ const openSession = (db, condition, { now }) =>
 export async function signInWithCode(services, call) {
   const { db } = services;
   const { code, password, language = LANGUAGES[0] } = call.body;
-  const { address, condition, signUp } = wayIn(call.body);
-  await redeemCode(services, claimTo(address, call), code);
+  const { address, condition, redeem, signUp } = wayIn(call.body);
+  await redeem(services, claimTo(address, call), code);
 
   // Only a new account takes the device's language: a borrowed phone must not change e-mails.
   await db.transaction((tx) => signUp(tx, address, { language, now: call.now }));

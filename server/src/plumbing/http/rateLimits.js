@@ -52,6 +52,7 @@ export function createRateLimits({ pool }) {
       const count = await limiterFor(limit).get(keyOf(subject)).catch(explain);
       return count?.remainingPoints === 0;
     },
+    giveBack: (limit, subject) => limiterFor(limit).reward(keyOf(subject)).catch(explain),
     reset: (limit, subject) => limiterFor(limit).delete(keyOf(subject)).catch(explain),
   };
 }
