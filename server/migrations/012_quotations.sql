@@ -65,8 +65,11 @@ alter table quote_requests
   add organisation text not null default '',
   add order_number text not null default '',
   add needed_by date,
-  -- The folded names and SKUs of what was asked for and offered, so that a search reads no lines.
+  -- A search reads only these: the folded names and SKUs of what was asked for and offered, and the
+  -- buyer's names and numbers, both of the day and of today.
   add item_text text not null default '',
+  add buyer_text text not null default '',
+  add phone_text text not null default '',
   -- The order: the lines of the latest revision that the shopper accepted.
   add order_line_ids bigint[],
   add order_total_vt numeric(16),
@@ -75,8 +78,32 @@ alter table quote_requests
   -- Accepted under 1.0.0, which had no marks: most such orders are long done.
   add predates_marks boolean not null default false;
 
-update quote_requests r set item_text = fold_text(array_to_string(array(
-  select concat_ws(' ', name_en, name_fr, sku) from quote_request_lines where request_id = r.id), ' '));
+create function describe_buyer() returns trigger language plpgsql as $$
+declare
+  today record;
+begin
+  select name, phone into today from users where id = new.shopper_id;
+  new.buyer_text := replace(fold_text(concat_ws(' ', new.shopper ->> 'name',
+    nullif(today.name, new.shopper ->> 'name'), new.organisation, new.order_number)), ',', '.');
+  new.phone_text := concat_ws(' ', new.shopper ->> 'phone', today.phone);
+  return new;
+end $$;
+
+create trigger describe_buyer before insert or update of shopper_id, organisation, order_number
+on quote_requests for each row execute function describe_buyer();
+
+create function describe_buyer_again() returns trigger language plpgsql as $$
+begin
+  update quote_requests set shopper_id = shopper_id where shopper_id = new.id;
+  return null;
+end $$;
+
+create trigger describe_buyer_again after update of name, phone on users for each row
+when ((old.name, old.phone) <> (new.name, new.phone)) execute function describe_buyer_again();
+
+update quote_requests r set shopper_id = shopper_id, item_text = replace(fold_text(array_to_string(array(
+  select concat_ws(' ', name_en, name_fr, sku) from quote_request_lines where request_id = r.id
+), ' ')), ',', '.');
 
 update quote_requests r
 set predates_marks = true, order_total_vt = q.total_vt, order_line_ids = array(

@@ -149,6 +149,10 @@ function shopHandlers(data, named) {
       toPrepare: count({ stage: 'to_prepare' }),
       ready: count({ stage: 'ready' }),
       unreadMessages: countMessages('shop', inboxOf(call)),
+      toAnswer:
+        count({ state: 'submitted' }) +
+        count({ unread: true }) -
+        count({ state: 'submitted', unread: true }),
     };
   }
 

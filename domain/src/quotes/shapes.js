@@ -129,4 +129,6 @@ export const inboxCountsShape = z.object({
   toPrepare: z.number(),
   ready: z.number(),
   unreadMessages: z.number(),
+  // The requests that are new, or have an unread message.
+  toAnswer: z.number(),
 });

@@ -29,7 +29,8 @@ describe("the inbox's search", async () => {
   const annes = await requestQuote(anne, shop, cement, { organisation: 'Seaside School' });
   const toms = await requestQuote(tom, shop, [lineFor(spanner)]);
   await sendQuotation(shop, toms, { extras: [{ name: 'Grease', unitPriceVt: 400 }] });
-  await tom.patch('/me', { phone: '777 9000' });
+  await tom.patch('/me', { phone: '777 9000', name: 'Tom Iata' });
+  await anne.patch(pathOfRequest(annes), { orderNumber: 'PO-31' });
   await requestQuote(anne, await createShop(server), cement);
 
   const finds = (requests, typings) => async () => {
@@ -37,6 +38,8 @@ describe("the inbox's search", async () => {
   };
 
   it('finds a name or organisation', finds([annes], ['anne', 'BULE helene', 'Hél', 'seaside']));
+  it("finds today's name", finds([toms], ['iata', 'iata spanner']));
+  it('finds an order number that was given later', finds([annes], ['po-31']));
   it('finds a name in Chinese', finds([toms], ['王伟', '伟']));
   it(
     'finds a phone as people type it',
@@ -69,7 +72,9 @@ describe("the inbox's counts", () => {
     const order = async () => decideOn(shopper, await quote(), 'accept');
     const marked = async (mark) => shop.owner.post(`${pathOfRequest(await order())}/${mark}`);
 
-    await Promise.all([ask(), ask(), ask(), quote()]);
+    const [asked, quoted] = await Promise.all([ask(), quote(), ask(), ask()]);
+    for (const request of [asked, quoted, quoted])
+      await shopper.post(`${pathOfRequest(request)}/messages`, { text: 'Any news?' });
     const toPrepare = [await order(), await order()];
     const [ready, handedOver] = [await marked('ready'), await marked('handed-over')];
 
@@ -81,7 +86,8 @@ describe("the inbox's counts", () => {
       quoted: 1,
       toPrepare: 2,
       ready: 1,
-      unreadMessages: 0,
+      unreadMessages: 3,
+      toAnswer: 4,
     });
   });
 });

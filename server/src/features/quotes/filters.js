@@ -39,20 +39,17 @@ function hasReference(typed) {
   return number && sql`r.reference = ${`Q-${number}`}`;
 }
 
-const shopperToday = (column) => sql`(select ${column} from users where id = r.shopper_id)`;
-
 /** "555 0142", "(+678) 555-0142", "00678 5550142" or "0142". A stored number has no leading zeros. */
 function hasPhone(typed) {
   const digits = typed.replace(/[\s()+./-]/g, '');
   if (!/^\d+$/.test(digits) || digits.length < FEWEST_PHONE_DIGITS) return null;
-  const numbers = sql`concat_ws(' ', r.shopper ->> 'phone', ${shopperToday(sql`phone`)})`;
-  return sql`strpos(${numbers}, ${digits.replace(/^0{1,2}(?=\d{7})/, '')}) > 0`;
+  return sql`strpos(r.phone_text, ${digits.replace(/^0{1,2}(?=\d{7})/, '')}) > 0`;
 }
 
 /** A request's `item_text`, from its lines and those of its latest quotation. */
 export function itemTextOf(lines) {
   const names = lines.flatMap(({ nameEn, nameFr, sku }) => [nameEn, nameFr, sku]);
-  return fold(compact([...new Set(names)]).join(' '));
+  return fold(compact([...new Set(names)]).join(' ')).replaceAll(',', '.');
 }
 
 // "Anne" must not find a spanner.
@@ -61,10 +58,11 @@ const startOf = (word) => `(?:^|[^${/^\d/.test(word) ? '0-9' : 'a-z'}])${escapeR
 /** Each typed word begins a word of the buyer's names, or of the items asked for or offered. */
 function hasWords(typed) {
   const words = wordsOf(typed).slice(0, MOST_WORDS);
-  const buyer = sql`concat_ws(' ',
-    r.shopper ->> 'name', ${shopperToday(sql`name`)}, r.organisation, r.order_number)`;
-  const text = sql`replace(fold_text(${buyer}) || ' ' || r.item_text, ',', '.')`;
-  return words.length > 0 && sql`${text} ~ all(${words.map(startOf)})`;
+  const text = sql`(r.buyer_text || ' ' || r.item_text)`;
+  // These rule most requests out, at a fraction of the cost of a regular expression.
+  const occurs = words.map((word) => sql`strpos(${text}, ${word}) > 0`);
+  const begins = sql`${text} ~ all(${words.map(startOf)})`;
+  return words.length > 0 && sql`case when ${join(occurs, ' and ')} then ${begins} end`;
 }
 
 export function matchesSearch(typed) {

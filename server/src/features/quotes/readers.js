@@ -10,12 +10,14 @@ import { asSeenByShop, findRequest, selectRequests } from './requests.js';
 const ofShopper = (id) => ({ side: 'shopper', belongs: sql`r.shopper_id = ${id}` });
 const ofShop = (id) => ({ side: 'shop', belongs: sql`r.business_id = ${id}` });
 
+const hasUnread = (side) => sql`exists (select from ${unreadBy(side)})`;
+
 async function readPage(db, { side, belongs }, { state, stage, unread, q, ...page }, now) {
   const conditions = compact([
     belongs,
     state && isInState(state, now),
     stage && IS_AT_STAGE[stage],
-    unread && sql`exists (select from ${unreadBy(side)})`,
+    unread && hasUnread(side),
     q && matchesSearch(q),
   ]);
   const chosen = sql`
@@ -53,14 +55,16 @@ export function countUnread(db, shopperId, now) {
   );
 }
 
-export function countInbox(db, businessId, now) {
+export async function countInbox(db, businessId, now) {
   const own = ofShop(businessId);
-  return db.row(sql`
+  const { writtenTo, ...counts } = await db.row(sql`
     select ${countRequests(own, isInState('submitted'))} as submitted,
       ${countRequests(own, isInState('quoted', now))} as quoted,
       ${countRequests(own, IS_AT_STAGE.to_prepare)} as to_prepare,
       ${countRequests(own, IS_AT_STAGE.ready)} as ready,
-      ${countMessages(own)} as unread_messages`);
+      ${countMessages(own)} as unread_messages,
+      ${countRequests(own, sql`state <> 'submitted' and ${hasUnread('shop')}`)} as written_to`);
+  return { ...counts, toAnswer: counts.submitted + writtenTo };
 }
 
 export async function markRead(db, { shopperId, requestId, revision }) {
