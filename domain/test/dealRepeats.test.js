@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import fc from 'fast-check';
-import { nextFreeDates, REPEAT_UNITS, repeatsOf } from '../src/deals/planner/repeats.js';
+import { nextFreeDates, nextRunOf, REPEAT_UNITS, repeatsOf } from '../src/deals/planner/repeats.js';
 import { datesOf } from '../src/deals/planner/schedule.js';
 import { fromShopTime } from '../src/time/shopTime.js';
 
@@ -13,6 +13,12 @@ const days = (first, last, zone = VANUATU) =>
   datesOf({ firstDay: `2027-${first}`, lastDay: `2027-${last}` }, zone);
 const copyOf = (deal, { taken = [], timezone = VANUATU } = {}) =>
   nextFreeDates(deal, { taken, timezone, now: FRIDAY });
+
+it('a past deal runs again in the week that is under way, unless its days there are over', () => {
+  const calendar = { timezone: VANUATU, now: new Date('2027-01-20T09:00+11:00') };
+  assert.deepEqual(nextRunOf(days('01-04', '01-10'), calendar), days('01-18', '01-24'));
+  assert.deepEqual(nextRunOf(days('01-04', '01-05'), calendar), days('01-25', '01-26'));
+});
 
 describe('a duplicate', () => {
   it('runs a week later, or in the first week after that with no copy', () => {

@@ -99,6 +99,9 @@ test('a manager gets the papers right after saving a deal', async ({ pageFor, se
   expect((await saved(page, button(page, 'Save the picture'))).suggestedFilename()).toBe(
     'lagoon-grocer-2098-01-06-image.jpg',
   );
+  await button(page, 'Announce it now').click();
+  await expect(button(page, 'Share its link')).toBeVisible();
+  expect(await server.guest.get(`/deals/${deal.id}`)).toMatchObject({ phase: 'scheduled' });
 });
 
 test("a shopper's visit reaches the dashboard", async ({ page, pageFor, server }) => {

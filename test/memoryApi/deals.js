@@ -2,7 +2,7 @@ import * as shoppers from '@lukluk/domain/deals/endpoints';
 import { phaseAt } from '@lukluk/domain/deals/phases';
 import * as managers from '@lukluk/domain/deals/planner/endpoints';
 import { nextFreeDates, repeatsOf, runTogether } from '@lukluk/domain/deals/planner/repeats';
-import { isSteepCut, NO_TERMS, offersOf, termsAfter } from '@lukluk/domain/deals/planner/terms';
+import { doubtsAbout, NO_TERMS, termsAfter } from '@lukluk/domain/deals/planner/terms';
 import { readPastedSpecials } from '@lukluk/domain/deals/specials/endpoints';
 import { readLines } from '@lukluk/domain/deals/specials/readLines';
 import { settleLines, sortOutcomes } from '@lukluk/domain/deals/specials/settleLines';
@@ -70,18 +70,13 @@ export function dealsHandlers(data) {
     const items = data.deals.filter((deal) => runTogether(deal, { startsAt, endsAt }));
     return { items, total: items.length };
   }
+  function withListing(id) {
+    const product = byId(data.products, id);
+    return { ...product, listed: product.visible };
+  }
   function check({ body }) {
-    const steepCuts = data.products.flatMap((product) =>
-      offersOf(body, product.id)
-        .filter((offer) => isSteepCut(product.priceVt, offer))
-        .map((offer) => ({
-          ...product,
-          productId: product.id,
-          regularPriceVt: product.priceVt,
-          ...offer,
-        })),
-    );
-    return { ...warningsOf(body), productCount: body.productIds.length, steepCuts };
+    const chosen = body.productIds.map(withListing);
+    return { ...warningsOf(body), productCount: chosen.length, ...doubtsAbout(body, chosen) };
   }
   function readPasted({ body }) {
     const lines = readLines(
@@ -107,15 +102,7 @@ export function dealsHandlers(data) {
     [managers.checkDeal, check],
     [managers.duplicateDeal, duplicate],
     [managers.getDealTimeline, timeline],
-    [
-      managers.previewChosenProducts,
-      ({ query }) =>
-        onePage(
-          query.ids
-            .map((id) => byId(data.products, id))
-            .map((one) => ({ ...one, listed: one.visible })),
-        ),
-    ],
+    [managers.previewChosenProducts, ({ query }) => onePage(query.ids.map(withListing))],
     [readPastedSpecials, readPasted],
     [managers.previewDeals, ({ query }) => onePage(inPhase('live', new Date(query.at)))],
     [

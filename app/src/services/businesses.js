@@ -1,6 +1,5 @@
 import * as endpoints from '@lukluk/domain/businesses/endpoints';
-import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useApi } from '../api/ApiContext';
+import { useQueryClient } from '@tanstack/react-query';
 import { useApiMutation, useApiQuery, usePagedQuery } from './queries';
 import { isPublicQuery } from './queryClient';
 
@@ -54,10 +53,9 @@ export function useSetDeliveryOptions(businessId) {
 }
 
 export function useDeleteBusiness(businessId, onDeleted) {
-  const api = useApi();
   const client = useQueryClient();
-  return useMutation({
-    mutationFn: () => api.call(endpoints.deleteBusiness, { params: { businessId } }),
+  return useApiMutation(endpoints.deleteBusiness, {
+    params: { businessId },
     onSuccess() {
       onDeleted();
       refreshBusiness(client, businessId);

@@ -1,4 +1,5 @@
 import * as endpoints from '@lukluk/domain/deals/endpoints';
+import { BEST_FEW } from '@lukluk/domain/deals/shapes';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { useServerNow } from './clock';
@@ -42,6 +43,15 @@ export function useDeal(dealId) {
   const now = useServerNow([endsAt]);
   return { query, hasEnded: phase === 'ended' || now >= new Date(endsAt) };
 }
+
+export const useBestOfDeal = (dealId, { enabled }) =>
+  useApiQuery(endpoints.getDeal, {
+    queryKey: ['catalog', 'deal', dealId, 'best'],
+    params: { dealId },
+    query: { best: BEST_FEW },
+    select: ({ bestProducts = [] }) => bestProducts,
+    enabled,
+  });
 
 export const useDealCategories = (dealId) =>
   useApiQuery(endpoints.listDealCategories, {

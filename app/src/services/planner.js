@@ -37,17 +37,23 @@ export const useOwnDeal = (businessId, dealId) =>
     params: { businessId, dealId },
   });
 
-export function useDealCheck(businessId, outline) {
+/** Asks about the deal in the editor, whenever there is a `body` to ask with. */
+function useQuestion(endpoint, businessId, body) {
   const api = useApi();
   return useQuery({
-    queryKey: plannerKey(businessId, 'check', outline),
-    queryFn: ({ signal }) =>
-      api.call(endpoints.checkDeal, { params: { businessId }, body: outline, signal }),
-    enabled: Boolean(outline),
+    queryKey: plannerKey(businessId, endpoint.path, body),
+    queryFn: ({ signal }) => api.call(endpoint, { params: { businessId }, body, signal }),
+    enabled: Boolean(body),
     placeholderData: useResultsMeanwhile(),
     ...UNCACHED,
   });
 }
+
+export const useDealCheck = (businessId, outline) =>
+  useQuestion(endpoints.checkDeal, businessId, outline);
+
+export const useFoundAmong = (businessId, productIds, q) =>
+  useQuestion(endpoints.findAmongChosen, businessId, q && { productIds, q });
 
 export const useCheckDealNow = (businessId) =>
   useApiMutation(endpoints.checkDeal, { params: { businessId } });
@@ -61,13 +67,10 @@ export function usePickableIds(businessId) {
   });
 }
 
-/** `edit(call, input)` makes its calls with `call(endpoint, body)`. */
-function useDealEdit({ businessId, id: dealId }, edit) {
-  const api = useApi();
+function useDealEdit(endpoint, { businessId, id: dealId }) {
   const client = useQueryClient();
-  const call = (endpoint, body) => api.call(endpoint, { params: { businessId, dealId }, body });
-  return useMutation({
-    mutationFn: (input) => edit(call, input),
+  return useApiMutation(endpoint, {
+    params: { businessId, dealId },
     onSuccess(saved) {
       if (saved) client.setQueryData(plannerKey(businessId, 'deal', saved.id), saved);
       refreshBusiness(client, businessId);
@@ -76,16 +79,13 @@ function useDealEdit({ businessId, id: dealId }, edit) {
 }
 
 export const useSaveDeal = (deal) =>
-  useDealEdit(deal, (call, body) =>
-    call(deal.id ? endpoints.updateDeal : endpoints.createDeal, body),
-  );
+  useDealEdit(deal.id ? endpoints.updateDeal : endpoints.createDeal, deal);
 
-export const useEndDeal = (deal) => useDealEdit(deal, (call) => call(endpoints.endDeal));
+export const useEndDeal = (deal) => useDealEdit(endpoints.endDeal, deal);
 
-export const useDeleteDeal = (deal) => useDealEdit(deal, (call) => call(endpoints.deleteDeal));
+export const useDeleteDeal = (deal) => useDealEdit(endpoints.deleteDeal, deal);
 
-export const useDuplicateDeal = (deal) =>
-  useDealEdit(deal, (call) => call(endpoints.duplicateDeal));
+export const useDuplicateDeal = (deal) => useDealEdit(endpoints.duplicateDeal, deal);
 
 export const useChosenAsOf = (businessId, at, ids) =>
   useApiQuery(endpoints.previewChosenProducts, {

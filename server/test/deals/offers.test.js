@@ -101,6 +101,20 @@ test('a set price of 0 is refused, but a stored one lets its deal be edited', as
   });
 });
 
+test('the editor can narrow a deal to its flagged products, or to those with some words', async () => {
+  const dates = { startsAt: '2098-01-01T00:00:00Z', endsAt: '2098-01-08T00:00:00Z' };
+  const rice = async (kilos, fields) =>
+    (await addProduct(shop, { nameEn: `Rice ${kilos} kg`, ...fields })).id;
+  const [sound, dear, soldOut] = [await rice(1), await rice(2), await rice(5, { stock: 0 })];
+  const [hidden] = [await rice(10, { visible: false, sku: 'R-77' }), await rice(25)];
+  const prices = { [sound]: 900, [dear]: 1000, [soldOut]: 900, [hidden]: 900 };
+  const ask = (route, body) => shop.owner.post(`${shop.path}/planner/${route}`, body);
+  assert.deepEqual((await ask('check', { ...dates, prices })).flaggedIds, [dear, soldOut, hidden]);
+
+  const find = async (q) => (await ask('find', { productIds: Object.keys(prices), q })).productIds;
+  assert.deepEqual([await find('5KG rice'), await find('r-77')], [[soldOut], [hidden]]);
+});
+
 test('the check names each offer that takes off more than 90%', async () => {
   const { startsAt, endsAt } = await addDeal(shop);
   const cutsOf = async (terms) =>

@@ -148,6 +148,7 @@ export const PERMISSION_TABLE = {
     () => ({ query: { ...given.anotherDay().query, ids: '1' } }),
   ],
   'POST /businesses/:businessId/planner/check': [MANAGERS, given.dealPlan],
+  'POST /businesses/:businessId/planner/find': [MANAGERS, given.dealPlan],
   'GET /businesses/:businessId/planner/product-ids': [MANAGERS],
   'GET /businesses/:businessId/preview/deals': [MEMBERS, given.anotherDay],
   'GET /businesses/:businessId/preview/products': [MEMBERS, given.anotherDay],

@@ -11,8 +11,8 @@ const MOST_LINES = 3;
 const CARDS_IN_VIEW = 2.3;
 const NARROWEST_CARD = 140;
 
-/** What the shop features: one row of cards or, with few photos, a few lines. */
-export function Picks({ picks, width, onSeeAll }) {
+/** What a shop or a deal features: one row of cards or, with few photos, a few lines. */
+export function Picks({ title, picks, width, onSeeAll }) {
   const { t } = useTranslation('storefront');
   const { isWide, gutter } = useLayout();
   const grid = columnsIn(width, PRODUCT_CARD);
@@ -22,7 +22,7 @@ export function Picks({ picks, width, onSeeAll }) {
   const [first] = arrange(isWide ? picks.slice(0, grid.count) : picks);
   const areCards = first.Tile === ProductCard;
   const rows = areCards ? [first] : arrange(picks.slice(0, MOST_LINES));
-  const seeAll = picks.length > (areCards ? grid.count : MOST_LINES) && (
+  const seeAll = onSeeAll && picks.length > (areCards ? grid.count : MOST_LINES) && (
     <Button
       small
       variant="ghost"
@@ -34,7 +34,7 @@ export function Picks({ picks, width, onSeeAll }) {
   );
   const bleed = isWide ? 1 : gutter;
   return (
-    <Section title={t('shop.picks')} action={seeAll} gap="sm" style={styles.section}>
+    <Section title={title ?? t('shop.picks')} action={seeAll} gap="sm" style={styles.section}>
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}

@@ -1,4 +1,5 @@
 import { periodText, titleIn } from '@lukluk/domain/deals/wording';
+import { dealPath } from '@lukluk/domain/sharing/links';
 import { DEFAULT_TIMEZONE, isAwayFrom } from '@lukluk/domain/time/shopTime';
 import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -34,5 +35,5 @@ export function usePeriodOf(timezone) {
 export function useShareDeal() {
   const share = useShareLink();
   const titleOf = useTitleOf();
-  return (deal) => share({ title: titleOf(deal), path: `/deals/${deal.id}` });
+  return (deal) => share({ title: titleOf(deal), path: dealPath(deal) });
 }

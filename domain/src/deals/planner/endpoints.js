@@ -7,7 +7,7 @@ import { resultsOf } from '../../search/shapes.js';
 import { instant } from '../../validation/fields.js';
 import { DEAL_PHASES } from '../phases.js';
 import { dealShape } from '../shapes.js';
-import { dealChanges, dealOutline, newDeal } from './inputs.js';
+import { chosenSearch, dealChanges, dealOutline, newDeal } from './inputs.js';
 import { dealCheckShape, ownDealShape, plannedDealShape, timelineShape } from './shapes.js';
 
 export const listOwnDeals = endpoint('GET /businesses/:businessId/deals', {
@@ -75,11 +75,21 @@ export const checkDeal = endpoint('POST /businesses/:businessId/planner/check', 
   reply: dealCheckShape,
 });
 
+const productIdsShape = z.object({ productIds: z.array(z.string()) });
+
 /** All of a category's products, or the whole shop's, if one deal can take that many. */
 export const listPickableIds = endpoint('GET /businesses/:businessId/planner/product-ids', {
   access: 'manageDeals',
   query: z.object({ category: optionalId }),
-  reply: z.object({ productIds: z.array(z.string()) }),
+  reply: productIdsShape,
+});
+
+/** Those of a deal's products, saved or not, whose name or SKU has each word of `q`. */
+export const findAmongChosen = endpoint('POST /businesses/:businessId/planner/find', {
+  access: 'manageDeals',
+  creates: false,
+  body: chosenSearch,
+  reply: productIdsShape,
 });
 
 /** Any of the shop's products, hidden ones too, with the deals that they are on `at` an instant. */

@@ -1,4 +1,5 @@
 import { z } from 'zod/v3';
+import { searchText } from '../../catalog/filters.js';
 import {
   amount,
   changesTo,
@@ -111,3 +112,5 @@ export const dealOutline = coherent(
     .partial()
     .extend(dates),
 );
+
+export const chosenSearch = z.object({ productIds: ids, q: searchText });

@@ -50,3 +50,9 @@ export function nextFreeDates(deal, { taken, timezone, now }) {
     count = Math.max(count + 1, Math.floor(unitsUntil(obstacle.endsAt, span, unit)));
   }
 }
+
+/** The dates on which a deal would run again: its next week or month, even if that is under way. */
+export function nextRunOf(deal, { timezone, now }) {
+  const { start, end } = spanOf(deal, timezone);
+  return nextFreeDates(deal, { taken: [], timezone, now: now - (end - start) });
+}

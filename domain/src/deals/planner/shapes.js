@@ -26,9 +26,10 @@ export const dealWarningsShape = z.object({
   ),
 });
 
-/** `steepCuts` are the offers that the manager should confirm. */
+/** `steepCuts` are the offers to confirm, and `flaggedIds` the products that the warnings count. */
 export const dealCheckShape = dealWarningsShape.extend({
   productCount: z.number(),
+  flaggedIds: z.array(z.string()),
   steepCuts: z.array(
     namesShape.merge(bundleShape).extend({ productId: z.string(), regularPriceVt: z.number() }),
   ),

@@ -80,3 +80,20 @@ export const offersOf = ({ prices, bundles }, productId) =>
   [{ qty: 1, priceVt: prices?.[productId] }, bundles?.[productId]].filter(
     (offer) => offer?.priceVt !== undefined,
   );
+
+/** The `steepCuts` and `flaggedIds` among a deal's `products`, each of which says if it is `listed`. */
+export function doubtsAbout(terms, products) {
+  const setsPrices = hasOffers(terms);
+  const isLowered = ({ id, priceVt }) =>
+    offersOf(terms, id).some((offer) => savesOn(priceVt, offer));
+  const isFlagged = (product) =>
+    !product.listed || product.stock === 0 || (setsPrices && !isLowered(product));
+  return {
+    flaggedIds: products.filter(isFlagged).map(({ id }) => id),
+    steepCuts: products.flatMap(({ id, nameEn, nameFr, priceVt }) =>
+      offersOf(terms, id)
+        .filter((offer) => isSteepCut(priceVt, offer))
+        .map((offer) => ({ productId: id, nameEn, nameFr, regularPriceVt: priceVt, ...offer })),
+    ),
+  };
+}

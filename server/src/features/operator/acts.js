@@ -1,9 +1,9 @@
 import { OPERATOR_RECORD_DAYS } from '@lukluk/domain/operator/limits';
 import sql from 'sql-template-tag';
 import { insertion } from '../../plumbing/db/fragments.js';
+import { holdsText } from '../../plumbing/db/holdsText.js';
 import { newestFirst, toPageById } from '../../plumbing/db/paging.js';
 import { tellOwners } from '../businesses/tellOwners.js';
-import { holdsText } from './fragments.js';
 import { contactAddress } from './operators.js';
 
 /**

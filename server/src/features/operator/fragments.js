@@ -1,10 +1,4 @@
-import { fold } from '@lukluk/domain/text/fold';
 import sql from 'sql-template-tag';
-
-/** Whether each word of `text` is somewhere in `columns`. */
-export const holdsText = (columns, text = '') => sql`not exists (
-  select from unnest(${fold(text).match(/\S+/g) ?? []}::text[]) word
-  where strpos(fold_text(concat_ws(' ', ${columns})), word) = 0)`;
 
 export const personJson = (userId) => sql`(
   select json_build_object(

@@ -1,10 +1,11 @@
 import { notFound } from '@lukluk/domain/api/problem';
 import sql, { empty } from 'sql-template-tag';
+import { holdsText } from '../../plumbing/db/holdsText.js';
 import { newestFirst, toPageById } from '../../plumbing/db/paging.js';
 import { versionedChanges } from '../../plumbing/db/versions.js';
 import { productIsListed } from '../catalog/listing.js';
 import { logAndTell } from './acts.js';
-import { holdsText, SHOP_NAME_JSON } from './fragments.js';
+import { SHOP_NAME_JSON } from './fragments.js';
 
 /** Of a product `p`. Named so that they also serve as JSON. */
 export const PRODUCT_COLUMNS = sql`

@@ -1,6 +1,7 @@
 import { notFound } from '@lukluk/domain/api/problem';
 import sql, { empty } from 'sql-template-tag';
 import { assignments, countOf } from '../../plumbing/db/fragments.js';
+import { holdsText } from '../../plumbing/db/holdsText.js';
 import { newestFirst, toPageById } from '../../plumbing/db/paging.js';
 import { lockBusiness } from '../businesses/access.js';
 import { isPastRestoring } from '../businesses/deletion.js';
@@ -10,7 +11,7 @@ import { IS_ENABLED_OWNER } from '../members/owners.js';
 import { isUnfinished } from '../quotes/filters.js';
 import { tellShoppersOfSuspension } from '../quotes/suspension.js';
 import { logAct, logAndTell } from './acts.js';
-import { holdsText, personJson } from './fragments.js';
+import { personJson } from './fragments.js';
 
 const MAX_NAMESAKES = 20;
 

@@ -2,6 +2,7 @@ import { formatPhone } from '@lukluk/domain/accounts/contact';
 import { normalizePhone } from '@lukluk/domain/accounts/phone';
 import { conflict, notFound } from '@lukluk/domain/api/problem';
 import sql from 'sql-template-tag';
+import { holdsText } from '../../plumbing/db/holdsText.js';
 import { newestFirst, toPageById } from '../../plumbing/db/paging.js';
 import { sendNotice } from '../../plumbing/notices.js';
 import { requireTextable } from '../../plumbing/sms/textAllowance.js';
@@ -9,7 +10,7 @@ import { giveAccountBack, ownsPhone } from '../accounts/phones.js';
 import { USER_COLUMNS } from '../accounts/users.js';
 import { endInvitationsFrom } from '../members/invitationEnds.js';
 import { logAct, noticeFacts } from './acts.js';
-import { holdsText, SHOP_NAME_JSON } from './fragments.js';
+import { SHOP_NAME_JSON } from './fragments.js';
 import { isOperator } from './operators.js';
 
 const SELECT_USERS = sql`

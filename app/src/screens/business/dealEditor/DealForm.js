@@ -1,7 +1,6 @@
 import { phaseAt } from '@lukluk/domain/deals/phases';
 import { dealReplacing } from '@lukluk/domain/deals/planner/inputs';
 import { useNavigation } from '@react-navigation/native';
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { Form, SubmitButton, useForm } from '../../../components/form';
@@ -11,13 +10,13 @@ import { serverNow } from '../../../stores/serverClock';
 import { showPapers } from '../planner/DealPapers';
 import { useDealActions } from '../planner/useDealActions';
 import { DealPreview } from './DealPreview';
-import { choosesProducts, inputOf, newValues, valuesOf } from './dealValues';
+import { choosesProducts, inputOf, valuesOf } from './dealValues';
 import { ProductFields } from './ProductFields';
 import { ScheduleFields } from './ScheduleFields';
 import { TypedDeal } from './TypedDeal';
 import { useSteepCutCheck } from './useSteepCutCheck';
 import { useUnreadRows } from './useUnreadRows';
-import { WordingFields } from './WordingFields';
+import { DetailFields, TitleFields } from './WordingFields';
 
 const PREVIEW_WIDTH = 375;
 
@@ -37,7 +36,7 @@ function DeleteDeal({ deal, timezone }) {
   );
 }
 
-function useDealForm({ id: businessId, timezone }, deal, productIds, unread) {
+function useDealForm({ id: businessId, timezone }, deal, start, unread) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const save = useSaveDeal({ businessId, id: deal?.id });
@@ -53,10 +52,7 @@ function useDealForm({ id: businessId, timezone }, deal, productIds, unread) {
 
   return useForm({
     schema: dealReplacing(deal),
-    initialValues: useMemo(
-      () => (deal ? valuesOf(deal, timezone) : { ...newValues(timezone, serverNow()), productIds }),
-      [deal, productIds, timezone],
-    ),
+    initialValues: start,
     toInput: (values) => inputOf(values, timezone),
     version: deal?.version,
     valuesOf: (saved) => valuesOf(saved, timezone),
@@ -73,13 +69,13 @@ function useDealForm({ id: businessId, timezone }, deal, productIds, unread) {
   });
 }
 
-/** The form of `deal`, or of a new one that starts with `productIds`. */
-export function DealForm({ business, deal, productIds }) {
+/** The form of `deal`, or of a new one. `start` is what its fields hold at first. */
+export function DealForm({ business, deal, start }) {
   const { t } = useTranslation('planner');
   const styles = useStyles();
   const { isWide, contentWidth, gutter } = useLayout('wide');
   const unread = useUnreadRows();
-  const form = useDealForm(business, deal, productIds, unread);
+  const form = useDealForm(business, deal, start, unread);
   const input = inputOf(form.values, business.timezone);
   const phase = phaseAt(input, serverNow());
   const column = [styles.column, { paddingHorizontal: gutter }];
@@ -103,9 +99,10 @@ export function DealForm({ business, deal, productIds }) {
         <Content style={styles.columns}>
           <ScrollView keyboardShouldPersistTaps="handled" style={styles.fields}>
             <Form form={form} gap="xl" style={column}>
-              <WordingFields business={business} />
+              <TitleFields business={business} />
               <ScheduleFields timezone={business.timezone} input={input} />
               <ProductFields width={formWidth} unread={unread} />
+              <DetailFields business={business} />
               {!isWide && preview}
               {deal && <DeleteDeal deal={deal} timezone={business.timezone} />}
             </Form>

@@ -9,7 +9,7 @@ import { AsOfContext } from '../../../context/AsOfContext';
 import { usePreviewProducts } from '../../../services/planner';
 import { DealText } from '../preview/DealText';
 import { hasDates } from './dealValues';
-import { asOffered, percentOffIn, useChosenPage } from './offeredProducts';
+import { asOffered, percentOffIn, usePageOf } from './offeredProducts';
 import { useTypedDeal } from './TypedDeal';
 
 function FirstTiles({ products, width }) {
@@ -20,7 +20,7 @@ function FirstTiles({ products, width }) {
 }
 
 function ChosenTiles({ width }) {
-  const { products } = useChosenPage();
+  const { products } = usePageOf(useTypedDeal().input.productIds);
   return <FirstTiles products={products.filter(({ listed }) => listed)} width={width} />;
 }
 

@@ -1,5 +1,5 @@
-import { dotted, priceText } from '@lukluk/domain/catalog/wording';
-import { priceUnderDeal } from '@lukluk/domain/deals/prices';
+import { dealTagText, dotted, priceText } from '@lukluk/domain/catalog/wording';
+import { priceAt } from '@lukluk/domain/deals/prices';
 import { formatVatu } from '@lukluk/domain/money/format';
 import { useTranslation } from 'react-i18next';
 import { useNameOf } from '../../../components/catalog/hooks';
@@ -7,17 +7,16 @@ import { ProductPicture } from '../../../components/catalog/ProductPicture';
 import { StockBadge } from '../../../components/catalog/StockBadge';
 import { Badge, makeStyles, Row, Stack, Text } from '../../../components/kit';
 import { useLanguage } from '../../../stores/preferences';
-import { percentOffIn } from './offeredProducts';
-import { useTypedDeal } from './TypedDeal';
+import { serverNow } from '../../../stores/serverClock';
+import { dealOf } from './offeredProducts';
 
-/** A product with its entered price, and what the deal's percentage makes of that. */
-export function DealProduct({ product, isChosen }) {
+/** A product with its entered price and, once it is on the deal, what its `entry` takes off that. */
+export function DealProduct({ product, shop, entry }) {
   const { t } = useTranslation('planner');
   const styles = useStyles();
   const nameOf = useNameOf();
   const language = useLanguage();
-  const { business: shop, input } = useTypedDeal();
-  const dealPriceVt = priceUnderDeal(product.priceVt, { percentOff: percentOffIn(input) });
+  const price = priceAt({ ...product, deals: entry ? [dealOf(entry)] : [] }, shop, serverNow());
   return (
     <Row gap="md" grow>
       <ProductPicture product={{ ...product, shop }} size="thumb" style={styles.picture} />
@@ -29,8 +28,12 @@ export function DealProduct({ product, isChosen }) {
           <Text variant="small" color="muted">
             {dotted(product.sku, priceText(language, product.priceVt))}
           </Text>
-          {isChosen && dealPriceVt < product.priceVt && (
-            <Text variant="label" color="dealText">{`→ ${formatVatu(dealPriceVt)}`}</Text>
+          {price.deal && (
+            <Text variant="label" color="dealText">
+              {entry.setsPrices
+                ? dealTagText(language, price)
+                : `→ ${formatVatu(price.unitPriceVt)}`}
+            </Text>
           )}
           {!product.listed && <Badge tone="warning" label={t('products.hidden')} />}
           {product.stock === 0 && <StockBadge stock={0} />}

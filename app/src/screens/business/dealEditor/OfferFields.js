@@ -1,16 +1,13 @@
 import { isSteepCut, MAX_PERCENT_OFF, savesOn } from '@lukluk/domain/deals/planner/terms';
 import { addsVat } from '@lukluk/domain/money/vat';
-import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useNameOf } from '../../../components/catalog/hooks';
 import { AmountField, NumberField } from '../../../components/form';
 import { Row, Stack, Text } from '../../../components/kit';
-import { termsFor } from './offeredProducts';
-import { useTypedDeal } from './TypedDeal';
+import { dealOf } from './offeredProducts';
 
-export const takesOffer = (product, { discount }) =>
-  discount === 'prices' && product.priceVt !== null;
+export const takesOffer = (product, { setsPrices }) => setsPrices && product.priceVt !== null;
 
 function doubtAbout({ priceVt: regularVt }, { setPriceVt, bundle }) {
   const offers = [setPriceVt !== null && { priceVt: setPriceVt }, bundle].filter(Boolean);
@@ -19,19 +16,17 @@ function doubtAbout({ priceVt: regularVt }, { setPriceVt, bundle }) {
 }
 
 /** A product's set price, its multi-buy, or both where it has both. */
-export function OfferFields({ product }) {
+export function OfferFields({ product, shop, entry }) {
   const { t } = useTranslation('planner');
   const name = useNameOf()(product);
-  const { values } = useFormikContext();
-  const { business, input } = useTypedDeal();
   const { id } = product;
-  if (!takesOffer(product, values)) return null;
+  if (!takesOffer(product, entry)) return null;
 
-  const doubt = doubtAbout(product, termsFor(product, input));
-  const suffix = t(addsVat(business) ? 'products.vatuPlusVat' : 'products.vatu');
+  const doubt = doubtAbout(product, dealOf(entry));
+  const suffix = t(addsVat(shop) ? 'products.vatuPlusVat' : 'products.vatu');
   return (
     <Stack gap="xs">
-      {(!values.bundles[id] || id in values.prices) && (
+      {(!entry.bundle || entry.price !== undefined) && (
         <AmountField
           name={`prices.${id}`}
           label={t('products.priceOf', { name })}
@@ -40,7 +35,7 @@ export function OfferFields({ product }) {
           suffix={suffix}
         />
       )}
-      {values.bundles[id] && (
+      {entry.bundle && (
         <Row align="flex-start" gap="xs">
           <NumberField
             name={`bundles.${id}.qty`}

@@ -4,9 +4,9 @@ import { useFormikContext } from 'formik';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { DealWarnings } from '../../../components/deals/DealWarnings';
 import { NumberField, SegmentedField, useFieldTraits } from '../../../components/form';
 import { Button, Card, Notice, Row, Section } from '../../../components/kit';
+import { DealWarnings } from '../planner/DealWarnings';
 import { CategoriesField } from './CategoriesField';
 import { ChosenProducts } from './ChosenProducts';
 import { choosesProducts, COVERS, DISCOUNTS } from './dealValues';
@@ -106,7 +106,7 @@ function ProductTable({ width, unread }) {
         {discount !== 'percent' && <PasteSpecials onUnread={unread.setRows} {...look} />}
       </Row>
       <UnreadRows rows={unread.rows} onChange={unread.setRows} />
-      <Warnings />
+      {productIds.length === 0 && <Warnings />}
       <DeletedProducts />
       {productIds.length > 0 && !isPicking && <ChosenProducts width={width} />}
       {isPicking && <ProductPicker onClose={() => setPicking(false)} />}

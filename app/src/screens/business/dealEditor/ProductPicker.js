@@ -1,3 +1,4 @@
+import { useFormikContext } from 'formik';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
@@ -24,14 +25,17 @@ import { useOwnProducts } from '../../../services/inventory';
 import { usePickableIds } from '../../../services/planner';
 import { useLanguage } from '../../../stores/preferences';
 import { DealProduct } from './DealProduct';
+import { entryFor } from './offeredProducts';
 import { OfferFields } from './OfferFields';
 import { useTypedDeal } from './TypedDeal';
 import { useChosenProducts } from './useChosenProducts';
 
-function Choice({ product }) {
+function Choice({ product, shop }) {
   const nameOf = useNameOf();
   const { ids, add, remove } = useChosenProducts();
+  const { values } = useFormikContext();
   const isChosen = ids.includes(product.id);
+  const shown = { product, shop, entry: isChosen && entryFor(product, values) };
   return (
     <Stack gap="sm">
       <Touchable
@@ -41,11 +45,11 @@ function Choice({ product }) {
         onPress={() => (isChosen ? remove : add)([product.id])}
       >
         <Row>
-          <DealProduct product={product} isChosen={isChosen} />
+          <DealProduct {...shown} />
           <TickBox isTicked={isChosen} />
         </Row>
       </Touchable>
-      {isChosen && <OfferFields product={product} />}
+      {isChosen && <OfferFields {...shown} />}
     </Stack>
   );
 }
@@ -101,7 +105,7 @@ export function ProductPicker({ onClose }) {
       </Row>
       <FlatList
         data={query.data ?? []}
-        renderItem={({ item }) => <Choice product={item} />}
+        renderItem={({ item }) => <Choice product={item} shop={business} />}
         ListEmptyComponent={hasContent(query) ? noMatch : <QueryPlaceholder query={query} />}
         ListFooterComponent={<NextPageState query={query} />}
         {...usePaging(query)}

@@ -2,6 +2,8 @@ import { phaseAt } from '@lukluk/domain/deals/phases';
 import { datesOf, quickPicks } from '@lukluk/domain/deals/planner/schedule';
 import { formatShopTime, inShopTime } from '@lukluk/domain/time/shopTime';
 import { useFormikContext } from 'formik';
+import uniqBy from 'lodash/uniqBy';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useForeignZoneName, usePeriodOf } from '../../../components/deals/hooks';
@@ -26,12 +28,14 @@ import { serverNow } from '../../../stores/serverClock';
 import { hasDates } from './dealValues';
 import { RepeatFields } from './RepeatFields';
 
-function QuickPicks({ timezone }) {
+const QuickPicks = memo(function QuickPicks({ timezone, schedule, onChange }) {
   const { t } = useTranslation('planner');
-  const { value: schedule, onChange } = useFormField('schedule');
+  const picks = Object.entries(quickPicks(serverNow(), timezone));
+  // On a Saturday, what is left of the week is its weekend.
+  const distinct = uniqBy(picks, ([, { firstDay, lastDay }]) => firstDay + lastDay);
   return (
     <ChipRow>
-      {Object.entries(quickPicks(serverNow(), timezone)).map(([name, days]) => (
+      {distinct.map(([name, days]) => (
         <Chip
           key={name}
           label={t(`schedule.picks.${name}`)}
@@ -41,7 +45,7 @@ function QuickPicks({ timezone }) {
       ))}
     </ChipRow>
   );
-}
+});
 
 function ZoneNotice({ timezone }) {
   const { t, i18n } = useTranslation('planner');
@@ -77,7 +81,7 @@ function DayAndTime({ instant, day, time, hint }) {
 
 export function ScheduleFields({ timezone, input }) {
   const { t } = useTranslation('planner');
-  const { value: hasTimes } = useFormField('schedule.hasTimes');
+  const { value: schedule, onChange } = useFormField('schedule');
   const periodOf = usePeriodOf(timezone);
   useFieldTraits(useFormikContext(), 'schedule', {
     label: t('schedule.heading'),
@@ -93,14 +97,14 @@ export function ScheduleFields({ timezone, input }) {
     <Section title={t('schedule.heading')} hint={t('schedule.hint')}>
       <Card gap="lg">
         <ZoneNotice timezone={timezone} />
-        <QuickPicks timezone={timezone} />
+        <QuickPicks {...{ timezone, schedule, onChange }} />
         <Days gap="lg" align="stretch">
           <DayAndTime instant="startsAt" day="firstDay" time="startTime" />
           <DayAndTime
             instant="endsAt"
             day="lastDay"
             time="endTime"
-            hint={hasTimes ? undefined : t('schedule.untilMidnight')}
+            hint={schedule.hasTimes ? undefined : t('schedule.untilMidnight')}
           />
         </Days>
         <SwitchField name="schedule.hasTimes" label={t('schedule.hasTimes')} />

@@ -1,14 +1,15 @@
 import { dotted } from '@lukluk/domain/catalog/wording';
-import { useFormikContext } from 'formik';
-import { useRef } from 'react';
+import { setIn, useFormikContext } from 'formik';
+import without from 'lodash/without';
+import xor from 'lodash/xor';
+import { memo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useNameOf } from '../../../components/catalog/hooks';
-import { Checkbox, IconButton, Row, Stack, Text } from '../../../components/kit';
+import { Checkbox, Divider, IconButton, Row, Stack, Text } from '../../../components/kit';
 import { TOUCH_SIZE } from '../../../theme/tokens';
 import { DealProduct } from './DealProduct';
 import { OfferFields, takesOffer } from './OfferFields';
-import { useChosenProducts } from './useChosenProducts';
 
 const NEW_BUNDLE = { qty: '2', priceVt: '' };
 
@@ -25,42 +26,40 @@ function Tick({ product, label, inColumns, ...checkbox }) {
   );
 }
 
-function MultiBuyTick({ product, inColumns }) {
+function MultiBuyTick({ entry, setValues, ...tick }) {
   const { t } = useTranslation('planner');
-  const { values, setFieldValue } = useFormikContext();
-  const { id } = product;
+  const { id } = tick.product;
   // A second tap brings back what the first one took away.
   const putAside = useRef(new Map());
-  if (values.discount !== 'prices') return null;
   function change(isMultiBuy) {
-    const typed = { price: values.prices[id], bundle: values.bundles[id] };
-    const fresh = isMultiBuy ? { bundle: NEW_BUNDLE } : { price: typed.price };
+    const fresh = isMultiBuy ? { bundle: NEW_BUNDLE } : { price: entry.price };
     const { price, bundle } = putAside.current.get(isMultiBuy) ?? fresh;
-    putAside.current.set(!isMultiBuy, typed);
-    setFieldValue(`bundles.${id}`, bundle);
-    setFieldValue(`prices.${id}`, price);
+    putAside.current.set(!isMultiBuy, entry);
+    setValues((values) => setIn(setIn(values, `bundles.${id}`, bundle), `prices.${id}`, price));
   }
   return (
     <Tick
-      {...{ product, inColumns }}
+      {...tick}
       label={t('products.multiBuy')}
-      value={id in values.bundles}
-      disabled={!takesOffer(product, values)}
+      value={Boolean(entry.bundle)}
+      disabled={!takesOffer(tick.product, entry)}
       onChange={change}
     />
   );
 }
 
-function WhileStocksLastTick({ product, inColumns }) {
+function WhileStocksLastTick({ entry, setValues, ...tick }) {
   const { t } = useTranslation('deals');
-  const { values, setFieldValue } = useFormikContext();
-  const others = values.whileStocksLast.filter((id) => id !== product.id);
+  const flip = (values) => ({
+    ...values,
+    whileStocksLast: xor(values.whileStocksLast, [tick.product.id]),
+  });
   return (
     <Tick
-      {...{ product, inColumns }}
+      {...tick}
       label={t('whileStocksLast')}
-      value={values.whileStocksLast.includes(product.id)}
-      onChange={(isOn) => setFieldValue('whileStocksLast', isOn ? [...others, product.id] : others)}
+      value={entry.whileStocksLast}
+      onChange={() => setValues(flip)}
     />
   );
 }
@@ -84,41 +83,51 @@ export function ColumnHeadings() {
   );
 }
 
-/** One of the deal's products: a row of the table, or three short lines where that has no room. */
-export function SpecialRow({ product, inColumns }) {
+/**
+ * One of the deal's products: a row of the table, or three short lines where that has no room.
+ * `setValues` is the form's, and the other props are the product's Entry.
+ */
+export const SpecialRow = memo(function SpecialRow({ product, inColumns, setValues, ...entry }) {
   const { t } = useTranslation('planner');
   const name = useNameOf()(product);
-  const { values } = useFormikContext();
-  const { remove } = useChosenProducts();
-  const offer = <OfferFields product={product} />;
+  const shown = { product, shop: product.shop, entry };
+  const tick = { product, entry, inColumns, setValues };
+  const remove = (values) => ({ ...values, productIds: without(values.productIds, product.id) });
+  const offer = <OfferFields {...shown} />;
   const ticks = (
     <>
-      <MultiBuyTick product={product} inColumns={inColumns} />
-      <WhileStocksLastTick product={product} inColumns={inColumns} />
+      {entry.setsPrices && <MultiBuyTick {...tick} />}
+      <WhileStocksLastTick {...tick} />
     </>
   );
   return (
-    <Stack gap="xs">
+    <Stack gap="sm">
+      <Divider />
       <Row gap="xs">
-        <DealProduct product={product} isChosen />
-        {inColumns && values.discount === 'prices' && <View style={styles.offer}>{offer}</View>}
+        <DealProduct {...shown} />
+        {inColumns && entry.setsPrices && <View style={styles.offer}>{offer}</View>}
         {inColumns && ticks}
         <IconButton
           icon="close"
           color="muted"
           label={t('products.remove', { name })}
-          onPress={() => remove([product.id])}
+          onPress={() => setValues(remove)}
         />
       </Row>
-      {!inColumns && offer}
-      {!inColumns && <Row>{ticks}</Row>}
+      {!inColumns && (
+        <View>
+          {offer}
+          <View style={styles.ticks}>{ticks}</View>
+        </View>
+      )}
     </Stack>
   );
-}
+});
 
 const styles = StyleSheet.create({
   headings: { paddingRight: TOUCH_SIZE + 4 },
   offer: { width: 256 },
   tick: { width: 84 },
-  labelledTick: { flex: 1, gap: 6 },
+  ticks: { flexDirection: 'row', gap: 12 },
+  labelledTick: { flexShrink: 1, gap: 6 },
 });

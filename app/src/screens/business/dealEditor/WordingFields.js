@@ -3,13 +3,21 @@ import { TextField } from '../../../components/form';
 import { Card, Section } from '../../../components/kit';
 import { PictureField } from '../../../components/media/PictureField';
 
-export function WordingFields({ business: { bilingual } }) {
+export function TitleFields({ business: { bilingual } }) {
   const { t } = useTranslation('planner');
   return (
-    <Section title={t('wording.heading')}>
+    <Card gap="lg">
+      <TextField name="title" label={t('wording.title')} placeholder={t('wording.example')} />
+      {bilingual && <TextField name="titleFr" label={t('wording.titleFr')} />}
+    </Card>
+  );
+}
+
+export function DetailFields({ business: { bilingual } }) {
+  const { t } = useTranslation('planner');
+  return (
+    <Section title={t('wording.heading')} hint={t('wording.optional')}>
       <Card gap="lg">
-        <TextField name="title" label={t('wording.title')} placeholder={t('wording.example')} />
-        {bilingual && <TextField name="titleFr" label={t('wording.titleFr')} />}
         <TextField name="description" label={t('wording.description')} multiline />
         {bilingual && (
           <TextField name="descriptionFr" label={t('wording.descriptionFr')} multiline />

@@ -1,4 +1,5 @@
 // A deal as the editor's fields hold it, and back.
+import { nextRunOf } from '@lukluk/domain/deals/planner/repeats';
 import { datesOf, quickPicks, scheduleOf, wholeDays } from '@lukluk/domain/deals/planner/schedule';
 import { hasOffers, NO_TERMS } from '@lukluk/domain/deals/planner/terms';
 
@@ -36,7 +37,7 @@ function coverOf({ wholeShop, categoryIds }) {
   return categoryIds?.length > 0 ? 'categories' : 'products';
 }
 
-export const newValues = (timezone, now) => ({
+export const newValues = ({ timezone, now }) => ({
   ...BLANK,
   discount: 'none',
   covers: 'products',
@@ -51,6 +52,9 @@ export const valuesOf = (deal, timezone) => ({
   schedule: scheduleOf(deal, timezone),
   repeat: NO_REPEAT,
 });
+
+export const rerunValues = (deal, calendar) =>
+  valuesOf({ ...deal, ...nextRunOf(deal, calendar) }, calendar.timezone);
 
 export const choosesProducts = ({ discount, covers }) =>
   discount !== 'percent' || covers === 'products';

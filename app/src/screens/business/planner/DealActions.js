@@ -1,46 +1,35 @@
 import { useTranslation } from 'react-i18next';
 import { useShareDeal } from '../../../components/deals/hooks';
-import { Button, IconButton, Row, Stack, useLayout } from '../../../components/kit';
+import { Button, IconButton, Row, Stack } from '../../../components/kit';
 import { useOnline } from '../../../services/connection';
-import { DealFiguresButton } from './DealFiguresButton';
 import { showPapers } from './DealPapers';
 import { useDealActions } from './useDealActions';
 
-const LOOK = { small: true, variant: 'secondary' };
-const LEAST_WIDTH_FOR_ICON = 340;
+const MAIN = { small: true, grow: true, variant: 'soft' };
+const OTHER = { small: true, grow: true, variant: 'secondary' };
 
-function ManagerActions({ deal, timezone, editor }) {
+export const toEditor = ({ businessId, id: dealId = 'new' }, more) => ({
+  screen: 'DealEditor',
+  params: { businessId, dealId, ...more },
+});
+
+function ManagerActions({ deal, timezone }) {
   const { t } = useTranslation('planner');
-  const { contentWidth } = useLayout();
   const isOnline = useOnline();
-  const share = useShareDeal();
   const { duplicate, end, remove } = useDealActions(deal, timezone);
-  const isLive = deal.phase === 'live';
+  const rerun = toEditor({ businessId: deal.businessId }, { again: deal.id });
   return (
-    <Row align="flex-end" gap="xs">
-      <Row wrap grow gap="xs">
-        <Button
-          label={t('duplicate.label')}
-          icon={contentWidth >= LEAST_WIDTH_FOR_ICON && 'copy-outline'}
-          needsNetwork
-          {...LOOK}
-          {...duplicate}
-        />
-        {isLive ? (
-          <Button label={t('end.label')} needsNetwork {...LOOK} {...end} />
-        ) : (
-          <Button label={t('actions.edit')} to={editor} {...LOOK} />
-        )}
-      </Row>
-      {(isLive || (deal.phase === 'scheduled' && deal.announced)) && (
-        <IconButton
-          icon="share-social-outline"
-          label={t('actions.share')}
-          variant="secondary"
-          onPress={() => share(deal)}
-        />
+    <Row wrap>
+      {deal.phase === 'ended' && (
+        <Button label={t('runAgain')} icon="refresh" to={rerun} {...MAIN} />
       )}
-      {!isLive && (
+      <Button label={t('actions.edit')} to={toEditor(deal)} {...OTHER} />
+      {deal.phase !== 'ended' && (
+        <Button label={t('duplicate.label')} needsNetwork {...OTHER} {...duplicate} />
+      )}
+      {deal.phase === 'live' ? (
+        <Button label={t('end.label')} needsNetwork {...OTHER} {...end} />
+      ) : (
         <IconButton
           icon="trash-outline"
           label={t('remove.label')}
@@ -53,24 +42,34 @@ function ManagerActions({ deal, timezone, editor }) {
   );
 }
 
-export function DealActions({ deal, timezone, editor, canManage }) {
-  const { t } = useTranslation('planner');
+function Publicity({ deal }) {
+  const { t } = useTranslation('dealPapers');
+  const share = useShareDeal();
   return (
-    <Stack gap="xs">
-      <Row wrap gap="xs">
-        {deal.phase !== 'ended' && (
-          <Button
-            small
-            grow
-            variant="soft"
-            icon="newspaper-outline"
-            label={t('dealPapers:open')}
-            onPress={() => showPapers(deal)}
-          />
-        )}
-        {deal.phase !== 'scheduled' && <DealFiguresButton small grow variant="soft" deal={deal} />}
-      </Row>
-      {canManage && <ManagerActions deal={deal} timezone={timezone} editor={editor} />}
+    <Row>
+      <Button
+        icon="newspaper-outline"
+        label={t('open')}
+        onPress={() => showPapers(deal)}
+        {...MAIN}
+      />
+      {(deal.phase === 'live' || deal.announced) && (
+        <IconButton
+          icon="share-social-outline"
+          label={t('actions.share')}
+          variant="secondary"
+          onPress={() => share(deal)}
+        />
+      )}
+    </Row>
+  );
+}
+
+export function DealActions({ deal, timezone, canManage }) {
+  return (
+    <Stack gap="sm">
+      {deal.phase !== 'ended' && <Publicity deal={deal} />}
+      {canManage && <ManagerActions deal={deal} timezone={timezone} />}
     </Stack>
   );
 }

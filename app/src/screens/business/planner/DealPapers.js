@@ -1,14 +1,17 @@
 import { getOwnFlyer, getOwnPicture, getOwnTickets } from '@lukluk/domain/deals/papers/endpoints';
 import { mostProductsOn } from '@lukluk/domain/deals/papers/limits';
+import { phaseAt } from '@lukluk/domain/deals/phases';
 import { LANGUAGES } from '@lukluk/domain/text/languages';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { create } from 'zustand';
-import { useTitleOf } from '../../../components/deals/hooks';
+import { useShareDeal, useTitleOf } from '../../../components/deals/hooks';
 import {
   Button,
+  ErrorNotice,
   ListGroup,
   ListRow,
+  Notice,
   OfflineReason,
   Segmented,
   Sheet,
@@ -17,6 +20,8 @@ import {
 } from '../../../components/kit';
 import { useErrorText } from '../../../i18n/errorText';
 import { useSaveDocument } from '../../../services/documents';
+import { useSaveDeal } from '../../../services/planner';
+import { serverNow } from '../../../stores/serverClock';
 
 const PAPERS = [
   { name: 'flyer', icon: 'newspaper-outline', endpoint: getOwnFlyer },
@@ -60,8 +65,45 @@ function Paper({ paper: { name, icon, endpoint }, deal, language }) {
   );
 }
 
+function LinkToPost({ deal }) {
+  const { t } = useTranslation('dealPapers');
+  const share = useShareDeal();
+  return (
+    <Button
+      variant="secondary"
+      icon="share-social-outline"
+      label={t('shareLink')}
+      onPress={() => share(deal)}
+    />
+  );
+}
+
+/** A paper that is handed out early has a link, which opens nothing until the deal is announced. */
+function ClosedLink({ deal, canManage }) {
+  const { t } = useTranslation('dealPapers');
+  const save = useSaveDeal(deal);
+  const onSuccess = (saved) => showPapers({ ...deal, ...saved });
+  return (
+    <>
+      <Notice title={t('closedLink')} message={canManage && t('closedLinkHint')}>
+        {canManage && (
+          <Button
+            small
+            needsNetwork
+            variant="secondary"
+            label={t('announce')}
+            busy={save.isPending}
+            onPress={() => save.mutate({ announced: true }, { onSuccess })}
+          />
+        )}
+      </Notice>
+      <ErrorNotice error={save.error} />
+    </>
+  );
+}
+
 /** Saves a deal's flyer, picture and shelf tickets, in either language. `showPapers` opens it. */
-export function DealPapersSheet() {
+export function DealPapersSheet({ canManage }) {
   const { t, i18n } = useTranslation('dealPapers');
   const titleOf = useTitleOf();
   const { deal } = useShown();
@@ -69,6 +111,7 @@ export function DealPapersSheet() {
   const language = chosen ?? i18n.language;
   useEffect(() => close, []);
   if (!deal) return null;
+  const isKnown = deal.announced || phaseAt(deal, serverNow()) !== 'scheduled';
   return (
     <Sheet title={titleOf(deal)} onClose={close}>
       <Stack>
@@ -83,6 +126,7 @@ export function DealPapersSheet() {
             <Paper key={paper.name} paper={paper} deal={deal} language={language} />
           ))}
         </ListGroup>
+        {isKnown ? <LinkToPost deal={deal} /> : <ClosedLink deal={deal} canManage={canManage} />}
         <OfflineReason />
       </Stack>
     </Sheet>

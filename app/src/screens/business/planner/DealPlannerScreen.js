@@ -15,6 +15,7 @@ import {
   useLayout,
 } from '../../../components/kit';
 import { useBusiness } from '../../../services/businesses';
+import { toEditor } from './DealActions';
 import { DealPapersSheet } from './DealPapers';
 import { PlannedDeal } from './PlannedDeal';
 import { Timeline } from './Timeline';
@@ -64,7 +65,7 @@ export function DealPlannerScreen({ route }) {
   const business = useBusiness(businessId).data;
   const canManage = can(business.role, 'manageDeals');
   const plan = usePlan(businessId);
-  const newDeal = { screen: 'DealEditor', params: { businessId, dealId: 'new' } };
+  const newDeal = toEditor({ businessId });
 
   const noDeals = (
     <EmptyState
@@ -93,7 +94,7 @@ export function DealPlannerScreen({ route }) {
           )
         }
       </QueryState>
-      <DealPapersSheet />
+      <DealPapersSheet canManage={canManage} />
     </Screen>
   );
 }

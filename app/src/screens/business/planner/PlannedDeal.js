@@ -4,20 +4,16 @@ import { isSale } from '@lukluk/domain/deals/planner/terms';
 import { formatShopTime, inShopTime } from '@lukluk/domain/time/shopTime';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useNameOf } from '../../../components/catalog/hooks';
 import { DealArt } from '../../../components/deals/DealArt';
-import { DealWarnings } from '../../../components/deals/DealWarnings';
 import { usePeriodOf, useTitleOf } from '../../../components/deals/hooks';
-import {
-  Badge,
-  Card,
-  Icon,
-  makeStyles,
-  Row,
-  Stack,
-  Text,
-  Touchable,
-} from '../../../components/kit';
-import { DealActions } from './DealActions';
+import { useOwnTree } from '../../../components/inventory/hooks';
+import { Badge, Card, makeStyles, Row, Stack, Text, Touchable } from '../../../components/kit';
+import { DealActions, toEditor } from './DealActions';
+import { DealFiguresButton } from './DealFiguresButton';
+import { DealWarnings } from './DealWarnings';
+
+const MOST_CATEGORIES_NAMED = 3;
 
 function TimeBadge({ deal, timezone, now }) {
   const { t, i18n } = useTranslation('planner');
@@ -32,10 +28,20 @@ function TimeBadge({ deal, timezone, now }) {
   return <Badge label={dotted(startsIn, deal.announced && t('announced'))} />;
 }
 
-function termsText(t, deal) {
-  const { percentOff, wholeShop, categoryIds, productCount, setPriceCount, bundleCount } = deal;
+function CategoryTerms({ deal: { businessId, percentOff, categoryIds } }) {
+  const { t } = useTranslation('planner');
+  const nameOf = useNameOf();
+  const named = useOwnTree(businessId).filter(({ id }) => categoryIds.includes(id));
+  if (named.length === 0 || named.length > MOST_CATEGORIES_NAMED)
+    return t('terms.categories', { percentOff, count: categoryIds.length });
+  return t('terms.named', { percentOff, names: named.map(nameOf).join(', ') });
+}
+
+function Terms({ deal }) {
+  const { t } = useTranslation('planner');
+  const { percentOff, wholeShop, productCount, setPriceCount, bundleCount } = deal;
   if (wholeShop) return t('terms.wholeShop', { percentOff });
-  if (isSale(deal)) return t('terms.categories', { percentOff, count: categoryIds.length });
+  if (isSale(deal)) return <CategoryTerms deal={deal} />;
   if (percentOff) return t('terms.percent', { percentOff, count: productCount });
   if (productCount === 0) return t('terms.announcement');
   const offers = dotted(
@@ -46,49 +52,43 @@ function termsText(t, deal) {
 }
 
 export function PlannedDeal({ deal, timezone, now, width, canManage }) {
-  const { t } = useTranslation('planner');
   const styles = useStyles();
   const title = useTitleOf()(deal);
   const periodOf = usePeriodOf(timezone);
-  const editor = { screen: 'DealEditor', params: { businessId: deal.businessId, dealId: deal.id } };
   const Summary = canManage ? Touchable : View;
   return (
     <Card role="group" aria-label={title} style={{ width }}>
-      <Summary {...(canManage && { to: editor })} style={styles.summary}>
-        <View style={styles.art}>
-          <DealArt deal={deal} size={48} />
-        </View>
-        <Stack gap="xxs" grow>
-          <Row wrap gap="xs" justify="space-between">
-            <Text variant="strong" style={styles.title}>
-              {title}
-            </Text>
-            <TimeBadge deal={deal} timezone={timezone} now={now} />
-          </Row>
-          <Text variant="small" color="muted">
-            {termsText(t, deal)}
-          </Text>
-          <Text variant="small" color="muted">
-            {periodOf(deal)}
-          </Text>
-          {deal.phase !== 'scheduled' && deal.productCount > 0 && (
-            <Row gap="xs">
-              <Icon name="receipt-outline" size={14} color="brandText" />
-              <Text variant="small" color="brandText" grow>
-                {t('requests', { count: deal.requestCount })}
+      <Stack style={styles.facts}>
+        <Summary {...(canManage && { to: toEditor(deal) })} style={styles.summary}>
+          <View style={styles.art}>
+            <DealArt deal={deal} size={48} />
+          </View>
+          <Stack gap="xxs" grow>
+            <Row wrap gap="xs" justify="space-between">
+              <Text variant="strong" style={styles.title}>
+                {title}
               </Text>
+              <TimeBadge deal={deal} timezone={timezone} now={now} />
             </Row>
-          )}
-        </Stack>
-      </Summary>
-      {deal.phase !== 'ended' && deal.warnings && <DealWarnings warnings={deal.warnings} />}
-      <DealActions deal={deal} timezone={timezone} editor={editor} canManage={canManage} />
+            <Text variant="small" color="muted">
+              <Terms deal={deal} />
+            </Text>
+            <Text variant="small" color="muted">
+              {periodOf(deal)}
+            </Text>
+          </Stack>
+        </Summary>
+        {deal.phase !== 'scheduled' && <DealFiguresButton deal={deal} />}
+        {deal.phase !== 'ended' && deal.warnings && <DealWarnings warnings={deal.warnings} />}
+      </Stack>
+      <DealActions deal={deal} timezone={timezone} canManage={canManage} />
     </Card>
   );
 }
 
 const useStyles = makeStyles(({ colors, radius, space }) => ({
-  summary: { flexGrow: 1, flexDirection: 'row', alignItems: 'flex-start', gap: space.md },
+  facts: { flexGrow: 1 },
+  summary: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md },
   art: { padding: space.xs, backgroundColor: colors.dealSoft, borderRadius: radius.md },
   title: { flexShrink: 1 },
 }));

@@ -2,17 +2,20 @@ import { readCatalogFilters } from '@lukluk/domain/catalog/addresses';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { isNarrowed, NoMatches } from '../../../components/catalog/NoMatches';
+import { Picks } from '../../../components/catalog/Picks';
 import { ProductList } from '../../../components/catalog/ProductList';
 import { useAddressFilters } from '../../../components/catalog/useAddressFilters';
 import { useContacts } from '../../../components/catalog/useContacts';
 import { DealDetails } from '../../../components/deals/DealDetails';
-import { Button, Stack, Text } from '../../../components/kit';
+import { Button, Stack, Text, useLayout } from '../../../components/kit';
 import { useCountedVisit } from '../../../services/activity';
 import { useRefreshCatalog, useShopProducts } from '../../../services/catalog';
-import { useDealCategories } from '../../../services/deals';
+import { useBestOfDeal, useDealCategories } from '../../../services/deals';
 import { space } from '../../../theme/tokens';
 import { DealFilters } from './DealFilters';
 import { DealLead, FlyerButton } from './DealLead';
+
+const MOST_SEEN_AT_A_GLANCE = 12;
 
 function WholeShopButton({ shop, q, ...look }) {
   const { t } = useTranslation('deals');
@@ -37,6 +40,16 @@ function Announcement({ deal, shop, hasProducts }) {
   );
 }
 
+function BestOffers({ products }) {
+  const { t } = useTranslation('deals');
+  return (
+    <Stack gap="lg">
+      <Picks title={t('bestOffers')} picks={products} width={useLayout().contentWidth} />
+      <Text variant="heading">{t('allOffers')}</Text>
+    </Stack>
+  );
+}
+
 /** A live deal and its products. */
 export function DealCatalog({ deal, shop }) {
   const [filters, onFilter] = useAddressFilters(readCatalogFilters);
@@ -46,11 +59,14 @@ export function DealCatalog({ deal, shop }) {
     shop.id,
     isAnnouncement ? filters : { ...filters, deal: deal.id },
   );
+  // A long list is in the order of its names, so what the deal's picture showed may be far down.
+  const leadsWithBest = deal.productCount > MOST_SEEN_AT_A_GLANCE && !isNarrowed(filters);
+  const best = useBestOfDeal(deal.id, { enabled: leadsWithBest });
   useCountedVisit(shop.id, 'deal_visit', deal.id);
   return (
     <ProductList
       query={products}
-      isWaiting={categories.isLoading}
+      isWaiting={categories.isLoading || best.isLoading}
       layout={shop.layout}
       subject={[filters.q, filters.category].join()}
       header={
@@ -66,6 +82,9 @@ export function DealCatalog({ deal, shop }) {
                 filters={filters}
                 onFilter={onFilter}
               />
+              {leadsWithBest && !filters.sort && best.data?.length > 0 && (
+                <BestOffers products={best.data} />
+              )}
             </>
           )}
         </Stack>

@@ -2,6 +2,7 @@ import { startsText } from '@lukluk/domain/deals/wording';
 import { dealPath } from '@lukluk/domain/sharing/links';
 import { useTranslation } from 'react-i18next';
 import { ShopBar } from '../../../components/catalog/ShopBar';
+import { BannerRow } from '../../../components/deals/BannerRow';
 import { DealSurface } from '../../../components/deals/DealSurface';
 import { useForeignZoneName, useTitleOf } from '../../../components/deals/hooks';
 import {
@@ -14,12 +15,14 @@ import {
   QueryPlaceholder,
   Row,
   Screen,
+  Section,
   ShopTheme,
   Stack,
   Text,
+  useLayout,
 } from '../../../components/kit';
 import { useShop } from '../../../services/catalog';
-import { useDeal } from '../../../services/deals';
+import { useDeal, useLiveDeals } from '../../../services/deals';
 import { serverNow } from '../../../stores/serverClock';
 import { DealCatalog } from './DealCatalog';
 
@@ -37,12 +40,22 @@ function WaysOn({ shop, grow }) {
   );
 }
 
-function EndedDeal({ deal, title }) {
+/** Last week's post is still about, so it leads to this week's deals. */
+function EndedDeal({ deal: { shop }, title }) {
   const { t } = useTranslation('deals');
+  const { contentWidth } = useLayout();
+  const live = useLiveDeals({ shop: shop.id });
   return (
-    <EmptyState icon="hourglass-outline" title={t('ended')} message={t('endedHint', { title })}>
-      <WaysOn shop={deal.shop} />
-    </EmptyState>
+    <>
+      <EmptyState icon="hourglass-outline" title={t('ended')} message={t('endedHint', { title })}>
+        <WaysOn shop={shop} />
+      </EmptyState>
+      {live.deals.length > 0 && (
+        <Section title={t('onNow')}>
+          <BannerRow {...live} width={contentWidth} />
+        </Section>
+      )}
+    </>
   );
 }
 

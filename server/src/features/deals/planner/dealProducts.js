@@ -2,6 +2,7 @@ import { conflict, invalidFields } from '@lukluk/domain/api/problem';
 import { MAX_DEAL_PRODUCTS } from '@lukluk/domain/deals/planner/inputs';
 import difference from 'lodash/difference.js';
 import sql, { empty } from 'sql-template-tag';
+import { holdsText } from '../../../plumbing/db/holdsText.js';
 import { UNKNOWN_CATEGORY } from '../../catalog/inventory/refusals.js';
 import { productIsInCategory } from '../../catalog/listing.js';
 
@@ -84,3 +85,12 @@ export async function readPickableIds(db, businessId, { category }) {
   if (productIds.length <= MAX_DEAL_PRODUCTS) return { productIds };
   throw tooManyForDeal();
 }
+
+export const findAmong = (db, businessId, { productIds, q }) =>
+  db.row(sql`
+    select array(
+      select id from products
+      where business_id = ${businessId} and id = any(${productIds})
+        and ${holdsText(sql`name_en, name_fr, sku`, q)}
+      order by id
+    ) as product_ids`);

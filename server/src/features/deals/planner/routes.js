@@ -3,7 +3,7 @@ import { replyOnce } from '../../../plumbing/db/once.js';
 import { route } from '../../../plumbing/http/route.js';
 import { inBulkTransaction } from '../../changes/bulkTransaction.js';
 import { specialsRoutes } from '../specials/routes.js';
-import { readPickableIds } from './dealProducts.js';
+import { findAmong, readPickableIds } from './dealProducts.js';
 import {
   createDeal,
   deleteDeal,
@@ -54,6 +54,7 @@ const readingRoutes = ({ db, searchIndex }) => [
   route(endpoints.listPickableIds, ({ params, query }) =>
     readPickableIds(db, params.businessId, query),
   ),
+  route(endpoints.findAmongChosen, ({ params, body }) => findAmong(db, params.businessId, body)),
   route(endpoints.previewDeals, ({ params, query }) => previewDeals(db, params.businessId, query)),
   route(endpoints.previewProducts, ({ params, query }) =>
     previewProducts({ db, searchIndex }, params.businessId, query),

@@ -2,11 +2,10 @@
 // together, in one pass: comparing each pair of large deals product by product takes seconds.
 import { runTogether } from '@lukluk/domain/deals/planner/repeats';
 import {
+  doubtsAbout,
   hasOffers,
   isSale,
-  isSteepCut,
   NO_TERMS,
-  offersOf,
   saleCovers,
   termsAfter,
 } from '@lukluk/domain/deals/planner/terms';
@@ -113,18 +112,6 @@ export async function reviewDeals(db, businessId, deals, now) {
   });
 }
 
-async function findSteepCuts(db, businessId, terms) {
-  if (!hasOffers(terms)) return [];
-  const products = await db.rows(sql`
-    select id as product_id, name_en, name_fr, price_vt as regular_price_vt from products
-    where business_id = ${businessId} and id = any (${terms.productIds}) order by id`);
-  return products.flatMap((product) =>
-    offersOf(terms, product.productId)
-      .filter((offer) => isSteepCut(product.regularPriceVt, offer))
-      .map((offer) => ({ ...product, ...offer })),
-  );
-}
-
 export async function checkDeal(db, businessId, outline, now) {
   const terms = termsAfter(NO_TERMS, outline);
   const setsPrices = hasOffers(terms);
@@ -137,5 +124,8 @@ export async function checkDeal(db, businessId, outline, now) {
     hasDiscount: setsPrices || terms.percentOff !== null,
   };
   const [{ warnings, productCount }] = await reviewDeals(db, businessId, [deal], now);
-  return { ...warnings, productCount, steepCuts: await findSteepCuts(db, businessId, terms) };
+  const products = await db.rows(sql`
+    select id, name_en, name_fr, price_vt, stock, ${productIsListed('p')} as listed from products p
+    where business_id = ${businessId} and id = any (${terms.productIds}) order by id`);
+  return { ...warnings, productCount, ...doubtsAbout(terms, products) };
 }
