@@ -8,6 +8,8 @@ import { findListed, itemsOf, useApiQuery, usePagedQuery, useRefreshOnFocus } fr
 // Starts and ends are known ahead. Only a manager's edit has to be discovered by asking.
 const SCHEDULE_CHECK_MS = 60_000;
 const OVERDUE_CHECK_MS = 2000;
+// A screen shows two to six of them, and the server counts and weighs the products of each.
+const DEALS_A_PAGE = 6;
 
 export const dealKeys = { list: (filters) => ['catalog', 'deals', filters] };
 
@@ -16,7 +18,7 @@ export function useLiveDeals(filters) {
   const client = useQueryClient();
   const query = usePagedQuery(endpoints.listDeals, {
     queryKey: dealKeys.list(filters),
-    query: { ...filters, inTurns: true },
+    query: { ...filters, inTurns: true, limit: DEALS_A_PAGE },
     // Home's banners stand in until the best products come, and offline.
     placeholderData: () => client.getQueryData(dealKeys.list({ ...filters, best: undefined })),
   });

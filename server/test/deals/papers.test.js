@@ -106,6 +106,7 @@ test('a product on request is counted only where it is printed', async () => {
     [null, 3],
   ]) {
     const deal = await addDeal(shop, { productIds, percentOff });
+    assert.equal((await guest.get(`/deals/${deal.id}`)).productCount, count);
     for (const [page] of [
       await read(deal, 'flyer'),
       await pagesOf(guest, `/deals/${deal.id}/flyer`),

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, beforeEach, describe, it } from 'node:test';
 import sql from 'sql-template-tag';
-import { addDeal, addProduct, createShop } from '../../../test/support/factories.js';
+import { addCategory, addDeal, addProduct, createShop } from '../../../test/support/factories.js';
 import { startTestServer } from '../../../test/support/testServer.js';
 
 const server = await startTestServer();
@@ -108,7 +108,9 @@ describe('the list of deals', () => {
 
   it('counts only listed products', async () => {
     const hidden = await addProduct(shop, { visible: false });
-    await addDeal(shop, { productIds: [hammer.id, hidden.id] });
+    const backRoom = await addCategory(shop, { nameEn: 'Back room', visible: false });
+    const shelved = await addProduct(shop, { categoryId: backRoom.id });
+    await addDeal(shop, { productIds: [hammer.id, hidden.id, shelved.id] });
     assert.equal((await guest.get('/deals')).items[0].productCount, 1);
   });
 

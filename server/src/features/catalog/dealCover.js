@@ -20,31 +20,39 @@ const isListedInSale = (deal) => sql`
     productIsListed('covered'),
   ])}`;
 
-/** Selects the `id` of a deal's listed products. A discount passes over a price on request. */
+/**
+ * Selects a deal's listed products. A discount passes over a price on request. `offer_vt` is what
+ * a set price or multi-buy asks for each.
+ */
 export function listedProductsOf(alias) {
   const deal = raw(alias);
   return sql`
-    select covered.id from deal_products link,
+    select covered.*, least(set_price_vt, bundle_price_vt::float / bundle_qty) as offer_vt
+    from deal_products link,
       lateral (select * from products where id = link.product_id ${AS_WRITTEN}) covered
     where link.deal_id = ${deal}.id and ${checkedInTurn([productIsListed('covered')])}
       and (covered.price_vt is not null or not ${deal}.has_discount)
     union all
-    select id from products covered where ${isListedInSale(deal)} and price_vt is not null`;
+    select *, null from products covered where ${isListedInSale(deal)} and price_vt is not null`;
 }
 
-/** How many listed products a deal has. A sale's are counted without reading their rows. */
+/** How many rows `listedProductsOf` has in a listed shop. Indexes alone give it, however many. */
 export function listedProductCount(alias) {
   const deal = raw(alias);
-  // Given a join in place of the array, PostgreSQL may scan all products for each deal.
+  const ofShop = sql`business_id = ${deal}.business_id`;
   return sql`(
     case when ${deal}.is_sale then
       (select count(*) from products covered where ${isListedInSale(deal)}) - (
         select count(*) from product_index covered
         where ${isListedInSale(deal)} and regular_payable_vt = ${raw(String(ON_REQUEST))})
     else (
-      select count(*) from products covered
-      where id = any(array(select product_id from deal_products where deal_id = ${deal}.id))
-        and ${productIsListed('covered')})
+      select count(*) from (
+        select product_id from deal_products where deal_id = ${deal}.id
+        except select id from products
+        where ${ofShop} and (not visible or price_vt is null) and (not visible or ${deal}.has_discount)
+        except select id from products
+        where ${ofShop} and category_id = any(array(select id from categories where ${ofShop} and not listed))
+      ) listed)
     end)::int`;
 }
 

@@ -37,17 +37,18 @@ const TURN = sql`
 /** A page of the deals that are shown at `now`. In each turn, those ending soonest come first. */
 export async function readLiveDeals(db, { shop, town, inTurns, cursor, limit }, now) {
   const [endsAt, lastId, turn = 0] = readCursor(cursor, turnPosition) ?? [];
+  const page = sql`
+    select id, turn from (
+      select id, ends_at, ${inTurns ? TURN : sql`0`} as turn from deals d
+      where ${dealIsShown('d', now)} and business_id in (
+        select id from businesses b where ${shopIsListed('b')}
+        ${shop ? sql`and ${shopIsAt(shop)}` : empty}
+        ${town ? sql`and fold_text(b.town) = ${fold(town)}` : empty})
+    ) shown
+    ${lastId ? sql`where (turn, ends_at, id) > (${turn}, ${endsAt}, ${lastId})` : empty}
+    order by turn, ends_at, id limit ${limit + 1}`;
   const deals = await db.rows(
-    sql`
-      select * from (${selectDeals}) deal join (
-        select id, ${inTurns ? TURN : sql`0`} as turn from deals d
-        where ${dealIsShown('d', now)} and business_id in (
-          select id from businesses b where true
-          ${shop ? sql`and ${shopIsAt(shop)}` : empty}
-          ${town ? sql`and fold_text(b.town) = ${fold(town)}` : empty})
-      ) shown using (id)
-      ${lastId ? sql`where (turn, ends_at, id) > (${turn}, ${endsAt}, ${lastId})` : empty}
-      order by turn, ends_at, id limit ${limit + 1}`,
+    sql`select * from (${selectDeals}) deal join (${page}) page using (id) order by turn, ends_at, id`,
     { prepared: true },
   );
   return toPage(deals, limit, (deal) => [deal.endsAt, deal.id, deal.turn]);

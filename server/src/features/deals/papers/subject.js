@@ -1,17 +1,16 @@
 import { hash } from 'node:crypto';
 import { photoOf } from '@lukluk/domain/catalog/arrangement';
 import { mostProductsOn } from '@lukluk/domain/deals/papers/limits';
-import { isSale } from '@lukluk/domain/deals/planner/terms';
 import { dealPath } from '@lukluk/domain/sharing/links';
 import clamp from 'lodash/clamp.js';
 import pick from 'lodash/pick.js';
 import sql from 'sql-template-tag';
-import { listedProductCount, listedProductsOf } from '../../catalog/dealCover.js';
+import { listedProductCount } from '../../catalog/dealCover.js';
 import { readBestProducts } from '../bestProducts.js';
 
 /**
  * @typedef {object} Subject all that a deal's paper is drawn from
- * @property {object} deal with the `productCount` of those that can be printed
+ * @property {object} deal with its `productCount`
  * @property {object} shop
  * @property {object[]} products the best first, each with the deals that it has `at` that moment
  * @property {object[]} categories the listed ones that a sale names
@@ -29,15 +28,6 @@ const readShop = (db, { businessId }) =>
     select slug, name, tagline, address, town, phone, logo_url, theme_color, timezone,
       vat_registered, vat_rate, prices_include_vat
     from businesses where id = ${businessId}`);
-
-/** A deal's own count has each product that it names, even one on request that its discount passes over. */
-async function countPrintable(db, deal) {
-  if (isSale(deal)) return deal.productCount;
-  const { count } = await db.row(sql`
-    select count(*)::int from deals d, lateral (${listedProductsOf('d')}) printable
-    where d.id = ${deal.id}`);
-  return count;
-}
 
 /** The Subject of a deal that shoppers may know only the title and start of. */
 export const readAnnouncement = async ({ db, settings }, deal, { language }) => ({
@@ -57,7 +47,7 @@ export async function readSubject(services, deal, { paper, language, now }) {
   const [products] = await readBestProducts(db, [deal], mostProductsOn(paper, deal), at);
   return {
     ...(await readAnnouncement(services, deal, { language })),
-    deal: { ...deal, productCount: await countPrintable(db, deal) },
+    deal,
     at,
     products: products.map((it) => ({ ...pick(it, PRINTED), photoUrl: photoOf(it) })),
     categories: await db.rows(sql`
