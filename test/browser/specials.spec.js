@@ -54,7 +54,7 @@ test('forty pasted specials run for four weeks, and seven tins cost 1 200 VT', a
   const weeks = manager.getByRole('group', { name: 'Weekly specials' });
   await expect(weeks).toHaveText(
     ['11 Jan', '18 Jan', '25 Jan', '1 Feb'].map(
-      (day) => new RegExp(`Set prices on 39 products · 1 multi-buyMon ${day}`),
+      (day) => new RegExp(`Set prices on 39 products · 1\\smulti-buyMon ${day}`),
     ),
   );
 

@@ -169,7 +169,12 @@ describe('the planner', () => {
       notShown: false,
       overlaps,
     };
-    const checked = { ...warnings, productCount: 3, steepCuts: [], flaggedIds: [hidden.id, soldOut.id] };
+    const checked = {
+      ...warnings,
+      productCount: 3,
+      steepCuts: [],
+      flaggedIds: [hidden.id, soldOut.id],
+    };
     assert.deepEqual(await check(), checked);
     const deal = await addDeal(shop, outline);
     assert.deepEqual(await check(deal.id), checked);

@@ -48,6 +48,7 @@ function useFreshValues({ dirty, status, resetForm }, values, version) {
  *   joins its edits with someone else's or, with no `version`, amends what a lost try created.
  * @param {boolean} [options.sendsAll] fields, and not only the edited ones, as with no `version`
  * @param {boolean} [options.reviewsMerges] shows someone else's changes before it saves with them
+ * @param {boolean} [options.isLong] too much to draw between two keys
  * @param {string} [options.draftKey] under which unsaved edits are kept on the device
  * @param {string} [options.namespace] whose `errors` are tried first
  */
@@ -60,6 +61,7 @@ export function useForm({
   valuesOf,
   sendsAll = version === undefined,
   reviewsMerges = false,
+  isLong = false,
   draftKey,
   namespace,
 }) {
@@ -160,6 +162,7 @@ export function useForm({
 
   return {
     ...formik,
+    isLong,
     draft,
     merging,
     traits,

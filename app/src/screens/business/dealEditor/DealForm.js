@@ -56,6 +56,7 @@ function useDealForm({ id: businessId, timezone }, deal, start, unread) {
     toInput: (values) => inputOf(values, timezone),
     version: deal?.version,
     valuesOf: (saved) => valuesOf(saved, timezone),
+    isLong: true,
     draftKey: `deal/${businessId}/${deal?.id ?? 'new'}`,
     namespace: 'planner',
     async onSubmit(input, values) {

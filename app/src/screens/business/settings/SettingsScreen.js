@@ -48,6 +48,7 @@ export function SettingsScreen({ route, navigation }) {
     valuesOf: settingsOf,
     toInput: withoutHiddenRate,
     version: business.version,
+    isLong: true,
     draftKey: `settings/${businessId}`,
     async onSubmit(changes) {
       await update.mutateAsync(changes);
