@@ -1,3 +1,5 @@
+import { productFieldsBut } from '../catalog/inventory/inputs.js';
+
 export const MAX_IMPORT_MEGABYTES = 60;
 export const MAX_IMPORT_ROWS = 100_000;
 export const MAX_IMPORT_COLUMNS = 256;
@@ -8,8 +10,11 @@ export const OPTION_FIELDS = [1, 2, 3].map((place) => ({
   value: `option${place}Value`,
 }));
 
-/** An export's columns, in order. Rows with the same `group` are variants of one product. */
-export const EXPORT_FIELDS = [
+/** A product's fields that have one cell each. */
+export const CELL_FIELDS = productFieldsBut('categoryId', 'imageUrls');
+
+/** The exports of every release begin with these columns. */
+export const FIRST_EXPORT_FIELDS = [
   'sku',
   'nameEn',
   'nameFr',
@@ -20,8 +25,11 @@ export const EXPORT_FIELDS = [
   'visible',
   'descEn',
   'descFr',
-  'unit',
-  'featured',
+];
+
+/** An export's columns, in order. Rows with the same `group` are variants of one product. */
+export const EXPORT_FIELDS = [
+  ...new Set([...FIRST_EXPORT_FIELDS, ...CELL_FIELDS]),
   'group',
   'groupEn',
   'groupFr',

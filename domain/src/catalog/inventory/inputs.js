@@ -20,6 +20,7 @@ const MAX_STOCK = 1_000_000_000;
 export const MAX_CATEGORY_NAME_LENGTH = 120;
 const MAX_SORT_ORDER = 1_000_000;
 
+/** All that a shop says of a product. Its form, price lists and variants go by this one list. */
 export const productFields = {
   nameEn: nullableName(MAX_NAME_LENGTH),
   nameFr: nullableName(MAX_NAME_LENGTH),
@@ -35,6 +36,12 @@ export const productFields = {
   imageUrls: z.array(pictureUrl).max(MAX_PRODUCT_PICTURES),
   visible: z.boolean(),
 };
+
+/** What a new product has unless it is given. Its other fields are blank. */
+export const PRODUCT_DEFAULTS = { categoryId: null, imageUrls: [], visible: true, featured: false };
+
+export const productFieldsBut = (...leftOut) =>
+  Object.keys(productFields).filter((field) => !leftOut.includes(field));
 
 const categoryFields = {
   nameEn: nullableName(MAX_CATEGORY_NAME_LENGTH),

@@ -1,12 +1,22 @@
 import { z } from 'zod/v3';
 import { fold } from '../../text/fold.js';
 import { changesTo, fault, id, requiredName } from '../../validation/fields.js';
-import { productFields, withAName } from '../inventory/inputs.js';
+import { productFields, productFieldsBut, withAName } from '../inventory/inputs.js';
 
 export const MAX_OPTIONS = 3;
 export const MAX_VARIANTS = 250;
 export const MAX_GROUPS_AT_ONCE = 500;
 export const MAX_OPTION_LENGTH = 60;
+
+/** What a new variant takes from the others. */
+export const SHARED_FIELDS = productFieldsBut(
+  'nameEn',
+  'nameFr',
+  'priceVt',
+  'sku',
+  'stock',
+  'imageUrls',
+);
 
 const optionTexts = z.array(requiredName(MAX_OPTION_LENGTH)).min(1).max(MAX_OPTIONS);
 

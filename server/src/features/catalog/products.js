@@ -1,13 +1,18 @@
+import { productFieldsBut } from '@lukluk/domain/catalog/inventory/inputs';
+import { productShape } from '@lukluk/domain/catalog/shapes';
 import { priceAt } from '@lukluk/domain/deals/prices';
 import sql, { empty } from 'sql-template-tag';
+import { columnsOf } from '../../plumbing/db/fragments.js';
 import { liveSalesOver } from './dealCover.js';
 import { dealIsLive, productIsListed, productIsSwitchedOn } from './listing.js';
 import { AS_WRITTEN } from './lists/fragments.js';
 
+const SHOWN_FIELDS = productFieldsBut('imageUrls').filter((field) => field in productShape.shape);
+
 /** What shoppers and members alike get of a product `p`. pg reads JSON faster than arrays. */
 export const COMMON_COLUMNS = sql`
-  p.id, p.business_id, p.category_id, p.name_en, p.name_fr, p.sku, p.stock, p.price_vt, p.unit,
-  p.featured, to_json(p.image_urls) as image_urls, to_json(p.option_values) as option_values,
+  p.id, p.business_id, ${columnsOf('p', SHOWN_FIELDS)},
+  to_json(p.image_urls) as image_urls, to_json(p.option_values) as option_values,
   (select summary from group_summaries where group_id = p.group_id) as "group"`;
 
 export const liveDealsColumn = (now) => sql`

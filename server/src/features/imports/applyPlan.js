@@ -1,6 +1,9 @@
+import { PRODUCT_DEFAULTS } from '@lukluk/domain/catalog/inventory/inputs';
+import { CELL_FIELDS } from '@lukluk/domain/imports/priceLists';
 import chunk from 'lodash/chunk.js';
 import partition from 'lodash/partition.js';
-import sql from 'sql-template-tag';
+import snakeCase from 'lodash/snakeCase.js';
+import sql, { raw } from 'sql-template-tag';
 import { jsonb } from '../../plumbing/db/fragments.js';
 import { saveGroups, storeGroups } from '../catalog/variants/groups.js';
 import { GROUP_FIELDS } from './planning/groupPlan.js';
@@ -8,12 +11,24 @@ import { GROUP_FIELDS } from './planning/groupPlan.js';
 // Triggers cost less with many rows a statement, and memory with few.
 const ROWS_A_STATEMENT = 5000;
 
-const asTable = (products) => sql`
-  jsonb_to_recordset(${jsonb(products)}) as given (
-    id bigint, "categoryId" bigint, sku text, "nameEn" text, "nameFr" text, "descEn" text,
-    "descFr" text, "priceVt" integer, stock integer, visible boolean, unit text, featured boolean,
-    "groupId" bigint, "optionValues" text[], fields text[]
-  )`;
+const COLUMNS = [...CELL_FIELDS, 'categoryId', 'groupId', 'optionValues'].map((field) => [
+  field,
+  snakeCase(field),
+]);
+
+/** Products as `records` by column, and the `columns` that any of them gives, each after a comma. */
+function asRecords(products) {
+  const given = new Set();
+  const records = products.map((product) => {
+    const record = { id: product.id };
+    for (const [field, column] of COLUMNS) {
+      record[column] = product[field];
+      if (product[field] !== undefined) given.add(column);
+    }
+    return record;
+  });
+  return { records: jsonb(records), columns: raw(['', ...given].join(', ')) };
+}
 
 /** Stores categories after their siblings, in the file's order, and gives each its `id`. */
 async function insertCategories(tx, businessId, categories) {
@@ -28,32 +43,22 @@ async function insertCategories(tx, businessId, categories) {
   }
 }
 
-const insertProducts = (tx, products, { businessId, now }) =>
-  tx.rows(sql`
-    insert into products (id, business_id, category_id, sku, name_en, name_fr, desc_en, desc_fr,
-      price_vt, stock, visible, unit, featured, group_id, option_values, updated_at)
-    overriding system value
-    select id, ${businessId}, "categoryId", sku, "nameEn", "nameFr", "descEn", "descFr",
-      "priceVt", stock, visible, unit, featured, "groupId", "optionValues", ${now}
-    from ${asTable(products)}`);
+function insertProducts(tx, products, { businessId, now }) {
+  const { records, columns } = asRecords(products);
+  return tx.rows(sql`
+    insert into products (id, business_id, updated_at ${columns}) overriding system value
+    select id, ${businessId}, ${now} ${columns}
+    from jsonb_populate_recordset(null::products, ${records})`);
+}
 
-const updateProducts = (tx, changes, { now }) =>
-  tx.rows(sql`
-    update products p set
-      category_id = coalesce(given."categoryId", p.category_id),
-      sku = coalesce(given.sku, p.sku),
-      name_en = coalesce(given."nameEn", p.name_en),
-      name_fr = coalesce(given."nameFr", p.name_fr),
-      desc_en = coalesce(given."descEn", p.desc_en),
-      desc_fr = coalesce(given."descFr", p.desc_fr),
-      price_vt = case when 'priceVt' = any (fields) then given."priceVt" else p.price_vt end,
-      stock = case when 'stock' = any (fields) then given.stock else p.stock end,
-      visible = coalesce(given.visible, p.visible),
-      unit = coalesce(given.unit, p.unit),
-      featured = coalesce(given.featured, p.featured),
-      version = p.version + 1,
+function updateProducts(tx, changes, { now }) {
+  const { records, columns } = asRecords(changes);
+  return tx.rows(sql`
+    update products p
+    set (version ${columns}) = (select version + 1 ${columns} from jsonb_populate_record(p, given)),
       updated_at = ${now}
-    from ${asTable(changes)} where p.id = given.id`);
+    from jsonb_array_elements(${records}) given where p.id = (given ->> 'id')::bigint`);
+}
 
 /** New products get their ids first, so that their groups and notes can name them. */
 async function reserveIds(tx, steps) {
@@ -64,7 +69,7 @@ async function reserveIds(tx, steps) {
 
 const idOf = ({ product, newId }) => product?.id ?? newId;
 
-const toRecord = (step) => ({ ...step.values, id: idOf(step), categoryId: step.category?.id });
+const toProduct = (step) => ({ ...step.values, id: idOf(step), categoryId: step.category?.id });
 
 const toGroup = (group) => ({
   ...group,
@@ -101,12 +106,9 @@ export async function applyPlan(tx, plan, context) {
 
   const editsProduct = ({ values }) =>
     Object.keys(values).some((field) => !GROUP_FIELDS.includes(field));
-  for (const steps of chunk(
-    [...plan.updated.filter(editsProduct), ...plan.hidden],
-    ROWS_A_STATEMENT,
-  )) {
-    const changes = steps.map((step) => ({ ...toRecord(step), fields: Object.keys(step.values) }));
-    await updateProducts(tx, changes, context);
+  const edits = [...plan.updated.filter(editsProduct), ...plan.hidden];
+  for (const steps of chunk(edits, ROWS_A_STATEMENT)) {
+    await updateProducts(tx, steps.map(toProduct), context);
   }
 
   // A product that is stored in its group is indexed once, and not twice.
@@ -114,12 +116,12 @@ export async function applyPlan(tx, plan, context) {
   const [newGroups, otherGroups] = partition(plan.groups, isAllNew);
   const places = await startGroups(tx, businessId, newGroups);
 
-  const defaults = { stock: defaultStock, visible: true, featured: false };
+  const defaults = { ...PRODUCT_DEFAULTS, stock: defaultStock };
   for (const steps of chunk(plan.created, ROWS_A_STATEMENT)) {
     await reserveIds(tx, steps);
     await insertProducts(
       tx,
-      steps.map((step) => ({ ...defaults, ...toRecord(step), ...places.get(step) })),
+      steps.map((step) => ({ ...defaults, ...toProduct(step), ...places.get(step) })),
       context,
     );
   }

@@ -4,6 +4,7 @@ import chunk from 'lodash/chunk.js';
 import Papa from 'papaparse';
 import { stringsIn } from '../../plumbing/strings.js';
 import { defuseFormulas } from './formulas.js';
+import { headingOf } from './reading/headings.js';
 import { atOneMoment, readCatalog, readShop } from './storedCatalog.js';
 
 // As one string, a large catalog would take many times its size in memory.
@@ -36,20 +37,18 @@ export async function exportPriceList(db, { businessId, language, now }) {
     return typeof value === 'string' ? defuseFormulas(value) : value;
   }
 
-  function toLines(rows) {
-    const cells = rows.map((row) =>
-      EXPORT_FIELDS.map((field) => toCell(row[field] ?? unstated[field])),
-    );
-    return Buffer.from(`${Papa.unparse(cells, { delimiter })}\r\n`);
-  }
+  const toCells = (row) => EXPORT_FIELDS.map((field) => toCell(row[field] ?? unstated[field]));
+  const toLines = (rows) => Buffer.from(`${Papa.unparse(rows, { delimiter })}\r\n`);
 
   return {
     name: `${slug}-${shopDate(now, timezone)}.csv`,
     csv: Buffer.concat([
       // Without the mark, Excel would not read the file as UTF-8.
       Buffer.from(Papa.BYTE_ORDER_MARK),
-      toLines([t('headings', { returnObjects: true })]),
-      ...chunk(products, ROWS_AT_A_TIME).map((some) => toLines(some.map(withVariantColumns))),
+      toLines([EXPORT_FIELDS.map((field) => headingOf(language, field))]),
+      ...chunk(products, ROWS_AT_A_TIME).map((some) =>
+        toLines(some.map(withVariantColumns).map(toCells)),
+      ),
     ]),
   };
 }

@@ -1,6 +1,8 @@
 import { notFound } from '@lukluk/domain/api/problem';
+import { CELL_FIELDS } from '@lukluk/domain/imports/priceLists';
 import once from 'lodash/once.js';
 import sql from 'sql-template-tag';
+import { columnsOf } from '../../plumbing/db/fragments.js';
 import { machineFieldsOf, PRODUCT_TEXTS } from '../translation/marks.js';
 import { pathsById } from './categoryPaths.js';
 import { nameKey, optionsText } from './planning/keys.js';
@@ -23,20 +25,20 @@ export const atOneMoment = (db, read) =>
 async function readProducts(tx, businessId, paths) {
   await tx.rows(sql`
     declare shop_products cursor for
-    select id, category_id, sku, name_en, name_fr, desc_en, desc_fr, price_vt, stock, visible, unit,
-      featured, group_id, option_values, said as last_imported, origin,
-      ${machineFieldsOf('p', PRODUCT_TEXTS)}
+    select id, category_id, ${columnsOf('p', CELL_FIELDS)}, group_id, option_values,
+      said as last_imported, origin, ${machineFieldsOf('p', PRODUCT_TEXTS)}
     from products p
       left join last_imported on last_imported.product_id = id
       left join product_origins on product_origins.product_id = id
     where business_id = ${businessId} order by id`);
-  const withPaths = (item) => item && { ...paths.get(item.categoryId), ...item };
+  const addPaths = (item) => item && Object.assign(item, paths.get(item.categoryId));
   const products = [];
   let rows;
   do {
     // All at once, they would be in memory twice.
     rows = await tx.rows(sql`fetch 2000 from shop_products`);
-    products.push(...rows.map((row) => ({ ...withPaths(row), origin: withPaths(row.origin) })));
+    for (const { origin } of rows) addPaths(origin);
+    products.push(...rows.map(addPaths));
   } while (rows.length > 0);
   await tx.rows(sql`close shop_products`);
   return products;

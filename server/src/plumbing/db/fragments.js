@@ -7,6 +7,10 @@ const givenColumns = (fields) =>
     .filter(([, value]) => value !== undefined)
     .map(([name, value]) => ({ column: raw(snakeCase(name)), value }));
 
+/** `t.a, t.b` */
+export const columnsOf = (alias, names) =>
+  raw(names.map((name) => `${alias}.${snakeCase(name)}`).join(', '));
+
 /** `(a, b) values ($1, $2)`. Fields left undefined take their column's default. */
 export function insertion(fields) {
   const given = givenColumns(fields);

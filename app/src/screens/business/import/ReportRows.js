@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ListGroup, ListRow, Section, Stack, Text, Toggle } from '../../../components/kit';
 import { useErrorText } from '../../../i18n/errorText';
-import { rowName } from './wording';
+import { fieldName, rowName } from './wording';
 
 const SHOWN_AT_FIRST = 5;
 const SHOWN_PER_STEP = 50;
@@ -42,7 +42,7 @@ function FaultList(list) {
   const { t } = useTranslation('imports');
   const errorText = useErrorText('imports');
   const cellOf = ({ field, value }) =>
-    field && t('rows.cell', { field: t(`fields.${field}`), value });
+    field && t('rows.cell', { field: fieldName(t, field), value });
   const isAcrossSheets = ({ sheet, otherSheet }) => otherSheet && otherSheet !== sheet;
   return (
     <RowList
@@ -112,7 +112,7 @@ const describeChanges =
     subtitle: changes
       .map(({ field, from, to }) =>
         t(keyOf(field, from), {
-          field: t(`fields.${field}`),
+          field: fieldName(t, field),
           from: written(t, field, from),
           to: written(t, field, to),
         }),

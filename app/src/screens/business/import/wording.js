@@ -6,5 +6,7 @@ export function firstFew(t, { names, count = names.length }, most = 3) {
   return count > most ? `${first} ${t('rows.andMore', { count: count - most })}` : first;
 }
 
+export const fieldName = (t, field) => t([`fields.${field}`, `inventory:fields.${field}`]);
+
 export const rowName = (t, { sheet, row }) =>
   t(sheet ? 'rows.inSheet' : 'rows.row', { sheet, row });

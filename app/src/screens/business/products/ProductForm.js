@@ -1,5 +1,11 @@
-import { MAX_PRODUCT_PICTURES, newProduct } from '@lukluk/domain/catalog/inventory/inputs';
+import {
+  MAX_PRODUCT_PICTURES,
+  newProduct,
+  PRODUCT_DEFAULTS,
+  productFields,
+} from '@lukluk/domain/catalog/inventory/inputs';
 import { useNavigation } from '@react-navigation/native';
+import mapValues from 'lodash/mapValues';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Form, SubmitButton, useForm } from '../../../components/form';
@@ -19,26 +25,11 @@ import { ListingFields } from './ListingFields';
 import { SaleFields } from './SaleFields';
 import { VariantsCard } from './VariantsCard';
 
-const BLANK = {
-  nameEn: '',
-  nameFr: '',
-  descEn: '',
-  descFr: '',
-  priceVt: '',
-  // Left for the owner to fill in: a default of 0 would list the product as sold out.
-  stock: '',
-  sku: '',
-  unit: '',
-  categoryId: null,
-  imageUrls: [],
-  visible: true,
-  featured: false,
-};
+// The stock too is left for the owner to fill in: a default of 0 would list the product as sold out.
+const BLANK = { ...mapValues(productFields, () => ''), ...PRODUCT_DEFAULTS };
 
 const valuesOf = (product = BLANK) => ({
-  ...Object.fromEntries(
-    Object.entries(BLANK).map(([name, blank]) => [name, product[name] ?? blank]),
-  ),
+  ...mapValues(BLANK, (blank, name) => product[name] ?? blank),
   // Null is not a blank here: it is on request, or not counted.
   priceVt: product.priceVt,
   stock: product.stock,

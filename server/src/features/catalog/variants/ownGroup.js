@@ -1,5 +1,6 @@
 // One group as its form edits it: its variants' own fields too, and new variants.
 import { notFound, staleVersion } from '@lukluk/domain/api/problem';
+import { SHARED_FIELDS } from '@lukluk/domain/catalog/variants/inputs';
 import { variantName } from '@lukluk/domain/catalog/variants/names';
 import { inOptionOrder } from '@lukluk/domain/catalog/variants/optionValues';
 import { typedPartOf } from '@lukluk/domain/translation/machineTexts';
@@ -12,8 +13,6 @@ import sql from 'sql-template-tag';
 import { machineFieldsOf, NAMES } from '../../translation/marks.js';
 import { changeProduct, createProduct, ownProductColumns } from '../inventory/products.js';
 import { dissolveGroups, lockGroups, saveGroups } from './groups.js';
-
-const SHARED_FIELDS = ['categoryId', 'descEn', 'descFr', 'unit', 'visible', 'featured'];
 
 export async function readOwnGroup(db, { businessId, groupId }) {
   const group = await db.row(sql`

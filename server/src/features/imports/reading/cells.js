@@ -3,11 +3,12 @@ import { MAX_CATEGORY_DEPTH } from '@lukluk/domain/catalog/categoryTree';
 import {
   MAX_CATEGORY_NAME_LENGTH,
   MAX_NAME_LENGTH,
+  PRODUCT_DEFAULTS,
   productFields,
 } from '@lukluk/domain/catalog/inventory/inputs';
 import { MAX_OPTION_LENGTH } from '@lukluk/domain/catalog/variants/inputs';
 import { numberReader, priceReader } from '@lukluk/domain/imports/numbers';
-import { OPTION_FIELDS } from '@lukluk/domain/imports/priceLists';
+import { CELL_FIELDS, OPTION_FIELDS } from '@lukluk/domain/imports/priceLists';
 import { MAX_AMOUNT_VT } from '@lukluk/domain/money/amounts';
 import { fieldFaults } from '@lukluk/domain/validation/fieldFaults';
 import { fault, NUMBER_FAULTS, text } from '@lukluk/domain/validation/fields';
@@ -37,7 +38,7 @@ const badNumber = (code) =>
 function checked(schema, input) {
   if (input === '') return {};
   const { data, error } = schema.safeParse(input);
-  return error ? { fault: fieldFaults(error).input } : { value: data };
+  return error ? { fault: fieldFaults(error).input } : { value: data ?? undefined };
 }
 
 const categoryPath = text(2 * MAX_CATEGORY_DEPTH * MAX_CATEGORY_NAME_LENGTH).refine(
@@ -106,10 +107,11 @@ export function cellReaders({ prices, stocks, isExact }) {
   // These come again on row after row.
   const category = memoize(textOf(categoryPath));
   const option = memoize(textOf(text(MAX_OPTION_LENGTH)));
+  const usualReader = (field) =>
+    typeof PRODUCT_DEFAULTS[field] === 'boolean' ? readFlag : textOf(productFields[field]);
   return {
+    ...Object.fromEntries(CELL_FIELDS.map((field) => [field, usualReader(field)])),
     sku: textOf(productFields.sku, asCode),
-    nameEn: name,
-    nameFr: name,
     descEn: description,
     descFr: description,
     priceVt: priceCells(prices),
@@ -121,9 +123,7 @@ export function cellReaders({ prices, stocks, isExact }) {
     categoryFr: category,
     subcategory: category,
     subsubcategory: category,
-    visible: readFlag,
     hidden: readHidden,
-    featured: readFlag,
     group: textOf(text(MAX_NAME_LENGTH), asCode),
     groupEn: name,
     groupFr: name,

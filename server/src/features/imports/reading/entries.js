@@ -1,10 +1,10 @@
 // Reads a table's rows. A blank cell gives no value, which is why it never erases one.
 import mapValues from 'lodash/mapValues.js';
-import { stringsIn } from '../../../plumbing/strings.js';
 import { joinPath } from '../categoryPaths.js';
 import { plainText } from '../formulas.js';
 import { excerpt, rowFault } from '../refusals.js';
 import { cellReaders } from './cells.js';
+import { headingOf } from './headings.js';
 import { columnsInAnyLanguage, fieldIn, kindOfField, languageOf } from './languages.js';
 import { findSections } from './sections.js';
 import { cellsUnder } from './table.js';
@@ -39,7 +39,7 @@ const hasProduct = (texts) => Object.keys(texts).some((field) => field !== 'grou
 
 function cellFault(fault, field, cell) {
   const value = excerpt(cell);
-  const heading = stringsIn('en', 'exports')([`headings.${field}`, `imports:fields.${field}`]);
+  const heading = headingOf('en', field);
   return { ...fault, field, value, message: `${heading} "${value}": ${fault.message}.` };
 }
 

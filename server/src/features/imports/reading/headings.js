@@ -1,6 +1,21 @@
 /* eslint-disable no-restricted-syntax -- These are headings to recognise, not wording. */
-import { OPTION_FIELDS } from '@lukluk/domain/imports/priceLists';
+import { CELL_FIELDS, FIRST_EXPORT_FIELDS, OPTION_FIELDS } from '@lukluk/domain/imports/priceLists';
 import { wordsOf } from '@lukluk/domain/text/fold';
+import { LANGUAGES } from '@lukluk/domain/text/languages';
+import difference from 'lodash/difference.js';
+import { stringsIn } from '../../../plumbing/strings.js';
+
+/** What an export calls a field: its label in the form, unless it has a heading of its own. */
+export const headingOf = (language, field) =>
+  stringsIn(
+    language,
+    'exports',
+  )([`headings.${field}`, `imports:fields.${field}`, `inventory:fields.${field}`]);
+
+const OUR_HEADINGS = difference(CELL_FIELDS, FIRST_EXPORT_FIELDS).map((field) => [
+  field,
+  { any: LANGUAGES.map((language) => headingOf(language, field)).join() },
+]);
 
 const OPTION_HEADINGS = OPTION_FIELDS.flatMap(({ name, value }, at) =>
   [
@@ -18,6 +33,7 @@ const OPTION_HEADINGS = OPTION_FIELDS.flatMap(({ name, value }, at) =>
 
 // By kind and language, the surest first. `any` holds words that tell no language.
 const HEADINGS = {
+  ...Object.fromEntries(OUR_HEADINGS),
   sku: {
     any: `sku, product sku, item sku, variant sku, sku code, ugs, item code, product code, stock code,
       code article, code produit, référence, réf, référence article, référence produit, réf article,

@@ -1,12 +1,11 @@
 // What some programs' exports mean beyond their headings.
 import { fold } from '@lukluk/domain/text/fold';
 import { LANGUAGES } from '@lukluk/domain/text/languages';
-import { EXPORT_FIELDS } from '@lukluk/domain/imports/priceLists';
+import { FIRST_EXPORT_FIELDS } from '@lukluk/domain/imports/priceLists';
 import maxBy from 'lodash/maxBy.js';
 import mapValues from 'lodash/mapValues.js';
-import { stringsIn } from '../../../plumbing/strings.js';
 import { namesInPath } from '../categoryPaths.js';
-import { headingKey } from './headings.js';
+import { headingKey, headingOf } from './headings.js';
 import { yesOrNo } from './words.js';
 
 /**
@@ -93,11 +92,8 @@ const MYOB = {
   }),
 };
 
-// Exports have always begun with these columns.
-const FIRST_EXPORT_FIELDS = EXPORT_FIELDS.slice(0, EXPORT_FIELDS.indexOf('unit'));
-
 const OUR_EXPORTS = LANGUAGES.map((language) => ({
-  signs: FIRST_EXPORT_FIELDS.map((field) => stringsIn(language, 'exports')(`headings.${field}`)),
+  signs: FIRST_EXPORT_FIELDS.map((field) => headingOf(language, field)),
   isOurs: true,
 }));
 

@@ -1,5 +1,9 @@
 // Finds the rows that are sizes or colours of one product.
-import { MAX_OPTION_LENGTH, optionsKey } from '@lukluk/domain/catalog/variants/inputs';
+import {
+  MAX_OPTION_LENGTH,
+  optionsKey,
+  SHARED_FIELDS,
+} from '@lukluk/domain/catalog/variants/inputs';
 import { variantName } from '@lukluk/domain/catalog/variants/names';
 import { OPTION_FIELDS } from '@lukluk/domain/imports/priceLists';
 import { requiredText } from '@lukluk/domain/validation/fields';
@@ -16,7 +20,7 @@ import { mainName, nameKey, optionsText } from '../planning/keys.js';
  */
 
 const NAMES = ['nameEn', 'nameFr'];
-const SHARED = ['descEn', 'descFr', 'categoryEn', 'categoryFr', 'visible', 'featured', 'unit'];
+const SHARED = [...SHARED_FIELDS, 'categoryEn', 'categoryFr'];
 const LAYOUT_FIELDS = new Set(['group', ...OPTION_FIELDS.flatMap(Object.values)]);
 
 const hasOptions = (values) => OPTION_FIELDS.some(({ value }) => values[value]);

@@ -15,7 +15,7 @@ import {
   Text,
 } from '../../../../components/kit';
 import { useErrorText } from '../../../../i18n/errorText';
-import { firstFew } from '../wording';
+import { fieldName, firstFew } from '../wording';
 
 const isUsed = ({ heading, example }) => heading || example;
 
@@ -25,7 +25,7 @@ function ColumnsSheet({ columns, onChoose, onClose }) {
   const [fields, setFields] = useState(columns.map(({ field }) => field));
   const options = [null, ...IMPORT_FIELDS].map((value) => ({
     value,
-    label: t(`fields.${value ?? 'none'}`),
+    label: fieldName(t, value ?? 'none'),
   }));
 
   // A field has one column, so it leaves the one that had it.
@@ -90,7 +90,7 @@ function ColumnsCard({ title, hint, sheet, disabled, onChoose }) {
               </Text>
               <Icon name="arrow-forward" size={14} color="muted" />
               <Text variant="label" color="brandText" grow>
-                {t(`fields.${column.field}`)}
+                {fieldName(t, column.field)}
               </Text>
             </Row>
           ))}
