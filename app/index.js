@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import './src/navigation/deferred/headStart';
 import Constants from 'expo-constants';
 import { createHttpApi } from './src/api/httpApi';
 import { App } from './src/App';

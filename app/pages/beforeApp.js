@@ -75,9 +75,13 @@ function fitToViewer() {
 
 const noteScroll = () => findDrawing()?.setAttribute('data-scrolled', true);
 
+/** The first use of Intl takes a cheap phone over 0.1 s, which it can spare while it waits. */
+const warmUpIntl = () => new Date().toLocaleString(undefined, { timeZone: 'UTC' });
+
 document.addEventListener('click', keepTap);
 document.addEventListener('scroll', noteScroll, { capture: true });
 document.addEventListener('readystatechange', showPicturesInView, { once: true });
 document.documentElement.dataset.picturesWait = '';
 showChosen();
 fitToViewer();
+window.requestIdleCallback?.(warmUpIntl);

@@ -1,16 +1,15 @@
-import { readdir, readFile, writeFile } from 'node:fs/promises';
+import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { writeIconFonts } from './webIconFont.mjs';
 
-/** Declares the icon font, and moves the scripts ahead of the drawing that the server puts in. */
+const SCRIPT = /<script src="(.*?)".*?<\/script>/;
+
+/** Declares the icons' fonts, and moves the script ahead of the drawing that the server puts in. */
 export async function finishAppPage(folder) {
-  const font = (await readdir(folder, { recursive: true })).find((file) => file.endsWith('.ttf'));
   const path = join(folder, 'index.html');
   const page = await readFile(path, 'utf8');
-  const scripts = /<script .*?<\/script>/g;
-  const head = [
-    ...page.match(scripts),
-    `<link rel="preload" href="/${font}" as="font" crossorigin>`,
-    `<style>@font-face{font-family:lukluk-icons;src:url(/${font});font-display:block}</style>`,
-  ];
-  await writeFile(path, page.replace(scripts, '').replace('</head>', `${head.join('')}</head>`));
+  const [script, address] = page.match(SCRIPT);
+  const fonts = await writeIconFonts(folder, await readFile(join(folder, address), 'utf8'));
+  const head = `${script}<style>${fonts}</style></head>`;
+  await writeFile(path, page.replace(script, '').replace('</head>', head));
 }

@@ -18,7 +18,7 @@ const AS_FOR_THE_WEB = {
   alias: { 'react-native': 'react-native-web' },
   resolveExtensions: [...ENDINGS.map((ending) => `.web${ending}`), ...ENDINGS],
   mainFields: ['module', 'main'],
-  loader: { '.js': 'jsx', '.png': 'empty', '.ttf': 'empty' },
+  loader: { '.js': 'jsx', '.png': 'empty' },
   jsx: 'automatic',
   tsconfigRaw: {},
   define: {

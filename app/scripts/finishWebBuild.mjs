@@ -1,5 +1,5 @@
-// Runs after `expo export`: bundles the screens for the server, adds the service worker, then
-// compresses each file once for all visitors.
+// Runs after `expo export`: bundles the screens for the server, tunes the scripts, adds the service
+// worker, then compresses each file once for all visitors.
 import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
@@ -7,13 +7,17 @@ import { brotliCompress, gzip } from 'node:zlib';
 import { finishAppPage } from './appPage.mjs';
 import { bundlePages } from './bundlePages.mjs';
 import { writeServiceWorker } from './serviceWorker.mjs';
+import { tuneScript } from './tuneScript.mjs';
 
 const FOLDER = 'dist';
-const COMPRESSIBLE = /\.(js|css|ttf|ico)$/;
+const APP_SCRIPT = /(index|parts)-\w+\.js$/;
+const COMPRESSIBLE = /\.(js|css|ico)$/;
 const COMPRESSORS = { br: promisify(brotliCompress), gz: promisify(gzip) };
 
-const filesLike = async (pattern) =>
-  (await readdir(FOLDER, { recursive: true })).filter((file) => pattern.test(file));
+async function forFilesLike(pattern, work) {
+  const files = (await readdir(FOLDER, { recursive: true })).filter((file) => pattern.test(file));
+  await Promise.all(files.map((file) => work(join(FOLDER, file))));
+}
 
 async function precompress(file) {
   const bytes = await readFile(file);
@@ -24,5 +28,6 @@ async function precompress(file) {
 
 await bundlePages('dist-pages');
 await finishAppPage(FOLDER);
+await forFilesLike(APP_SCRIPT, tuneScript);
 await writeServiceWorker(FOLDER);
-await Promise.all((await filesLike(COMPRESSIBLE)).map((file) => precompress(join(FOLDER, file))));
+await forFilesLike(COMPRESSIBLE, precompress);

@@ -20,7 +20,7 @@ export const writeServiceWorker = (folder) =>
   generateSW({
     swDest: join(folder, 'service-worker.js'),
     globDirectory: folder,
-    globPatterns: ['index.html', '**/*.{js,css,ttf}'],
+    globPatterns: ['index.html', '**/*.{js,css,woff2}'],
     globIgnores: ['**/sentry-*.js'],
     dontCacheBustURLsMatching: /[0-9a-f]{32}/,
     maximumFileSizeToCacheInBytes: MAX_SCRIPT_BYTES,

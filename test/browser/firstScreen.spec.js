@@ -1,15 +1,24 @@
+import { PICTURE_SIZES } from '@lukluk/domain/media/pictures';
 import { drawIcon, uploadPicture } from '../../dev/demo/pictures.js';
 import { addCategory, addDeal, addProduct, createShop } from '../support/factories.js';
 import { expect, test } from './fixtures.js';
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
 const drawing = (page) => page.locator('#first-screen');
+const loadIcons = (page) =>
+  page.evaluate(() => Promise.all([...document.fonts].map((font) => font.load())));
+
+/** Keeps the requests that match `pattern` waiting, until the function that it returns is called. */
+async function holdBack(page, pattern) {
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  await page.route(pattern, (route) => released.then(() => route.continue()));
+  return release;
+}
 
 /** Opens a path with the app's script held back. The function that it returns lets the app start. */
 async function openEarly(page, path) {
-  let release;
-  const released = new Promise((resolve) => (release = resolve));
-  await page.route('**/index-*.js', (route) => released.then(() => route.continue()));
+  const release = await holdBack(page, '**/index-*.js');
   await page.goto(path, { waitUntil: 'commit' });
   await expect(drawing(page)).toHaveAttribute('data-width', String(page.viewportSize().width));
   return async function startApp() {
@@ -62,7 +71,7 @@ for (const [width, colorScheme] of [
     const paths = ['/', '/search?q=bolt', shopPath, `/shops/${listShop.slug}`];
     for (const path of [...paths, `/products/${hammer.id}`, '/deals', `/deals/${deal.id}`]) {
       const startApp = await openEarly(page, path);
-      await page.evaluate(() => document.fonts.load('20px lukluk-icons'));
+      await loadIcons(page);
       const drawn = await page.evaluate(textsInView);
       expect(drawn.length, path).toBeGreaterThan(10);
       await startApp();
@@ -123,11 +132,27 @@ test('until the script has come, a picture is fetched only once it is in view', 
   for (let size = 1; size <= 14; size++) await addProduct(shop, { nameEn: `Bolt ${size}` });
   await addProduct(shop, { imageUrls: [await uploadPicture(shop.owner, drawIcon('coral'))] });
   await openEarly(page, `/shops/${shop.slug}`);
-  await page.evaluate(() => document.fonts.load('20px lukluk-icons'));
+  await loadIcons(page);
   await expect(page.locator('img')).toHaveJSProperty('naturalWidth', 0);
   await page.getByText('Claw hammer').scrollIntoViewIfNeeded();
   await expect(page.locator('img')).toBeVisible();
   await expect(page.locator('img')).not.toHaveJSProperty('naturalWidth', 0);
+});
+
+test("a card's thumbnail stays on show until its photo has come", async ({ page, server }) => {
+  const shop = await createShop(server);
+  const imageUrls = [await uploadPicture(shop.owner, drawIcon('coral'))];
+  for (const nameEn of ['Axe', 'Saw']) await addProduct(shop, { nameEn, imageUrls });
+  const sendPhotos = await holdBack(page, '**/card.webp');
+  const startApp = await openEarly(page, `/shops/${shop.slug}`);
+  const photo = page.getByRole('link', { name: 'Axe' }).locator('img');
+  await expect(photo).toHaveJSProperty('naturalWidth', PICTURE_SIZES.thumb);
+
+  await startApp();
+  await expect(photo).toHaveCSS('background-image', /thumb\.webp/);
+  sendPhotos();
+  await expect(photo).toHaveJSProperty('naturalWidth', PICTURE_SIZES.card);
+  await expect(photo).toHaveCSS('background-image', 'none');
 });
 
 test('a page arrives in the language that was chosen in the app', async ({ page, server }) => {

@@ -1,8 +1,7 @@
 import { getHealth } from '@lukluk/domain/api/health';
-import NetInfo from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
-import { Platform } from 'react-native';
+import { onNetworkChange } from '../platform/network';
 
 // Data is prepaid, so a working connection is seldom probed: a failed call asks for a probe at once.
 const PROBE_WHILE_ONLINE_MS = 30 * 60_000;
@@ -31,28 +30,15 @@ export function recheckConnection() {
   if (probeUrl && !underWay) probeAfresh();
 }
 
-/** NetInfo's own verdict is not used: on Android it is the system's, whatever it is configured to ask. */
-function onNetworkChange(notify) {
-  NetInfo.configure({ reachabilityShouldRun: () => false });
-  let last;
-  return NetInfo.addEventListener(({ type, isConnected }) => {
-    const network = `${type} ${isConnected}`;
-    if (network !== last) notify();
-    last = network;
-  });
-}
-
 /** Online means that our server answers: a phone that is out of credit still has a network. */
 export function watchConnection(api) {
   probeUrl = api.urlOf(`/api${getHealth.path}`);
-  onlineManager.setEventListener(() => onNetworkChange(probeAfresh));
+  // Otherwise react-query would take the browser's word for it.
+  onlineManager.setEventListener(() => {});
+  onNetworkChange(probeAfresh);
   focusManager.subscribe((isFocused) => {
     if (isFocused && !onlineManager.isOnline()) probeAfresh();
   });
-  // In Chromium, NetInfo waits for another event, which does not always come.
-  if (Platform.OS === 'web') {
-    for (const event of ['online', 'offline']) addEventListener(event, probeAfresh);
-  }
 }
 
 const subscribe = (notify) => onlineManager.subscribe(notify);

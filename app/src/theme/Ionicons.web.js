@@ -1,8 +1,7 @@
 import { StyleSheet, Text } from 'react-native';
 import glyphs from '../../assets/icons/glyphs.json';
-// Puts the font into the build. The page declares it, so icons show before any script has run.
-import '../../assets/icons/ionicons.ttf';
 
+/** The page declares the font, so icons show before any script has run. */
 function Glyph({ name, size, color }) {
   return (
     <Text style={[styles.glyph, { fontSize: size, color }]}>

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useApi } from '../../api/ApiContext';
 import { makeStyles } from '../../context/ThemeContext';
+import { sizeAtFirst } from '../../platform/firstScreen';
 import { Image } from '../../platform/Image';
 import { useOnline } from '../../services/connection';
 import { Icon } from './Icon';
@@ -29,7 +30,7 @@ function usePictureSource(url, size) {
 export function Picture({ url, size = 'card', fit = 'cover', label, fallback, style }) {
   const api = useApi();
   const styles = useStyles();
-  const { source, onError } = usePictureSource(url, size);
+  const { source, onError } = usePictureSource(url, sizeAtFirst(size));
   return (
     <View aria-hidden={!label} style={[styles.box, style]}>
       {source ? (

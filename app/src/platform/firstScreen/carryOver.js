@@ -42,12 +42,25 @@ function carryTyping(screens) {
   }
 }
 
+/** The sizes of a picture share a folder. One that is on show stands in until its twin has come. */
+function carryPictures({ from, to }) {
+  const folderOf = ({ src }) => src.slice(0, src.lastIndexOf('/'));
+  const shown = all(from, 'img').filter(({ naturalWidth }) => naturalWidth > 0);
+  for (const twin of all(to, 'img')) {
+    const standIn = !twin.complete && shown.find((each) => folderOf(each) === folderOf(twin));
+    if (!standIn) continue;
+    twin.style.background = `url(${standIn.src}) center / ${twin.style.objectFit} no-repeat`;
+    twin.addEventListener('load', () => (twin.style.background = ''), { once: true });
+  }
+}
+
 /** Replaces one drawing of a screen by another, with what was scrolled, typed and pressed in it. */
 export function carryOver(from, to) {
   const pressed = from.querySelector(`[${PRESSED}]`);
   const toPress = pressed && namesakeOf(pressed, { from, to });
   if (from.dataset.scrolled) carryScroll({ from, to });
   carryTyping({ from, to });
+  carryPictures({ from, to });
   from.remove();
   toPress?.click();
 }

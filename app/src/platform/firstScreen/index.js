@@ -2,9 +2,13 @@
 
 export const isOnServer = false;
 
+export const arrivedUndrawn = () => false;
+
 export const addsEarly = () => null;
 
 export const rowsAtFirst = (usual) => usual;
+
+export const sizeAtFirst = (size) => size;
 
 export const firstScreenData = () => null;
 

@@ -8,14 +8,19 @@ export { describeViewer } from './viewerCookie';
 /** Whether the screens are being drawn into a page, where nothing but links can be pressed. */
 export const isOnServer = typeof document === 'undefined';
 
+export const arrivedUndrawn = () => !findDrawing();
+
 /** Props for a button that adds a product to the cart, so that a tap before the app runs counts. */
 export const addsEarly = (product) => (isOnServer ? { dataSet: { adds: product.id } } : null);
 
 const DRAWN_ROWS = 30;
 
 /** A list's `initialNumToRender`. A drawing cannot grow, and the app must reach where it was scrolled to. */
-export const rowsAtFirst = (usual) =>
-  isOnServer || findDrawing()?.dataset.scrolled ? DRAWN_ROWS : usual;
+export const rowsAtFirst = (usual, drawn = DRAWN_ROWS) =>
+  isOnServer || findDrawing()?.dataset.scrolled ? drawn : usual;
+
+/** A screenful of cards would hold up the app's script, so a drawing shows their thumbnails. */
+export const sizeAtFirst = (size) => (isOnServer && size === 'card' ? 'thumb' : size);
 
 /** `{ now, queries }`: what it was drawn from. Null on a page without a drawing. */
 export const firstScreenData = () =>

@@ -3,11 +3,12 @@ import { columnsIn } from '../../../components/catalog/measures';
 import { inRowsOf } from '../../../components/catalog/TileRow';
 import { TownChip } from '../../../components/catalog/TownChip';
 import { Button, EmptyState, PagedList, Row, Screen, useLayout } from '../../../components/kit';
+import { rowsAtFirst } from '../../../platform/firstScreen';
 import { useLiveDeals } from '../../../services/deals';
 import { SHOWN_PRODUCTS } from './BestProducts';
 import { DealCard } from './DealCard';
 
-const DEAL_CARD = { minWidth: 340 };
+const DEAL_CARD = { minWidth: 340, usualHeight: 260 };
 const TITLE_WIDTH = 124;
 
 function NoDeals({ town, onClear }) {
@@ -28,8 +29,9 @@ export function DealsScreen({ navigation, route }) {
   const { t } = useTranslation('deals');
   const { town } = route.params ?? {};
   const { query, deals } = useLiveDeals({ town, best: SHOWN_PRODUCTS });
-  const { contentWidth } = useLayout('wide');
+  const { contentWidth, height } = useLayout('wide');
   const columns = columnsIn(contentWidth, DEAL_CARD);
+  const screenful = Math.ceil(height / DEAL_CARD.usualHeight);
   const chooseTown = (chosen) => navigation.setParams({ town: chosen });
 
   return (
@@ -49,6 +51,7 @@ export function DealsScreen({ navigation, route }) {
       <PagedList
         query={query}
         items={inRowsOf(columns.count, deals)}
+        initialNumToRender={rowsAtFirst(screenful, 2 * screenful)}
         keyExtractor={([first]) => first.id}
         renderItem={({ item }) => (
           <Row gap="md" align="stretch">
