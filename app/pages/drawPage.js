@@ -4,7 +4,6 @@ import { renderToStaticMarkup } from 'react-dom/server';
 import { AppRegistry, Dimensions } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ApiContext } from '../src/api/ApiContext';
-import { isRefusal } from '../src/api/failures';
 import { ThemeProvider } from '../src/context/ThemeContext';
 import { i18n } from '../src/i18n';
 import { stateOfPath } from '../src/navigation/linking';
@@ -14,6 +13,7 @@ import { routeNamed } from '../src/navigation/routes';
 import { ViewerContext } from '../src/platform/ViewerContext';
 import { createQueryClient, isPublicReply } from '../src/services/queryClient';
 import { syncServerClock } from '../src/stores/serverClock';
+import { portApi } from './portApi';
 import { stylesUsedIn } from './usedStyles';
 
 // Each round finds the queries that needed the last one's replies: a deal, its shop, its products.
@@ -56,10 +56,7 @@ const repliesThat = (client, holds) =>
 const isAwaited = ({ state, options }) => state.status === 'pending' && options.enabled !== false;
 
 /** What was refused stays drawn as loading. The app asks again, and explains. */
-const load = (client, { options }) =>
-  client.fetchQuery({ ...options, retry: false }).catch((error) => {
-    if (!isRefusal(error)) throw error;
-  });
+const load = (client, { options }) => client.prefetchQuery(options);
 
 /** react-native-web gives an input no name. With one, and a form, it searches without a script. */
 const withSearchForms = (markup) =>
@@ -67,16 +64,16 @@ const withSearchForms = (markup) =>
 
 /**
  * Draws the screen at `path` for a `viewer` at `now`. Its own queries say what to load: it is drawn,
- * what it asked for is fetched through `call(endpoint, { params, query })`, and it is drawn again.
+ * what it asked for is fetched through `port`, and it is drawn again.
  *
  * @returns `{ markup, styles, queries }`, or null for a screen whose route is not `drawnOnServer`
  */
-export async function drawPage({ path, viewer, now, call }) {
+export async function drawPage({ path, viewer, now, port }) {
   const state = stateOfPath(path);
   if (!state || !routeNamed(screenInView(state).name).drawnOnServer) return null;
 
   const client = createQueryClient();
-  const api = { call, urlOf: (address) => address };
+  const api = portApi(port);
   const { element, getStyleElement } = AppRegistry.getApplication('page', {
     initialProps: { api, client, path, viewer },
   });

@@ -1,9 +1,7 @@
 import { existsSync, readFileSync } from 'node:fs';
-import { createRequire } from 'node:module';
 import { basename, join } from 'node:path';
 import expressStaticGzip from 'express-static-gzip';
-
-const require = createRequire(import.meta.url);
+import { drawInThread } from './drawingThread.js';
 
 const CONTENT_HASH = /[.-][0-9a-f]{32}[.@]/;
 
@@ -33,5 +31,5 @@ const readIfBuilt = (path) => (existsSync(path) ? readFileSync(path, 'utf8') : n
 export const readBuild = ({ webDir, pagesDir }) => ({
   appPage: readIfBuilt(join(webDir, 'index.html')),
   inlineScript: readIfBuilt(join(pagesDir, 'beforeApp.js')),
-  drawPage: async (visit) => require(join(pagesDir, 'drawPage.cjs')).drawPage(visit),
+  drawPage: (visit) => drawInThread(join(pagesDir, 'drawPage.cjs'), visit),
 });
