@@ -27,20 +27,15 @@ create function sort_key_of(original text) returns text
 language plpgsql immutable strict parallel safe as $$
 declare
   folded text collate "C" := fold_text(regexp_replace(original, '([0-9])([¼-¾⅛-⅞])', '\1 \2', 'g'));
-  pieces text[];
-begin
-  -- A pattern that looks ahead is slow, so a plain one first tells whether it could match.
-  if folded ~ '[0-9][, ][0-9]{3}' then
-    folded := regexp_replace(
-      folded, '([1-9][0-9]*)(?:,([0-9]{3})| (000|[0-9]00(?= ?l)))(?![0-9])', '\1\2\3', 'g');
-  end if;
   -- Folded text has no capital, so one can mark off the numbers: every second piece is one.
-  pieces := string_to_array(regexp_replace(
-    replace(folded, '⁄', '/'),
-    case when folded ~ '[/⁄]' then '(?:[0-9]{1,2}[ -])?1?[13579]/(?:2|4|8|16|32|64)(?![0-9]) ?|'
-      else '' end || '[0-9]+(?:[.,][0-9]+)? ?',
-    'N\&N', 'g'
+  pieces text[] := string_to_array(regexp_replace(
+    regexp_replace(
+      replace(folded, '⁄', '/'),
+      '([1-9][0-9]*)(?:,([0-9]{3})| (000|[0-9]00(?= ?l)))(?![0-9])', '\1\2\3', 'g'
+    ),
+    '(?:[0-9]{1,2}[ -])?1?[13579]/(?:2|4|8|16|32|64)(?![0-9]) ?|[0-9]+(?:[.,][0-9]+)? ?', 'N\&N', 'g'
   ), 'N');
+begin
   for place in 2 .. cardinality(pieces) by 2 loop
     pieces[place] := number_key(rtrim(pieces[place]));
   end loop;

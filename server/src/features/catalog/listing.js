@@ -3,15 +3,17 @@ import sql, { raw } from 'sql-template-tag';
 import { IS_ENABLED_OWNER } from '../members/owners.js';
 
 /** A shop needs an owner, which a deleted one lacks, and must not be withheld by the operator. */
-const isListedShopId = (businessId) => sql`${businessId} in (
+const LISTED_SHOP_IDS = sql`
   select business_id from memberships
   where ${IS_ENABLED_OWNER} and business_id <> all (
-    array(select id from businesses where suspended or resembles is not null)))`;
+    array(select id from businesses where suspended or resembles is not null))`;
+
+const isListedShopId = (businessId) => sql`${businessId} in (${LISTED_SHOP_IDS})`;
 
 export const shopIsListed = (shop) => isListedShopId(raw(`${shop}.id`));
 
 /** The same of one shop, without reading which others are listed. */
-export const shopIdIsListed = (shopId) => sql`exists (select where ${isListedShopId(shopId)})`;
+export const shopIdIsListed = (shopId) => sql`exists (${LISTED_SHOP_IDS} and business_id = ${shopId})`;
 
 export const categoryIsListed = (category) =>
   sql`(${raw(category)}.listed and ${isListedShopId(raw(`${category}.business_id`))})`;

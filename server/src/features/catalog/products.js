@@ -31,7 +31,6 @@ export const liveDealsColumn = (now) => sql`
       union all
       select id, ends_at, percent_off, true, null, null, null, false from ${liveSalesOver('p', now)}
     ) live
-    order by deal_id
   )) as deals`;
 
 /** Follows the columns of a list, if it is `grouped`: another listed variant that is on a deal. */
@@ -61,6 +60,7 @@ export const productColumns = (now, shopId = sql`p.business_id`) => sql`
 
 /** Completes the row in place, since copying a page of rows took a tenth of a request's time. */
 export function toProduct(row, now) {
+  row.deals.sort((a, b) => a.id - b.id);
   const { dealPriceVt, payableVt } = priceAt(row, row.shop, now);
   row.dealPriceVt = dealPriceVt;
   row.payableVt = payableVt;
