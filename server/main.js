@@ -1,5 +1,5 @@
 import { createModelTranslator } from './src/features/translation/engine/modelTranslator.js';
-import { DatabaseUnavailable } from './src/plumbing/db/database.js';
+import { DatabaseUnavailable } from './src/plumbing/db/failures.js';
 import { createLogger } from './src/plumbing/logger.js';
 import { createSmtpMailer } from './src/plumbing/mail/smtpMailer.js';
 import { createKannelSender } from './src/plumbing/sms/kannelSender.js';

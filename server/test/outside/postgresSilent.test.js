@@ -5,7 +5,8 @@ import sql from 'sql-template-tag';
 import { databaseUrlFor } from '../../../dev/postgres.js';
 import { eventually } from '../../../test/support/eventually.js';
 import { startTcpProxy } from '../../../test/support/tcpProxy.js';
-import { createDatabase, DatabaseUnavailable } from '../../src/plumbing/db/database.js';
+import { createDatabase } from '../../src/plumbing/db/database.js';
+import { DatabaseUnavailable } from '../../src/plumbing/db/failures.js';
 import { createLogger } from '../../src/plumbing/logger.js';
 
 const ONE = sql`select 1 as one`;

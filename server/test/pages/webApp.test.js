@@ -4,7 +4,7 @@ import { brotliCompressSync } from 'node:zlib';
 import { addDeal, addProduct, createShop } from '../../../test/support/factories.js';
 import { startTestServer } from '../../../test/support/testServer.js';
 import { APP_PAGE, serveBuild } from '../../../test/support/webBuild.js';
-import { DatabaseUnavailable } from '../../src/plumbing/db/database.js';
+import { DatabaseUnavailable } from '../../src/plumbing/db/failures.js';
 
 const SCRIPT = `index-${'a1'.repeat(16)}.js`;
 const BUILD = {

@@ -13,7 +13,8 @@ const isListedShopId = (businessId) => sql`${businessId} in (${LISTED_SHOP_IDS})
 export const shopIsListed = (shop) => isListedShopId(raw(`${shop}.id`));
 
 /** The same of one shop, without reading which others are listed. */
-export const shopIdIsListed = (shopId) => sql`exists (${LISTED_SHOP_IDS} and business_id = ${shopId})`;
+export const shopIdIsListed = (shopId) =>
+  sql`exists (${LISTED_SHOP_IDS} and business_id = ${shopId})`;
 
 export const categoryIsListed = (category) =>
   sql`(${raw(category)}.listed and ${isListedShopId(raw(`${category}.business_id`))})`;

@@ -5,8 +5,11 @@ import { checkMediaFolder } from '../media/folder.js';
 
 export const healthRoutes = ({ db, settings }) => [
   route(getHealth, async ({ request }) => {
-    // With HEAD, apps ask whether they are online. A full disk must not tell them no.
-    if (request.method === 'GET') await checkMediaFolder(settings.mediaDir);
-    return db.row(sql`select 'ok' as status`);
+    const [health] = await Promise.all([
+      db.row(sql`select 'ok' as status`, { prepared: true }),
+      // With HEAD, apps ask whether they are online. A full disk must not tell them no.
+      request.method === 'GET' && checkMediaFolder(settings.mediaDir),
+    ]);
+    return health;
   }),
 ];

@@ -1,6 +1,6 @@
 import { mendLink } from '@lukluk/domain/sharing/mendLink';
 import express from 'express';
-import { DatabaseUnavailable } from '../../plumbing/db/database.js';
+import { DatabaseUnavailable } from '../../plumbing/db/failures.js';
 import { guestCalls } from '../../plumbing/http/guestCalls.js';
 import { securityHeaders } from '../../plumbing/http/securityHeaders.js';
 import { serveSharedPage } from '../documents/visits.js';

@@ -7,8 +7,6 @@ import { DatabaseUnavailable, explainFailure } from './failures.js';
 import { createShares } from './shares.js';
 import { startWatchdog } from './watchdog.js';
 
-export { DatabaseUnavailable };
-
 const POOL_SIZE = 20;
 const CONNECT_TIMEOUT_MS = 5000;
 const WAIT_MS = 30_000;
@@ -88,6 +86,7 @@ export function createDatabase(
   { waitMs = WAIT_MS, checkMs = CHECK_MS } = {},
 ) {
   const callers = new AsyncLocalStorage();
+  let callersAtWork = 0;
   const within = createShares();
   const watchdog = startWatchdog({ connectionString, checkMs, logger });
   const pool = new pg.Pool({
@@ -123,9 +122,20 @@ export function createDatabase(
   }
 
   function withCallersClient(work) {
-    const { shares = [], signal, takeTurn } = callers.getStore() ?? {};
+    const { shares, signal, takeTurn } = callers.getStore() ?? {};
+    if (!shares) return withClient(work);
     const deadline = performance.now() + waitMs;
     return within(shares, { signal, deadline }, () => withClient(work, signal)).finally(takeTurn);
+  }
+
+  async function onBehalfOf(caller, work) {
+    callersAtWork++;
+    try {
+      return await callers.run(caller, work);
+    } finally {
+      // While it is enabled Node tracks every promise, those of public pages too.
+      if (--callersAtWork === 0) callers.disable();
+    }
   }
 
   const queryableThrough = (borrow) =>
@@ -140,7 +150,7 @@ export function createDatabase(
      * All that `work` asks counts against the caller's `shares`, and waits until its `signal`. An
      * answer is handed over, with the connection already free, once `takeTurn()` resolves.
      */
-    onBehalfOf: (caller, work) => callers.run(caller, work),
+    onBehalfOf,
     /** For reading that many callers wait for, which must not depend on whoever began it. */
     forEveryone: queryableThrough(withClient),
     close: () => pool.end().finally(watchdog.stop),

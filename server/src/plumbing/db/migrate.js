@@ -2,7 +2,8 @@ import { fileURLToPath } from 'node:url';
 import { runMigrations as migrateJobQueue } from 'graphile-worker';
 import { runner as migrateSchema } from 'node-pg-migrate';
 import { queueLogger } from '../jobs/queueLogger.js';
-import { createDatabase, DatabaseUnavailable } from './database.js';
+import { createDatabase } from './database.js';
+import { DatabaseUnavailable } from './failures.js';
 
 const MIGRATIONS_DIR = fileURLToPath(new URL('../../../migrations', import.meta.url));
 

@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import { SERVER_TIME_HEADER } from '@lukluk/domain/api/endpoint';
 import { notFound } from '@lukluk/domain/api/problem';
 import compression from 'compression';
@@ -24,6 +25,7 @@ export function createApp(services, { routes, guards, media, pages }) {
   const { settings, logger } = services;
   const app = express();
   app.set('trust proxy', settings.trustedProxies);
+  app.set('etag', (body) => `W/"${hash('sha1', body, 'base64url')}"`);
   app.use(securityHeaders(settings), compression());
 
   // Any origin may call: the API takes bearer tokens and no cookies.

@@ -2,8 +2,7 @@ import { parse as parseQuery } from 'node:querystring';
 import { pathOf } from '@lukluk/domain/api/endpoint';
 import { signInRequired } from '@lukluk/domain/api/problem';
 import { queryStringOf } from '@lukluk/domain/api/queryString';
-import { replySchemaOf } from './replies.js';
-import { checkParams, parseInput } from './route.js';
+import { checkParams, parseInput, runHandler } from './route.js';
 
 const isPublicRead = ({ endpoint }) => endpoint.access === 'public' && endpoint.method === 'GET';
 
@@ -15,10 +14,11 @@ export function guestCalls(routes) {
   const readable = new Map(routes.filter(isPublicRead).map((it) => [it.endpoint.signature, it]));
 
   async function read(signature, { params, queryString, now }) {
-    if (!readable.has(signature)) throw signInRequired();
-    const { endpoint, handle } = readable.get(signature);
+    const served = readable.get(signature);
+    if (!served) throw signInRequired();
+    const { endpoint } = served;
     const query = endpoint.query && parseInput(endpoint.query, parseQuery(queryString));
-    return replySchemaOf(endpoint).parse(await handle({ params: checkParams(params), query, now }));
+    return runHandler(served, { params: checkParams(params), query, now });
   }
 
   return (now) => {

@@ -4,7 +4,7 @@ import memoize from 'lodash/memoize.js';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import sql from 'sql-template-tag';
 import { addressKeysOf } from '../addressKeys.js';
-import { DatabaseUnavailable } from '../db/database.js';
+import { DatabaseUnavailable } from '../db/failures.js';
 
 /**
  * Counts in PostgreSQL, so that a limit holds across servers. A limit is a constant of the feature

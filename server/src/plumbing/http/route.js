@@ -67,26 +67,50 @@ const attemptOf = (endpoint, { request, user, params, query, body, now }) => ({
   now,
 });
 
-async function replyTo({ endpoint, handle, ownTransaction }, call, db) {
-  async function run(more) {
-    const result = await handle({ ...call, ...more });
-    return replySchemaOf(endpoint)?.parse(result);
-  }
-  if (!endpoint.creates) return run();
+async function authorize({ endpoint, businessOf }, call, guards) {
+  if (!(endpoint.access in PERMISSIONS)) return;
+  const businessId = await businessOf(call);
+  const asked = { userId: call.user.id, businessId, permission: endpoint.access };
+  call.membership = await guards.requirePermission(asked);
+}
+
+async function readInput({ endpoint }, call) {
+  const { request, response } = call;
+  if (endpoint.query) call.query = parseInput(endpoint.query, request.query);
+  if (!endpoint.body) return;
+  requireCaller(request);
+  await readJson(request, response);
+  call.body = parseInput(endpoint.body, request.body ?? {});
+}
+
+/** What the route's handler makes of a checked call, as its endpoint declares it. */
+export async function runHandler({ endpoint, handle }, call) {
+  const result = await handle(call);
+  return replySchemaOf(endpoint)?.parse(result);
+}
+
+async function replyTo(served, call, db) {
+  const { endpoint, prepare, ownTransaction } = served;
+  if (prepare) call.prepared = await prepare(call);
+  if (!endpoint.creates) return runHandler(served, call);
   const attempt = attemptOf(endpoint, call);
-  if (ownTransaction) return run({ attempt });
-  const reply = await db.transaction((tx) => replyOnce(tx, attempt, () => run({ tx })));
+  if (ownTransaction) return runHandler(served, { ...call, attempt });
+  const reply = await db.transaction((tx) =>
+    replyOnce(tx, attempt, () => runHandler(served, { ...call, tx })),
+  );
   // A reply that an earlier release kept gains today's defaults. One that cannot goes as it was.
   return endpoint.reply?.safeParse(reply).data ?? reply;
 }
 
 /** The Express handler of a route: who is calling, what they sent, whether they may, the reply. */
-export const serve =
-  (served, guards, { clock, db }) =>
-  async (request, response) => {
-    const { endpoint, businessOf, prepare } = served;
+export function serve(served, guards, { clock, db }) {
+  const { endpoint } = served;
+  const isPublic = endpoint.access === 'public';
+  // A stranger is refused before their input is judged, unless only the input names the shop.
+  const checks = endpoint.path.includes(':') ? [authorize, readInput] : [readInput, authorize];
+
+  return async (request, response) => {
     const call = { request, response, now: clock.now() };
-    const isPublic = endpoint.access === 'public';
     response.setHeader(SERVER_TIME_HEADER, call.now.toISOString());
     // Public replies are revalidated by ETag, which saves data and never serves a stale price.
     response.setHeader('cache-control', isPublic ? 'no-cache' : 'no-store');
@@ -94,29 +118,10 @@ export const serve =
     if (!isPublic) Object.assign(call, await authenticate(guards, call));
     if (endpoint.access === 'operator' && !guards.isOperator(call.user)) throw accessDenied();
     call.params = checkParams(request.params);
+    for (const check of checks) await check(served, call, guards);
 
-    const authorize = async () => {
-      if (!(endpoint.access in PERMISSIONS)) return;
-      const businessId = await businessOf(call);
-      const asked = { userId: call.user.id, businessId, permission: endpoint.access };
-      call.membership = await guards.requirePermission(asked);
-    };
-    const readInput = async () => {
-      if (endpoint.query) call.query = parseInput(endpoint.query, request.query);
-      if (!endpoint.body) return;
-      requireCaller(request);
-      await readJson(request, response);
-      call.body = parseInput(endpoint.body, request.body ?? {});
-    };
-    // A stranger is refused before their input is judged, unless only the input names the shop.
-    const pathNamesShop = endpoint.path.includes(':');
-    for (const step of pathNamesShop ? [authorize, readInput] : [readInput, authorize])
-      await step();
-
-    const reply = await asCaller(db, endpoint, call, async () => {
-      call.prepared = await prepare?.(call);
-      return replyTo(served, call, db);
-    });
+    const reply = await asCaller(db, endpoint, call, () => replyTo(served, call, db));
     if (endpoint.reply) response.status(endpoint.status).json(reply);
     else if (!response.headersSent) response.status(204).end();
   };
+}

@@ -1,6 +1,7 @@
 import { unavailable } from '@lukluk/domain/api/problem';
 import { workerData } from 'piscina';
-import { createDatabase, DatabaseUnavailable } from '../db/database.js';
+import { createDatabase } from '../db/database.js';
+import { DatabaseUnavailable } from '../db/failures.js';
 import { createLogger } from '../logger.js';
 
 const WAIT_MS = 240_000;
