@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 
 /** What is wrong with the quantities that are being typed, in words, by the id of their line. */
 export function useTypedQuantities() {
@@ -7,5 +7,5 @@ export function useTypedQuantities() {
     (id, error) => setErrors((others) => ({ ...others, [id]: error })),
     [],
   );
-  return { errors, setError };
+  return useMemo(() => ({ errors, setError }), [errors, setError]);
 }

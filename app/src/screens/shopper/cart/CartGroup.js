@@ -1,4 +1,4 @@
-import { reviewGroup } from '@lukluk/domain/cart/review';
+import { dealEnds, reviewGroup } from '@lukluk/domain/cart/review';
 import { dotted } from '@lukluk/domain/catalog/wording';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,11 +20,11 @@ import {
 } from '../../../components/kit';
 import { RequestedTotals } from '../../../components/quotes/Totals';
 import { useCartRecheck } from '../../../services/cart';
+import { useServerNow } from '../../../services/clock';
 import { useRefreshOnFocus } from '../../../services/queries';
-import { setCartDetails } from '../../../stores/cart';
 import { CartLine } from './CartLine';
 import { GroupActions } from './GroupActions';
-import { RequestDetailsFields } from './RequestDetailsFields';
+import { GroupDetails } from './GroupDetails';
 
 const ShopBand = memo(function ShopBand({ shop, count }) {
   const { t } = useTranslation('quotes');
@@ -47,19 +47,6 @@ const ShopBand = memo(function ShopBand({ shop, count }) {
   );
 });
 
-/** Memoised like the band, so that typing a quantity draws neither again. */
-const GroupDetails = memo(function GroupDetails({ shop, block, isLocked, ...details }) {
-  return (
-    <RequestDetailsFields
-      shop={shop}
-      details={details}
-      block={block}
-      disabled={isLocked}
-      onChange={(changed) => setCartDetails(shop, changed)}
-    />
-  );
-});
-
 /** A product says too little of its shop to offer delivery, so the first recheck has to arrive. */
 function AwaitingShop({ recheck }) {
   const { t } = useTranslation('quotes');
@@ -68,11 +55,13 @@ function AwaitingShop({ recheck }) {
   return <ErrorNotice error={recheck.error} onRetry={recheck.refetch} />;
 }
 
-export function CartGroup({ group, now, progress, quantities, ...actions }) {
+/** Memoised, as its parts are, so that a key draws only what it changes. */
+export const CartGroup = memo(function CartGroup({ group, progress, quantities, ...actions }) {
   const { t } = useTranslation('quotes');
   const styles = useStyles();
   const { isWide } = useLayout();
   const { shop, lines, attempt } = group;
+  const now = useServerNow(dealEnds(group));
   const { request, totals, savingVt, changes, block } = reviewGroup(group, now, quantities.errors);
   const isLocked = attempt !== null;
   const recheck = useCartRecheck(shop.id);
@@ -103,7 +92,7 @@ export function CartGroup({ group, now, progress, quantities, ...actions }) {
               organisation={group.organisation}
               orderNumber={group.orderNumber}
               block={progress.showsBlock && block}
-              isLocked={isLocked}
+              disabled={isLocked}
             />
           ) : (
             <AwaitingShop recheck={recheck} />
@@ -123,12 +112,18 @@ export function CartGroup({ group, now, progress, quantities, ...actions }) {
               style={styles.saving}
             />
           )}
-          <GroupActions group={group} block={block} progress={progress} {...actions} />
+          <GroupActions
+            shopId={shop.id}
+            isLocked={isLocked}
+            block={block}
+            progress={progress}
+            {...actions}
+          />
         </Stack>
       </View>
     </Card>
   );
-}
+});
 
 const useStyles = makeStyles(({ space }) => ({
   band: {

@@ -43,7 +43,31 @@ function Warnings({ line, price }) {
   );
 }
 
-/** Memoised, so that typing in a long cart draws one line again and not all. */
+const ProductLink = memo(function ProductLink({ product }) {
+  const { t } = useTranslation('deals');
+  const styles = useStyles();
+  const nameOf = useNameOf();
+  const price = usePrice(product);
+  return (
+    <Touchable to={{ screen: 'Product', params: { productId: product.id } }} style={styles.product}>
+      <ProductPicture product={product} size="thumb" style={styles.picture} />
+      <Stack gap="xxs" grow>
+        <Text variant="strong" numberOfLines={3}>
+          {nameOf(product)}
+        </Text>
+        <FullPrice product={product} price={price} variant="label" />
+        {(price.dealPriceVt !== null || !price.multiBuy) && <DealTag price={price} />}
+        {price.whileStocksLast && (
+          <Text variant="small" color="muted">
+            {t('whileStocksLast')}
+          </Text>
+        )}
+        {product.stock === null && <StockBadge stock={null} />}
+      </Stack>
+    </Touchable>
+  );
+});
+
 export const CartLine = memo(function CartLine({ line, isLocked, error, onError }) {
   const { t } = useTranslation('quotes');
   const styles = useStyles();
@@ -59,22 +83,7 @@ export const CartLine = memo(function CartLine({ line, isLocked, error, onError 
   return (
     <Stack role="listitem" style={styles.line}>
       <Row align="flex-start" gap="none">
-        <Touchable to={{ screen: 'Product', params: { productId } }} style={styles.product}>
-          <ProductPicture product={product} size="thumb" style={styles.picture} />
-          <Stack gap="xxs" grow>
-            <Text variant="strong" numberOfLines={3}>
-              {item}
-            </Text>
-            <FullPrice product={product} price={price} variant="label" />
-            {(price.dealPriceVt !== null || !price.multiBuy) && <DealTag price={price} />}
-            {price.whileStocksLast && (
-              <Text variant="small" color="muted">
-                {t('deals:whileStocksLast')}
-              </Text>
-            )}
-            {product.stock === null && <StockBadge stock={null} />}
-          </Stack>
-        </Touchable>
+        <ProductLink product={product} />
         <IconButton
           icon="trash-outline"
           color="muted"

@@ -1,6 +1,7 @@
 import { dealEnds } from '@lukluk/domain/cart/review';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import useLatestCallback from 'use-latest-callback';
 import {
   Button,
   EmptyState,
@@ -17,6 +18,7 @@ import { useServerNow } from '../../../services/clock';
 import { setCartDetails, useCartGroups } from '../../../stores/cart';
 import { useSignedIn } from '../../../stores/session';
 import { CartGroup } from './CartGroup';
+import { CART_AS_LIST } from './GroupActions';
 import { SendAll } from './SendAll';
 import { SentRequests } from './SentRequests';
 import { UnclaimedDetails } from './UnclaimedDetails';
@@ -66,12 +68,11 @@ export function CartScreen() {
       () => sendEach(chosen),
       () => holdUp(chosen),
     );
+  const requestFrom = useLatestCallback((shopId) =>
+    request(groups.filter(({ shop }) => shop.id === shopId)),
+  );
   const heldUp = groups.filter(({ wasHeldUp, attempt }) => wasHeldUp && !attempt);
 
-  const askOthers = {
-    to: { screen: 'List', params: { from: 'cart' } },
-    disabled: Object.values(quantities.errors).some(Boolean),
-  };
   const sendAll = groups.length > 1 && (
     <SendAll
       groups={groups}
@@ -103,7 +104,8 @@ export function CartScreen() {
             icon="git-compare-outline"
             title={t('askOthers')}
             subtitle={t('cart.wholeCart')}
-            {...askOthers}
+            to={CART_AS_LIST}
+            disabled={Object.values(quantities.errors).some(Boolean)}
           />
         </ListGroup>
       )}
@@ -111,13 +113,11 @@ export function CartScreen() {
         <ShopTheme key={group.shop.id} shop={group.shop}>
           <CartGroup
             group={group}
-            now={now}
             progress={progressOf(group)}
             quantities={quantities}
-            onSend={() => request([group])}
-          >
-            {groups.length === 1 && <Button variant="soft" label={t('askOthers')} {...askOthers} />}
-          </CartGroup>
+            isOnlyGroup={groups.length === 1}
+            onSend={requestFrom}
+          />
         </ShopTheme>
       ))}
       {contactSheet}

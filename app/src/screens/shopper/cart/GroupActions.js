@@ -1,4 +1,5 @@
 import { MAX_REQUEST_LINES } from '@lukluk/domain/quotes/limits';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ErrorNotice, Notice, OfflineReason, Stack, Text } from '../../../components/kit';
 import { Unconfirmed } from '../../../components/quotes/Unconfirmed';
@@ -6,11 +7,21 @@ import { Unconfirmed } from '../../../components/quotes/Unconfirmed';
 // The other blocks are shown beside their fields.
 const BLOCKS_OF_LINES = ['bad_quantity', 'unavailable_lines', 'too_many_lines'];
 
+export const CART_AS_LIST = { screen: 'List', params: { from: 'cart' } };
+
 /** A group's buttons, under the reason why it was not sent. */
-export function GroupActions({ group, block, progress, onSend, children }) {
+export const GroupActions = memo(function GroupActions({
+  shopId,
+  isLocked,
+  block,
+  progress,
+  onSend,
+  isOnlyGroup,
+}) {
   const { t } = useTranslation('quotes');
   const { isSending, showsBlock, error } = progress;
-  if (group.attempt && !isSending) return <Unconfirmed onPress={onSend} />;
+  const send = () => onSend(shopId);
+  if (isLocked && !isSending) return <Unconfirmed onPress={send} />;
 
   return (
     <Stack gap="sm">
@@ -19,11 +30,18 @@ export function GroupActions({ group, block, progress, onSend, children }) {
       )}
       <ErrorNotice error={error} namespace="quotes" />
       <OfflineReason />
-      <Button needsNetwork label={t('cart.request')} busy={isSending} onPress={onSend} />
-      {!isSending && children}
+      <Button needsNetwork label={t('cart.request')} busy={isSending} onPress={send} />
+      {isOnlyGroup && !isSending && (
+        <Button
+          variant="soft"
+          label={t('askOthers')}
+          to={CART_AS_LIST}
+          disabled={block === 'bad_quantity'}
+        />
+      )}
       <Text variant="small" color="muted" align="center">
         {t('cart.noCommitment')}
       </Text>
     </Stack>
   );
-}
+});

@@ -16,7 +16,6 @@ export function SentRequests({ requests }) {
         <RequestCard
           key={request.id}
           request={request}
-
           to={{ screen: 'Quote', params: { requestId: request.id } }}
         />
       ))}
