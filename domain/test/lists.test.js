@@ -4,7 +4,14 @@ import { emptyGroup } from '../src/cart/groups.js';
 import { askedShops } from '../src/comparisons/inputs.js';
 import { askedSoFar } from '../src/lists/askedSoFar.js';
 import { planAsks, toAskedShops } from '../src/lists/askPlans.js';
-import { withName, withPick, withQuantity, withRead } from '../src/lists/listEdits.js';
+import {
+  withName,
+  withOtherReading,
+  withoutOtherReadings,
+  withPick,
+  withQuantity,
+  withRead,
+} from '../src/lists/listEdits.js';
 import { readList } from '../src/lists/readList.js';
 import {
   itemsToLookUp,
@@ -42,6 +49,19 @@ const plansOf = (list, stockists) =>
   planAsks(list, stockistsOf(findingsOf(list, stockists), list.items));
 const bodyOf = (list, stockists, asked = NOBODY) =>
   askedShops.parse(toAskedShops(list, plansOf(list, stockists), asked, 'en'));
+
+it('offers a bare last number as the quantity, until the shopper has settled it', () => {
+  const list = listOf('20 cement\n2 saws\n3 mesh 665\npanel door 820\n12mm rod 15\nSikaflex 221');
+  const inDoubt = ({ items }) => items.filter((item) => item.otherReading);
+  const [rod, sealant] = inDoubt(list);
+  assert.deepEqual(inDoubt(list), list.items.slice(4));
+
+  const settled = withOtherReading(list, rod);
+  assert.deepEqual([settled.items[4].qty, settled.items[4].nameEn], [15, '12mm rod']);
+  assert.deepEqual(inDoubt(settled), [sealant]);
+  assert.deepEqual(inDoubt(withQuantity(settled, sealant.id, 2)), []);
+  assert.deepEqual(inDoubt(withoutOtherReadings(list)), []);
+});
 
 describe('what a shop is asked', () => {
   it('has every line: sure matches with their multi-buys, and the rest by name', () => {

@@ -1,7 +1,7 @@
 // Which shops have a list already. None is asked twice while its request is open.
 import { needsAddress } from '../businesses/delivery.js';
 import { MAX_OFFERS } from '../comparisons/limits.js';
-import { isSameItem } from '../quotes/items.js';
+import { haveSameLines } from '../quotes/items.js';
 import { allows, isRefused } from '../quotes/states.js';
 
 /**
@@ -48,7 +48,4 @@ export const repeatsRequest = (body, request) =>
   (!needsAddress(body.deliveryMethod) || body.deliveryAddress === request.deliveryAddress) &&
   body.note === request.note &&
   (body.neededBy ?? null) === request.neededBy &&
-  body.lines.length === request.lines.length &&
-  body.lines.every(
-    (line, at) => line.qty === request.lines[at].qty && isSameItem(line, request.lines[at]),
-  );
+  haveSameLines(body, request);

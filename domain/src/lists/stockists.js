@@ -2,6 +2,7 @@
 import { offeredDelivery } from '../businesses/delivery.js';
 import { FITS, isCloseFit, isOtherThing } from '../matching/fits.js';
 import { withVat } from '../money/vat.js';
+import { onceForEach } from '../names/remember.js';
 import { hasRoomFor } from './askedSoFar.js';
 import { planLine } from './askPlans.js';
 
@@ -24,7 +25,7 @@ export const toLookUp = ({ nameEn, nameFr, unit, productIds }) => ({
   productIds,
 });
 
-export const keyOfItem = (item) => Object.values(toLookUp(item)).join('\n');
+export const keyOfItem = onceForEach((item) => Object.values(toLookUp(item)).join('\n'));
 
 /** An item's matches by shop, or undefined until it has been looked up. */
 export const foundFor = (findings, item) => findings.matches[keyOfItem(item)];

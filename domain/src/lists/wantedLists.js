@@ -3,7 +3,7 @@ import { chosenDelivery } from '../cart/review.js';
 import { chosenIn } from '../comparisons/choice.js';
 import { compareOffers } from '../comparisons/compare.js';
 import { wantedRows } from '../comparisons/pricedRows.js';
-import { stillMissing } from '../comparisons/purchases.js';
+import { missingFrom } from '../comparisons/purchases.js';
 import { withPackInName } from '../names/unitPacks.js';
 import { MAX_ITEM_NAME_LENGTH } from '../quotes/limits.js';
 import { readItem } from './readList.js';
@@ -24,6 +24,7 @@ import { readItem } from './readList.js';
  * @property {string[]} productIds those that it came from, which are among its matches
  * @property {?string} lineId a line that stands for it in a request that was sent
  * @property {?{ shopId, productId, qty }} cartLine what leaves the cart once that shop is asked
+ * @property {?{ qty, name }} [otherReading] if its name's last number is how many, until that is settled
  *
  * @typedef {object} WantedList
  * @property {string} name
@@ -153,9 +154,7 @@ export function listOfComparison(comparison, now) {
 /** What the orders of a comparison leave to be bought elsewhere. */
 export function listOfMissing(comparison, now) {
   const chosen = chosenIn(comparison);
-  const items = stillMissing(compareOffers(comparison, now)).map(({ row, qty }) => ({
-    ...row,
-    qty,
-  }));
+  const { choice, rows } = compareOffers(comparison, now);
+  const items = missingFrom(choice, rows).map(({ row, qty }) => ({ ...row, qty }));
   return listOf(items, chosen, { exceptIds: chosen.map(({ shop }) => shop.id) });
 }

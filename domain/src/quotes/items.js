@@ -34,3 +34,7 @@ export const itemOfLine = ({ productId, name, nameEn, nameFr, sku, unit }) => ({
 /** The same product or, where neither is one, the same typed name. */
 export const isSameItem = (a, b) =>
   a.productId || b.productId ? a.productId === b.productId : a.name === b.name;
+
+export const haveSameLines = (a, b) =>
+  a.lines.length === b.lines.length &&
+  a.lines.every((line, at) => line.qty === b.lines[at].qty && isSameItem(line, b.lines[at]));

@@ -1,17 +1,9 @@
-import { MAX_COMPARISON_NAME_LENGTH } from '@lukluk/domain/comparisons/limits';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Button,
-  confirm,
-  IconButton,
-  Input,
-  ListGroup,
-  ListRow,
-  Sheet,
-} from '../../../components/kit';
+import { Button, confirm, IconButton, ListGroup, ListRow, Sheet } from '../../../components/kit';
 import { deleteList, startList } from '../../../stores/lists';
+import { ListName } from './ListName';
 
 export function ListMenu({ list, onChange }) {
   const { t } = useTranslation('lists');
@@ -44,15 +36,7 @@ export function ListMenu({ list, onChange }) {
         footer={<Button label={t('actions.done')} onPress={close} />}
         onClose={close}
       >
-        <Input
-          label={t('menu.name')}
-          placeholder={t('menu.namePlaceholder')}
-          hint={t('menu.nameHint')}
-          maxLength={MAX_COMPARISON_NAME_LENGTH}
-          value={list.name}
-          onChangeText={(name) => onChange((before) => ({ ...before, name }))}
-          onSubmitEditing={close}
-        />
+        <ListName list={list} onChange={onChange} onSubmitEditing={close} />
         <ListGroup>
           <ListRow icon="list" title={t('menu.others')} onPress={() => openList()} />
           <ListRow

@@ -1,14 +1,15 @@
 import { dotted } from '@lukluk/domain/catalog/wording';
 import { MAX_REQUEST_LINES } from '@lukluk/domain/quotes/limits';
-import { useState } from 'react';
+import { startTransition, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import useLatestCallback from 'use-latest-callback';
 import { Panes } from '../../../components/app/Panes';
-import { Button, Notice, Screen, useLayout } from '../../../components/kit';
+import { Button, FooterActions, Notice, Screen, useLayout } from '../../../components/kit';
 import { useTypedQuantities } from '../../../components/quotes/useTypedQuantities';
 import { AddItems } from './items/AddItems';
+import { LastNumbers, SkippedLines } from './items/DoubtfulLines';
 import { ItemRows } from './items/ItemRows';
 import { ItemSheet } from './items/ItemSheet';
-import { SkippedLines } from './items/SkippedLines';
 import { ListMenu } from './ListMenu';
 import { HowItWorks, KeptLists } from './NewList';
 import { WhoToAsk } from './shops/WhoToAsk';
@@ -21,6 +22,7 @@ export function ListStep({ list, shops, onChange, onContinue }) {
   const [openItemId, setOpenItemId] = useState(null);
   const [newestAt, setNewestAt] = useState(0);
   const count = list.items.length;
+  const showAdded = useLatestCallback(() => startTransition(() => setNewestAt(count)));
   const openItem = list.items.find(({ id }) => id === openItemId);
   const block = [
     Object.values(quantities.errors).some(Boolean) && 'bad_quantity',
@@ -28,7 +30,7 @@ export function ListStep({ list, shops, onChange, onContinue }) {
   ].find(Boolean);
 
   const footer = (
-    <>
+    <FooterActions>
       {block && (
         <Notice
           tone="danger"
@@ -40,7 +42,7 @@ export function ListStep({ list, shops, onChange, onContinue }) {
         disabled={shops.ticked.length === 0 || Boolean(block)}
         onPress={onContinue}
       />
-    </>
+    </FooterActions>
   );
   return (
     <Screen
@@ -59,7 +61,8 @@ export function ListStep({ list, shops, onChange, onContinue }) {
           )
         }
       >
-        <AddItems count={count} onChange={onChange} onAdded={() => setNewestAt(count)} />
+        <AddItems count={count} onChange={onChange} onAdded={showAdded} />
+        <LastNumbers items={list.items} onChange={onChange} />
         {count > 0 ? (
           <ItemRows
             items={list.items}
@@ -72,13 +75,7 @@ export function ListStep({ list, shops, onChange, onContinue }) {
         ) : (
           list.skipped.length === 0 && <HowItWorks />
         )}
-        {list.skipped.length > 0 && (
-          <SkippedLines
-            lines={list.skipped}
-            onChange={onChange}
-            onAdded={() => setNewestAt(count)}
-          />
-        )}
+        <SkippedLines lines={list.skipped} onChange={onChange} onAdded={showAdded} />
       </Panes>
       {openItem && (
         <ItemSheet

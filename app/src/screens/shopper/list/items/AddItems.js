@@ -2,7 +2,7 @@ import { withRead } from '@lukluk/domain/lists/listEdits';
 import { MAX_LIST_TEXT_LENGTH, readItem, readList } from '@lukluk/domain/lists/readList';
 import { MAX_REQUEST_LINES } from '@lukluk/domain/quotes/limits';
 import { getStringAsync } from 'expo-clipboard';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { memo, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import {
@@ -25,7 +25,7 @@ function read(text) {
 }
 
 /** The box holds its own text, so that a key press draws nothing else of a long list. */
-export function AddItems({ count, onChange, onAdded }) {
+export const AddItems = memo(function AddItems({ count, onChange, onAdded }) {
   const { t } = useTranslation('lists');
   const { colors } = useTheme();
   const control = useControlStyles();
@@ -42,8 +42,8 @@ export function AddItems({ count, onChange, onAdded }) {
       setOutcome({ color: 'danger', text: t('add.tooMany', { max: MAX_REQUEST_LINES }) });
       return false;
     }
-    onChange((list) => withRead(list, found));
     onAdded();
+    onChange((list) => withRead(list, found));
     setOutcome({ text: t('add.added', { count: found.items.length, ...found.items[0] }) });
     return true;
   }
@@ -104,7 +104,7 @@ export function AddItems({ count, onChange, onAdded }) {
       )}
     </Stack>
   );
-}
+});
 
 const useStyles = makeStyles(({ space }) => ({
   box: { flex: 1, paddingRight: space.xxs },

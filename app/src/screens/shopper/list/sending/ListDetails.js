@@ -6,6 +6,7 @@ import { Card, IconButton, RadioGroup, Row } from '../../../../components/kit';
 import { DeliveryAddress } from '../../../../components/quotes/DeliveryAddress';
 import { DeliveryPicker } from '../../../../components/quotes/DeliveryPicker';
 import { OptionalDetails } from '../../../../components/quotes/OptionalDetails';
+import { ListName } from '../ListName';
 
 function SharedMethod({ shops, method, ...props }) {
   const { t } = useTranslation('lists');
@@ -75,6 +76,7 @@ export function ListDetails({ list, plans, today, showsErrors, onChange }) {
           />
         ) : null}
       </Row>
+      {shops.length > 1 && !list.sentAs && <ListName list={list} onChange={onChange} />}
       <OptionalDetails
         details={details}
         noteLabel={t('send.note', { count: shops.length })}

@@ -1,7 +1,8 @@
 import { dotted } from '@lukluk/domain/catalog/wording';
 import { withVat } from '@lukluk/domain/money/vat';
 import { withPackInName } from '@lukluk/domain/names/unitPacks';
-import { useState } from 'react';
+import isEqual from 'lodash/isEqual';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNameOf } from '../../../../components/catalog/hooks';
 import { ShopLogo } from '../../../../components/catalog/ShopLogo';
@@ -35,12 +36,13 @@ function PlanLine({ shop, line: { item, match, qty }, hasChanged, onPress }) {
 }
 
 /** What one shop will get. Opened, it shows every line. `changedLines`, from a refusal, always show. */
-export function PlanCard({ plan, changedLines = [], onChange }) {
+export const PlanCard = memo(function PlanCard({ plan, changedLines = [], onChange }) {
   const { t } = useTranslation('lists');
   const [isOpen, setOpen] = useState(false);
   const [pickingId, setPickingId] = useState(null);
   const { shop, lines, totals } = plan;
-  const matchedCount = lines.filter(({ match }) => match).length;
+  const { totalVt: total, unpricedCount } = totals;
+  const pricedCount = lines.length - unpricedCount;
   const hasChanged = ({ match }) =>
     changedLines.some(({ productId }) => productId === match?.productId);
   const picking = lines.find(({ item }) => item.id === pickingId);
@@ -53,9 +55,8 @@ export function PlanCard({ plan, changedLines = [], onChange }) {
           leading={<ShopLogo shop={shop} size={40} />}
           title={shop.name}
           subtitle={dotted(
-            matchedCount > 0 && t('plan.matched', { count: matchedCount }),
-            totals.unpricedCount < lines.length && t('plan.about', { total: totals.totalVt }),
-            matchedCount < lines.length && t('plan.named', { count: lines.length - matchedCount }),
+            pricedCount > 0 && t('plan.priced', { count: pricedCount, total }),
+            unpricedCount > 0 && t('plan.unpriced', { count: unpricedCount }),
           )}
           trailing={<Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={18} color="muted" />}
           chevron={false}
@@ -83,4 +84,4 @@ export function PlanCard({ plan, changedLines = [], onChange }) {
       )}
     </>
   );
-}
+}, isEqual);

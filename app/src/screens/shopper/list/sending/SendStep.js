@@ -8,6 +8,7 @@ import { Panes } from '../../../../components/app/Panes';
 import {
   Button,
   ErrorNotice,
+  FooterActions,
   Notice,
   OfflineReason,
   QueryPlaceholder,
@@ -57,7 +58,7 @@ export function SendStep({ list, shops, sending, onChange, onBack }) {
   }
 
   const footer = (
-    <>
+    <FooterActions>
       {list.wasHeldUp && <StillUnsent />}
       {wasTried && isBlocked && <Notice tone="danger" message={t('errors.invalid_input')} />}
       <ErrorNotice error={sending.error} namespace="quotes" title={refused?.shop.name} />
@@ -69,7 +70,7 @@ export function SendStep({ list, shops, sending, onChange, onBack }) {
         busy={sending.isPending}
         onPress={send}
       />
-    </>
+    </FooterActions>
   );
   const whatShopsGet = (
     <Section

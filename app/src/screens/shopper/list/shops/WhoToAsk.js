@@ -2,8 +2,9 @@ import { dotted } from '@lukluk/domain/catalog/wording';
 import { MAX_OFFERS } from '@lukluk/domain/comparisons/limits';
 import { hasRoomFor } from '@lukluk/domain/lists/askedSoFar';
 import { replyTimeText } from '@lukluk/domain/quotes/waiting';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import useLatestCallback from 'use-latest-callback';
 import { ShopLogo } from '../../../../components/catalog/ShopLogo';
 import {
   Button,
@@ -24,11 +25,16 @@ const ShopRow = ({ shop, ...props }) => (
   <ListRow leading={<ShopLogo shop={shop} size={40} />} title={shop.name} {...props} />
 );
 
-function StockistRow({
-  stockist: { shop, lines, listedCount, similarCount },
+/** Memoised, since a quantity that is being typed changes none of this. */
+const StockistRow = memo(function StockistRow({
+  shop,
+  itemCount,
+  listedCount,
+  similarCount,
   lastRequest,
   isTicked,
-  ...props
+  disabled,
+  onToggle,
 }) {
   const { t } = useTranslation('lists');
   const language = useLanguage();
@@ -38,7 +44,7 @@ function StockistRow({
       aria-checked={isTicked}
       shop={shop}
       subtitle={dotted(
-        t('shops.listed', { listed: listedCount, total: lines.length }),
+        t('shops.listed', { listed: listedCount, total: itemCount }),
         similarCount > 0 && t('shops.similar', { count: similarCount }),
         shop.town,
         replyTimeText(language, shop),
@@ -50,10 +56,11 @@ function StockistRow({
         </>
       }
       chevron={false}
-      {...props}
+      disabled={disabled}
+      onPress={() => onToggle(shop.id)}
     />
   );
-}
+});
 
 function AwaitedShops({ query, hasSome }) {
   const { t } = useTranslation('lists');
@@ -69,8 +76,9 @@ export function WhoToAsk({ list, shops: { stockists, ticked, asked, pending }, o
   const [isFinding, setFinding] = useState(false);
   const tickedIds = ticked.map(({ shop }) => shop.id);
   const askedIds = asked.open.map(({ shop }) => shop.id);
-  const toggle = (shopId) =>
-    onChange((before) => ({ ...before, tickedIds: toggled(tickedIds, shopId) }));
+  const toggle = useLatestCallback((shopId) =>
+    onChange((before) => ({ ...before, tickedIds: toggled(tickedIds, shopId) })),
+  );
   const canToggle = (shopId) => hasRoomFor(asked, toggled(tickedIds, shopId));
   const isFull = !canToggle('another');
   const shown = stockists.filter(
@@ -108,11 +116,14 @@ export function WhoToAsk({ list, shops: { stockists, ticked, asked, pending }, o
           {shown.map((stockist) => (
             <StockistRow
               key={stockist.shop.id}
-              stockist={stockist}
+              shop={stockist.shop}
+              itemCount={list.items.length}
+              listedCount={stockist.listedCount}
+              similarCount={stockist.similarCount}
               lastRequest={asked.requests.findLast(({ shop }) => shop.id === stockist.shop.id)}
               isTicked={ticked.includes(stockist)}
               disabled={!canToggle(stockist.shop.id)}
-              onPress={() => toggle(stockist.shop.id)}
+              onToggle={toggle}
             />
           ))}
         </ListGroup>
