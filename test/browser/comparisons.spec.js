@@ -47,7 +47,7 @@ test('one cart goes to four shops, and the best offer is accepted', async ({ ser
   await button(page, 'Done').click();
   await button(page, 'Continue with 4 shops').click();
   await expectAccessible(page);
-  await button(page, 'Check 1 unsure item').click();
+  await button(page, 'Pick a product for 1 item').click();
   await page.getByRole('radio', { name: 'Roof screws 65 mm' }).click();
   await expect(button(page, 'Done')).toBeDisabled();
   await button(page, 'Also 6').click();
@@ -158,7 +158,7 @@ test('ticked requests are compared, paired, trimmed and renamed', async ({ serve
   await button(page, 'Pair 2 items').click();
   await expect(main(page)).toContainText(/Best offer.*Tamtam Traders/);
 
-  await button(page, /^Timber 100×50/).click();
+  await button(page, /^20\s× Timber 100×50/).click();
   await expectAccessible(page);
   await button(page, 'I no longer need this').click();
   await expect(main(page)).toContainText('Includes 48 000 VT for an item that is not wanted');

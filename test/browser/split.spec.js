@@ -42,7 +42,7 @@ test('a row is moved on a phone and in the table, and one act makes the orders',
 
   await page.setViewportSize(DESKTOP);
   const row = (name) => page.getByRole('row', { name });
-  await radio(row(/^Cement/), /48\s000/).click();
+  await radio(row(/^40\s× Cement/), /48\s000/).click();
   await expect(row(/^Total to pay/).getByRole('cell')).toHaveText(['115 000 VT', '109 641 VT', '']);
   await expectAccessible(page);
 

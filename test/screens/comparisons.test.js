@@ -100,7 +100,7 @@ describe('Comparison', () => {
       quoted(api.data, '2', { 'Roofing sheet 2.4 m': 2000 }),
     ]);
     const { user } = await renderApp('/comparisons/1', { api, signedIn: true });
-    await user.press(await button(/^Roofing sheet 3/));
+    await user.press(await button(/^2\s× Roofing sheet 3/));
     await user.press(await button('Pair with another item'));
     await user.press(await button('Roofing sheet 2.4 m'));
     await user.type(await screen.findByLabelText('Quantity needed'), '3');
@@ -112,10 +112,10 @@ describe('Comparison', () => {
     Dimensions.set({ window: { ...phone, width: 1280 } });
     await renderComparison();
     expect(await screen.findByText('Total to pay')).toBeVisible();
-    expect(await button(/^Cement/)).toBeVisible();
+    expect(await button(/^2\s× Cement/)).toBeVisible();
     fireEvent(screen.getByLabelText('Differences only'), 'valueChange', true);
-    expect(screen.queryByRole('button', { name: /^Cement/ })).toBeNull();
-    expect(await button(/^Galvanised nails/)).toBeVisible();
+    expect(screen.queryByRole('button', { name: /^2\s× Cement/ })).toBeNull();
+    expect(await button(/^2\s× Galvanised nails/)).toBeVisible();
   });
 
   it('stays readable offline, and accepts nothing', async () => {

@@ -5,17 +5,19 @@ import { saveDocument } from '../platform/saveDocument';
 import { useApiMutation, useApiQuery } from './queries';
 
 /** Saves what a `documentEndpoint` draws, in any language that is given to `mutate`. */
-export function useSaveDocument(endpoint, params) {
+export function useSaveDocument(endpoint, params, query) {
   const api = useApi();
   return useMutation({
-    mutationFn: (language) => saveDocument(api, endpoint, { params, query: { language } }),
+    mutationFn: (language) =>
+      saveDocument(api, endpoint, { params, query: { ...query, language } }),
   });
 }
 
 // In all that follows, `params` is `{ requestId }` or `{ comparisonId }`.
 const endpointsOf = ({ requestId }) => (requestId ? quotationDocument : comparisonDocument);
 
-export const useSavePdf = (params) => useSaveDocument(endpointsOf(params).getPdf, params);
+export const useSavePdf = (params, query) =>
+  useSaveDocument(endpointsOf(params).getPdf, params, query);
 
 /** The query for a read-only `link`, and the mutations that `make` and `withdraw` it. */
 export function useReadOnlyLink(params) {

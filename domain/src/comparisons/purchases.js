@@ -50,6 +50,3 @@ export const missingFrom = ({ lineIds }, rows) =>
     const qty = row.wantedQty - sumOf(bought);
     return qty > 0 ? { row, qty } : [];
   });
-
-/** What the orders of a comparison that was chosen from do not supply. */
-export const stillMissing = ({ choice, rows }) => missingFrom(choice, rows);

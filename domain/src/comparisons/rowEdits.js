@@ -1,6 +1,7 @@
 // An edit names rows by their lines, so it means the same when repeated or sent from a stale screen.
 import { badRequest, conflict } from '../api/problem.js';
 import { onceForEach } from '../names/remember.js';
+import { haveSameLines } from '../quotes/items.js';
 import { arrangeRows, keepLines, newRow, replaceLines, requestIdsByLine } from './arrangement.js';
 import { keptFirst, otherPacksFor } from './packs.js';
 import { wantedIn } from './pricedRows.js';
@@ -157,23 +158,15 @@ export function addMatchedLines(comparison, sent, { itemLineIds, items = [] }) {
   return union(rows, itemRows);
 }
 
-const repeats = (request, earlier) =>
-  request.businessId === earlier.businessId &&
-  request.lines.length === earlier.lines.length &&
-  request.lines.every(({ productId, name, qty }, position) => {
-    const before = earlier.lines[position];
-    return (
-      qty === before.qty && (productId ? productId === before.productId : name === before.name)
-    );
-  });
-
 /** The rows for other `requests`. One that repeats a request taken out inherits its places. */
 export function rowsAfterSwap(comparison, requests) {
   const missingFrom = (list) => (request) => !list.some(({ id }) => id === request.id);
   const removed = comparison.requests.filter(missingFrom(requests));
   const heirs = new Map();
   for (const added of requests.filter(missingFrom(comparison.requests))) {
-    const earlier = removed.find((request) => repeats(added, request));
+    const earlier = removed.find(
+      (request) => request.businessId === added.businessId && haveSameLines(added, request),
+    );
     earlier?.lines.forEach(({ id }, position) => heirs.set(id, added.lines[position].id));
   }
   return comparison.rows.map((row) => replaceLines(row, (lineId) => heirs.get(lineId) ?? lineId));

@@ -43,13 +43,20 @@ function readRow(row) {
   return { row, names, clues: [...new Set(clues)] };
 }
 
-const likeliestFor = ({ row, clues }, others) =>
-  others
-    .filter((other) => mayPair(row, other.row))
-    .map((other) => ({ other, shared: other.clues.filter((clue) => clues.includes(clue)).length }))
-    .sort((a, b) => b.shared - a.shared || a.other.clues.length - b.other.clues.length)
-    .slice(0, MOST_TRIES_A_ROW)
-    .map(({ other }) => other);
+/** Each of the `read` rows with the few after it that share the most clues with it. */
+function likeliestPairs(read) {
+  const holders = new Map(read.flatMap(({ clues }) => clues.map((clue) => [clue, []])));
+  read.forEach(({ clues }, at) => clues.forEach((clue) => holders.get(clue).push(at)));
+
+  return read.flatMap((one, index) => {
+    const shared = read.map(() => 0);
+    for (const clue of one.clues) for (const at of holders.get(clue)) shared[at]++;
+    const others = [...read.keys()]
+      .filter((at) => at > index && mayPair(one.row, read[at].row))
+      .sort((a, b) => shared[b] - shared[a] || read[a].clues.length - read[b].clues.length);
+    return others.slice(0, MOST_TRIES_A_ROW).map((at) => [one, read[at]]);
+  });
+}
 
 /** Another size is another item, unless it is only another pack of the same. */
 const isNear = ({ row, other, fit, score }) =>
@@ -64,11 +71,13 @@ const isNear = ({ row, other, fit, score }) =>
 export function suggestPairs(rows) {
   const tried = rowsToTry(rows);
   const read = tried.filter((row) => tried.some((other) => mayPair(row, other))).map(readRow);
-  const near = read.flatMap((one, index) =>
-    likeliestFor(one, read.slice(index + 1))
-      .map(({ row, names }) => ({ row: one.row, other: row, ...compareNames(one.names, names) }))
-      .filter(isNear),
-  );
+  const near = likeliestPairs(read)
+    .map(([one, { row, names }]) => ({
+      row: one.row,
+      other: row,
+      ...compareNames(one.names, names),
+    }))
+    .filter(isNear);
 
   const taken = new Set();
   return near

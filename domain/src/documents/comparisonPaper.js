@@ -3,12 +3,15 @@ import compact from 'lodash/compact.js';
 import uniq from 'lodash/uniq.js';
 import { dotted } from '../catalog/wording.js';
 import { compareOffers } from '../comparisons/compare.js';
+import { canMix, mixAfter } from '../comparisons/moves.js';
 import { comparisonView } from '../comparisons/view/comparisonView.js';
 import { qtyAndName } from '../comparisons/view/cellView.js';
+import { purchaseView } from '../comparisons/view/purchaseView.js';
 import { plainText } from '../comparisons/view/sentences.js';
 import { formatNumber, formatVatu } from '../money/format.js';
 import { stringsIn } from '../text/i18n.js';
-import { cell, dayAt, factsBlock, muted, NOTHING, strong, success, warning } from './paper.js';
+import { dayAt } from '../time/shopTime.js';
+import { cell, factsBlock, muted, NOTHING, strong, success, warning } from './paper.js';
 import { buyerLines, quotationPart } from './quotationPaper.js';
 
 const LOOKS = { success, warning, brand: success };
@@ -89,32 +92,45 @@ function orderTable(t, { shop, reference, lines, charges, totalVt }) {
 }
 
 /** What was bought where, or could be, and why. */
-function purchaseCallout(t, { title, totalVt, summary, notes, missing }) {
+function purchaseCallout(t, { title, orders, totalVt, summary, notes, missing }) {
+  const shops = orders.map(({ heading }) => heading).join(' + ');
   const items = missing.map(qtyAndName).join(', ');
   const lines = compact([
     plainText(summary),
     ...notes,
     items && t('comparison.missing', { items }),
   ]);
-  return { kind: 'callout', title: dotted(title, formatVatu(totalVt)), lines };
+  return {
+    kind: 'callout',
+    title: dotted(t('comparison.purchase', { title, shops }), formatVatu(totalVt)),
+    lines,
+  };
 }
 
 /** Who was chosen and why or, until then, the verdict. It leads, since a long table would bury it. */
 function outcomeCallout(t, { choice, verdict, caveats }) {
   if (!choice) return { kind: 'callout', title: plainText(verdict), lines: caveats };
-  const shops = choice.orders.map(({ heading }) => heading).join(' + ');
-  const title = t('comparison.chosen', { shops });
+  const title = t('comparison.chosen');
   return purchaseCallout(t, { ...choice, title, notes: [...choice.notes, ...caveats] });
 }
 
-/** The buyer, the outcome, the offers side by side, the orders, lines to sign, and each quotation. */
-export function comparisonPaper(language, comparison, now) {
+/**
+ * The buyer, the outcome, the offers side by side, the orders, lines to sign, and each quotation.
+ * With the shopper's `moves`, the orders are those of their own split.
+ */
+export function comparisonPaper(language, comparison, { now, moves = [] }) {
   const t = stringsIn(language, 'pdfs');
-  const view = comparisonView(language, { ...comparison, ...compareOffers(comparison, now) });
+  const judged = { ...comparison, ...compareOffers(comparison, now) };
+  const view = comparisonView(language, judged);
+  const split =
+    moves.length > 0 && canMix(judged)
+      ? purchaseView(language, judged, mixAfter(judged, moves))
+      : view.split;
   const { requests } = comparison;
   const [{ shopper, shop }] = requests;
-  const organisation = uniq(compact(requests.map((request) => request.organisation))).join(', ');
-  const orders = (view.choice ?? view.split)?.orders ?? [];
+  const given = (field) => uniq(compact(requests.map((request) => request[field]))).join(', ');
+  const buyer = { shopper, organisation: given('organisation'), orderNumber: given('orderNumber') };
+  const orders = (view.choice ?? split)?.orders ?? [];
   const listed = (key) => Object.values(t(key, { returnObjects: true }));
 
   const summary = {
@@ -123,7 +139,7 @@ export function comparisonPaper(language, comparison, now) {
     footer: dotted(t('comparison.title'), t('madeWith')),
     blocks: [
       factsBlock(
-        [t('comparison.buyer'), ...buyerLines(language, { shopper, organisation })],
+        [t('comparison.buyer'), ...buyerLines(language, buyer)],
         [
           t('quotation.dates'),
           t('comparison.asOf', { date: dayAt(language, now, shop) }),
@@ -134,8 +150,8 @@ export function comparisonPaper(language, comparison, now) {
         ],
       ),
       outcomeCallout(t, view),
+      ...(split && !view.choice ? [purchaseCallout(t, split)] : []),
       offersTable(t, view),
-      ...(view.split && !view.choice ? [purchaseCallout(t, view.split)] : []),
       ...orders.map((order) => orderTable(t, order)),
       {
         kind: 'signatures',

@@ -1,7 +1,6 @@
 // A paper is all that a document says, in its reader's language. The server draws it as a PDF, or
 // as the page of a shared link.
 import compact from 'lodash/compact.js';
-import { formatShopTime, fromShopTime, inShopTime } from '../time/shopTime.js';
 
 /**
  * @typedef {{ language: string, parts: Part[] }} Paper
@@ -53,10 +52,3 @@ export function factsBlock(...entries) {
 }
 
 export const onOneLine = (address) => address.replace(/,?\s*\n\s*/g, ', ');
-
-/** The day of a moment, where the shop is. */
-export const dayAt = (language, moment, { timezone }) =>
-  formatShopTime(inShopTime(moment, timezone), 'date', language);
-
-export const lastValidDay = (language, { quotation, shop }) =>
-  formatShopTime(fromShopTime(quotation.validUntil, shop.timezone), 'date', language);

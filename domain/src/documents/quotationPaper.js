@@ -8,18 +8,8 @@ import { availableLineIds, currentDocument } from '../quotes/orders.js';
 import { isHalted, isRefused } from '../quotes/states.js';
 import { lineRemarks, nameWithUnit, neededByText, priceBreakdown } from '../quotes/wording.js';
 import { stringsIn } from '../text/i18n.js';
-import {
-  cell,
-  dayAt,
-  factsBlock,
-  lastValidDay,
-  muted,
-  NOTHING,
-  onOneLine,
-  strong,
-  success,
-  warning,
-} from './paper.js';
+import { dateText, dayAt } from '../time/shopTime.js';
+import { cell, factsBlock, muted, NOTHING, onOneLine, strong, success, warning } from './paper.js';
 
 const COLUMNS = [
   { percent: 42, heading: 'pdfs:quotation.item' },
@@ -131,7 +121,8 @@ function particularsBlock(language, request) {
     [
       t('pdfs:quotation.dates'),
       dated('issued', quotation.sentAt),
-      !isRefused(request) && t('pdfs:quotation.valid', { date: lastValidDay(language, request) }),
+      !isRefused(request) &&
+        t('pdfs:quotation.valid', { date: dateText(language, quotation.validUntil) }),
       dated('accepted', order && request.closedAt),
       dated('handedOver', request.handedOverAt),
     ],

@@ -67,3 +67,11 @@ const FORMATS = {
 /** Writes a time from this file in one of FORMATS: "14 Jan", "dim. 10 janv.". */
 export const formatShopTime = (dateTime, format, language) =>
   FORMATS[format](dateTime.setLocale(language));
+
+/** A calendar date in full: "2027-01-14" is "14 January 2027". */
+export const dateText = (language, date) =>
+  formatShopTime(fromShopTime(date, 'UTC'), 'date', language);
+
+/** The same for the day of an instant, where a shop is. */
+export const dayAt = (language, instant, { timezone }) =>
+  dateText(language, shopDate(instant, timezone));

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import fc from 'fast-check';
 import { joinsAsChoice } from '../../src/comparisons/choice.js';
-import { stillMissing } from '../../src/comparisons/purchases.js';
+import { missingFrom } from '../../src/comparisons/purchases.js';
 import { addMatchedLines, rowsAfterSwap } from '../../src/comparisons/rowEdits.js';
 import { suggestPairs } from '../../src/comparisons/suggestions.js';
 import {
@@ -271,7 +271,8 @@ describe('after a choice', () => {
   });
 
   test('only what is missing is asked for', () => {
-    const missing = stillMissing(compare(choose(coral)));
+    const { choice, rows } = compare(choose(coral));
+    const missing = missingFrom(choice, rows);
     assert.deepEqual(
       missing.map(({ row, qty }) => [row.name, qty]),
       [['Sheet', 10]],

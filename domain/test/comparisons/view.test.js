@@ -57,7 +57,7 @@ test('a cell has the name and quantity that its own shop gave', () => {
 
 test('the verdict mentions substitutes and the longest wait', () => {
   const { verdict } = viewOf([banyan, coral]);
-  assert.match(said(verdict), /It has a substitute\. The longest wait is 14 days\.$/);
+  assert.match(said(verdict), /One item is a substitute\. The longest wait is 14 days\.$/);
 });
 
 test('a verdict stresses its total, whatever the name of the shop holds', () => {

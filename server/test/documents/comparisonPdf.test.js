@@ -91,7 +91,10 @@ describe("a comparison's PDF", async () => {
 
   it('has the buyer, the table, who was chosen and why, lines to sign, and each quotation', async () => {
     const { shopper, requests, path, comparison } = await compareRoofAndSlab(server, shops);
-    await shopper.patch(pathOfRequest(requests[1]), { organisation: 'Erakor School' });
+    await shopper.patch(pathOfRequest(requests[1]), {
+      organisation: 'Erakor School',
+      orderNumber: 'PO-14',
+    });
     const undecided = await pagesOf(shopper, `${path}/pdf`);
     assertInOrder(undecided.join(''), ['No offer has been chosen yet', '232 200 VT', '224 641 VT']);
 
@@ -105,6 +108,7 @@ describe("a comparison's PDF", async () => {
     assertSameTable(await tableIn(pdf, view), view);
     assertInOrder((await readPdf(pdf)).join(''), [
       'Buyer Erakor School Mere Kalo',
+      'Order number: PO-14',
       `Chosen: Tamtam Traders + Banyan Hardware · 224 641 VT ${plainText(view.choice.summary)}`,
       `${requests[0].reference} Chosen`,
       ...['232 200 VT', '235 279 VT', '207 600 VT'],
@@ -113,6 +117,18 @@ describe("a comparison's PDF", async () => {
       'Approved by Name Signature Date',
       ...requests.map(({ reference }) => `Quotation ${reference} Revision 1`),
     ]);
+  });
+
+  it("puts the shopper's own split before a committee, while nothing is ordered", async () => {
+    const { shopper, requests, path } = await compareRoofAndSlab(server, shops);
+    const coralsCement = requests[2].lines[0].id;
+    assertInOrder((await pagesOf(shopper, `${path}/pdf?moves=${coralsCement},999999`)).join(''), [
+      'Your own split: Tamtam Traders + Banyan Hardware + Coral Builders · 227 641 VT',
+      'The cheapest split costs 3 000 VT less.',
+      'From Coral Builders',
+      'Total 51 000 VT',
+    ]);
+    await assert.rejects(shopper.get(`${path}/pdf?moves=cement`), { status: 400 });
   });
 
   it("gives back every cell in both languages, with each shop's own names and quantities", async () => {

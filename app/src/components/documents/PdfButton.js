@@ -6,10 +6,10 @@ import { useSavePdf } from '../../services/documents';
 import { Button, ErrorNotice, IconButton, OfflineReason, Row, Section, Sheet, Stack } from '../kit';
 import { ReadOnlyLink } from './ReadOnlyLink';
 
-function PdfChoices({ save, onSaved }) {
+function PdfChoices({ hint, save, onSaved }) {
   const { t, i18n } = useTranslation('documents');
   return (
-    <Section title={t('pdf')}>
+    <Section title={t('pdf')} hint={hint}>
       <Row wrap>
         {LANGUAGES.map((language) => (
           <Button
@@ -29,13 +29,17 @@ function PdfChoices({ save, onSaved }) {
   );
 }
 
-/** Saves a quotation or a comparison as a PDF. On a shopper's screen, it also shares it by link. */
-export function PdfButton({ requestId, comparisonId, iconOnly, ...props }) {
+/**
+ * Saves a quotation, or a comparison after the shopper's `moves`, as a PDF. On a shopper's screen, it
+ * also shares it by link.
+ */
+export function PdfButton({ requestId, comparisonId, moves = [], iconOnly, ...props }) {
   const { t } = useTranslation('documents');
   const isShopsScreen = Boolean(useRoute().params?.businessId);
   const [isOpen, setOpen] = useState(false);
   const subject = { requestId, comparisonId };
-  const save = useSavePdf(subject);
+  const hasMoves = moves.length > 0;
+  const save = useSavePdf(subject, hasMoves && { moves: moves.join() });
   const close = () => setOpen(false);
   const icon = isShopsScreen ? 'download-outline' : 'share-social-outline';
   const opener = { icon, onPress: () => setOpen(true), ...props };
@@ -53,7 +57,11 @@ export function PdfButton({ requestId, comparisonId, iconOnly, ...props }) {
       {isOpen && (
         <Sheet title={t('title')} onClose={close}>
           <Stack gap="xl">
-            <PdfChoices save={save} onSaved={close} />
+            <PdfChoices
+              hint={comparisonId && t(hasMoves ? 'holds.ownSplit' : 'holds.comparison')}
+              save={save}
+              onSaved={close}
+            />
             {!isShopsScreen && <ReadOnlyLink subject={subject} />}
             <OfflineReason />
           </Stack>

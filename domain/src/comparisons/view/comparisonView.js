@@ -2,7 +2,7 @@
 import { dotted } from '../../catalog/wording.js';
 import { stringsIn } from '../../text/i18n.js';
 import { nameIn } from '../../text/languages.js';
-import { DEFAULT_TIMEZONE, formatShopTime, fromShopTime, inShopTime } from '../../time/shopTime.js';
+import { dateText, dayAt } from '../../time/shopTime.js';
 import { chosenIn } from '../choice.js';
 import { isChosenInPart } from '../purchases.js';
 import { cellWriter } from './cellView.js';
@@ -49,7 +49,7 @@ function choiceView(language, comparison) {
   return {
     ...purchaseView(language, comparison, comparison.choice),
     title: stringsIn(language, 'comparisons')('choice.badge'),
-    day: formatShopTime(inShopTime(closedAt, shop.timezone), 'date', language),
+    day: dayAt(language, closedAt, shop),
   };
 }
 
@@ -59,14 +59,13 @@ export function comparisonView(language, comparison) {
   const { name, neededBy, itemCount, offers, split, choice } = comparison;
   const rows = rowViews(language, comparison);
   const replyCount = offers.filter(({ quotation }) => quotation).length;
-  const dayText = (date) => formatShopTime(fromShopTime(date, DEFAULT_TIMEZONE), 'date', language);
   return {
     title: name,
     subtitle: dotted(
       t('quotes:items.count', { count: itemCount }),
       t('replied', { count: replyCount, total: offers.length }),
     ),
-    neededBy: neededBy && t('neededBy.day', { day: dayText(neededBy) }),
+    neededBy: neededBy && t('neededBy.day', { day: dateText(language, neededBy) }),
     verdict: verdictSentences(language, comparison),
     caveats: caveatsOn(t, comparison),
     amountsNote: t('rows.amounts'),

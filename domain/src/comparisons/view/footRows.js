@@ -2,7 +2,7 @@
 import { sumOf } from '../../money/amounts.js';
 import { stringsIn } from '../../text/i18n.js';
 import { nameIn } from '../../text/languages.js';
-import { formatShopTime, fromShopTime } from '../../time/shopTime.js';
+import { dateText } from '../../time/shopTime.js';
 import { isChosenInPart } from '../purchases.js';
 import { cellWriter, qtyAndName } from './cellView.js';
 
@@ -72,8 +72,6 @@ export function footRows(language, comparison, rowViews) {
       })),
     Object.keys(sameGoods?.totals ?? {}).length > 1 &&
       row('sameGoods', sameGoodsCell, sameGoodsHint(language, comparison)),
-    row('validUntil', ({ quotation, shop }) => ({
-      text: formatShopTime(fromShopTime(quotation.validUntil, shop.timezone), 'date', language),
-    })),
+    row('validUntil', ({ quotation }) => ({ text: dateText(language, quotation.validUntil) })),
   ].filter(Boolean);
 }

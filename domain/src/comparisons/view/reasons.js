@@ -71,8 +71,8 @@ export function purchaseSummary(language, judged, purchase) {
       differenceVt: Math.abs(savingVt) || verdict.savingVt,
       bestVt: verdict.totalVt,
     }),
-    overSplitVt > 0 && sentence(language, 'reasons.overSplit', { differenceVt: overSplitVt }),
     ...drawbackSentences(language, drawbacksOf(taken)),
+    overSplitVt > 0 && sentence(language, 'reasons.overSplit', { differenceVt: overSplitVt }),
   );
 }
 

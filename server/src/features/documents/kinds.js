@@ -42,7 +42,7 @@ export const KINDS = {
   },
 };
 
-/** The Drawing for one of tasks.js. `askedIn(call)` gives `{ kind, id, language, token }`. */
+/** The Drawing for one of tasks.js. `askedIn(call)` gives `{ kind, id, language, moves, token }`. */
 export const paperDrawing = ({ db, settings }, task, askedIn) => ({
   module: import.meta.resolve('./tasks.js'),
   task,

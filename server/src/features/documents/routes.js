@@ -14,6 +14,7 @@ function routesOfKind(services, kind) {
     kind,
     id: params[idParam],
     language: query.language ?? user.language,
+    moves: query.moves,
   }));
   const linkRoute = (endpoint, act) =>
     route(endpoint, ({ params, user }) =>

@@ -7,7 +7,7 @@ import { paperPdf } from './pdf/paperPdf.js';
 
 const PAPERS = { quotation: quotationPaper, comparison: comparisonPaper };
 
-const paperOf = ({ kind, language, subject, now }) => PAPERS[kind](language, subject, now);
+const paperOf = ({ kind, language, subject, ...asked }) => PAPERS[kind](language, subject, asked);
 
 export const pdf = (input) => paperPdf(paperOf(input), input.logos);
 

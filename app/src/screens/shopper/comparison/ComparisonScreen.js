@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PdfButton } from '../../../components/documents/PdfButton';
 import { hasContent, IconButton, QueryPlaceholder, Screen } from '../../../components/kit';
@@ -13,7 +13,7 @@ import { useMatrixFits } from './matrix/grid';
 import { MatrixLayout } from './matrix/MatrixLayout';
 import { MixContext, useMixOf } from './mix/MixContext';
 import { MixBar } from './mix/mixParts';
-import { OpenSheet } from './sheets/OpenSheet';
+import { Sheets } from './sheets/Sheets';
 
 function useReadReceipts(requests) {
   const { mutate: markAllRead } = useMarkAllRead();
@@ -27,8 +27,8 @@ function useReadReceipts(requests) {
 
 function Comparison({ query }) {
   const { t } = useTranslation('comparisons');
-  const [sheet, setSheet] = useState(null);
-  const open = useCallback((name, props) => setSheet({ name, ...props }), []);
+  const sheets = useRef(null);
+  const open = useCallback((name, props) => sheets.current.open(name, props), []);
   const comparison = useJudged(query.data, open);
   const mix = useMixOf(comparison);
   const { id, view, offers, requests, chosenRequestId } = comparison;
@@ -49,7 +49,11 @@ function Comparison({ query }) {
           actions={
             <>
               {isMatrix && <AskAnotherButton />}
-              <PdfButton comparisonId={id} iconOnly={!isMatrix} />
+              <PdfButton
+                comparisonId={id}
+                moves={mix.isMixing ? mix.moves : []}
+                iconOnly={!isMatrix}
+              />
               <IconButton
                 icon="ellipsis-horizontal"
                 label={t('menu.title')}
@@ -61,7 +65,7 @@ function Comparison({ query }) {
           {/* A choice starts the page afresh, at the top, where its outcome is. */}
           <Layout key={chosenRequestId} query={query} />
         </Screen>
-        {sheet && <OpenSheet {...sheet} onClose={() => setSheet(null)} />}
+        <Sheets ref={sheets} />
       </MixContext>
     </ComparisonContext>
   );

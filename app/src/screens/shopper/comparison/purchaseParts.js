@@ -1,6 +1,8 @@
 // The parts of a purchase, drawn from its view: a split, what is being accepted, or what was.
 import { qtyAndName } from '@lukluk/domain/comparisons/view/cellView';
 import { formatNumber, formatVatu } from '@lukluk/domain/money/format';
+import isEqual from 'lodash/isEqual';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ShopLogo } from '../../../components/catalog/ShopLogo';
@@ -43,11 +45,15 @@ export function PurchaseHeadline({ purchase: { title, totalVt, summary }, badge 
   );
 }
 
-function OrderLine({ line, onMove }) {
+/** Each move words every line anew, so they are compared by what they say. */
+const OrderLine = memo(function OrderLine({ line, onMove }) {
   const { t } = useTranslation('comparisons');
   const styles = useStyles();
   const Surface = onMove ? Touchable : View;
-  const press = onMove && { accessibilityHint: t('mix.moveHint'), onPress: onMove };
+  const press = onMove && {
+    accessibilityHint: t('mix.moveHint'),
+    onPress: () => onMove(line.rowId),
+  };
   return (
     <Surface style={styles.line} {...press}>
       <Stack gap="xxs" grow>
@@ -60,7 +66,7 @@ function OrderLine({ line, onMove }) {
       {onMove && <Icon name="swap-horizontal" size={20} color="brandText" />}
     </Surface>
   );
-}
+}, isEqual);
 
 /** One shop's order. With `onMove(rowId)` its lines can be pressed; `rowIds` leaves only those. */
 export function OrderCard({ order, rowIds, onMove, style, children }) {
@@ -77,11 +83,7 @@ export function OrderCard({ order, rowIds, onMove, style, children }) {
         <Text variant="strong">{formatVatu(order.totalVt)}</Text>
       </Row>
       {shown.map((line) => (
-        <OrderLine
-          key={line.id}
-          line={line}
-          onMove={onMove && line.rowId && (() => onMove(line.rowId))}
-        />
+        <OrderLine key={line.id} line={line} onMove={line.rowId && onMove} />
       ))}
       {more}
       <Stack gap="xs" style={[styles.charges, onMove && styles.clearOfIcons]}>

@@ -13,8 +13,8 @@ export function ItemName({ row, ...props }) {
   const { name, qty } = useShownComparison().viewOfRow(row);
   return (
     <Text variant="strong" color={row.dropped ? 'muted' : 'ink'} {...props}>
+      <Text color="muted">{`${formatNumber(qty)}\u00a0× `}</Text>
       {name}
-      <Text color="muted">{` ×\u00a0${formatNumber(qty)}`}</Text>
     </Text>
   );
 }

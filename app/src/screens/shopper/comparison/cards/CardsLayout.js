@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice, PagedList, Section } from '../../../../components/kit';
 import { AskAnotherButton } from '../actions';
@@ -49,12 +50,11 @@ function useOfferCards({ rows, search, filter, isLong, emptyText }) {
 function useOrderCards({ search, foundIds }) {
   const { open } = useShownComparison();
   const { view } = useMix();
+  const openMove = useCallback((lineId) => open('move', { lineId }), [open]);
   return {
     items: view?.orders,
     keyExtractor: ({ requestId }) => `order-${requestId}`,
-    renderItem: ({ item }) => (
-      <OrderCard order={item} rowIds={foundIds} onMove={(lineId) => open('move', { lineId })} />
-    ),
+    renderItem: ({ item }) => <OrderCard order={item} rowIds={foundIds} onMove={openMove} />,
     header: (
       <>
         <MixHeadline />

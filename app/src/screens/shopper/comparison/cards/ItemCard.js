@@ -14,7 +14,12 @@ function ShopPrice({ offer, cell, underAmount, style, children }) {
     <Row align="flex-start" style={style}>
       <Stack gap="xxs" grow>
         <Marks marks={cell.marks}>
-          <Text variant="label" color={isMuted ? 'muted' : 'ink'} style={styles.shop}>
+          <Text
+            variant="label"
+            color={isMuted ? 'muted' : 'ink'}
+            numberOfLines={2}
+            style={styles.shop}
+          >
             {offer.heading}
           </Text>
         </Marks>
@@ -47,10 +52,9 @@ export const ItemCard = memo(function ItemCard({ row }) {
         <ItemName row={row} grow />
         <Icon name="ellipsis-horizontal" size={18} color="muted" />
       </Row>
-      {(row.dropped || answers.length === 0) && (
-        <Footnote>
-          {row.dropped ? t('marks.dropped') : t('rows.askedOf', { shops: shopsAskedFor(row) })}
-        </Footnote>
+      {row.dropped && <Footnote>{t('marks.dropped')}</Footnote>}
+      {!row.dropped && answers.length === 0 && row.lineIds.length < offers.length && (
+        <Footnote>{t('rows.askedOf', { shops: shopsAskedFor(row) })}</Footnote>
       )}
       {answers.map(({ cell, offer }) => (
         <ShopPrice

@@ -49,13 +49,15 @@ function OfferCard({ offer }) {
   );
 }
 
-/** All but the best offers, under a heading for each standing. */
+/** All but the best offers, under a heading for each standing, with the fullest first. */
 export function OtherOffers() {
   const { t } = useTranslation('comparisons');
   const styles = useStyles();
   const { offers, verdict, columnOf } = useShownComparison();
   return STANDINGS.map((standing) => {
-    const group = offers.filter((offer) => offer.standing === standing && !columnOf(offer).isBest);
+    const group = offers
+      .filter((offer) => offer.standing === standing && !columnOf(offer).isBest)
+      .sort((a, b) => b.rowsInFull - a.rowsInFull);
     if (group.length === 0) return null;
     const context = group.every(({ totalVt }) => totalVt < verdict.totalVt) ? 'lower' : undefined;
     return (

@@ -1,4 +1,5 @@
 import { supplierOf } from '@lukluk/domain/comparisons/purchases';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import {
@@ -36,8 +37,10 @@ export function MatrixLayout({ query }) {
   const { shown, more } = useBatches(rows, ROWS_AT_FIRST);
   const { pullControl } = useRefresh(query.refetch);
   const sellerIds = isMixing ? purchase.parts.map(({ requestId }) => requestId) : undefined;
+  // Every cell changes with the way to buy, so the rows follow once the switch has answered.
+  const areMovable = useDeferredValue(isMixing) && purchase;
   const movable = (row) =>
-    isMixing && {
+    areMovable && {
       supplierId: !row.dropped && supplierOf(row, purchase.lineIds)?.requestId,
       onMove: move,
     };
@@ -53,7 +56,7 @@ export function MatrixLayout({ query }) {
         {choice && <Choice />}
         <SameItemPrompt />
         <Row wrap gap="md">
-          <WaySwitch style={styles.ways} />
+          <WaySwitch />
           <NeededBy />
           {isMixing && <UndoMoves />}
           {search && <View style={styles.search}>{search}</View>}
@@ -89,7 +92,6 @@ export function MatrixLayout({ query }) {
 
 const useStyles = makeStyles(({ colors, space }) => ({
   above: { gap: space.md, paddingTop: space.xs, paddingBottom: space.md },
-  ways: { width: 440 },
   search: { width: 280, marginLeft: 'auto' },
   header: { backgroundColor: colors.ground },
   body: { gap: space.md, paddingBottom: space.xl },

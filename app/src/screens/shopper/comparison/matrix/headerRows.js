@@ -53,7 +53,7 @@ export function ShopsRow({ filter, showsTotals, tintedIds }) {
         >
           <Row align={isRoomy ? 'center' : 'flex-start'}>
             {isRoomy && <ShopLogo shop={offer.shop} size={32} />}
-            <Text variant={isRoomy ? 'subheading' : 'label'} grow>
+            <Text variant={isRoomy ? 'subheading' : 'label'} numberOfLines={isRoomy ? 2 : 3} grow>
               {offer.heading}
             </Text>
           </Row>

@@ -1,6 +1,7 @@
 import { canMix, mixAfter } from '@lukluk/domain/comparisons/moves';
 import { purchaseView } from '@lukluk/domain/comparisons/view/purchaseView';
-import { createContext, useCallback, useContext, useEffect, useMemo, useRef } from 'react';
+import { createContext, useContext, useMemo } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { useKeptState } from '../../../../components/form/useKeptState';
 import { useLanguage } from '../../../../stores/preferences';
 
@@ -28,11 +29,7 @@ export function useMixOf(comparison) {
   }, [comparison, moves, language]);
 
   // The table's rows are memoised, so they must get the same function each time.
-  const latestMove = useRef(null);
-  useEffect(() => {
-    latestMove.current = (lineId) => change({ isMixing: true, moves: [...moves, lineId] });
-  });
-  const move = useCallback((lineId) => latestMove.current(lineId), []);
+  const move = useLatestCallback((lineId) => change({ isMixing: true, moves: [...moves, lineId] }));
 
   return {
     purchase,

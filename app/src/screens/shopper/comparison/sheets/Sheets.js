@@ -1,3 +1,4 @@
+import { useImperativeHandle, useState } from 'react';
 import { useShownComparison } from '../ComparisonContext';
 import { AcceptSheet } from './AcceptSheet';
 import { MenuSheet, RenameSheet } from './MenuSheet';
@@ -19,11 +20,18 @@ const SHEETS = {
   row: RowSheet,
 };
 
-/** The sheet that `open(name, { requestId } or { lineId })` asked for, while its subject exists. */
-export function OpenSheet({ name, requestId, lineId, ...props }) {
+/**
+ * Shows the sheet that its ref's `open(name, { requestId } or { lineId })` asks for, while its subject
+ * exists. It alone knows which is open, so that opening one draws none of the comparison again.
+ */
+export function Sheets({ ref }) {
   const { offerOf, rowOf } = useShownComparison();
-  const Shown = SHEETS[name];
+  const [{ Shown, requestId, lineId, ...props }, setOpen] = useState({});
+  useImperativeHandle(ref, () => ({
+    open: (name, subject) => setOpen({ Shown: SHEETS[name], ...subject }),
+  }));
+
   const [offer, row] = [offerOf(requestId), rowOf(lineId)];
-  if ((requestId && !offer) || (lineId && !row)) return null;
-  return <Shown offer={offer} row={row} {...props} />;
+  if (!Shown || (requestId && !offer) || (lineId && !row)) return null;
+  return <Shown offer={offer} row={row} {...props} onClose={() => setOpen({})} />;
 }
