@@ -5,7 +5,7 @@ import { canAccept, headingOf, inOfferOrder, isOpen, toOffer } from './offers.js
 import { cellOf, priceRows, wantedRows } from './pricedRows.js';
 import { purchaseOf } from './purchases.js';
 import { priceSameGoods } from './sameGoods.js';
-import { findSplit } from './split.js';
+import { findSplit, NO_SPLIT } from './split.js';
 import { suggestPairs } from './suggestions.js';
 import { verdictOn } from './verdict.js';
 
@@ -38,8 +38,8 @@ function offersAsTheyStood(comparison, chosen) {
 
 /**
  * Sets a comparison's requests side by side as of `now` or, after a choice, as they stood then.
- * `split` and `choice` are Purchases, or null. There is no split while there are `nearMatches`, since it
- * would buy one item under both of its names.
+ * `split`, `proposal` and `choice` are Purchases, or null. Nothing is proposed while there are
+ * `nearMatches`, since it would buy one item under both of its names.
  */
 export function compareOffers(comparison, now) {
   const chosen = chosenIn(comparison);
@@ -50,7 +50,7 @@ export function compareOffers(comparison, now) {
     ...judged,
     nearMatches,
     bestRequestIds: judged.verdict.requestIds,
-    split: nearMatches.length === 0 ? findSplit(judged) : null,
+    ...(nearMatches.length === 0 ? findSplit(judged) : NO_SPLIT),
     chosenRequestId: chosen[0]?.id ?? null,
     choice: isChosen ? purchaseOf(judged, orderedLineIds(comparison)) : null,
   };

@@ -10,17 +10,18 @@ export const optionsFor = (row, offers) =>
   );
 
 /** Whether buying from several shops is possible, even if it does not pay. */
-export function canMix({ split, offers, itemCount, choice, nearMatches }) {
+export function canMix({ proposal, offers, itemCount, choice, nearMatches }) {
   if (choice || nearMatches.length > 0) return false;
   const useful = offers.filter((offer) => canAccept(offer) && offer.rowsInFull > 0);
   const allowsPart = useful.some(({ quotation }) => quotation.allowsPart);
-  return Boolean(split) || (allowsPart && useful.length > 1 && itemCount > 1);
+  return Boolean(proposal) || (allowsPart && useful.length > 1 && itemCount > 1);
 }
 
-/** Each wanted row's cell in the split or, with none, in the offer that the verdict names. */
-function firstSuppliers({ split, verdict, offers, rows }) {
+/** Each wanted row's cell in the proposal or, with none, in the offer that the verdict names. */
+function firstSuppliers({ proposal, verdict, offers, rows }) {
   const namedId = verdict.requestIds[0] ?? verdict.closestRequestId;
-  const lineIds = new Set((split ?? offers.find(({ requestId }) => requestId === namedId)).lineIds);
+  const first = proposal ?? offers.find(({ requestId }) => requestId === namedId);
+  const lineIds = new Set(first.lineIds);
   return new Map(wantedRows(rows).map((row) => [row, supplierOf(row, lineIds)]));
 }
 

@@ -1,6 +1,6 @@
 import { sumOf } from '../money/amounts.js';
 import { takeFrom } from './offers.js';
-import { wantedRows } from './pricedRows.js';
+import { cellOf, wantedRows } from './pricedRows.js';
 
 /**
  * @typedef {object} Purchase One way to buy a comparison's rows, from one shop or several.
@@ -33,6 +33,19 @@ export function purchaseOf({ offers, rows, itemCount, verdict }, wantedLineIds) 
   const hasRival = rowsInFull === itemCount && verdict.totalVt !== null;
   const savingVt = hasRival ? verdict.totalVt - totalVt : null;
   return { parts, lineIds, totalVt, rowsInFull, savingVt };
+}
+
+/**
+ * Where no offer is complete, how much less a purchase costs than its rows would at the offer that
+ * comes closest. Null unless that offer has them all.
+ */
+export function savingOnClosest(judged, { lineIds, totalVt }) {
+  const same = wantedRows(judged.rows)
+    .filter((row) => supplierOf(row, lineIds))
+    .map((row) => cellOf(row, judged.verdict.closestRequestId));
+  if (same.length === 0 || same.some((cell) => cell?.supply !== 'full')) return null;
+  const sameIds = same.map(({ line }) => line.id);
+  return purchaseOf(judged, sameIds).totalVt - totalVt;
 }
 
 /** Whether the choice takes less of an offer, or more, than that offer's total counts. */

@@ -5,7 +5,9 @@ import { documentTotals } from '../money/pricing.js';
 import { addsVat } from '../money/vat.js';
 import { canAccept } from './offers.js';
 import { cellOf, wantedRows } from './pricedRows.js';
-import { purchaseOf } from './purchases.js';
+import { purchaseOf, savingOnClosest } from './purchases.js';
+
+export const NO_SPLIT = { split: null, proposal: null };
 
 const exactly = (percent) => BigInt(inHundredths(percent));
 
@@ -74,10 +76,15 @@ export function cheapestLineIds(rows, offers) {
   return ways.sort(bestFirst)[0].lineIds;
 }
 
-/** The Purchase from several shops that does better than any one of them, or null. */
+/**
+ * The `proposal` is the Purchase from several shops that does better than any one of them, or null.
+ * It is the `split` too, unless it only costs less than the same rows of an incomplete offer.
+ */
 export function findSplit(judged) {
   const open = judged.offers.filter(canAccept);
-  const split = purchaseOf(judged, cheapestLineIds(wantedRows(judged.rows), open));
-  const coversMore = open.every(({ rowsInFull }) => split.rowsInFull > rowsInFull);
-  return split.parts.length > 1 && (split.savingVt > 0 || coversMore) ? split : null;
+  const cheapest = purchaseOf(judged, cheapestLineIds(wantedRows(judged.rows), open));
+  if (cheapest.parts.length < 2) return NO_SPLIT;
+  const coversMore = open.every(({ rowsInFull }) => cheapest.rowsInFull > rowsInFull);
+  if (cheapest.savingVt > 0 || coversMore) return { split: cheapest, proposal: cheapest };
+  return savingOnClosest(judged, cheapest) > 0 ? { split: null, proposal: cheapest } : NO_SPLIT;
 }

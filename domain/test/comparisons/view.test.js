@@ -35,6 +35,28 @@ test('the split says what to buy where, what it saves and what it passed over', 
   ]);
 });
 
+test('an item that no shop has does not hide the saving on the others', () => {
+  const priced = (number, cementVt, timberVt) =>
+    offer(
+      number,
+      [
+        ['Cement', 10, cementVt],
+        ['Timber', 10, timberVt],
+        ['Mesh', 1, 500, 0],
+      ],
+      { allowsPart: true, feeVt: 1000 },
+    );
+  const requests = [priced(1, 1000, 2500), priced(2, 1600, 2000)];
+  const { summary, missing } = viewOf(requests).split;
+  assert.equal(
+    said(summary),
+    'Items in full: 2 of 3, both deliveries counted. 4 000 VT less than the same items at Shop 1.',
+  );
+  assert.deepEqual(pluck(missing, 'name'), ['Mesh']);
+  assert.equal(compare(requests).split, null);
+  assert.equal(viewOf([priced(1, 1000, 2050), priced(2, 1600, 2000)]).split, null);
+});
+
 test('a cell has the name and quantity that its own shop gave', () => {
   const paint = viewOf(ROOF_AND_SLAB).rows[2].cells[1];
   assert.deepEqual([paint.qty, paint.name, paint.amountVt], [4, 'Roof paint 10 L', 32_775]);

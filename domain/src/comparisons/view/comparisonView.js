@@ -56,7 +56,7 @@ function choiceView(language, comparison) {
 /** Takes a stored comparison together with all that `compareOffers` makes of it. */
 export function comparisonView(language, comparison) {
   const t = stringsIn(language, 'comparisons');
-  const { name, neededBy, itemCount, offers, split, choice } = comparison;
+  const { name, neededBy, itemCount, offers, proposal, choice } = comparison;
   const rows = rowViews(language, comparison);
   const replyCount = offers.filter(({ quotation }) => quotation).length;
   return {
@@ -72,7 +72,7 @@ export function comparisonView(language, comparison) {
     columns: columnViews(language, comparison),
     rows,
     footRows: footRows(language, comparison, rows),
-    split: split && purchaseView(language, comparison, split),
+    split: proposal && purchaseView(language, comparison, proposal),
     choice: choice && choiceView(language, comparison),
   };
 }

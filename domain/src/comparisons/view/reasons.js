@@ -5,7 +5,7 @@ import { stringsIn } from '../../text/i18n.js';
 import { nameIn } from '../../text/languages.js';
 import { canAccept, drawbacksOf } from '../offers.js';
 import { cellOf, wantedRows } from '../pricedRows.js';
-import { supplierOf, takenIn } from '../purchases.js';
+import { savingOnClosest, supplierOf, takenIn } from '../purchases.js';
 import { drawbackSentences, inTurn, sentence } from './sentences.js';
 
 export const headingsOf = (offers) => offers.map(({ heading }) => heading).join(', ');
@@ -37,10 +37,14 @@ export function verdictSentences(language, { verdict, offers }, { onCard } = {})
   );
 }
 
-export function purchaseTitle(language, { split, itemCount }, { totalVt, rowsInFull, savingVt }) {
+export function purchaseTitle(
+  language,
+  { proposal, itemCount },
+  { totalVt, rowsInFull, savingVt },
+) {
   const t = stringsIn(language, 'comparisons');
-  const isUnbeaten = split
-    ? rowsInFull >= split.rowsInFull && totalVt <= split.totalVt
+  const isUnbeaten = proposal
+    ? rowsInFull >= proposal.rowsInFull && totalVt <= proposal.totalVt
     : savingVt !== null && savingVt >= 0;
   if (!isUnbeaten) return t('purchase.own');
   return t(rowsInFull === itemCount ? 'purchase.cheapest' : 'purchase.fullest');
@@ -55,11 +59,24 @@ function standingOf({ offers, verdict, itemCount }, { parts, rowsInFull, savingV
   return isFullest ? 'fullest' : 'noneComplete';
 }
 
+function againstOneShop(language, judged, purchase) {
+  const { offers, verdict } = judged;
+  const savingVt = purchase.parts.length > 1 && savingOnClosest(judged, purchase);
+  if (savingVt > 0) {
+    const closest = offers.find(({ requestId }) => requestId === verdict.closestRequestId);
+    return sentence(language, 'reasons.savesOnClosest', { savingVt, shop: closest.heading });
+  }
+  return sentence(language, `reasons.${standingOf(judged, purchase)}`, {
+    differenceVt: Math.abs(purchase.savingVt) || verdict.savingVt,
+    bestVt: verdict.totalVt,
+  });
+}
+
 export function purchaseSummary(language, judged, purchase) {
-  const { offers, rows, verdict, split, itemCount } = judged;
-  const { totalVt, rowsInFull, savingVt, lineIds } = purchase;
+  const { offers, rows, proposal, itemCount } = judged;
+  const { totalVt, rowsInFull, lineIds } = purchase;
   const sellers = offers.filter((offer) => isIn(purchase, offer));
-  const overSplitVt = split?.rowsInFull === rowsInFull ? totalVt - split.totalVt : 0;
+  const overSplitVt = proposal?.rowsInFull === rowsInFull ? totalVt - proposal.totalVt : 0;
   const taken = wantedRows(rows).flatMap((row) => takenIn(row, lineIds));
   return inTurn(
     sentence(language, rowsInFull === itemCount ? 'purchase.everything' : 'purchase.some', {
@@ -67,10 +84,7 @@ export function purchaseSummary(language, judged, purchase) {
       itemCount,
       handover: handoverText(language, sellers),
     }),
-    sentence(language, `reasons.${standingOf(judged, purchase)}`, {
-      differenceVt: Math.abs(savingVt) || verdict.savingVt,
-      bestVt: verdict.totalVt,
-    }),
+    againstOneShop(language, judged, purchase),
     ...drawbackSentences(language, drawbacksOf(taken)),
     overSplitVt > 0 && sentence(language, 'reasons.overSplit', { differenceVt: overSplitVt }),
   );

@@ -14,7 +14,8 @@ export const MixContext = createContext(null);
 export const useMix = () => useContext(MixContext);
 
 // Requests that share no row are more likely unpaired than two halves of a list.
-const opensOnSplit = ({ split, rows }) => split && rows.some(({ lineIds }) => lineIds.length > 1);
+const opensOnSplit = ({ proposal, rows }) =>
+  proposal && rows.some(({ lineIds }) => lineIds.length > 1);
 
 /**
  * Buying from several shops: the split, after the shopper's moves. `purchase` and its `view` are
