@@ -14,6 +14,8 @@ import {
 } from '../src/lists/listEdits.js';
 import { readList } from '../src/lists/readList.js';
 import {
+  availabilityOf,
+  foundFor,
   itemsToLookUp,
   NO_FINDINGS,
   stockistsOf,
@@ -61,6 +63,21 @@ it('offers a bare last number as the quantity, until the shopper has settled it'
   assert.deepEqual(inDoubt(settled), [sealant]);
   assert.deepEqual(inDoubt(withQuantity(settled, sealant.id, 2)), []);
   assert.deepEqual(inDoubt(withoutOtherReadings(list)), []);
+});
+
+it('names the same thing in another pack before another thing that more shops have', () => {
+  const list = listOf('roofing nails 5kg');
+  const masonry = match('1', 'Masonry nails', 'possible', { differences: [{ kind: 'word' }] });
+  const smaller = match('2', 'Roofing nails 1kg', 'other_size', {
+    differences: [{ kind: 'pack' }],
+  });
+  const stockists = [masonry, masonry, smaller].map((best, at) => ({
+    shop: shop(`${at + 1}`),
+    matches: [[best]],
+  }));
+  const findings = findingsOf(list, stockists);
+  const [item] = list.items;
+  assert.equal(availabilityOf(item, foundFor(findings, item), findings.shops).nearest, smaller);
 });
 
 describe('what a shop is asked', () => {

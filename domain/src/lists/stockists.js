@@ -1,6 +1,6 @@
 // What the shops have of a list. Only the items that are new to it are ever looked up.
 import { offeredDelivery } from '../businesses/delivery.js';
-import { FITS, isCloseFit, isOtherThing } from '../matching/fits.js';
+import { FITS, isCloseFit, isOfSize, isOtherThing } from '../matching/fits.js';
 import { withVat } from '../money/vat.js';
 import { onceForEach } from '../names/remember.js';
 import { hasRoomFor } from './askedSoFar.js';
@@ -106,6 +106,11 @@ export function tickedAmong(stockists, { tickedIds, suggests }, asked) {
   return stockists.filter(({ shop }) => ticked.includes(shop.id));
 }
 
+/** The same thing in another size is nearer than another thing that names no size. */
+const distanceOf = (match) =>
+  FITS.indexOf(match.fit) +
+  (isCloseFit(match) || match.differences.every(isOfSize) ? 0 : FITS.length);
+
 /**
  * What all the shops have of one item: how many have it and `fromVt`, or else the `nearest` product
  * and how many have that. With a `shopCount` of 0 it is in no catalog.
@@ -128,7 +133,7 @@ export function availabilityOf(item, found, shops) {
   const countOf = ({ nameEn, nameFr }) =>
     bests.filter((best) => best.nameEn === nameEn && (nameEn || best.nameFr === nameFr)).length;
   const [nearest] = [...bests].sort(
-    (a, b) => FITS.indexOf(a.fit) - FITS.indexOf(b.fit) || countOf(b) - countOf(a),
+    (a, b) => distanceOf(a) - distanceOf(b) || countOf(b) - countOf(a),
   );
   return { shopCount: countOf(nearest), nearest };
 }

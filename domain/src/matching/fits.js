@@ -9,5 +9,7 @@ export const isCloseFit = (match) => match?.fit === 'sure' || match?.fit === 'li
 /** Whether a difference is that the two names are of different things. */
 export const isOtherThing = ({ kind, wanted, offered }) => kind === 'thing' && wanted && offered;
 
+export const isOfSize = ({ kind }) => kind === 'size' || kind === 'pack';
+
 /** How many of the items a stockist seems to have. */
 export const countStocked = ({ matches }) => matches.filter(([best]) => isCloseFit(best)).length;

@@ -1,6 +1,7 @@
 import { dotted } from '@lukluk/domain/catalog/wording';
 import { withQuantity } from '@lukluk/domain/lists/listEdits';
 import { availabilityOf } from '@lukluk/domain/lists/stockists';
+import { isOfSize } from '@lukluk/domain/matching/fits';
 import { asSold } from '@lukluk/domain/names/unitPacks';
 import { MAX_QUANTITY } from '@lukluk/domain/quotes/limits';
 import { memo } from 'react';
@@ -16,8 +17,7 @@ import {
   Touchable,
 } from '../../../../components/kit';
 
-const differsInSize = ({ differences }) =>
-  differences.some(({ kind }) => kind === 'size' || kind === 'pack');
+const differsInSize = ({ differences }) => differences.some(isOfSize);
 
 /** An item, and what the shops have of it. Memoised, so that an edit draws one row again and not all. */
 export const ItemRow = memo(function ItemRow({

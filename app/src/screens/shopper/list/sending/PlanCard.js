@@ -1,8 +1,7 @@
 import { dotted } from '@lukluk/domain/catalog/wording';
 import { withVat } from '@lukluk/domain/money/vat';
 import { withPackInName } from '@lukluk/domain/names/unitPacks';
-import isEqual from 'lodash/isEqual';
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNameOf } from '../../../../components/catalog/hooks';
 import { ShopLogo } from '../../../../components/catalog/ShopLogo';
@@ -36,7 +35,7 @@ function PlanLine({ shop, line: { item, match, qty }, hasChanged, onPress }) {
 }
 
 /** What one shop will get. Opened, it shows every line. `changedLines`, from a refusal, always show. */
-export const PlanCard = memo(function PlanCard({ plan, changedLines = [], onChange }) {
+export function PlanCard({ plan, changedLines = [], onChange }) {
   const { t } = useTranslation('lists');
   const [isOpen, setOpen] = useState(false);
   const [pickingId, setPickingId] = useState(null);
@@ -84,4 +83,4 @@ export const PlanCard = memo(function PlanCard({ plan, changedLines = [], onChan
       )}
     </>
   );
-}, isEqual);
+}

@@ -1,8 +1,7 @@
 import { deliveryBlock } from '@lukluk/domain/cart/review';
-import { dotted } from '@lukluk/domain/catalog/wording';
 import { planAsks, toAskedShops } from '@lukluk/domain/lists/askPlans';
 import { DEFAULT_TIMEZONE, shopDate } from '@lukluk/domain/time/shopTime';
-import { useRef, useState } from 'react';
+import { useDeferredValue, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Panes } from '../../../../components/app/Panes';
 import {
@@ -72,7 +71,8 @@ export function SendStep({ list, shops, sending, onChange, onBack }) {
       />
     </FooterActions>
   );
-  const whatShopsGet = (
+  // Deferred, so that a key in the address does not wait for every shop's card.
+  const whatShopsGet = useDeferredValue(
     <Section
       title={t('send.plans')}
       action={<Button small variant="soft" label={t('send.change')} onPress={onBack} />}
@@ -89,13 +89,13 @@ export function SendStep({ list, shops, sending, onChange, onBack }) {
       <Text variant="small" color="muted" align="center">
         {t('send.private')}
       </Text>
-    </Section>
+    </Section>,
   );
   const isShown = shops.areKnown || sending.isPending;
   return (
     <Screen
       title={t('send.title')}
-      subtitle={dotted(list.name, t('quotes:items.count', { count: list.items.length }))}
+      subtitle={t('quotes:items.count', { count: list.items.length })}
       width={isWide ? 'wide' : 'regular'}
       scrollRef={scrollRef}
       footer={isShown && footer}
