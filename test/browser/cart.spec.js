@@ -91,7 +91,10 @@ test('a cart of three shops makes three requests, and a blocked group waits', as
   await expect(page.getByText('2 requests sent')).toBeVisible();
 
   const group = groupOf(page, reef);
-  await expect(group.getByRole('alert')).toHaveText('Choose a delivery method.');
+  await expect(group.getByRole('alert')).toHaveText([
+    'Choose a delivery method.',
+    /Check the fields marked in red/,
+  ]);
   await expect(group.getByRole('radio')).toHaveText([/In-store collection/, /Sub-contractor/]);
   await group.getByRole('radio', { name: 'Sub-contractor' }).click();
   await group.getByRole('textbox', { name: 'Delivery address' }).fill('Freswota 4');

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, ErrorNotice, Notice, OfflineReason, Stack, Text } from '../../../components/kit';
 import { Unconfirmed } from '../../../components/quotes/Unconfirmed';
 
-// The other blocks are shown beside their fields.
+// The other blocks are named beside their fields, which may be out of sight.
 const BLOCKS_OF_LINES = ['bad_quantity', 'unavailable_lines', 'too_many_lines'];
 
 export const CART_AS_LIST = { screen: 'List', params: { from: 'cart' } };
@@ -23,10 +23,13 @@ export const GroupActions = memo(function GroupActions({
   const send = () => onSend(shopId);
   if (isLocked && !isSending) return <Unconfirmed onPress={send} />;
 
+  const blockKey = BLOCKS_OF_LINES.includes(block)
+    ? `cart.blocks.${block}`
+    : 'errors.invalid_input';
   return (
     <Stack gap="sm">
-      {showsBlock && BLOCKS_OF_LINES.includes(block) && (
-        <Notice tone="danger" message={t(`cart.blocks.${block}`, { max: MAX_REQUEST_LINES })} />
+      {showsBlock && block && (
+        <Notice tone="danger" message={t(blockKey, { max: MAX_REQUEST_LINES })} />
       )}
       <ErrorNotice error={error} namespace="quotes" />
       <OfflineReason />
