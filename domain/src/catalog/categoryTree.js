@@ -1,4 +1,5 @@
 // A shop's categories travel as one flat list, with siblings in their sort order.
+import { groupedBy } from '../collections/groupedBy.js';
 import { fold } from '../text/fold.js';
 import { nameIn } from '../text/languages.js';
 
@@ -17,11 +18,7 @@ export function pathTo(categories, categoryId) {
 
 /** All that is under `parentId`, each category followed by its own, with a `depth` from 0. */
 export function inTreeOrder(categories, parentId = null) {
-  const families = new Map();
-  for (const category of categories) {
-    if (!families.has(category.parentId)) families.set(category.parentId, []);
-    families.get(category.parentId).push(category);
-  }
+  const families = groupedBy(categories, (category) => category.parentId);
   const under = (id, depth) =>
     (families.get(id) ?? []).flatMap((child) => [
       { ...child, depth },

@@ -289,6 +289,31 @@ test('suggestions can be confirmed as they are, and are then made no more', asyn
   assert.equal((await shop.owner.get(`${shop.path}/group-suggestions`)).total, 0);
 });
 
+test('a new size is suggested for the group that it belongs to, and a namesake is not', async () => {
+  const shop = await createShop(server);
+  async function addAndConfirm(...names) {
+    for (const nameEn of names) await addProduct(shop, { nameEn });
+    const { items: groups } = await shop.owner.get(`${shop.path}/group-suggestions`);
+    return { groups, ...(await shop.owner.post(`${shop.path}/product-groups/batch`, { groups })) };
+  }
+  const first = await addAndConfirm('Rice 1kg', 'Rice 5kg');
+  const sizes = async () =>
+    (await shop.owner.get(`${shop.path}/product-groups/${first.ids[0]}`)).variants.flatMap(
+      ({ optionValues }) => optionValues,
+    );
+
+  const { groups, ids, change } = await addAndConfirm('RICE 1KG', 'RICE 5KG', 'Rice 25kg');
+  assert.deepEqual([ids, await sizes()], [first.ids, ['1kg', '5kg', '25kg']]);
+  assert.equal((await shop.owner.get(`${shop.path}/group-suggestions`)).total, 0);
+
+  await shop.owner.post(`${shop.path}/changes/${change.id}/undo`);
+  assert.deepEqual(await sizes(), ['1kg', '5kg']);
+  const other = await createShop(server);
+  await assert.rejects(other.owner.post(`${other.path}/product-groups/batch`, { groups }), {
+    status: 404,
+  });
+});
+
 test('cards stay true when variants, their deals and their category change at once', async () => {
   const { shop, group, editProduct } = await shopWithBoots();
   const [eight, nine, ten] = group.variants;

@@ -53,5 +53,7 @@ export const proposeGroup = endpoint('POST /businesses/:businessId/product-group
 export const listGroupSuggestions = endpoint('GET /businesses/:businessId/group-suggestions', {
   access,
   query: wholeListQuery,
-  reply: pageOf(proposedGroupShape).extend({ total: z.number() }),
+  reply: pageOf(proposedGroupShape.extend({ addsTo: z.string().optional() })).extend({
+    total: z.number(),
+  }),
 });

@@ -42,20 +42,28 @@ const groupFields = {
   variants: variantsOf(variant),
 };
 
-const groupOf = (variants) =>
-  withAName(z.object({ ...groupFields, variants }).partial({ nameEn: true, nameFr: true }));
+const groupWith = (more) =>
+  withAName(z.object({ ...groupFields, ...more }).partial({ nameEn: true, nameFr: true }));
 
-export const newGroup = groupOf(groupFields.variants);
+export const newGroup = groupWith({});
 
 /** `variants` replaces the list, so an edit with no `version` could drop one that it never saw. */
 export const groupChanges = changesTo(groupFields).required({ version: true });
 
-/** These only gather products: they neither make nor edit any. */
-export const newGroups = z.object({
-  groups: z
-    .array(groupOf(variantsOf(z.object({ productId: id, optionValues: optionTexts }))))
+/** It neither makes nor edits a product. With `addsTo`, its variants join those of that group. */
+const gatheredGroup = groupWith({
+  addsTo: id.optional(),
+  variants: z
+    .array(z.object({ productId: id, optionValues: optionTexts }))
     .min(1)
-    .max(MAX_GROUPS_AT_ONCE),
+    .max(MAX_VARIANTS),
+}).refine(({ addsTo, variants }) => addsTo || variants.length > 1, {
+  path: ['variants'],
+  ...fault('too_few', 'needs at least 2', { min: 2 }),
+});
+
+export const newGroups = z.object({
+  groups: z.array(gatheredGroup).min(1).max(MAX_GROUPS_AT_ONCE),
 });
 
 export const productsToGroup = z.object({ productIds: variantsOf(id) });

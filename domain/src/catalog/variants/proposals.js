@@ -95,15 +95,32 @@ export function familyOf(product) {
   return [product.categoryId, sizes.length, colours.length, keyOf(words)].join();
 }
 
-/** A proposal that can be saved as it is, or undefined. Of two namesakes it takes the first. */
-export function suggestionFor(family) {
-  if (family.length < 2 || family.length > MAX_VARIANTS) return undefined;
-  const proposal = proposalFor(family);
-  const taken = new Set();
-  const variants = proposal.variants.filter(({ optionValues }) => {
+/** Those that have every option, in a way that no other has. Of two namesakes it takes the first. */
+function distinctVariants(variants, others = []) {
+  const taken = new Set(others.map(({ optionValues }) => optionsKey(optionValues)));
+  return variants.filter(({ optionValues }) => {
     const key = optionsKey(optionValues);
     const isWhole = optionValues.every((value) => value && value.length <= MAX_OPTION_LENGTH);
     return isWhole && !taken.has(key) && taken.add(key);
   });
+}
+
+/** A proposal that can be saved as it is, or undefined. */
+export function suggestionFor(family) {
+  if (family.length < 2 || family.length > MAX_VARIANTS) return undefined;
+  const proposal = proposalFor(family);
+  const variants = distinctVariants(proposal.variants);
   return variants.length > 1 ? { ...proposal, variants } : undefined;
+}
+
+/**
+ * The variants that `newcomers` would be among a group's `members`. Undefined if the members' own
+ * names do not give the options that they have, since the newcomers' would not either.
+ */
+export function variantsBeside(members, newcomers) {
+  if (members.length + newcomers.length > MAX_VARIANTS) return undefined;
+  const { variants } = proposalFor([...members, ...newcomers]);
+  const keys = new Map(variants.map((one) => [one.productId, optionsKey(one.optionValues)]));
+  const isAsNamed = ({ id, optionValues }) => keys.get(id) === optionsKey(optionValues);
+  return members.every(isAsNamed) ? distinctVariants(variants, members) : undefined;
 }

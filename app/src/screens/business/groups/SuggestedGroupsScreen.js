@@ -73,7 +73,9 @@ export function SuggestedGroupsScreen({ route }) {
       <OfflineReason />
       <Button
         needsNetwork
-        label={t('confirm', { count: ticked.length })}
+        label={t(ticked.some(({ addsTo }) => addsTo) ? 'save' : 'confirm', {
+          count: ticked.length,
+        })}
         disabled={ticked.length === 0}
         busy={create.isPending || suggestions.isFetching}
         onPress={confirmTicked}

@@ -19,7 +19,7 @@ export function SuggestionCard({ group, isTicked, onTick }) {
   const language = useLanguage();
   const nameOf = useNameOf();
   const [isOpen, setOpen] = useState(false);
-  const { optionNames, variants } = group;
+  const { optionNames, variants, addsTo } = group;
   const options = optionNames.map((name, at) =>
     t('option', { option: optionLabel(language, name), values: firstOf(valuesAt(variants, at)) }),
   );
@@ -28,7 +28,7 @@ export function SuggestionCard({ group, isTicked, onTick }) {
       <Row gap="xs">
         <Checkbox
           label={nameOf(group)}
-          hint={options.join('\n')}
+          hint={[...options, ...(addsTo ? [t('joins')] : [])].join('\n')}
           value={isTicked}
           onChange={onTick}
           style={styles.tick}

@@ -1,4 +1,4 @@
-// Makes, changes and dissolves any number of groups in a few statements, in the caller's transaction.
+// Makes and changes any number of groups in a few statements.
 import { invalidField, invalidFields, notFound } from '@lukluk/domain/api/problem';
 import { variantFaults } from '@lukluk/domain/catalog/variants/inputs';
 import { standAloneNames } from '@lukluk/domain/catalog/variants/names';
@@ -100,11 +100,11 @@ function variantRows(group, productsById) {
   }));
 }
 
-const ungroup = (tx, which, now) =>
+const ungroup = (tx, condition, now) =>
   tx.rows(sql`
     update products p
     set group_id = null, option_values = null, version = version + 1, updated_at = ${now}
-    where ${which}`);
+    where ${condition}`);
 
 /**
  * Gives each group exactly these variants, and returns the groups' ids. A product may come from
@@ -139,12 +139,12 @@ export async function saveGroups(tx, businessId, groups, now) {
   return ids;
 }
 
-/** Their products stay. Returns the ids of those that the shop had. */
-export async function dissolveGroups(tx, businessId, groupIds, now) {
-  await lockGroups(tx, businessId);
-  await ungroup(tx, sql`business_id = ${businessId} and group_id = any (${groupIds})`, now);
-  const dissolved = await tx.rows(sql`
-    delete from product_groups where business_id = ${businessId} and id = any (${groupIds})
-    returning id`);
-  return dissolved.map(({ id }) => id);
-}
+/** Its products stay. */
+export const dissolveGroup = (db, { businessId, groupId }, now) =>
+  db.transaction(async (tx) => {
+    await lockGroups(tx, businessId);
+    await ungroup(tx, sql`business_id = ${businessId} and group_id = ${groupId}`, now);
+    const dissolved = await tx.row(sql`
+      delete from product_groups where business_id = ${businessId} and id = ${groupId} returning id`);
+    if (!dissolved) throw notFound('group');
+  });

@@ -12,7 +12,7 @@ import pick from 'lodash/pick.js';
 import sql from 'sql-template-tag';
 import { machineFieldsOf, NAMES } from '../../translation/marks.js';
 import { changeProduct, createProduct, ownProductColumns } from '../inventory/products.js';
-import { dissolveGroups, lockGroups, saveGroups } from './groups.js';
+import { lockGroups, saveGroups } from './groups.js';
 
 export async function readOwnGroup(db, { businessId, groupId }) {
   const group = await db.row(sql`
@@ -85,10 +85,4 @@ export const updateGroup = (db, ids, { version, ...changes }, now) =>
     const group = { ...current, ...changes };
     const machineFields = current.machineFields.filter((field) => group[field] === current[field]);
     return saveOwnGroup(tx, ids.businessId, { ...group, machineFields }, now);
-  });
-
-export const dissolveGroup = (db, { businessId, groupId }, now) =>
-  db.transaction(async (tx) => {
-    const [dissolved] = await dissolveGroups(tx, businessId, [groupId], now);
-    if (!dissolved) throw notFound('group');
   });

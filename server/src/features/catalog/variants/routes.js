@@ -2,26 +2,15 @@ import { notFound } from '@lukluk/domain/api/problem';
 import { getGroup } from '@lukluk/domain/catalog/endpoints';
 import * as endpoints from '@lukluk/domain/catalog/variants/endpoints';
 import { groupDetailOf } from '@lukluk/domain/catalog/variants/optionValues';
-import pick from 'lodash/pick.js';
 import { replyOnce } from '../../../plumbing/db/once.js';
 import { route } from '../../../plumbing/http/route.js';
 import { findListedVariants } from '../products.js';
 import { scanCatalog } from '../scanning.js';
 import { inBulkTransaction } from '../../changes/bulkTransaction.js';
-import { readChange } from '../../changes/recentChanges.js';
-import { recordIn, startChange } from '../../changes/recording.js';
-import { saveGroups } from './groups.js';
-import { dissolveGroup, readOwnGroup, saveOwnGroup, updateGroup } from './ownGroup.js';
+import { createGroups } from './createGroups.js';
+import { dissolveGroup } from './groups.js';
+import { readOwnGroup, saveOwnGroup, updateGroup } from './ownGroup.js';
 import { proposeGroup } from './suggestions.js';
-
-async function createGroups(tx, { membership, body: { groups }, now }) {
-  const details = groups.length === 1 ? pick(groups[0], 'nameEn', 'nameFr') : {};
-  const changeId = await startChange(tx, { ...membership, kind: 'group', details, now });
-  const ids = await recordIn(tx, changeId, () =>
-    saveGroups(tx, membership.businessId, groups, now),
-  );
-  return { ids, change: await readChange(tx, changeId) };
-}
 
 export const variantRoutes = ({ db, searchIndex, workers }) => [
   route(getGroup, async ({ params, now }) => {

@@ -1,7 +1,15 @@
 import { notFound } from '@lukluk/domain/api/problem';
 import { MAX_GROUPS_AT_ONCE } from '@lukluk/domain/catalog/variants/inputs';
-import { familyOf, proposalFor, suggestionFor } from '@lukluk/domain/catalog/variants/proposals';
+import {
+  familyOf,
+  proposalFor,
+  suggestionFor,
+  variantsBeside,
+} from '@lukluk/domain/catalog/variants/proposals';
+import { groupedBy } from '@lukluk/domain/collections/groupedBy';
 import { typedPartOf } from '@lukluk/domain/translation/machineTexts';
+import keyBy from 'lodash/keyBy.js';
+import partition from 'lodash/partition.js';
 import sortBy from 'lodash/sortBy.js';
 import sql from 'sql-template-tag';
 import { slicePage } from '../../../plumbing/db/paging.js';
@@ -12,19 +20,32 @@ const VARIANTS_A_PAGE = 3000;
 
 async function readNames(db, businessId, condition) {
   const products = await db.rows(sql`
-    select id, category_id, name_en, name_fr, ${machineFieldsOf('p', NAMES)} from products p
-    where business_id = ${businessId} and ${condition} order by id`);
+    select id, category_id, name_en, name_fr, group_id, option_values, ${machineFieldsOf('p', NAMES)}
+    from products p where business_id = ${businessId} and ${condition} order by id`);
   return products.map(typedPartOf);
 }
 
 async function suggestGroups(db, businessId) {
-  const families = new Map();
-  for (const product of await readNames(db, businessId, sql`group_id is null`)) {
-    const family = familyOf(product);
-    if (family && !families.has(family)) families.set(family, []);
-    families.get(family)?.push(product);
+  const products = await readNames(db, businessId, sql`true`);
+  const groups = keyBy(
+    await db.rows(sql`
+      select id as adds_to, name_en, name_fr, option_names from product_groups
+      where business_id = ${businessId}`),
+    'addsTo',
+  );
+  const members = groupedBy(products, ({ groupId }) => groupId);
+
+  function suggest(family) {
+    const [[grouped], loose] = partition(family, 'groupId');
+    const group = loose.length > 0 && groups[grouped?.groupId];
+    const variants = group && variantsBeside(members.get(grouped.groupId), loose);
+    if (!variants) return suggestionFor(loose);
+    return variants.length > 0 ? { ...group, variants } : undefined;
   }
-  const suggestions = [...families.values()].map((family) => suggestionFor(family));
+
+  const suggestions = [...groupedBy(products, familyOf)].map(
+    ([key, family]) => key && suggest(family),
+  );
   return sortBy(suggestions.filter(Boolean), ({ variants }) => -variants.length);
 }
 
