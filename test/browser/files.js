@@ -7,6 +7,15 @@ export async function chooseFiles(page, name, files) {
   await (await chooser).setFiles(files);
 }
 
+/** Drops a file or a folder on the page. */
+export async function dropOn(page, path) {
+  const session = await page.context().newCDPSession(page);
+  const data = { items: [], files: [path], dragOperationsMask: 1 };
+  for (const type of ['dragEnter', 'dragOver', 'drop']) {
+    await session.send('Input.dispatchDragEvent', { type, x: 100, y: 200, data });
+  }
+}
+
 export const csvFile = (content) => ({
   name: 'prices.csv',
   mimeType: 'text/csv',

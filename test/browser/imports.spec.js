@@ -1,7 +1,6 @@
-import { readFile } from 'node:fs/promises';
 import { addProduct, createShop } from '../support/factories.js';
 import { csv, productTable, xlsx } from '../support/priceLists.js';
-import { chooseFiles, csvFile } from './files.js';
+import { chooseFiles, csvFile, dropOn } from './files.js';
 import { expect, expectAccessible, test } from './fixtures.js';
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
@@ -17,13 +16,15 @@ test('an owner says which column is the price, imports a list and exports it', a
   await chooseFiles(
     page,
     'Choose a file',
-    csvFile(csv('sku;name;New price', 'H-20;;1 200', '0042;Thé;350', 'B;Rice;soon')),
+    csvFile(csv('sku;Samting;New price', 'H-20;;1 200', '0042;Thé;350', 'B;Rice;soon')),
   );
 
   await expect(page.getByText('“New price” may be the price.')).toBeVisible();
+  await button(page, 'The price is “New price”, such as 1 200').click();
+  await expect(button(page, 'Import 1 product')).toBeVisible();
   await button(page, 'Choose the columns').click();
-  await page.getByRole('button', { name: 'New price' }).click();
-  await page.getByRole('radio', { name: 'Price' }).click();
+  await page.getByRole('button', { name: 'Samting' }).click();
+  await page.getByRole('radio', { name: 'Name in English', exact: true }).click();
   await button(page, 'Update the preview').click();
   await expect(page.getByText('Price: 1 000 VT → 1 200 VT')).toBeVisible();
   await expect(page.getByText('Row 4 · Price “soon”')).toBeVisible();
@@ -42,7 +43,7 @@ test('an owner says which column is the price, imports a list and exports it', a
   await button(page, 'Export as CSV').click();
   const saved = await download;
   expect(saved.suggestedFilename()).toMatch(/^banyan-hardware-.*\.csv$/);
-  await chooseFiles(page, 'Choose a file', csvFile(await readFile(await saved.path())));
+  await dropOn(page, await saved.path());
   await expect(page.getByText('There is nothing new to import')).toBeVisible();
 });
 

@@ -2,7 +2,7 @@ import { mkdir, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { addProduct, createShop } from '../support/factories.js';
 import { productTable } from '../support/priceLists.js';
-import { chooseFiles, photoFiles } from './files.js';
+import { chooseFiles, dropOn, photoFiles } from './files.js';
 import { expect, expectAccessible, test } from './fixtures.js';
 
 const button = (scope, name) => scope.getByRole('button', { name, exact: true });
@@ -38,14 +38,6 @@ async function folderOf(files) {
   return folder;
 }
 
-async function drop(page, path) {
-  const session = await page.context().newCDPSession(page);
-  const data = { items: [], files: [path], dragOperationsMask: 1 };
-  for (const type of ['dragEnter', 'dragOver', 'drop']) {
-    await session.send('Input.dispatchDragEvent', { type, x: 100, y: 200, data });
-  }
-}
-
 test('a folder is placed, goes on after a reload with no photo twice, and is undone', async ({
   server,
   pageFor,
@@ -61,7 +53,7 @@ test('a folder is placed, goes on after a reload with no photo twice, and is und
     ])),
     { name: 'prices.txt', buffer: 'Axe 900' },
   ]);
-  await drop(page, folder);
+  await dropOn(page, folder);
   await expect(page.getByText('1 file is not a photo')).toBeVisible();
   await button(page, '2 to place').click();
   await expectAccessible(page);

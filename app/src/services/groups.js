@@ -1,8 +1,9 @@
 import * as endpoints from '@lukluk/domain/catalog/variants/endpoints';
-import { useQueries, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQueries, useQuery } from '@tanstack/react-query';
 import { useApi } from '../api/ApiContext';
-import { businessKey, refreshBusiness } from './businesses';
-import { useApiMutation, useApiQuery } from './queries';
+import { businessKey } from './businesses';
+import { useCatalogEdit } from './inventory';
+import { useApiQuery } from './queries';
 
 const groupQuery = (api, businessId, groupId) => ({
   queryKey: [...businessKey(businessId), 'groups', groupId],
@@ -35,20 +36,10 @@ export const useGroupSuggestions = (businessId, cursor) =>
     meta: { stored: false },
   });
 
-function useGroupEdit(endpoint, params) {
-  const client = useQueryClient();
-  return useApiMutation(endpoint, {
-    params,
-    onSuccess() {
-      refreshBusiness(client, params.businessId);
-    },
-  });
-}
-
-export const useCreateGroup = (businessId) => useGroupEdit(endpoints.createGroup, { businessId });
+export const useCreateGroup = (businessId) => useCatalogEdit(endpoints.createGroup, { businessId });
 
 export const useUpdateGroup = (businessId, groupId) =>
-  useGroupEdit(endpoints.updateGroup, { businessId, groupId });
+  useCatalogEdit(endpoints.updateGroup, { businessId, groupId });
 
 export const useDissolveGroup = (businessId, groupId) =>
-  useGroupEdit(endpoints.dissolveGroup, { businessId, groupId });
+  useCatalogEdit(endpoints.dissolveGroup, { businessId, groupId });

@@ -85,7 +85,7 @@ function refreshTree(client, { businessId }) {
   return client.refetchQueries({ queryKey: categoriesKey(businessId) }, { cancelRefetch: false });
 }
 
-function useEdit(endpoint, params, updateCache, options) {
+export function useCatalogEdit(endpoint, params, updateCache = refreshAll, options) {
   const client = useQueryClient();
   return useApiMutation(endpoint, {
     params,
@@ -97,10 +97,10 @@ function useEdit(endpoint, params, updateCache, options) {
 }
 
 export const useCreateProduct = (businessId) =>
-  useEdit(endpoints.createProduct, { businessId }, refreshAll);
+  useCatalogEdit(endpoints.createProduct, { businessId });
 
 export const useUpdateProduct = (businessId, productId) =>
-  useEdit(endpoints.updateProduct, { businessId, productId }, refreshAroundProduct);
+  useCatalogEdit(endpoints.updateProduct, { businessId, productId }, refreshAroundProduct);
 
 /** Gives `save(product, field, value)`, which is refused if someone has just changed that field. */
 export function useSaveProductField() {
@@ -124,19 +124,19 @@ export function useSaveProductField() {
 }
 
 export const useDeleteProduct = (businessId, productId) =>
-  useEdit(endpoints.deleteProduct, { businessId, productId }, refreshAll);
+  useCatalogEdit(endpoints.deleteProduct, { businessId, productId });
 
 export const useCreateCategory = (businessId) =>
-  useEdit(endpoints.createCategory, { businessId }, refreshTree);
+  useCatalogEdit(endpoints.createCategory, { businessId }, refreshTree);
 
 export const useUpdateCategory = (businessId, categoryId) =>
-  useEdit(endpoints.updateCategory, { businessId, categoryId }, refreshTree);
+  useCatalogEdit(endpoints.updateCategory, { businessId, categoryId }, refreshTree);
 
 /** One that is not empty needs `{ moveTo }`. */
 export function useDeleteCategory(businessId, categoryId) {
   const api = useApi();
   const params = { businessId, categoryId };
-  return useEdit(endpoints.deleteCategory, params, refreshAll, {
+  return useCatalogEdit(endpoints.deleteCategory, params, refreshAll, {
     mutationFn: (query) => api.call(endpoints.deleteCategory, { params, query }),
   });
 }
@@ -145,7 +145,7 @@ export function useDeleteCategory(businessId, categoryId) {
 export function useOrderCategories(businessId) {
   const client = useQueryClient();
   const queryKey = categoriesKey(businessId);
-  return useEdit(endpoints.orderCategories, { businessId }, null, {
+  return useCatalogEdit(endpoints.orderCategories, { businessId }, null, {
     mutationKey: queryKey,
     async onMutate({ ids }) {
       await client.cancelQueries({ queryKey });

@@ -83,8 +83,8 @@ const sheetShape = z.object({
   // Null for a sheet that is read.
   leftOut: z.enum(['hidden', 'empty', 'no_headings', 'no_prices', 'switched_off']).nullable(),
   columns: z.array(columnShape),
-  // Why its columns must be chosen.
-  question: rowErrorShape.optional(),
+  // Why its columns must be chosen, with the places of those that could be the price.
+  question: rowErrorShape.extend({ priceColumns: z.array(z.number()).default([]) }).optional(),
 });
 
 const exampleShape = placeShape.extend({ name: z.string() });

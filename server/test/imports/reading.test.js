@@ -161,6 +161,14 @@ describe('reading a price list', async () => {
     await assert.rejects(preview('a,b', { columns: 'sku,sku' }), { code: 'invalid_input' });
   });
 
+  it('offers the columns that could be the price, and never the cost', async () => {
+    const offered = async (...lines) =>
+      (await preview(csv(...lines))).sheets[0].question.priceColumns;
+    assert.deepEqual(await offered('Name,Cost Ex,Sell Inc', 'Saw,600,900'), [2]);
+    assert.deepEqual(await offered('Name,Price,New price', 'Saw,800,900'), [1, 2]);
+    assert.deepEqual(await offered('Name,Cost,Amount', 'Saw,600,900'), [2]);
+  });
+
   it('asks where no column is the price, or another looks like it', async () => {
     const questionOf = async (...lines) => (await preview(csv(...lines))).sheets[0].question?.code;
     assert.equal(await questionOf('Name,Price,New price', 'Saw,800,900'), 'several_prices');

@@ -5,7 +5,7 @@ import sql from 'sql-template-tag';
 import { columnsOf } from '../../plumbing/db/fragments.js';
 import { machineFieldsOf, PRODUCT_TEXTS } from '../translation/marks.js';
 import { pathsById } from './categoryPaths.js';
-import { nameKey, optionsText } from './planning/keys.js';
+import { nameKey, describeOptions } from './planning/keys.js';
 
 export async function readShop(db, businessId) {
   const shop = await db.row(sql`
@@ -64,7 +64,7 @@ export async function readCatalog(tx, businessId) {
   for (const product of products) {
     const group = groupsById.get(product.groupId);
     if (!group) continue;
-    const options = optionsText(group.optionNames, product.optionValues);
+    const options = describeOptions(group.optionNames, product.optionValues);
     Object.assign(product, { group, groupEn: group.nameEn, groupFr: group.nameFr, options });
     group.products.push(product);
   }

@@ -6,7 +6,7 @@ import { useCategoryOptions, useOwnTree } from '../../../components/inventory/ho
 import { Button, OfflineReason, Select, Sheet, Text, toast } from '../../../components/kit';
 import { useErrorText } from '../../../i18n/errorText';
 
-function MoveSheet({ category, removal, onDeleted, onClose }) {
+function DestinationSheet({ category, removal, onDeleted, onClose }) {
   const { t } = useTranslation('inventory');
   const errorText = useErrorText('inventory');
   const name = useNameOf()(category);
@@ -77,7 +77,7 @@ export function MoveAndDelete(props) {
         label={t('categories.delete')}
         onPress={() => setAsking(true)}
       />
-      {isAsking && <MoveSheet {...props} onClose={() => setAsking(false)} />}
+      {isAsking && <DestinationSheet {...props} onClose={() => setAsking(false)} />}
     </>
   );
 }

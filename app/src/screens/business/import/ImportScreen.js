@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isRefusal } from '../../../api/failures';
 import { ErrorNotice, Screen } from '../../../components/kit';
+import { useDroppedFiles } from '../../../platform/manyFiles';
 import { pickFile } from '../../../platform/pickFile';
 import { useBusiness } from '../../../services/businesses';
 import { useImport } from '../../../services/imports';
@@ -29,12 +30,14 @@ export function ImportScreen({ route }) {
     setPreview(null);
   }
 
-  async function chooseFile() {
-    const file = await pickFile();
-    if (!file) return;
+  function take(file) {
+    if (!file || importing.isPending) return;
     setPreview(null);
     check({ file });
   }
+
+  const chooseFile = async () => take(await pickFile());
+  useDroppedFiles(async (files) => take((await files)[0]));
 
   const fileName = checking.variables?.file.name;
   const checkFailure = (

@@ -68,7 +68,6 @@ export function Preview({
     >
       {!report.needsColumns && <Counts report={report} />}
       {count === 0 && report.refused === 0 && <Notice message={t('preview.nothingToDo')} />}
-      <EncodingCard {...choosing} />
       <Columns>
         {!report.needsColumns && (
           <Column>
@@ -89,6 +88,7 @@ export function Preview({
         <Column>
           <SheetsCard {...choosing} />
           <ColumnsCards {...choosing} />
+          <EncodingCard {...choosing} />
           <SkippedCard {...choosing} />
           <Button
             needsNetwork

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { Button, EmptyState } from '../../../components/kit';
 
 const LINKS = {
-  Categories: { icon: 'folder-open-outline', label: 'categories.title' },
-  AddPhotos: { icon: 'images-outline', label: 'photos:title' },
   Import: { icon: 'swap-vertical', label: 'products.import', access: 'importProducts' },
+  AddPhotos: { icon: 'images-outline', label: 'photos:title' },
+  Categories: { icon: 'folder-open-outline', label: 'categories.title' },
   SuggestedGroups: { icon: 'albums-outline', label: 'groups:suggested.link' },
   RecentChanges: { icon: 'time-outline', label: 'changes:recent.title' },
 };

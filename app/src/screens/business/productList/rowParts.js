@@ -10,7 +10,7 @@ import { useOnline } from '../../../services/connection';
 import { useUpdateProduct } from '../../../services/inventory';
 
 /** "6 900 – 7 400" for a group, and null for a price on request. */
-export function priceText({ priceVt, variants }) {
+export function priceRange({ priceVt, variants }) {
   const prices = variants ? [variants.minPriceVt, variants.maxPriceVt] : [priceVt];
   return prices[0] === null ? null : [...new Set(prices)].map(formatNumber).join(' – ');
 }

@@ -1,5 +1,6 @@
 // Decides which groups of variants a file makes or changes. Variants that it leaves out stay.
 import { MAX_VARIANTS, variantFaults } from '@lukluk/domain/catalog/variants/inputs';
+import { groupedBy } from '@lukluk/domain/collections/groupedBy';
 import { fold } from '@lukluk/domain/text/fold';
 import countBy from 'lodash/countBy.js';
 import groupBy from 'lodash/groupBy.js';
@@ -10,16 +11,6 @@ import { rowFault } from '../refusals.js';
 import { mainName, nameKey } from './keys.js';
 
 export const GROUP_FIELDS = ['options', 'groupEn', 'groupFr'];
-
-function stepsByFamily(steps) {
-  const families = new Map();
-  for (const step of steps.filter(({ entry, values }) => entry.variant && values)) {
-    const { family } = step.entry.variant;
-    if (!families.has(family)) families.set(family, []);
-    families.get(family).push(step);
-  }
-  return families;
-}
 
 /** The stored group that most of a family is in, unless another family has it. */
 function homeOf(members, claimed) {
@@ -76,7 +67,8 @@ function draftGroup({ family, members, home, joining }, moving) {
  * their group's values, so that a step still says all that changes.
  */
 export function planGroups(steps, stored, isOwnersEdit) {
-  const listed = [...stepsByFamily(steps)];
+  const variants = steps.filter(({ entry, values }) => entry.variant && values);
+  const listed = [...groupedBy(variants, ({ entry }) => entry.variant.family)];
   const homes = findHomes(listed, stored);
   const families = listed.map(([family, members], at) => {
     const home = homes[at];

@@ -12,5 +12,5 @@ export const numberKey = (sku) =>
   /^(\d+|\d{1,3}(,\d{3})+)(\.0+)?$/.test(sku) ? sku.replace(/^0+(?=\d)|,|\.0+$/g, '') : undefined;
 
 /** "Size: M, Colour: Red" */
-export const optionsText = (names, values) =>
+export const describeOptions = (names, values) =>
   values.map((value, at) => `${names[at]}: ${value}`).join(', ');

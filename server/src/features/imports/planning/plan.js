@@ -1,3 +1,4 @@
+import { groupedBy } from '@lukluk/domain/collections/groupedBy';
 import groupBy from 'lodash/groupBy.js';
 import isEmpty from 'lodash/isEmpty.js';
 import { rowFault } from '../refusals.js';
@@ -37,16 +38,6 @@ function subjectOf(entry) {
   if (matches.length === 1) return matches[0];
   if (values.sku) return `sku ${skuKey(values.sku)}`;
   return matches.length === 0 && mainName(values) ? `name ${nameKey(mainName(values))}` : entry;
-}
-
-function bySubject(entries) {
-  const subjects = new Map();
-  for (const entry of entries) {
-    const subject = subjectOf(entry);
-    if (subjects.has(subject)) subjects.get(subject).push(entry);
-    else subjects.set(subject, [entry]);
-  }
-  return subjects.values();
 }
 
 const agree = (one, other) =>
@@ -100,7 +91,7 @@ export function planImport({ entries, unread }, catalog, { hideMissing, overwrit
   const categories = planCategories(catalog, entries, isOwnersEdit);
 
   const stepOf = new Map();
-  for (const subject of bySubject(entries)) {
+  for (const subject of groupedBy(entries, subjectOf).values()) {
     for (const step of planSubject(subject, { categories, isOwnersEdit }))
       stepOf.set(step.entry, step);
   }

@@ -16,7 +16,12 @@ const allAre = ({ cells }, isSo) => cells().length > 0 && cells().every(isSo);
 function describeColumns(table) {
   const { header, hiddenColumns, program } = table;
   return header.cells.map((heading, at) => {
-    const column = { heading, ...readHeading(heading), cells: once(() => cellsUnder(table, at)) };
+    const column = {
+      at,
+      heading,
+      ...readHeading(heading),
+      cells: once(() => cellsUnder(table, at)),
+    };
     if (program.kinds.has(at)) return { ...column, kind: program.kinds.get(at), rank: 0 };
     // A hidden column is often last year's, but a code stays what it is.
     const isHidden = hiddenColumns.includes(at) && column.kind !== 'sku';

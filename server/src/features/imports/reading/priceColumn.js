@@ -4,7 +4,7 @@ import { addsVat } from '@lukluk/domain/money/vat';
 import isEqual from 'lodash/isEqual.js';
 import uniqWith from 'lodash/uniqWith.js';
 import { excerpt, rowFault } from '../refusals.js';
-import { headingKey, mayBeThePrice } from './headings.js';
+import { headingKey, isCost, mayBeThePrice } from './headings.js';
 import { yesOrNo } from './words.js';
 
 const AMOUNT = /^(vt|vuv|vatu|\$)?\s?\d[\d\s.,]*\D{0,6}$/i;
@@ -13,9 +13,11 @@ const OF_ANOTHER_MARKET = /price \/ /i;
 
 const hasAmounts = ({ cells }) => cells().some((cell) => AMOUNT.test(cell));
 
-const ask = (code, column) => ({
-  fault: rowFault(code, column && { value: excerpt(column.heading) }),
+const askAbout = (code, column, more) => ({
+  fault: rowFault(code, { value: excerpt(column.heading), ...more }),
 });
+
+const offering = (columns) => ({ priceColumns: columns.map(({ at }) => at) });
 
 /** An empty column is no rival, nor is a copy. Of a till's branches that differ, its default wins. */
 function rivalsAmong(prices) {
@@ -31,9 +33,12 @@ function withoutAPrice(unread) {
   const sale = unread.find(({ heading }) => headingKey(heading) === 'saleprice');
   const likely = unread.filter(({ heading }) => mayBeThePrice(heading));
   if (sale && likely.length === 1) return { price: sale };
-  if (likely.length > 0) return ask('likely_price', likely[0]);
+  if (likely.length > 0) return askAbout('likely_price', likely[0], offering(likely));
   // A stock count has no other figures, and so nothing to ask about.
-  return unread.length > 0 ? ask('no_price_column') : {};
+  if (unread.length === 0) return {};
+  return {
+    fault: rowFault('no_price_column', offering(unread.filter(({ heading }) => !isCost(heading)))),
+  };
 }
 
 /** `{ price }` with the column, `{ fault }`, or neither for a list with no prices. */
@@ -44,20 +49,19 @@ export function choosePrice(columns, { helpers }, shop) {
 
   const inShopMode = prices.filter(({ hasVat }) => hasVat === !addsVat(shop));
   const unmarked = prices.filter(({ hasVat }) => hasVat === undefined || !shop.vatRegistered);
-  const [price, rival] = rivalsAmong(inShopMode.length > 0 ? inShopMode : unmarked);
-  if (!price) return ask('other_vat_mode', prices[0]);
+  const [price, ...rivals] = rivalsAmong(inShopMode.length > 0 ? inShopMode : unmarked);
+  if (!price) return askAbout('other_vat_mode', prices[0]);
 
   const isLikely = (column) =>
     !column.isHidden && mayBeThePrice(column.heading) && hasAmounts(column);
   // Beside a regular price, a sale price is a special.
   const isSpecial = ({ heading }) =>
     headingKey(heading) === 'saleprice' && headingKey(price.heading) === 'regularprice';
-  if (rival || unread.some((column) => isLikely(column) && !isSpecial(column))) {
-    return ask('several_prices');
-  }
+  rivals.push(...unread.filter((column) => isLikely(column) && !isSpecial(column)));
+  if (rivals.length > 0) return { fault: rowFault('several_prices', offering([price, ...rivals])) };
 
   const vatMarks = shop.vatRegistered ? (columns[helpers.hasVat]?.cells() ?? []) : [];
   return vatMarks.some((mark) => yesOrNo(mark) === addsVat(shop))
-    ? ask('other_vat_mode', price)
+    ? askAbout('other_vat_mode', price)
     : { price };
 }

@@ -10,7 +10,7 @@ import { requiredText } from '@lukluk/domain/validation/fields';
 import mapValues from 'lodash/mapValues.js';
 import pick from 'lodash/pick.js';
 import pickBy from 'lodash/pickBy.js';
-import { mainName, nameKey, optionsText } from '../planning/keys.js';
+import { mainName, nameKey, describeOptions } from '../planning/keys.js';
 
 /**
  * @typedef {object} Variant
@@ -86,7 +86,7 @@ function nameVariants(members, { family, valueFields }) {
     const full = mapValues(plain, (name) => variantName(name, optionValues));
     if (optionsByName.get(mainName(plain)).size > 1) Object.assign(entry.values, full);
     entry.variant = { family, optionValues, spellings: [plain, full] };
-    entry.values.options = optionsText(family.optionNames, optionValues);
+    entry.values.options = describeOptions(family.optionNames, optionValues);
   }
 }
 

@@ -3,18 +3,18 @@ import { fold } from '@lukluk/domain/text/fold';
 
 const bare = (cell) => fold(cell).replace(/[\s.]+/g, '');
 
-function among(list) {
+function oneOf(list) {
   const words = new Set(list.split(',').map(bare));
   return (cell) => words.has(bare(cell));
 }
 
-export const isTick = among('x, ✓, ✔');
+export const isTick = oneOf('x, ✓, ✔');
 
 const isYes =
-  among(`yes, y, true, on, 1, visible, active, published, enabled, tracked, oui, o, vrai,
+  oneOf(`yes, y, true, on, 1, visible, active, published, enabled, tracked, oui, o, vrai,
   actif, publié`);
 
-const isNo = among(`no, n, false, off, 0, -1, hidden, inactive, draft, archived, unlisted, disabled,
+const isNo = oneOf(`no, n, false, off, 0, -1, hidden, inactive, draft, archived, unlisted, disabled,
   discontinued, untracked, non, faux, masqué, inactif, brouillon, archivé`);
 
 /** Undefined for any other word. */
@@ -24,20 +24,20 @@ export function yesOrNo(written) {
   return isNo(cell) ? false : undefined;
 }
 
-export const isOnRequest = among(`on request, price on request, por, poa, price on application,
+export const isOnRequest = oneOf(`on request, price on request, por, poa, price on application,
   on application, ask, please ask, call, call for price, quote, tba, tbc, variable, sur demande,
   prix sur demande, sur devis, devis, nous consulter`);
 
-export const isNotCounted = among(
+export const isNotCounted = oneOf(
   'not counted, not tracked, untracked, unlimited, non compté, illimité',
 );
 
-export const isInStock = among('yes, y, true, in stock, available, oui, en stock, disponible');
+export const isInStock = oneOf('yes, y, true, in stock, available, oui, en stock, disponible');
 
-export const isSoldOut = among(`no, n, false, nil, none, out, out of stock, no stock, sold out, non,
+export const isSoldOut = oneOf(`no, n, false, nil, none, out, out of stock, no stock, sold out, non,
   épuisé, rupture, en rupture, rupture de stock`);
 
-export const saysNothing = among('-, --, –, —, n/a, na');
+export const saysNothing = oneOf('-, --, –, —, n/a, na');
 
 export const isSpreadsheetError = (cell) =>
   /^(#(N\/A|DIV\/0!|(NAME|NOM)\?|(REF|VALUE|VALEUR|NUM|NOMBRE|NULL?|SPILL|CALC)!|##+)|Err:\d+)$/.test(

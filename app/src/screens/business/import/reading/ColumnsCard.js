@@ -17,6 +17,8 @@ import {
 import { useErrorText } from '../../../../i18n/errorText';
 import { fieldName, firstFew } from '../wording';
 
+const MOST_PRICES_OFFERED = 3;
+
 const isUsed = ({ heading, example }) => heading || example;
 
 /** Choices are gathered and sent together, since each new preview uploads the file again. */
@@ -78,6 +80,10 @@ function ColumnsCard({ title, hint, sheet, disabled, onChoose }) {
     onChoose(fields);
   }
 
+  const offered = (sheet.question?.priceColumns ?? []).slice(0, MOST_PRICES_OFFERED);
+  const choosePrice = (chosen) =>
+    onChoose(columns.map(({ place, field }) => (place === chosen ? 'priceVt' : field)));
+
   return (
     <Card>
       <Section title={title} hint={hint} gap="sm">
@@ -101,9 +107,20 @@ function ColumnsCard({ title, hint, sheet, disabled, onChoose }) {
         )}
       </Section>
       {sheet.question && <Notice tone="warning" message={errorText(sheet.question)} />}
+      {offered.map((place) => (
+        <Button
+          key={place}
+          small
+          needsNetwork
+          variant={sheet.question.code === 'no_price_column' ? 'secondary' : 'primary'}
+          label={t('columns.isPrice', columns[place])}
+          disabled={disabled}
+          onPress={() => choosePrice(place)}
+        />
+      ))}
       <Button
         small
-        variant={sheet.question ? 'primary' : 'soft'}
+        variant={sheet.question && offered.length === 0 ? 'primary' : 'soft'}
         label={t('columns.choose')}
         disabled={disabled}
         onPress={() => setChoosing(true)}

@@ -23,7 +23,7 @@ const valuesOf = ({ nameEn, nameFr, optionNames = [], variants = [] } = {}) => (
 });
 
 /** The fields of a list of texts at `name`, one for each option, side by side. */
-function OptionFields({ name, label, labels }) {
+function OptionRow({ name, label, labels }) {
   const { error } = useFormField(name);
   return (
     <Field label={label} error={error}>
@@ -62,7 +62,7 @@ function GroupFields({ form: { values, setValues } }) {
     <>
       <Text color="muted">{t('group.about', { count: variants.length })}</Text>
       <NameFields />
-      <OptionFields name="optionNames" label={t('group.options')} labels={numbered} />
+      <OptionRow name="optionNames" label={t('group.options')} labels={numbered} />
       <Row wrap>
         {optionNames.length < MAX_OPTIONS && (
           <Button
@@ -84,7 +84,7 @@ function GroupFields({ form: { values, setValues } }) {
       </Row>
       <Divider />
       {variants.map((variant, at) => (
-        <OptionFields
+        <OptionRow
           key={variant.productId}
           name={`variants.${at}.optionValues`}
           label={nameOf(variant)}

@@ -13,7 +13,7 @@ import {
   Touchable,
 } from '../../../../components/kit';
 import { toEditor } from '../CatalogLinks';
-import { Marks, priceText, Thumbnail, VisibleSwitch } from '../rowParts';
+import { Marks, priceRange, Thumbnail, VisibleSwitch } from '../rowParts';
 
 export const OwnProductCard = memo(function OwnProductCard({
   rowKey,
@@ -37,7 +37,7 @@ export const OwnProductCard = memo(function OwnProductCard({
     stock > 0 && t('inventory:products.inStock', { stock }),
     stock === null && t('blank.stock'),
   );
-  const price = priceText(product);
+  const price = priceRange(product);
 
   const ticking = { role: 'checkbox', 'aria-checked': tick, onPress: () => onTick(rowKey) };
   const opening = isGroup

@@ -7,7 +7,7 @@ import { useNameOf } from '../../../../components/catalog/hooks';
 import { Badge, Checkbox, makeStyles, Text, Touchable } from '../../../../components/kit';
 import { TOUCH_SIZE } from '../../../../theme/tokens';
 import { toEditor } from '../CatalogLinks';
-import { Marks, priceText, Thumbnail, VisibleSwitch } from '../rowParts';
+import { Marks, priceRange, Thumbnail, VisibleSwitch } from '../rowParts';
 import { Cell, ROW_HEIGHT } from './columns';
 import { NumberCell } from './NumberCell';
 
@@ -100,7 +100,7 @@ export const TableRow = memo(function TableRow({
           {pathTo(categories, product.categoryId).slice(-2).map(nameOf).join(' › ')}
         </Detail>
       )}
-      <Cell column="price">{numberCell('priceVt', priceText(product))}</Cell>
+      <Cell column="price">{numberCell('priceVt', priceRange(product))}</Cell>
       <Cell column="stock">{numberCell('stock', stock === null ? null : formatNumber(stock))}</Cell>
       <Cell column="visible">
         <VisibleSwitch product={product} name={name} onEdit={onEdit} />
