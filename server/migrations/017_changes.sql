@@ -54,24 +54,42 @@ end $$;
 -- new one is recorded too.
 create function record_changed_rows() returns trigger language plpgsql set jit = off as $$
 declare
+  columns text[];
   written text;
 begin
+  if tg_op = 'UPDATE' then
+    -- Turning whole rows into JSON would take most of the time.
+    execute (
+      select format(
+        'select array_remove(array[%s], null) from older join newer using (%s)',
+        string_agg(
+          format('case when bool_or(older.%1$I is distinct from newer.%1$I) then %1$L end', attname), ','),
+        tg_argv[0])
+      from pg_attribute
+      where attrelid = tg_relid and attnum > 0 and not attisdropped
+        and attname <> all (bookkeeping_columns())
+    ) into columns;
+    if columns = '{}' then return null; end if;
+  end if;
+
   select format(
     case tg_op
       when 'INSERT' then 'select array[%1$s], null::jsonb, to_jsonb(newer) - $3 from newer'
       when 'DELETE' then 'select array[%1$s], to_jsonb(older), null::jsonb from older'
-      else 'select array[%1$s], to_jsonb(older) - same, to_jsonb(newer) - same
-        from older join newer using (%1$s), array_cat($3, array[%2$s]) same offset 0'
+      else 'select array[%1$s], jsonb_build_object(%2$s) - same, jsonb_build_object(%3$s) - same
+        from older join newer using (%1$s), lateral (select array[%4$s] as same) compared'
     end,
     tg_argv[0],
-    string_agg(format('case when older.%1$I is not distinct from newer.%1$I then %1$L end', attname), ',')
+    string_agg(format('%1$L, older.%1$I', name), ','),
+    string_agg(format('%1$L, newer.%1$I', name), ','),
+    string_agg(format('case when older.%1$I is not distinct from newer.%1$I then %1$L end', name), ',')
   ) into written
-  from pg_attribute where attrelid = tg_relid and attnum > 0 and not attisdropped;
+  from unnest(columns) name;
 
   -- A column that is written twice keeps its first value, unless someone edited it in between.
   execute format($sql$
     insert into changed_rows as earlier
-    select $1, $2, * from (%s) written (key, before, after) where before is distinct from after
+    select $1, $2, * from (%s offset 0) written (key, before, after) where before is distinct from after
     on conflict (change_id, table_name, key) do update
     set before = coalesce(excluded.before, '{}')
         || (earlier.before - differing_columns(earlier.after, excluded.before)),
