@@ -15,6 +15,14 @@ describe('the HTTP layer', async () => {
     assert.match(response.headers.get('x-request-id'), /^[0-9a-f-]{36}$/);
   });
 
+  it('sends a public reply again only if it has changed', async () => {
+    const etag = (await server.guest.send('GET', '/towns')).headers.get('etag');
+    // By itself, fetch would add a cache-control that forbids a 304.
+    const headers = { 'if-none-match': etag, 'cache-control': 'max-age=0' };
+    const statusOf = async (path) => (await server.guest.send('GET', path, undefined, headers)).status;
+    assert.deepEqual([await statusOf('/towns'), await statusOf('/health')], [304, 200]);
+  });
+
   it('answers an unknown API address with a coded error', async () => {
     await assert.rejects(server.guest.get('/nowhere'), { status: 404, code: 'not_found' });
   });

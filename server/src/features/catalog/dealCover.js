@@ -2,7 +2,6 @@
 import sql, { raw } from 'sql-template-tag';
 import { dealIsLive, productIsListed } from './listing.js';
 import { AS_WRITTEN, checkedInTurn } from './lists/fragments.js';
-import { ON_REQUEST } from './lists/orders.js';
 
 /** Follows `from`: each `sale` that is live at `now` and covers a row of products. */
 export const liveSalesOver = (product, now) => sql`
@@ -42,9 +41,8 @@ export function listedProductCount(alias) {
   const ofShop = sql`business_id = ${deal}.business_id`;
   return sql`(
     case when ${deal}.is_sale then
-      (select count(*) from products covered where ${isListedInSale(deal)}) - (
-        select count(*) from product_index covered
-        where ${isListedInSale(deal)} and regular_payable_vt = ${raw(String(ON_REQUEST))})
+      (select coalesce(sum(products), 0) from product_counts covered
+        where ${isListedInSale(deal)} and priced)
     else (
       select count(*) from (
         select product_id from deal_products where deal_id = ${deal}.id

@@ -1,11 +1,12 @@
 import { productFieldsBut } from '@lukluk/domain/catalog/inventory/inputs';
 import { productShape } from '@lukluk/domain/catalog/shapes';
 import { priceAt } from '@lukluk/domain/deals/prices';
+import uniq from 'lodash/uniq.js';
 import sql, { empty } from 'sql-template-tag';
 import { columnsOf } from '../../plumbing/db/fragments.js';
 import { liveSalesOver } from './dealCover.js';
 import { dealIsLive, productIsListed, productIsSwitchedOn } from './listing.js';
-import { AS_WRITTEN } from './lists/fragments.js';
+import { AS_WRITTEN, bigint, checkedInTurn, moment, opaque, WITH_PRODUCT } from './lists/fragments.js';
 
 const SHOWN_FIELDS = productFieldsBut('imageUrls').filter((field) => field in productShape.shape);
 
@@ -74,35 +75,40 @@ export function toListItem(row, now, leadsItsGroup) {
   return toProduct(row, now);
 }
 
-const selectListedProducts = (now) => sql`
-  select ${productColumns(now)}, p.desc_en, p.desc_fr from products p where ${productIsListed('p')}`;
+/** The `columns` of the products `p` that have these ids and meet `condition`, in the order given. */
+export const readProductRows = (db, ids, columns, condition) =>
+  db.rows(
+    sql`
+      select ${columns}
+      from unnest(${opaque(uniq(ids), 'bigint[]')}) with ordinality page (product_id) ${WITH_PRODUCT}
+      where ${checkedInTurn([condition])} order by ordinality`,
+    { prepared: true },
+  );
 
-export async function findListedProduct(db, productId, now) {
-  const row = await db.row(sql`${selectListedProducts(now)} and p.id = ${productId}`, {
-    prepared: true,
-  });
-  return row && toProduct(row, now);
-}
-
-export async function findListedVariants(db, groupId, now) {
-  const rows = await db.rows(sql`${selectListedProducts(now)} and p.group_id = ${groupId}`, {
-    prepared: true,
-  });
+async function findProducts(db, ids, condition, now) {
+  const rows = await readProductRows(db, ids, productColumns(moment(now)), condition);
   return rows.map((row) => toProduct(row, now));
 }
 
 /** Those of `ids` that are listed, in the order given, priced as of `now`. */
-export async function findListedProducts(db, ids, now) {
-  const rows = await db.rows(sql`
-    ${selectListedProducts(now)} and p.id = any(${ids})
-    order by array_position(${ids}::bigint[], p.id)`);
+export const findListedProducts = (db, ids, now) => findProducts(db, ids, productIsListed('p'), now);
+
+/** The same of a shop's own products, hidden ones too. For its members. */
+export const findShopProducts = (db, businessId, ids, now) =>
+  findProducts(db, ids, sql`p.business_id = ${bigint(businessId)}`, now);
+
+async function findDescribed(db, condition, now) {
+  const rows = await db.rows(
+    sql`
+      select ${productColumns(now)}, p.desc_en, p.desc_fr
+      from products p where ${condition} and ${productIsListed('p')}`,
+    { prepared: true },
+  );
   return rows.map((row) => toProduct(row, now));
 }
 
-/** Those of `ids` that are the shop's own, hidden ones too, priced as of `now`. For its members. */
-export async function findShopProducts(db, businessId, ids, now) {
-  const rows = await db.rows(sql`
-    select ${productColumns(now)} from products p
-    where p.business_id = ${businessId} and p.id = any(${ids}) order by p.id`);
-  return rows.map((row) => toProduct(row, now));
-}
+export const findListedProduct = async (db, productId, now) =>
+  (await findDescribed(db, sql`p.id = ${productId}`, now))[0];
+
+export const findListedVariants = (db, groupId, now) =>
+  findDescribed(db, sql`p.group_id = ${groupId}`, now);

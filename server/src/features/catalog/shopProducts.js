@@ -1,10 +1,9 @@
 import sql, { empty } from 'sql-template-tag';
 import { readPageByPrice } from '../search/resultPage.js';
 import { productIsSwitchedOn, shopIdIsListed } from './listing.js';
-import { opaque } from './lists/fragments.js';
+import { bigint, moment } from './lists/fragments.js';
 import { byName, byPrice } from './lists/orders.js';
 import { readProductPage } from './lists/page.js';
-import { bigint } from './lists/runs.js';
 import { readLiveSales, siftingFor } from './lists/sales.js';
 import { andVariantOnDeal, productColumns, toListItem } from './products.js';
 
@@ -22,12 +21,8 @@ function readFromTables(db, list, { sort, language, inStock }, sales) {
     order: sort === 'name' ? byName(language) : byPrice(sort),
     deal: sifting ? undefined : list.deal,
     onlyInCategoryIds: sifting?.categoryIds,
-    checks: [
-      inStock && sql`i.in_stock`,
-      sifting?.check,
-      productIsSwitchedOn('i'),
-      shopIdIsListed(bigint(list.shopId)),
-    ],
+    shopCheck: shopIdIsListed(bigint(list.shopId)),
+    checks: [inStock && sql`i.in_stock`, sifting?.check, productIsSwitchedOn('i')],
   });
 }
 
@@ -50,9 +45,8 @@ async function readFromMemory({ db, searchIndex }, list, { sort, inStock }) {
 /** A page of a shop's catalog as of `now`. `query` is what `catalogQuery` gives. */
 export async function readShopProducts(services, shopId, query, now) {
   const { category: categoryId, deal, featured, grouped, sort, cursor, limit } = query;
-  const moment = opaque(now, 'timestamptz');
   const columns = sql`
-    ${productColumns(moment, bigint(shopId))} ${andVariantOnDeal(grouped, moment)}
+    ${productColumns(moment(now), bigint(shopId))} ${andVariantOnDeal(grouped, moment(now))}
     ${featured ? AND_IS_UNDERCUT : empty}`;
   const list = { columns, shopId, categoryId, deal, featured, grouped, now, cursor, limit };
   const isByPrice = sort !== 'name';

@@ -1,10 +1,9 @@
 // Filters and orders the engine's matches, and picks one page of them.
-import sql from 'sql-template-tag';
 import { z } from 'zod/v3';
 import { readCursor, toPage } from '../../plumbing/db/paging.js';
 import { productIsListed } from '../catalog/listing.js';
-import { checkedInTurn, opaque, WITH_PRODUCT } from '../catalog/lists/fragments.js';
 import { ON_REQUEST, pricePosition } from '../catalog/lists/orders.js';
+import { readProductRows } from '../catalog/products.js';
 import { basisSchema, findMatches } from './engine/findMatches.js';
 import { isInSight } from './engine/lookUp.js';
 import { Shortlist } from './engine/shortlist.js';
@@ -128,14 +127,8 @@ function pickPage(index, search, { full, near, scoreOf }, position) {
 /** A product that was deleted or hidden a moment ago is left out. */
 async function readRows(db, entries, { columns, sight }) {
   if (entries.length === 0) return [];
-  const ids = `{${entries.map(({ id }) => id)}}`;
-  const rows = await db.rows(
-    sql`
-      select ${columns}
-      from unnest(${opaque(ids, 'bigint[]')}) page (product_id) ${WITH_PRODUCT}
-      where ${checkedInTurn([!sight.withUnlisted && productIsListed('p')])}`,
-    { prepared: true },
-  );
+  const ids = entries.map(({ id }) => id);
+  const rows = await readProductRows(db, ids, columns, !sight.withUnlisted && productIsListed('p'));
   const byId = new Map(rows.map((row) => [Number(row.id), row]));
   return entries
     .filter(({ id }) => byId.has(id))

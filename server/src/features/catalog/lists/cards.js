@@ -1,7 +1,7 @@
 // The statement that finds a page's cards. A group's shows its cheapest variant that passes the filters.
 import sql, { raw } from 'sql-template-tag';
-import { AS_WRITTEN, checkedInTurn, every, opaque, READ_IN_PART } from './fragments.js';
-import { bigint, filtersOf, isLive, runsOf } from './runs.js';
+import { AS_WRITTEN, bigint, checkedInTurn, every, opaque, READ_IN_PART } from './fragments.js';
+import { filtersOf, isLive, runsOf } from './runs.js';
 import { payableInSale } from './sales.js';
 
 export const inOrder = ({ order }) =>
@@ -71,6 +71,6 @@ export function selectFirstCards(list, position, count) {
       select distinct firsts.*
       from (${runs.ids}) run, (values ('single'::card_kind), ('${otherKind}')) wanted (kind),
         lateral (${selectRun(list, runs, position)} limit ${size}) firsts
-      ${inOrder(list)} limit ${size}
+      where ${every([list.shopCheck])} ${inOrder(list)} limit ${size}
     ) met`;
 }

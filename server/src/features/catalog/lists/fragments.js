@@ -6,6 +6,8 @@ import sql, { join, raw } from 'sql-template-tag';
  * and PostgreSQL keeps a prepared plan only if knowing the values would give no better one.
  */
 export const opaque = (value, type) => sql`(select ${value}::${raw(type)})`;
+export const bigint = (id) => opaque(id, 'bigint');
+export const moment = (date) => opaque(date, 'timestamptz');
 
 /** Ends a subquery that the planner must not merge into the query around it. */
 export const AS_WRITTEN = sql`offset 0`;

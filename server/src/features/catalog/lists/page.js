@@ -13,6 +13,7 @@ import { WITH_PRODUCT } from './fragments.js';
  * @property {string} [deal] the id of a live deal, or 'any'
  * @property {boolean} [featured] only the shop's picks
  * @property {boolean} [grouped] one product for each group
+ * @property {object} [shopCheck] a condition without which the list is empty
  * @property {object[]} checks conditions on a row `i` of card_index; falsy ones are skipped
  * @property {Date} now
  * @property {string} [cursor]

@@ -2,7 +2,7 @@
 // category of a branch, or each live deal. A page is the first of the runs' first pages.
 import sql, { raw } from 'sql-template-tag';
 import { categoryAndDescendants, dealIsLive } from '../listing.js';
-import { AS_WRITTEN, every, opaque } from './fragments.js';
+import { AS_WRITTEN, bigint, every, moment, opaque } from './fragments.js';
 
 /**
  * @typedef {object} Runs
@@ -10,9 +10,7 @@ import { AS_WRITTEN, every, opaque } from './fragments.js';
  * @property {object} ids a statement that selects each one's `id`
  */
 
-export const bigint = (value) => opaque(value, 'bigint');
-
-export const isLive = (deal, { now }) => dealIsLive(deal, opaque(now, 'timestamptz'));
+export const isLive = (deal, { now }) => dealIsLive(deal, moment(now));
 
 const selectBranch = ({ categoryId, shopId }) =>
   sql`${categoryAndDescendants(bigint(categoryId))} and business_id = ${bigint(shopId)}`;

@@ -2,7 +2,7 @@
 import sql, { raw } from 'sql-template-tag';
 import { liveSalesOver } from '../dealCover.js';
 import { dealIsLive } from '../listing.js';
-import { opaque } from './fragments.js';
+import { moment, opaque } from './fragments.js';
 import { ON_REQUEST } from './orders.js';
 import { isOnDeal } from './runs.js';
 
@@ -37,6 +37,6 @@ export function siftingFor(sales, list) {
 export const payableInSale = ({ now }) => sql`(
   select payable_vt(p.price_vt, best.percent_off, null, b)
   from products p join businesses b on b.id = p.business_id, lateral (
-    select max(percent_off) as percent_off from ${liveSalesOver('p', opaque(now, 'timestamptz'))}
+    select max(percent_off) as percent_off from ${liveSalesOver('p', moment(now))}
   ) best
   where p.id = i.product_id and best.percent_off is not null)`;
