@@ -35,6 +35,3 @@ from (
   from deals
 ) alike
 where alike.id = d.id and alike.series_id <> d.series_id;
-
--- What a deal's count of products leaves out.
-create index on products (business_id) include (id, visible) where not visible or price_vt is null;

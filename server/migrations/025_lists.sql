@@ -1,5 +1,5 @@
--- What product lists are filtered, sorted and counted by. Each table is derived from others, as its
--- `fresh_` twin says, and 026_list_triggers.sql keeps it so. docs/search.md explains the design.
+-- What product lists are filtered and sorted by. Each table is derived from others, as its `fresh_`
+-- twin says, and 026_list_triggers.sql keeps it so. docs/search.md explains the design.
 
 -- For development databases that were made before these tables moved here.
 drop table if exists product_index, deal_prices, card_index, group_summaries cascade;
@@ -54,7 +54,7 @@ return case when price is null then 2147483647 else round(
 create view fresh_product_index as
 select p.id as product_id, p.business_id, p.category_id, coalesce(p.group_id, p.id) as card_id,
   payable_vt(p.price_vt, null, null, b) as regular_payable_vt,
-  p.visible, p.stock is distinct from 0 as in_stock, p.featured, p.price_vt is not null as priced,
+  p.visible, p.stock is distinct from 0 as in_stock, p.featured,
   coalesce(keys.english, keys.french) collate "C" as sort_name_en,
   coalesce(keys.french, keys.english) collate "C" as sort_name_fr
 from products p
@@ -186,12 +186,4 @@ from product_groups g, lateral (
     and (select listed from categories where id = p.category_id) is not false
 ) listed_variants;
 
-create view fresh_product_counts as
-select business_id, category_id, visible, priced, count(*)::integer as products
-from product_index group by 1, 2, 3, 4;
-
--- Sum these: writers that overlap each leave a row, so that neither waits for the other.
-create table product_counts as table fresh_product_counts;
-create index on product_counts (business_id);
-
-analyze product_index, deal_prices, card_index, product_counts;
+analyze product_index, deal_prices, card_index;

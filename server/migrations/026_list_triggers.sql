@@ -56,11 +56,11 @@ begin
   where fresh.product_id = i.product_id and fresh.product_id = any (renamed_ids);
 
   with fresh as materialized (
-    select product_id, category_id, card_id, regular_payable_vt, visible, in_stock, featured, priced
+    select product_id, category_id, card_id, regular_payable_vt, visible, in_stock, featured
     from fresh_product_index where product_id = any (ids)
   )
   update product_index i
-  set (product_id, category_id, card_id, regular_payable_vt, visible, in_stock, featured, priced)
+  set (product_id, category_id, card_id, regular_payable_vt, visible, in_stock, featured)
     = row(fresh.*)
   from fresh where fresh.product_id = i.product_id;
 
@@ -188,46 +188,6 @@ end $$;
 
 create trigger refresh_category_cards after update on categories
 for each row when (old.listed <> new.listed) execute function refresh_category_cards();
-
--- Adds a statement's gains and losses to those rows of the same counts that no one else holds.
-create function count_products() returns trigger language plpgsql as $$
-declare
-  changes product_counts[];
-begin
-  if tg_op <> 'DELETE' then
-    changes := array(
-      select (business_id, category_id, visible, priced, count(*))::product_counts
-      from newer group by business_id, category_id, visible, priced);
-  end if;
-  if tg_op <> 'INSERT' then
-    changes := changes || array(
-      select (business_id, category_id, visible, priced, -count(*))::product_counts
-      from older group by business_id, category_id, visible, priced);
-  end if;
-
-  with net as (
-    select business_id, category_id, visible, priced, sum(products) as products
-    from unnest(changes) group by 1, 2, 3, 4 having sum(products) <> 0
-  ), taken as (
-    delete from product_counts where ctid = any (array(
-      select counted.ctid from product_counts counted join net using (business_id, visible, priced)
-      where coalesce(counted.category_id, 0) = coalesce(net.category_id, 0)
-      for update of counted skip locked))
-    returning *
-  )
-  insert into product_counts
-  select business_id, category_id, visible, priced, sum(products)
-  from (table net union all table taken) counts group by 1, 2, 3, 4 having sum(products) <> 0;
-  return null;
-end $$;
-
-create trigger count_inserts after insert on product_index referencing new table as newer
-for each statement execute function count_products();
-create trigger count_updates after update on product_index
-referencing old table as older new table as newer
-for each statement execute function count_products();
-create trigger count_deletes after delete on product_index referencing old table as older
-for each statement execute function count_products();
 
 create function log_changed_deal_prices() returns trigger language plpgsql as $$
 begin

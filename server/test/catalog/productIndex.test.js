@@ -16,8 +16,8 @@ const KEPT_AND_FRESH = [
   [sql`table card_index`, sql`select * from fresh_cards(array(select id from products))`],
   [
     sql`
-      select business_id, category_id, visible, priced, sum(products) from product_counts
-      group by 1, 2, 3, 4 having sum(products) <> 0`,
+      select business_id, deal_id, category_id, visible, priced, sum(products) from product_counts
+      group by 1, 2, 3, 4, 5 having sum(products) <> 0`,
     sql`table fresh_product_counts`,
   ],
 ];

@@ -19,7 +19,8 @@ describe('the HTTP layer', async () => {
     const etag = (await server.guest.send('GET', '/towns')).headers.get('etag');
     // By itself, fetch would add a cache-control that forbids a 304.
     const headers = { 'if-none-match': etag, 'cache-control': 'max-age=0' };
-    const statusOf = async (path) => (await server.guest.send('GET', path, undefined, headers)).status;
+    const statusOf = async (path) =>
+      (await server.guest.send('GET', path, undefined, headers)).status;
     assert.deepEqual([await statusOf('/towns'), await statusOf('/health')], [304, 200]);
   });
 

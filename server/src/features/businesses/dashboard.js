@@ -16,7 +16,7 @@ export async function readDashboard(db, businessId, now) {
     from businesses b, (
       select coalesce(sum(products), 0)::int as total_products,
         coalesce(sum(products) filter (where ${productIsListed('counted')}), 0)::int as active_listings
-      from product_counts counted where ${ofShop}
+      from product_counts counted where ${ofShop} and deal_id is null
     ) p
     where b.id = ${businessId}`);
   if (!figures) throw accessDenied();

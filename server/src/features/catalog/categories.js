@@ -18,7 +18,7 @@ const selectTotals = (businessId, counting) => sql`
         and image_urls <> '{}'
       order by id limit 1
     ) pictured on true
-    where p.business_id = ${businessId} and ${counting} group by 1
+    where p.business_id = ${businessId} and p.deal_id is null and ${counting} group by 1
   )
   select id, product_count,
     (select image_urls[1] from products where id = pictured_id) as product_image_url

@@ -35,24 +35,20 @@ export function listedProductsOf(alias) {
     select *, null from products covered where ${isListedInSale(deal)} and price_vt is not null`;
 }
 
-/** How many rows `listedProductsOf` has in a listed shop. Indexes alone give it, however many. */
-export function listedProductCount(alias) {
+/** Selects how many `products` `listedProductsOf` has, as rows to be summed, each with its `category_id`. */
+export function listedCountsOf(alias) {
   const deal = raw(alias);
-  const ofShop = sql`business_id = ${deal}.business_id`;
-  return sql`(
-    case when ${deal}.is_sale then
-      (select coalesce(sum(products), 0) from product_counts covered
-        where ${isListedInSale(deal)} and priced)
-    else (
-      select count(*) from (
-        select product_id from deal_products where deal_id = ${deal}.id
-        except select id from products
-        where ${ofShop} and (not visible or price_vt is null) and (not visible or ${deal}.has_discount)
-        except select id from products
-        where ${ofShop} and category_id = any(array(select id from categories where ${ofShop} and not listed))
-      ) listed)
-    end)::int`;
+  return sql`
+    select category_id, products from product_counts covered
+    where business_id = ${deal}.business_id and deal_id = ${deal}.id
+      and ${checkedInTurn([productIsListed('covered')])}
+    union all
+    select category_id, products from product_counts covered
+    where ${isListedInSale(deal)} and deal_id is null and priced`;
 }
+
+export const listedProductCount = (deal) =>
+  sql`(select coalesce(sum(products), 0)::int from (${listedCountsOf(deal)}) counts)`;
 
 /** A discount with no listed product would advertise a saving that nobody can have. */
 export const dealIsShown = (deal, now) => sql`(

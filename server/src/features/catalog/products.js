@@ -6,7 +6,14 @@ import sql, { empty } from 'sql-template-tag';
 import { columnsOf } from '../../plumbing/db/fragments.js';
 import { liveSalesOver } from './dealCover.js';
 import { dealIsLive, productIsListed, productIsSwitchedOn } from './listing.js';
-import { AS_WRITTEN, bigint, checkedInTurn, moment, opaque, WITH_PRODUCT } from './lists/fragments.js';
+import {
+  AS_WRITTEN,
+  bigint,
+  checkedInTurn,
+  moment,
+  opaque,
+  WITH_PRODUCT,
+} from './lists/fragments.js';
 
 const SHOWN_FIELDS = productFieldsBut('imageUrls').filter((field) => field in productShape.shape);
 
@@ -91,7 +98,8 @@ async function findProducts(db, ids, condition, now) {
 }
 
 /** Those of `ids` that are listed, in the order given, priced as of `now`. */
-export const findListedProducts = (db, ids, now) => findProducts(db, ids, productIsListed('p'), now);
+export const findListedProducts = (db, ids, now) =>
+  findProducts(db, ids, productIsListed('p'), now);
 
 /** The same of a shop's own products, hidden ones too. For its members. */
 export const findShopProducts = (db, businessId, ids, now) =>

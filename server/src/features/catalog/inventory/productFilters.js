@@ -2,7 +2,7 @@
 import sql from 'sql-template-tag';
 import { findMatches } from '../../search/engine/findMatches.js';
 import { productIsInCategory, productIsSwitchedOn } from '../listing.js';
-import { every, opaque } from '../lists/fragments.js';
+import { bigint, every } from '../lists/fragments.js';
 
 const idArray = (ids) => sql`${`{${ids}}`}::bigint[]`;
 
@@ -15,7 +15,7 @@ export const checksOf = (shopId, { hidden, outOfStock, noPhoto }) => [
     sql`i.product_id not in (
       with pictured as (
         select id, group_id from products
-        where business_id = ${opaque(shopId, 'bigint')} and image_urls <> '{}')
+        where business_id = ${bigint(shopId)} and image_urls <> '{}')
       select id from pictured
       union all select id from products where group_id in (select group_id from pictured))`,
 ];

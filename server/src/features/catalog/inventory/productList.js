@@ -1,7 +1,7 @@
 import keyBy from 'lodash/keyBy.js';
 import sql from 'sql-template-tag';
 import { readResultPage } from '../../search/resultPage.js';
-import { opaque } from '../lists/fragments.js';
+import { moment } from '../lists/fragments.js';
 import { byName } from '../lists/orders.js';
 import { readProductPage } from '../lists/page.js';
 import { andVariantOnDeal, liveDealsColumn } from '../products.js';
@@ -9,10 +9,8 @@ import { readByColumn } from './columnOrders.js';
 import { checksOf, findShownIds, passesFilters } from './productFilters.js';
 import { ownProductColumns } from './products.js';
 
-function columnsOf(grouped, now) {
-  const moment = opaque(now, 'timestamptz');
-  return sql`${ownProductColumns}, ${liveDealsColumn(moment)} ${andVariantOnDeal(grouped, moment)}`;
-}
+const columnsOf = (grouped, now) =>
+  sql`${ownProductColumns}, ${liveDealsColumn(moment(now))} ${andVariantOnDeal(grouped, moment(now))}`;
 
 function readSorted(db, shopId, { sort = 'name', ...query }, now) {
   const { ids, category, featured, grouped, language, cursor, limit } = query;
