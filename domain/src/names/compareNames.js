@@ -7,7 +7,7 @@ import { wordDifference } from './differences.js';
 import { isCloseTo } from './meanings.js';
 import { readName } from './readName.js';
 import { onceForEach } from './remember.js';
-import { isInLowerCase } from './spelling.js';
+import { isUnknownWord } from './spelling.js';
 
 const LEAST_RELATED = 0.3;
 const LEAST_LIKELY = 0.6;
@@ -36,10 +36,6 @@ const withAllMeasures = (name, names) => ({
 
 const isQuality = ({ term }) => term.kind !== null && term.kind !== 'thing' && term.kind !== 'pack';
 
-/** Neither a trade word, a code nor a brand. */
-const isUnknownWord = (name, { term }) =>
-  term.kind === null && term.role === 'word' && isInLowerCase(name, term.head);
-
 const isOneLanguage = ({ wanted, offered }) => wanted.language === offered.language;
 
 /** Those of a name's words that none of the other product's names has. */
@@ -59,7 +55,7 @@ function objectionsOf(pair, wantedNames, offeredNames) {
   const isReworded = pair.missing.length > 0 && pair.added.length > 0;
   const tellsIn = (name) => (left) =>
     isOneLanguage(pair)
-      ? !(isReworded && isUnknownWord(name, left))
+      ? !(isReworded && isUnknownWord(name, left.term))
       : !isReworded && isQuality(left);
   return wordDifference(
     'word',

@@ -7,6 +7,7 @@ export const differenceOf = (kind, wanted, offered) =>
 
 /** The words of some terms, as a name writes them. */
 export function textOfWords(name, parts) {
+  if (parts.length === 0) return '';
   const words = new Set(parts.flatMap((part) => part.words));
   const said = name.words.filter((word) => words.has(word));
   return said.map((word) => asWritten(name, word)).join(' ');

@@ -1,6 +1,8 @@
 // Ways in which two names with all the same words may still be of different things.
-import { ANOTHER_IN_THE_PLURAL } from './goods.js';
+import { ANOTHER_IN_THE_PLURAL, isPurpose } from './goods.js';
 import { meanTheSame } from './meanings.js';
+import { soundOf } from './sounds.js';
+import { isUnknownWord } from './spelling.js';
 import { isIncluded, termOfWord } from './terms.js';
 import { isPlainlyAThing } from './things.js';
 
@@ -72,6 +74,32 @@ function takenApartIn(name, other) {
   );
 }
 
+const areSpellings = ({ key: one }, { key: other }) =>
+  one.startsWith(other) || other.startsWith(one) || soundOf(one) === soundOf(other);
+
+/**
+ * A name's words for things that the other swaps for a synonym, where two things stand together. They
+ * may be a name that the trade words lack: "Rock salt" is no "Stone salt", nor a "Garlic bulb" a globe.
+ */
+function swappedInCompound(name, other) {
+  const { terms } = name;
+  const isNoun = (term) =>
+    term.role === 'word' &&
+    term.meanings.length > 0 &&
+    term.meanings.every(({ kind }) => kind === 'thing' || kind === 'pack') &&
+    !isPurpose(term);
+  const isSwapped = (term) =>
+    !other.terms.some((its) => areSpellings(term, its)) &&
+    other.terms.some((its) => its.language === term.language && meanTheSame(term, its));
+  return terms.filter(
+    (term, at) =>
+      term.words.length === 1 &&
+      isNoun(term) &&
+      [terms[at - 1], terms[at + 1]].some((next) => next?.clause === term.clause && (isNoun(next) || isUnknownWord(name, next))) &&
+      isSwapped(term),
+  );
+}
+
 /** A name's terms with a word that is another thing in the other's number: "glass", "glasses". */
 const otherNumberIn = (name, other) =>
   name.terms.filter(({ words }) =>
@@ -83,7 +111,7 @@ const otherNumberIn = (name, other) =>
     ),
   );
 
-const DOUBTS = [includedOnlyIn, swappedIn, takenApartIn, otherNumberIn];
+const DOUBTS = [includedOnlyIn, swappedIn, takenApartIn, swappedInCompound, otherNumberIn];
 
 /** The terms of each of two names that leave it in doubt whether they are of the same thing. */
 export function doubtfulTerms(a, b) {

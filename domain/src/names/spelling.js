@@ -12,8 +12,9 @@ const spellingsIn = onceForEach(
 /** A word of a name as its writer spelt it, with capitals and accents. */
 export const asWritten = (name, { text }) => spellingsIn(name).get(text) ?? text;
 
-/** Brands have capitals, where a name has both cases. */
-export const isInLowerCase = (name, word) => !/[A-Z]/.test(asWritten(name, word));
+/** Neither a trade word, a code nor a brand. Brands have capitals, where a name has both cases. */
+export const isUnknownWord = (name, { kind, role, head }) =>
+  kind === null && role === 'word' && !/[A-Z]/.test(asWritten(name, head));
 
 /** As a till writes names, but for a unit or two. */
 export const isInCapitals = (name) => !/[a-z]{3}/.test(name);

@@ -43,7 +43,7 @@ const DIGITS = Object.fromEntries(
 );
 // Not the "five" of "twenty five".
 const SPELT = String.raw`\b(?<!(?:ty|vingt|nte|dix)[ -])(${Object.keys(DIGITS).join('|')})\b`;
-const SPELT_UNIT = 'stroke|temps|inch|pouce|foot|feet|met(?:re|er)|lit(?:re|er)|kilo|kg';
+const SPELT_UNIT = 'stroke|temps|inch|pouce|foot|feet|met(?:re|er)|lit(?:re|er)|kilo|kg|pack';
 
 const PUNCTUATION = [
   [/[;:()[\]|]| -+ /g, BREAK],
@@ -56,6 +56,10 @@ const PUNCTUATION = [
   [/\bdouble[ -]a(?= batt)/g, 'aa'],
   [/\btriple[ -]a(?= batt)/g, 'aaa'],
   [/\bdn ?(\d{2,3})\b/g, '$1mm'],
+  [/\btwin[ -]pack/g, '2 pack'],
+  [/\b2[ -]min(?:ute)?(?= noodle)/g, 'two minute'],
+  [/(?<!\d )\binch and a half/g, '1 1/2 inch'],
+  [/\bthree[ -]quarters?\b/g, '3/4'],
   [/\b(?:half(?: an?)?|demie?)[ -](?=inch|kilo|kg|litre|doz|douzaine)/g, '1/2 '],
   [/(\d) ?(?:''|"(?![a-wyz]))/g, '$1"'],
   [/\*(?= ?\d)|(?<=\d )(?:by|par|bae)(?= \d)/g, ' x '],

@@ -1,7 +1,10 @@
 // Packs are told apart by name, so what only a selling unit says must join the names.
 import { unitText } from '../catalog/sellingUnits.js';
+import { wordsOf } from '../text/fold.js';
 import { compareMeasures } from './compareMeasures.js';
+import { isContainer } from './containers.js';
 import { readMeasures } from './readMeasures.js';
+import { stemOf } from './stems.js';
 
 const addsSize = ({ nameEn, nameFr, name = nameEn || nameFr || '', unit }) =>
   unit && compareMeasures(readMeasures(unit), readMeasures(name)).missing.length > 0;
@@ -19,8 +22,11 @@ export const withPackInName = (line) => (addsSize(line) ? withUnitInName(line) :
 export const asSold = (line) =>
   /^\D+$/.test(line.unit ?? '') ? withUnitInName(line) : withPackInName(line);
 
-/** Two items, named for comparing. A unit with no size tells only against another unit. */
+const comesInContainer = ({ unit }) => wordsOf(unit ?? '').map(stemOf).some((stem) => isContainer(stem));
+
+/** Two items, named for comparing. Where only one has a unit, it tells if it is a size or a container. */
 export function sideBySide(...items) {
   const [one, other] = items.map(({ unit }) => unitText('en', unit));
-  return items.map(one && other && one !== other ? asSold : withPackInName);
+  const unitsTell = one && other ? one !== other : items.some(comesInContainer);
+  return items.map(unitsTell ? asSold : withPackInName);
 }

@@ -50,6 +50,11 @@ const SEARCHES = {
   butter: ['Anchor salted butter 250 g', 'Peanut butter'],
   'light globe': ['LED bulb 9 W', 'Desk globe'],
   'soft drink': ['Cola 330 ml', 'Caustic soda 500 g'],
+  'N16 reo': ['Reinforcing bar 16 mm', 'Reinforcing bar 12 mm'],
+  '5k litre tank': ['Water tank 5,000L', 'Water tank 500 L'],
+  'parpaing de 15': ['Concrete block 150 mm', 'Concrete block 100 mm', 'Concrete block 200 mm'],
+  'six pack beer': ['Beer 6 x 330 ml', 'Beer 330 ml'],
+  'inch and a half valve': ['Ball valve 1 1/2"', 'Ball valve 1/2"', 'Ball valve 2"'],
   'four inch nails': ['Nails 100 mm', 'Nails 40 mm'],
 };
 

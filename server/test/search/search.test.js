@@ -76,7 +76,7 @@ const SPELLINGS = {
     Mallet: ['malets', 'outilage mallet'],
   },
   'category and shop': {
-    Mallet: ['banyan outillage', 'banyan tools'],
+    Mallet: ['banyan outillage mallet', 'banyan tools mallet'],
     'Bush knife': ['epicerie knife'],
   },
 };

@@ -36,6 +36,15 @@ const LONGEST_IGNORED = 4;
 
 const asSkuPart = (text) => reading([text], 1, { source: 'skus', suffices: false });
 
+/** A size that may be meant. It only helps to rank. */
+const hintOfSize = (key) => reading([key], CREDIT.digits, { source: 'measures', meets: false, suffices: false });
+
+/** Some codes are sizes in a trade: the 16 mm of "N16 reo", and the 5000 L of a "5k tank". */
+function sizesInCode(text) {
+  const [, digits, thousands] = /^[a-z]{0,2}(\d+)(k?)$/.exec(text) ?? [];
+  return digits ? [hintOfSize(`written:${thousands ? 1000 * digits : digits}`)] : [];
+}
+
 function beginnings({ text, stem }, isLast, vocabulary) {
   const isLong = text.length >= SHORTEST_BEGINNING;
   if (!isLong && !isLast) return [];
@@ -67,6 +76,7 @@ function wordClue(word, { name, isRequired, isLast, vocabulary }) {
     ...(term ? synonymsOf(word, term) : []),
     ...(term && term === name.thing ? relatedReadings(term) : []),
     ...beginnings(word, isLast, vocabulary),
+    ...sizesInCode(word.text),
     asSkuPart(word.text),
   ];
   return {
@@ -97,7 +107,8 @@ function measureClue({ kind, number, unit, text: written }, [exact, ...equivalen
       reading([exact], 1, asMeasure),
       ...equivalents.map((key) => reading([key], CREDIT.otherUnit, asMeasure)),
       reading(asWritten, CREDIT.digits, { meets: isBare, suffices: false }),
-      ...(isBare ? [asSkuPart(text)] : []),
+      // French builders count in centimetres: "agglo de 20".
+      ...(isBare ? [asSkuPart(text), hintOfSize(`length:${10 * number}`)] : []),
     ],
   };
 }
