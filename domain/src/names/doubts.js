@@ -95,7 +95,9 @@ function swappedInCompound(name, other) {
     (term, at) =>
       term.words.length === 1 &&
       isNoun(term) &&
-      [terms[at - 1], terms[at + 1]].some((next) => next?.clause === term.clause && (isNoun(next) || isUnknownWord(name, next))) &&
+      [terms[at - 1], terms[at + 1]].some(
+        (next) => next?.clause === term.clause && (isNoun(next) || isUnknownWord(name, next)),
+      ) &&
       isSwapped(term),
   );
 }

@@ -43,7 +43,9 @@ export const isNamedAfterAnother = anyOf(`
   salt lick, shaving cream, soldering iron, spring onion, steel wool, sticking plaster,
   sweet potato, toilet paper`);
 
-export const ANOTHER_IN_THE_PLURAL = new Set(stemsOf('chips glasses greens plasters shorts spirits tights'));
+export const ANOTHER_IN_THE_PLURAL = new Set(
+  stemsOf('chips glasses greens plasters shorts spirits tights'),
+);
 
 const isMadeFromFood = anyOf('cordial, jam, juice, oil, sauce, syrup, vinegar');
 const isForFluids = anyOf('filter, hose, pipe, pump, tank');

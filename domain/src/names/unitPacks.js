@@ -22,7 +22,10 @@ export const withPackInName = (line) => (addsSize(line) ? withUnitInName(line) :
 export const asSold = (line) =>
   /^\D+$/.test(line.unit ?? '') ? withUnitInName(line) : withPackInName(line);
 
-const comesInContainer = ({ unit }) => wordsOf(unit ?? '').map(stemOf).some((stem) => isContainer(stem));
+const comesInContainer = ({ unit }) =>
+  wordsOf(unit ?? '')
+    .map(stemOf)
+    .some((stem) => isContainer(stem));
 
 /** Two items, named for comparing. Where only one has a unit, it tells if it is a size or a container. */
 export function sideBySide(...items) {

@@ -83,6 +83,8 @@ test('a selling unit counts as much as a pack in the name', async () => {
     [{ nameEn: 'Rivets 4 mm, box of 100' }, false, 8],
     [{ ...rivets, unit: 'Boîte de 25' }, true, 2],
     [{ ...chain, unit: 'MTR' }, false, undefined],
+    [chain, false, undefined],
+    [{ nameEn: 'Roll of chain 8 mm' }, true, 2],
     [{ ...chain, unit: 'rouleau' }, true, 2],
     [{ ...lime, unit: 'EA' }, true, 2],
     [lime, true, 2],

@@ -1,5 +1,4 @@
 // A rough first cut by the search engine, from which the finer comparison of whole names chooses.
-import sortBy from 'lodash/sortBy.js';
 import uniqBy from 'lodash/uniqBy.js';
 import { findMatches } from '../search/engine/findMatches.js';
 import { Shortlist } from '../search/engine/shortlist.js';
@@ -20,22 +19,22 @@ function shortlistShops(index, name, ownShopId) {
     const { shopId } = shelf[slot];
     let best = byShop.get(shopId);
     if (!best) byShop.set(shopId, (best = new Shortlist(MOST_FROM_A_SHOP)));
-    if (best.hasRoomFor(-score, id[slot])) best.add({ key: -score, tieBreak: id[slot] });
+    if (best.hasRoomFor(-score, id[slot])) best.add({ key: -score, tieBreak: id[slot], slot });
   }
   return byShop;
 }
 
 /**
- * By shop id, the `id` and `searchScore` of the listed products in stock most like an item. With
+ * By shop id, the `slot` and `searchScore` of the listed products in stock most like an item. With
  * `ownShopId` they are that shop's alone, hidden and sold-out ones too.
  */
 export function findCandidates(index, { nameEn, nameFr }, ownShopId) {
   const byShop = {};
   for (const name of new Set([nameEn, nameFr].filter(Boolean))) {
     for (const [shopId, { entries }] of shortlistShops(index, name, ownShopId)) {
-      const found = entries.map(({ tieBreak: id, key }) => ({ id, searchScore: -key }));
-      const all = sortBy([...(byShop[shopId] ?? []), ...found], ({ searchScore }) => -searchScore);
-      byShop[shopId] = uniqBy(all, 'id');
+      const found = entries.map(({ slot, key }) => ({ shopId, slot, searchScore: -key }));
+      const all = found.concat(byShop[shopId] ?? []).sort((a, b) => b.searchScore - a.searchScore);
+      byShop[shopId] = uniqBy(all, ({ slot }) => slot);
     }
   }
   return byShop;

@@ -1,9 +1,8 @@
 import { notFound } from '@lukluk/domain/api/problem';
 import { FITS, isCloseFit } from '@lukluk/domain/matching/fits';
-import keyBy from 'lodash/keyBy.js';
 import sortBy from 'lodash/sortBy.js';
 import { wholeList } from '../../plumbing/db/paging.js';
-import { findListedProduct, findListedProducts } from '../catalog/products.js';
+import { productsAt } from '../search/productsAt.js';
 import { matchItems } from './matchItems.js';
 
 const MAX_SHOPS = 8;
@@ -15,15 +14,17 @@ const closestOf = ({ matches: [matches] }) =>
   matches.find(isCloseFit) ?? matches.find(isAnotherPack) ?? [];
 
 /** Each other shop's best match for a product: the closest fits first, and of those the cheapest. */
-export async function findElsewhere(services, productId, now) {
-  const { db } = services;
-  const product = await findListedProduct(db, productId, now);
+export async function findElsewhere({ searchIndex }, productId, now) {
+  const index = await searchIndex.current();
+  const { productWithId } = productsAt(now, index);
+  const product = productWithId(productId, {});
   if (!product) throw notFound('product');
 
-  const shops = await matchItems(services, [product], { exceptShopIds: [product.businessId] });
-  const matches = keyBy(shops.flatMap(closestOf), 'id');
-  const offered = await findListedProducts(db, Object.keys(matches), now);
-  const items = offered.map((other) => ({ ...matches[other.id], ...other }));
+  const shops = await matchItems(index, [product], { exceptShopIds: [product.businessId] });
+  const items = shops.flatMap(closestOf).flatMap(({ id, fit, differences }) => {
+    const other = productWithId(id, {});
+    return other ? { ...other, fit, differences } : [];
+  });
   return wholeList(
     sortBy(items, [({ fit }) => FITS.indexOf(fit), 'payableVt']).slice(0, MAX_SHOPS),
   );

@@ -1,24 +1,18 @@
 // Shops abbreviate, join and punctuate names in more ways than words can follow. Letters can.
-import { remembering } from '@lukluk/domain/names/remember';
-import { hasDigit } from '@lukluk/domain/names/tokens';
-import { wordsOf } from '@lukluk/domain/text/fold';
+import { fold } from '@lukluk/domain/text/fold';
+import { trigramsOf } from '../search/index/spellings.js';
 
-// A trigram with a digit is part of a size or a model code, which tell products apart best.
-const WEIGHT_OF_DIGITS = 2;
+// Having the item's letters counts for more than having no others: shops add brands and details.
+const WEIGHT_OF_WANTED = 0.7;
 
-function trigramsOf(name) {
-  const pieces = name.split(' ').map((piece) => wordsOf(piece).join(''));
-  const letters = ` ${pieces.filter(Boolean).join(' ')} `;
-  const trigrams = new Set();
-  for (let at = 3; at <= letters.length; at++) trigrams.add(letters.slice(at - 3, at));
-  return trigrams;
-}
+const lettersOf = (name) => ` ${fold(name)} `.replace(/[!-/:-@[-`{-~]/g, '').replace(/\s+/g, ' ');
 
-const namesOf = ({ nameEn, nameFr }) => [nameEn, nameFr].filter(Boolean).map(trigramsOf);
+const namesOf = ({ nameEn, nameFr }) =>
+  [nameEn, nameFr].filter(Boolean).map((name) => new Set(trigramsOf(lettersOf(name))));
 
 /**
- * For each product, from 0 to 1, how much of its lettering it shares with the item: the cosine of
- * their trigrams, where those that few of the products have weigh the most.
+ * For each product, from 0 to 1, how much of its lettering it shares with the item. The trigrams that
+ * few of the products have weigh the most, since they are what tells one from another.
  */
 export function compareLettering(item, products) {
   const [wanted, offered] = [namesOf(item), products.map(namesOf)];
@@ -26,20 +20,22 @@ export function compareLettering(item, products) {
   for (const trigrams of offered.flat())
     for (const trigram of trigrams) uses.set(trigram, (uses.get(trigram) ?? 0) + 1);
 
-  const weightOf = remembering(
-    (trigram) =>
-      (hasDigit(trigram) ? WEIGHT_OF_DIGITS : 1) *
-      Math.log(2 + offered.length / (uses.get(trigram) ?? 1)),
-  );
+  const weightByUses = [];
   function weigh(trigrams, alsoIn) {
     let weight = 0;
-    for (const trigram of trigrams) if (!alsoIn || alsoIn.has(trigram)) weight += weightOf(trigram);
+    for (const trigram of trigrams) {
+      if (alsoIn && !alsoIn.has(trigram)) continue;
+      const count = uses.get(trigram) ?? 1;
+      weight += weightByUses[count] ??= Math.log(1 + offered.length / count) ** 2;
+    }
     return weight;
   }
   const wantedWeights = wanted.map((name) => weigh(name));
-  function cosinesOf(name) {
-    const own = weigh(name);
-    return wanted.map((other, at) => weigh(name, other) / Math.sqrt(own * wantedWeights[at]) || 0);
+  function sharesOf(name) {
+    const own = weigh(name) ** (1 - WEIGHT_OF_WANTED);
+    return wanted.map(
+      (other, at) => weigh(name, other) / (own * wantedWeights[at] ** WEIGHT_OF_WANTED),
+    );
   }
-  return offered.map((names) => Math.max(...names.flatMap(cosinesOf)));
+  return offered.map((names) => Math.max(...names.flatMap(sharesOf)));
 }

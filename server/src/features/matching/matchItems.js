@@ -1,11 +1,9 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import difference from 'lodash/difference.js';
-import keyBy from 'lodash/keyBy.js';
 import orderBy from 'lodash/orderBy.js';
 import sumBy from 'lodash/sumBy.js';
 import union from 'lodash/union.js';
 import pLimit from 'p-limit';
-import sql from 'sql-template-tag';
 import { findCandidates } from './candidates.js';
 import { judge } from './judge.js';
 
@@ -39,26 +37,28 @@ function shareOut(candidatesByShop, shopIds) {
   return lists.flatMap((candidates) => candidates.slice(0, each));
 }
 
-async function judgeEach(db, items, candidates) {
-  const rows = await db.rows(sql`
-    select id, business_id, name_en, name_fr, unit from products
-    where id = any (${candidates.flat().map(({ id }) => id)})`);
-  const products = keyBy(rows, 'id');
-  const withNames = ({ id, searchScore }) => (products[id] ? { ...products[id], searchScore } : []);
-  return mapInTurns(items, (item, at) => judge(item, candidates[at].flatMap(withNames)));
-}
+const withNames =
+  ({ products }) =>
+  ({ shopId, slot, searchScore }) => ({
+    id: String(products.id[slot]),
+    businessId: shopId,
+    nameEn: products.nameEn[slot],
+    nameFr: products.nameFr[slot],
+    unit: products.unit[slot],
+    searchScore,
+  });
 
 /**
  * The shops likeliest to sell the items, each as its `shopId` and its `matches` for each item.
  *
  * @param {{ exceptShopIds: string[], includeShopIds?: string[] }} shops
  */
-export async function matchItems({ db, searchIndex }, items, shops) {
-  const index = await searchIndex.current();
+export async function matchItems(index, items, shops) {
   const found = await mapInTurns(items, (item) => findCandidates(index, item));
   const shopIds = likeliestShops(found, shops);
-  const candidates = found.map((byShop) => shareOut(byShop, shopIds));
-  const matches = await judgeEach(db, items, candidates);
+  const matches = await mapInTurns(items, (item, at) =>
+    judge(item, shareOut(found[at], shopIds).map(withNames(index))),
+  );
   return shopIds.map((shopId) => ({
     shopId,
     matches: matches.map((ofItem) => ofItem.filter(({ businessId }) => businessId === shopId)),
@@ -66,11 +66,7 @@ export async function matchItems({ db, searchIndex }, items, shops) {
 }
 
 /** For each item, its Matches among all of one shop's products. For that shop's members. */
-export async function matchInOwnShop({ db, searchIndex }, items, shopId) {
-  const index = await searchIndex.current(shopId);
-  const candidates = await mapInTurns(
-    items,
-    (item) => findCandidates(index, item, shopId)[shopId] ?? [],
+export const matchInOwnShop = (index, items, shopId) =>
+  mapInTurns(items, (item) =>
+    judge(item, (findCandidates(index, item, shopId)[shopId] ?? []).map(withNames(index))),
   );
-  return judgeEach(db, items, candidates);
-}

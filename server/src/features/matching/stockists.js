@@ -2,13 +2,12 @@ import { withBundles } from '@lukluk/domain/deals/prices';
 import { countStocked } from '@lukluk/domain/matching/fits';
 import { compareNames, readNames } from '@lukluk/domain/names/compareNames';
 import { sideBySide } from '@lukluk/domain/names/unitPacks';
-import keyBy from 'lodash/keyBy.js';
 import orderBy from 'lodash/orderBy.js';
 import sumBy from 'lodash/sumBy.js';
 import unionBy from 'lodash/unionBy.js';
 import { wholeList } from '../../plumbing/db/paging.js';
-import { findListedProducts } from '../catalog/products.js';
 import { findListedShop } from '../catalog/shops.js';
+import { productsAt } from '../search/productsAt.js';
 import { matchItems } from './matchItems.js';
 
 const MAX_STOCKISTS = 12;
@@ -29,7 +28,7 @@ function rankShops(found, { items, includeShopIds }) {
   );
 }
 
-function verdictOn(item, product) {
+function verdictOnOrigin(item, product) {
   const isNamedSo = ['nameEn', 'nameFr'].some((name) => item[name] && item[name] === product[name]);
   const verdict = isNamedSo ? { fit: 'sure' } : compareNames(readNames(item), readNames(product));
   return { fit: 'possible', differences: [], ...verdict };
@@ -50,38 +49,32 @@ const toMatch = (
 });
 
 /** Each item's matches at today's prices. The shop's products that an item came from lead them. */
-async function priceMatches(db, { shopId, matches }, items, now) {
-  const ids = [
-    ...matches.flat().map(({ id }) => id),
-    ...items.flatMap(({ productIds }) => productIds),
-  ];
-  const listed = await findListedProducts(db, ids, now);
-  const products = keyBy(
-    listed.filter(({ businessId, stock }) => businessId === shopId && stock !== 0),
-    'id',
+const priceMatches = ({ productWithId }, { shopId, matches }, items) =>
+  items.map((item, at) =>
+    unionBy(
+      item.productIds.map((id) => ({ id })),
+      matches[at],
+      'id',
+    ).flatMap((match) => {
+      const product = productWithId(match.id, { shopId });
+      if (!product || product.stock === 0) return [];
+      return toMatch(
+        withBundles(product),
+        match.fit ? match : verdictOnOrigin(...sideBySide(item, product)),
+      );
+    }),
   );
-  return items.map((item, at) => {
-    const origins = item.productIds.flatMap((id) =>
-      products[id] ? { id, ...verdictOn(...sideBySide(item, products[id])) } : [],
-    );
-    return unionBy(origins, matches[at], 'id').flatMap((match) =>
-      products[match.id] ? toMatch(withBundles(products[match.id]), match) : [],
-    );
-  });
-}
 
-export async function findStockists(services, list, now) {
-  const { db } = services;
-  const ranked = rankShops(await matchItems(services, list.items, list), list);
+export async function findStockists({ db, searchIndex }, list, now) {
+  const index = await searchIndex.current();
+  const ranked = rankShops(await matchItems(index, list.items, list), list);
 
   const stockists = [];
   for (const found of ranked) {
-    // A product or a shop may have been hidden since the first query.
-    const [shop, matches] = await Promise.all([
-      findListedShop(db, found.shopId, now),
-      priceMatches(db, found, list.items, now),
-    ]);
-    if (shop) stockists.push({ shop, matches });
+    // It may have been hidden meanwhile.
+    const shop = await findListedShop(db, found.shopId, now);
+    if (shop)
+      stockists.push({ shop, matches: priceMatches(productsAt(now, index), found, list.items) });
   }
   return wholeList(stockists);
 }

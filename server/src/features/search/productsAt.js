@@ -1,9 +1,10 @@
 // The index's products as shoppers get them. twins.test.js holds them equal to catalog/products.js'.
 import { priceAt } from '@lukluk/domain/deals/prices';
 import maxBy from 'lodash/maxBy.js';
+import { isInSight } from './engine/lookUp.js';
 import { pricesAt } from './pricesAt.js';
 
-/** Gives `productOf(slot)`, and `listItemOf(entry)` for an entry of a result page, as of `now`. */
+/** Gives the products as of `now`: by slot, by id, or for an entry of a result page. */
 export function productsAt(now, index) {
   const { products, shelves } = index;
   const { ownDeals, sales } = pricesAt(now, index);
@@ -54,5 +55,13 @@ export function productsAt(now, index) {
     return Object.assign(item, { match });
   }
 
-  return { productOf, listItemOf };
+  /** Undefined if it is out of sight, or has been deleted. */
+  function productWithId(id, sight) {
+    const slot = index.slotOf(id);
+    return slot !== undefined && isInSight(products.shelf[slot], sight)
+      ? productOf(slot)
+      : undefined;
+  }
+
+  return { productOf, productWithId, listItemOf };
 }

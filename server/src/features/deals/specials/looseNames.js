@@ -16,7 +16,11 @@ export async function settleLooseNames(services, businessId, { lines, outcomes }
     .filter((_, at) => outcomes[at].reason === 'no_product')
     .slice(0, MOST_LOOKED_UP);
   const items = loose.map((line) => ({ nameEn: nameIn(line) }));
-  const matches = await matchInOwnShop(services, items, businessId);
+  const matches = await matchInOwnShop(
+    await services.searchIndex.current(businessId),
+    items,
+    businessId,
+  );
   const ids = matches.flat().map(({ id }) => id);
   const products = keyBy(await findShopProducts(services.db, businessId, ids, now), 'id');
   const readPrice = priceReaderFor(lines);

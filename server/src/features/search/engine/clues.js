@@ -37,7 +37,8 @@ const LONGEST_IGNORED = 4;
 const asSkuPart = (text) => reading([text], 1, { source: 'skus', suffices: false });
 
 /** A size that may be meant. It only helps to rank. */
-const hintOfSize = (key) => reading([key], CREDIT.digits, { source: 'measures', meets: false, suffices: false });
+const hintOfSize = (key) =>
+  reading([key], CREDIT.digits, { source: 'measures', meets: false, suffices: false });
 
 /** Some codes are sizes in a trade: the 16 mm of "N16 reo", and the 5000 L of a "5k tank". */
 function sizesInCode(text) {
