@@ -151,6 +151,8 @@ create index on card_index (business_id, kind, payable_vt, card_id) where may_be
 create index on card_index (category_id, kind, payable_vt, card_id) where may_be_cheapest;
 create index on card_index (deal_id, kind, sort_name_en, card_id) where deal_id is not null;
 create index on card_index (deal_id, kind, sort_name_fr, card_id) where deal_id is not null;
+create index on card_index (category_id, kind, sort_name_en, card_id) where deal_id is not null;
+create index on card_index (category_id, kind, sort_name_fr, card_id) where deal_id is not null;
 create index on card_index (business_id, kind, payable_vt, card_id) where deal_id is not null;
 create index on card_index (category_id, kind, payable_vt, card_id) where deal_id is not null;
 
