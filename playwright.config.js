@@ -10,8 +10,6 @@ export default defineConfig({
   workers: '50%',
   timeout: 120_000,
   expect: { timeout: 15_000 },
-  // Playwright would otherwise put the server's bundle of screens through Babel.
-  build: { external: ['**/dist-pages/*'] },
   reporter: 'list',
   use: {
     launchOptions: chromiumLaunchOptions(),

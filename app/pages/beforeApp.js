@@ -45,9 +45,15 @@ const pictureWatcher = new IntersectionObserver((boxes) => {
 
 /** Browsers fetch pictures well ahead of the window, which would hold up the app's script. */
 function showPicturesInView() {
-  for (const picture of findDrawing()?.querySelectorAll('img') ?? []) {
+  for (const picture of findDrawing().querySelectorAll('img')) {
     pictureWatcher.observe(picture.parentElement);
   }
+}
+
+function finishDrawing() {
+  showChosen();
+  showPicturesInView();
+  showAdds();
 }
 
 async function redraw() {
@@ -57,9 +63,7 @@ async function redraw() {
   if (!guess || !drawing) return;
   guess.after(drawing);
   carryOver(guess, drawing);
-  showChosen();
-  showPicturesInView();
-  showAdds();
+  finishDrawing();
 }
 
 /** On a first visit the server has guessed the window. A near guess stays on show meanwhile. */
@@ -68,8 +72,12 @@ function fitToViewer() {
   const drawn = guess.dataset;
   const { width, scheme, utcOffset } = describeViewer();
   if (width === +drawn.width && scheme === drawn.scheme && utcOffset === +drawn.utcOffset) return;
-  guess.hidden = scheme !== drawn.scheme || width >= WIDE_WINDOW !== drawn.width >= WIDE_WINDOW;
-  const showGuess = () => (guess.hidden = false);
+  guess.hidden = width >= WIDE_WINDOW !== drawn.width >= WIDE_WINDOW;
+  guess.toggleAttribute('data-inverted', scheme !== drawn.scheme);
+  function showGuess() {
+    guess.hidden = false;
+    guess.removeAttribute('data-inverted');
+  }
   redraw().then(showGuess, showGuess);
 }
 
@@ -80,8 +88,8 @@ const warmUpIntl = () => new Date().toLocaleString(undefined, { timeZone: 'UTC' 
 
 document.addEventListener('click', keepTap);
 document.addEventListener('scroll', noteScroll, { capture: true });
-document.addEventListener('readystatechange', showPicturesInView, { once: true });
+// This script comes before the markup.
+document.addEventListener('readystatechange', finishDrawing, { once: true });
 document.documentElement.dataset.picturesWait = '';
-showChosen();
 fitToViewer();
 window.requestIdleCallback?.(warmUpIntl);

@@ -33,6 +33,11 @@
       #first-screen[data-scheme='dark'] {
         color-scheme: dark;
       }
+      /* A drawing in light passes for one in dark, until that has come. */
+      #first-screen[data-inverted],
+      #first-screen[data-inverted] img {
+        filter: invert(1) hue-rotate(180deg);
+      }
       [data-pictures-wait] #first-screen :not([data-seen]) > img {
         display: none;
       }

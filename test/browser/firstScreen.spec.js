@@ -155,6 +155,38 @@ test("a card's thumbnail stays on show until its photo has come", async ({ page,
   await expect(photo).toHaveCSS('background-image', 'none');
 });
 
+test("a link's category is in view before the script", async ({ page, server }) => {
+  const shop = await createShop(server);
+  let category;
+  for (const nameEn of ['Adhesives', 'Brushes', 'Cement', 'Doors', 'Electrical', 'Fencing']) {
+    category = await addCategory(shop, { nameEn, nameFr: nameEn });
+    await addProduct(shop, { nameEn: `Item ${category.id}`, categoryId: category.id });
+  }
+  // After one visit the server knows the window, and the page is not drawn again.
+  await openEarly(page, '/deals');
+  await openEarly(page, `/shops/${shop.slug}?category=${category.id}`);
+  await expect(page.locator('[data-chosen]').last()).toBeInViewport();
+});
+
+test("a page from the browser's cache does not set the clock back", async ({ page, server }) => {
+  const shop = await createShop(server);
+  const hammer = await addProduct(shop);
+  await addDeal(shop, { percentOff: 20, productIds: [hammer.id] });
+  // A page is cached for its cookie, which the first visit sets.
+  await page.goto('/deals');
+  await page.goto(`/products/${hammer.id}`);
+  await expect(page.getByText('920 VT').first()).toBeVisible();
+  server.clock.runFrom('2100-01-01T00:00:00Z');
+  await page.goto('/cart');
+  await page.waitForFunction(() => /"serverMs":41\d{11}/.test(localStorage['lukluk.serverClock']));
+
+  await page.context().setOffline(true);
+  await page.goBack();
+  await expect(page.getByRole('alert').filter({ hasText: 'Offline' })).toBeVisible();
+  await expect(page.getByText('1 150 VT').first()).toBeVisible();
+  await expect(page.getByText('920 VT')).toHaveCount(0);
+});
+
 test('a page arrives in the language that was chosen in the app', async ({ page, server }) => {
   const { hammer } = await stockShop(server, 0);
   await page.goto('/account');

@@ -5,6 +5,7 @@ import { useApi } from '../api/ApiContext';
 import {
   firstScreenData,
   keepEarlyAdds,
+  mayBeOld,
   removeFirstScreen,
   takeEarlyAdds,
 } from '../platform/firstScreen';
@@ -18,9 +19,14 @@ import { productsOnDevice } from './products/onDevice';
 export function seedFirstScreen(client) {
   const drawn = firstScreenData();
   if (!drawn) return;
-  syncServerClock(Date.parse(drawn.now), performance.now());
-  client.knownProducts.learn(factsIn(drawn.queries));
-  for (const { queryKey, data } of drawn.queries) client.setQueryData(queryKey, data);
+  // What the device has kept since an old page was drawn outranks it: the clock and any reply.
+  const isOld = mayBeOld();
+  if (!isOld) {
+    syncServerClock(Date.parse(drawn.now), performance.now());
+    client.knownProducts.learn(factsIn(drawn.queries));
+  }
+  const age = { updatedAt: isOld ? 0 : Date.now() };
+  for (const { queryKey, data } of drawn.queries) client.setQueryData(queryKey, data, age);
 }
 
 /** Puts into the cart what was added before the app ran, on this page or an earlier one. */

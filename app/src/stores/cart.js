@@ -59,8 +59,6 @@ const groupOf = ({ groups }, shopId) => groups.find(({ shop }) => shop.id === sh
 
 export const useCartGroups = () => useCart(({ groups }) => groups);
 
-export const useCartGroup = (shopId) => useCart((cart) => groupOf(cart, shopId));
-
 export const findCartGroup = (shopId) => groupOf(useCart.getState(), shopId);
 
 export const useCartCount = () =>

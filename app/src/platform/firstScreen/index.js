@@ -12,6 +12,8 @@ export const sizeAtFirst = (size) => size;
 
 export const firstScreenData = () => null;
 
+export const mayBeOld = () => false;
+
 export const takeEarlyAdds = () => ({});
 
 export function keepEarlyAdds() {}

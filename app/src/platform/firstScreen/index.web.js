@@ -26,6 +26,10 @@ export const sizeAtFirst = (size) => (isOnServer && size === 'card' ? 'thumb' : 
 export const firstScreenData = () =>
   JSON.parse(document.getElementById(FIRST_SCREEN_IDS.data)?.textContent ?? null);
 
+/** Back, or reopening a tab, can bring a page out of the browser's cache, however old it is. */
+export const mayBeOld = () =>
+  performance.getEntriesByType('navigation')[0]?.type === 'back_forward';
+
 const LONGEST_PRESS_MS = 500;
 
 const endOfPress = () =>
