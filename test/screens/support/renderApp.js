@@ -2,6 +2,8 @@ import { onlineManager } from '@tanstack/react-query';
 import { act, renderAsync, userEvent } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { App } from '../../../app/src/App';
+// Babel compiles these hundreds of files on first use. Within a test, that would count against its time.
+import '../../../app/src/navigation/deferred/parts';
 import { writeToken } from '../../../app/src/platform/tokenStorage';
 import { createMemoryApi } from '../../memoryApi';
 
