@@ -1,5 +1,6 @@
 import { useContext, useMemo } from 'react';
-import { ScreenContext } from '../context/ScreenContext';
+import { stepKeyOf } from '../components/kit/useScrollPlace';
+import { ScreenContext, StepContext } from '../context/ScreenContext';
 import { useTurnAtDevice } from '../stores/session';
 import { BottomBar } from './bars/bars';
 import { deferred } from './deferred/load';
@@ -40,9 +41,11 @@ export function ScreenFrame({ route, children }) {
   const subject = subjectOf(name, params);
   return (
     <ScreenContext value={chrome}>
-      <Access key={`${subject} ${turn}`} access={access} businessId={params?.businessId}>
-        {children}
-      </Access>
+      <StepContext value={stepKeyOf(route)}>
+        <Access key={`${subject} ${turn}`} access={access} businessId={params?.businessId}>
+          {children}
+        </Access>
+      </StepContext>
     </ScreenContext>
   );
 }

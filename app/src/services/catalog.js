@@ -113,12 +113,13 @@ export function useSearch(chosen) {
   return useOrOnDevice(list, filters);
 }
 
-export const useCategoryNames = (q = '') =>
+export const useCategoryNames = (q = '', options) =>
   useApiQuery(listCategoryNames, {
     queryKey: ['catalog', 'categoryNames', q],
     query: { q },
     select: itemsOf,
     placeholderData: useResultsMeanwhile(),
+    ...options,
   });
 
 /** A product that was in a list opens at once, and offline too. Its description follows. */

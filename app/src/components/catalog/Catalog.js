@@ -94,7 +94,7 @@ export function Catalog({
             )}
             <CatalogLead
               {...browsing}
-              top={top(width)}
+              top={top}
               isWaiting={isWaiting}
               picks={picks?.data}
               offersDeals={offersDeals}

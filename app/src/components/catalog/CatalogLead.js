@@ -1,5 +1,5 @@
 import { categoryLevel, isFront } from '@lukluk/domain/catalog/browsing';
-import { useMemo } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Row, Stack, Text } from '../kit';
@@ -34,17 +34,21 @@ function titleKeyOf({ q, featured, deal }) {
   return deal && deal !== 'any' ? 'shop.inDeal' : 'categories.allProducts';
 }
 
-/** All that stands between a catalog's search and its products. `top`, its deals, does not wait. */
-export function CatalogLead({ top, isWaiting, categories, picks = [], width, ...list }) {
+/** What stands between a catalog's search and its products. `top(width)`, its deals, never waits. */
+export const CatalogLead = memo(function CatalogLead({
+  top,
+  isWaiting,
+  categories,
+  picks = [],
+  width,
+  ...list
+}) {
   const { t } = useTranslation('storefront');
   const nameOf = useNameOf();
   const { filters, onFilter } = list;
   const category = categories.find(({ id }) => id === filters.category);
   const title = category ? nameOf(category) : t(titleKeyOf(filters));
-  const level = useMemo(
-    () => categoryLevel(categories, filters.category),
-    [categories, filters.category],
-  );
+  const level = categoryLevel(categories, filters.category);
   const trail = category
     ? level.trail.map((step) => ({ id: step.id, name: nameOf(step) }))
     : [{ name: title }];
@@ -58,7 +62,7 @@ export function CatalogLead({ top, isWaiting, categories, picks = [], width, ...
         <Breadcrumb trail={trail} isListed={trail.at(-1)?.id === category?.id} onChoose={choose} />
       )}
       <Stack>
-        {top}
+        {top(width)}
         {!isWaiting && (isFront(filters) || filters.category) && (
           <CategoryTiles
             level={level}
@@ -74,7 +78,7 @@ export function CatalogLead({ top, isWaiting, categories, picks = [], width, ...
       </Stack>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   heading: { columnGap: 8 },

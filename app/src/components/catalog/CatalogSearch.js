@@ -1,4 +1,5 @@
 // The part of a catalog that stays in view while its products scroll.
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { BAR_HEIGHT } from '../../theme/tokens';
@@ -27,7 +28,13 @@ function ShopSearchBar({ filters, onFilter, count, style }) {
 }
 
 /** Once the header has scrolled away, this takes over its colour, its logo and its Back button. */
-export function PinnedSearch({ shop, isPinned, hasBack, productCount, ...search }) {
+export const PinnedSearch = memo(function PinnedSearch({
+  shop,
+  isPinned,
+  hasBack,
+  productCount,
+  ...search
+}) {
   const styles = useStyles();
   return (
     <View style={styles.ground}>
@@ -44,10 +51,16 @@ export function PinnedSearch({ shop, isPinned, hasBack, productCount, ...search 
       </Row>
     </View>
   );
-}
+});
 
 /** It takes no height of its own, and hangs beside the products. */
-export function Sidebar({ shop, categories, productCount, isPinned, ...search }) {
+export const Sidebar = memo(function Sidebar({
+  shop,
+  categories,
+  productCount,
+  isPinned,
+  ...search
+}) {
   const styles = useStyles();
   const { height, gutter } = useLayout();
   const { filters, onFilter } = search;
@@ -65,7 +78,7 @@ export function Sidebar({ shop, categories, productCount, isPinned, ...search })
       </Stack>
     </Content>
   );
-}
+});
 
 const useStyles = makeStyles(({ colors, space }) => ({
   ground: { backgroundColor: colors.ground },

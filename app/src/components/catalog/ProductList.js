@@ -4,6 +4,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { isOnServer, rowsAtFirst } from '../../platform/firstScreen';
 import { DISMISS_ON_DRAG } from '../../platform/keyboard';
 import { drawnOnlyInView } from '../../platform/longRows';
+import { BAR_HEIGHT } from '../../theme/tokens';
 import {
   Content,
   hasContent,
@@ -15,12 +16,15 @@ import {
   usePaging,
   useRefresh,
 } from '../kit';
-import { PRODUCT_LINE, TILE_GAP } from './measures';
+import { TILE_GAP } from './measures';
 import { CloseMatchesHeading, Corrections } from './SearchNotes';
 import { TileRow } from './TileRow';
 import { useListPlace } from './useListPlace';
-import { isPart, LEADING_PARTS, useListRows } from './useListRows';
+import { countFilling, isPart, LEADING_PARTS, useListRows } from './useListRows';
 import { useTileRows } from './useTileRows';
+
+/** Of a banner, what is pinned and the header, together. */
+const LEAST_LEAD_HEIGHT = 180;
 
 const STICKY_INDICES = [LEADING_PARTS.indexOf('pinned')];
 
@@ -91,7 +95,7 @@ export function ProductList({
   const { listRef, rememberPlace, onContentSizeChange } = useListPlace(subject, bannerHeight);
   const { pullControl } = useRefresh(onRefresh);
   const paging = useRowPaging(query);
-  const rowHeight = rows.find((row) => !isPart(row))?.height ?? PRODUCT_LINE.minHeight;
+  const rowsInView = countFilling(rows, height - (banner ? LEAST_LEAD_HEIGHT : 0) - BAR_HEIGHT);
 
   const column = { paddingLeft: gutter + indent };
   const parts = {
@@ -135,7 +139,7 @@ export function ProductList({
       keyExtractor={(_, index) => String(index)}
       getItemLayout={getItemLayout}
       stickyHeaderIndices={STICKY_INDICES}
-      initialNumToRender={LEADING_PARTS.length + rowsAtFirst(Math.ceil(height / rowHeight) - 1)}
+      initialNumToRender={LEADING_PARTS.length + rowsAtFirst(rowsInView)}
       maxToRenderPerBatch={4}
       // Until the shopper scrolls, few pictures are fetched ahead: data is prepaid.
       windowSize={hasScrolled ? 5 : 2}

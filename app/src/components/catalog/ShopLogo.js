@@ -1,17 +1,16 @@
 import { initialsOf } from '@lukluk/domain/catalog/wording';
 import { makeStyles, Picture, ShopTheme, Text } from '../kit';
-import { logoMeasures } from './measures';
 
 function Tile({ shop, size, onBrand }) {
   const styles = useStyles();
-  const { borderRadius, fontSize } = logoMeasures(size);
+  const shape = { width: size, height: size, borderRadius: size / 4 };
   const isFilled = !shop.logoUrl && !onBrand;
   const initials = (
     <Text
       variant="price"
       color={isFilled ? 'onBrand' : 'brandText'}
       allowFontScaling={false}
-      style={{ fontSize, lineHeight: size / 2 }}
+      style={{ fontSize: size * 0.38, lineHeight: size / 2 }}
     >
       {initialsOf(shop.name)}
     </Text>
@@ -22,7 +21,7 @@ function Tile({ shop, size, onBrand }) {
       size="thumb"
       fit="contain"
       fallback={initials}
-      style={[isFilled ? styles.filled : styles.white, { width: size, height: size, borderRadius }]}
+      style={[isFilled ? styles.filled : styles.white, shape]}
     />
   );
 }

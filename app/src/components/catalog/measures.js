@@ -6,8 +6,6 @@ export const SHOP_HEADER = {
 export const wideHeaderHeight = ({ coverUrl }) =>
   coverUrl ? SHOP_HEADER.wide.heightWithCover : SHOP_HEADER.wide.height;
 
-export const logoMeasures = (size) => ({ borderRadius: size / 4, fontSize: size * 0.38 });
-
 export const SIDEBAR_WIDTH = 240;
 export const TILE_GAP = 12;
 

@@ -20,6 +20,17 @@ function layOut(rows, heightOf) {
   });
 }
 
+const tileRowHeight = ({ height, gap }) => height + gap;
+
+/** How many rows of products begin within `room`. */
+export function countFilling(rows, room) {
+  const layouts = layOut(
+    rows.filter((row) => !isPart(row)),
+    tileRowHeight,
+  );
+  return layouts.filter(({ offset }) => offset < room).length;
+}
+
 /**
  * The rows of a <ProductList>, and where each lies. A row is a TileRow from `arrange`, whose height
  * is known, or the name of a part, which `measurePart` measures.
@@ -28,7 +39,7 @@ export function useListRows(products, arrange) {
   const [partHeights, setPartHeights] = useState({ banner: 0 });
   const rows = useMemo(() => rowsOf(products ?? [], arrange), [products, arrange]);
   const layouts = useMemo(
-    () => layOut(rows, (row) => (isPart(row) ? (partHeights[row] ?? 0) : row.height + row.gap)),
+    () => layOut(rows, (row) => (isPart(row) ? (partHeights[row] ?? 0) : tileRowHeight(row))),
     [rows, partHeights],
   );
 

@@ -11,8 +11,8 @@ import { EndsBadge, useEndsText } from './EndsBadge';
 import { useTitleOf } from './hooks';
 
 const DEAL_BANNER = { height: 128, art: 96, titleSize: 19 };
-const SLIM_BANNER = { height: 88, art: 56, titleSize: 16 };
-const LONG_SLIM_BANNER = { minWidth: 600, art: 72, titleSize: 24 };
+const SLIM_BANNER = { height: 72, art: 48, titleSize: 16 };
+const LONG_SLIM_BANNER = { minWidth: 600, art: 56, titleSize: 24 };
 
 /** In a window up to `maxWindow` wide, the picture and the letters give way to the title's words. */
 const SMALL_BANNER = { maxWindow: 359, art: 76, titleSize: 16 };

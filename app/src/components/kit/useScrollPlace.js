@@ -1,5 +1,6 @@
-import { useFocusEffect, useNavigation, useRoute } from '@react-navigation/native';
-import { useCallback, useDeferredValue, useEffect, useRef } from 'react';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, useContext, useDeferredValue, useEffect, useRef } from 'react';
+import { StepContext } from '../../context/ScreenContext';
 
 // A list that is mounted again, or was shorter in the step after, takes a few batches of rows to
 // reach its former length.
@@ -16,7 +17,7 @@ export function onScreenScroll(listener) {
   return () => scrollListeners.delete(listener);
 }
 
-const stepKeyOf = ({ key, steps }) => steps?.at(-1)?.key ?? key;
+export const stepKeyOf = ({ key, steps }) => steps?.at(-1)?.key ?? key;
 
 export function jumpTo(view, offset) {
   if (view.scrollToOffset) view.scrollToOffset({ offset, animated: false });
@@ -35,7 +36,7 @@ function returnTo(view, offset) {
 /** Props for the ScrollView or FlatList in `ref`, so that Back finds it where it was left. */
 export function useScrollPlace(ref) {
   const navigation = useNavigation();
-  const latestStep = stepKeyOf(useRoute());
+  const latestStep = useContext(StepContext);
   // Long lists draw a step's rows in the background, and cannot be scrolled to them before.
   const step = useDeferredValue(latestStep);
   const offset = useRef(0);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, makeStyles, Text, Touchable, useLayout } from '../../components/kit';
@@ -7,7 +8,8 @@ import { useLinkToTab } from './useLinkToTab';
 
 const LARGEST_COUNT = 99;
 
-export function TabLink({ tab, businessId, isActive, count }) {
+/** Memoised, since each search changes the address, and with it what the bars are given. */
+const Tab = memo(function Tab({ tab, to, isActive, count }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { isWide } = useLayout();
@@ -22,7 +24,7 @@ export function TabLink({ tab, businessId, isActive, count }) {
   );
   return (
     <Touchable
-      to={useLinkToTab(tab.name, businessId)}
+      to={to}
       label={count > 0 ? `${label}, ${t(`tabCounts.${tab.name}`, { count })}` : label}
       {...currentPageState(isActive)}
       style={isWide ? styles.beside : styles.stacked}
@@ -42,6 +44,10 @@ export function TabLink({ tab, businessId, isActive, count }) {
       {isWide && badge}
     </Touchable>
   );
+});
+
+export function TabLink({ businessId, ...props }) {
+  return <Tab to={useLinkToTab(props.tab.name, businessId)} {...props} />;
 }
 
 const useStyles = makeStyles(({ colors, radius, space }) => ({

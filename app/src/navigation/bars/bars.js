@@ -28,9 +28,13 @@ const useTabSet = (screen) => (useSignedIn() ? tabSetOf(tabAbove(screen.name)) :
 function TabLinks({ screen }) {
   const activeTab = tabAbove(screen.name);
   const tabSet = useTabSet(screen);
-  const tabs = TAB_SETS[tabSet].map((tab) => ({ ...tab, access: routeNamed(tab.name).access }));
+  const tabs = TAB_SETS[tabSet];
   return tabSet === 'Business' ? (
-    <BusinessTabLinks tabs={tabs} activeTab={activeTab} businessId={screen.params.businessId} />
+    <BusinessTabLinks
+      tabs={tabs.map((tab) => ({ ...tab, access: routeNamed(tab.name).access }))}
+      activeTab={activeTab}
+      businessId={screen.params.businessId}
+    />
   ) : (
     <ShoppingTabLinks tabs={tabs} activeTab={activeTab} />
   );

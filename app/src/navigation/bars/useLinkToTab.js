@@ -1,4 +1,4 @@
-import { createContext, useContext } from 'react';
+import { createContext, useContext, useMemo } from 'react';
 
 /** The routes of the root stack, oldest first. */
 export const StackedRoutesContext = createContext([]);
@@ -16,5 +16,9 @@ export function useLinkToTab(name, businessId) {
     .flatMap(openedTabs)
     .filter((tab) => tab.name === name && tab.params?.businessId === businessId)
     .at(-1);
-  return { screen: name, params: { businessId, ...left?.params } };
+  const params = left?.params;
+  return useMemo(
+    () => ({ screen: name, params: { businessId, ...params } }),
+    [name, businessId, params],
+  );
 }

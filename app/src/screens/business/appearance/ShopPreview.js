@@ -57,7 +57,7 @@ function Front({ shop }) {
         <Content>
           <CatalogLead
             {...front}
-            top={<DealStrip shopId={shop.id} width={contentWidth} />}
+            top={(room) => <DealStrip shopId={shop.id} width={room} />}
             categories={categories}
             picks={usePicks(shop.id).data}
             offersDeals={useLiveDeals({ shop: shop.id }).deals.length > 0}

@@ -92,7 +92,7 @@ const isNamed = ({ nameEn, nameFr }, name) =>
 function useChosenCategory({ shop, category }) {
   const nameOf = useNameOf();
   const ofShop = useShopCategories(useShop(shop).data?.id).data;
-  const ofAllShops = useCategoryNames().data ?? [];
+  const ofAllShops = useCategoryNames('', { enabled: Boolean(category) }).data ?? [];
   const mayBeUnknownId = shop && !ofShop && isId(category);
   if (!category || mayBeUnknownId) return { value: category };
 

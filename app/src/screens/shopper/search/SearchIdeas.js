@@ -39,7 +39,12 @@ export function SearchIdeas({ controls, onFilter }) {
           <Section title={t('search.popular')}>
             <Row wrap>
               {categories.map((category) => (
-                <Chip key={category} label={category} onPress={() => onFilter({ category })} />
+                <Chip
+                  key={category}
+                  label={category}
+                  setsParams={{ category }}
+                  onPress={() => onFilter({ category })}
+                />
               ))}
             </Row>
           </Section>

@@ -1,6 +1,6 @@
 import { readCatalogFilters } from '@lukluk/domain/catalog/addresses';
 import { isFront } from '@lukluk/domain/catalog/browsing';
-import { memo, useDeferredValue } from 'react';
+import { memo, useCallback, useDeferredValue } from 'react';
 import { BrandStatusBar } from '../../../components/catalog/BrandBand';
 import { Catalog } from '../../../components/catalog/Catalog';
 import { useAddressFilters } from '../../../components/catalog/useAddressFilters';
@@ -19,6 +19,10 @@ import {
 const LiveCatalog = memo(function LiveCatalog({ shop, filters, onFilter }) {
   const showsDeals = shop.activeDeals > 0 && isFront(filters);
   const products = useShopProducts(shop.id, filters);
+  const deals = useCallback(
+    (width) => showsDeals && <DealStrip shopId={shop.id} width={width} isExpected />,
+    [showsDeals, shop.id],
+  );
   useCountedVisit(shop.id);
   useCountedSearch(shop.id, filters, products);
   return (
@@ -29,7 +33,7 @@ const LiveCatalog = memo(function LiveCatalog({ shop, filters, onFilter }) {
       products={products}
       filters={filters}
       onFilter={onFilter}
-      top={(width) => showsDeals && <DealStrip shopId={shop.id} width={width} isExpected />}
+      top={deals}
       onRefresh={useRefreshCatalog()}
     />
   );
