@@ -2,10 +2,9 @@ import { shareAMeaning } from './meanings.js';
 import { isIncluded, termOf } from './terms.js';
 import { phraseFrom, phraseOf } from './tradeWords.js';
 
-const stemsIn = (terms) => terms.flatMap(({ key }) => key.split(' '));
-
 function englishPhraseOf(terms) {
-  const phrase = phraseFrom(terms[0].words[0].stem)?.longer && phraseOf(stemsIn(terms));
+  const phrase =
+    phraseFrom(terms[0].words[0].stem)?.longer && phraseOf(terms.map(({ key }) => key));
   return phrase?.meaningsIn.en && phrase;
 }
 
@@ -21,7 +20,7 @@ function phraseWith(thing, others) {
   if (others.some((term) => term === thing || term.role === 'pack' || isIncluded(term)))
     return undefined;
   const isImplied = others.length === 1 && addsNothing(others[0], thing);
-  return englishPhraseOf([...others, thing]) ?? (isImplied && phraseOf(stemsIn([thing])));
+  return englishPhraseOf([...others, thing]) ?? (isImplied && phraseOf([thing.key]));
 }
 
 /** Makes one term of "Milk, full cream", as if it were "full cream milk". Changes both arguments. */

@@ -98,7 +98,8 @@ function load() {
     ),
   );
   linkEntries(meanings);
-  return { root, phrases: [...new Set([...meanings.values()].flatMap(({ phrases }) => phrases))] };
+  const phrases = [...new Set([...meanings.values()].flatMap((meaning) => meaning.phrases))];
+  return { root, phrases, byKey: new Map(phrases.map((phrase) => [phrase.key, phrase])) };
 }
 
 const tradeWords = onFirstUse(load);
@@ -108,8 +109,5 @@ export const allPhrases = () => tradeWords().phrases;
 /** The phrase that is, or begins with, a stem. */
 export const phraseFrom = (stem) => tradeWords().root.longer.get(stem);
 
-/** The trade phrase with exactly these stems. */
-export function phraseOf(stems) {
-  const phrase = stems.reduce((start, stem) => start?.longer?.get(stem), tradeWords().root);
-  return phrase?.meanings.length > 0 ? phrase : undefined;
-}
+/** The trade phrase with exactly these stems, or these keys of terms. */
+export const phraseOf = (stems) => tradeWords().byKey.get(stems.join(' '));

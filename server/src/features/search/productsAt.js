@@ -4,7 +4,7 @@ import maxBy from 'lodash/maxBy.js';
 import { isInSight } from './engine/lookUp.js';
 import { pricesAt } from './pricesAt.js';
 
-/** Gives the products as of `now`: by slot, by id, or for an entry of a result page. */
+/** Gives the products as of `now`: by id, or for an entry of a result page. */
 export function productsAt(now, index) {
   const { products, shelves } = index;
   const { ownDeals, sales } = pricesAt(now, index);
@@ -63,5 +63,5 @@ export function productsAt(now, index) {
       : undefined;
   }
 
-  return { productOf, productWithId, listItemOf };
+  return { productWithId, listItemOf };
 }

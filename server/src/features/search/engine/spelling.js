@@ -10,29 +10,34 @@ const SAME_SOUND = 0.3;
 
 const SHORTEST_PART = 4;
 
-const isVowel = (letter) => 'aeiouy'.includes(letter);
-const isDoubled = (word, at) =>
-  word[at] >= 'a' && word[at] === word[at - 1] && word[at] !== word[at - 2];
-const costOfLetter = (word, at) => (isDoubled(word, at) ? DOUBLING : 1);
+const lettersOf = (word) =>
+  [...word].map((letter, at) => {
+    const isDoubled = letter >= 'a' && letter === word[at - 1] && letter !== word[at - 2];
+    return { letter, isVowel: 'aeiouy'.includes(letter), cost: isDoubled ? DOUBLING : 1 };
+  });
 
 function costOfChange(one, other) {
-  if (one === other) return 0;
-  return isVowel(one) && isVowel(other) ? OTHER_VOWEL : 1;
+  if (one.letter === other.letter) return 0;
+  return one.isVowel && other.isVowel ? OTHER_VOWEL : 1;
 }
 
-/** The Damerau-Levenshtein distance, with the costs above. */
+/** The Damerau-Levenshtein distance between two words' letters, with the costs above. */
 function mistakesBetween(typed, known) {
   let [older, last] = [[], [0]];
   for (let k = 0; k < known.length; k++) last.push(k + 1);
   for (let t = 0; t < typed.length; t++) {
     const row = [t + 1];
     for (let k = 0; k < known.length; k++) {
-      const isSwap = t > 0 && k > 0 && typed[t] === known[k - 1] && typed[t - 1] === known[k];
+      const isSwap =
+        t > 0 &&
+        k > 0 &&
+        typed[t].letter === known[k - 1].letter &&
+        typed[t - 1].letter === known[k].letter;
       row.push(
         Math.min(
           last[k] + costOfChange(typed[t], known[k]),
-          last[k + 1] + costOfLetter(typed, t),
-          row[k] + LEFT_OUT * costOfLetter(known, k),
+          last[k + 1] + typed[t].cost,
+          row[k] + LEFT_OUT * known[k].cost,
           isSwap ? older[k - 1] + SWAP : Infinity,
         ),
       );
@@ -44,7 +49,8 @@ function mistakesBetween(typed, known) {
 
 /** From 0 to 1: the share of letters that are right. Mistakes that keep the sound count less. */
 export function spellingLikeness(typed, known) {
-  const wrong = mistakesBetween(typed, known) / Math.max(typed.length, known.length);
+  const wrong =
+    mistakesBetween(lettersOf(typed), lettersOf(known)) / Math.max(typed.length, known.length);
   return 1 - (wrong <= 0.5 && soundOf(typed) === soundOf(known) ? wrong * (1 - SAME_SOUND) : wrong);
 }
 

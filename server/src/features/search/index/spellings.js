@@ -34,7 +34,7 @@ export function trigramsOf(text) {
   return trigrams;
 }
 
-export const piecesOf = (text) => text?.split(/\s+/) ?? [];
+export const piecesOf = (text) => text?.match(/\S+/g) ?? [];
 
 /** The key of a word as a synonym. Tea is "thé" but not every "the", and large is no "4 L". */
 export const keyIn = (language, stem) =>
