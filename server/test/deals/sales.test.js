@@ -24,7 +24,7 @@ beforeEach(async () => {
 });
 
 test('a sale on a category covers whatever is in it, also what comes later', async () => {
-  await addDeal(shop, { percentOff: 50, categoryIds: [paint.id] });
+  const sale = await addDeal(shop, { percentOff: 50, categoryIds: [paint.id] });
   const brush = await addProduct(shop, { nameEn: 'Brush', priceVt: 800, categoryId: paint.id });
   assert.deepEqual(await dealPrices(primer, brush, saw), [500, 400, null]);
 
@@ -33,6 +33,7 @@ test('a sale on a category covers whatever is in it, also what comes later', asy
   assert.deepEqual(await dealPrices(primer, brush, saw), [null, 400, 300]);
   for (const list of [`/shops/${shop.id}/products?`, `/search?shop=${shop.id}&`])
     assert.deepEqual(await namesAt(guest, `${list}deal=any&sort=price`), ['Saw', 'Brush']);
+  assert.ok((await namesAt(guest, `/deals/${sale.id}/categories`)).includes('Tools'));
 });
 
 test('a sale on the whole shop has no limit, and passes over a price on request', async () => {

@@ -7,7 +7,7 @@ import { Icon, Picture, Text } from '../kit';
 function Sticker({ deal: { percentOff, productCount }, size }) {
   const styles = useStyles();
   const { t } = useTranslation('deals');
-  const lettering = { fontSize: Math.max(12, size * 0.27), lineHeight: size / 2 };
+  const lettering = { fontSize: Math.max(12, size * 0.24), lineHeight: size / 2 };
   return (
     <View style={[styles.sticker, { width: size, height: size }]}>
       {percentOff ? (

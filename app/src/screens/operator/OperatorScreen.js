@@ -1,7 +1,7 @@
 import { notFound } from '@lukluk/domain/api/problem';
 import * as endpoints from '@lukluk/domain/operator/endpoints';
 import { useTranslation } from 'react-i18next';
-import { Chip, ChipRow, ErrorState, QueryState, Screen } from '../../components/kit';
+import { Chip, ErrorState, QueryState, Row, Screen } from '../../components/kit';
 import { useWorkload } from '../../services/operator';
 import { ActCard, ReportCard, ShopCard, UserCard } from './cards';
 import { OperatorList } from './OperatorList';
@@ -34,7 +34,7 @@ export function OperatorScreen({ navigation, route }) {
   const shown = NAMES.find((name) => name === route.params?.list) ?? NAMES[0];
   const counts = { reports: waiting.reports, shops: waiting.names };
   const tabs = (
-    <ChipRow>
+    <Row wrap>
       {NAMES.map((list) => (
         <Chip
           key={list}
@@ -43,7 +43,7 @@ export function OperatorScreen({ navigation, route }) {
           onPress={() => navigation.setParams({ list })}
         />
       ))}
-    </ChipRow>
+    </Row>
   );
   return (
     <Screen title={t('title')} scroll={false}>

@@ -1,14 +1,13 @@
-import { isWithheld } from '@lukluk/domain/businesses/schemas';
 import { appointOwner, decideOnShop, restoreShop } from '@lukluk/domain/operator/endpoints';
 import { useTranslation } from 'react-i18next';
 import { EmailField } from '../../components/accounts/fields';
 import { SwitchField } from '../../components/form';
-import { Button, Row } from '../../components/kit';
+import { Row } from '../../components/kit';
 import { ActButton } from './ActButton';
 
 export function ShopActs({ shop }) {
   const { t } = useTranslation('operator');
-  const { name, slug, verified, suspended, resembles } = shop;
+  const { name, verified, suspended, resembles } = shop;
   const { openReports } = shop.counts;
   const onShop = { name, params: { shopId: shop.id }, endpoint: decideOnShop };
 
@@ -60,9 +59,6 @@ export function ShopActs({ shop }) {
             />
           )}
         </ActButton>
-      )}
-      {!isWithheld(shop) && (
-        <Button small variant="ghost" label={t('view')} to={{ screen: 'Shop', params: { slug } }} />
       )}
     </Row>
   );

@@ -1,3 +1,4 @@
+import { isWithheld } from '@lukluk/domain/businesses/schemas';
 import { dotted } from '@lukluk/domain/catalog/wording';
 import { findProducts } from '@lukluk/domain/operator/endpoints';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +15,7 @@ import {
 import { useShopFile } from '../../services/operator';
 import { ProductCard, SuspendUser } from './cards';
 import { OperatorList } from './OperatorList';
-import { personText, ShopIdentity, ShopLink, useDateText } from './parts';
+import { personText, ShopIdentity, ShopLink, useDateText, ViewLink } from './parts';
 import { Pictures } from './Pictures';
 import { ShopActs } from './ShopActs';
 
@@ -36,9 +37,14 @@ function Summary({ shop }) {
         <Row>
           <ShopIdentity shop={shop} />
         </Row>
-        <Text variant="small">
-          {dotted(...Object.entries(counts).map(([name, count]) => t(`shop.${name}`, { count })))}
-        </Text>
+        <Row>
+          <Text variant="small" grow>
+            {dotted(...Object.entries(counts).map(([name, count]) => t(`shop.${name}`, { count })))}
+          </Text>
+          {!deletedAt && !isWithheld(shop) && (
+            <ViewLink to={{ screen: 'Shop', params: { slug: shop.slug } }} />
+          )}
+        </Row>
         <ShopActs shop={shop} />
       </Card>
       {namesakes.length > 0 && (

@@ -6,53 +6,48 @@ import { PhoneField } from '../../components/accounts/fields';
 import { useNameOf } from '../../components/catalog/hooks';
 import { Badge, Button, Card, Divider, Row, Stack, Text, Touchable } from '../../components/kit';
 import { ActButton } from './ActButton';
-import { Detail, personText, ShopChips, ShopLink, useDateText } from './parts';
+import { Detail, personText, ShopChips, ShopLink, useDateText, ViewLink } from './parts';
 import { Pictures } from './Pictures';
 
-function ProductActs({ product }) {
-  const { t } = useTranslation('operator');
-  const { id: productId, hidden, listed } = product;
+function HideProduct({ product }) {
+  const { id: productId, hidden } = product;
   return (
-    <>
-      <ActButton
-        kind={hidden ? 'showProduct' : 'hideProduct'}
-        variant={hidden ? 'secondary' : 'danger'}
-        name={useNameOf()(product)}
-        endpoint={endpoints.decideOnProduct}
-        params={{ productId }}
-        body={{ hidden: !hidden }}
-      />
-      {listed && (
-        <Button
-          small
-          variant="ghost"
-          label={t('view')}
-          to={{ screen: 'Product', params: { productId } }}
-        />
-      )}
-    </>
+    <ActButton
+      kind={hidden ? 'showProduct' : 'hideProduct'}
+      variant={hidden ? 'secondary' : 'danger'}
+      name={useNameOf()(product)}
+      endpoint={endpoints.decideOnProduct}
+      params={{ productId }}
+      body={{ hidden: !hidden }}
+    />
   );
 }
 
-function Heading({ text, badge }) {
+function Heading({ text, badge, to }) {
   return (
     <Row>
       <Text variant="strong" grow>
         {text}
       </Text>
       {badge && <Badge tone="danger" label={badge} />}
+      {to && <ViewLink to={to} />}
     </Row>
   );
 }
 
-export function ProductCard({ item: product }) {
+function ProductHeading({ text, product }) {
   const { t } = useTranslation('operator');
+  const page = product?.listed && { screen: 'Product', params: { productId: product.id } };
+  return <Heading text={text} badge={product?.hidden && t('states.hidden')} to={page} />;
+}
+
+export function ProductCard({ item: product }) {
   return (
     <Card gap="sm">
-      <Heading text={useNameOf()(product)} badge={product.hidden && t('states.hidden')} />
+      <ProductHeading text={useNameOf()(product)} product={product} />
       <Row wrap>
         <Pictures urls={product.imageUrls} />
-        <ProductActs product={product} />
+        <HideProduct product={product} />
       </Row>
     </Card>
   );
@@ -65,7 +60,7 @@ export function ReportCard({ item: report }) {
     <Card gap="sm">
       <ShopLink shop={shop} surface={Touchable} />
       <Divider />
-      {productName && <Heading text={productName} badge={product?.hidden && t('states.hidden')} />}
+      {productName && <ProductHeading text={productName} product={product} />}
       <Badge tone="warning" label={t(`report.reasons.${report.reason}`)} />
       {report.text ? <Text selectable>{report.text}</Text> : null}
       <Detail>{dotted(useDateText()(report.createdAt), reporter && personText(reporter))}</Detail>
@@ -77,7 +72,7 @@ export function ReportCard({ item: report }) {
           endpoint={endpoints.closeReport}
           params={{ reportId: report.id }}
         />
-        {product && <ProductActs product={product} />}
+        {product && <HideProduct product={product} />}
       </Row>
     </Card>
   );

@@ -3,7 +3,7 @@ import { dotted } from '@lukluk/domain/catalog/wording';
 import { DEFAULT_TIMEZONE, formatShopTime, inShopTime } from '@lukluk/domain/time/shopTime';
 import { useTranslation } from 'react-i18next';
 import { ShopLogo } from '../../components/catalog/ShopLogo';
-import { Badge, Card, Chip, Icon, Row, Stack, Text } from '../../components/kit';
+import { Badge, Button, Card, Chip, Icon, Row, Stack, Text } from '../../components/kit';
 import { useLanguage } from '../../stores/preferences';
 
 export const personText = ({ name, email, phone }) => dotted(name, email, formatPhone(phone));
@@ -16,6 +16,12 @@ export function useDateText() {
 }
 
 export const Detail = (props) => <Text selectable variant="small" color="muted" {...props} />;
+
+/** To the page that shoppers see. */
+export function ViewLink({ to }) {
+  const { t } = useTranslation('operator');
+  return <Button small variant="ghost" label={t('view')} to={to} />;
+}
 
 export function ShopChips({ shops }) {
   if (shops.length === 0) return null;

@@ -2,7 +2,13 @@ import sql from 'sql-template-tag';
 import { listedCountsOf } from '../catalog/dealCover.js';
 import { dealIsLive } from '../catalog/listing.js';
 
-/** The top categories in which a live deal has listed products, or those that a sale names. */
+// A sale on one category is divided by the categories in it.
+const DIVIDES_DEAL = sql`case cardinality(d.category_ids)
+  when 0 then c.parent_id is null
+  when 1 then c.parent_id = d.category_ids[1]
+  else c.id = any(d.category_ids) end`;
+
+/** The highest categories that divide a live deal's listed products. */
 export const readDealCategories = (db, dealId, now) =>
   db.rows(
     sql`
@@ -11,8 +17,7 @@ export const readDealCategories = (db, dealId, now) =>
         select unnest(path) from categories where id = any (array(
           select category_id from (${listedCountsOf('d')}) counts
           group by category_id having sum(products) > 0))))
-      where d.id = ${dealId} and ${dealIsLive('d', now)}
-        and (c.id = any (d.category_ids) or (c.parent_id is null and (d.whole_shop or not d.is_sale)))
+      where d.id = ${dealId} and ${dealIsLive('d', now)} and ${DIVIDES_DEAL}
       order by c.sort_order, c.id`,
     { prepared: true },
   );

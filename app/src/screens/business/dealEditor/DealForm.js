@@ -101,7 +101,11 @@ export function DealForm({ business, deal, start }) {
           <ScrollView keyboardShouldPersistTaps="handled" style={styles.fields}>
             <Form form={form} gap="xl" style={column}>
               <TitleFields business={business} />
-              <ScheduleFields timezone={business.timezone} input={input} />
+              <ScheduleFields
+                timezone={business.timezone}
+                schedule={form.values.schedule}
+                repeats={Boolean(input.repeat)}
+              />
               <ProductFields width={formWidth} unread={unread} />
               <DetailFields business={business} />
               {!isWide && preview}

@@ -7,13 +7,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useForeignZoneName, usePeriodOf } from '../../../components/deals/hooks';
-import {
-  DateField,
-  SwitchField,
-  TimeField,
-  useFieldTraits,
-  useFormField,
-} from '../../../components/form';
+import { DateField, SwitchField, TimeField, useFormField } from '../../../components/form';
 import {
   Card,
   Chip,
@@ -28,7 +22,7 @@ import { serverNow } from '../../../stores/serverClock';
 import { hasDates } from './dealValues';
 import { RepeatFields } from './RepeatFields';
 
-const QuickPicks = memo(function QuickPicks({ timezone, schedule, onChange }) {
+const Picks = memo(function Picks({ timezone, schedule, onChange }) {
   const { t } = useTranslation('planner');
   const picks = Object.entries(quickPicks(serverNow(), timezone));
   // On a Saturday, what is left of the week is its weekend.
@@ -46,6 +40,19 @@ const QuickPicks = memo(function QuickPicks({ timezone, schedule, onChange }) {
     </ChipRow>
   );
 });
+
+function QuickPicks({ timezone }) {
+  const { t } = useTranslation('planner');
+  const periodOf = usePeriodOf(timezone);
+  const { value: schedule, onChange } = useFormField('schedule', {
+    label: t('schedule.heading'),
+    show(held) {
+      const dates = datesOf(held, timezone);
+      return dates.startsAt && dates.endsAt && periodOf(dates);
+    },
+  });
+  return <Picks {...{ timezone, schedule, onChange }} />;
+}
 
 function ZoneNotice({ timezone }) {
   const { t, i18n } = useTranslation('planner');
@@ -79,25 +86,19 @@ function DayAndTime({ instant, day, time, hint }) {
   );
 }
 
-export function ScheduleFields({ timezone, input }) {
+/** Not a reader of the form, so that typing elsewhere redraws only the fields. */
+export const ScheduleFields = memo(function ScheduleFields({ timezone, schedule, repeats }) {
   const { t } = useTranslation('planner');
-  const { value: schedule, onChange } = useFormField('schedule');
   const periodOf = usePeriodOf(timezone);
-  useFieldTraits(useFormikContext(), 'schedule', {
-    label: t('schedule.heading'),
-    show(schedule) {
-      const dates = datesOf(schedule, timezone);
-      return dates.startsAt && dates.endsAt && periodOf(dates);
-    },
-  });
-  const period = hasDates(input) && periodOf(input);
-  const phase = period && phaseAt(input, serverNow());
+  const dates = datesOf(schedule, timezone);
+  const period = hasDates(dates) && periodOf(dates);
+  const phase = period && phaseAt(dates, serverNow());
   const Days = useLayout().isWide ? Row : Stack;
   return (
     <Section title={t('schedule.heading')} hint={t('schedule.hint')}>
       <Card gap="lg">
         <ZoneNotice timezone={timezone} />
-        <QuickPicks {...{ timezone, schedule, onChange }} />
+        <QuickPicks timezone={timezone} />
         <Days gap="lg" align="stretch">
           <DayAndTime instant="startsAt" day="firstDay" time="startTime" />
           <DayAndTime
@@ -111,7 +112,7 @@ export function ScheduleFields({ timezone, input }) {
         {period && <Notice tone="neutral" icon="calendar" message={period} />}
         {phase === 'ended' && <Notice tone="warning" message={t('schedule.past')} />}
         <RepeatFields />
-        {(phase === 'scheduled' || input.repeat) && (
+        {(phase === 'scheduled' || repeats) && (
           <SwitchField
             name="announced"
             label={t('schedule.announce')}
@@ -121,7 +122,7 @@ export function ScheduleFields({ timezone, input }) {
       </Card>
     </Section>
   );
-}
+});
 
 // Any narrower, a date loses its year.
 const styles = StyleSheet.create({ day: { flexGrow: 1, flexBasis: 180 } });

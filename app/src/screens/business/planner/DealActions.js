@@ -2,11 +2,17 @@ import { useTranslation } from 'react-i18next';
 import { useShareDeal } from '../../../components/deals/hooks';
 import { Button, IconButton, Row, Stack } from '../../../components/kit';
 import { useOnline } from '../../../services/connection';
+import { space } from '../../../theme/tokens';
 import { showPapers } from './DealPapers';
 import { useDealActions } from './useDealActions';
 
 const MAIN = { small: true, grow: true, variant: 'soft' };
-const OTHER = { small: true, grow: true, variant: 'secondary' };
+const OTHER = {
+  small: true,
+  grow: true,
+  variant: 'secondary',
+  style: { paddingHorizontal: space.sm },
+};
 
 export const toEditor = ({ businessId, id: dealId = 'new' }, more) => ({
   screen: 'DealEditor',

@@ -38,7 +38,11 @@ export function DealWarnings({ warnings, children }) {
     <Stack role="status" gap="xs">
       {notShown && <Notice tone="warning" message={t('notShown')} />}
       {shared.length > 0 && (
-        <Line icon="copy-outline" color="muted" text={[...shared, t('lowestWins')].join('. ')} />
+        <Line
+          icon="copy-outline"
+          color="muted"
+          text={[...new Set(shared), t('lowestWins')].join('. ')}
+        />
       )}
       {faults.map((text) => (
         <Line key={text} icon="alert-circle" color="warning" text={text} />

@@ -61,7 +61,7 @@ export function PlannedDeal({ deal, timezone, now, width, canManage }) {
       <Stack style={styles.facts}>
         <Summary {...(canManage && { to: toEditor(deal) })} style={styles.summary}>
           <View style={styles.art}>
-            <DealArt deal={deal} size={48} />
+            <DealArt deal={deal} size={56} />
           </View>
           <Stack gap="xxs" grow>
             <Row wrap gap="xs" justify="space-between">
@@ -89,6 +89,6 @@ export function PlannedDeal({ deal, timezone, now, width, canManage }) {
 const useStyles = makeStyles(({ colors, radius, space }) => ({
   facts: { flexGrow: 1 },
   summary: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md },
-  art: { padding: space.xs, backgroundColor: colors.dealSoft, borderRadius: radius.md },
+  art: { backgroundColor: colors.dealSoft, borderRadius: radius.md },
   title: { flexShrink: 1 },
 }));

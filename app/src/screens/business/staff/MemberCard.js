@@ -23,33 +23,33 @@ function Controls({ member, name, myRole, isMe }) {
   const { shown, isBusy, change, remove } = useMemberActions(member, { name, isMe });
   const disabled = !useOnline() || isBusy;
   return (
-    <Row>
-      <Row grow>
-        <SelectChip
-          label={t('staff.roleOf', { name })}
-          options={roles}
-          value={shown.role}
+    <Row wrap justify="space-between">
+      <SelectChip
+        label={t('staff.roleOf', { name })}
+        options={roles}
+        value={shown.role}
+        disabled={disabled}
+        onChange={(role) => change({ role })}
+      />
+      <Row gap="xs">
+        <Text aria-hidden variant="small" color="muted">
+          {t('staff.access')}
+        </Text>
+        <Toggle
+          hideLabel
+          label={t('staff.enabledFor', { name })}
+          value={shown.enabled}
           disabled={disabled}
-          onChange={(role) => change({ role })}
+          onChange={(enabled) => change({ enabled })}
+        />
+        <IconButton
+          icon="trash-outline"
+          variant="danger"
+          label={t('staff.remove', { name })}
+          disabled={disabled}
+          onPress={remove}
         />
       </Row>
-      <Text aria-hidden variant="small" color="muted">
-        {t('staff.access')}
-      </Text>
-      <Toggle
-        hideLabel
-        label={t('staff.enabledFor', { name })}
-        value={shown.enabled}
-        disabled={disabled}
-        onChange={(enabled) => change({ enabled })}
-      />
-      <IconButton
-        icon="trash-outline"
-        variant="danger"
-        label={t('staff.remove', { name })}
-        disabled={disabled}
-        onPress={remove}
-      />
     </Row>
   );
 }

@@ -75,6 +75,7 @@ export function DealLead({ deal, shop }) {
   const { isWide, contentWidth } = useLayout();
   const titleOf = useTitleOf();
   const ends = useEndsText(deal, shop.timezone);
+  const cut = deal.percentOff && t('percentOff', { percent: deal.percentOff });
   const hasRoomForArt = contentWidth >= LEAST_WIDTH.art;
   const [contact] = useContacts(shop);
   return (
@@ -86,7 +87,7 @@ export function DealLead({ deal, shop }) {
             {titleOf(deal)}
           </Text>
           <Text variant={isWide ? 'strong' : 'caption'} color="onDeal">
-            {dotted(t('products', { count: deal.productCount }), ends)}
+            {dotted(cut, t('products', { count: deal.productCount }), ends)}
           </Text>
         </Stack>
         <FlyerButton deal={deal} iconOnly={contentWidth < LEAST_WIDTH.flyerLabel} />
