@@ -10,6 +10,7 @@ import { seedModeration } from './demo/moderation.js';
 import { DEMO_PASSWORD, DEMO_PEOPLE } from './demo/people.js';
 import { isEmpty, seedDemo } from './demo/seed.js';
 import { seedLargeShop } from './demo/seedLargeShop.js';
+import { seedVisits } from './demo/visits.js';
 import { createDatabaseIfMissing, DEV_DATABASE_URL } from './postgres.js';
 import { createOutbox } from './standIns/outbox.js';
 import { wordListTranslator } from './standIns/wordList.js';
@@ -90,6 +91,7 @@ if (await isEmpty(services.db)) {
   console.log('Seeding the demo shops…');
   const { people, shops } = await seedDemo(server);
   await seedModeration({ people, shops });
+  await seedVisits(server);
   // Not awaited: it fills while Expo bundles the app.
   seedLargeShop(server, people.owner).catch(console.error);
 }

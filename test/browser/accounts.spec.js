@@ -87,9 +87,9 @@ test('a last owner deletes the shop first, and then the account', async ({ serve
 
   await page.goto(`/business/${shop.id}/settings`);
   await press(page, 'Delete this shop');
-  await expect(page.getByRole('button', { name: 'Delete for good' })).toBeDisabled();
+  await expect(page.getByRole('button', { name: 'Yes, delete it' })).toBeDisabled();
   await page.getByLabel('Type the shop’s name to confirm').fill('banyan hardware');
-  await press(page, 'Delete for good');
+  await press(page, 'Yes, delete it');
   await expect(page.getByRole('heading', { name: 'No shop yet' })).toBeVisible();
 
   await deleteAccount();

@@ -11,16 +11,16 @@ const OVERDUE_CHECK_MS = 2000;
 // A screen shows two to six of them, and the server counts and weighs the products of each.
 const DEALS_A_PAGE = 6;
 
-export const dealKeys = { list: (filters) => ['catalog', 'deals', filters] };
+const listKey = (filters) => ['catalog', 'deals', filters];
 
 /** `deals` is the query's data less those that have ended since, which works offline too. */
 export function useLiveDeals(filters) {
   const client = useQueryClient();
   const query = usePagedQuery(endpoints.listDeals, {
-    queryKey: dealKeys.list(filters),
+    queryKey: listKey(filters),
     query: { ...filters, inTurns: true, limit: DEALS_A_PAGE },
     // Home's banners stand in until the best products come, and offline.
-    placeholderData: () => client.getQueryData(dealKeys.list({ ...filters, best: undefined })),
+    placeholderData: () => client.getQueryData(listKey({ ...filters, best: undefined })),
   });
   const loaded = query.data ?? [];
   const now = useServerNow(loaded.map(({ endsAt }) => endsAt));
@@ -28,7 +28,7 @@ export function useLiveDeals(filters) {
 }
 
 function findLiveDeal(client, dealId) {
-  const listed = findListed(client, dealId, { queryKey: dealKeys.list({}) });
+  const listed = findListed(client, dealId, { queryKey: listKey({}) });
   return listed && { ...listed, phase: 'live' };
 }
 

@@ -107,6 +107,10 @@ test('a product on request is counted only where it is printed', async () => {
   ]) {
     const deal = await addDeal(shop, { productIds, percentOff });
     assert.equal((await guest.get(`/deals/${deal.id}`)).productCount, count);
+    assert.equal(
+      (await guest.get(`/shops/${shop.id}/products?deal=${deal.id}`)).items.length,
+      count,
+    );
     for (const [page] of [
       await read(deal, 'flyer'),
       await pagesOf(guest, `/deals/${deal.id}/flyer`),

@@ -4,7 +4,7 @@ import * as endpoints from '@lukluk/domain/operator/endpoints';
 import { useTranslation } from 'react-i18next';
 import { PhoneField } from '../../components/accounts/fields';
 import { useNameOf } from '../../components/catalog/hooks';
-import { Badge, Button, Card, Divider, Row, Stack, Text, Touchable } from '../../components/kit';
+import { Badge, Card, Divider, Row, Stack, Text, Touchable } from '../../components/kit';
 import { ActButton } from './ActButton';
 import { Detail, personText, ShopChips, ShopLink, useDateText, ViewLink } from './parts';
 import { Pictures } from './Pictures';

@@ -8,6 +8,7 @@ export const MAX_SPECIALS_MEGABYTES = 5;
 const specialShape = namesShape.merge(bundleShape).extend({
   productId: z.string(),
   sku: z.string().nullable(),
+  regularPriceVt: z.number(),
   whileStocksLast: z.boolean(),
 });
 

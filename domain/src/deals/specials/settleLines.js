@@ -54,18 +54,19 @@ const hasSecondPrice = ({ labels, isGuessed }, { sku, priceVt }, readPrice) =>
 
 /** @returns {Outcome} by the first of the readings that makes sense for this product */
 function outcomeFor(product, { readings, whileStocksLast }, readPrice) {
-  const { id: productId, priceVt: regularVt, nameEn, nameFr, sku } = product;
+  const { id: productId, priceVt: regularPriceVt, nameEn, nameFr, sku } = product;
   const offers = readings
     .filter(({ offer }) => offer.qty === readings[0].offer.qty)
     .map((reading) =>
       hasSecondPrice(reading, product, readPrice)
         ? { fault: 'two_prices' }
-        : priceOffer(reading.offer, regularVt, readPrice),
+        : priceOffer(reading.offer, regularPriceVt, readPrice),
     );
   const { fault, ...offer } =
-    offers.find((one) => savesOn(regularVt, one) && !isSteepCut(regularVt, one)) ?? offers[0];
+    offers.find((one) => savesOn(regularPriceVt, one) && !isSteepCut(regularPriceVt, one)) ??
+    offers[0];
   if (fault) return { reason: fault };
-  return { special: { productId, nameEn, nameFr, sku, whileStocksLast, ...offer } };
+  return { special: { productId, nameEn, nameFr, sku, regularPriceVt, whileStocksLast, ...offer } };
 }
 
 /** @returns {Outcome} */

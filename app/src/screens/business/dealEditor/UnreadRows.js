@@ -1,5 +1,6 @@
 import { dotted } from '@lukluk/domain/catalog/wording';
 import { offerText } from '@lukluk/domain/deals/wording';
+import { formatVatu } from '@lukluk/domain/money/format';
 import { useTranslation } from 'react-i18next';
 import { useNameOf } from '../../../components/catalog/hooks';
 import {
@@ -20,6 +21,8 @@ function UnreadRow({ row: { row, text, reason, choices }, onSettled }) {
   const { t, i18n } = useTranslation('planner');
   const nameOf = useNameOf();
   const { addSpecials } = useChosenProducts();
+  const changeText = (special) =>
+    `${formatVatu(special.regularPriceVt)} → ${offerText(i18n.language, special)}`;
   return (
     <Stack gap="xs">
       <Row gap="xs">
@@ -45,7 +48,7 @@ function UnreadRow({ row: { row, text, reason, choices }, onSettled }) {
               key={special.productId}
               icon="add"
               title={nameOf(special)}
-              subtitle={dotted(special.sku, offerText(i18n.language, special))}
+              subtitle={dotted(special.sku, changeText(special))}
               onPress={() => addSpecials([special]) && onSettled()}
             />
           ))}

@@ -2,20 +2,16 @@ import { newMember } from '@lukluk/domain/members/schemas';
 import { useTranslation } from 'react-i18next';
 import { EmailField } from '../../../components/accounts/fields';
 import { Form, RadioField, SubmitButton, useForm } from '../../../components/form';
-import { confirm, Sheet, toast } from '../../../components/kit';
+import { Sheet, toast } from '../../../components/kit';
 import { useInviteMember } from '../../../services/members';
+import { confirmAbout } from './useMemberActions';
 import { useRoleOptions } from './useRoleOptions';
 
 export function InviteSheet({ business, onClose }) {
   const { t } = useTranslation('businesses');
   const invite = useInviteMember(business.id);
   const roles = useRoleOptions(business.role);
-  const confirmOwner = (name) =>
-    confirm({
-      title: t('staff.ownerTitle', { name }),
-      message: t('staff.ownerMessage'),
-      destructive: true,
-    });
+  const confirmOwner = (name) => confirmAbout(t, 'owner', { name });
   const form = useForm({
     schema: newMember,
     initialValues: { inviteEmail: '', role: 'staff' },

@@ -3,6 +3,15 @@ import { confirm, toast } from '../../../components/kit';
 import { useErrorText } from '../../../i18n/errorText';
 import { useRemoveMember, useUpdateMember } from '../../../services/members';
 
+/** `topic` is 'owner', 'self' or 'remove'. */
+export const confirmAbout = (t, topic, { name, confirmLabel }) =>
+  confirm({
+    title: t(`staff.${topic}Title`, { name }),
+    message: t(`staff.${topic}Message`),
+    confirmLabel,
+    destructive: true,
+  });
+
 /** Changes to a member. Those that the user cannot take back alone are asked about first. */
 export function useMemberActions(member, { name, isMe }) {
   const { t } = useTranslation('businesses');
@@ -10,13 +19,7 @@ export function useMemberActions(member, { name, isMe }) {
   const update = useUpdateMember(member);
   const removal = useRemoveMember(member);
 
-  const ask = (topic, confirmLabel) =>
-    confirm({
-      title: t(`staff.${topic}Title`, { name }),
-      message: t(`staff.${topic}Message`),
-      confirmLabel,
-      destructive: true,
-    });
+  const ask = (topic, confirmLabel) => confirmAbout(t, topic, { name, confirmLabel });
 
   const report = (saving) =>
     saving.then(

@@ -9,7 +9,9 @@ import { BestProducts } from './BestProducts';
 export function DealCard({ deal, width }) {
   const styles = useStyles();
   const { shop } = deal;
-  const about = dotted(shop.town, descriptionIn(useLanguage(), deal));
+  const description = descriptionIn(useLanguage(), deal);
+  const isAnnouncement = deal.productCount === 0 && description !== '';
+  const about = dotted(shop.town, !isAnnouncement && description);
   return (
     <Card flush style={{ width }}>
       <Touchable to={linkToDeal(deal)} style={styles.link}>
@@ -28,6 +30,11 @@ export function DealCard({ deal, width }) {
           </Stack>
           <Icon name="chevron-forward" size={18} color="muted" />
         </Row>
+        {isAnnouncement && (
+          <Text numberOfLines={5} style={styles.text}>
+            {description}
+          </Text>
+        )}
       </Touchable>
       <BestProducts products={deal.bestProducts ?? []} />
     </Card>
@@ -37,5 +44,6 @@ export function DealCard({ deal, width }) {
 const useStyles = makeStyles(({ space }) => ({
   link: { outlineOffset: -3 },
   banner: { borderRadius: 0 },
+  text: { marginHorizontal: space.lg, marginBottom: space.lg },
   shop: { paddingHorizontal: space.lg, paddingVertical: space.md },
 }));
