@@ -6,7 +6,7 @@ const DAYS = 30;
 export const seedVisits = ({ services: { db, clock } }) =>
   db.rows(sql`
     insert into daily_counts (business_id, kind, day, subject, count)
-    select business_id, kind, ${clock.now()}::date - ago, subject, 1 + (id * 7 + ago * ago) % most
+    select business_id, kind, ${clock.now()}::date - ago, subject, 1 + (id * 7 + ago * ago * 31) % most
     from generate_series(0, ${DAYS - 1}) ago, (
       select id, id as business_id, 'visit' as kind, '' as subject, 53 as most from businesses
       union all select id, id, 'call', '', 3 from businesses

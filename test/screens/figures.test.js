@@ -30,7 +30,7 @@ test("the planner gives a deal's figures and its papers", async () => {
     ],
   });
   const { user } = await renderApp('/business/1/deals', { signedIn: true, api });
-  await user.press(await find('button', 'What worked'));
+  await user.press(await find('button', /What worked/));
   expect(await screen.findByText('12 500 VT')).toBeOnTheScreen();
   expect(screen.getByText('Best: 30 on Mon 11 Jan')).toBeOnTheScreen();
   await user.press(await find('button', 'Close'));
