@@ -4,7 +4,7 @@ import { formatVatu } from '../money/format.js';
 import { documentTotals } from '../money/pricing.js';
 import { stringsIn } from '../text/i18n.js';
 import { nameIn } from '../text/languages.js';
-import { formatShopTime, fromShopTime } from '../time/shopTime.js';
+import { dateText } from '../time/shopTime.js';
 import { detailNamesFor, LINE_DETAILS } from './lineDetails.js';
 
 /** What a price breakdown calls its VAT, on screen and on paper. */
@@ -68,8 +68,8 @@ export function lineRemarks(language, line, requested) {
 }
 
 /** "Needed by 20 January 2027", or nothing for a request that names no day. */
-export function neededByText(language, { neededBy, shop }) {
+export function neededByText(language, { neededBy }) {
   if (!neededBy) return '';
-  const day = formatShopTime(fromShopTime(neededBy, shop.timezone), 'date', language);
+  const day = dateText(language, neededBy);
   return stringsIn(language, 'quotes')('quote.neededBy', { day });
 }

@@ -13,7 +13,7 @@ import {
   priceBreakdown,
 } from '@lukluk/domain/quotes/wording';
 import { visibleLine } from '@lukluk/domain/text/visibleLine';
-import { formatShopTime, fromShopTime } from '@lukluk/domain/time/shopTime';
+import { dateText } from '@lukluk/domain/time/shopTime';
 import compact from 'lodash/compact.js';
 import truncate from 'lodash/truncate.js';
 import { stringsIn } from '../../plumbing/strings.js';
@@ -52,7 +52,7 @@ function quotationFacts(request, language) {
   return {
     total: headlineTotal(request),
     breakdown: indented(rows.map((row) => t('messages:quotes.figure', row))),
-    lastDay: formatShopTime(fromShopTime(quotation.validUntil, shop.timezone), 'date', language),
+    lastDay: dateText(language, quotation.validUntil),
     reason: quotation.refusalReason ? t(`refusalReasons.${quotation.refusalReason}`) : '',
   };
 }

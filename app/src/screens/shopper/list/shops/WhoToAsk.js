@@ -2,7 +2,7 @@ import { dotted } from '@lukluk/domain/catalog/wording';
 import { MAX_OFFERS } from '@lukluk/domain/comparisons/limits';
 import { hasRoomFor } from '@lukluk/domain/lists/askedSoFar';
 import { replyTimeText } from '@lukluk/domain/quotes/waiting';
-import { memo, useState } from 'react';
+import { memo, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import useLatestCallback from 'use-latest-callback';
 import { ShopLogo } from '../../../../components/catalog/ShopLogo';
@@ -74,6 +74,8 @@ function AwaitedShops({ query, hasSome }) {
 export function WhoToAsk({ list, shops: { stockists, ticked, asked, pending }, onChange }) {
   const { t } = useTranslation('lists');
   const [isFinding, setFinding] = useState(false);
+  // A new item shows first, and each shop's count after it.
+  const itemCount = useDeferredValue(list.items.length);
   const tickedIds = ticked.map(({ shop }) => shop.id);
   const askedIds = asked.open.map(({ shop }) => shop.id);
   const toggle = useLatestCallback((shopId) =>
@@ -117,7 +119,7 @@ export function WhoToAsk({ list, shops: { stockists, ticked, asked, pending }, o
             <StockistRow
               key={stockist.shop.id}
               shop={stockist.shop}
-              itemCount={list.items.length}
+              itemCount={itemCount}
               listedCount={stockist.listedCount}
               similarCount={stockist.similarCount}
               lastRequest={asked.requests.findLast(({ shop }) => shop.id === stockist.shop.id)}
