@@ -6,7 +6,6 @@ import { findWords } from './compareWords.js';
 import { wordDifference } from './differences.js';
 import { isCloseTo } from './meanings.js';
 import { readName } from './readName.js';
-import { onceForEach } from './remember.js';
 import { isUnknownWord } from './spelling.js';
 
 const LEAST_RELATED = 0.3;
@@ -21,18 +20,12 @@ export function readNames({ nameEn, nameFr }) {
   return names;
 }
 
-const measuresOfEach = onceForEach((names) =>
-  names.map((name) => {
-    const others = names.filter((other) => other !== name).flatMap(({ measures }) => measures);
-    return [...name.measures, ...compareMeasures(name.measures, others).extra];
-  }),
-);
-
 /** One of a product's names, with the measures that only its other name gives. */
-const withAllMeasures = (name, names) => ({
-  ...name,
-  measures: measuresOfEach(names)[names.indexOf(name)],
-});
+function withAllMeasures(name, names) {
+  const other = names.find((one) => one !== name);
+  const more = other ? compareMeasures(name.measures, other.measures).extra : [];
+  return more.length > 0 ? { ...name, measures: [...name.measures, ...more] } : name;
+}
 
 const isQuality = ({ term }) => term.kind !== null && term.kind !== 'thing' && term.kind !== 'pack';
 
@@ -102,14 +95,20 @@ function relationOf(best) {
  * `otherThing`, or `unclear` where too few agree.
  */
 export function verdictOn(wantedNames, offeredNames) {
-  const [best, ...others] = wantedNames
-    .flatMap((wanted) => offeredNames.map((offered) => compareWording(wanted, offered)))
+  const pairs = wantedNames.flatMap((wanted) => offeredNames.map((offered) => [wanted, offered]));
+  // Where both have two names, those in different languages can only raise objections.
+  const crossed = pairs.length === 4 ? pairs.splice(1, 2) : [];
+  const compare = ([wanted, offered]) => compareWording(wanted, offered);
+  const [best, ...others] = pairs
+    .map(compare)
     .sort((a, b) => scoreOf(b) - scoreOf(a) || isOneLanguage(b) - isOneLanguage(a));
 
   const wordDifferences =
     best.differences.length > 0
       ? best.differences
-      : others.flatMap((pair) => objectionsOf(pair, wantedNames, offeredNames)).slice(0, 1);
+      : [...others, ...crossed.map(compare)]
+          .flatMap((pair) => objectionsOf(pair, wantedNames, offeredNames))
+          .slice(0, 1);
   const sizes = compareSizes(
     withAllMeasures(best.wanted, wantedNames),
     withAllMeasures(best.offered, offeredNames),

@@ -1,16 +1,13 @@
 import { fold } from '../text/fold.js';
-import { onceForEach, remembering } from './remember.js';
+import { remembering } from './remember.js';
 
-const BETWEEN_WORDS = /[\s!-/:-@[-`{-~’“”«»–—]+/;
+const WORD = /[^\s!-/:-@[-`{-~’“”«»–—]+/g;
 
 const folded = remembering(fold);
 
-const spellingsIn = onceForEach(
-  ({ text }) => new Map(text.split(BETWEEN_WORDS).map((written) => [folded(written), written])),
-);
-
 /** A word of a name as its writer spelt it, with capitals and accents. */
-export const asWritten = (name, { text }) => spellingsIn(name).get(text) ?? text;
+export const asWritten = (name, { text }) =>
+  name.text.match(WORD)?.findLast((written) => folded(written) === text) ?? text;
 
 /** Neither a trade word, a code nor a brand. Brands have capitals, where a name has both cases. */
 export const isUnknownWord = (name, { kind, role, head }) =>

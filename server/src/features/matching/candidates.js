@@ -14,8 +14,8 @@ function shortlistShops(index, name, ownShopId) {
   const { full, near, scoreOf } = findMatches(index, name, sight, { alwaysGuess: true });
   const byShop = new Map();
   for (const slot of full.concat(near(LEAST_SHARE))) {
-    const score = scoreOf(slot);
-    if (score < LEAST_SCORE || !(inStock[slot] || ownShopId)) continue;
+    const score = inStock[slot] || ownShopId ? scoreOf(slot) : 0;
+    if (score < LEAST_SCORE) continue;
     const { shopId } = shelf[slot];
     let best = byShop.get(shopId);
     if (!best) byShop.set(shopId, (best = new Shortlist(MOST_FROM_A_SHOP)));

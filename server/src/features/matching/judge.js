@@ -2,6 +2,7 @@
 import { isOtherThing } from '@lukluk/domain/matching/fits';
 import { readNames, verdictOn } from '@lukluk/domain/names/compareNames';
 import { meanTheSame } from '@lukluk/domain/names/meanings';
+import { remembering } from '@lukluk/domain/names/remember';
 import { sideBySide } from '@lukluk/domain/names/unitPacks';
 import orderBy from 'lodash/orderBy.js';
 import sumBy from 'lodash/sumBy.js';
@@ -25,8 +26,10 @@ const LEAST_WITH_A_CODE = 0.2;
 // What sets apart products that are much alike.
 const SIGNS = { sameCode: 0.15, otherCode: -0.2, sameMake: 0.08, otherColour: -0.12, misfit: -0.1 };
 
+const lettersOf = remembering(runTogether);
+
 function featuresOf(names) {
-  const pieces = names.flatMap(({ text }) => piecesOf(text).map(runTogether));
+  const pieces = names.flatMap(({ text }) => piecesOf(text).map(lettersOf));
   const [lead] = names[0].terms;
   return {
     letters: pieces.join(''),

@@ -9,7 +9,7 @@ import { judge } from './judge.js';
 
 // Comparing two names costs as much as searching a thousand, so only the likeliest are compared.
 const SHOPS_COMPARED = 16;
-const NAMES_COMPARED = 48;
+const NAMES_COMPARED = 36;
 
 // Lists take turns item by item, so that however many come, other requests are answered between.
 const turns = pLimit(1);

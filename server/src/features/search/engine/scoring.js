@@ -40,40 +40,39 @@ function emptyTable(number, slots) {
   return tables[number].fill(0, 0, slots);
 }
 
-function notePostings({ hits, slots }, postings, lowestPlace, hitAt) {
-  for (let at = 0; at < postings.length; at++) {
-    const slot = slotOf(postings[at]);
-    const place = placeOf(postings[at]);
-    if (place < lowestPlace || hits[slot] >= hitAt[place]) continue;
-    if (hits[slot] === 0) slots.push(slot);
-    hits[slot] = hitAt[place];
-  }
+function note(found, slot, hit) {
+  const before = found.hits[slot];
+  if (before >= hit) return;
+  if (before === 0) found.slots.push(slot);
+  if (before < MEETS && hit >= MEETS) found.meeting++;
+  found.hits[slot] = hit;
 }
 
-function noteShelf({ hits, slots }, shelf, hit) {
-  for (const slot of shelf.slots) {
-    if (hits[slot] === 0) slots.push(slot);
-    if (hits[slot] < hit) hits[slot] = hit;
-  }
+function notePostings(found, postings, hitAt) {
+  for (let at = 0; at < postings.length; at++)
+    note(found, slotOf(postings[at]), hitAt[placeOf(postings[at])]);
 }
 
-/** A clue's `hits` by slot, and the `slots` that have one. */
+function noteShelf(found, { slots }, hit) {
+  for (const slot of slots) note(found, slot, hit);
+}
+
+/** A clue's `hits` by slot, the `slots` that have one, and how many of those are `meeting` it. */
 function findHits(index, { readings, isRequired, isThing, length }, sight, hits) {
-  const found = { hits, slots: [], isRequired, isThing, length };
+  const found = { hits, slots: [], meeting: 0, isRequired, isThing, length };
   for (const reading of readings) {
     const { postings, shelves, lowestPlace } = lookUp(index, reading, sight);
-    const hitAt = CREDIT_BY_PLACE.map((_, place) => hitOf(reading, place));
-    notePostings(found, postings, lowestPlace, hitAt);
+    const hitAt = CREDIT_BY_PLACE.map((_, place) =>
+      place < lowestPlace ? 0 : hitOf(reading, place),
+    );
+    notePostings(found, postings, hitAt);
     for (const shelf of shelves) noteShelf(found, shelf, hitAt[PLACE.surroundings]);
   }
   return found;
 }
 
-function rarityOf({ hits, slots }, products) {
-  let meeting = 0;
-  for (let at = 0; at < slots.length; at++) if (hits[slots[at]] >= MEETS) meeting++;
-  return Math.log(2 + products / (meeting || slots.length || 1));
-}
+const rarityOf = ({ meeting, slots }, products) =>
+  Math.log(2 + products / (meeting || slots.length || 1));
 
 function meetsAll(required, slot) {
   for (let at = 0; at < required.length; at++) if (required[at].hits[slot] < MEETS) return false;

@@ -63,8 +63,9 @@ export function createShelves(vocabulary) {
   }
 
   /** @returns {Shelf} */
-  function shelfFor({ businessId: shopId, categoryId, visible, listed }) {
-    const { shelves } = shopWith(shopId);
+  function shelfFor({ businessId, categoryId, visible, listed }) {
+    // One string for all of a shop's shelves, which is quicker to compare than its copies.
+    const { id: shopId, shelves } = shopWith(businessId);
     const key = `${categoryId} ${visible}`;
     if (!shelves.has(key))
       shelves.set(key, {

@@ -60,8 +60,9 @@ export function createVocabulary() {
       const shareOf = (number) => (2 * shared[number]) / (typed.length + words[number].length + 2);
       const nearest = sharingTwo
         .filter((number) => shareOf(number) >= LEAST_SHARED_PAIRS)
-        .sort((a, b) => shareOf(b) - shareOf(a) || (words[a] < words[b] ? -1 : 1))
-        .map((number) => words[number]);
+        .map((number) => ({ word: words[number], share: shareOf(number) }))
+        .sort((a, b) => b.share - a.share || (a.word < b.word ? -1 : 1))
+        .map(({ word }) => word);
       return [...new Set([...(bySound.get(soundOf(typed)) ?? []), ...nearest])];
     },
   };
