@@ -23,6 +23,13 @@ async function assertGives(file, fields, products) {
   return { shop, report };
 }
 
+it('the title of a printed report is no category', async () => {
+  for (const pageTop of ['Page 2', 'Stock listing - page 2']) {
+    const lines = ['Stock as at 01/01/2027', 'Name,Price', 'Axe,900', pageTop, 'Name,Price', 'Saw,800'];
+    await assertGives(csv(...lines), ['nameEn', 'category'], [['Axe', ''], ['Saw', '']]);
+  }
+});
+
 describe('a workbook', () => {
   for (const folder of ['', 'libreoffice/']) {
     it(`is read from every visible sheet that has headings (${folder}sheets.xlsx)`, async () => {

@@ -57,12 +57,12 @@ function loneText({ cells }, fields) {
 const isTitle = (text) =>
   text.length <= MAX_CATEGORY_NAME_LENGTH &&
   isStorable(text) &&
-  !/\s\S+\s.*[.!]$|^\(|^page \d|\b(prices?|prix|vat|tva)\b/i.test(text);
+  !/\s\S+\s.*[.!]$|^\(|\bpage \d|\b(prices?|prix|vat|tva)\b/i.test(text);
 
 /** Where each section has its own headings, the first one's title stands above the header. */
 function firstTitle(rows, texts) {
   const above = rows.findLastIndex(({ isAbove }) => isAbove);
-  const isAnother = (text, at) => text && text !== texts[above] && rows[at + 1]?.isHeadings;
+  const isAnother = (text, at) => text && text !== texts[above] && rows[at + 1]?.isHeadings && isTitle(text);
   return texts.some(isAnother) ? rows[above] : undefined;
 }
 
