@@ -1,23 +1,26 @@
-import { useEffect, useEffectEvent, useLayoutEffect } from 'react';
+import { useEffect, useEffectEvent, useId, useLayoutEffect } from 'react';
 import { Keyboard, Modal, Platform } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { useModalTurn } from '../../platform/useModalTurn';
 
-/** The open windows, lowest first, each as `{ close }`. The browser's Back closes them in turn. */
+/** The open windows, lowest first, each as `{ id, close }`. The browser's Back closes them in turn. */
 export const useOpenWindows = create(() => ({ windows: [] }));
 
+/** Returns whether another window lies over this one. */
 function useListedAsOpen(isListed, onClose) {
+  const id = useId();
   const close = useEffectEvent(onClose);
   useEffect(() => {
     if (!isListed) return undefined;
-    const opened = { close: () => close() };
+    const opened = { id, close: () => close() };
     useOpenWindows.setState(({ windows }) => ({ windows: [...windows, opened] }));
     return () =>
       useOpenWindows.setState(({ windows }) => ({
         windows: windows.filter((other) => other !== opened),
       }));
-  }, [isListed]);
+  }, [id, isListed]);
+  return useOpenWindows(({ windows }) => windows.slice(0, -1).some((open) => open.id === id));
 }
 
 /**
@@ -25,7 +28,7 @@ function useListedAsOpen(isListed, onClose) {
  * insets. `isStep` says that `useStep` opened it, and so has put it in the history already.
  */
 export function FullWindow({ title, transparent, isStep = false, onClose, children }) {
-  useListedAsOpen(!isStep, onClose);
+  const isCovered = useListedAsOpen(!isStep, onClose);
 
   // A keyboard that is up already would cover the modal, which never hears of it.
   useLayoutEffect(() => {
@@ -42,6 +45,7 @@ export function FullWindow({ title, transparent, isStep = false, onClose, childr
       // While a modal fades, iOS ignores calls to open or close another, and the screen freezes.
       animationType={Platform.OS === 'android' ? 'fade' : 'none'}
       aria-label={title}
+      aria-hidden={isCovered}
       onRequestClose={onClose}
     >
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>{children}</SafeAreaProvider>

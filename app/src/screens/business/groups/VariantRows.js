@@ -1,3 +1,4 @@
+import { optionLabel } from '@lukluk/domain/catalog/variants/wording';
 import { dotted } from '@lukluk/domain/catalog/wording';
 import { useTranslation } from 'react-i18next';
 import { NumberField, TextField, useFieldTraits, useFormField } from '../../../components/form';
@@ -13,6 +14,7 @@ import {
   Text,
   useLayout,
 } from '../../../components/kit';
+import { useLanguage } from '../../../stores/preferences';
 import { TOUCH_SIZE } from '../../../theme/tokens';
 import { OWN_FIELDS } from './groupValues';
 
@@ -98,7 +100,9 @@ export function VariantRows({ form, priceHint }) {
   const styles = useStyles();
   const { isWide } = useLayout();
   const { value: rows, error, onChange } = useFormField('variants');
-  const { value: optionNames, error: optionsError } = useFormField('optionNames');
+  const language = useLanguage();
+  const { value: typedNames, error: optionsError } = useFormField('optionNames');
+  const optionNames = typedNames.map((name) => optionLabel(language, name));
   const headings = [...optionNames, ...OWN_FIELDS.map((path) => t(`inventory:fields.${path}`))];
   const removerOf = (row) => () => onChange(rows.filter((other) => other !== row));
   useListTraits(form);

@@ -15,6 +15,10 @@ export function priceRange({ priceVt, variants }) {
   return prices[0] === null ? null : [...new Set(prices)].map(formatNumber).join(' – ');
 }
 
+/** Under its group, a variant goes by its options, which the cut of a long name would lose. */
+export const shownName = (kind, name, { optionValues }) =>
+  kind === 'variant' && optionValues ? optionValues.join(', ') : name;
+
 export function Thumbnail({ product: { imageUrls, variants, group }, size }) {
   const { radius } = useTheme();
   return (

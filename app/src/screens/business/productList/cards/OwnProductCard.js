@@ -13,7 +13,7 @@ import {
   Touchable,
 } from '../../../../components/kit';
 import { toEditor } from '../CatalogLinks';
-import { Marks, priceRange, Thumbnail, VisibleSwitch } from '../rowParts';
+import { Marks, priceRange, shownName, Thumbnail, VisibleSwitch } from '../rowParts';
 
 export const OwnProductCard = memo(function OwnProductCard({
   rowKey,
@@ -50,8 +50,8 @@ export const OwnProductCard = memo(function OwnProductCard({
         {isSelecting && <TickBox isTicked={tick} />}
         <Thumbnail product={product} size={kind === 'variant' ? 40 : 56} />
         <Stack gap="xxs" grow>
-          <Text variant="label" numberOfLines={2}>
-            {name}
+          <Text variant="label" numberOfLines={4}>
+            {shownName(kind, name, product)}
           </Text>
           {facts ? (
             <Text variant="small" color="muted" numberOfLines={2}>

@@ -7,7 +7,7 @@ import { useNameOf } from '../../../../components/catalog/hooks';
 import { Badge, Checkbox, makeStyles, Text, Touchable } from '../../../../components/kit';
 import { TOUCH_SIZE } from '../../../../theme/tokens';
 import { toEditor } from '../CatalogLinks';
-import { Marks, priceRange, Thumbnail, VisibleSwitch } from '../rowParts';
+import { Marks, priceRange, shownName, Thumbnail, VisibleSwitch } from '../rowParts';
 import { Cell, ROW_HEIGHT } from './columns';
 import { NumberCell } from './NumberCell';
 
@@ -74,14 +74,14 @@ export const TableRow = memo(function TableRow({
         />
       </Cell>
       <Cell column="name">
-        <Touchable to={toEditor(business.id, product.id)} style={[styles.link, styles[kind]]}>
+        <Touchable label={name} to={toEditor(business.id, product.id)} style={[styles.link, styles[kind]]}>
           <Thumbnail product={product} size={kind === 'variant' ? 28 : 38} />
           <Text
             variant={kind === 'variant' ? 'body' : 'strong'}
             numberOfLines={2}
             style={styles.name}
           >
-            {name}
+            {shownName(kind, name, product)}
           </Text>
         </Touchable>
         {isGroup && (
