@@ -25,8 +25,22 @@ async function assertGives(file, fields, products) {
 
 it('the title of a printed report is no category', async () => {
   for (const pageTop of ['Page 2', 'Stock listing - page 2']) {
-    const lines = ['Stock as at 01/01/2027', 'Name,Price', 'Axe,900', pageTop, 'Name,Price', 'Saw,800'];
-    await assertGives(csv(...lines), ['nameEn', 'category'], [['Axe', ''], ['Saw', '']]);
+    const lines = [
+      'Stock as at 01/01/2027',
+      'Name,Price',
+      'Axe,900',
+      pageTop,
+      'Name,Price',
+      'Saw,800',
+    ];
+    await assertGives(
+      csv(...lines),
+      ['nameEn', 'category'],
+      [
+        ['Axe', ''],
+        ['Saw', ''],
+      ],
+    );
   }
 });
 

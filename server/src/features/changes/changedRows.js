@@ -10,6 +10,11 @@ export const isRecordedRow = ({ key }) =>
     ' and ',
   );
 
+/** The columns in which `t` is not as `recorded`. Most rows have none, and need not become JSON. */
+export const columnsUnlike = (recorded) => sql`
+  case when jsonb_populate_record(t, ${recorded}) = t then '{}'
+    else differing_columns(${recorded}, to_jsonb(t)) end`;
+
 /** The columns of `t` that a machine's translation wrote, which is no one's edit. */
 function translatedColumns({ rules }) {
   const names = rules
@@ -27,7 +32,7 @@ export async function removeNewRows(tx, change, table) {
       delete from ${raw(table.name)} t using changed_rows r
       where ${isRecordOf(change, table)} and ${isRecordedRow(table)} and r.before is null
         and r.after is not null
-        and differing_columns(r.after, to_jsonb(t)) <@ ${translatedColumns(table)}
+        and ${columnsUnlike(sql`r.after`)} <@ ${translatedColumns(table)}
         and (${table.isInUse ?? sql`false`}) is false
       returning 1
     ) select count(*)::int from removed`);
@@ -48,7 +53,7 @@ export function countKept(tx, change, table) {
       ) filter (where before is not null), 0) as fields
     from (
       select before, t is null as is_gone,
-        differing_columns(before - bookkeeping_columns(), to_jsonb(t)) as differing
+        ${columnsUnlike(sql`before - bookkeeping_columns()`)} as differing
       from changed_rows r left join ${raw(table.name)} t on ${isRecordedRow(table)}
       where ${isRecordOf(change, table)} offset 0
     ) compared`);

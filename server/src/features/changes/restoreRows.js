@@ -1,7 +1,7 @@
 // Puts back the rows of one table that a change edited or deleted. They are first drafted in the
 // temporary table `wanted`, where the rules of tables.js can judge them all at once.
 import sql, { join, raw } from 'sql-template-tag';
-import { isRecordedRow, isRecordOf } from './changedRows.js';
+import { columnsUnlike, isRecordedRow, isRecordOf } from './changedRows.js';
 
 const listOf = (columns, prefix = '') => join(columns.map((column) => raw(`${prefix}"${column}"`)));
 
@@ -36,7 +36,7 @@ async function draft(tx, change, table) {
     select restored.*, edited_since, r.after is null as was_deleted
     from changed_rows r
     left join ${raw(table.name)} t on ${isRecordedRow(table)}
-    cross join differing_columns(r.after, to_jsonb(t)) edited_since
+    cross join lateral (select ${columnsUnlike(sql`r.after`)} as edited_since offset 0) compared
     cross join jsonb_populate_record(t, r.before - edited_since) restored
     where ${isRecordOf(change, table)} and r.before is not null and (r.after is null) = (t is null)`);
   await tx.rows(sql`alter table wanted add primary key (${listOf(table.key)})`);

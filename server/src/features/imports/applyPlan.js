@@ -3,6 +3,7 @@ import { CELL_FIELDS } from '@lukluk/domain/imports/priceLists';
 import chunk from 'lodash/chunk.js';
 import partition from 'lodash/partition.js';
 import snakeCase from 'lodash/snakeCase.js';
+import unzip from 'lodash/unzip.js';
 import sql, { raw } from 'sql-template-tag';
 import { jsonb } from '../../plumbing/db/fragments.js';
 import { saveGroups, storeGroups } from '../catalog/variants/groups.js';
@@ -30,17 +31,32 @@ function asRecords(products) {
   return { records: jsonb(records), columns: raw(['', ...given].join(', ')) };
 }
 
+/** New rows get their ids first, so that others can name them. */
+async function reserveIds(tx, table, count) {
+  const { ids } = await tx.row(sql`
+    select array(select nextval(${`${table}_id_seq`}) from generate_series(1, ${count})) as ids`);
+  return ids;
+}
+
 /** Stores categories after their siblings, in the file's order, and gives each its `id`. */
 async function insertCategories(tx, businessId, categories) {
-  for (const category of categories) {
-    const { parent, nameEn, nameFr } = category;
-    const { id } = await tx.row(sql`
-      insert into categories (business_id, parent_id, name_en, name_fr, sort_order)
-      select ${businessId}, ${parent.id}, ${nameEn}, ${nameFr}, coalesce(max(sort_order), 0) + 1
-      from categories where business_id = ${businessId} and parent_id is not distinct from ${parent.id}
-      returning id`);
-    category.id = id;
-  }
+  if (categories.length === 0) return;
+  const ids = await reserveIds(tx, 'categories', categories.length);
+  categories.forEach((category, at) => Object.assign(category, { id: ids[at] }));
+  const rows = categories.map(({ id, parent, nameEn, nameFr }) => [id, parent.id, nameEn, nameFr]);
+  const [, parentIds, english, french] = unzip(rows);
+  await tx.rows(sql`
+    insert into categories (id, business_id, parent_id, name_en, name_fr, sort_order)
+    overriding system value
+    select id, ${businessId}, parent_id, name_en, name_fr,
+      coalesce(last, 0) + row_number() over (partition by parent_id order by id)
+    from unnest(${ids}::bigint[], ${parentIds}::bigint[], ${english}::text[], ${french}::text[])
+      given (id, parent_id, name_en, name_fr)
+    left join (
+      select coalesce(parent_id, 0) as parent, max(sort_order) as last
+      from categories where business_id = ${businessId} group by 1
+    ) siblings on parent = coalesce(parent_id, 0)
+    order by id`);
 }
 
 function insertProducts(tx, products, { businessId, now }) {
@@ -58,13 +74,6 @@ function updateProducts(tx, changes, { now }) {
     set (version ${columns}) = (select version + 1 ${columns} from jsonb_populate_record(p, given)),
       updated_at = ${now}
     from jsonb_array_elements(${records}) given where p.id = (given ->> 'id')::bigint`);
-}
-
-/** New products get their ids first, so that their groups and notes can name them. */
-async function reserveIds(tx, steps) {
-  const { ids } = await tx.row(sql`
-    select array(select nextval('products_id_seq') from generate_series(1, ${steps.length})) as ids`);
-  steps.forEach((step, at) => Object.assign(step, { newId: ids[at] }));
 }
 
 const idOf = ({ product, newId }) => product?.id ?? newId;
@@ -118,7 +127,8 @@ export async function applyPlan(tx, plan, context) {
 
   const defaults = { ...PRODUCT_DEFAULTS, stock: defaultStock };
   for (const steps of chunk(plan.created, ROWS_A_STATEMENT)) {
-    await reserveIds(tx, steps);
+    const ids = await reserveIds(tx, 'products', steps.length);
+    steps.forEach((step, at) => Object.assign(step, { newId: ids[at] }));
     await insertProducts(
       tx,
       steps.map((step) => ({ ...defaults, ...toProduct(step), ...places.get(step) })),

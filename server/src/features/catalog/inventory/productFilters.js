@@ -30,12 +30,12 @@ export const passesFilters = (shopId, filters) =>
     ...checksOf(shopId, filters),
   ]);
 
-async function readPassingIds(db, shopId, filters, among) {
-  if (among?.length === 0) return [];
+async function readPassingIds(db, shopId, filters, matchingIds) {
+  if (matchingIds?.length === 0) return [];
   const { ids } = await db.row(sql`
     select coalesce(json_agg(product_id::text order by product_id), '[]') as ids
     from product_index i
-    where ${every([passesFilters(shopId, filters), among && sql`product_id = any (${idArray(among)})`])}`);
+    where ${every([passesFilters(shopId, filters), matchingIds && sql`product_id = any (${idArray(matchingIds)})`])}`);
   return ids;
 }
 

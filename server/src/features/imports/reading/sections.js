@@ -62,7 +62,8 @@ const isTitle = (text) =>
 /** Where each section has its own headings, the first one's title stands above the header. */
 function firstTitle(rows, texts) {
   const above = rows.findLastIndex(({ isAbove }) => isAbove);
-  const isAnother = (text, at) => text && text !== texts[above] && rows[at + 1]?.isHeadings && isTitle(text);
+  const isAnother = (text, at) =>
+    text && text !== texts[above] && rows[at + 1]?.isHeadings && isTitle(text);
   return texts.some(isAnother) ? rows[above] : undefined;
 }
 

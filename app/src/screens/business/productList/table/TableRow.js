@@ -74,7 +74,11 @@ export const TableRow = memo(function TableRow({
         />
       </Cell>
       <Cell column="name">
-        <Touchable label={name} to={toEditor(business.id, product.id)} style={[styles.link, styles[kind]]}>
+        <Touchable
+          label={name}
+          to={toEditor(business.id, product.id)}
+          style={[styles.link, styles[kind]]}
+        >
           <Thumbnail product={product} size={kind === 'variant' ? 28 : 38} />
           <Text
             variant={kind === 'variant' ? 'body' : 'strong'}
