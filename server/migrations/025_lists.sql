@@ -121,21 +121,21 @@ create function fresh_cards(ids bigint[]) returns setof card_index language sql 
     visible, in_stock, featured, true, sort_name_en, sort_name_fr
   from product_prices where product_id = any (ids)
   union all
-  select card_id, product_id, g.business_id, category_id, deal_id, starts_at, ends_at, payable_vt,
+  select g.id, product_id, business_id, category_id, deal_id, starts_at, ends_at, payable_vt,
     'group', visible, in_stock, featured,
     payable_vt <= min(regular_payable_vt)
-      over (partition by card_id, category_id, visible order by in_stock desc),
-    coalesce(keys.english, keys.french), coalesce(keys.french, keys.english)
-  from product_groups g,
-    lateral (select sort_key_of(g.name_en), sort_key_of(g.name_fr) offset 0) keys (english, french),
-    lateral (
-      select distinct on (category_id, visible, in_stock, featured, deal_ids, deal_id) price.*,
-        array(select deal_id from deal_prices where product_id = variant.id order by 1) as deal_ids
-      from (select id from products where group_id = g.id) variant,
-        lateral (select * from product_prices where product_id = variant.id offset 0) price
-      order by category_id, visible, in_stock, featured, deal_ids, deal_id, payable_vt, product_id
-    ) cheapest
-  where g.id = any (ids) and card_id = g.id
+      over (partition by g.id, category_id, visible order by in_stock desc),
+    coalesce(g.english, g.french), coalesce(g.french, g.english)
+  from (
+    select id, sort_key_of(name_en) as english, sort_key_of(name_fr) as french
+    from product_groups where id = any (ids) offset 0
+  ) g, lateral (
+    select distinct on (category_id, visible, in_stock, featured, deal_ids, deal_id) price.*,
+      array(select deal_id from deal_prices where product_id = variant.id order by 1) as deal_ids
+    from (select id from products where group_id = g.id) variant,
+      lateral (select * from product_prices where product_id = variant.id offset 0) price
+    order by category_id, visible, in_stock, featured, deal_ids, deal_id, payable_vt, product_id
+  ) cheapest
 $$;
 
 insert into card_index select * from fresh_cards(
