@@ -80,6 +80,19 @@ it('names the same thing in another pack before another thing that more shops ha
   assert.equal(availabilityOf(item, foundFor(findings, item), findings.shops).nearest, smaller);
 });
 
+it('ticks the shops of one town for a pasted list, before one on another island', () => {
+  const list = listOf('2 rice');
+  const stockists = ['Port Vila', 'Luganville', 'Port Vila', 'Port Vila'].map((town, at) => ({
+    shop: { ...shop(`${at + 1}`), town },
+    matches: [[match('1', 'Rice', 'sure')]],
+  }));
+  const ticked = tickedAmong(stockistsOf(findingsOf(list, stockists), list.items), list, NOBODY);
+  assert.deepEqual(
+    ticked.map((each) => each.shop.id),
+    ['1', '3', '4'],
+  );
+});
+
 describe('what a shop is asked', () => {
   it('has every line: sure matches with their multi-buys, and the rest by name', () => {
     const tuna = match('1', 'Tuna', 'sure', { bundles: [{ qty: 3, priceVt: 500 }] });

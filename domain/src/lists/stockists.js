@@ -82,15 +82,16 @@ export function stockistsOf(findings, items) {
     .sort((a, b) => promiseOf(b) - promiseOf(a));
 }
 
-/** Of the shops with at least half as much as the best, those of the same town come first. */
+/** Of the shops with at least half as much as the best, those of the list's town, or else the best's, come first. */
 function suggestedIds(stockists, { town, firstIds, exceptIds }, asked) {
   const passedOver = [...firstIds, ...exceptIds, ...asked.requests.map(({ shop }) => shop.id)];
+  const isNear = ({ shop }) => shop.town === (town || stockists[0].shop.town);
   const others = stockists
     .filter(
       (stockist) => promiseOf(stockist) > 0 && promiseOf(stockist) >= promiseOf(stockists[0]) / 2,
     )
     .filter(({ shop }) => !passedOver.includes(shop.id))
-    .sort((a, b) => (b.shop.town === town) - (a.shop.town === town));
+    .sort((a, b) => isNear(b) - isNear(a));
   return [...firstIds, ...others.slice(0, SHOPS_SUGGESTED).map(({ shop }) => shop.id)];
 }
 
