@@ -50,9 +50,10 @@ export function productsAt(now, index) {
 
   function listItemOf({ slot, match, standsForGroup }) {
     const item = productOf(slot);
+    item.match = match;
     if (standsForGroup && item.group?.variantCount > 1)
       Object.assign(item, { standsForGroup, variantOnDeal: variantOnDeal(slot) });
-    return Object.assign(item, { match });
+    return item;
   }
 
   /** Undefined if it is out of sight, or has been deleted. */

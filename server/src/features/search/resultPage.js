@@ -82,9 +82,8 @@ function pickFirst(index, search, matches, { size, after }) {
   const leaderOf = grouped && groupLeaders(products, matches, { passes, payableVt, byPrice });
   const first = new Shortlist(size, after);
   forEachHopeful(slots, floorsOf(products, search, prices), first, (slot) => {
-    if (!passes(slot)) return;
+    if ((!byPrice && -scoreOf(slot) > first.lastKey) || !passes(slot)) return;
     const key = byPrice ? priceKey(payableVt(slot), direction) : -scoreOf(slot);
-    if (key > first.lastKey) return;
     const id = products.id[slot];
     const group = grouped && products.group[slot];
     const cardId = group ? group.id : id;

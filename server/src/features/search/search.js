@@ -5,13 +5,8 @@ import { shelvesOfCategory } from './categoryFilter.js';
 import { productsAt } from './productsAt.js';
 import { pickResultPage } from './resultPage.js';
 
-/** A page of the listed products that match, priced as of `now`. */
-export async function searchProducts({ db, searchIndex }, query, now) {
-  const { q, shop, category, deal, inStock, grouped, sort, cursor, limit } = query;
-  const shopId = !shop || isId(shop) ? shop : (await findListedShop(db, shop, now))?.id;
-  if (shop && !shopId) return wholeList([]);
-
-  const index = await searchIndex.current(shopId);
+function pageOf(index, shopId, query, now) {
+  const { q, category, deal, inStock, grouped, sort, cursor, limit } = query;
   const page = pickResultPage(index, {
     text: q,
     sight: { shopId },
@@ -26,4 +21,12 @@ export async function searchProducts({ db, searchIndex }, query, now) {
     limit,
   });
   return { ...page, items: page.items.map(productsAt(now, index).listItemOf) };
+}
+
+/** A page of the listed products that match, priced as of `now`. */
+export async function searchProducts({ db, searchIndex }, query, now) {
+  const { shop } = query;
+  const shopId = !shop || isId(shop) ? shop : (await findListedShop(db, shop, now))?.id;
+  if (shop && !shopId) return wholeList([]);
+  return searchIndex.readCurrent(shopId, (index) => pageOf(index, shopId, query, now));
 }

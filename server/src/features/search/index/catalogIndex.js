@@ -128,6 +128,8 @@ export function createCatalogIndex() {
   }
 
   return {
+    /** Whoever changes the index replaces this. */
+    version: Symbol(),
     vocabulary,
     shelves,
     words,

@@ -63,6 +63,7 @@ export function followCatalogs(db) {
     await letOthersRun();
     if (productIds) into.setProducts(productIds, rows);
     else into.shelves.setShop(shopId, rows);
+    into.version = Symbol();
   }
 
   async function loadEach(batches, current) {

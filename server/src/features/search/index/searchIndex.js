@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { setTimeout as pause } from 'node:timers/promises';
+import { setImmediate as letOthersRun, setTimeout as pause } from 'node:timers/promises';
 import { followCatalogs } from './follower.js';
 
 const UPKEEP_MS = 5000;
@@ -15,6 +15,7 @@ export function startSearchIndex({ db, logger }) {
   const unansweredWrites = new Set();
   const stopping = new AbortController();
   let catchUp = followCatalogs(db);
+  let lastRead;
 
   function noteFailure(error) {
     if (!stopping.signal.aborted) logger.warn({ reason: error.message }, 'search index is behind');
@@ -36,16 +37,29 @@ export function startSearchIndex({ db, logger }) {
   }
   keepUp(stopping);
 
-  return {
-    /** The index, with every change so far. Given a shop, it waits for no other's products. */
-    current: (shopId) =>
-      catchUp(
-        (batch) =>
-          isShelves(batch) ||
-          ((!shopId || batch.shopId === shopId) && !unansweredWrites.has(batch.bulkWriteId)),
-      ),
+  /** The index, with every change so far. Given a shop, it waits for no other's products. */
+  const current = (shopId) =>
+    catchUp(
+      (batch) =>
+        isShelves(batch) ||
+        ((!shopId || batch.shopId === shopId) && !unansweredWrites.has(batch.bulkWriteId)),
+    );
 
-    /** The same, for a caller that needs only the names of shops and categories. */
+  return {
+    current,
+
+    /**
+     * What `read` makes of the current index. There is seldom a change, so it runs while PostgreSQL
+     * is asked for them, and again if there was one.
+     */
+    async readCurrent(shopId, read) {
+      const readAhead = () => lastRead && { version: lastRead.version, result: read(lastRead) };
+      const [index, ahead] = await Promise.all([current(shopId), letOthersRun().then(readAhead)]);
+      lastRead = index;
+      return ahead?.version === index.version ? ahead.result : read(index);
+    },
+
+    /** The index, for a caller that needs only the names of shops and categories. */
     currentShelves: () => catchUp(isShelves),
 
     /**
