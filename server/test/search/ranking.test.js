@@ -50,6 +50,7 @@ const SEARCHES = {
   butter: ['Anchor salted butter 250 g', 'Peanut butter'],
   'light globe': ['LED bulb 9 W', 'Desk globe'],
   'soft drink': ['Cola 330 ml', 'Caustic soda 500 g'],
+  gri: ['Angle grinder', 'Grey mop'],
   'N16 reo': ['Reinforcing bar 16 mm', 'Reinforcing bar 12 mm'],
   '5k litre tank': ['Water tank 5,000L', 'Water tank 500 L'],
   'parpaing de 15': ['Concrete block 150 mm', 'Concrete block 100 mm', 'Concrete block 200 mm'],

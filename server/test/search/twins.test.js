@@ -49,12 +49,22 @@ const EDITS = {
   'the deleting of a variant': () => shop.owner.delete(`${shop.path}/products/${large}`),
 };
 
+test('by price, a sale brings a dearer product to the front of a full page', async () => {
+  const other = await createShop(server);
+  for (const priceVt of [500, 600, 700]) await addProduct(other, { priceVt });
+  const { id: categoryId } = await addCategory(other);
+  const { id } = await addProduct(other, { priceVt: 900, categoryId });
+  await addDeal(other, { categoryIds: [categoryId], percentOff: 50 });
+  const { items } = await server.guest.get(`/search?shop=${other.id}&sort=price&limit=1`);
+  assert.equal(items[0].id, id);
+});
+
 for (const [name, makeEdit] of Object.entries(EDITS)) {
   test(`search gives the items of the shop's list after ${name}`, async () => {
     await makeEdit();
     for (const filters of ['sort=price', 'sort=-price&grouped=true']) {
       const { items } = await server.guest.get(`/shops/${shop.id}/products?${filters}`);
-      const found = await server.guest.get(`/search?${filters}`);
+      const found = await server.guest.get(`/search?shop=${shop.id}&${filters}`);
       assert.notEqual(items.length, 0);
       assert.deepEqual(
         found.items,

@@ -4,6 +4,7 @@ import { readName } from '@lukluk/domain/names/readName';
 import { SMALL_WORDS } from '@lukluk/domain/names/smallWords';
 import { stemOf } from '@lukluk/domain/names/stems';
 import { termOfWord } from '@lukluk/domain/names/terms';
+import { phraseOf } from '@lukluk/domain/names/tradeWords';
 import { wordsOf } from '@lukluk/domain/text/fold';
 import union from 'lodash/union.js';
 import { isTelling, LENGTH, withRepeatsMarked } from '../index/catalogIndex.js';
@@ -55,10 +56,14 @@ function beginnings({ text, stem }, isLast, vocabulary) {
   return [...stems].map((longer) => reading([longer], CREDIT.beginning, limits));
 }
 
+/** "Gri" has the stem of "gris", but is as likely the start of "grinder". */
+const isCutShort = ({ text }, { key, language }) =>
+  language === 'fr' && phraseOf([key])?.spelling === `${text}s`;
+
 /** A shop may sell a "hammer" and no "claw hammer", so a word has synonyms beside its phrase's. */
 const synonymsOf = (word, term) =>
-  union([term, termOfWord(word, term)]).flatMap(({ key, meanings }) =>
-    synonymReadings(key.split(' '), meanings),
+  union([term, termOfWord(word, term)]).flatMap((meant) =>
+    synonymReadings(meant.key.split(' '), isCutShort(word, meant) ? [] : meant.meanings),
   );
 
 function asTyped({ text }, term) {
