@@ -20,7 +20,7 @@ function FailedPictures({ uploads, count }) {
   );
 }
 
-function WhyNotSaved({ form }) {
+function WhyNotSaved({ form, advice }) {
   const { t } = useTranslation();
   const { failure, submitCount, errors, errorText, draft, dirty, merging, uploads } = form;
   const failedCount = sumOf(uploads.map((field) => field.failedCount));
@@ -32,6 +32,7 @@ function WhyNotSaved({ form }) {
     );
   }
   if (submitCount > 0 && Object.keys(errors).length > 0) {
+    if (advice) return advice;
     // A fault of the input as a whole has no field to stand beside.
     return <Notice tone="danger" message={errorText(errors.input ?? { code: 'invalid_input' })} />;
   }
@@ -41,12 +42,15 @@ function WhyNotSaved({ form }) {
   return failure && <Notice tone="danger" message={errorText(failure.error)} />;
 }
 
-/** A form's main button, under the reason why it cannot save or did not. It may sit in a footer. */
-export function SubmitButton({ form, label, grow, ...props }) {
+/**
+ * A form's main button, under the reason why it cannot save or did not. It may sit in a footer.
+ * `advice` is shown for faulty fields, where there is more to say than that they are marked.
+ */
+export function SubmitButton({ form, label, advice, grow, ...props }) {
   const { t } = useTranslation();
   // Saving now would leave out a picture that is on its way.
   const isUploading = form.uploads.some(({ isSending }) => isSending);
-  if (form.merging.pause && form.merging.disputes.length > 0) {
+  if (form.merging.isAsking) {
     return (
       <Stack gap="sm" grow={grow}>
         <Dispute form={form} />
@@ -55,7 +59,7 @@ export function SubmitButton({ form, label, grow, ...props }) {
   }
   return (
     <Stack gap="sm" grow={grow}>
-      <WhyNotSaved form={form} />
+      <WhyNotSaved form={form} advice={advice} />
       <Button
         needsNetwork
         label={isUploading ? t('inventory:pictures.uploading') : (label ?? t('actions.save'))}

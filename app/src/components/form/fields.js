@@ -4,25 +4,11 @@ import { formatNumber } from '@lukluk/domain/money/format';
 import { formatShopTime, fromShopTime } from '@lukluk/domain/time/shopTime';
 import { readAmount } from '@lukluk/domain/validation/typedNumbers';
 import { useFormikContext } from 'formik';
-import { startTransition, useCallback, useOptimistic } from 'react';
 import { useLanguage } from '../../stores/preferences';
 import { Field, Input, RadioGroup, Segmented, Select, Toggle } from '../kit';
 import { MomentInput } from './MomentInput';
+import { useEcho } from './useEcho';
 import { useFormField } from './useFormField';
-
-/** In a long form a key shows at once, and the rest of the form follows in the background. */
-function useTyping(held, onChange) {
-  const [value, echo] = useOptimistic(String(held ?? ''));
-  const echoFirst = useCallback(
-    (typed) =>
-      startTransition(() => {
-        echo(typed);
-        onChange(typed);
-      }),
-    [echo, onChange],
-  );
-  return { value, onChangeText: useFormikContext().isLong ? echoFirst : onChange };
-}
 
 /**
  * `partOf` names the field's group, where the form has its label more than once. `none` is the words
@@ -34,7 +20,9 @@ export function TextField({ name, partOf, show, none, ...props }) {
     label: dotted(partOf, props.label),
     show: (held) => (held === null ? none : withSuffix(show ? show(held) : held)),
   });
-  return <Input {...useTyping(value, onChange)} {...field} {...props} />;
+  const typing = { value: String(value ?? ''), onChangeText: onChange };
+  const echoed = useEcho(typing);
+  return <Input {...(useFormikContext().isLong ? echoed : typing)} {...field} {...props} />;
 }
 
 function numberText(typed) {

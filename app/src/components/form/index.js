@@ -13,5 +13,6 @@ export { useFieldTraits } from './fieldTraits';
 export { DraftOffer, Form } from './Form';
 export { MomentInput } from './MomentInput';
 export { SubmitButton } from './SubmitButton';
+export { useEcho } from './useEcho';
 export { useForm } from './useForm';
 export { useFormField } from './useFormField';

@@ -1,6 +1,6 @@
 import { fieldFaults } from '@lukluk/domain/validation/fieldFaults';
 import { useFormik } from 'formik';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { isRefusal } from '../../api/failures';
 import { useErrorText } from '../../i18n/errorText';
 import { newIdempotencyKey } from '../../services/once';
@@ -22,14 +22,18 @@ import { useMerging } from './useMerging';
 
 const statusAt = (version, more) => ({ version, disputes: [], unconfirmed: [], ...more });
 
-/** Takes fresher values from the server, but never over what is being typed. */
+/** Takes fresher values from the server, but never over what is being typed, or was saved since. */
 function useFreshValues({ dirty, status, resetForm }, values, version) {
-  const fresh = JSON.stringify([values, version]);
+  const fresh = useMemo(() => JSON.stringify([values, version]), [values, version]);
   const taken = useRef(fresh);
-  const isOlder = version < status.version;
+  // A version need not count up, so the later of two is the one that the form met last.
+  const met = useRef(new Set());
   useEffect(() => {
+    const order = [...met.current.add(version).add(status.version)];
+    const isOlder = order.indexOf(version) < order.indexOf(status.version);
     if (dirty || isOlder || taken.current === fresh) return;
     taken.current = fresh;
+    met.current.clear();
     resetForm({ values, status: statusAt(version, { idempotencyKey: status.idempotencyKey }) });
   });
 }
@@ -144,7 +148,8 @@ export function useForm({
   const formik = useFormik({
     initialValues,
     initialStatus,
-    validate,
+    // The last key may not be drawn yet when Enter submits. By the next tick it is.
+    validate: () => Promise.resolve().then(() => validate(latestValues.current)),
     // Formik's own check ends a tick later, and so draws the form twice for each key.
     validateOnChange: false,
     onSubmit: save,

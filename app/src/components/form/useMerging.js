@@ -51,6 +51,7 @@ export function useMerging(formik, traits, { reviewsMerges }) {
     pause,
     setPause,
     disputes,
+    isAsking: pause !== null && disputes.length > 0,
     startFrom,
     resubmit,
 
@@ -58,7 +59,7 @@ export function useMerging(formik, traits, { reviewsMerges }) {
     restore({ values: kept, base: keptBase, ...keptStatus }) {
       const [mine, base] = [kept, keptBase].map((some) => ({ ...initialValues, ...some }));
       const restored = { ...status, ...keptStatus };
-      const isBehind = restored.version < status.version;
+      const isBehind = status.version !== undefined && restored.version !== status.version;
       if (!isBehind) startFrom(base, mine, restored);
       else
         rebase(
