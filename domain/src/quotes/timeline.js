@@ -5,7 +5,7 @@ export const SIDES = ['shopper', 'shop'];
 
 export const otherSide = (side) => (side === 'shop' ? 'shopper' : 'shop');
 
-export const EVENT_KINDS = [
+const EVENT_KINDS = [
   'submitted',
   'quoted',
   'refused',

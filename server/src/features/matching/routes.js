@@ -1,7 +1,7 @@
 import * as endpoints from '@lukluk/domain/matching/endpoints';
 import * as desk from '@lukluk/domain/quotes/desk/endpoints';
 import { route } from '../../plumbing/http/route.js';
-import { findParties } from '../quotes/participants.js';
+import { inRequestsShop } from '../quotes/participants.js';
 import { findRequest } from '../quotes/requests.js';
 import { findElsewhere } from './elsewhere.js';
 import { findProductsToOffer, matchNamedLines } from './ownCatalog.js';
@@ -24,10 +24,7 @@ export const matchingRoutes = (services) => [
     desk.listOwnMatches,
     async ({ params, now }) =>
       matchNamedLines(services, await findRequest(services.db, params.requestId, now), now),
-    {
-      businessOf: async ({ params }) =>
-        (await findParties(services.db, params.requestId)).businessId,
-    },
+    inRequestsShop(services.db),
   ),
   route(desk.findProductsToOffer, ({ params, query, now }) =>
     findProductsToOffer(services, params.businessId, query.q, now),

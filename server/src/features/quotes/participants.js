@@ -24,7 +24,7 @@ export const asMember = ({ id, name, email }) => ({
   side: 'shop',
 });
 
-export async function findParties(db, requestId) {
+async function findParties(db, requestId) {
   const parties = await db.row(
     sql`
       select shopper_id, business_id, shop ->> 'name' as shop_name
@@ -34,6 +34,11 @@ export async function findParties(db, requestId) {
   if (!parties) throw notFound('request');
   return parties;
 }
+
+/** A route's options, where its permission is one in the shop of the request that it names. */
+export const inRequestsShop = (db) => ({
+  businessOf: async ({ params }) => (await findParties(db, params.requestId)).businessId,
+});
 
 /**
  * The request's shopper, or a member of its shop who has `permission`, as a Participant with the

@@ -4,7 +4,7 @@ import { blockingRoutes } from './blocking/routes.js';
 import { decideOwnRequest, nameBuyer } from './decisions.js';
 import { addMessage, markMessagesRead, MESSAGES_PER_USER } from './messages.js';
 import { markOrder } from './orders.js';
-import { asMember, findParties, requireParticipant } from './participants.js';
+import { asMember, inRequestsShop, requireParticipant } from './participants.js';
 import {
   countInbox,
   countUnread,
@@ -44,9 +44,7 @@ function shopRoutes({ db }, commit) {
   const inputOf = ({ user, params, body }) => ({ author: asMember(user), ...params, ...body });
   const act = (change, more) => (call) =>
     commit(call, change, { ...inputOf(call), ...more }).then(asSeenByShop);
-  const inItsShop = {
-    businessOf: async ({ params }) => (await findParties(db, params.requestId)).businessId,
-  };
+  const inItsShop = inRequestsShop(db);
   return [
     route(api.listInbox, ({ params, query, now }) => readInbox(db, params.businessId, query, now)),
     route(api.countInbox, ({ params, now }) => countInbox(db, params.businessId, now)),
