@@ -64,7 +64,6 @@ test('someone invited in capitals signs up in lower case, and joins', async ({
   await signInByCode(page, server, 'first.last@example.com');
   await giveContactDetails(page);
   await press(page, 'Accept');
-  await link(page, 'Banyan Hardware Manager').click();
   await expect(link(page, 'Staff: 2')).toBeVisible();
 });
 

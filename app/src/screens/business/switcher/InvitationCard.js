@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ShopLogo } from '../../../components/catalog/ShopLogo';
 import {
@@ -16,9 +17,13 @@ import { useAcceptInvitation, useDeclineInvitation } from '../../../services/mem
 
 export function InvitationCard({ invitation }) {
   const { t } = useTranslation('businesses');
+  const navigation = useNavigation();
   const { shop, role } = invitation;
   const { name } = shop;
-  const accept = useAcceptInvitation(invitation, () => toast(t('switcher.joined', { name })));
+  const accept = useAcceptInvitation(invitation, () => {
+    toast(t('switcher.joined', { name }));
+    navigation.navigate('Dashboard', { businessId: shop.id });
+  });
   const decline = useDeclineInvitation(invitation);
 
   async function askThenDecline() {
