@@ -113,7 +113,7 @@ test('a long reply has twelve lines in view, takes extras and remembers “whole
   }
   await addProduct(shop, { nameEn: 'Spanner', sku: 'SP-77', priceVt: null, stock: null });
   const shopper = await createUser(server);
-  await requestQuote(shopper, shop, lines.slice(0, 1));
+  await requestQuote(shopper, shop, lines.slice(0, 2));
   const request = await requestQuote(shopper, shop, lines, { note: 'Galvanised, please.' });
 
   const desk = await pageFor(shop.owner, COMPUTER);
@@ -210,4 +210,15 @@ test('a product that was searched for keeps its multi-buy in a reloaded reply', 
   await button(desk, 'Restore draft').click();
   await field(desk, 'Quantity: Mackerel').fill('6');
   await expect(main(desk)).toContainText(/Total to pay2\s000\sVT/);
+});
+
+test('an inbox that is left open shows a new request by itself', async ({ server, pageFor }) => {
+  const shop = await createShop(server);
+  const desk = await pageFor(shop.owner, COMPUTER);
+  await desk.clock.install();
+  await desk.goto(`/business/${shop.id}/quotes`, { waitUntil: 'networkidle' });
+  await expect(desk.getByText('No requests yet')).toBeVisible();
+  await requestQuote(await createUser(server), shop, [{ name: 'Nails', qty: 1 }]);
+  await desk.clock.fastForward('01:00');
+  await expect(link(desk, /Mere Kalo.*New/)).toBeVisible();
 });

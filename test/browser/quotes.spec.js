@@ -119,6 +119,7 @@ test('a reply prices an item asked by name, notes an ended deal and survives as 
   await expect(page.getByText('Enter a whole number')).toBeVisible();
   await expect(field(page, 'Unit price: Nails')).toBeFocused();
   await field(page, 'Unit price: Nails').fill('200');
+  await expect(main(page)).toContainText('Total to pay1 840 VT');
 
   await page.reload();
   await button(page, 'Restore draft').click();

@@ -72,6 +72,37 @@ describe('a reply on a phone', () => {
     expect(request.quotation.lines).toMatchObject([{ productId: '1' }, { productId: '2' }]);
   });
 
+  it('marks what has no price as not available in one press, and goes on to the next', async () => {
+    const { api, request } = await apiAskedFor(
+      HAMMERS,
+      { name: 'Chalk', qty: 1 },
+      { name: 'Sand', qty: 1 },
+      { name: 'ladder', qty: 1 },
+    );
+    const body = {
+      businessId: '1',
+      deliveryMethod: 'collection',
+      lines: [{ name: 'Anchor', qty: 1 }],
+    };
+    await api.call(quotes.sendRequest, { body });
+    const { press, send } = await openReply(api);
+    await press('Send quotation');
+    await press('Take the sure match');
+    await press('Send quotation');
+    expect(await screen.findByText('2 items have no price.')).toBeVisible();
+    await press('Mark them not available');
+    await send();
+    expect(request.quotation.lines.map(({ available }) => available)).toEqual([
+      true,
+      false,
+      false,
+      true,
+    ]);
+
+    await press('Next request');
+    expect(await screen.findByText('Anchor')).toBeVisible();
+  });
+
   it('has the last quoted price on a line that is ticked available again', async () => {
     const { api, request } = await apiAskedFor(HAMMERS);
     for (const change of [{ unitPriceVt: 900 }, { available: false }]) {

@@ -12,6 +12,10 @@ export const drawnOnlyInView = (height) =>
 /** A style for what holds such rows. A flex column would measure them all at each key press. */
 export const plainColumn = Platform.select({ web: { display: 'block' } });
 
+/** Styles for a table's head that stays in view, and for the card that rounds its corners. */
+export const stickyHead = Platform.select({ web: { position: 'sticky', top: 0, zIndex: 1 } });
+export const holdingStickyHead = Platform.select({ web: { overflow: 'clip' } });
+
 /**
  * A style for a paged list under a sticky head, which must not cover the row in focus. Nor may the
  * browser follow the list's end as pages arrive, since each would then ask for the next.

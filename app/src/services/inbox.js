@@ -2,7 +2,7 @@ import { staleVersion } from '@lukluk/domain/api/problem';
 import { findProductsToOffer, listOwnMatches } from '@lukluk/domain/quotes/desk/endpoints';
 import * as endpoints from '@lukluk/domain/quotes/endpoints';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useCallback } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { useApi } from '../api/ApiContext';
 import { businessKey } from './businesses';
 import {
@@ -17,6 +17,7 @@ import {
 // Matching a long list is slow work, and the catalog seldom changes while one reply is written.
 const MATCHES_FRESH_MS = 5 * 60_000;
 const SEARCH_FRESH_MS = 30_000;
+const COUNTS_CHECK_MS = 60_000;
 
 const MARK_ENDPOINTS = { ready: endpoints.markReady, handed_over: endpoints.markHandedOver };
 
@@ -31,11 +32,25 @@ export const useInbox = (businessId, filters, options) =>
     ...options,
   });
 
-export const useInboxCounts = (businessId) =>
+export const useInboxCounts = (businessId, options) =>
   useApiQuery(endpoints.countInbox, {
     queryKey: inboxKey(businessId, 'counts'),
     params: { businessId },
+    ...options,
   });
+
+/** For an inbox that stays open all day. It asks only for the counts, until one of them changes. */
+export function useKeepInboxCurrent(businessId) {
+  const client = useQueryClient();
+  const counts = useInboxCounts(businessId, { refetchInterval: COUNTS_CHECK_MS }).data;
+  const earlier = useRef(counts);
+  useEffect(() => {
+    const queryKey = inboxKey(businessId, 'lists');
+    if (earlier.current && earlier.current !== counts)
+      client.invalidateQueries({ queryKey }, { cancelRefetch: false });
+    earlier.current = counts;
+  }, [client, businessId, counts]);
+}
 
 /** Returns a function that refreshes the inbox, and its counts on the tab and the dashboard. */
 export function useRefreshInbox(businessId) {

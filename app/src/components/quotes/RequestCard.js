@@ -1,23 +1,19 @@
 import { dotted } from '@lukluk/domain/catalog/wording';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useNameOf } from '../catalog/hooks';
 import { ShopLogo } from '../catalog/ShopLogo';
 import { Badge, Card, Row, Stack, Text } from '../kit';
 import { HeadlineTotal } from './HeadlineTotal';
-import { useRequestStatus, useShopTimeText } from './hooks';
+import { useItemNames, useRequestStatus, useShopTimeText } from './hooks';
 import { StateBadge } from './StateBadge';
-
-const MOST_ITEMS_NAMED = 6;
 
 /** A request in its shopper's list. Other props go to the card. */
 export function RequestCard({ request, trailing, ...props }) {
   const { t } = useTranslation('quotes');
-  const nameOf = useNameOf();
   const { reference, shop, lines, createdAt, order, unread, unreadMessages } = request;
   const timeText = useShopTimeText(shop);
   const isOffer = useRequestStatus(request).status === 'quoted' || order !== null;
-  const itemNames = lines.slice(0, MOST_ITEMS_NAMED).map(nameOf).join(', ');
+  const itemNames = useItemNames()(lines);
   return (
     <Card gap="sm" {...props}>
       <Row gap="md">

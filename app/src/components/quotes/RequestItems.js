@@ -19,6 +19,8 @@ const askedAndOffered = (request) => [
   ...offeredExtras(request).map((offered) => ({ id: offered.id, offered })),
 ];
 
+const withoutWait = (line) => ({ ...line, offered: { ...line.offered, readyInDays: 0 } });
+
 function Reckoning({ request, document, isWhole }) {
   const { t } = useTranslation('quotes');
   const { quotation, shop, requestedTotalVt } = request;
@@ -72,7 +74,8 @@ export function RequestItems({ request, choice, showsSku }) {
   const { quotation, order, shop } = request;
   const vatMode = useVatModeText(shop);
   const takenIds = (order ?? choice)?.lineIds;
-  const lines = askedAndOffered(request);
+  const quoted = askedAndOffered(request);
+  const lines = (request.readyAt ?? request.handedOverAt) ? quoted.map(withoutWait) : quoted;
   const isShown = ({ id }) => !order || order.lineIds.includes(id);
   const notOrdered = lines.filter((line) => !isShown(line));
   const hints = [choice && t('items.untick'), headlineTotal(request) !== null && vatMode];

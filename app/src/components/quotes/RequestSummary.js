@@ -21,7 +21,7 @@ function totalKey({ order, quotation }) {
 }
 
 /** Where a request stands, for its 'shopper' or its 'shop': state, total and the shop's message. */
-export function RequestSummary({ request, side }) {
+export function RequestSummary({ request, side, children }) {
   const { t } = useTranslation('quotes');
   const styles = useStyles();
   const { shop, shopper, quotation, closedAt, readyAt, handedOverAt } = request;
@@ -72,6 +72,7 @@ export function RequestSummary({ request, side }) {
           <Text selectable>{quotation.message}</Text>
         </Stack>
       ) : null}
+      {children}
     </Card>
   );
 }

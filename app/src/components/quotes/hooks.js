@@ -1,10 +1,13 @@
 import { ORDER_MARKS, orderStage } from '@lukluk/domain/quotes/orders';
 import { allows, isHalted, isRefused, stateAt } from '@lukluk/domain/quotes/states';
 import { nameWithUnit } from '@lukluk/domain/quotes/wording';
+import { nameIn } from '@lukluk/domain/text/languages';
 import { formatShopTime, fromShopTime } from '@lukluk/domain/time/shopTime';
 import { useTranslation } from 'react-i18next';
 import { useServerNow } from '../../services/clock';
 import { useLanguage } from '../../stores/preferences';
+
+const MOST_ITEMS_NAMED = 6;
 
 function statusOf(request, now) {
   if (isRefused(request)) return 'cannotSupply';
@@ -32,6 +35,16 @@ export function useShopTimeText({ timezone }) {
 export function useLineName() {
   const language = useLanguage();
   return (line) => nameWithUnit(language, line);
+}
+
+/** Returns a function that names the first items of some lines, for a text that is cut short. */
+export function useItemNames() {
+  const language = useLanguage();
+  return (lines) =>
+    lines
+      .slice(0, MOST_ITEMS_NAMED)
+      .map((line) => nameIn(language, line))
+      .join(', ');
 }
 
 /** Says whether a document's prices hold their VAT. For a shop that charges none it is null. */

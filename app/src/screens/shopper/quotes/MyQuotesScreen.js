@@ -59,11 +59,7 @@ export function MyQuotesScreen() {
     isTicking ? (
       <TickableRequest request={item} tickedIds={tickedIds} onChange={setTickedIds} />
     ) : (
-      <RequestCard
-        request={item}
-
-        to={{ screen: 'Quote', params: { requestId: item.id } }}
-      />
+      <RequestCard request={item} to={{ screen: 'Quote', params: { requestId: item.id } }} />
     );
 
   return (

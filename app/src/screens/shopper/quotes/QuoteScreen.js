@@ -48,7 +48,7 @@ function Quote({ query }) {
   const choice = useLineChoice(request);
   const [isAccepting, setAccepting] = useState(false);
   // The outcome of a decision, or the reason why it failed, is at the top.
-  const showOutcome = () => scrollRef.current?.scrollTo({ y: 0 });
+  const showOutcome = () => scrollRef.current?.scrollTo({ y: 0, animated: false });
   const closing = useClosing(request, showOutcome);
   const hadNews = useHadNews(request);
   const refreshQuotes = useRefreshQuotes();

@@ -12,7 +12,6 @@ export function TickableRequest({ request, tickedIds, onChange }) {
   return (
     <RequestCard
       request={request}
-
       role="checkbox"
       aria-checked={isTicked}
       highlighted={isTicked}

@@ -1,6 +1,7 @@
 import { formatNumber } from '@lukluk/domain/money/format';
 import { useState } from 'react';
 import { TextInput } from 'react-native';
+import { useEcho } from '../../../../components/form';
 import { makeStyles, useTheme } from '../../../../components/kit';
 import { useControlStyles } from '../../../../components/kit/Field';
 import { targetSize } from '../../../../platform/pointer';
@@ -38,7 +39,8 @@ const ungrouped = (figure) => figure.replaceAll('\u00a0', '');
  * Shows "1150" as "1 150", except while it is typed in. Taking the focus leaves the text alone,
  * since a change would lose the selection, and the next digit would be added to the old price.
  */
-export function FigureCell({ value, onChangeText, onBlur, ...props }) {
+export function FigureCell({ onBlur, ...props }) {
+  const { value, onChangeText } = useEcho(props);
   const [typed, setTyped] = useState('');
   function change(text) {
     setTyped(text);
@@ -49,7 +51,7 @@ export function FigureCell({ value, onChangeText, onBlur, ...props }) {
     onBlur();
   }
   const shown = ungrouped(typed) === value ? typed : formatNumber(value);
-  return <Cell value={shown} onChangeText={change} onBlur={blur} {...props} />;
+  return <Cell {...props} value={shown} onChangeText={change} onBlur={blur} />;
 }
 
 const useStyles = makeStyles(({ colors, radius, space }) => ({

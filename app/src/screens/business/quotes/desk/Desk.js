@@ -8,6 +8,7 @@ import {
   Stack,
   useStep,
 } from '../../../../components/kit';
+import { useKeepInboxCurrent } from '../../../../services/inbox';
 import { InboxPane } from './InboxPane';
 import { RequestPane } from './RequestPane';
 import { useHasRoomForBoth } from './useHasDesk';
@@ -25,6 +26,7 @@ export function Desk({ businessId, requests, onRefresh }) {
   const { t } = useTranslation('desk');
   const styles = useStyles();
   const [chosenId, open, close] = useStep('open');
+  useKeepInboxCurrent(businessId);
   const hasRoomForBoth = useHasRoomForBoth();
   const firstId = useFirstToShow(requests);
   const openId = chosenId ?? (hasRoomForBoth ? firstId : undefined);

@@ -1,4 +1,3 @@
-import { FormikProvider } from 'formik';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,6 +9,8 @@ import { useOnline } from '../../../../services/connection';
 import { ReplyTerms } from '../reply/ReplyTerms';
 import { readSoFar } from '../reply/replyValues';
 import { RunningTotal } from '../reply/RunningTotal';
+import { SendReply } from '../reply/SendReply';
+import { TermsContext } from '../reply/TermsContext';
 import { useReplyForm } from '../reply/useReplyForm';
 import { LineTable } from './LineTable';
 import { Pane } from './Pane';
@@ -29,7 +30,6 @@ export function DeskReply({ request, header, beside, takesFocus, openNext }) {
   const soFar = readSoFar(form.values);
   const sendLabel = t(quotation ? 'reply.sendCorrection' : 'reply.send');
   const movesOn = openNext && !quotation;
-  const isDisputed = form.merging.pause && form.merging.disputes.length > 0;
 
   function send(thenDo) {
     if (form.isSubmitting || !isOnline) return;
@@ -56,7 +56,8 @@ export function DeskReply({ request, header, beside, takesFocus, openNext }) {
         />
       )}
       <View style={styles.submit}>
-        <SubmitButton
+        <SendReply
+          request={request}
           form={form}
           label={movesOn ? t('reply.sendAndNext') : sendLabel}
           onPress={sendAndMoveOn}
@@ -66,7 +67,7 @@ export function DeskReply({ request, header, beside, takesFocus, openNext }) {
   );
 
   return (
-    <Pane header={header} footer={isDisputed ? <SubmitButton form={form} /> : footer}>
+    <Pane header={header} footer={form.merging.isAsking ? <SubmitButton form={form} /> : footer}>
       <DraftOffer form={form} />
       <ShoppersWords request={request} />
       <SendsOnCtrlEnter onSend={sendAndMoveOn}>
@@ -76,12 +77,12 @@ export function DeskReply({ request, header, beside, takesFocus, openNext }) {
       <Row gap="md" align="flex-start" style={styles.below}>
         <SendsOnCtrlEnter onSend={sendAndMoveOn}>
           <Card gap="sm" style={styles.terms}>
-            <FormikProvider value={form}>
+            <TermsContext form={form}>
               {soFar.isRefusal && <Notice tone="warning" message={t('reply.nothingAvailable')} />}
               <Reckoning soFar={soFar} vatSetup={shop} />
               <Divider />
               <ReplyTerms request={request} />
-            </FormikProvider>
+            </TermsContext>
           </Card>
         </SendsOnCtrlEnter>
         <Stack grow>{beside}</Stack>

@@ -1,14 +1,15 @@
 import { memo, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, makeStyles, Row, Text, Touchable } from '../../../../components/kit';
-import { plainColumn } from '../../../../platform/longRows';
-import { IS_TOUCH, targetSize } from '../../../../platform/pointer';
+import { Card, makeStyles, Stack, Text } from '../../../../components/kit';
+import { holdingStickyHead, plainColumn, stickyHead } from '../../../../platform/longRows';
+import { IS_TOUCH } from '../../../../platform/pointer';
 import { ItemSearch } from '../reply/ItemSearch';
 import { LineSheet } from '../reply/LineSheet';
+import { TakeSure, useSureMatches } from '../reply/TakeSure';
 import { useReplyLines } from '../reply/useReplyLines';
 import { Cell } from './Cell';
-import { columns } from './columns';
+import { columns, HEAD_HEIGHT } from './columns';
 import { LineRow } from './LineRow';
 
 function priceHeading({ vatRegistered, pricesIncludeVat }) {
@@ -16,7 +17,7 @@ function priceHeading({ vatRegistered, pricesIncludeVat }) {
   return pricesIncludeVat ? 'priceWithVat' : 'priceBeforeVat';
 }
 
-const Heading = memo(function Heading({ column, name = column }) {
+function Heading({ column, name = column }) {
   const { t } = useTranslation('desk');
   return (
     <View role="columnheader" style={columns[column]}>
@@ -25,36 +26,32 @@ const Heading = memo(function Heading({ column, name = column }) {
       </Text>
     </View>
   );
-});
+}
 
-function Headings({ shop, sureCount, takeSure }) {
+const Headings = memo(function Headings({ shop }) {
   const { t } = useTranslation('desk');
   const styles = useStyles();
+  const spoken = (column) => (
+    <View role="columnheader" style={columns[column]}>
+      <Text numberOfLines={1} style={styles.unseen}>
+        {t(`line.${column}`)}
+      </Text>
+    </View>
+  );
   return (
     <View role="row" style={[columns.row, styles.headings]}>
-      <View role="columnheader" aria-label={t('line.available')} style={columns.available} />
+      {spoken('available')}
       <Heading column="asked" />
-      <Row role="columnheader" wrap style={columns.offered}>
-        <Text variant="caption" color="muted">
-          {t('table.offered')}
-        </Text>
-        {sureCount > 1 && (
-          <Touchable onPress={takeSure} style={styles.takeSure}>
-            <Text variant="caption" color="onBrand">
-              {t('table.takeSure', { count: sureCount })}
-            </Text>
-          </Touchable>
-        )}
-      </Row>
+      <Heading column="offered" />
       <Heading column="stock" />
       <Heading column="qty" />
       <Heading column="unitPriceVt" name={priceHeading(shop)} />
       <Heading column="readyInDays" />
       <Heading column="amount" />
-      <View role="columnheader" aria-label={t('line.more')} style={columns.more} />
+      {spoken('more')}
     </View>
   );
-}
+});
 
 /** The line after the last, where an extra is typed. */
 const NewItem = memo(function NewItem({ businessId, index, actions, inputs }) {
@@ -82,7 +79,8 @@ const NewItem = memo(function NewItem({ businessId, index, actions, inputs }) {
 export function LineTable({ request, form, takesFocus }) {
   const { t } = useTranslation('desk');
   const { businessId, shop } = request;
-  const { rows, actions, inputs, canAdd, sureCount, takeSure } = useReplyLines(request, form);
+  const { rows, actions, inputs, canAdd } = useReplyLines(request, form);
+  const sure = useSureMatches(request, form);
   // The line whose sheet is open, and the control that opened it.
   const [opened, setOpened] = useState(null);
 
@@ -96,41 +94,42 @@ export function LineTable({ request, form, takesFocus }) {
   }
 
   function takeSureAndGoOn() {
-    takeSure();
+    sure.take();
     inputs.focusSoon(0, 'unitPriceVt', 'item');
   }
 
   return (
-    <Card flush>
-      <View role="table" aria-label={t('table.title')} style={plainColumn}>
-        <Headings shop={shop} sureCount={sureCount} takeSure={takeSureAndGoOn} />
-        {rows.map((row) => (
-          <LineRow key={row.index} {...row} onOpen={setOpened} />
-        ))}
-      </View>
-      {canAdd && <NewItem index={rows.length} {...{ businessId, actions, inputs }} />}
-      {rows[opened?.index] && (
-        <LineSheet
-          businessId={businessId}
-          row={rows[opened.index]}
-          startsAtSearch={opened.from === 'item'}
-          onClose={closeSheet}
-        />
-      )}
-    </Card>
+    <Stack gap="sm">
+      {sure.count > 1 && <TakeSure sure={sure} onPress={takeSureAndGoOn} />}
+      <Card flush style={holdingStickyHead}>
+        <View role="table" aria-label={t('table.title')} style={plainColumn}>
+          <Headings shop={shop} />
+          {rows.map((row) => (
+            <LineRow key={row.index} {...row} onOpen={setOpened} />
+          ))}
+        </View>
+        {canAdd && <NewItem index={rows.length} {...{ businessId, actions, inputs }} />}
+        {rows[opened?.index] && (
+          <LineSheet
+            businessId={businessId}
+            row={rows[opened.index]}
+            startsAtSearch={opened.from === 'item'}
+            onClose={closeSheet}
+          />
+        )}
+      </Card>
+    </Stack>
   );
 }
 
 const useStyles = makeStyles(({ colors, radius, space }) => ({
-  headings: { minHeight: 32 },
-  takeSure: {
-    minHeight: targetSize(0),
-    justifyContent: 'center',
-    paddingHorizontal: space.sm,
-    paddingVertical: space.xs,
-    backgroundColor: colors.brand,
-    borderRadius: radius.pill,
+  headings: {
+    ...stickyHead,
+    minHeight: HEAD_HEIGHT,
+    backgroundColor: colors.card,
+    boxShadow: `0 1px 0 ${colors.line}`,
   },
+  unseen: { opacity: 0 },
   newItem: { padding: 6, borderTopWidth: 1, borderColor: colors.line },
   newItemInput: { textAlign: 'left', borderColor: 'transparent', borderRadius: radius.md },
 }));

@@ -15,7 +15,9 @@ function BestMatch({ row: { index, matches, actions, inputs } }) {
   const styles = useStyles();
   const offer = offerOfProduct(matches[0]);
   const name = useLineName()(offer);
-  const differences = differencesText(useLanguage(), matches[0].differences);
+  // What the product's name only adds is there to read in it.
+  const unmet = matches[0].differences.filter(({ wanted }) => wanted);
+  const differences = differencesText(useLanguage(), unmet);
   const price = offer.unitPriceVt === null ? t('search.noPrice') : formatVatu(offer.unitPriceVt);
   const details = differences || price;
   function take() {
@@ -127,6 +129,7 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
+    marginVertical: 2,
     paddingHorizontal: 6,
     backgroundColor: colors.brandSoft,
     borderRadius: radius.sm,

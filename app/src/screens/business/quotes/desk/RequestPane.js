@@ -13,9 +13,9 @@ import { Messages } from '../../../../components/quotes/Messages';
 import { RequestDetails } from '../../../../components/quotes/RequestDetails';
 import { RequestItems } from '../../../../components/quotes/RequestItems';
 import { RequestSummary } from '../../../../components/quotes/RequestSummary';
-import { useInbox, useInboxRequest } from '../../../../services/inbox';
+import { useInboxRequest } from '../../../../services/inbox';
 import { CannotSupply } from '../request/CannotSupply';
-import { ManagersOnly, useNextStep } from '../request/nextStep';
+import { ManagersOnly, useNextNew, useNextStep } from '../request/nextStep';
 import { OrderMarks } from '../request/OrderMarks';
 import { ShopperContact } from '../request/ShopperContact';
 import { DeskReply } from './DeskReply';
@@ -23,13 +23,6 @@ import { Pane } from './Pane';
 import { PaneHeader } from './PaneHeader';
 
 const FOOTERS = { mark: OrderMarks, askManager: ManagersOnly };
-
-/** The new request below this one in the inbox or, from the last, the one at the top. */
-function useNextNew({ businessId, id }) {
-  const { data = [] } = useInbox(businessId, { state: 'submitted' });
-  const others = data.filter((other) => other.id !== id && other.state === 'submitted');
-  return others.find((other) => Number(other.id) < Number(id)) ?? others[0];
-}
 
 /** Header and messages are made here, so that a key press in the form draws neither again. */
 function Answering({ query, takesFocus, onOpen, onClose }) {

@@ -1,5 +1,7 @@
 import { StyleSheet } from 'react-native';
 
+export const HEAD_HEIGHT = 32;
+
 const figure = (width) => ({ width, alignItems: 'flex-end' });
 
 /** The reply table's row, and each of its columns. */

@@ -2,14 +2,11 @@ import { dotted } from '@lukluk/domain/catalog/wording';
 import { currentDocument, orderStage } from '@lukluk/domain/quotes/orders';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useNameOf } from '../../../../components/catalog/hooks';
 import { Badge, Row, Stack, Text } from '../../../../components/kit';
 import { HeadlineTotal } from '../../../../components/quotes/HeadlineTotal';
-import { useShopTimeText } from '../../../../components/quotes/hooks';
+import { useItemNames, useShopTimeText } from '../../../../components/quotes/hooks';
 import { StateBadge } from '../../../../components/quotes/StateBadge';
 import { Waited } from './Waited';
-
-const MOST_ITEMS_NAMED = 6;
 
 /** Since when it has been the shop's turn, if it is. */
 function waitingSince(request) {
@@ -20,7 +17,7 @@ function waitingSince(request) {
 /** A request in the inbox. */
 export function InboxEntry({ request, namesItems }) {
   const { t } = useTranslation('desk');
-  const nameOf = useNameOf();
+  const namesOf = useItemNames();
   const { reference, shop, shopper, organisation, deliveryMethod, unreadMessages } = request;
   const timeText = useShopTimeText(shop);
   const { lines } = request.order ? currentDocument(request) : request;
@@ -49,7 +46,7 @@ export function InboxEntry({ request, namesItems }) {
       </Text>
       {namesItems && (
         <Text variant="small" color="muted" numberOfLines={1}>
-          {lines.slice(0, MOST_ITEMS_NAMED).map(nameOf).join(', ')}
+          {namesOf(lines)}
         </Text>
       )}
       <Row wrap gap="xs" style={styles.standing}>

@@ -3,6 +3,7 @@ import { formatVatu } from '@lukluk/domain/money/format';
 import { DETAIL_NAMES } from '@lukluk/domain/quotes/lineDetails';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useEcho } from '../../../../components/form';
 import {
   Badge,
   Button,
@@ -39,13 +40,17 @@ function Heading({ row: { values, requested }, line }) {
   return (
     <Stack gap="xxs" grow>
       <Text variant="strong">{line.offeredName}</Text>
-      <Text variant="small" color="muted">
-        {dotted(asked, line.facts, !line.isShort && stock)}
-      </Text>
+      {[asked, dotted(line.facts, !line.isShort && stock)].filter(Boolean).map((text, at) => (
+        <Text key={at} variant="small" color="muted">
+          {text}
+        </Text>
+      ))}
       <LineDetails line={readDetails(values)} badges={badges} />
     </Stack>
   );
 }
+
+const Figure = (props) => <Input {...props} {...useEcho(props)} />;
 
 function Figures({ row: { values, requested }, line }) {
   const { t } = useTranslation('desk');
@@ -58,11 +63,11 @@ function Figures({ row: { values, requested }, line }) {
   return (
     <>
       <Row align="flex-start">
-        <Input {...input('qty')} style={styles.quantity} />
-        <Input {...input('unitPriceVt')} suffix="VT" style={styles.price} />
+        <Figure {...input('qty')} style={styles.quantity} />
+        <Figure {...input('unitPriceVt')} suffix="VT" style={styles.price} />
       </Row>
       {isInstead(values) && (
-        <Input {...input('covers')} suffix={t('line.ofAsked', { count: requested.qty })} />
+        <Figure {...input('covers')} suffix={t('line.ofAsked', { count: requested.qty })} />
       )}
     </>
   );
@@ -75,9 +80,10 @@ function Figures({ row: { values, requested }, line }) {
 export const LineCard = memo(function LineCard({ onOpen, ...row }) {
   const { t } = useTranslation('desk');
   const styles = useStyles();
-  const { index, values, requested, matches = [], actions } = row;
+  const { index, values, requested, matches, actions } = row;
   const line = useLine(row);
   const { endedDeal, errors } = line;
+  const needsOther = requested && (line.isUnmatched ? matches?.length === 0 : line.stock === 0);
   const faultInSheet = ['item', ...DETAIL_NAMES].find((field) => errors[field]);
 
   return (
@@ -88,12 +94,12 @@ export const LineCard = memo(function LineCard({ onOpen, ...row }) {
           icon="ellipsis-horizontal"
           variant="secondary"
           label={line.labelOf('more')}
-          onPress={() => onOpen(index)}
+          onPress={() => onOpen({ index })}
         />
       </Row>
       {line.isUnmatched &&
         matches
-          .map(offerOfProduct)
+          ?.map(offerOfProduct)
           .map((offer) => (
             <OfferRow
               key={offer.productId}
@@ -102,6 +108,15 @@ export const LineCard = memo(function LineCard({ onOpen, ...row }) {
               onPress={() => actions.offer(index, offer)}
             />
           ))}
+      {needsOther && (
+        <Button
+          small
+          variant="soft"
+          icon="search-outline"
+          label={t(line.isUnmatched ? 'line.find' : 'line.offerOther')}
+          onPress={() => onOpen({ index, startsAtSearch: true })}
+        />
+      )}
       {endedDeal && (
         <Notice tone="dealSoft" message={endedDeal.message}>
           {!endedDeal.isDropped && (

@@ -6,6 +6,7 @@ import { plainColumn } from '../../../../platform/longRows';
 import { ItemSearch } from './ItemSearch';
 import { LineCard } from './LineCard';
 import { LineSheet } from './LineSheet';
+import { TakeSure, useSureMatches } from './TakeSure';
 import { useReplyLines } from './useReplyLines';
 
 const AddItem = memo(function AddItem({ businessId, onAdd }) {
@@ -33,28 +34,24 @@ const AddItem = memo(function AddItem({ businessId, onAdd }) {
 export function LineCards({ request, form }) {
   const { t } = useTranslation('desk');
   const { businessId, shop } = request;
-  const { rows, actions, canAdd, sureCount, takeSure } = useReplyLines(request, form);
-  const [openIndex, setOpenIndex] = useState(null);
+  const { rows, actions, canAdd } = useReplyLines(request, form);
+  const sure = useSureMatches(request, form);
+  const [opened, setOpened] = useState(null);
   return (
     <Section title={t('table.title')} hint={useVatModeText(shop)}>
-      {sureCount > 1 && (
-        <Button
-          variant="soft"
-          label={t('table.takeSure', { count: sureCount })}
-          onPress={takeSure}
-        />
-      )}
+      {sure.count > 1 && <TakeSure sure={sure} />}
       <Card flush role="list" aria-label={t('table.title')} style={plainColumn}>
         {rows.map((row) => (
-          <LineCard key={row.index} {...row} onOpen={setOpenIndex} />
+          <LineCard key={row.index} {...row} onOpen={setOpened} />
         ))}
       </Card>
       {canAdd && <AddItem businessId={businessId} onAdd={actions.add} />}
-      {rows[openIndex] && (
+      {rows[opened?.index] && (
         <LineSheet
           businessId={businessId}
-          row={rows[openIndex]}
-          onClose={() => setOpenIndex(null)}
+          row={rows[opened.index]}
+          startsAtSearch={opened.startsAtSearch}
+          onClose={() => setOpened(null)}
         />
       )}
     </Section>

@@ -1,6 +1,7 @@
 import { detailNamesFor, LINE_DETAILS } from '@lukluk/domain/quotes/lineDetails';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useEcho } from '../../../../components/form';
 import {
   Button,
   Checkbox,
@@ -23,15 +24,16 @@ function Detail({ name, value = '', line, onDone }) {
   const { isNumber, maxLength } = LINE_DETAILS[name];
   const placeholder = t(`quotes:lineDetails.${name}.placeholder`);
   const change = line.set(name);
+  const typing = useEcho({ value, onChangeText: change });
   return (
     <Stack gap="sm">
       <Input
-        {...{ value, placeholder, maxLength }}
+        {...{ placeholder, maxLength }}
+        {...typing}
         label={line.titleOf(name)}
         inputMode={isNumber ? 'numeric' : 'text'}
         autoFocus={isWide && name === 'note'}
         error={line.errors[name]}
-        onChangeText={change}
         onSubmitEditing={onDone}
       />
       {name in USUAL_DAYS && (

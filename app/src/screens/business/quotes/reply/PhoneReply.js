@@ -1,19 +1,19 @@
 import { dotted } from '@lukluk/domain/catalog/wording';
 import { useNavigation } from '@react-navigation/native';
-import { FormikProvider } from 'formik';
-import isEqual from 'lodash/isEqual';
-import { memo } from 'react';
+import { memo, useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AmountField, DraftOffer, SubmitButton, TextField } from '../../../../components/form';
+import { AmountField, DraftOffer, TextField } from '../../../../components/form';
 import { Card, Notice, Screen, Section } from '../../../../components/kit';
 import { Totals } from '../../../../components/quotes/Totals';
 import { LineCards } from './LineCards';
 import { ReplyTerms } from './ReplyTerms';
 import { readSoFar } from './replyValues';
 import { RunningTotal } from './RunningTotal';
+import { SendReply } from './SendReply';
+import { TermsContext } from './TermsContext';
 import { useReplyForm } from './useReplyForm';
 
-function TermFields({ request }) {
+const TermFields = memo(function TermFields({ request }) {
   const { t } = useTranslation('desk');
   const { deliveryMethod, deliveryAddress } = request;
   return (
@@ -37,28 +37,20 @@ function TermFields({ request }) {
       </Card>
     </Section>
   );
+});
+
+/** It lies below the lines, so a key need not wait for it. */
+function Breakdown({ soFar, vatSetup }) {
+  const document = useDeferredValue(soFar);
+  return useMemo(
+    () => (
+      <Card>
+        <Totals document={document} vatSetup={vatSetup} />
+      </Card>
+    ),
+    [document, vatSetup],
+  );
 }
-
-const termsIn = ({
-  values: { lines, extras, ...terms },
-  errors,
-  touched,
-  submitCount,
-  failure,
-}) => [terms, errors, touched, submitCount, failure];
-
-/** Only these are in formik's context, and a key pressed in a line does not draw them again. */
-const Terms = memo(
-  function Terms({ request, form }) {
-    return (
-      <FormikProvider value={form}>
-        <TermFields request={request} />
-      </FormikProvider>
-    );
-  },
-  (before, after) =>
-    before.request === after.request && isEqual(termsIn(before.form), termsIn(after.form)),
-);
 
 export function PhoneReply({ request }) {
   const { t } = useTranslation('desk');
@@ -74,7 +66,11 @@ export function PhoneReply({ request }) {
       footer={
         <>
           <RunningTotal soFar={soFar} vatSetup={shop} />
-          <SubmitButton form={form} label={t(quotation ? 'reply.sendCorrection' : 'reply.send')} />
+          <SendReply
+            request={request}
+            form={form}
+            label={t(quotation ? 'reply.sendCorrection' : 'reply.send')}
+          />
         </>
       }
     >
@@ -83,13 +79,13 @@ export function PhoneReply({ request }) {
         <Notice tone="neutral" icon="chatbubble-outline" title={t('request.note')} message={note} />
       ) : null}
       <LineCards request={request} form={form} />
-      <Terms request={request} form={form} />
+      <TermsContext form={form}>
+        <TermFields request={request} />
+      </TermsContext>
       {soFar.isRefusal ? (
         <Notice tone="warning" message={t('reply.nothingAvailable')} />
       ) : (
-        <Card>
-          <Totals document={soFar} vatSetup={shop} />
-        </Card>
+        <Breakdown soFar={soFar} vatSetup={shop} />
       )}
     </Screen>
   );

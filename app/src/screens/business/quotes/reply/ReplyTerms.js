@@ -33,7 +33,7 @@ const Validity = memo(function Validity({ shop, value, error, onChange }) {
         hint={calendarDate.safeParse(value).success && hint}
         min={shopDate(now, shop.timezone)}
       />
-      <Row wrap>
+      <Row wrap gap="xs">
         {QUICK_VALIDITY_DAYS.map((days) => {
           const date = dateInDays(days, shop, now);
           return (
@@ -55,11 +55,13 @@ function PartChoice({ request }) {
   const label = t('reply.allowsPart');
   const { value, onChange } = useFormField('allowsPart', { label });
   const lastChoice = useReplyFacts(request).data?.allowsPart ?? true;
+  const extras = useFormField('extras').value;
+  if (request.lines.length + extras.length === 1) return null;
   return <Checkbox label={label} value={value ?? lastChoice} onChange={onChange} />;
 }
 
 /** The terms of a reply that leave its total alone. */
-export function ReplyTerms({ request }) {
+export const ReplyTerms = memo(function ReplyTerms({ request }) {
   const { t } = useTranslation('desk');
   const timeText = useShopTimeText(request.shop);
   const validUntil = useFormField('validUntil', {
@@ -78,4 +80,4 @@ export function ReplyTerms({ request }) {
       />
     </>
   );
-}
+});

@@ -33,6 +33,8 @@ const withoutBlanks = (line) =>
 
 export const isInstead = ({ covers }) => covers !== undefined;
 
+export const isUnpriced = ({ available, unitPriceVt }) => available && !unitPriceVt.trim();
+
 const asRequested = ({ id, qty, unitPriceVt, savingVt }) =>
   withoutBlanks({
     id,

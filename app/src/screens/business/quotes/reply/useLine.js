@@ -2,13 +2,16 @@ import { dotted } from '@lukluk/domain/catalog/wording';
 import { lineAmount } from '@lukluk/domain/money/pricing';
 import { quantity } from '@lukluk/domain/quotes/inputs';
 import { LINE_DETAILS } from '@lukluk/domain/quotes/lineDetails';
+import mapValues from 'lodash/mapValues';
 import { useTranslation } from 'react-i18next';
 import { useLineName } from '../../../../components/quotes/hooks';
+import { useErrorText } from '../../../../i18n/errorText';
 import { isInstead, readLine } from './lineValues';
 
 /** What a row of the table and a phone's card both make of a ReplyRow. */
-export function useLine({ index, values, requested, product, errors = {}, actions, inputs }) {
+export function useLine({ index, values, requested, product, faults, actions, inputs }) {
   const { t } = useTranslation('desk');
+  const errorText = useErrorText('quotes');
   const nameOf = useLineName();
   const { item = requested, available, savingVt } = values;
   const name = nameOf(requested ?? item);
@@ -44,10 +47,9 @@ export function useLine({ index, values, requested, product, errors = {}, action
         drop: () =>
           actions.edit(index, { unitPriceVt: String(requested.regularPriceVt), savingVt: 0 }),
       },
-    errors: {
-      ...errors,
-      ...(errors.covers && { covers: t('line.badCovers', { count: requested.qty }) }),
-    },
+    errors: mapValues(faults, (fault, field) =>
+      field === 'covers' ? t('line.badCovers', { count: requested.qty }) : errorText(fault),
+    ),
     titleOf,
     labelOf,
     set,

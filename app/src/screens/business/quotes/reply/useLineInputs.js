@@ -1,4 +1,5 @@
 import { DETAIL_NAMES } from '@lukluk/domain/quotes/lineDetails';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 
 /** Where the schema and the server report a fault. Extras count on from the requested lines. */
@@ -12,17 +13,25 @@ const faultsOf = ({ errors, failure, values }) => ({
   ...errors,
 });
 
-/** By line, the words for each faulty field that the user has left or tried to send. */
-export function lineErrors(form) {
-  const errors = {};
+/** By line, the fault of each field that the user has left or tried to send. */
+function lineFaults(form) {
+  const faults = {};
   for (const [path, fault] of Object.entries(faultsOf(form))) {
     const [list, index, field] = path.split('.');
     if (list !== 'lines' || !(form.submitCount > 0 || form.touched.lines?.[index]?.[field]))
       continue;
     const name = FIELDS.includes(field) ? field : 'item';
-    errors[index] = { ...errors[index], [name]: form.errorText(fault) };
+    faults[index] = { ...faults[index], [name]: fault };
   }
-  return errors;
+  return faults;
+}
+
+/** A line's faults stay the same object while they say the same, so that it is not drawn again. */
+export function useLineFaults(form) {
+  const [shown, setShown] = useState({});
+  const faults = replaceEqualDeep(shown, lineFaults(form));
+  if (faults !== shown) setShown(faults);
+  return faults;
 }
 
 /** Keeps hold of the lines' inputs, to move the focus among them. Its functions never change. */

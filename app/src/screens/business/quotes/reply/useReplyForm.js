@@ -22,6 +22,7 @@ export function useReplyForm(request, onSent) {
     version: request.quotation?.revision ?? 0,
     valuesOf: (current) => startingValues(current, serverNow()),
     sendsAll: true,
+    isLong: true,
     // The shopper must get no total that the writer has not seen.
     reviewsMerges: true,
     draftKey: `reply/${request.id}`,

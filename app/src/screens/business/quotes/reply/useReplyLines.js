@@ -9,9 +9,8 @@ import { useFieldTraits } from '../../../../components/form';
 import { sumText } from '../../../../components/quotes/RequestLine';
 import { useOwnMatches, useReplyFacts } from '../../../../services/inbox';
 import { editLine, extraLine, offerOnLine, readDetails, readLine } from './lineValues';
-import { offerOfProduct } from './offers';
 import { allLines } from './replyValues';
-import { lineErrors, useLineInputs } from './useLineInputs';
+import { useLineFaults, useLineInputs } from './useLineInputs';
 
 /**
  * @typedef {object} ReplyRow The props of one line. They stay the same while another is typed in.
@@ -20,7 +19,7 @@ import { lineErrors, useLineInputs } from './useLineInputs';
  * @property {object} [requested] an extra has none
  * @property {object} [product] today's stock and price of what is offered
  * @property {object[]} [matches] for a line asked for by name
- * @property {object} [errors] words, by field
+ * @property {object} [faults] by field
  * @property {object} actions
  * @property {object} inputs
  */
@@ -55,23 +54,14 @@ function useLineActions({ lines: requested }, { setValues }) {
       });
     }
 
-    function offerEach(byIndex) {
-      changeLines((lines) =>
-        lines.map((line, at) =>
-          byIndex[at] ? offerOnLine(line, requested[at], byIndex[at]) : line,
-        ),
-      );
-    }
+    const changeLine = (index, change) =>
+      changeLines((lines) => lines.map((line, at) => (at === index ? change(line) : line)));
 
     return {
       edit: (index, changes, product) =>
-        changeLines((lines) =>
-          lines.map((line, at) =>
-            at === index ? editLine(line, requested[at], changes, product) : line,
-          ),
-        ),
-      offer: (index, offer) => offerEach({ [index]: offer }),
-      offerEach,
+        changeLine(index, (line) => editLine(line, requested[index], changes, product)),
+      offer: (index, offer) =>
+        changeLine(index, (line) => offerOnLine(line, requested[index], offer)),
       add: (offer) => changeLines((lines) => [...lines, extraLine(offer)]),
       remove: (index) => changeLines((lines) => lines.filter((line, at) => at !== index)),
     };
@@ -91,7 +81,7 @@ export function useReplyLines(request, form) {
     return keyBy([...proposed, ...(facts?.products ?? [])], 'id');
   }, [matched, facts]);
   const matchedLines = useMemo(() => keyBy(matched, 'lineId'), [matched]);
-  const errors = lineErrors(form);
+  const faults = useLineFaults(form);
   const rows = allLines(form.values).map((values, index) => {
     const requested = request.lines[index];
     return {
@@ -100,24 +90,11 @@ export function useReplyLines(request, form) {
       requested,
       product: products[(values.item ?? requested).productId] ?? values.product,
       matches: matchedLines[values.id]?.matches,
-      errors: errors[index],
+      faults: faults[index],
       actions,
       inputs,
     };
   });
 
-  const sureOffers = rows
-    .filter(
-      ({ values, matches }) =>
-        matches?.[0]?.fit === 'sure' && values.available && !values.item && !values.unitPriceVt,
-    )
-    .map(({ index, matches }) => [index, offerOfProduct(matches[0])]);
-  return {
-    rows,
-    actions,
-    inputs,
-    canAdd: form.values.extras.length < MAX_EXTRAS,
-    sureCount: sureOffers.length,
-    takeSure: () => actions.offerEach(Object.fromEntries(sureOffers)),
-  };
+  return { rows, actions, inputs, canAdd: form.values.extras.length < MAX_EXTRAS };
 }

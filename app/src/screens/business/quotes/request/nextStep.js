@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Text } from '../../../../components/kit';
 import { useRequestStatus } from '../../../../components/quotes/hooks';
 import { useBusiness } from '../../../../services/businesses';
+import { useInbox } from '../../../../services/inbox';
 
 /** What this member can do next with a request: 'reply', 'mark', 'askManager', or null. */
 export function useNextStep(request) {
@@ -12,6 +13,13 @@ export function useNextStep(request) {
   if (request.shopSuspended || (!isOpen && !isMarkable(request))) return null;
   if (!can(role, 'replyToQuotes')) return 'askManager';
   return isOpen ? 'reply' : 'mark';
+}
+
+/** The new request below this one in the inbox or, from the last, the one at the top. */
+export function useNextNew({ businessId, id }) {
+  const { data = [] } = useInbox(businessId, { state: 'submitted' });
+  const others = data.filter((other) => other.id !== id && other.state === 'submitted');
+  return others.find((other) => Number(other.id) < Number(id)) ?? others[0];
 }
 
 export function ManagersOnly({ request }) {
