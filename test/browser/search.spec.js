@@ -52,6 +52,20 @@ for (const path of ['/search', '/shops/banyan-hardware']) {
   });
 }
 
+test('categories of one name are told apart by what they are in', async ({ page, server }) => {
+  const shop = await createShop(server);
+  for (const nameEn of ['Plumbing', 'Marine']) {
+    const parent = await addCategory(shop, { nameEn });
+    const general = await addCategory(shop, { nameEn: 'General', parentId: parent.id });
+    await addProduct(shop, { nameEn: `${nameEn} tape`, categoryId: general.id });
+  }
+  await page.goto(`/search?shop=${shop.slug}`);
+  await button(page, 'Category: All categories').click();
+  await page.getByRole('dialog').getByRole('searchbox').fill('general');
+  await page.getByRole('radio', { name: 'General Marine' }).click();
+  await expect(page.getByRole('link', { name: 'tape' })).toHaveText([/Marine tape/]);
+});
+
 test("a mistyped shop's name finds its card", async ({ page, server }) => {
   await shopSelling(server, 'Tamtam Traders', { 'Cement 40 kg': 1350 });
   await page.goto('/search?q=tamtan+tradres');

@@ -40,7 +40,7 @@ export const PinnedSearch = memo(function PinnedSearch({
     <View style={styles.ground}>
       {isPinned && <BrandBand style={StyleSheet.absoluteFill} />}
       <Row style={styles.bar}>
-        {isPinned && hasBack && <BackButton variant="onBrand" />}
+        {isPinned && hasBack && <BackButton color="onBrand" style={styles.back} />}
         <ShopSearchBar
           {...search}
           count={isPinned || shop.bilingual ? undefined : productCount}
@@ -83,6 +83,7 @@ export const Sidebar = memo(function Sidebar({
 const useStyles = makeStyles(({ colors, space }) => ({
   ground: { backgroundColor: colors.ground },
   bar: { paddingHorizontal: space.lg, paddingVertical: space.md },
+  back: { marginLeft: -space.lg, marginRight: -space.sm },
   search: { flex: 1 },
   sidebar: { position: 'absolute', top: 0, width: SIDEBAR_WIDTH, paddingVertical: space.lg },
 }));

@@ -51,5 +51,5 @@ export function FilterBar(chips) {
 
 const styles = StyleSheet.create({
   bar: { maxWidth: '100%', gap: 6, paddingVertical: 8 },
-  chip: { gap: 3, paddingHorizontal: 12 },
+  chip: { gap: 3, paddingHorizontal: 10 },
 });

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
-import { Button, Section, useLayout } from '../kit';
+import { StyleSheet } from 'react-native';
+import { Button, Section, SideScroll, useLayout } from '../kit';
 import { columnsIn, PRODUCT_CARD, TILE_GAP } from './measures';
 import { ProductCard } from './ProductCard';
 import { TileRows } from './TileRow';
@@ -14,7 +14,7 @@ const NARROWEST_CARD = 140;
 /** What a shop or a deal features: one row of cards or, with few photos, a few lines. */
 export function Picks({ title, picks, width, onSeeAll }) {
   const { t } = useTranslation('storefront');
-  const { isWide, gutter } = useLayout();
+  const { isWide } = useLayout();
   const grid = columnsIn(width, PRODUCT_CARD);
   const peeking = Math.min(grid.width, Math.max(NARROWEST_CARD, width / CARDS_IN_VIEW));
   const arrange = useTileRows({ layout: 'grid', width, cardWidth: isWide ? grid.width : peeking });
@@ -32,18 +32,11 @@ export function Picks({ title, picks, width, onSeeAll }) {
       style={styles.seeAll}
     />
   );
-  const bleed = isWide ? 1 : gutter;
   return (
     <Section title={title ?? t('shop.picks')} action={seeAll} gap="sm" style={styles.section}>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        style={{ marginHorizontal: -bleed }}
-        contentContainerStyle={[styles.row, { paddingHorizontal: bleed }]}
-      >
+      <SideScroll>
         <TileRows rows={rows} />
-      </ScrollView>
+      </SideScroll>
     </Section>
   );
 }
@@ -52,6 +45,4 @@ const styles = StyleSheet.create({
   section: { marginTop: 4, marginBottom: -TILE_GAP },
   // Its words line up with the heading and the edge, and a thumb still has its room.
   seeAll: { marginVertical: -10, marginRight: -14 },
-  // Room for the ring of a card that is on deal.
-  row: { paddingTop: 1 },
 });

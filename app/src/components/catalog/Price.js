@@ -34,14 +34,17 @@ function RegularPrice({ priceVt }) {
   );
 }
 
-/** The payable price or the multi-buy, and any regular price struck out. `price` is from `priceAt`. */
-export function Price({ price, unit, isFrom, variant = 'price', align, style, children }) {
+/**
+ * The payable price or the multi-buy, from `priceAt`. The rest, such as a regular price struck out,
+ * stands 'after' it, or 'before' or 'under' it at the end of a line.
+ */
+export function Price({ price, unit, isFrom, variant = 'price', rest = 'after', style, children }) {
   const language = useLanguage();
   const { multiBuy } = price;
   const isReduced = price.dealPriceVt !== null;
   const lead = multiBuy ? multiBuyText(language, multiBuy) : priceText(language, price.payableVt);
   return (
-    <View style={[align === 'right' ? styles.piled : styles.prices, style]}>
+    <View style={[styles[rest], style]}>
       {price.payableVt === null ? (
         <Note variant={variant === 'display' ? 'price' : 'small'}>{lead}</Note>
       ) : (
@@ -70,9 +73,12 @@ export function FullPrice({ product, price, variant }) {
   );
 }
 
+const IN_A_ROW = { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 5 };
+
 const styles = StyleSheet.create({
-  prices: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 5 },
-  piled: { alignItems: 'flex-end', marginLeft: 'auto' },
+  after: IN_A_ROW,
+  before: { ...IN_A_ROW, flexDirection: 'row-reverse', maxWidth: '100%', marginLeft: 'auto' },
+  under: { alignItems: 'flex-end', marginLeft: 'auto' },
   from: { letterSpacing: 0 },
   struck: { textDecorationLine: 'line-through' },
   ownLine: { width: '100%' },

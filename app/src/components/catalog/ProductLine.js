@@ -102,7 +102,7 @@ export const ProductLine = memo(function ProductLine(props) {
             unit={product.unit}
             isFrom={label.isFromPrice}
             variant="strong"
-            align="right"
+            rest={size.pricePlace === 'under' ? 'before' : 'under'}
           />
         }
         label={label}

@@ -14,7 +14,6 @@ import { StockBadge } from './StockBadge';
 export const ProductRow = memo(function ProductRow({ product, label, size }) {
   const styles = useStyles();
   const price = useItemPrice(product);
-  const isCramped = size.width < PRODUCT_ROW.minWidth;
   return (
     <ProductTile
       product={product}
@@ -24,11 +23,7 @@ export const ProductRow = memo(function ProductRow({ product, label, size }) {
       actionStyle={styles.action}
     >
       <ShopTheme shop={product.shop}>
-        <ProductPicture
-          product={product}
-          isSoldOut={label.stock === 0}
-          style={isCramped ? styles.thumbnail : styles.picture}
-        />
+        <ProductPicture product={product} isSoldOut={label.stock === 0} style={styles.picture} />
       </ShopTheme>
       <Stack gap="xxs" justify="center" grow>
         <Text variant="label" numberOfLines={2}>
@@ -40,7 +35,7 @@ export const ProductRow = memo(function ProductRow({ product, label, size }) {
           </Text>
         ) : null}
         <Row>
-          <Text variant="small" color="muted" numberOfLines={1} style={styles.shop}>
+          <Text variant="small" color="brandText" numberOfLines={1} style={styles.shop}>
             {product.shop.name}
           </Text>
           <StockBadge stock={label.stock} price={price} />
@@ -57,15 +52,8 @@ export const ProductRow = memo(function ProductRow({ product, label, size }) {
 const useStyles = makeStyles(({ radius, space }) => ({
   row: { flexDirection: 'row', gap: space.md, paddingRight: space.sm },
   picture: { width: '30%', maxWidth: PRODUCT_ROW.height },
-  thumbnail: {
-    width: 66,
-    height: 66,
-    alignSelf: 'center',
-    marginLeft: space.sm,
-    borderRadius: radius.sm,
-  },
   shop: { flexShrink: 1 },
   price: { minHeight: TOUCH_SIZE, justifyContent: 'center', marginRight: TOUCH_SIZE },
-  tag: { position: 'absolute', top: space.sm, left: space.sm },
+  tag: { position: 'absolute', top: space.sm, left: 6 },
   action: { right: space.sm, bottom: space.sm },
 }));

@@ -18,7 +18,7 @@ import { PRODUCT_CARD, PRODUCT_LINE, PRODUCT_ROW } from './measures';
  */
 
 // Shares of the font's size, in the widest of system fonts.
-const LETTER_WIDTH = { regular: 0.6, bold: 0.67 };
+const LETTER_WIDTH = { regular: 0.6, bold: 0.69 };
 const NARROW_OR_WIDE = 0.28;
 const CAPITAL_EXTRA = 0.07;
 
@@ -28,6 +28,7 @@ const BADGE_HEIGHT = 24;
 const BADGE_PADDING = 20;
 const DEAL_TAG_WIDTH = 80;
 const FROM_WIDTH = 36;
+const EACH_WIDTH = 44;
 
 function widthOf(text, { fontSize, fontWeight }) {
   const letter = LETTER_WIDTH[fontWeight === '400' ? 'regular' : 'bold'];
@@ -71,20 +72,24 @@ function leadWidth(product, language, style) {
     : amountWidth(product, language, style);
 }
 
-/** Of a struck price and the price of one, each on a line of its own. */
-const underLeadHeight = (price) =>
-  [price?.multiBuy, price && price.dealPriceVt !== null].filter(Boolean).length *
-  type.small.lineHeight;
+/** How many stand by the leading amount: a struck price, and a multi-buy's price of one. */
+function lesserPricesOf(product) {
+  const price = dealPriceOf(product);
+  return [price?.multiBuy, price && price.dealPriceVt !== null].filter(Boolean).length;
+}
 
 const fromWidth = ({ isFromPrice }) => (isFromPrice ? FROM_WIDTH : 0);
 
-function cardPricesHeight(product, label, language, room) {
-  const price = dealPriceOf(product);
-  const lead = fromWidth(label) + leadWidth(product, language, type.price);
-  if (price?.multiBuy)
-    return type.price.lineHeight * (lead > room ? 2 : 1) + underLeadHeight(price);
-  const struck = price ? amountWidth(product, language, type.small) : 0;
-  return type.price.lineHeight * (lead + struck > room ? 2 : 1);
+/** The box of a price whose parts follow each other, and wrap where they must. */
+function priceInARow(product, label, language, style, room) {
+  const lesser = lesserPricesOf(product);
+  const lead = fromWidth(label) + leadWidth(product, language, style);
+  const width =
+    lead +
+    lesser * (amountWidth(product, language, type.small) + space.xs) +
+    (dealPriceOf(product)?.multiBuy ? EACH_WIDTH : 0);
+  const below = width > room ? lesser * type.small.lineHeight : 0;
+  return { width, height: style.lineHeight * (lead > room ? 2 : 1) + below };
 }
 
 export function cardSize(product, label, { width, fontScale, language }) {
@@ -95,7 +100,7 @@ export function cardSize(product, label, { width, fontScale, language }) {
   const words =
     heightOf(label.name, type.label, room, MOST_LINES_ON_A_CARD) +
     heightOf(notesOf(language, product, label), type.small, room, MOST_LINES_ON_A_CARD) +
-    cardPricesHeight(product, label, language, room);
+    priceInARow(product, label, language, type.price, room).height;
   return {
     pictureHeight,
     nameLines: MOST_LINES_ON_A_CARD,
@@ -145,7 +150,7 @@ function placePrice(product, label, setting, room) {
   const { gap, columns, leastName } = PRODUCT_LINE;
   const price = {
     width: fromWidth(label) + leadWidth(product, setting.language, type.strong),
-    height: type.strong.lineHeight + underLeadHeight(dealPriceOf(product)),
+    height: type.strong.lineHeight + lesserPricesOf(product) * type.small.lineHeight,
   };
   const others = [setting.namesShop && columns.shop, columns.stock, columns.price].filter(Boolean);
   const inTable = room - sumOf(others) - others.length * gap;
@@ -155,7 +160,8 @@ function placePrice(product, label, setting, room) {
     return { pricePlace: 'column', nameRoom: inTable, height: Math.max(words, price.height) };
   }
 
-  const under = wordsHeight(product, label, setting, room, price);
+  const inARow = priceInARow(product, label, setting.language, type.strong, room);
+  const under = wordsHeight(product, label, setting, room, inARow);
   const nameRoom = room - gap - price.width;
   if (nameRoom >= (setting.namesShop ? leastName.aboveShop : leastName.alone)) {
     const height = Math.max(wordsHeight(product, label, setting, nameRoom), price.height);

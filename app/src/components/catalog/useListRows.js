@@ -11,25 +11,19 @@ function rowsOf(products, arrange) {
   return near.length > 0 ? [...rows, 'closeMatches', ...arrange(near)] : rows;
 }
 
-function layOut(rows, heightOf) {
+function layOut(rows, partHeights) {
   let end = 0;
   return rows.map((row, index) => {
-    const layout = { index, offset: end, length: heightOf(row) };
-    end += layout.length;
+    const length = isPart(row) ? (partHeights[row] ?? 0) : row.height + row.gap;
+    const layout = { index, offset: end, length };
+    end += length;
     return layout;
   });
 }
 
-const tileRowHeight = ({ height, gap }) => height + gap;
-
-/** How many rows of products begin within `room`. */
-export function countFilling(rows, room) {
-  const layouts = layOut(
-    rows.filter((row) => !isPart(row)),
-    tileRowHeight,
-  );
-  return layouts.filter(({ offset }) => offset < room).length;
-}
+/** How many rows after the leading parts begin within `room`, before any part is measured. */
+export const countFilling = (rows, room) =>
+  layOut(rows.slice(LEADING_PARTS.length), {}).filter(({ offset }) => offset < room).length;
 
 /**
  * The rows of a <ProductList>, and where each lies. A row is a TileRow from `arrange`, whose height
@@ -38,10 +32,7 @@ export function countFilling(rows, room) {
 export function useListRows(products, arrange) {
   const [partHeights, setPartHeights] = useState({ banner: 0 });
   const rows = useMemo(() => rowsOf(products ?? [], arrange), [products, arrange]);
-  const layouts = useMemo(
-    () => layOut(rows, (row) => (isPart(row) ? (partHeights[row] ?? 0) : tileRowHeight(row))),
-    [rows, partHeights],
-  );
+  const layouts = useMemo(() => layOut(rows, partHeights), [rows, partHeights]);
 
   const measurePart = (part) => (event) => {
     const { width, height } = event.nativeEvent.layout;

@@ -70,8 +70,13 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
     borderTopRightRadius: radius.xl,
   },
   dialog: { borderRadius: radius.lg },
-  header: { paddingTop: space.md, paddingLeft: space.lg, paddingRight: space.sm },
-  body: { gap: space.lg, padding: space.lg, paddingTop: space.sm },
+  header: {
+    paddingTop: space.md,
+    paddingBottom: space.xs,
+    paddingLeft: space.lg,
+    paddingRight: space.sm,
+  },
+  body: { gap: space.lg, padding: space.lg, paddingTop: space.xs },
   shrinking: { flexShrink: 1 },
   footer: { padding: space.lg, paddingTop: space.xs },
 }));

@@ -24,7 +24,8 @@ function MoreTile({ categories, onChoose, ...look }) {
   return (
     <>
       <CategoryTile
-        name={t('categories.more')}
+        name={t('categories.moreInBrief')}
+        label={t('categories.more')}
         count={sumOf(categories.map(({ productCount }) => productCount))}
         icon="ellipsis-horizontal"
         onPress={() => setOpen(true)}

@@ -23,7 +23,7 @@ function Branch({ id, name, count, depth = 0, isCurrent, onChoose, ...props }) {
       style={[styles.branch, isCurrent && styles.current, { paddingLeft: (depth + 1) * space.md }]}
     >
       <Text
-        variant={depth === 0 || isCurrent ? 'strong' : 'body'}
+        variant={depth === 0 || isCurrent ? 'label' : 'small'}
         color={isCurrent ? 'brandText' : 'ink'}
         numberOfLines={2}
         grow
@@ -91,7 +91,8 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
-    paddingRight: space.md,
+    paddingVertical: 6,
+    paddingRight: space.sm,
     borderRadius: radius.md,
   },
   current: { backgroundColor: colors.brandSoft },

@@ -26,7 +26,7 @@ function BestProduct({ product, isPictured }) {
         price={price}
         unit={product.unit}
         variant="strong"
-        align={isPictured ? undefined : 'right'}
+        rest={isPictured ? 'after' : 'under'}
       />
     </Touchable>
   );

@@ -22,12 +22,14 @@ function DealLink({ price: { deal, payableVt, regularPayableVt, multiBuy } }) {
   return (
     <Touchable to={{ screen: 'Deal', params: { dealId: deal.id } }} style={styles.deal}>
       <Icon name="pricetag" size={16} color="dealText" />
-      <Text variant="strong" color="dealText" grow>
-        {saving > 0 ? t('product.saving', { saving }) : otherwise}
-      </Text>
-      <Text variant="label" color="dealText">
-        {t('product.seeDeal')}
-      </Text>
+      <Row wrap grow gap="none" justify="space-between" style={styles.dealWords}>
+        <Text variant="strong" color="dealText" style={styles.saving}>
+          {saving > 0 ? t('product.saving', { saving }) : otherwise}
+        </Text>
+        <Text variant="small" color="dealText">
+          {t('product.seeDeal')}
+        </Text>
+      </Row>
       <Icon name="chevron-forward" size={16} color="dealText" />
     </Touchable>
   );
@@ -84,4 +86,6 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
     backgroundColor: colors.dealSoft,
     borderRadius: radius.md,
   },
+  dealWords: { columnGap: space.sm, paddingVertical: space.sm },
+  saving: { maxWidth: '100%' },
 }));

@@ -1,4 +1,4 @@
-import { inTreeOrder } from '@lukluk/domain/catalog/categoryTree';
+import { inTreeOrder, pathTo } from '@lukluk/domain/catalog/categoryTree';
 import { fold } from '@lukluk/domain/text/fold';
 import { isId } from '@lukluk/domain/validation/fields';
 import { useState } from 'react';
@@ -14,7 +14,7 @@ import {
 import { useCategoryNames, useShop, useShopCategories, useShops } from '../../../services/catalog';
 
 /** A chip that opens a sheet of `Choices`, which are fetched only then and can be searched. */
-function FilterChip({ title, anyLabel, chosenLabel, icon, Choices, ...choice }) {
+function FilterChip({ title, anyLabel, chosenLabel, Choices, ...choice }) {
   const [isOpen, setOpen] = useState(false);
   const [q, setQ] = useState('');
   const label = choice.value ? (chosenLabel ?? title) : anyLabel;
@@ -45,7 +45,6 @@ function FilterChip({ title, anyLabel, chosenLabel, icon, Choices, ...choice }) 
       <Chip
         label={choice.value ? label : title}
         aria-label={`${title}: ${label}`}
-        icon={icon}
         trailingIcon="chevron-down"
         selected={Boolean(choice.value)}
         onPress={() => setOpen(true)}
@@ -66,9 +65,13 @@ function Shops({ q, renderSheet }) {
 function CategoriesOfShop({ q, shopId, renderSheet }) {
   const nameOf = useNameOf();
   const query = useShopCategories(shopId);
-  const options = inTreeOrder(query.data ?? [])
-    .map((category) => ({ value: category.id, label: nameOf(category), depth: category.depth }))
-    .filter(({ label }) => fold(label).includes(fold(q)));
+  const categories = query.data ?? [];
+  // Out of its tree, one "General" is told from another only by what it is in.
+  const placeOf = ({ depth, parentId }) =>
+    q ? { hint: pathTo(categories, parentId).map(nameOf).join(' › ') } : { depth };
+  const options = inTreeOrder(categories)
+    .filter((category) => fold(nameOf(category)).includes(fold(q)))
+    .map((category) => ({ value: category.id, label: nameOf(category), ...placeOf(category) }));
   return renderSheet(query, options);
 }
 
@@ -112,7 +115,6 @@ export function ShopFilter({ filters, onFilter }) {
       title={t('filters.shop')}
       anyLabel={t('filters.anyShop')}
       chosenLabel={useShop(filters.shop).data?.name}
-      icon="storefront-outline"
       Choices={Shops}
       value={filters.shop}
       onChange={(shop) => onFilter({ shop, category })}
@@ -130,7 +132,6 @@ export function CategoryFilter({ filters, onFilter }) {
       title={t('filters.category')}
       anyLabel={t('filters.anyCategory')}
       chosenLabel={name}
-      icon="grid-outline"
       Choices={shopId ? CategoriesOfShop : CategoryNames}
       shopId={shopId}
       value={value}
