@@ -4,6 +4,7 @@ import { narrowProducts } from '@lukluk/domain/catalog/narrowing';
 import { groupDetailOf } from '@lukluk/domain/catalog/variants/optionValues';
 import { listElsewhere } from '@lukluk/domain/matching/endpoints';
 import { compareNames, readNames } from '@lukluk/domain/names/compareNames';
+import { packsOf } from '@lukluk/domain/names/packs';
 import { sideBySide } from '@lukluk/domain/names/unitPacks';
 import * as search from '@lukluk/domain/search/endpoints';
 import { fold } from '@lukluk/domain/text/fold';
@@ -59,7 +60,8 @@ export function storefrontHandlers(data) {
         ...product,
         ...compareNames(...sideBySide(wanted, product).map(readNames)),
       }))
-      .filter(({ fit }) => fit);
+      .filter(({ fit }) => fit)
+      .map((offer) => ({ ...offer, packs: packsOf(offer.differences) }));
 
   const towns = () => [...new Set(data.shops.map(({ town }) => town))].map((name) => ({ name }));
 

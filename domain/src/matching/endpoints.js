@@ -45,8 +45,14 @@ export const findStockists = endpoint('POST /stockists', {
   reply: pageOf(stockistShape),
 });
 
+const unitsShape = z
+  .object({ per: z.enum(['kg', 'litre', 'metre', 'piece']), units: z.number() })
+  .nullable();
+
+const packsShape = z.object({ wanted: unitsShape, offered: unitsShape });
+
 /** Other shops' best matches for a product: sure or likely ones, or the same in another pack. */
 export const listElsewhere = endpoint('GET /products/:productId/elsewhere', {
   access: 'public',
-  reply: pageOf(productShape.extend(verdictShape.shape)),
+  reply: pageOf(productShape.extend({ ...verdictShape.shape, packs: packsShape.nullable() })),
 });

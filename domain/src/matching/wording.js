@@ -22,3 +22,10 @@ export function differencesText(language, differences) {
     wanted && t('differences.missing', { wanted }),
   );
 }
+
+/** "29 VT per kg". Nothing for a `pack` of unknown content, with no price, or at under a Vatu. */
+export function unitPriceText(language, pack, packPriceVt) {
+  const priceVt = pack && Math.round(packPriceVt / pack.units);
+  if (!priceVt) return undefined;
+  return stringsIn(language, 'storefront')(`pricePer.${pack.per}`, { priceVt });
+}

@@ -5,7 +5,7 @@ import { mustFitExactly } from './goods.js';
 
 const textOfMeasures = (measures) => [...new Set(measures.map(({ text }) => text))].join(', ');
 
-/** A pack as `pricePerUnit` reads it back: "100 m" of "12 mm × 100 m", or "330 ml × 24". */
+/** A pack as `unitsIn` reads it back: "100 m" of "12 mm × 100 m", or "330 ml × 24". */
 function textOfPack(pack) {
   const measures = pack?.measures ?? [];
   const contents = measures

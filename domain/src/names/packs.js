@@ -1,4 +1,4 @@
-// How much a pack holds, by its measures alone. Nothing here needs the trade words.
+// How much a pack holds, by its measures alone.
 import { readMeasures } from './readMeasures.js';
 
 const SHORTEST_RUN_MM = 1000;
@@ -34,12 +34,18 @@ export function amountOf(measures, kinds = ['mass', 'volume', 'length']) {
 }
 
 /**
- * `{ per, priceVt }` for a kg, litre, metre or piece of a pack, or null. `pack` is a side of a
- * `pack` difference ("12 × 330 ml"), or a whole name, whose every measure is then taken for content.
+ * How many `units` of a kg, litre, metre or piece a pack holds, as `{ per, units }`, or null. `pack` is
+ * a side of a `pack` difference ("12 × 330 ml"), or a whole name, whose every measure is then content.
  */
-export function pricePerUnit(pack, priceVt) {
-  const amount = pack && priceVt !== null ? amountOf(readMeasures(pack)) : null;
+export function unitsIn(pack) {
+  const amount = pack && amountOf(readMeasures(pack));
   if (!amount) return null;
   const { per, size } = PRICED_PER[amount.kind];
-  return { per, priceVt: Math.round((priceVt * size) / amount.total) };
+  return { per, units: amount.total / size };
+}
+
+/** What each side of a match holds, or null if its `differences` name no other pack. */
+export function packsOf(differences) {
+  const packs = differences.find(({ kind }) => kind === 'pack');
+  return packs ? { wanted: unitsIn(packs.wanted), offered: unitsIn(packs.offered) } : null;
 }

@@ -149,6 +149,10 @@ test('a product at other shops: the same first and cheapest first, then other pa
       ['Cement 25 kg', 'other_size', 115],
     ],
   );
+  assert.deepEqual(
+    items.map(({ packs }) => packs),
+    [null, null, { wanted: { per: 'kg', units: 40 }, offered: { per: 'kg', units: 25 } }],
+  );
   await assert.rejects(guest.get(`/products/${hiding.ids[0]}/elsewhere`), { status: 404 });
 });
 

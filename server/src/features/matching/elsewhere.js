@@ -1,5 +1,6 @@
 import { notFound } from '@lukluk/domain/api/problem';
 import { FITS, isCloseFit } from '@lukluk/domain/matching/fits';
+import { packsOf } from '@lukluk/domain/names/packs';
 import sortBy from 'lodash/sortBy.js';
 import { wholeList } from '../../plumbing/db/paging.js';
 import { productsAt } from '../search/productsAt.js';
@@ -23,7 +24,7 @@ export async function findElsewhere({ searchIndex }, productId, now) {
   const shops = await matchItems(index, [product], { exceptShopIds: [product.businessId] });
   const items = shops.flatMap(closestOf).flatMap(({ id, fit, differences }) => {
     const other = productWithId(id, {});
-    return other ? { ...other, fit, differences } : [];
+    return other ? { ...other, fit, differences, packs: packsOf(differences) } : [];
   });
   return wholeList(
     sortBy(items, [({ fit }) => FITS.indexOf(fit), 'payableVt']).slice(0, MAX_SHOPS),

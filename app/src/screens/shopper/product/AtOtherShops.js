@@ -1,5 +1,5 @@
 import { photoOf } from '@lukluk/domain/catalog/arrangement';
-import { pricePerUnit } from '@lukluk/domain/names/packs';
+import { unitPriceText } from '@lukluk/domain/matching/wording';
 import { useTranslation } from 'react-i18next';
 import { DealTag } from '../../../components/catalog/DealTag';
 import { Differences } from '../../../components/catalog/Differences';
@@ -19,15 +19,10 @@ import {
   useLayout,
 } from '../../../components/kit';
 import { useElsewhere } from '../../../services/catalog';
+import { useLanguage } from '../../../stores/preferences';
 
-const packsOf = ({ differences }) => differences.find(({ kind }) => kind === 'pack');
-
-/** "29 VT per kg", or nothing for a `pack` whose content is unknown or costs under a Vatu. */
-function useUnitPriceText(product, pack) {
-  const { t } = useTranslation('storefront');
-  const unit = pricePerUnit(pack, usePrice(product).payableVt);
-  return unit?.priceVt > 0 ? t(`pricePer.${unit.per}`, unit) : undefined;
-}
+const useUnitPriceText = (product, pack) =>
+  unitPriceText(useLanguage(), pack, usePrice(product).payableVt);
 
 function Offer({ product, pack, width }) {
   const styles = useStyles();
@@ -60,7 +55,7 @@ export function AtOtherShops({ product }) {
   const { t } = useTranslation('storefront');
   const { count, width } = columnsIn(useLayout().contentWidth, PRODUCT_ROW);
   const offers = useElsewhere(product.id).data ?? [];
-  const ownPack = offers.map(packsOf).find(Boolean)?.wanted;
+  const ownPack = offers.find(({ packs }) => packs)?.packs.wanted;
   const unitPrice = useUnitPriceText(product, ownPack);
   if (offers.length === 0) return null;
 
@@ -75,7 +70,7 @@ export function AtOtherShops({ product }) {
             <Offer
               key={offer.id}
               product={offer}
-              pack={packsOf(offer) ? packsOf(offer).offered : ownPack}
+              pack={offer.packs ? offer.packs.offered : ownPack}
               width={width}
             />
           ))}
