@@ -11,9 +11,9 @@ export function applyVat(subtotalVt, { vatRegistered, vatRate, pricesIncludeVat 
   return { subtotalVt, vatVt, totalVt: pricesIncludeVat ? subtotalVt : subtotalVt + vatVt };
 }
 
-/** One amount with its VAT, to show or sort. Never sum these: a document rounds its VAT once. */
-export const withVat = (amountVt, vatSetup) =>
-  amountVt === null ? null : applyVat(amountVt, vatSetup).totalVt;
-
 /** Whether shoppers pay more than the prices that the shop enters. */
 export const addsVat = ({ vatRegistered, pricesIncludeVat }) => vatRegistered && !pricesIncludeVat;
+
+/** One amount with its VAT, to show or sort. Never sum these: a document rounds its VAT once. */
+export const withVat = (amountVt, vatSetup) =>
+  amountVt !== null && addsVat(vatSetup) ? applyVat(amountVt, vatSetup).totalVt : amountVt;
