@@ -51,6 +51,7 @@ const SEARCHES = {
   'light globe': ['LED bulb 9 W', 'Desk globe'],
   'soft drink': ['Cola 330 ml', 'Caustic soda 500 g'],
   gri: ['Angle grinder', 'Grey mop'],
+  'electric wire': ['Twin and earth 2.5 mm', 'Chicken wire'],
   'N16 reo': ['Reinforcing bar 16 mm', 'Reinforcing bar 12 mm'],
   '5k litre tank': ['Water tank 5,000L', 'Water tank 500 L'],
   'parpaing de 15': ['Concrete block 150 mm', 'Concrete block 100 mm', 'Concrete block 200 mm'],

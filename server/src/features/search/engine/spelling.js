@@ -4,7 +4,7 @@ import { soundOf } from '@lukluk/domain/names/sounds';
 // The commonest mistakes cost less than a whole letter.
 const SWAP = 0.7;
 const DOUBLING = 0.5;
-const LEFT_OUT = 0.9;
+const LEFT_OUT = 0.75;
 const OTHER_VOWEL = 0.8;
 const SAME_SOUND = 0.3;
 
