@@ -3,12 +3,13 @@ import { addProductPhoto } from '@lukluk/domain/catalog/photos/endpoints';
 import { act, screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import * as ImagePicker from 'expo-image-picker';
-import { findBatch } from '../../app/src/stores/photoBatches';
+import { changeBatch, findBatch } from '../../app/src/stores/photoBatches';
 import { signOut } from '../../app/src/stores/session';
 import { UPLOADED_URL } from '../memoryApi/inventory';
 import { renderApp } from './support/renderApp';
 
 jest.mock('expo-document-picker');
+jest.mock('expo-file-system', () => ({ File: jest.fn(() => ({ exists: true })) }));
 jest.mock('expo-image-picker');
 jest.mock('../../app/src/platform/shrinkPicture', () => ({ shrinkPicture: async (file) => file }));
 
@@ -33,6 +34,14 @@ test('files are matched by name or placed by hand, and then added', async () => 
   await user.press(await button('Add 2 photos'));
   await screen.findByText('All 2 photos are in your catalog.');
   expect(photosOf(api)).toEqual([[UPLOADED_URL], [UPLOADED_URL]]);
+});
+
+test('files that a restart cut off come back by themselves', async () => {
+  const { user } = await choose('marteau.jpg', 'ladder.jpg');
+  await user.press(await button('Leave out ladder.jpg'));
+  await act(async () => changeBatch('1/files', { photos: [] }));
+  await user.press(await button('Add 1 photo'));
+  expect(await screen.findByText('1 photo is in your catalog.')).toBeOnTheScreen();
 });
 
 test('at the rate limit the photos wait, but not for the next user', async () => {
