@@ -16,7 +16,7 @@ import {
 } from './queries';
 import { isPublicQuery } from './queryClient';
 
-export const catalogKeys = {
+const catalogKeys = {
   shop: (idOrSlug) => ['catalog', 'shop', idOrSlug],
   categories: (shopId) => ['catalog', 'categories', shopId],
   shopProducts: (shopId, query) => ['catalog', 'shopProducts', shopId, query],
