@@ -1,9 +1,14 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 
-/** `[filters, changeFilters]`, kept in the screen's address so that they outlive a reload. */
+/**
+ * `[filters, changeFilters]`, kept in the screen's address so that they outlive a reload. New words
+ * arrive in the background: given to a memoised list, they hold up no key press.
+ */
 export function useAddressFilters(readFilters) {
   const { params } = useRoute();
   const { setParams } = useNavigation();
-  return [useMemo(() => readFilters(params), [readFilters, params]), setParams];
+  const latest = useMemo(() => readFilters(params), [readFilters, params]);
+  const deferred = useDeferredValue(latest);
+  return [latest.q === deferred.q ? latest : deferred, setParams];
 }

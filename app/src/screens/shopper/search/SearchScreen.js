@@ -1,6 +1,6 @@
 import { readSearchFilters } from '@lukluk/domain/catalog/addresses';
 import { useFocusEffect } from '@react-navigation/native';
-import { memo, useCallback, useDeferredValue, useRef } from 'react';
+import { memo, useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FilterChips } from '../../../components/catalog/FilterBar';
@@ -62,7 +62,6 @@ function Results({ filters, onFilter, controls }) {
   );
 }
 
-/** Memoised and given deferred filters, so that a search that starts holds up no key press. */
 const Findings = memo(function Findings({ filters, onFilter }) {
   const controls = <Controls filters={filters} onFilter={onFilter} />;
   const Body = isSearch(filters) ? Results : SearchIdeas;
@@ -96,7 +95,7 @@ export function SearchScreen() {
           onSearch={(q) => onFilter({ q })}
         />
       </Content>
-      <Findings filters={useDeferredValue(filters)} onFilter={onFilter} />
+      <Findings filters={filters} onFilter={onFilter} />
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import { readCatalogFilters } from '@lukluk/domain/catalog/addresses';
 import { isFront } from '@lukluk/domain/catalog/browsing';
-import { memo, useCallback, useDeferredValue } from 'react';
+import { memo, useCallback } from 'react';
 import { BrandStatusBar } from '../../../components/catalog/BrandBand';
 import { Catalog } from '../../../components/catalog/Catalog';
 import { useAddressFilters } from '../../../components/catalog/useAddressFilters';
@@ -15,7 +15,6 @@ import {
   useShopProducts,
 } from '../../../services/catalog';
 
-/** Memoised and given deferred filters, so that a search that starts holds up no key press. */
 const LiveCatalog = memo(function LiveCatalog({ shop, filters, onFilter }) {
   const showsDeals = shop.activeDeals > 0 && isFront(filters);
   const products = useShopProducts(shop.id, filters);
@@ -41,8 +40,7 @@ const LiveCatalog = memo(function LiveCatalog({ shop, filters, onFilter }) {
 
 export function ShopScreen({ route }) {
   const query = useShop(route.params.slug);
-  const [latestFilters, onFilter] = useAddressFilters(readCatalogFilters);
-  const filters = useDeferredValue(latestFilters);
+  const [filters, onFilter] = useAddressFilters(readCatalogFilters);
   if (!hasContent(query)) {
     return (
       <Screen>
