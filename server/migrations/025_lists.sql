@@ -1,14 +1,6 @@
 -- What product lists are filtered and sorted by. Each table is derived from others, as its `fresh_`
 -- twin says, and 026_list_triggers.sql keeps it so. docs/search.md explains the design.
 
--- For development databases that were made before these tables moved here.
-drop table if exists product_index, deal_prices, card_index, group_summaries cascade;
-drop view if exists fresh_group_summaries;
-drop function if exists number_key, sort_key_of, payable_vt, reindex_products, index_new_products,
-  index_changed_products, unindex_products, reprice_shop, reprice_deals, price_deal_products,
-  price_changed_deal, log_changed_deal_prices, log_changed_summaries, refresh_cards,
-  refresh_product_cards, refresh_deal_cards, refresh_group_cards, refresh_category_cards cascade;
-
 -- These two repeat domain/src/text/sortKey.js, and a property test holds them equal.
 create function number_key(written text) returns text
 language plpgsql immutable strict parallel safe as $$

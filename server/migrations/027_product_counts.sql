@@ -1,10 +1,5 @@
 -- How many products a shop has in each category, and how many of them each deal names.
 
--- For development databases that were made before this table moved here.
-drop table if exists product_counts;
-drop view if exists fresh_product_counts;
-drop function if exists count_products cascade;
-
 create view fresh_product_counts as
 select business_id, deal_id, category_id, visible, payable_vt < 2147483647 as priced,
   count(*)::integer as products
