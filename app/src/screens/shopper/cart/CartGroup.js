@@ -1,6 +1,6 @@
 import { dealEnds, reviewGroup } from '@lukluk/domain/cart/review';
 import { dotted } from '@lukluk/domain/catalog/wording';
-import { memo, useDeferredValue } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BrandBand } from '../../../components/catalog/BrandBand';
@@ -55,7 +55,7 @@ function AwaitingShop({ recheck }) {
   return <ErrorNotice error={recheck.error} onRetry={recheck.refetch} />;
 }
 
-/** Memoised, as its parts are, so that a key draws only its line, and then the totals. */
+/** Memoised, as its parts are, so that a key draws only what it changes. */
 export const CartGroup = memo(function CartGroup({ group, progress, quantities, ...actions }) {
   const { t } = useTranslation('quotes');
   const styles = useStyles();
@@ -63,9 +63,6 @@ export const CartGroup = memo(function CartGroup({ group, progress, quantities, 
   const { shop, lines, attempt } = group;
   const now = useServerNow(dealEnds(group));
   const { request, totals, savingVt, changes, block } = reviewGroup(group, now, quantities.errors);
-  const breakdown = useDeferredValue(
-    <RequestedTotals document={{ ...totals, lines: request.lines }} vatSetup={shop} />,
-  );
   const isLocked = attempt !== null;
   const recheck = useCartRecheck(shop.id);
   useRefreshOnFocus(recheck);
@@ -106,7 +103,7 @@ export const CartGroup = memo(function CartGroup({ group, progress, quantities, 
             changes.map(({ flag, ...fees }) => (
               <Notice key={flag} tone="warning" message={t(`cart.flags.${flag}`, fees)} />
             ))}
-          {breakdown}
+          <RequestedTotals document={{ ...totals, lines: request.lines }} vatSetup={shop} />
           {savingVt > 0 && (
             <Badge
               tone="dealSoft"
