@@ -3,8 +3,15 @@ import { MAX_REQUEST_LINES } from '@lukluk/domain/quotes/limits';
 import { startTransition, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import useLatestCallback from 'use-latest-callback';
-import { Panes } from '../../../components/app/Panes';
-import { Button, FooterActions, Notice, Screen, useLayout } from '../../../components/kit';
+import {
+  Button,
+  Column,
+  Columns,
+  FooterActions,
+  Notice,
+  Screen,
+  useLayout,
+} from '../../../components/kit';
 import { useTypedQuantities } from '../../../components/quotes/useTypedQuantities';
 import { AddItems } from './items/AddItems';
 import { LastNumbers, SkippedLines } from './items/DoubtfulLines';
@@ -52,31 +59,32 @@ export function ListStep({ list, shops, onChange, onContinue }) {
       width={isWide ? 'wide' : 'regular'}
       footer={count > 0 && footer}
     >
-      <Panes
-        aside={
-          count > 0 ? (
+      <Columns>
+        <Column share={3}>
+          <AddItems count={count} onChange={onChange} onAdded={showAdded} />
+          <LastNumbers items={list.items} onChange={onChange} />
+          {count > 0 ? (
+            <ItemRows
+              items={list.items}
+              newestAt={newestAt}
+              shops={shops}
+              quantities={quantities}
+              onChange={onChange}
+              onOpen={setOpenItemId}
+            />
+          ) : (
+            list.skipped.length === 0 && <HowItWorks />
+          )}
+          <SkippedLines lines={list.skipped} onChange={onChange} onAdded={showAdded} />
+        </Column>
+        <Column share={2}>
+          {count > 0 ? (
             <WhoToAsk list={list} shops={shops} onChange={onChange} />
           ) : (
             <KeptLists exceptId={list.id} />
-          )
-        }
-      >
-        <AddItems count={count} onChange={onChange} onAdded={showAdded} />
-        <LastNumbers items={list.items} onChange={onChange} />
-        {count > 0 ? (
-          <ItemRows
-            items={list.items}
-            newestAt={newestAt}
-            shops={shops}
-            quantities={quantities}
-            onChange={onChange}
-            onOpen={setOpenItemId}
-          />
-        ) : (
-          list.skipped.length === 0 && <HowItWorks />
-        )}
-        <SkippedLines lines={list.skipped} onChange={onChange} onAdded={showAdded} />
-      </Panes>
+          )}
+        </Column>
+      </Columns>
       {openItem && (
         <ItemSheet
           item={openItem}

@@ -1,9 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Panes } from '../../../components/app/Panes';
 import { ComparisonLinks } from '../../../components/comparisons/ComparisonLinks';
-import { ErrorNotice, ShopTheme, useLayout } from '../../../components/kit';
+import { Column, Columns, ErrorNotice, ShopTheme, useLayout } from '../../../components/kit';
 import { AskAgainButton } from '../../../components/quotes/AskAgainButton';
 import { useRequestStatus } from '../../../components/quotes/hooks';
 import { Messages } from '../../../components/quotes/Messages';
@@ -89,18 +88,21 @@ function Quote({ query }) {
         onRefresh={refreshQuotes}
       >
         <ErrorNotice error={closing.error} namespace="quotes" />
-        <Panes aside={aside}>
-          <RequestSummary request={request} side="shopper" />
-          <Overdue request={request} />
-          {can('accept') && <RevisionChanges request={request} />}
-          <ComparisonLinks requestId={request.id} />
-          {areMessagesFirst && messages}
-          {request.order && <NextSteps request={request} />}
-          <RequestItems
-            request={request}
-            choice={can('accept') && choice.isAllowed ? choice : undefined}
-          />
-        </Panes>
+        <Columns>
+          <Column share={3}>
+            <RequestSummary request={request} side="shopper" />
+            <Overdue request={request} />
+            {can('accept') && <RevisionChanges request={request} />}
+            <ComparisonLinks requestId={request.id} />
+            {areMessagesFirst && messages}
+            {request.order && <NextSteps request={request} />}
+            <RequestItems
+              request={request}
+              choice={can('accept') && choice.isAllowed ? choice : undefined}
+            />
+          </Column>
+          <Column share={2}>{aside}</Column>
+        </Columns>
         {isAccepting && (
           <AcceptQuotation
             request={request}

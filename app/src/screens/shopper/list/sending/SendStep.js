@@ -3,9 +3,10 @@ import { planAsks, toAskedShops } from '@lukluk/domain/lists/askPlans';
 import { DEFAULT_TIMEZONE, shopDate } from '@lukluk/domain/time/shopTime';
 import { useDeferredValue, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Panes } from '../../../../components/app/Panes';
 import {
   Button,
+  Column,
+  Columns,
   ErrorNotice,
   FooterActions,
   Notice,
@@ -101,15 +102,18 @@ export function SendStep({ list, shops, sending, onChange, onBack }) {
       footer={isShown && footer}
     >
       {isShown ? (
-        <Panes aside={whatShopsGet}>
-          <ListDetails
-            list={list}
-            plans={plans}
-            today={today}
-            showsErrors={wasTried}
-            onChange={onChange}
-          />
-        </Panes>
+        <Columns>
+          <Column share={3}>
+            <ListDetails
+              list={list}
+              plans={plans}
+              today={today}
+              showsErrors={wasTried}
+              onChange={onChange}
+            />
+          </Column>
+          <Column share={2}>{whatShopsGet}</Column>
+        </Columns>
       ) : (
         <QueryPlaceholder query={shops.pending} />
       )}
