@@ -71,7 +71,9 @@ export function startSearchIndex({ db, logger }) {
       unansweredWrites.add(bulkWriteId);
       try {
         const result = await write(bulkWriteId);
-        await catchUp((batch) => batch.bulkWriteId === bulkWriteId).catch(noteFailure);
+        // Shelves too, so that no product is ever indexed before its shop.
+        const isNeeded = (batch) => isShelves(batch) || batch.bulkWriteId === bulkWriteId;
+        await catchUp(isNeeded).catch(noteFailure);
         return result;
       } finally {
         unansweredWrites.delete(bulkWriteId);
