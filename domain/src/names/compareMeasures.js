@@ -26,14 +26,20 @@ function closenessInTrade(imperial, metric) {
   return rough.includes(metric.value) && isMetric(metric) ? CLOSENESS.rough : CLOSENESS.none;
 }
 
-// Electricians say "2.5 mm" for a cable of 2.5 mm².
-const kindOf = ({ kind, unit }) => (unit === 'mm²' ? 'length' : kind);
+const isInVoltAmps = ({ kind }) => kind === 'apparentPower';
+
+/** People say "2.5 mm" for a cable of 2.5 mm², and "2500 W" for a generator of 2.5 kVA. */
+function kindOf(measure) {
+  if (measure.unit === 'mm²') return 'length';
+  return isInVoltAmps(measure) ? 'power' : measure.kind;
+}
 
 const sideOf = ({ kind, role }) => kind === 'length' && role !== 'to' && role;
 
 function closenessOf(a, b) {
   if (sideOf(a) && sideOf(b) && a.role !== b.role) return CLOSENESS.none;
-  if (a.value === b.value && kindOf(a) === kindOf(b)) return CLOSENESS.same;
+  if (a.value === b.value && kindOf(a) === kindOf(b))
+    return isInVoltAmps(a) === isInVoltAmps(b) ? CLOSENESS.same : CLOSENESS.rough;
   return (
     (a.isBare && closenessOfBare(a, b)) ||
     (b.isBare && closenessOfBare(b, a)) ||
@@ -46,7 +52,7 @@ function closenessOf(a, b) {
 const hasOwnCounterpart = ({ role }, other, others) =>
   role !== null && other.role !== role && others.some((measure) => measure.role === role);
 
-const couldAnswer = (a, b) => a.kind === b.kind || a.kind === 'number' || b.kind === 'number';
+const couldAnswer = (a, b) => kindOf(a) === kindOf(b) || a.kind === 'number' || b.kind === 'number';
 const isAmount = ({ kind }) => kind === 'mass' || kind === 'volume' || kind === 'count';
 const conflict = (a, b) => couldAnswer(a, b) || (isAmount(a) && isAmount(b));
 

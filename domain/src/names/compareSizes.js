@@ -1,7 +1,7 @@
 import { CLOSENESS, compareMeasures } from './compareMeasures.js';
 import { compareContainers, packOf } from './comparePacks.js';
 import { differenceOf, textOfWords } from './differences.js';
-import { mustFitExactly } from './goods.js';
+import { isMeasuredInOrder, mustFitExactly } from './goods.js';
 
 const textOfMeasures = (measures) => [...new Set(measures.map(({ text }) => text))].join(', ');
 
@@ -15,12 +15,29 @@ function textOfPack(pack) {
   return [...contents, ...counts].join(' ');
 }
 
+/** Whether two lengths that each name writes together have changed places: "8 × 10", "10 × 8". */
+function areCrossed(one, other, names) {
+  const [asked, given] = ['wanted', 'offered'].map((side) => {
+    const [a, b, { measures }] = [one[side], other[side], names[side]];
+    return a.text === b.text && a.kind === b.kind ? measures.indexOf(a) - measures.indexOf(b) : 0;
+  });
+  return asked * given < 0;
+}
+
+/** The pairs of measures that may be the same, but a person must say so. */
+function roughPairs(pairs, names) {
+  const { thing } = names.offered;
+  const least = thing && mustFitExactly(thing) ? CLOSENESS.same : CLOSENESS.equivalent;
+  const inOrder = thing && isMeasuredInOrder(thing) ? pairs : [];
+  return pairs.filter(
+    (pair) => pair.closeness < least || inOrder.some((other) => areCrossed(pair, other, names)),
+  );
+}
+
 /** The `agreement` of two names' measures, and their `differences` in size and pack. */
 export function compareSizes(wanted, offered) {
   const { agreement, pairs, missing, extra } = compareMeasures(wanted.measures, offered.measures);
-  const least =
-    offered.thing && mustFitExactly(offered.thing) ? CLOSENESS.same : CLOSENESS.equivalent;
-  const rough = pairs.filter(({ closeness }) => closeness < least);
+  const rough = roughPairs(pairs, { wanted, offered });
   // "Pencils 24" may or may not be a box of 24, but it is no other pack.
   const isUnclear = (measure) =>
     rough.some(

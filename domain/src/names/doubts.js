@@ -1,8 +1,9 @@
 // Ways in which two names with all the same words may still be of different things.
-import { ANOTHER_IN_THE_PLURAL, isPurpose } from './goods.js';
+import { fold } from '../text/fold.js';
+import { ANOTHER_IN_THE_PLURAL, isPurpose, isTillOrder } from './goods.js';
 import { meanTheSame } from './meanings.js';
 import { soundOf } from './sounds.js';
-import { isUnknownWord } from './spelling.js';
+import { isInCapitals, isUnknownWord } from './spelling.js';
 import { isIncluded, termOfWord } from './terms.js';
 import { isPlainlyAThing } from './things.js';
 
@@ -113,7 +114,21 @@ const otherNumberIn = (name, other) =>
     ),
   );
 
-const DOUBTS = [includedOnlyIn, swappedIn, takenApartIn, swappedInCompound, otherNumberIn];
+function isInTillOrder({ text, words, thing }) {
+  const next = words[words.indexOf(thing.head) + 1];
+  if (!next || thing.language !== 'en') return false;
+  const [first, last] = [thing.head, next].map((word) => termOfWord(word, thing));
+  return isTillOrder(first, last) && fold(text).includes(`${thing.head.text} ${next.text}`);
+}
+
+/** A name's terms, if one of the two is in a till's order with no capitals or size: "filter water". */
+function turnedIn(name, other) {
+  const turned = [name, other].filter(isInTillOrder);
+  const isLikeATills = ({ text, measures }) => measures.length > 0 || isInCapitals(text);
+  return turned.length === 1 && !isLikeATills(turned[0]) ? name.terms : [];
+}
+
+const DOUBTS = [includedOnlyIn, swappedIn, takenApartIn, swappedInCompound, otherNumberIn, turnedIn];
 
 /** The terms of each of two names that leave it in doubt whether they are of the same thing. */
 export function doubtfulTerms(a, b) {

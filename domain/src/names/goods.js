@@ -39,9 +39,9 @@ export const isPurpose = anyOf(`
 /** Goods that are named after something which they are not: peanut butter is no butter. */
 export const isNamedAfterAnother = anyOf(`
   baking soda, caustic soda, chicken wire, coconut cream, coconut milk, coffee bean, cotton wool,
-  desk globe, glue gun, grease gun, ice block, ice cream, peanut butter, power board,
+  desk globe, ginger beer, glue gun, grease gun, ice block, ice cream, peanut butter, power board,
   salt lick, shaving cream, soldering iron, spring onion, steel wool, sticking plaster,
-  sweet potato, toilet paper`);
+  sweet potato, toilet paper, washing soda`);
 
 export const ANOTHER_IN_THE_PLURAL = new Set(
   stemsOf('chips glasses greens plasters shorts spirits tights'),
@@ -101,6 +101,9 @@ const OWN_UNITS = new Map(
 
 /** The test for the goods that a term counts, as "sheets" does plywood, if it counts any. */
 export const goodsCountedBy = (term) => OWN_UNITS.get(term.key);
+
+/** Goods whose measures come in a fixed order: an 8 × 10 screw is no 10 × 8 one. */
+export const isMeasuredInOrder = anyKindOf('blind bolt curtain louvre pin rivet screw tee window');
 
 const isFitted = anyKindOf('bearing bit key nut socket spanner wrench');
 const isAdjustable = anyOf('adjustable spanner, pipe wrench');

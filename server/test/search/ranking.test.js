@@ -57,6 +57,14 @@ const SEARCHES = {
   'parpaing de 15': ['Concrete block 150 mm', 'Concrete block 100 mm', 'Concrete block 200 mm'],
   'six pack beer': ['Beer 6 x 330 ml', 'Beer 330 ml'],
   'inch and a half valve': ['Ball valve 1 1/2"', 'Ball valve 1/2"', 'Ball valve 2"'],
+  Y12: ['Reinforcing bar 12 mm', 'Reinforcing bar 16 mm', 'Plywood 12 mm'],
+  d12: ['Reinforcing bar 12 mm', 'Plywood 12 mm'],
+  y16: ['Orvo Y16 phone', 'Reinforcing bar 16 mm'],
+  'carton of beer': ['Beer 6 x 330 ml', 'Beer 330 ml', 'Ginger beer'],
+  'carton of noodles': ['Instant chicken noodles 85 g, carton of 40', 'Noodles 85 g'],
+  soda: ['Cola 330 ml', 'Caustic soda 500 g', 'Baking soda'],
+  'ice cream': ['Island vanilla ice cream 2 L', 'Ice cream scoop'],
+  'generator 2500w': ['Petrol generator 2.5 kVA', 'Generator 5 kVA', 'Kettle 2500 W'],
   'four inch nails': ['Nails 100 mm', 'Nails 40 mm'],
 };
 

@@ -1,13 +1,15 @@
 // Turns a text into clues, one for each word and measure, and widens each to what it may stand for.
 import { keysToFind } from '@lukluk/domain/names/compareMeasures';
+import { containersOf } from '@lukluk/domain/names/containers';
+import { isNamedAfterAnother } from '@lukluk/domain/names/goods';
 import { readName } from '@lukluk/domain/names/readName';
 import { SMALL_WORDS } from '@lukluk/domain/names/smallWords';
-import { stemOf } from '@lukluk/domain/names/stems';
+import { stemOf, stemsOf } from '@lukluk/domain/names/stems';
 import { termOfWord } from '@lukluk/domain/names/terms';
 import { phraseOf } from '@lukluk/domain/names/tradeWords';
 import { wordsOf } from '@lukluk/domain/text/fold';
 import union from 'lodash/union.js';
-import { isTelling, LENGTH, withRepeatsMarked } from '../index/catalogIndex.js';
+import { isTelling, LENGTH, SEVERAL, withRepeatsMarked } from '../index/catalogIndex.js';
 import { PLACE } from '../index/postings.js';
 import { isLongNumber, isModelCode, keyIn } from '../index/spellings.js';
 import { reading, relatedReadings, synonymReadings } from './readings.js';
@@ -15,21 +17,23 @@ import { reading, relatedReadings, synonymReadings } from './readings.js';
 /**
  * @typedef {object} Clue
  * @property {string} text
- * @property {'word' | 'measure'} kind
+ * @property {'word' | 'measure' | 'hint'} kind a hint is implied by the text, and only helps to rank
  * @property {number} importance beside its rarity
  * @property {number} length how much of a name it accounts for
  * @property {boolean} isRequired whether a full match must meet it
  * @property {boolean} [isThing] whether it says what is wanted, and not what that is like
+ * @property {boolean} [isTheRealThing] whether a namesake will not do: peanut butter for "butter"
  * @property {boolean} [isTradeWord]
  * @property {import('./readings.js').Reading[]} readings
  */
 
 const MAX_WORDS = 20;
 const MAX_MEASURES = 6;
-export const MAX_CLUES = MAX_WORDS + MAX_MEASURES;
+const MAX_IMPLIED = 2;
+export const MAX_CLUES = MAX_WORDS + MAX_MEASURES + MAX_IMPLIED;
 
 const CREDIT = { respaced: 0.97, otherUnit: 0.9, beginning: 0.68, digits: 0.6 };
-const IMPORTANCE = { modelCode: 4, thing: 1.25, word: 1, measure: 0.7, optional: 0.1 };
+const IMPORTANCE = { modelCode: 4, thing: 1.25, word: 1, measure: 0.7, hint: 0.5, optional: 0.1 };
 // Fewer letters begin too many words to mean much.
 const SHORTEST_BEGINNING = 3;
 // "With" and "pour" are in too many texts to be worth looking up, but "taille" is not.
@@ -46,6 +50,34 @@ function sizesInCode(text) {
   const [, digits, thousands] = /^[a-z]{0,2}(\d+)(k?)$/.exec(text) ?? [];
   return digits ? [hintOfSize(`written:${thousands ? 1000 * digits : digits}`)] : [];
 }
+
+const hintClue = (text, readings) => ({
+  text,
+  kind: 'hint',
+  importance: IMPORTANCE.hint,
+  length: 0,
+  isRequired: false,
+  readings,
+});
+
+// The grade and diameter by which builders ask for a reinforcing bar. A Y12 may be a phone too.
+const BAR_CODE = /\b(?:[dny]|h[ad])(6|8|10|12|16|20|24|25|32)\b/i;
+
+/** Makes reinforcing bars close matches for such a code, and puts that size first. */
+function addBars(text, clues) {
+  const [code, diameter] = BAR_CODE.exec(text) ?? [];
+  if (!code) return;
+  const stems = stemsOf('rebar');
+  const bars = [reading(stems, 1), ...synonymReadings(stems)].map(({ keys }) =>
+    reading(keys, CREDIT.digits, { meets: false, lowestPlace: PLACE.thing }),
+  );
+  clues.find((clue) => clue.text === code.toLowerCase())?.readings.push(...bars);
+  clues.push(hintClue('rebar', bars), hintClue(diameter, [hintOfSize(`length:${diameter}`)]));
+}
+
+/** A carton or a tray holds several, though a name may only say how many: "24 × 330 ml". */
+const holdsSeveral = ({ role, stem }) =>
+  role === 'pack' && containersOf(stem).some(({ holds }) => holds.length === 0);
 
 function beginnings({ text, stem }, isLast, vocabulary) {
   const isLong = text.length >= SHORTEST_BEGINNING;
@@ -83,15 +115,18 @@ function wordClue(word, { name, isRequired, isLast, vocabulary }) {
     ...(term && term === name.thing ? relatedReadings(term) : []),
     ...beginnings(word, isLast, vocabulary),
     ...sizesInCode(word.text),
+    ...(holdsSeveral(word) ? [hintOfSize(SEVERAL)] : []),
     asSkuPart(word.text),
   ];
+  const lesserRole = holdsSeveral(word) ? 'hint' : 'optional';
   return {
     text: word.text,
     kind: 'word',
-    importance: IMPORTANCE[isRequired ? role : 'optional'],
+    importance: IMPORTANCE[isRequired ? role : lesserRole],
     length: isRequired ? LENGTH.word : 0,
     isRequired,
     isThing: role === 'thing',
+    isTheRealThing: role === 'thing' && term?.kind === 'thing' && !isNamedAfterAnother(term),
     isTradeWord: term?.meanings.length > 0,
     readings,
   };
@@ -177,5 +212,6 @@ export function readClues(text, { vocabulary }) {
       if (isOnePiece && isModelCode(joined)) clue.importance = IMPORTANCE.modelCode / met.length;
     }
   }
+  addBars(text, clues);
   return clues;
 }

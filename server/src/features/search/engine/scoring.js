@@ -58,8 +58,9 @@ function noteShelf(found, { slots }, hit) {
 }
 
 /** A clue's `hits` by slot, the `slots` that have one, and how many of those are `meeting` it. */
-function findHits(index, { readings, isRequired, isThing, length }, sight, hits) {
-  const found = { hits, slots: [], meeting: 0, isRequired, isThing, length };
+function findHits(index, clue, sight, hits) {
+  const { readings, isRequired, isThing, isTheRealThing, length } = clue;
+  const found = { hits, slots: [], meeting: 0, isRequired, isThing, isTheRealThing, length };
   for (const reading of readings) {
     const { postings, shelves, lowestPlace } = lookUp(index, reading, sight);
     const hitAt = CREDIT_BY_PLACE.map((_, place) =>
@@ -110,7 +111,7 @@ function findNear(required, full, shelf, sight, isTaken) {
 }
 
 /** How much of the text a product has. It counts for more if that is the thing, or all of its name. */
-function pointsOf(slot, finds, weights, nameLength) {
+function pointsOf(slot, finds, weights, nameLength, isNamesake) {
   let points = 0;
   let nameMet = 0;
   let bonus = 0;
@@ -118,6 +119,7 @@ function pointsOf(slot, finds, weights, nameLength) {
     const hit = finds[at].hits[slot];
     points += weights[at] * creditOf(hit);
     if (hit < MEETS || placeOf(hit) < PLACE.name || !finds[at].isRequired) continue;
+    if (isNamesake && finds[at].isTheRealThing) continue;
     nameMet += finds[at].length;
     if (placeOf(hit) === PLACE.thing)
       bonus = Math.max(bonus, finds[at].isThing ? BONUS.thing : BONUS.thingAsOtherWord);
@@ -131,7 +133,7 @@ function pointsOf(slot, finds, weights, nameLength) {
  * @returns {Matches}
  */
 export function scoreProducts(index, { text, clues, weights: given }, sight) {
-  const { shelf, nameLength } = index.products;
+  const { shelf, nameLength, isNamesake } = index.products;
   const finds = clues.map((clue, at) => findHits(index, clue, sight, emptyTable(at, shelf.length)));
   const required = finds.filter(({ isRequired }) => isRequired);
   const weights = clues.map(
@@ -154,7 +156,7 @@ export function scoreProducts(index, { text, clues, weights: given }, sight) {
       return findNear(telling, full, shelf, sight, emptyTable(clues.length, shelf.length));
     },
     scoreOf(slot) {
-      const score = pointsOf(slot, finds, weights, nameLength[slot]) / mostPoints;
+      const score = pointsOf(slot, finds, weights, nameLength[slot], isNamesake[slot]) / mostPoints;
       return bySku.size === 0 ? score : Math.max(score, bySku.get(slot) ?? 0);
     },
     weights,

@@ -16,14 +16,11 @@ export const LENGTH = { word: 3, measure: 1 };
 
 export const isTelling = ({ role }) => role === 'word' || role === 'code';
 
-// Peanut butter counts as this much longer, so that for "butter" it comes after every real one.
-const WORDS_FOR_A_NAMESAKE = 5;
+const lengthOf = ({ words, measures }) =>
+  LENGTH.word * words.filter(isTelling).length + LENGTH.measure * measures.length || 1;
 
-function lengthOf({ words, measures, thing }) {
-  const extra = thing && isNamedAfterAnother(thing) ? WORDS_FOR_A_NAMESAKE : 0;
-  const count = words.filter(isTelling).length + extra;
-  return LENGTH.word * count + LENGTH.measure * measures.length || 1;
-}
+/** The key, among measures, of whatever comes several to a pack. */
+export const SEVERAL = 'several';
 
 /** Takes the keys of each measure of a name. Repeats are marked, so that 100×50 is no 100×100. */
 export const withRepeatsMarked = (keysByMeasure) =>
@@ -54,7 +51,7 @@ const KEPT_AS_READ = [
   'offers',
   'wordingHash',
 ];
-const WORKED_OUT = ['id', 'shelf', 'group', 'nameLength', 'lowestOfferedVt', 'shuffle'];
+const WORKED_OUT = ['id', 'shelf', 'group', 'nameLength', 'isNamesake', 'lowestOfferedVt', 'shuffle'];
 
 export function createCatalogIndex() {
   const vocabulary = createVocabulary();
@@ -87,10 +84,13 @@ export function createCatalogIndex() {
       }
       for (const keys of withRepeatsMarked(name.measures.map(keysOf)))
         for (const key of keys) measures.listOf(key).post(slot, PLACE.name);
+      if (name.measures.some(({ kind }) => kind === 'count'))
+        measures.listOf(SEVERAL).post(slot, PLACE.name);
     }
     skus.add(slot, row.sku);
     products.id[slot] = Number(row.id);
     products.nameLength[slot] = Math.min(...names.map(lengthOf));
+    products.isNamesake[slot] = names.some(({ thing }) => thing && isNamedAfterAnother(thing));
     return slot;
   }
 
