@@ -127,6 +127,20 @@ test("a category's name in one language finds the shops that use the other", asy
     assert.equal((await search('', { category })).length, 3, category);
 });
 
+test("a deleted category's names stop standing for each other", async () => {
+  const shop = await createShop(server, { name: 'Yasur' });
+  const boating = await addCategory(shop, { nameEn: 'Boating' });
+  await addProduct(shop, { nameEn: 'Oar', categoryId: boating.id });
+  const mistaken = await addCategory(shop, {
+    nameEn: 'Boating',
+    nameFr: 'Jouets',
+    parentId: (await addCategory(shop, { nameEn: 'Leisure' })).id,
+  });
+  assert.deepEqual(await search('', { category: 'Jouets' }), ['Oar']);
+  await shop.owner.delete(`${shop.path}/categories/${mistaken.id}`);
+  assert.deepEqual(await search('', { category: 'Jouets' }), []);
+});
+
 test('a category may be named with digits', async () => {
   const shop = await createShop(server, { name: 'Yasur' });
   const { id } = await addCategory(shop, { nameEn: '2027' });

@@ -105,6 +105,8 @@ export function createShelves(vocabulary) {
         }),
         'id',
       );
+      // The shelves of a deleted category have no row, and must not keep its names.
+      for (const shelf of ofShop(shopId)) shelf.categories = [];
       for (const row of rows) {
         const shelf = shelfFor(row);
         shelf.listed = row.listed;
