@@ -128,7 +128,14 @@ function turnedIn(name, other) {
   return turned.length === 1 && !isLikeATills(turned[0]) ? name.terms : [];
 }
 
-const DOUBTS = [includedOnlyIn, swappedIn, takenApartIn, swappedInCompound, otherNumberIn, turnedIn];
+const DOUBTS = [
+  includedOnlyIn,
+  swappedIn,
+  takenApartIn,
+  swappedInCompound,
+  otherNumberIn,
+  turnedIn,
+];
 
 /** The terms of each of two names that leave it in doubt whether they are of the same thing. */
 export function doubtfulTerms(a, b) {

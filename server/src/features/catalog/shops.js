@@ -27,6 +27,11 @@ export const shopIsAt = (idOrSlug) =>
 export const findListedShop = (db, idOrSlug, now) =>
   db.row(sql`${selectListedShops(now)} and ${shopIsAt(idOrSlug)}`, { prepared: true });
 
+/** Those of `ids` that are listed, in the order given. */
+export const findListedShops = (db, ids, now) =>
+  db.rows(sql`
+    ${selectListedShops(now)} and b.id = any (${ids}) order by array_position(${ids}::bigint[], b.id)`);
+
 export async function requireListedShop(db, idOrSlug, now) {
   const shop = await findListedShop(db, idOrSlug, now);
   if (!shop) throw notFound('shop');

@@ -2,11 +2,13 @@ import { withBundles } from '@lukluk/domain/deals/prices';
 import { countStocked } from '@lukluk/domain/matching/fits';
 import { compareNames, readNames } from '@lukluk/domain/names/compareNames';
 import { sideBySide } from '@lukluk/domain/names/unitPacks';
+import keyBy from 'lodash/keyBy.js';
+import map from 'lodash/map.js';
 import orderBy from 'lodash/orderBy.js';
 import sumBy from 'lodash/sumBy.js';
 import unionBy from 'lodash/unionBy.js';
 import { wholeList } from '../../plumbing/db/paging.js';
-import { findListedShop } from '../catalog/shops.js';
+import { findListedShops } from '../catalog/shops.js';
 import { productsAt } from '../search/productsAt.js';
 import { matchItems } from './matchItems.js';
 
@@ -68,13 +70,10 @@ const priceMatches = ({ productWithId }, { shopId, matches }, items) =>
 export async function findStockists({ db, searchIndex }, list, now) {
   const index = await searchIndex.current();
   const ranked = rankShops(await matchItems(index, list.items, list), list);
-
-  const stockists = [];
-  for (const found of ranked) {
-    // It may have been hidden meanwhile.
-    const shop = await findListedShop(db, found.shopId, now);
-    if (shop)
-      stockists.push({ shop, matches: priceMatches(productsAt(now, index), found, list.items) });
-  }
-  return wholeList(stockists);
+  // One may have been hidden meanwhile.
+  const shops = await findListedShops(db, map(ranked, 'shopId'), now);
+  const [found, products] = [keyBy(ranked, 'shopId'), productsAt(now, index)];
+  return wholeList(
+    shops.map((shop) => ({ shop, matches: priceMatches(products, found[shop.id], list.items) })),
+  );
 }

@@ -51,7 +51,15 @@ const KEPT_AS_READ = [
   'offers',
   'wordingHash',
 ];
-const WORKED_OUT = ['id', 'shelf', 'group', 'nameLength', 'isNamesake', 'lowestOfferedVt', 'shuffle'];
+const WORKED_OUT = [
+  'id',
+  'shelf',
+  'group',
+  'nameLength',
+  'isNamesake',
+  'lowestOfferedVt',
+  'shuffle',
+];
 
 export function createCatalogIndex() {
   const vocabulary = createVocabulary();
