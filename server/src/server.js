@@ -36,7 +36,7 @@ export async function startServer({ settings, logger, clock = systemClock, ...ou
   const db = createDatabase(settings.databaseUrl, logger);
   const rateLimits = createRateLimits(db);
   const searchIndex = startSearchIndex({ db: db.forEveryone, logger });
-  const workers = createWorkerPool(settings);
+  const workers = createWorkerPool(settings, logger);
   const translateInTurn = supervise(outside.translator);
   const services = {
     settings,

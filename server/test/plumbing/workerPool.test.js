@@ -1,14 +1,17 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { setTimeout as pause } from 'node:timers/promises';
 import { tooLarge } from '@lukluk/domain/api/problem';
 import { createWorkerPool } from '../../src/plumbing/workers/pool.js';
 
-const workers = createWorkerPool({});
+const logged = [];
+const workers = createWorkerPool({}, { error: ({ err }) => logged.push(err.message) });
 after(workers.stop);
 
 const TASKS = `
   import { isMainThread } from 'node:worker_threads';
   export const tellThread = () => ({ isMainThread });
+  export const failLater = () => { new BroadcastChannel('fail').onmessage = () => window.oops; };
   export const spin = () => { for (;;); };`;
 
 const WORK = {
@@ -24,6 +27,14 @@ test('a task that never ends is stopped, and the next still gets a thread', asyn
   const next = workers.inTurn(WORK, callOf(), (run) => run('tellThread'));
   await assert.rejects(spinning, { code: 'too_slow' });
   assert.deepEqual(await next, { isMainThread: false });
+});
+
+test('a thread that fails between tasks is logged and replaced', async ({ signal }) => {
+  await workers.inTurn(WORK, callOf(), (run) => run('failLater'));
+  new BroadcastChannel('fail').unref().postMessage('now');
+  while (logged.length === 0) await pause(10, null, { signal });
+  assert.deepEqual(logged, ['window is not defined']);
+  assert.ok(await workers.inTurn(WORK, callOf(), (run) => run('tellThread')));
 });
 
 test('a job whose caller left while it waited is not started', async () => {

@@ -28,8 +28,8 @@ const readIfBuilt = (path) => (existsSync(path) ? readFileSync(path, 'utf8') : n
  * What `npm run build` made: the page that starts the app (null without a build), the script that a
  * drawn page carries inline, and app/pages/drawPage.js, which is loaded when it is first needed.
  */
-export const readBuild = ({ webDir, pagesDir }) => ({
+export const readBuild = ({ webDir, pagesDir }, logger) => ({
   appPage: readIfBuilt(join(webDir, 'index.html')),
   inlineScript: readIfBuilt(join(pagesDir, 'beforeApp.js')),
-  drawPage: (visit) => drawInThread(join(pagesDir, 'drawPage.cjs'), visit),
+  drawPage: (visit) => drawInThread(join(pagesDir, 'drawPage.cjs'), visit, logger),
 });

@@ -32,7 +32,7 @@ function skipMissingFiles({ path, headers }, response, next) {
 export function webApp(services, routes) {
   const { settings, clock, logger } = services;
   const { publicUrl } = settings;
-  const { appPage, inlineScript, drawPage } = readBuild(settings);
+  const { appPage, inlineScript, drawPage } = readBuild(settings, logger);
   const callsAt = guestCalls(routes);
 
   /** Whatever fails, the visitor gets the app, which explains it or shows what the device has kept. */

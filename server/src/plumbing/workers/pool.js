@@ -19,7 +19,7 @@ const YOUNG_MEGABYTES = 12;
  * @property {() => Problem} tooLarge for a task that runs out of memory
  */
 
-export function createWorkerPool({ databaseUrl, logLevel }) {
+export function createWorkerPool({ databaseUrl, logLevel }, logger) {
   const takeTurn = createTurns(THREADS);
   const pool = new Piscina({
     filename: import.meta.resolve('./thread.js'),
@@ -33,7 +33,7 @@ export function createWorkerPool({ databaseUrl, logLevel }) {
       maxOldGenerationSizeMb: HEAP_MEGABYTES,
       maxYoungGenerationSizeMb: YOUNG_MEGABYTES,
     },
-  });
+  }).on('error', (error) => logger.error({ err: error }, 'idle worker thread failed'));
 
   async function runNow({ module, seconds, tooSlow, tooLarge }, task, input) {
     const signal = AbortSignal.timeout(seconds * 1000);
