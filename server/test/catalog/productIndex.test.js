@@ -2,8 +2,10 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import sql from 'sql-template-tag';
 import { addHammers } from '../../../test/support/bulkProducts.js';
+import { eventually } from '../../../test/support/eventually.js';
 import { addCategory, addDeal, addProduct, createShop } from '../../../test/support/factories.js';
 import { fullMatches, namesAt } from '../../../test/support/lists.js';
+import { countWaiting } from '../../../test/support/races.js';
 import { startTestServer } from '../../../test/support/testServer.js';
 
 const server = await startTestServer();
@@ -124,5 +126,23 @@ test("a shop's long transaction holds up neither another shop nor its own produc
     await addProduct(importing);
   });
   assert.equal((await fullMatches(guest, { q: 'reef hammer' })).length, 10);
+  await assertTablesAreTrue();
+});
+
+test('a deal that swaps its products does not deadlock with an editor of them', async () => {
+  const shop = await createShop(server);
+  const [leaving, joining] = [await addProduct(shop), await addProduct(shop)];
+  const deal = await addDeal(shop, { productIds: [leaving.id] });
+  let swap;
+  await db.transaction(async (tx) => {
+    const reprice = ({ id }) => tx.rows(sql`update products set price_vt = 7 where id = ${id}`);
+    await reprice(joining);
+    swap = shop.owner.patch(`${shop.path}/deals/${deal.id}`, { productIds: [joining.id] });
+    await eventually(() => countWaiting(db));
+    // Shorter than it takes to notice a deadlock, which a retry would then hide.
+    await tx.rows(sql`set local lock_timeout = 500`);
+    await reprice(leaving);
+  });
+  await swap;
   await assertTablesAreTrue();
 });

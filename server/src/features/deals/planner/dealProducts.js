@@ -51,14 +51,15 @@ export async function linkProducts(tx, { businessId, dealId }, terms) {
   const { productIds } = terms;
   await requireOwnProducts(tx, businessId, productIds);
   await tx.rows(sql`
-    delete from deal_products
-    where deal_id = ${dealId} and product_id not in (select unnest(${productIds}::bigint[]))`);
-  await tx.rows(sql`
     insert into deal_products as link ${selectLinks(dealId, terms)}
     on conflict (deal_id, product_id) do update
     set set_price_vt = excluded.set_price_vt, bundle_qty = excluded.bundle_qty,
       bundle_price_vt = excluded.bundle_price_vt, while_stocks_last = excluded.while_stocks_last
     where row(link.*) is distinct from row(excluded.*)`);
+  // Last, since adding waits for the shop's product editors, and they wait for a deleted link.
+  await tx.rows(sql`
+    delete from deal_products
+    where deal_id = ${dealId} and product_id not in (select unnest(${productIds}::bigint[]))`);
 }
 
 export async function requireRoomOnDeal(tx, dealId, wanted) {
