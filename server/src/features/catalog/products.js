@@ -15,7 +15,10 @@ import {
   WITH_PRODUCT,
 } from './lists/fragments.js';
 
-const SHOWN_FIELDS = productFieldsBut('imageUrls').filter((field) => field in productShape.shape);
+/** The fields that shoppers get just as they are stored. */
+export const SHOWN_FIELDS = productFieldsBut('imageUrls').filter(
+  (field) => field in productShape.shape,
+);
 
 /** What shoppers and members alike get of a product `p`. pg reads JSON faster than arrays. */
 export const COMMON_COLUMNS = sql`

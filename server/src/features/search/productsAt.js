@@ -2,6 +2,7 @@
 import { priceAt } from '@lukluk/domain/deals/prices';
 import maxBy from 'lodash/maxBy.js';
 import { isInSight } from './engine/lookUp.js';
+import { OWN_FIELDS } from './index/catalogIndex.js';
 import { pricesAt } from './pricesAt.js';
 
 /** Gives the products as of `now`: by id, or for an entry of a result page. */
@@ -17,25 +18,20 @@ export function productsAt(now, index) {
       .concat(sales(slot))
       .sort((a, b) => a.id - b.id);
     const { dealPriceVt, payableVt } = priceAt({ priceVt, deals }, shop, now);
-    return {
+    const product = {
       id: String(products.id[slot]),
       businessId: shopId,
       categoryId,
-      nameEn: products.nameEn[slot],
-      nameFr: products.nameFr[slot],
-      sku: products.sku[slot],
-      stock: products.stock[slot],
-      unit: products.unit[slot],
-      featured: products.featured[slot],
       imageUrls: JSON.parse(products.imageUrlsJson[slot]),
       group: products.group[slot]?.summary ?? null,
       optionValues: products.optionValues[slot],
-      priceVt,
       dealPriceVt,
       payableVt,
       deals,
       shop,
     };
+    for (const field of OWN_FIELDS) product[field] = products[field][slot];
+    return product;
   }
 
   function variantOnDeal(leader) {

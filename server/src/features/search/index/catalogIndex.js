@@ -5,6 +5,7 @@ import { isNamedAfterAnother } from '@lukluk/domain/names/goods';
 import { remembering } from '@lukluk/domain/names/remember';
 import minBy from 'lodash/minBy.js';
 import pull from 'lodash/pull.js';
+import { SHOWN_FIELDS } from '../../catalog/products.js';
 import { createPostings, PLACE } from './postings.js';
 import { createShelves } from './shelves.js';
 import { createSkus } from './skus.js';
@@ -36,17 +37,14 @@ export function shuffled(id) {
   return Math.imul(mixed ^ (mixed >>> 16), 0x45d9f3b);
 }
 
+/** A product's shelf tells its category. */
+export const OWN_FIELDS = SHOWN_FIELDS.filter((field) => field !== 'categoryId');
+
 const KEPT_AS_READ = [
-  'nameEn',
-  'nameFr',
-  'sku',
-  'stock',
+  ...OWN_FIELDS,
   'inStock',
-  'unit',
-  'featured',
   'imageUrlsJson',
   'optionValues',
-  'priceVt',
   'regularPayableVt',
   'offers',
   'wordingHash',

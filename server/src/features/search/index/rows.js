@@ -1,6 +1,8 @@
 // What the index reads of the database. Whether a shelf is listed is for catalog/listing.js to say.
 import sql from 'sql-template-tag';
+import { columnsOf } from '../../../plumbing/db/fragments.js';
 import { productIsListed } from '../../catalog/listing.js';
+import { SHOWN_FIELDS } from '../../catalog/products.js';
 
 const readSummary = (db, shopId) =>
   db.row(sql`
@@ -34,11 +36,11 @@ export const readShop = async (db, shopId) => ({
 /** A product's `offers` are what each deal that names it makes of it. */
 export const readProducts = (db, ids) =>
   db.rows(sql`
-    select p.id, p.business_id, p.category_id, p.visible, ${productIsListed('p')} as listed,
-      p.name_en, p.name_fr, p.desc_en, p.desc_fr, p.sku,
+    select p.id, p.business_id, ${columnsOf('p', SHOWN_FIELDS)}, p.desc_en, p.desc_fr,
+      p.visible, ${productIsListed('p')} as listed,
       hashtextextended(row(p.name_en, p.name_fr, p.desc_en, p.desc_fr, p.sku)::text, 0)::float8
         as wording_hash,
-      p.stock, i.in_stock, p.price_vt, i.regular_payable_vt, p.unit, p.featured,
+      i.in_stock, i.regular_payable_vt,
       to_json(p.image_urls)::text as image_urls_json, to_json(p.option_values) as option_values,
       p.group_id, (select summary from group_summaries where group_id = p.group_id) as group_summary,
       (
