@@ -33,6 +33,7 @@ export { Text } from './Text';
 export { toast } from './toast';
 export { Touchable } from './Touchable';
 export { useRefresh } from './useRefresh';
+export { useScrollToTop } from './useScrollPlace';
 export { useShareLink } from './useShareLink';
 export { useStep } from './useStep';
 export { Wordmark } from './Wordmark';

@@ -80,3 +80,16 @@ export function useScrollPlace(ref) {
     },
   };
 }
+
+/** `[scrollRef, showTop]` for a <Screen>. It holds even if another screen covers this one at once. */
+export function useScrollToTop() {
+  const ref = useRef(null);
+  const step = useContext(StepContext);
+
+  function showTop() {
+    offsets.set(step, 0);
+    if (ref.current) jumpTo(ref.current, 0);
+  }
+
+  return [ref, showTop];
+}

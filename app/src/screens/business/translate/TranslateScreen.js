@@ -1,5 +1,5 @@
 import { isActive } from '@lukluk/domain/translation/jobs';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
@@ -9,6 +9,7 @@ import {
   Notice,
   QueryState,
   Screen,
+  useScrollToTop,
 } from '../../../components/kit';
 import { useBusiness } from '../../../services/businesses';
 import {
@@ -42,7 +43,7 @@ function NotBilingual({ businessId }) {
 export function TranslateScreen({ route }) {
   const { businessId } = route.params;
   const { t } = useTranslation('translation');
-  const scrollRef = useRef(null);
+  const [scrollRef, showTop] = useScrollToTop();
   const [choice, setChoice] = useState({ direction: 'en-fr', scope: 'missing' });
   const settings = useTranslationSettings(businessId);
   const latestJob = useLatestTranslationJob(businessId);
@@ -56,7 +57,7 @@ export function TranslateScreen({ route }) {
       input={{ businessId, ...choice }}
       hasModel={hasModel}
       samples={samples}
-      onStarted={() => scrollRef.current?.scrollTo({ y: 0 })}
+      onStarted={showTop}
     />
   );
   return (

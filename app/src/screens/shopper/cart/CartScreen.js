@@ -1,5 +1,4 @@
 import { dealEnds } from '@lukluk/domain/cart/review';
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import useLatestCallback from 'use-latest-callback';
 import {
@@ -10,6 +9,7 @@ import {
   Screen,
   ShopTheme,
   toast,
+  useScrollToTop,
 } from '../../../components/kit';
 import { StillUnsent } from '../../../components/quotes/StillUnsent';
 import { useSender } from '../../../components/quotes/useSender';
@@ -47,11 +47,11 @@ export function CartScreen() {
   const refreshCart = useRefreshCart();
   const { whenReady, contactSheet } = useSender();
   const { sent, send, quantities, progressOf } = useCartSending();
-  const scrollRef = useRef(null);
+  const [scrollRef, showTop] = useScrollToTop();
 
   async function sendEach(chosen) {
     const outcomes = await Promise.all(chosen.map((group) => send(group, now)));
-    if (outcomes.includes(true)) scrollRef.current?.scrollTo({ y: 0 });
+    if (outcomes.includes(true)) showTop();
     // A group says in place why it stayed, but it may be out of sight.
     const stayed = chosen.filter((_, index) => !outcomes[index]).map(({ shop }) => shop.name);
     if ((chosen.length > 1 || chosen[0].wasHeldUp) && stayed.length > 0) {
@@ -61,7 +61,7 @@ export function CartScreen() {
 
   function holdUp(chosen) {
     for (const { shop } of chosen) setCartDetails(shop, { wasHeldUp: true });
-    scrollRef.current?.scrollTo({ y: 0, animated: false });
+    showTop();
   }
   const request = (chosen) =>
     whenReady(

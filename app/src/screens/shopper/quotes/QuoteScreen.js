@@ -1,8 +1,15 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ComparisonLinks } from '../../../components/comparisons/ComparisonLinks';
-import { Column, Columns, ErrorNotice, ShopTheme, useLayout } from '../../../components/kit';
+import {
+  Column,
+  Columns,
+  ErrorNotice,
+  ShopTheme,
+  useLayout,
+  useScrollToTop,
+} from '../../../components/kit';
 import { AskAgainButton } from '../../../components/quotes/AskAgainButton';
 import { useRequestStatus } from '../../../components/quotes/hooks';
 import { Messages } from '../../../components/quotes/Messages';
@@ -41,13 +48,12 @@ function useHadNews({ unreadMessages, state }) {
 
 function Quote({ query }) {
   const request = query.data;
-  const scrollRef = useRef(null);
   const { isWide } = useLayout();
   const { status, can } = useRequestStatus(request);
   const choice = useLineChoice(request);
   const [isAccepting, setAccepting] = useState(false);
   // The outcome of a decision, or the reason why it failed, is at the top.
-  const showOutcome = () => scrollRef.current?.scrollTo({ y: 0, animated: false });
+  const [scrollRef, showOutcome] = useScrollToTop();
   const closing = useClosing(request, showOutcome);
   const hadNews = useHadNews(request);
   const refreshQuotes = useRefreshQuotes();

@@ -1,7 +1,7 @@
 import { deliveryBlock } from '@lukluk/domain/cart/review';
 import { planAsks, toAskedShops } from '@lukluk/domain/lists/askPlans';
 import { DEFAULT_TIMEZONE, shopDate } from '@lukluk/domain/time/shopTime';
-import { useDeferredValue, useRef, useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
@@ -16,6 +16,7 @@ import {
   Section,
   Text,
   useLayout,
+  useScrollToTop,
 } from '../../../../components/kit';
 import { StillUnsent } from '../../../../components/quotes/StillUnsent';
 import { useSender } from '../../../../components/quotes/useSender';
@@ -31,7 +32,7 @@ export function SendStep({ list, shops, sending, onChange, onBack }) {
   const { t } = useTranslation('lists');
   const language = useLanguage();
   const { isWide } = useLayout();
-  const scrollRef = useRef(null);
+  const [scrollRef, showTop] = useScrollToTop();
   const onSuccess = useOpenOutcome();
   const { whenReady, contactSheet } = useSender();
   const [wasTried, setTried] = useState(false);
@@ -47,7 +48,7 @@ export function SendStep({ list, shops, sending, onChange, onBack }) {
 
   function send() {
     setTried(true);
-    if (isBlocked) return scrollRef.current?.scrollTo({ y: 0 });
+    if (isBlocked) return showTop();
     const mark = (wasHeldUp) => onChange((before) => ({ ...before, wasHeldUp }));
     mark(false);
     const body = toAskedShops(list, plans, shops.asked, language);
