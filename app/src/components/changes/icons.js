@@ -6,7 +6,7 @@ export const CHANGE_ICONS = {
   move: 'folder-open-outline',
   hide: 'eye-off-outline',
   show: 'eye-outline',
-  group: 'layers-outline',
+  group: 'albums-outline',
   feature: 'star',
   unfeature: 'star-outline',
   deal: 'pricetag-outline',

@@ -20,7 +20,7 @@ function ShoppingLinks() {
         to={{ screen: 'MyQuotes' }}
       />
       <ListRow
-        icon="time-outline"
+        icon="eye-outline"
         title={t('account.recentlyViewed')}
         to={{ screen: 'RecentlyViewed' }}
       />

@@ -4,7 +4,15 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { Form, SubmitButton, useForm } from '../../../components/form';
-import { Button, Content, makeStyles, Screen, toast, useLayout } from '../../../components/kit';
+import {
+  Button,
+  Content,
+  FooterActions,
+  makeStyles,
+  Screen,
+  toast,
+  useLayout,
+} from '../../../components/kit';
 import { useSaveDeal } from '../../../services/planner';
 import { serverNow } from '../../../stores/serverClock';
 import { showPapers } from '../planner/DealPapers';
@@ -89,11 +97,9 @@ export function DealForm({ business, deal, start }) {
       width="wide"
       scroll={false}
       footer={
-        <SubmitButton
-          form={form}
-          label={deal ? undefined : t(`create.${phase}`)}
-          style={isWide && styles.saveBeside}
-        />
+        <FooterActions>
+          <SubmitButton form={form} label={deal ? undefined : t(`create.${phase}`)} />
+        </FooterActions>
       }
     >
       <TypedDeal business={business} stored={deal} input={input}>
@@ -128,5 +134,4 @@ const useStyles = makeStyles(({ space }) => ({
   fields: { flex: 1 },
   column: { paddingTop: space.sm, paddingBottom: space.xl },
   beside: { flexGrow: 0, width: PREVIEW_WIDTH + 2 * space.xl },
-  saveBeside: { alignSelf: 'flex-end', width: PREVIEW_WIDTH },
 }));

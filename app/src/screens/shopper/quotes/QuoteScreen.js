@@ -6,6 +6,7 @@ import {
   Column,
   Columns,
   ErrorNotice,
+  FooterActions,
   ShopTheme,
   useLayout,
   useScrollToTop,
@@ -90,7 +91,7 @@ function Quote({ query }) {
         title={request.shop.name}
         width={isWide ? 'wide' : 'regular'}
         scrollRef={scrollRef}
-        footer={footer}
+        footer={footer && <FooterActions>{footer}</FooterActions>}
         onRefresh={refreshQuotes}
       >
         <ErrorNotice error={closing.error} namespace="quotes" />
