@@ -1,6 +1,5 @@
 import * as endpoints from '@lukluk/domain/accounts/endpoints';
-import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useApi } from '../api/ApiContext';
+import { useQueryClient } from '@tanstack/react-query';
 import { forgetDeletedUser, useSignedIn } from '../stores/session';
 import { useCodeRequest } from './codes';
 import { useApiMutation, useApiQuery } from './queries';
@@ -31,10 +30,5 @@ export const useConfirmEmail = () => useChangeToMe(endpoints.confirmEmail);
 
 export const useRequestEmailCode = () => useCodeRequest(endpoints.requestEmailCode);
 
-export function useDeleteAccount(onDeleted) {
-  const api = useApi();
-  return useMutation({
-    mutationFn: () => api.call(endpoints.deleteMe),
-    onSuccess: () => forgetDeletedUser().then(onDeleted),
-  });
-}
+export const useDeleteAccount = (onDeleted) =>
+  useApiMutation(endpoints.deleteMe, { onSuccess: () => forgetDeletedUser().then(onDeleted) });

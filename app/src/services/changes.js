@@ -1,11 +1,11 @@
 import { applyBulkEdit, previewBulkEdit } from '@lukluk/domain/catalog/bulk/endpoints';
 import { createGroups, proposeGroup } from '@lukluk/domain/catalog/variants/endpoints';
 import { listChanges, undoChange } from '@lukluk/domain/changes/endpoints';
-import { keepPreviousData, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { keepPreviousData, useMutation, useQueryClient } from '@tanstack/react-query';
 import { useApi } from '../api/ApiContext';
 import { clearUndoneBatch } from '../stores/photoBatches';
 import { businessKey, refreshBusiness } from './businesses';
-import { usePagedQuery } from './queries';
+import { UNCACHED, useApiQuery, usePagedQuery } from './queries';
 
 export const useRecentChanges = (businessId) =>
   usePagedQuery(listChanges, {
@@ -35,13 +35,12 @@ export const useUndoChange = (businessId) =>
 
 /** It is never kept, and never changes by itself while the user reads it. */
 function usePreview(endpoint, businessId, body, options) {
-  const api = useApi();
-  return useQuery({
+  return useApiQuery(endpoint, {
     queryKey: [...businessKey(businessId), endpoint.path, body],
-    queryFn: ({ signal }) => api.call(endpoint, { params: { businessId }, body, signal }),
+    params: { businessId },
+    body,
     staleTime: 'static',
-    gcTime: 0,
-    meta: { stored: false },
+    ...UNCACHED,
     ...options,
   });
 }

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useApi } from '../api/ApiContext';
 import { useDeviceCodes } from '../stores/deviceCodes';
-import { newIdempotencyKey as randomKey } from './once';
+import { randomKey } from './once';
 
 /** The body of a call that asks for a code, or gives one. */
 export function withDeviceKey(body) {

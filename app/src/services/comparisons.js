@@ -1,7 +1,5 @@
 import * as endpoints from '@lukluk/domain/comparisons/endpoints';
-import { markQuotationRead } from '@lukluk/domain/quotes/endpoints';
-import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useApi } from '../api/ApiContext';
+import { useQueryClient } from '@tanstack/react-query';
 import { useApiMutation, useApiQuery, usePagedQuery } from './queries';
 import { QUOTES, useRefreshQuotes } from './quotes';
 
@@ -57,21 +55,9 @@ export function useAcceptOffer(comparisonId) {
 }
 
 export function useDeleteComparison(comparisonId) {
-  const api = useApi();
   const client = useQueryClient();
-  return useMutation({
-    mutationFn: () => api.call(endpoints.deleteComparison, { params: { comparisonId } }),
+  return useApiMutation(endpoints.deleteComparison, {
+    params: { comparisonId },
     onSuccess: () => client.invalidateQueries({ queryKey: COMPARISONS }),
-  });
-}
-
-/** Takes requests. The lists are refreshed once, however many there are. */
-export function useMarkAllRead() {
-  const api = useApi();
-  const markRead = ({ id: requestId, quotation: { revision } }) =>
-    api.call(markQuotationRead, { params: { requestId }, body: { revision } });
-  return useMutation({
-    mutationFn: (requests) => Promise.all(requests.map(markRead)),
-    onSuccess: useRefreshQuotes(),
   });
 }

@@ -3,7 +3,7 @@ import { useQueries, useQuery } from '@tanstack/react-query';
 import { useApi } from '../api/ApiContext';
 import { businessKey } from './businesses';
 import { useCatalogEdit } from './inventory';
-import { useApiQuery } from './queries';
+import { UNCACHED, useApiQuery } from './queries';
 
 const groupQuery = (api, businessId, groupId) => ({
   queryKey: [...businessKey(businessId), 'groups', groupId],
@@ -32,8 +32,7 @@ export const useGroupSuggestions = (businessId, cursor) =>
     params: { businessId },
     query: { cursor },
     refetchOnWindowFocus: false,
-    gcTime: 0,
-    meta: { stored: false },
+    ...UNCACHED,
   });
 
 export const useCreateGroup = (businessId) => useCatalogEdit(endpoints.createGroup, { businessId });

@@ -21,6 +21,7 @@ import { keepSentList } from '../stores/lists';
 import { currentOwner } from '../stores/session';
 import { attemptOfGroup } from './cart';
 import { attemptNamed, sendUntilAnswered } from './once';
+import { UNCACHED } from './queries';
 import { QUOTES, useRefreshQuotes } from './quotes';
 
 /**
@@ -47,8 +48,7 @@ export function useFindings(items, shopIds) {
       return null;
     },
     enabled: unknown.length > 0,
-    gcTime: 0,
-    meta: { stored: false },
+    ...UNCACHED,
   });
   const refresh = async () => setFindings((await find(items))(NO_FINDINGS));
   return { findings, lookUp, areComplete: unknown.length === 0, refresh };
@@ -60,8 +60,7 @@ export function useSentAs(sentAs) {
   return useQuery({
     queryKey: [...QUOTES, 'sentAs', sentAs],
     enabled: Boolean(sentAs),
-    gcTime: 0,
-    meta: { stored: false },
+    ...UNCACHED,
     async queryFn({ signal }) {
       const get = (endpoint, params) => api.call(endpoint, { params, signal }).catch(unlessGone);
       if (sentAs.comparisonId) return { comparison: await get(getComparison, sentAs) };

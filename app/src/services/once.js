@@ -14,7 +14,7 @@ const RETRY_WINDOW_MS = 3600 * 1000;
 const TURNED_AWAY = [401, 429];
 
 // Not `randomUUID`, which browsers offer on HTTPS pages only.
-export const newIdempotencyKey = () =>
+export const randomKey = () =>
   Array.from(getRandomBytes(16), (byte) => byte.toString(16).padStart(2, '0')).join('');
 
 /**
@@ -29,7 +29,7 @@ export const newIdempotencyKey = () =>
  */
 export async function sendUntilAnswered({ unconfirmed, keep, drop }, fields, send) {
   const owner = currentOwner();
-  const attempt = unconfirmed ?? { key: newIdempotencyKey(), ...fields };
+  const attempt = unconfirmed ?? { key: randomKey(), ...fields };
   await keep(attempt);
   try {
     const reply = await send(attempt);
@@ -63,7 +63,7 @@ function create(api, endpoint, { key: ownKey, subject, ...given }) {
   if (ownKey) return send({ key: ownKey });
 
   const name = hashKey([pathOf(endpoint, options.params), options.query, subject ?? fields]);
-  const key = (endpoint.amendedBy && formsKey) ?? newIdempotencyKey();
+  const key = (endpoint.amendedBy && formsKey) ?? randomKey();
   return sendUntilAnswered(
     attemptNamed(name),
     { key, expiresAt: Date.now() + RETRY_WINDOW_MS },

@@ -1,10 +1,11 @@
 import * as endpoints from '@lukluk/domain/deals/planner/endpoints';
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useApi } from '../api/ApiContext';
 import { useLanguage } from '../stores/preferences';
 import { businessKey, refreshBusiness } from './businesses';
 import {
   itemsOf,
+  UNCACHED,
   useApiMutation,
   useApiQuery,
   usePagedQuery,
@@ -12,9 +13,6 @@ import {
 } from './queries';
 
 const plannerKey = (businessId, ...more) => [...businessKey(businessId), 'planner', ...more];
-
-// Neither kept in memory once it is off screen, nor written to the device.
-const UNCACHED = { gcTime: 0, meta: { stored: false } };
 
 export const usePlannedDeals = (businessId, phase) =>
   usePagedQuery(endpoints.listPlannedDeals, {
@@ -39,10 +37,10 @@ export const useOwnDeal = (businessId, dealId) =>
 
 /** Asks about the deal in the editor, whenever there is a `body` to ask with. */
 function useQuestion(endpoint, businessId, body) {
-  const api = useApi();
-  return useQuery({
+  return useApiQuery(endpoint, {
     queryKey: plannerKey(businessId, endpoint.path, body),
-    queryFn: ({ signal }) => api.call(endpoint, { params: { businessId }, body, signal }),
+    params: { businessId },
+    body,
     enabled: Boolean(body),
     placeholderData: useResultsMeanwhile(),
     ...UNCACHED,

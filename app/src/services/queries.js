@@ -14,11 +14,14 @@ import { askAboutDropped } from './products/learning';
 
 export const itemsOf = ({ items }) => items;
 
+/** Options for a reply that is neither kept once it is off screen, nor written to the device. */
+export const UNCACHED = { gcTime: 0, meta: { stored: false } };
+
 /** `useQuery` for one endpoint. Other options go to react-query. */
-export function useApiQuery(endpoint, { params, query, meta, ...options }) {
+export function useApiQuery(endpoint, { params, query, body, isSlow, meta, ...options }) {
   const api = useApi();
   return useQuery({
-    queryFn: ({ signal }) => api.call(endpoint, { params, query, signal }),
+    queryFn: ({ signal }) => api.call(endpoint, { params, query, body, isSlow, signal }),
     meta: { ...meta, isPreview: endpoint.isPreview },
     ...options,
   });

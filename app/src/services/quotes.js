@@ -1,8 +1,10 @@
 import * as endpoints from '@lukluk/domain/quotes/endpoints';
 import { TRANSITIONS } from '@lukluk/domain/quotes/states';
+import { useIsFocused } from '@react-navigation/native';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useCallback } from 'react';
+import { useCallback, useEffect } from 'react';
 import { useApi } from '../api/ApiContext';
+import { useOnline } from './connection';
 import { findListed, useApiMutation, useApiQuery, usePagedQuery } from './queries';
 import { QUOTES } from './unreadQuotes';
 
@@ -83,12 +85,22 @@ export function useDecide(requestId) {
   });
 }
 
-/** Takes `{ requestId, revision }`. */
-export function useMarkRead() {
+/** Marks the quotations of `requests` read, while their screen is in view. */
+export function useReadReceipts(requests) {
   const api = useApi();
-  return useMutation({
-    mutationFn: ({ requestId, revision }) =>
-      api.call(endpoints.markQuotationRead, { params: { requestId }, body: { revision } }),
+  const markRead = ([requestId, revision]) =>
+    api.call(endpoints.markQuotationRead, { params: { requestId }, body: { revision } });
+  const { mutate } = useMutation({
+    mutationFn: (receipts) => Promise.all(receipts.map(markRead)),
     onSuccess: useRefreshQuotes(),
   });
+
+  const [isFocused, isOnline] = [useIsFocused(), useOnline()];
+  const unread = requests.filter((request) => isFocused && isOnline && request.unread);
+  const due = JSON.stringify(unread.map(({ id, quotation }) => [id, quotation.revision]));
+
+  useEffect(() => {
+    const receipts = JSON.parse(due);
+    if (receipts.length > 0) mutate(receipts);
+  }, [due, mutate]);
 }

@@ -1,9 +1,16 @@
 import * as endpoints from '@lukluk/domain/translation/endpoints';
 import { isActive } from '@lukluk/domain/translation/jobs';
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useApi } from '../api/ApiContext';
 import { businessKey } from './businesses';
-import { itemsOf, useApiMutation, useApiQuery, usePagedQuery, useRefreshOnFocus } from './queries';
+import {
+  itemsOf,
+  UNCACHED,
+  useApiMutation,
+  useApiQuery,
+  usePagedQuery,
+  useRefreshOnFocus,
+} from './queries';
 
 const POLL_MS = 1500;
 
@@ -35,21 +42,15 @@ export function useSaveTranslationSettings(businessId) {
 
 /** What a job of this direction and scope would write, `after` the shop's latest one. */
 export function useTranslationSamples(businessId, query, { after, enabled }) {
-  const api = useApi();
-  const samples = useQuery({
+  const samples = useApiQuery(endpoints.listTranslationSamples, {
     queryKey: [...samplesKey(businessId), query, after?.id],
-    queryFn: ({ signal }) =>
-      api.call(endpoints.listTranslationSamples, {
-        params: { businessId },
-        query,
-        signal,
-        isSlow: true,
-      }),
+    params: { businessId },
+    query,
+    isSlow: true,
     select: itemsOf,
     enabled,
     staleTime: Infinity,
-    gcTime: 0,
-    meta: { stored: false },
+    ...UNCACHED,
   });
   useRefreshOnFocus(samples);
   return samples;

@@ -1,16 +1,14 @@
 import { can } from '@lukluk/domain/businesses/roles';
 import { useTranslation } from 'react-i18next';
-import { useErrorText } from '../../i18n/errorText';
 import { useUnblockSender } from '../../services/blocking';
-import { Button, ListRow, toast } from '../kit';
+import { Button, ListRow, useErrorToast } from '../kit';
 import { useShopTimeText } from '../quotes/hooks';
 
 export function BlockedSender({ business, block }) {
   const { t } = useTranslation('desk');
   const timeText = useShopTimeText(business);
-  const errorText = useErrorText();
+  const onError = useErrorToast();
   const unblocking = useUnblockSender(business.id, block.id);
-  const onError = (error) => toast(errorText(error), { failed: true });
   return (
     <ListRow
       title={block.name}

@@ -49,7 +49,7 @@ export const ProductRow = memo(function ProductRow({ product, label, size }) {
   );
 });
 
-const useStyles = makeStyles(({ radius, space }) => ({
+const useStyles = makeStyles(({ space }) => ({
   row: { flexDirection: 'row', gap: space.md, paddingRight: space.sm },
   picture: { width: '30%', maxWidth: PRODUCT_ROW.height },
   shop: { flexShrink: 1 },

@@ -3,7 +3,7 @@ import { useFormik } from 'formik';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { isRefusal } from '../../api/failures';
 import { useErrorText } from '../../i18n/errorText';
-import { newIdempotencyKey } from '../../services/once';
+import { randomKey } from '../../services/once';
 import { useTraitsRecord } from './fieldTraits';
 import { isSameValue } from './mergeEdits';
 import { useDraft } from './useDraft';
@@ -70,7 +70,7 @@ export function useForm({
   namespace,
 }) {
   const isNew = version === undefined;
-  const newStatus = () => statusAt(undefined, valuesOf && { idempotencyKey: newIdempotencyKey() });
+  const newStatus = () => statusAt(undefined, valuesOf && { idempotencyKey: randomKey() });
   const [initialStatus] = useState(() => (isNew ? newStatus() : statusAt(version)));
   const [failure, setFailure] = useState(null);
   // By field: `{ isSending, failedCount, retry, remove }`, while it has a picture that is not stored.

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useErrorText } from '../../i18n/errorText';
 import { useOnline } from '../../services/connection';
-import { Badge, Text, toast, Toggle } from '../kit';
+import { Badge, Text, Toggle, useErrorToast } from '../kit';
 
 /** Says that shoppers do not see a product or category, and why. */
 export function HiddenBadge({ item: { visible, listed, hiddenByOperator } }) {
@@ -25,8 +24,7 @@ export function VisibilityCaption() {
 /** Shows or hides an item through its `update` mutation. The switch moves before the reply. */
 export function VisibilityToggle({ item, name, update }) {
   const { t } = useTranslation('inventory');
-  const errorText = useErrorText();
-  const onError = (error) => toast(errorText(error), { failed: true });
+  const onError = useErrorToast();
   return (
     <Toggle
       hideLabel

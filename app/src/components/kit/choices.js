@@ -77,6 +77,17 @@ export function Checkbox({ label, hideLabel, hint, value, onChange, style, ...pr
   );
 }
 
+/** The mark alone, for a row or a card that is the radio button. */
+export function RadioMark({ isChosen, size = 22 }) {
+  return (
+    <Icon
+      name={isChosen ? 'radio-button-on' : 'radio-button-off'}
+      size={size}
+      color={isChosen ? 'brandText' : 'muted'}
+    />
+  );
+}
+
 export function RadioOption({ option, isChosen, disabled, onPress }) {
   const { space } = useTheme();
   const styles = useStyles();
@@ -89,11 +100,7 @@ export function RadioOption({ option, isChosen, disabled, onPress }) {
       onPress={onPress}
       style={[styles.row, styles.option, isChosen && styles.chosen, indent]}
     >
-      <Icon
-        name={isChosen ? 'radio-button-on' : 'radio-button-off'}
-        size={22}
-        color={isChosen ? 'brandText' : 'muted'}
-      />
+      <RadioMark isChosen={isChosen} />
       <Caption label={option.label} hint={option.hint} />
       {option.detail ? <Text variant="label">{option.detail}</Text> : null}
     </Touchable>

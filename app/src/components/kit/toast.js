@@ -3,6 +3,7 @@ import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { makeStyles } from '../../context/ThemeContext';
+import { useErrorText } from '../../i18n/errorText';
 import { TOUCH_SIZE } from '../../theme/tokens';
 import { Icon } from './Icon';
 import { Row } from './layout';
@@ -22,6 +23,12 @@ const hide = () => useToast.setState({ shown: null });
 export function toast(message, options) {
   useToast.setState({ shown: { message, ...options } });
   AccessibilityInfo.announceForAccessibility(message);
+}
+
+/** Returns a function that tells of an error in a toast. `namespace` is as for `useErrorText`. */
+export function useErrorToast(namespace) {
+  const errorText = useErrorText(namespace);
+  return (error) => toast(errorText(error), { failed: true });
 }
 
 function ToastAction({ label, onPress }) {

@@ -2,8 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NewCategorySheet } from '../../../components/inventory/CategorySheet';
 import { VisibilityCaption } from '../../../components/inventory/visibility';
-import { Button, EmptyState, PagedList, Screen, toast } from '../../../components/kit';
-import { useErrorText } from '../../../i18n/errorText';
+import { Button, EmptyState, PagedList, Screen, useErrorToast } from '../../../components/kit';
 import { useOnline } from '../../../services/connection';
 import { useOrderCategories, useOwnCategories } from '../../../services/inventory';
 import { CategoryRow } from './CategoryRow';
@@ -16,7 +15,7 @@ const NONE = [];
 export function CategoriesScreen({ route }) {
   const { businessId } = route.params;
   const { t } = useTranslation('inventory');
-  const errorText = useErrorText();
+  const showError = useErrorToast();
   const isOnline = useOnline();
   const query = useOwnCategories(businessId);
   const order = useOrderCategories(businessId);
@@ -27,8 +26,7 @@ export function CategoriesScreen({ route }) {
 
   const edited = outline.rows.find(({ id }) => id === editedId);
   const sheet = { onSaved: outline.reveal, onClose: () => setEditedId(null) };
-  const saveOrder = (ids) =>
-    order.mutateAsync({ ids }).catch((error) => toast(errorText(error), { failed: true }));
+  const saveOrder = (ids) => order.mutateAsync({ ids }).catch(showError);
 
   const renderCategory = ({ item }) => (
     <CategoryRow

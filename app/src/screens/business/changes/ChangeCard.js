@@ -1,25 +1,22 @@
 import { dotted } from '@lukluk/domain/catalog/wording';
 import { mayChange } from '@lukluk/domain/changes/kinds';
 import { changeTitle, keptText } from '@lukluk/domain/changes/wording';
-import { formatShopTime, inShopTime } from '@lukluk/domain/time/shopTime';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { CHANGE_ICONS } from '../../../components/changes/icons';
 import { UndoButton } from '../../../components/changes/UndoButton';
 import { Badge, Card, IconTile, Notice, Row, Stack, Text } from '../../../components/kit';
+import { useShopTimeText } from '../../../components/quotes/hooks';
 import { useLanguage } from '../../../stores/preferences';
 
 export function ChangeCard({ business, change, isLatest }) {
   const { id, kind, madeBy, madeAt, undoneBy, undoneAt } = change;
   const { t } = useTranslation('changes');
   const language = useLanguage();
+  const timeText = useShopTimeText(business);
   const title = changeTitle(language, change);
   const kept = keptText(language, change);
-  const signed = (name, at) =>
-    dotted(
-      name || t('recent.unnamed'),
-      formatShopTime(inShopTime(at, business.timezone), 'dayAndTime', language),
-    );
+  const signed = (name, at) => dotted(name || t('recent.unnamed'), timeText(at, 'dayAndTime'));
 
   return (
     <Card>

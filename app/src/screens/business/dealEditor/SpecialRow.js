@@ -1,13 +1,13 @@
 import { dotted } from '@lukluk/domain/catalog/wording';
 import { setIn, useFormikContext } from 'formik';
 import without from 'lodash/without';
-import xor from 'lodash/xor';
 import { memo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useNameOf } from '../../../components/catalog/hooks';
 import { Checkbox, Divider, IconButton, Row, Stack, Text } from '../../../components/kit';
 import { TOUCH_SIZE } from '../../../theme/tokens';
+import { toggled } from '../../../utils/lists';
 import { DealProduct } from './DealProduct';
 import { OfferFields, takesOffer } from './OfferFields';
 
@@ -52,7 +52,7 @@ function WhileStocksLastTick({ entry, setValues, ...tick }) {
   const { t } = useTranslation('deals');
   const flip = (values) => ({
     ...values,
-    whileStocksLast: xor(values.whileStocksLast, [tick.product.id]),
+    whileStocksLast: toggled(values.whileStocksLast, tick.product.id),
   });
   return (
     <Tick

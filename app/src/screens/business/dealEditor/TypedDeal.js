@@ -1,6 +1,7 @@
 import { dealOutline } from '@lukluk/domain/deals/planner/inputs';
 import { isSale } from '@lukluk/domain/deals/planner/terms';
-import { createContext, useContext, useEffect, useState } from 'react';
+import { createContext, useContext, useMemo, useState } from 'react';
+import { useAfterPause } from '../../../components/kit';
 import { useDealCheck } from '../../../services/planner';
 import { serverNow } from '../../../stores/serverClock';
 import { hasDates } from './dealValues';
@@ -23,14 +24,8 @@ export const useTypedDeal = () => useContext(TypedDealContext);
 
 /** The outline as it was when the typing last paused, or null if it was not valid. */
 function useSettledOutline(typed) {
-  const [outline, setOutline] = useState(null);
-  const written = JSON.stringify(typed);
-  useEffect(() => {
-    const settle = () => setOutline(dealOutline.safeParse(JSON.parse(written)).data ?? null);
-    const pause = setTimeout(settle, PAUSE_MS);
-    return () => clearTimeout(pause);
-  }, [written]);
-  return outline;
+  const written = useAfterPause(JSON.stringify(typed), PAUSE_MS);
+  return useMemo(() => dealOutline.safeParse(JSON.parse(written)).data ?? null, [written]);
 }
 
 export function TypedDeal({ business, stored, input, children }) {

@@ -16,9 +16,8 @@ import {
   Segmented,
   Sheet,
   Stack,
-  toast,
+  useErrorToast,
 } from '../../../components/kit';
-import { useErrorText } from '../../../i18n/errorText';
 import { useSaveDocument } from '../../../services/documents';
 import { useSaveDeal } from '../../../services/planner';
 import { serverNow } from '../../../stores/serverClock';
@@ -38,12 +37,11 @@ const close = () => showPapers(null);
 
 function Paper({ paper: { name, icon, endpoint }, deal, language }) {
   const { t } = useTranslation('dealPapers');
-  const errorText = useErrorText('documents');
+  const onError = useErrorToast('documents');
   const save = useSaveDocument(endpoint, { businessId: deal.businessId, dealId: deal.id });
   const count = mostProductsOn(name, deal);
   const hint = t(`${name}.hint`);
   const isSaved = save.isSuccess && save.variables === language;
-  const onError = (error) => toast(errorText(error), { failed: true });
   return (
     <ListRow
       icon={icon}

@@ -1,15 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { usePeriodOf, useTitleOf } from '../../../components/deals/hooks';
-import { confirm, toast } from '../../../components/kit';
-import { useErrorText } from '../../../i18n/errorText';
+import { confirm, toast, useErrorToast } from '../../../components/kit';
 import { useDeleteDeal, useDuplicateDeal, useEndDeal } from '../../../services/planner';
 
 /** What can be done to a planned deal. Each reports in a toast, since the deal's card may move. */
 export function useDealActions(deal, timezone, { onRemoved } = {}) {
   const { t } = useTranslation('planner');
   const navigation = useNavigation();
-  const errorText = useErrorText('planner');
+  const showError = useErrorToast('planner');
   const titleOf = useTitleOf();
   const periodOf = usePeriodOf(timezone);
 
@@ -17,9 +16,7 @@ export function useDealActions(deal, timezone, { onRemoved } = {}) {
     busy: mutation.isPending,
     async onPress() {
       if (question && !(await confirm({ ...question, destructive: true }))) return;
-      await mutation
-        .mutateAsync()
-        .then(onDone, (error) => toast(errorText(error), { failed: true }));
+      await mutation.mutateAsync().then(onDone, showError);
     },
   });
 

@@ -10,7 +10,7 @@ const LINKS = {
   RecentChanges: { icon: 'time-outline', label: 'changes:recent.title' },
 };
 
-export const toEditor = (businessId, productId) => ({
+export const toProductEditor = (businessId, productId) => ({
   screen: 'ProductEditor',
   params: { businessId, productId },
 });
@@ -40,7 +40,7 @@ export function NoProductsYet({ business }) {
       title={t('products.emptyTitle')}
       message={t('products.emptyMessage')}
     >
-      <Button icon="add" label={t('products.addFirst')} to={toEditor(business.id, 'new')} />
+      <Button icon="add" label={t('products.addFirst')} to={toProductEditor(business.id, 'new')} />
       {can(business.role, 'importProducts') && (
         <Button
           variant="secondary"

@@ -1,7 +1,7 @@
 import uniqBy from 'lodash/uniqBy';
-import xor from 'lodash/xor';
 import { useCallback, useMemo, useState } from 'react';
 import { useOwnGroups } from '../../../services/groups';
+import { toggled } from '../../../utils/lists';
 
 /**
  * @typedef {object} ProductRow
@@ -38,6 +38,6 @@ export function useProductRows(businessId, items) {
   return {
     rows,
     openIds,
-    toggleGroup: useCallback((id) => setOpenIds((ids) => xor(ids, [id])), []),
+    toggleGroup: useCallback((id) => setOpenIds((ids) => toggled(ids, id)), []),
   };
 }

@@ -1,8 +1,8 @@
 import { MAX_VARIANTS } from '@lukluk/domain/catalog/variants/inputs';
 import { hashKey } from '@tanstack/react-query';
-import { useCallback, useEffect, useRef, useState } from 'react';
-import { toast } from '../../../components/kit';
-import { useErrorText } from '../../../i18n/errorText';
+import { useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
+import { useErrorToast } from '../../../components/kit';
 import { useMatchCount, useMatchingIds } from '../../../services/inventory';
 import { idsOf } from './useProductRows';
 
@@ -12,7 +12,7 @@ const NONE = { isAll: false, marked: new Set() };
 const holds = ({ isAll, marked }, id) => isAll !== marked.has(id);
 
 /** Ticks or unticks the row with this key and, as a range, all from the one ticked before. */
-function toggled(state, rows, key, asRange) {
+function withRowToggled(state, rows, key, asRange) {
   const placeOf = (wanted) => rows.findIndex((row) => row.key === wanted);
   const to = placeOf(key);
   const from = asRange && placeOf(state.lastKey) >= 0 ? placeOf(state.lastKey) : to;
@@ -26,7 +26,7 @@ function toggled(state, rows, key, asRange) {
 
 /** Which products are selected. Other filters start afresh, so nothing unseen stays selected. */
 export function useSelection(businessId, filters, rows) {
-  const errorText = useErrorText();
+  const showError = useErrorToast();
   const matchCount = useMatchCount(businessId, filters).data?.count;
   const matchingIds = useMatchingIds(businessId);
   const scope = hashKey([filters]);
@@ -35,17 +35,12 @@ export function useSelection(businessId, filters, rows) {
   const select = (next) =>
     setState((last) => (last.scope === scope ? { ...NONE, ...next, scope } : last));
 
-  const latestRows = useRef(rows);
-  useEffect(() => {
-    latestRows.current = rows;
-  });
-
   // A search lists more than its exact matches, so those are ticked by id. So are few enough to group.
   const selectAll = () =>
     filters.q || matchCount <= MAX_VARIANTS
       ? matchingIds.mutate(filters, {
           onSuccess: ({ ids }) => select({ marked: new Set(ids) }),
-          onError: (error) => toast(errorText(error), { failed: true }),
+          onError: showError,
         })
       : select({ isAll: true });
 
@@ -60,9 +55,8 @@ export function useSelection(businessId, filters, rows) {
       const ticks = new Set(idsOf(product).map((id) => holds(state, id)));
       return ticks.size > 1 ? 'mixed' : ticks.has(true);
     },
-    toggle: useCallback(
-      (key, asRange) => setState((last) => toggled(last, latestRows.current, key, asRange)),
-      [],
+    toggle: useLatestCallback((key, asRange) =>
+      setState((last) => withRowToggled(last, rows, key, asRange)),
     ),
     selectAll,
     isSelectingAll: matchingIds.isPending,

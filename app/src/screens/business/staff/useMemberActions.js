@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { confirm, toast } from '../../../components/kit';
-import { useErrorText } from '../../../i18n/errorText';
+import { confirm, toast, useErrorToast } from '../../../components/kit';
 import { useRemoveMember, useUpdateMember } from '../../../services/members';
 
 /** `topic` is 'owner', 'self' or 'remove'. */
@@ -15,17 +14,13 @@ export const confirmAbout = (t, topic, { name, confirmLabel }) =>
 /** Changes to a member. Those that the user cannot take back alone are asked about first. */
 export function useMemberActions(member, { name, isMe }) {
   const { t } = useTranslation('businesses');
-  const errorText = useErrorText();
+  const showError = useErrorToast();
   const update = useUpdateMember(member);
   const removal = useRemoveMember(member);
 
   const ask = (topic, confirmLabel) => confirmAbout(t, topic, { name, confirmLabel });
 
-  const report = (saving) =>
-    saving.then(
-      () => toast(t('saved')),
-      (error) => toast(errorText(error), { failed: true }),
-    );
+  const report = (saving) => saving.then(() => toast(t('saved')), showError);
 
   return {
     isBusy: update.isPending || removal.isPending,

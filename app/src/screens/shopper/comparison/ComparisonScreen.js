@@ -1,11 +1,10 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useEffect, useRef } from 'react';
+import { useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PdfButton } from '../../../components/documents/PdfButton';
 import { hasContent, IconButton, QueryPlaceholder, Screen } from '../../../components/kit';
-import { useComparison, useMarkAllRead } from '../../../services/comparisons';
-import { useOnline } from '../../../services/connection';
+import { useComparison } from '../../../services/comparisons';
 import { useRefreshOnFocus } from '../../../services/queries';
+import { useReadReceipts } from '../../../services/quotes';
 import { AskAnotherButton } from './actions';
 import { CardsLayout } from './cards/CardsLayout';
 import { ComparisonContext, useJudged } from './ComparisonContext';
@@ -14,16 +13,6 @@ import { MatrixLayout } from './matrix/MatrixLayout';
 import { MixContext, useMixOf } from './mix/MixContext';
 import { MixBar } from './mix/mixParts';
 import { Sheets } from './sheets/Sheets';
-
-function useReadReceipts(requests) {
-  const { mutate: markAllRead } = useMarkAllRead();
-  const isOnline = useOnline();
-  const isReading = useIsFocused() && isOnline;
-  useEffect(() => {
-    const unread = requests.filter((request) => request.unread);
-    if (isReading && unread.length > 0) markAllRead(unread);
-  }, [isReading, markAllRead, requests]);
-}
 
 function Comparison({ query }) {
   const { t } = useTranslation('comparisons');

@@ -1,5 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ComparisonLinks } from '../../../components/comparisons/ComparisonLinks';
 import {
@@ -22,23 +21,13 @@ import { RequestScreen } from '../../../components/quotes/RequestScreen';
 import { RequestSummary } from '../../../components/quotes/RequestSummary';
 import { RevisionChanges } from '../../../components/quotes/RevisionChanges';
 import { useMe } from '../../../services/account';
-import { useOnline } from '../../../services/connection';
-import { useMarkRead, useRefreshQuotes, useRequest } from '../../../services/quotes';
+import { useReadReceipts, useRefreshQuotes, useRequest } from '../../../services/quotes';
 import { AcceptQuotation } from './AcceptQuotation';
 import { BuyerRow } from './BuyerRow';
 import { Overdue } from './Overdue';
 import { DecisionBar, OtherActions } from './QuoteActions';
 import { useClosing } from './useClosing';
 import { useLineChoice } from './useLineChoice';
-
-function useReadReceipt({ id: requestId, unread, quotation }) {
-  const { mutate: markRead } = useMarkRead();
-  const isOnline = useOnline();
-  const revision = useIsFocused() && isOnline && unread && quotation.revision;
-  useEffect(() => {
-    if (revision) markRead({ requestId, revision });
-  }, [markRead, requestId, revision]);
-}
 
 /** True from an unread message until the request moves on, so that reading it does not move it. */
 function useHadNews({ unreadMessages, state }) {
@@ -58,7 +47,7 @@ function Quote({ query }) {
   const closing = useClosing(request, showOutcome);
   const hadNews = useHadNews(request);
   const refreshQuotes = useRefreshQuotes();
-  useReadReceipt(request);
+  useReadReceipts([request]);
 
   const footer = can('accept') ? (
     <DecisionBar

@@ -5,18 +5,18 @@ import { useTranslation } from 'react-i18next';
 import { Button, ErrorNotice, OfflineReason, Text, TickBox } from '../../../components/kit';
 import { RequestCard } from '../../../components/quotes/RequestCard';
 import { useCreateComparison } from '../../../services/comparisons';
+import { toggled } from '../../../utils/lists';
 
 export function TickableRequest({ request, tickedIds, onChange }) {
-  const others = tickedIds.filter((id) => id !== request.id);
-  const isTicked = others.length < tickedIds.length;
+  const isTicked = tickedIds.includes(request.id);
   return (
     <RequestCard
       request={request}
       role="checkbox"
       aria-checked={isTicked}
       highlighted={isTicked}
-      disabled={others.length === MAX_OFFERS}
-      onPress={() => onChange(isTicked ? others : [...others, request.id])}
+      disabled={!isTicked && tickedIds.length === MAX_OFFERS}
+      onPress={() => onChange(toggled(tickedIds, request.id))}
       trailing={<TickBox isTicked={isTicked} />}
     />
   );

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Card, Section, Toggle } from '../../../../components/kit';
+import { toggled } from '../../../../utils/lists';
 
 export function SheetsCard({ report: { sheets }, disabled, onChoose }) {
   const { t } = useTranslation('imports');
@@ -15,9 +16,7 @@ export function SheetsCard({ report: { sheets }, disabled, onChoose }) {
             hint={leftOut ? t(`sheets.leftOut.${leftOut}`) : t('sheets.rows', { count: rowCount })}
             value={!leftOut}
             disabled={disabled || (leftOut ? leftOut === 'empty' : read.length === 1)}
-            onChange={(isOn) =>
-              onChoose({ sheets: isOn ? [...read, number] : read.filter((one) => one !== number) })
-            }
+            onChange={() => onChoose({ sheets: toggled(read, number) })}
           />
         ))}
       </Section>

@@ -2,6 +2,7 @@ import { OPTIONAL_ROWS, SKIPPED_ROWS } from '@lukluk/domain/imports/priceLists';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Section, Sheet, Text, Toggle } from '../../../../components/kit';
+import { toggled } from '../../../../utils/lists';
 import { RowList } from '../ReportRows';
 import { firstFew, rowName } from '../wording';
 
@@ -27,10 +28,6 @@ export function SkippedCard({
   }
   const hintOf = ({ count, rows }) =>
     count ? firstFew(t, { count, names: rows.map(({ text }) => text) }, 1) : t('skipped.included');
-  const include = (reason, isOn) =>
-    onChoose({
-      includeRows: isOn ? [...includeRows, reason] : includeRows.filter((one) => one !== reason),
-    });
 
   return (
     <Card>
@@ -47,7 +44,7 @@ export function SkippedCard({
               hint={hintOf(kind)}
               value={includeRows.includes(kind.reason)}
               disabled={disabled}
-              onChange={(isOn) => include(kind.reason, isOn)}
+              onChange={() => onChoose({ includeRows: toggled(includeRows, kind.reason) })}
             />
           ) : (
             <Text key={kind.reason} variant="label">

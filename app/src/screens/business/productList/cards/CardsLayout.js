@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { VisibilityCaption } from '../../../../components/inventory/visibility';
 import { Button, ChipRow, IconButton, PagedList, Row, Screen } from '../../../../components/kit';
 import { actionsFor } from '../bulk/actions';
-import { CatalogLinks, toEditor } from '../CatalogLinks';
+import { CatalogLinks, toProductEditor } from '../CatalogLinks';
 import { SelectionSummary } from '../SelectionSummary';
 import { ActionsButton } from './ActionsButton';
 import { OwnProductCard } from './OwnProductCard';
@@ -79,7 +79,7 @@ export function CardsLayout({
           variant="primary"
           icon="add"
           label={t('inventory:products.add')}
-          to={toEditor(business.id, 'new')}
+          to={toProductEditor(business.id, 'new')}
         />
       }
       footer={footer}

@@ -12,7 +12,7 @@ import {
   TickBox,
   Touchable,
 } from '../../../../components/kit';
-import { toEditor } from '../CatalogLinks';
+import { toProductEditor } from '../CatalogLinks';
 import { Marks, priceRange, shownName, Thumbnail, VisibleSwitch } from '../rowParts';
 
 export const OwnProductCard = memo(function OwnProductCard({
@@ -42,7 +42,7 @@ export const OwnProductCard = memo(function OwnProductCard({
   const ticking = { role: 'checkbox', 'aria-checked': tick, onPress: () => onTick(rowKey) };
   const opening = isGroup
     ? { 'aria-expanded': isOpen, onPress: () => onOpen(rowKey) }
-    : { to: toEditor(business.id, product.id) };
+    : { to: toProductEditor(business.id, product.id) };
 
   return (
     <Card flush highlighted={Boolean(tick)} style={[styles.card, styles[kind]]}>

@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { makeStyles, Text, useTheme } from '../../../../components/kit';
 import { selectingOnFocus } from '../../../../platform/keyboard';
+import { onUpOrDown } from '../../../../platform/shortcuts';
 import { useOnline } from '../../../../services/connection';
 import { systemFont } from '../../../../theme/font';
 import { TOUCH_SIZE } from '../../../../theme/tokens';
 import { useCellEdit } from './useCellEdit';
-
-const STEPS = { ArrowUp: -1, ArrowDown: 1 };
 
 /** A price or a stock, edited as in a spreadsheet: Enter and the arrows save and move, Escape drops. */
 export function NumberCell({ product, name, field, inputRef, onMove }) {
@@ -21,13 +20,8 @@ export function NumberCell({ product, name, field, inputRef, onMove }) {
   const isSoldOut = field === 'stock' && text === '0';
   const moveOn = (step) => commit() && onMove(step);
 
-  function onKeyPress(event) {
-    const { key } = event.nativeEvent;
-    if (key === 'Escape') drop();
-    if (!STEPS[key]) return;
-    event.preventDefault();
-    moveOn(STEPS[key]);
-  }
+  const onKeyPress = (event) =>
+    event.nativeEvent.key === 'Escape' ? drop() : onUpOrDown(moveOn)(event);
 
   function onBlur() {
     setFocused(false);

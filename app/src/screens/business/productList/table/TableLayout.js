@@ -13,7 +13,7 @@ import {
   useLayout,
 } from '../../../../components/kit';
 import { actionsFor } from '../bulk/actions';
-import { CatalogLinks, toEditor } from '../CatalogLinks';
+import { CatalogLinks, toProductEditor } from '../CatalogLinks';
 import { SelectionSummary } from '../SelectionSummary';
 import { ProductTable } from './ProductTable';
 
@@ -65,7 +65,7 @@ export function TableLayout({ heading, filterBar, empty, ...list }) {
         screens={['RecentChanges', 'AddPhotos', 'Import']}
         variant="secondary"
       />
-      <Button icon="add" label={t('products.add')} to={toEditor(business.id, 'new')} />
+      <Button icon="add" label={t('products.add')} to={toProductEditor(business.id, 'new')} />
     </Row>
   );
   return (

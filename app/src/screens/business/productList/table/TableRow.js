@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { useNameOf } from '../../../../components/catalog/hooks';
 import { Badge, Checkbox, makeStyles, Text, Touchable } from '../../../../components/kit';
 import { TOUCH_SIZE } from '../../../../theme/tokens';
-import { toEditor } from '../CatalogLinks';
+import { toProductEditor } from '../CatalogLinks';
 import { Marks, priceRange, shownName, Thumbnail, VisibleSwitch } from '../rowParts';
 import { Cell, ROW_HEIGHT } from './columns';
 import { NumberCell } from './NumberCell';
@@ -76,7 +76,7 @@ export const TableRow = memo(function TableRow({
       <Cell column="name">
         <Touchable
           label={name}
-          to={toEditor(business.id, product.id)}
+          to={toProductEditor(business.id, product.id)}
           style={[styles.link, styles[kind]]}
         >
           <Thumbnail product={product} size={kind === 'variant' ? 28 : 38} />

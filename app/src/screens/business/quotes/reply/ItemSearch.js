@@ -1,7 +1,7 @@
 import { MAX_ITEM_NAME_LENGTH } from '@lukluk/domain/quotes/limits';
-import { useEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ErrorNotice, Input, Stack, Text } from '../../../../components/kit';
+import { ErrorNotice, Input, Stack, Text, useAfterPause } from '../../../../components/kit';
 import { onUpOrDown } from '../../../../platform/shortcuts';
 import { useOnline } from '../../../../services/connection';
 import { useProductsToOffer } from '../../../../services/inbox';
@@ -9,15 +9,6 @@ import { OfferRow } from './OfferRow';
 import { offerOfProduct, typedOffer } from './offers';
 
 const PAUSE_MS = 200;
-
-function useAfterPause(text) {
-  const [settled, setSettled] = useState(text);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(text), PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
-  return settled;
-}
 
 /** The text itself comes before the products that meet only some of it. */
 function offersFor(text, products) {
@@ -38,7 +29,7 @@ export function ItemSearch({ businessId, like, onChoose, input: Box = Input, ...
   const turn = useRef(0);
   const text = typed.trim();
   const sought = text || (like?.name ?? '');
-  const { query, searchNow } = useProductsToOffer(businessId, useAfterPause(sought));
+  const { query, searchNow } = useProductsToOffer(businessId, useAfterPause(sought, PAUSE_MS));
   const offersAmong = (products) =>
     offersFor(text, text ? products : products.filter(({ id }) => id !== like.productId));
   const offers = sought ? offersAmong(query.data ?? []) : [];

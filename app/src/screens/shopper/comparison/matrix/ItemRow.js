@@ -2,7 +2,15 @@ import { optionsFor } from '@lukluk/domain/comparisons/moves';
 import { canAccept } from '@lukluk/domain/comparisons/offers';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Icon, makeStyles, Row, Stack, Text, Touchable } from '../../../../components/kit';
+import {
+  Icon,
+  makeStyles,
+  RadioMark,
+  Row,
+  Stack,
+  Text,
+  Touchable,
+} from '../../../../components/kit';
 import { Marks } from '../badges';
 import { useShownComparison } from '../ComparisonContext';
 import { Amount, Footnote, OwnName, Remarks, UnitPrice } from '../lineParts';
@@ -55,11 +63,7 @@ export const ItemRow = memo(function ItemRow({ row, supplierId, onMove }) {
     const cell = row.cells[column];
     if (!options.includes(cell)) return <Answer {...shown} />;
     const isTaken = offer.requestId === supplierId;
-    const control = isTaken ? (
-      <Icon name="radio-button-on" size={18} color="brandText" />
-    ) : (
-      <Icon name="radio-button-off" size={18} color="muted" />
-    );
+    const control = <RadioMark isChosen={isTaken} size={18} />;
     return (
       <Touchable
         role="radio"

@@ -5,7 +5,7 @@ import {
   Button,
   Card,
   ErrorNotice,
-  Icon,
+  RadioMark,
   Row,
   Sheet,
   Stack,
@@ -56,11 +56,7 @@ function ShopOption({ row, cell, onChosen }) {
   return (
     <Card role="radio" aria-checked={isTaken} highlighted={isTaken} onPress={choose}>
       <Row align="flex-start">
-        <Icon
-          name={isTaken ? 'radio-button-on' : 'radio-button-off'}
-          size={22}
-          color={isTaken ? 'brandText' : 'muted'}
-        />
+        <RadioMark isChosen={isTaken} />
         <Stack gap="xxs" grow>
           <Row align="flex-start">
             <Text variant="strong" grow>
