@@ -56,6 +56,26 @@ test('acceptance check 2: Request quote leads a guest to sign in, and back to th
   await expect(page.getByText('Banyan Hardware has your request.')).toBeVisible();
 });
 
+test('a guest comes back to the top of a long cart, however soon sign-in covered it', async ({
+  page,
+  server,
+}) => {
+  await page.setViewportSize({ width: 360, height: 400 });
+  await fillCart(page, await addProduct(await createShop(server)));
+  await button(page, 'Request quote').evaluate(async (element) => {
+    const { requestAnimationFrame, addEventListener } = globalThis;
+    element.scrollIntoView();
+    await new Promise(requestAnimationFrame);
+    // A fast browser hides the cart before it has reported its next scroll.
+    addEventListener('scroll', (event) => event.stopPropagation(), { capture: true });
+  });
+  await button(page, 'Request quote').click();
+  await signInByCode(page, server, 'mere@example.com');
+  await giveContactDetails(page);
+
+  await expect(page.getByText('Your request has not been sent yet')).toBeInViewport();
+});
+
 test('acceptance check 3: 2 × 1 000 VT before VAT makes 2 000, 300 and 2 300', async ({
   page,
   server,
