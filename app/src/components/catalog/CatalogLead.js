@@ -2,7 +2,7 @@ import { categoryLevel, isFront } from '@lukluk/domain/catalog/browsing';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Row, Stack, Text } from '../kit';
+import { Footnote, Row, Stack, Text } from '../kit';
 import { Breadcrumb } from './categories/Breadcrumb';
 import { CategoryTiles } from './categories/CategoryTiles';
 import { FilterBar } from './FilterBar';
@@ -17,11 +17,7 @@ function ListHeading({ title, shop, filters, ...bar }) {
         <Text variant="heading" style={styles.words}>
           {title}
         </Text>
-        {shop.vatRegistered && (
-          <Text variant="small" color="muted">
-            {t('shop.withVat')}
-          </Text>
-        )}
+        {shop.vatRegistered && <Footnote>{t('shop.withVat')}</Footnote>}
       </Row>
       <FilterBar filters={filters} usualOrder={filters.q ? 'relevance' : 'name'} {...bar} />
     </Row>

@@ -6,31 +6,29 @@ import { addsVat } from '@lukluk/domain/money/vat';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useLanguage } from '../../stores/preferences';
-import { Text } from '../kit';
-
-const Note = (props) => <Text variant="small" color="muted" {...props} />;
+import { Footnote, Text } from '../kit';
 
 /** Under a multi-buy. "Each" would contradict a `unit` such as "per kg". */
 function PriceOfOne({ payableVt, unit }) {
   const { t } = useTranslation('deals');
   return (
-    <Note>
+    <Footnote>
       {unit ? t('multiBuy.offer', { qty: 1, priceVt: payableVt }) : t('each', { price: payableVt })}
-    </Note>
+    </Footnote>
   );
 }
 
 function From() {
   const { t } = useTranslation('storefront');
-  return <Note style={styles.from}>{`${t('fromPrice')} `}</Note>;
+  return <Footnote style={styles.from}>{`${t('fromPrice')} `}</Footnote>;
 }
 
 function RegularPrice({ priceVt }) {
   const { t } = useTranslation('storefront');
   return (
-    <Note role="img" aria-label={t('regularPrice', { price: priceVt })} style={styles.struck}>
+    <Footnote role="img" aria-label={t('regularPrice', { price: priceVt })} style={styles.struck}>
       {formatVatu(priceVt)}
-    </Note>
+    </Footnote>
   );
 }
 
@@ -46,7 +44,7 @@ export function Price({ price, unit, isFrom, variant = 'price', rest = 'after', 
   return (
     <View style={[styles[rest], style]}>
       {price.payableVt === null ? (
-        <Note variant={variant === 'display' ? 'price' : 'small'}>{lead}</Note>
+        <Footnote variant={variant === 'display' ? 'price' : 'small'}>{lead}</Footnote>
       ) : (
         <Text variant={variant} color={isReduced || multiBuy ? 'dealText' : 'ink'}>
           {isFrom && <From />}
@@ -65,9 +63,9 @@ export function FullPrice({ product, price, variant }) {
   const { t, i18n } = useTranslation('storefront');
   return (
     <Price price={{ ...price, multiBuy: null }} variant={variant}>
-      {product.unit ? <Note>{unitText(i18n.language, product.unit)}</Note> : null}
+      {product.unit ? <Footnote>{unitText(i18n.language, product.unit)}</Footnote> : null}
       {addsVat(product.shop) && price.unitPriceVt !== null && (
-        <Note style={styles.ownLine}>{t('plusVat', { price: price.unitPriceVt })}</Note>
+        <Footnote style={styles.ownLine}>{t('plusVat', { price: price.unitPriceVt })}</Footnote>
       )}
     </Price>
   );

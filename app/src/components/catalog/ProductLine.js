@@ -2,7 +2,7 @@ import { photoOf } from '@lukluk/domain/catalog/arrangement';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { TOUCH_SIZE } from '../../theme/tokens';
-import { makeStyles, Row, Stack, Text } from '../kit';
+import { Footnote, makeStyles, Row, Stack, Text } from '../kit';
 import { DealTag } from './DealTag';
 import { useItemPrice } from './hooks';
 import { PRODUCT_LINE } from './measures';
@@ -14,9 +14,9 @@ import { StockBadge } from './StockBadge';
 
 const Aside = ({ children, ...props }) =>
   children ? (
-    <Text variant="small" color="muted" numberOfLines={2} {...props}>
+    <Footnote numberOfLines={2} {...props}>
       {children}
-    </Text>
+    </Footnote>
   ) : null;
 
 function NarrowCells({ name, amount, label, price, shopName, pricePlace }) {

@@ -2,14 +2,14 @@ import { stockNote } from '@lukluk/domain/catalog/wording';
 import { StyleSheet } from 'react-native';
 import { useLanguage } from '../../stores/preferences';
 import { TONES } from '../../theme/tones';
-import { Text } from '../kit';
+import { Footnote, Text } from '../kit';
 
 /** "box of 25 · Only 3 left", from a Label. Plenty in stock goes without saying. */
 export function ProductNotes({ label: { detail, stock }, price }) {
   const note = stockNote(useLanguage(), stock, price);
   if (!detail && !note) return null;
   return (
-    <Text variant="small" color="muted" numberOfLines={3} style={styles.notes}>
+    <Footnote numberOfLines={3} style={styles.notes}>
       {detail && note ? `${detail} · ` : detail}
       {note && (
         <Text
@@ -19,7 +19,7 @@ export function ProductNotes({ label: { detail, stock }, price }) {
           {note.label}
         </Text>
       )}
-    </Text>
+    </Footnote>
   );
 }
 

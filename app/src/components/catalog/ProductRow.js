@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import { TOUCH_SIZE } from '../../theme/tokens';
-import { makeStyles, Row, ShopTheme, Stack, Text } from '../kit';
+import { Footnote, makeStyles, Row, ShopTheme, Stack, Text } from '../kit';
 import { DealTag } from './DealTag';
 import { useItemPrice } from './hooks';
 import { PRODUCT_ROW } from './measures';
@@ -29,11 +29,7 @@ export const ProductRow = memo(function ProductRow({ product, label, size }) {
         <Text variant="label" numberOfLines={2}>
           {label.name}
         </Text>
-        {label.detail ? (
-          <Text variant="small" color="muted" numberOfLines={1}>
-            {label.detail}
-          </Text>
-        ) : null}
+        {label.detail ? <Footnote numberOfLines={1}>{label.detail}</Footnote> : null}
         <Row>
           <Text variant="small" color="brandText" numberOfLines={1} style={styles.shop}>
             {product.shop.name}

@@ -2,7 +2,7 @@ import { dotted, nextChangeText } from '@lukluk/domain/catalog/wording';
 import { useTranslation } from 'react-i18next';
 import { useRememberShop } from '../../services/catalog';
 import { useLanguage } from '../../stores/preferences';
-import { Badge, Card, makeStyles, Row, ShopTheme, Stack, Text } from '../kit';
+import { Badge, Card, Footnote, makeStyles, Row, ShopTheme, Stack } from '../kit';
 import { useOpeningStatus } from './hooks';
 import { OpenBadge } from './OpenBadge';
 import { ShopLogo } from './ShopLogo';
@@ -19,11 +19,7 @@ function ShopLink({ shop, ...card }) {
 
 function About({ shop: { town, tagline } }) {
   if (!town && !tagline) return null;
-  return (
-    <Text variant="small" color="muted" numberOfLines={1}>
-      {dotted(town, tagline)}
-    </Text>
-  );
+  return <Footnote numberOfLines={1}>{dotted(town, tagline)}</Footnote>;
 }
 
 function DealCount({ shop: { activeDeals: count } }) {
@@ -37,9 +33,7 @@ function Status({ shop, children }) {
   return (
     <Row style={styles.status}>
       <OpenBadge status={status} />
-      <Text variant="small" color="muted" grow>
-        {nextChangeText(useLanguage(), status)}
-      </Text>
+      <Footnote grow>{nextChangeText(useLanguage(), status)}</Footnote>
       {children}
     </Row>
   );

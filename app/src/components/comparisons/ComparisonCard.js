@@ -2,7 +2,7 @@ import { stateAt } from '@lukluk/domain/quotes/states';
 import { useTranslation } from 'react-i18next';
 import { useServerNow } from '../../services/clock';
 import { ShopLogo } from '../catalog/ShopLogo';
-import { Badge, Card, Icon, makeStyles, Row, Stack, Text } from '../kit';
+import { Badge, Card, Footnote, Icon, makeStyles, Row, Stack, Text } from '../kit';
 
 const shopsOf = (requests) => requests.map(({ shop }) => shop.name).join(', ');
 
@@ -38,9 +38,7 @@ export function ComparisonCard({ comparison: { id, name, requests, chosenRequest
           <Text variant="subheading" numberOfLines={2}>
             {name}
           </Text>
-          <Text variant="small" color="muted" numberOfLines={1}>
-            {shopsOf(requests)}
-          </Text>
+          <Footnote numberOfLines={1}>{shopsOf(requests)}</Footnote>
         </Stack>
         {unreadCount > 0 && <Badge tone="brand" label={t('list.unread', { count: unreadCount })} />}
         <Icon name="chevron-forward" size={18} color="muted" />

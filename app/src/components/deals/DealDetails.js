@@ -1,7 +1,7 @@
 import { descriptionIn, kindText } from '@lukluk/domain/deals/wording';
 import { makeStyles } from '../../context/ThemeContext';
 import { useLanguage } from '../../stores/preferences';
-import { Card, Icon, Row, Stack, Text, useLayout } from '../kit';
+import { Card, Footnote, Icon, Row, Stack, Text, useLayout } from '../kit';
 import { DealArt } from './DealArt';
 import { DealSurface } from './DealSurface';
 import { EndsBadge } from './EndsBadge';
@@ -33,9 +33,7 @@ export function DealDetails({ deal, children }) {
         {description ? <Text>{description}</Text> : null}
         <Row>
           <Icon name="calendar-outline" size={18} color="muted" />
-          <Text variant="small" color="muted" grow>
-            {periodOf(deal)}
-          </Text>
+          <Footnote grow>{periodOf(deal)}</Footnote>
         </Row>
         <Row wrap>{children}</Row>
       </Stack>

@@ -1,7 +1,7 @@
 import { formatNumber, formatVatu } from '@lukluk/domain/money/format';
 import { useTranslation } from 'react-i18next';
 import { useNameOf } from '../catalog/hooks';
-import { Card, Icon, makeStyles, QueryState, Row, Skeleton, Stack, Text } from '../kit';
+import { Card, Footnote, Icon, makeStyles, QueryState, Row, Skeleton, Stack, Text } from '../kit';
 import { VisitsChart } from './VisitsChart';
 
 // In letters. A longer one would not fit half of a small phone.
@@ -14,9 +14,7 @@ function Total({ name, icon, value }) {
     <Card role="group" aria-label={t(name)} gap="xxs" style={styles.total}>
       <Row gap="xs">
         <Icon name={icon} size={15} color="brandText" />
-        <Text variant="small" color="muted" grow>
-          {t(name)}
-        </Text>
+        <Footnote grow>{t(name)}</Footnote>
       </Row>
       <Text variant={value.length > LONGEST_LARGE_VALUE ? 'strong' : 'price'}>{value}</Text>
     </Card>
@@ -38,11 +36,7 @@ function Ranking({ name, rows }) {
           <Text variant="strong">{formatNumber(count)}</Text>
         </Row>
       ))}
-      {rows.length === 0 && (
-        <Text variant="small" color="muted">
-          {t(`${name}.none`)}
-        </Text>
-      )}
+      {rows.length === 0 && <Footnote>{t(`${name}.none`)}</Footnote>}
     </Card>
   );
 }
@@ -80,9 +74,7 @@ export function Figures({ query, note }) {
               rows={missedSearches.map(({ text, count }) => ({ key: text, label: text, count }))}
             />
           </Row>
-          <Text variant="small" color="muted">
-            {note}
-          </Text>
+          <Footnote>{note}</Footnote>
         </Stack>
       )}
     </QueryState>

@@ -1,13 +1,11 @@
 import { formatShopTime, fromShopTime } from '@lukluk/domain/time/shopTime';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { makeStyles, Row, Stack, Text } from '../kit';
+import { Footnote, makeStyles, Row, Stack, Text } from '../kit';
 
 const HEIGHT = 72;
 // Up to this many days, each bar has room for its figure and its day of the month.
 const MOST_LABELLED = 10;
-
-const Small = (props) => <Text variant="small" color="muted" {...props} />;
 
 /** A bar for each of `days`, which are `{ date, visits }`. */
 export function VisitsChart({ days }) {
@@ -22,7 +20,7 @@ export function VisitsChart({ days }) {
     <Stack gap="sm">
       <Row wrap justify="space-between" gap="xs">
         <Text variant="strong">{t('chart')}</Text>
-        <Small>{t('bestDay', { day: written(best), visits: best.visits })}</Small>
+        <Footnote>{t('bestDay', { day: written(best), visits: best.visits })}</Footnote>
       </Row>
       <Row
         role="img"
@@ -41,14 +39,14 @@ export function VisitsChart({ days }) {
                 { height: (HEIGHT * day.visits) / best.visits },
               ]}
             />
-            {isLabelled && <Small>{dayOf(day).day}</Small>}
+            {isLabelled && <Footnote>{dayOf(day).day}</Footnote>}
           </View>
         ))}
       </Row>
       {!isLabelled && (
         <Row justify="space-between">
-          <Small>{written(days[0])}</Small>
-          <Small>{written(days.at(-1))}</Small>
+          <Footnote>{written(days[0])}</Footnote>
+          <Footnote>{written(days.at(-1))}</Footnote>
         </Row>
       )}
     </Stack>

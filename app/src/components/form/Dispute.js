@@ -2,7 +2,7 @@ import { getIn } from 'formik';
 import { isValidElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView } from 'react-native';
-import { Button, Checkbox, makeStyles, Notice, Row, Stack, Text } from '../kit';
+import { Button, Checkbox, Footnote, makeStyles, Notice, Row, Stack, Text } from '../kit';
 
 const LONGEST_SHORT_TEXT = 40;
 
@@ -19,9 +19,7 @@ function Version({ whose, shown, ...button }) {
   const styles = useStyles();
   return (
     <Stack role="group" aria-label={whose} gap="xs" style={styles.version}>
-      <Text variant="small" color="muted">
-        {whose}
-      </Text>
+      <Footnote>{whose}</Footnote>
       <ScrollView tabIndex={0} style={styles.value}>
         <Value shown={shown} />
       </ScrollView>

@@ -1,7 +1,7 @@
 import { sumOf } from '@lukluk/domain/money/amounts';
 import { useTranslation } from 'react-i18next';
 import { useOnline } from '../../services/connection';
-import { Button, Notice, Stack, Text } from '../kit';
+import { Button, Footnote, Notice, Stack } from '../kit';
 import { Dispute } from './Dispute';
 
 function FailedPictures({ uploads, count }) {
@@ -26,9 +26,9 @@ function WhyNotSaved({ form, advice }) {
   const failedCount = sumOf(uploads.map((field) => field.failedCount));
   if (!useOnline()) {
     return (
-      <Text variant="small" color="muted" align="center">
+      <Footnote align="center">
         {t('offline.reason')} {draft.isKept && t('draft.kept')}
-      </Text>
+      </Footnote>
     );
   }
   if (submitCount > 0 && Object.keys(errors).length > 0) {

@@ -4,7 +4,7 @@ import { makeStyles } from '../../context/ThemeContext';
 import { Card, Divider } from './Card';
 import { Icon, IconTile } from './Icon';
 import { Stack } from './layout';
-import { Text } from './Text';
+import { Footnote, Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** A line of a menu. With `to` or `onPress` it can be pressed, and ends in a chevron. */
@@ -28,11 +28,7 @@ export function ListRow({
         <Text variant="strong" color={danger ? 'danger' : 'ink'}>
           {title}
         </Text>
-        {subtitle ? (
-          <Text variant="small" color="muted">
-            {subtitle}
-          </Text>
-        ) : null}
+        {subtitle ? <Footnote>{subtitle}</Footnote> : null}
       </Stack>
       {trailing}
       {isPressable && chevron && <Icon name="chevron-forward" size={18} color="muted" />}

@@ -4,7 +4,7 @@ import { useOnline } from '../../services/connection';
 import { TONES } from '../../theme/tones';
 import { Icon } from './Icon';
 import { Row, Stack } from './layout';
-import { Text } from './Text';
+import { Footnote, Text } from './Text';
 
 const ICONS = {
   neutral: 'information-circle',
@@ -48,11 +48,7 @@ export function Notice({ tone = 'info', icon = ICONS[tone], title, message, chil
 export function OfflineReason() {
   const { t } = useTranslation();
   if (useOnline()) return null;
-  return (
-    <Text variant="small" color="muted" align="center">
-      {t('offline.reason')}
-    </Text>
-  );
+  return <Footnote align="center">{t('offline.reason')}</Footnote>;
 }
 
 const useStyles = makeStyles(({ radius, space }) => ({

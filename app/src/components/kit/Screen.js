@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ScreenContext } from '../../context/ScreenContext';
 import { makeStyles } from '../../context/ThemeContext';
 import { Content, ContentWidthContext } from './layout';
+import { QueryPlaceholder } from './QueryState';
 import { ScreenHeader } from './ScreenHeader';
 import { useRefresh } from './useRefresh';
 import { useScrollPlace } from './useScrollPlace';
@@ -65,6 +66,15 @@ export function Screen({
         {tabBar}
       </View>
     </ContentWidthContext>
+  );
+}
+
+/** Stands in for a screen whose query has nothing to show. Other props go to <Screen>. */
+export function PlaceholderScreen({ query, notFound, ...screen }) {
+  return (
+    <Screen {...screen}>
+      <QueryPlaceholder query={query} notFound={notFound} />
+    </Screen>
   );
 }
 

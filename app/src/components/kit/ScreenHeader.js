@@ -8,7 +8,7 @@ import { makeStyles } from '../../context/ThemeContext';
 import { useOnline } from '../../services/connection';
 import { IconButton } from './IconButton';
 import { Content, Row, Stack, useLayout } from './layout';
-import { Text } from './Text';
+import { Footnote, Text } from './Text';
 import { useRefresh } from './useRefresh';
 
 export function BackButton(props) {
@@ -55,11 +55,7 @@ export function ScreenHeader({ title, subtitle, actions, onRefresh }) {
               {title}
             </Text>
           ) : null}
-          {subtitle ? (
-            <Text variant="small" color="muted" numberOfLines={2}>
-              {subtitle}
-            </Text>
-          ) : null}
+          {subtitle ? <Footnote numberOfLines={2}>{subtitle}</Footnote> : null}
         </Stack>
         {onRefresh && Platform.OS === 'web' && <RefreshButton onRefresh={onRefresh} />}
         {actions ? <Row>{actions}</Row> : null}

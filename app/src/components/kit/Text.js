@@ -42,6 +42,9 @@ export function Text({
   );
 }
 
+/** Small, quiet text: a hint, a detail or a date. */
+export const Footnote = (props) => <Text variant="small" color="muted" {...props} />;
+
 const useStyles = makeStyles(({ type }) => ({
   ...type,
   font: systemFont,

@@ -4,18 +4,14 @@ import { TOUCH_SIZE } from '../../theme/tokens';
 import { Field } from './Field';
 import { Icon } from './Icon';
 import { Stack } from './layout';
-import { Text } from './Text';
+import { Footnote, Text } from './Text';
 import { Touchable } from './Touchable';
 
 function Caption({ label, hint }) {
   return (
     <Stack gap="xxs" grow>
       <Text variant="label">{label}</Text>
-      {hint ? (
-        <Text variant="small" color="muted">
-          {hint}
-        </Text>
-      ) : null}
+      {hint ? <Footnote>{hint}</Footnote> : null}
     </Stack>
   );
 }

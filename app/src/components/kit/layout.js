@@ -1,7 +1,7 @@
 import { createContext, useContext } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CONTENT_WIDTHS, space, WIDE_WINDOW } from '../../theme/tokens';
-import { Text } from './Text';
+import { Footnote, Text } from './Text';
 
 /** Around a card that is chosen or on deal. */
 const RING = 1;
@@ -70,11 +70,7 @@ export function Section({ title, hint, action, children, ...props }) {
       <Row>
         <Stack gap="xxs" grow>
           <Text variant="heading">{title}</Text>
-          {hint ? (
-            <Text variant="small" color="muted">
-              {hint}
-            </Text>
-          ) : null}
+          {hint ? <Footnote>{hint}</Footnote> : null}
         </Stack>
         {action}
       </Row>

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useErrorText } from '../../i18n/errorText';
-import { IconButton, makeStyles, Picture, ProgressBar, Row, Stack, Text } from '../kit';
+import { Footnote, IconButton, makeStyles, Picture, ProgressBar, Row, Stack, Text } from '../kit';
 import { DeniedNotice } from './DeniedNotice';
 
 function Upload({ upload: { picture, progress, error }, onRetry, onDismiss }) {
@@ -19,9 +19,7 @@ function Upload({ upload: { picture, progress, error }, onRetry, onDismiss }) {
         </>
       ) : (
         <Stack gap="xs" grow>
-          <Text variant="small" color="muted">
-            {t('pictures.uploading')}
-          </Text>
+          <Footnote>{t('pictures.uploading')}</Footnote>
           <ProgressBar label={t('pictures.uploading')} value={progress} />
         </Stack>
       )}

@@ -2,7 +2,7 @@ import { formatVatu } from '@lukluk/domain/money/format';
 import { documentTotals } from '@lukluk/domain/money/pricing';
 import { headlineTotal } from '@lukluk/domain/quotes/lines';
 import { useTranslation } from 'react-i18next';
-import { Text } from '../kit';
+import { Footnote, Text } from '../kit';
 
 /** The figure that stands for a request, and how many lines it leaves out. Other props go to Text. */
 export function HeadlineTotal({ request, ...props }) {
@@ -13,9 +13,7 @@ export function HeadlineTotal({ request, ...props }) {
   return (
     <Text {...props}>
       {formatVatu(totalVt)}
-      {lines > 0 && (
-        <Text variant="small" color="muted">{` ${t('items.plusUnpriced', { lines })}`}</Text>
-      )}
+      {lines > 0 && <Footnote>{` ${t('items.plusUnpriced', { lines })}`}</Footnote>}
     </Text>
   );
 }

@@ -6,13 +6,13 @@ import { useTranslation } from 'react-i18next';
 import { useBusiness } from '../../services/businesses';
 import { useOnline } from '../../services/connection';
 import { useMarkMessagesRead, useTimeline } from '../../services/timeline';
-import { Button, Card, ErrorNotice, Skeleton, Stack, Text } from '../kit';
+import { Button, Card, ErrorNotice, Footnote, Skeleton, Stack, Text } from '../kit';
 import { MessageBox } from './MessageBox';
 import { TimelineEvent } from './TimelineEvent';
 
 const RECENT_EVENTS = 6;
 
-const Remark = (props) => <Text variant="small" color="muted" align="center" {...props} />;
+const Remark = (props) => <Footnote align="center" {...props} />;
 
 function Events({ events, request, side }) {
   const { t } = useTranslation('quotes');

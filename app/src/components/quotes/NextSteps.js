@@ -4,7 +4,7 @@ import { useOpeningStatus } from '../catalog/hooks';
 import { OpenBadge } from '../catalog/OpenBadge';
 import { ShopContact } from '../catalog/ShopDetails';
 import { WeekHours } from '../catalog/WeekHours';
-import { Card, makeStyles, Notice, Row, Section, Stack, Text } from '../kit';
+import { Card, Footnote, makeStyles, Notice, Row, Section, Stack, Text } from '../kit';
 
 function Hours({ shop }) {
   const { t } = useTranslation('storefront');
@@ -60,9 +60,7 @@ export function NextSteps({ request }) {
             context: readyAt ? 'ready' : undefined,
           })}
         </Text>
-        <Text variant="small" color="muted">
-          {t('next.payment')}
-        </Text>
+        <Footnote>{t('next.payment')}</Footnote>
       </Card>
       <ShopContact shop={shop} />
       <Hours shop={shop} />

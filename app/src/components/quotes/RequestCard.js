@@ -2,7 +2,7 @@ import { dotted } from '@lukluk/domain/catalog/wording';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ShopLogo } from '../catalog/ShopLogo';
-import { Badge, Card, Row, Stack, Text } from '../kit';
+import { Badge, Card, Footnote, Row, Stack, Text } from '../kit';
 import { HeadlineTotal } from './HeadlineTotal';
 import { useItemNames, useRequestStatus, useShopTimeText } from './hooks';
 import { StateBadge } from './StateBadge';
@@ -22,12 +22,10 @@ export function RequestCard({ request, trailing, ...props }) {
           <Text variant="subheading" numberOfLines={2}>
             {shop.name}
           </Text>
-          <Text variant="small" color="muted">
-            {dotted(reference, timeText(createdAt, 'dayAndTime'))}
-          </Text>
-          <Text variant="small" color="muted" numberOfLines={1}>
+          <Footnote>{dotted(reference, timeText(createdAt, 'dayAndTime'))}</Footnote>
+          <Footnote numberOfLines={1}>
             {dotted(t('items.count', { count: lines.length }), itemNames)}
-          </Text>
+          </Footnote>
         </Stack>
         {trailing}
       </Row>

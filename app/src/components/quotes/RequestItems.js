@@ -5,7 +5,7 @@ import { availableLineIds, currentDocument, partOf } from '@lukluk/domain/quotes
 import { isRefused } from '@lukluk/domain/quotes/states';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, makeStyles, Section, Stack, Text } from '../kit';
+import { Card, Footnote, makeStyles, Section, Stack, Text } from '../kit';
 import { useVatModeText } from './hooks';
 import { RequestLine } from './RequestLine';
 import { RequestedTotals, Totals } from './Totals';
@@ -32,9 +32,7 @@ function Reckoning({ request, document, isWhole }) {
     <>
       <Totals document={document} vatSetup={shop} />
       {isComparable && quotation.totalVt !== requestedTotalVt && (
-        <Text variant="small" color="muted" align="right">
-          {t('items.requestedTotal', { total: requestedTotalVt })}
-        </Text>
+        <Footnote align="right">{t('items.requestedTotal', { total: requestedTotalVt })}</Footnote>
       )}
     </>
   );

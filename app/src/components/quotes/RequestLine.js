@@ -5,7 +5,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ProductPicture } from '../catalog/ProductPicture';
-import { makeStyles, Row, Stack, Text, TickBox, Touchable } from '../kit';
+import { Footnote, makeStyles, Row, Stack, Text, TickBox, Touchable } from '../kit';
 import { useLineName } from './hooks';
 import { LineDetails } from './LineDetails';
 
@@ -47,8 +47,6 @@ const MARKS = {
   byName: { tone: 'neutral' },
 };
 
-const Aside = (props) => <Text variant="small" color="muted" {...props} />;
-
 function Marks({ asked, offered }) {
   const { t } = useTranslation('quotes');
   const changes = departures(asked, offered);
@@ -76,7 +74,7 @@ function Sum({ line, isLeftOut }) {
           {formatVatu(lineAmount(line))}
         </Text>
       ) : (
-        <Aside>{t('items.toBePriced')}</Aside>
+        <Footnote>{t('items.toBePriced')}</Footnote>
       )}
     </Row>
   );
@@ -87,13 +85,15 @@ function AsAsked({ asked, offered }) {
   const item = useLineName()(asked);
   const { available, instead, covers } = offered;
   if (available && instead) {
-    return <Aside>{t('remarks.instead', { item, covers, qty: asked.qty })}</Aside>;
+    return <Footnote>{t('remarks.instead', { item, covers, qty: asked.qty })}</Footnote>;
   }
   if (available && !isSameItem(asked, offered)) {
-    return <Aside>{t('items.requested', { sum: `${formatNumber(asked.qty)} × ${item}` })}</Aside>;
+    return (
+      <Footnote>{t('items.requested', { sum: `${formatNumber(asked.qty)} × ${item}` })}</Footnote>
+    );
   }
   if (departures(asked, offered).length === 0) return null;
-  return <Aside>{t('items.requested', { sum: sumText(asked) })}</Aside>;
+  return <Footnote>{t('items.requested', { sum: sumText(asked) })}</Footnote>;
 }
 
 /**
@@ -134,7 +134,7 @@ export const RequestLine = memo(function RequestLine({
             {onToggle && <TickBox isTicked={!isLeftOut} />}
           </Row>
           {showsSku && line.sku ? (
-            <Aside>{t('storefront:product.sku', { sku: line.sku })}</Aside>
+            <Footnote>{t('storefront:product.sku', { sku: line.sku })}</Footnote>
           ) : null}
           {!isUnavailable && <Sum line={line} isLeftOut={isLeftOut} />}
           {asked && offered && <AsAsked asked={asked} offered={offered} />}

@@ -1,7 +1,7 @@
 import { headlineTotal, shortLines } from '@lukluk/domain/quotes/lines';
 import { useTranslation } from 'react-i18next';
 import { ShopLogo } from '../catalog/ShopLogo';
-import { Card, makeStyles, Notice, Row, Stack, Text } from '../kit';
+import { Card, Footnote, makeStyles, Notice, Row, Stack, Text } from '../kit';
 import { HeadlineTotal } from './HeadlineTotal';
 import { useRequestStatus, useShopTimeText } from './hooks';
 import { StateBadge } from './StateBadge';
@@ -41,9 +41,7 @@ export function RequestSummary({ request, side, children }) {
       <Row wrap justify="space-between">
         <StateBadge request={request} side={side} />
         {quotation?.revision > 1 && (
-          <Text variant="small" color="muted">
-            {t('quote.revision', { revision: quotation.revision })}
-          </Text>
+          <Footnote>{t('quote.revision', { revision: quotation.revision })}</Footnote>
         )}
       </Row>
       {totalVt !== null && (

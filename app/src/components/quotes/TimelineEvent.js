@@ -1,6 +1,6 @@
 import { dotted } from '@lukluk/domain/catalog/wording';
 import { useTranslation } from 'react-i18next';
-import { makeStyles, Stack, Text } from '../kit';
+import { Footnote, makeStyles, Stack, Text } from '../kit';
 import { useShopTimeText } from './hooks';
 
 /** A message in a bubble, on the right if `side` wrote it. Any other event is a quiet line. */
@@ -17,9 +17,9 @@ export function TimelineEvent({ event, request, side }) {
     const isNamed = side === 'shop' || kind === 'left';
     return (
       <Stack role="listitem">
-        <Text variant="small" color="muted" align="center">
+        <Footnote align="center">
           {dotted(t(`timeline.events.${kind}`), isNamed && author, time)}
-        </Text>
+        </Footnote>
       </Stack>
     );
   }

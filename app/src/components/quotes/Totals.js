@@ -2,7 +2,7 @@ import { documentTotals } from '@lukluk/domain/money/pricing';
 import { priceBreakdown } from '@lukluk/domain/quotes/wording';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../stores/preferences';
-import { Row, Stack, Text } from '../kit';
+import { Footnote, Row, Stack, Text } from '../kit';
 
 function Figure({ label, figure, isTotal }) {
   return (
@@ -35,11 +35,7 @@ export function RequestedTotals({ document, vatSetup }) {
   return (
     <>
       {unpricedCount < document.lines.length && <Totals document={document} vatSetup={vatSetup} />}
-      {unpricedCount > 0 && (
-        <Text variant="small" color="muted">
-          {t('items.unpriced', { count: unpricedCount })}
-        </Text>
-      )}
+      {unpricedCount > 0 && <Footnote>{t('items.unpriced', { count: unpricedCount })}</Footnote>}
     </>
   );
 }

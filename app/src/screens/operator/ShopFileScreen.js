@@ -6,7 +6,7 @@ import {
   Card,
   hasContent,
   Notice,
-  QueryPlaceholder,
+  PlaceholderScreen,
   Row,
   Screen,
   Section,
@@ -79,13 +79,7 @@ function Summary({ shop }) {
 export function ShopFileScreen({ route }) {
   const { shopId } = route.params;
   const query = useShopFile(shopId);
-  if (!hasContent(query)) {
-    return (
-      <Screen>
-        <QueryPlaceholder query={query} />
-      </Screen>
-    );
-  }
+  if (!hasContent(query)) return <PlaceholderScreen query={query} />;
   return (
     <Screen title={query.data.name} scroll={false} onRefresh={query.refetch}>
       <OperatorList

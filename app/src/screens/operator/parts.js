@@ -3,7 +3,7 @@ import { dotted } from '@lukluk/domain/catalog/wording';
 import { DEFAULT_TIMEZONE, formatShopTime, inShopTime } from '@lukluk/domain/time/shopTime';
 import { useTranslation } from 'react-i18next';
 import { ShopLogo } from '../../components/catalog/ShopLogo';
-import { Badge, Button, Card, Chip, Icon, Row, Stack, Text } from '../../components/kit';
+import { Badge, Button, Card, Chip, Footnote, Icon, Row, Stack, Text } from '../../components/kit';
 import { useLanguage } from '../../stores/preferences';
 
 export const personText = ({ name, email, phone }) => dotted(name, email, formatPhone(phone));
@@ -15,7 +15,7 @@ export function useDateText() {
   return (instant) => formatShopTime(inShopTime(instant, DEFAULT_TIMEZONE), 'date', language);
 }
 
-export const Detail = (props) => <Text selectable variant="small" color="muted" {...props} />;
+export const Detail = (props) => <Footnote selectable {...props} />;
 
 /** To the page that shoppers see. */
 export function ViewLink({ to }) {

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmailField, PasswordField, PhoneField } from '../../../components/accounts/fields';
 import { Form, SubmitButton, useForm } from '../../../components/form';
-import { Button, Divider, Row, Stack, Text } from '../../../components/kit';
+import { Button, Divider, Footnote, Row, Stack } from '../../../components/kit';
 import { useRequestCode, useSignInWithPassword, useSmsOffered } from '../../../services/signIn';
 import { Step } from './Step';
 
@@ -29,9 +29,7 @@ function OtherMethods({ names, onChoose }) {
         <Stack grow>
           <Divider />
         </Stack>
-        <Text variant="small" color="muted">
-          {t('signIn.or')}
-        </Text>
+        <Footnote>{t('signIn.or')}</Footnote>
         <Stack grow>
           <Divider />
         </Stack>

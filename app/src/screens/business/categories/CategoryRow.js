@@ -3,6 +3,7 @@ import { useNameOf } from '../../../components/catalog/hooks';
 import { HiddenBadge, VisibilityToggle } from '../../../components/inventory/visibility';
 import {
   Card,
+  Footnote,
   Icon,
   IconButton,
   makeStyles,
@@ -47,9 +48,7 @@ export function CategoryRow({ category, controls, onToggle, onEdit }) {
       <Touchable label={t('categories.editOne', { name })} onPress={onEdit} style={styles.summary}>
         <Text variant={category.depth === 0 ? 'strong' : 'label'}>{name}</Text>
         <Row wrap gap="xs">
-          <Text variant="small" color="muted">
-            {t('categories.products', { count: category.productCount })}
-          </Text>
+          <Footnote>{t('categories.products', { count: category.productCount })}</Footnote>
           <HiddenBadge item={category} />
         </Row>
       </Touchable>

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { CHANGE_ICONS } from '../../../components/changes/icons';
 import { UndoButton } from '../../../components/changes/UndoButton';
-import { Badge, Card, IconTile, Notice, Row, Stack, Text } from '../../../components/kit';
+import { Badge, Card, Footnote, IconTile, Notice, Row, Stack, Text } from '../../../components/kit';
 import { useShopTimeText } from '../../../components/quotes/hooks';
 import { useLanguage } from '../../../stores/preferences';
 
@@ -30,9 +30,7 @@ export function ChangeCard({ business, change, isLatest }) {
           <Text variant="strong" color={undoneAt ? 'muted' : 'ink'}>
             {title}
           </Text>
-          <Text variant="small" color="muted">
-            {signed(madeBy, madeAt)}
-          </Text>
+          <Footnote>{signed(madeBy, madeAt)}</Footnote>
           {undoneAt && (
             <Badge
               icon="arrow-undo-outline"

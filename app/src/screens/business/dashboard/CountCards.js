@@ -1,7 +1,7 @@
 import { can } from '@lukluk/domain/businesses/roles';
 import { formatNumber } from '@lukluk/domain/money/format';
 import { useTranslation } from 'react-i18next';
-import { Card, Icon, IconTile, makeStyles, Row, Text } from '../../../components/kit';
+import { Card, Footnote, Icon, IconTile, makeStyles, Row, Text } from '../../../components/kit';
 
 const CARDS = [
   { name: 'totalProducts', icon: 'cube-outline', screen: 'Products', permission: 'editCatalog' },
@@ -46,9 +46,7 @@ function CountCard({ card: { name, icon, tone, screen, permission }, value, busi
         </Text>
       </Row>
       <Row gap="xxs">
-        <Text variant="small" color="muted" grow>
-          {label}
-        </Text>
+        <Footnote grow>{label}</Footnote>
         {link && <Icon name="chevron-forward" size={14} color="muted" />}
       </Row>
     </Card>

@@ -1,6 +1,7 @@
 import { SETUP_STEPS } from '@lukluk/domain/businesses/schemas';
 import { useTranslation } from 'react-i18next';
 import {
+  Footnote,
   Icon,
   ListGroup,
   ListRow,
@@ -27,9 +28,7 @@ export function SetupSteps({ businessId, stepsLeft }) {
       <Stack gap="sm" style={styles.heading}>
         <Stack gap="xxs">
           <Text variant="heading">{t('setup.title')}</Text>
-          <Text variant="small" color="muted">
-            {t('setup.progress', { done, total })}
-          </Text>
+          <Footnote>{t('setup.progress', { done, total })}</Footnote>
         </Stack>
         <ProgressBar label={t('setup.title')} value={done} max={total} />
       </Stack>

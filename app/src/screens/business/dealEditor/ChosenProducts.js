@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import {
   Button,
   ErrorNotice,
+  Footnote,
   IconButton,
   Notice,
   QueryState,
@@ -36,9 +37,7 @@ function Pages({ page, pageCount, onTurn }) {
         disabled={page === 0}
         onPress={() => onTurn(page - 1)}
       />
-      <Text variant="small" color="muted">
-        {t('products.page', { page: page + 1, pageCount })}
-      </Text>
+      <Footnote>{t('products.page', { page: page + 1, pageCount })}</Footnote>
       <IconButton
         icon="chevron-forward"
         label={t('products.next')}

@@ -1,6 +1,6 @@
 import { idList } from '@lukluk/domain/catalog/filters';
 import { useMemo } from 'react';
-import { hasContent, QueryPlaceholder, Screen } from '../../../components/kit';
+import { hasContent, PlaceholderScreen } from '../../../components/kit';
 import { useBusiness } from '../../../services/businesses';
 import { useOwnDeal } from '../../../services/planner';
 import { serverNow } from '../../../stores/serverClock';
@@ -24,11 +24,7 @@ function EditedDeal({ business, source }) {
 function FromStoredDeal({ editor: Editor, business, dealId }) {
   const query = useOwnDeal(business.id, dealId);
   if (hasContent(query)) return <Editor business={business} source={query.data} />;
-  return (
-    <Screen>
-      <QueryPlaceholder query={query} />
-    </Screen>
-  );
+  return <PlaceholderScreen query={query} />;
 }
 
 /** A new deal may start with some `products`, or as a past deal that is run `again`. */

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useNameOf } from '../../../components/catalog/hooks';
 import { ProductPicture } from '../../../components/catalog/ProductPicture';
 import { StockBadge } from '../../../components/catalog/StockBadge';
-import { Badge, makeStyles, Row, Stack, Text } from '../../../components/kit';
+import { Badge, Footnote, makeStyles, Row, Stack, Text } from '../../../components/kit';
 import { useLanguage } from '../../../stores/preferences';
 import { serverNow } from '../../../stores/serverClock';
 import { dealOf } from './offeredProducts';
@@ -25,9 +25,7 @@ export function DealProduct({ product, shop, entry }) {
           {nameOf(product)}
         </Text>
         <Row wrap gap="xs">
-          <Text variant="small" color="muted">
-            {dotted(product.sku, priceText(language, product.priceVt))}
-          </Text>
+          <Footnote>{dotted(product.sku, priceText(language, product.priceVt))}</Footnote>
           {price.deal && (
             <Text variant="label" color="dealText">
               {entry.setsPrices

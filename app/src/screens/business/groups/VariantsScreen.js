@@ -1,7 +1,7 @@
 import { typedPartOf } from '@lukluk/domain/translation/machineTexts';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { hasContent, QueryPlaceholder, Screen } from '../../../components/kit';
+import { hasContent, PlaceholderScreen } from '../../../components/kit';
 import { useBusiness } from '../../../services/businesses';
 import { useCreateGroup, useOwnGroup, useUpdateGroup } from '../../../services/groups';
 import { useOwnProduct } from '../../../services/inventory';
@@ -9,11 +9,7 @@ import { GroupForm } from './GroupForm';
 
 function Waiting({ query }) {
   const { t } = useTranslation('groups');
-  return (
-    <Screen title={t('variants.title')} width="wide">
-      <QueryPlaceholder query={query} />
-    </Screen>
-  );
+  return <PlaceholderScreen query={query} title={t('variants.title')} width="wide" />;
 }
 
 function NewGroup({ business, product }) {

@@ -1,6 +1,6 @@
 import { formatNumber } from '@lukluk/domain/money/format';
 import { useTranslation } from 'react-i18next';
-import { Card, makeStyles, Row, Text } from '../../../components/kit';
+import { Card, Footnote, makeStyles, Row, Text } from '../../../components/kit';
 
 const COLORS = { created: 'success', updated: 'brandText', unchanged: 'ink', refused: 'danger' };
 
@@ -14,9 +14,7 @@ export function Counts({ report }) {
           <Text variant="title" level={0} color={report[outcome] > 0 ? color : 'muted'}>
             {formatNumber(report[outcome])}
           </Text>
-          <Text variant="small" color="muted">
-            {t(`counts.${outcome}`)}
-          </Text>
+          <Footnote>{t(`counts.${outcome}`)}</Footnote>
         </Card>
       ))}
     </Row>

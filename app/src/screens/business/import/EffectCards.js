@@ -1,6 +1,16 @@
 import { addsVat } from '@lukluk/domain/money/vat';
 import { useTranslation } from 'react-i18next';
-import { Card, Divider, Icon, Row, Section, Stack, Text, Toggle } from '../../../components/kit';
+import {
+  Card,
+  Divider,
+  Footnote,
+  Icon,
+  Row,
+  Section,
+  Stack,
+  Text,
+  Toggle,
+} from '../../../components/kit';
 import { firstFew } from './wording';
 
 const EFFECTS = {
@@ -24,11 +34,7 @@ function Fact({ icon = 'information-circle', color = 'muted', text, detail }) {
       <Icon name={icon} size={18} color={color} />
       <Stack gap="xxs" grow>
         <Text variant={color === 'muted' ? 'small' : 'label'}>{text}</Text>
-        {detail ? (
-          <Text variant="small" color="muted">
-            {detail}
-          </Text>
-        ) : null}
+        {detail ? <Footnote>{detail}</Footnote> : null}
       </Stack>
     </Row>
   );

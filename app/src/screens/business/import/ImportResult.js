@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { UndoButton } from '../../../components/changes/UndoButton';
-import { Button, EmptyState, Row, Screen, Stack, Text } from '../../../components/kit';
+import { Button, EmptyState, Footnote, Row, Screen, Stack } from '../../../components/kit';
 import { CatalogLinks } from '../productList/CatalogLinks';
 import { Counts } from './Counts';
 import { RefusedRows, WarnedRows } from './ReportRows';
@@ -41,9 +41,7 @@ export function ImportResult({ business, report, hidMissing, onChooseFile, onUnd
             label={t('result.undo')}
             onUndone={onUndone}
           />
-          <Text variant="small" color="muted" align="center">
-            {t('result.undoLater')}
-          </Text>
+          <Footnote align="center">{t('result.undoLater')}</Footnote>
         </Stack>
       )}
       <Button needsNetwork variant="secondary" label={t('chooseAnother')} onPress={onChooseFile} />

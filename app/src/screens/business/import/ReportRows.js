@@ -2,7 +2,15 @@ import { dotted } from '@lukluk/domain/catalog/wording';
 import { formatNumber, formatVatu } from '@lukluk/domain/money/format';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ListGroup, ListRow, Section, Stack, Text, Toggle } from '../../../components/kit';
+import {
+  Button,
+  Footnote,
+  ListGroup,
+  ListRow,
+  Section,
+  Stack,
+  Toggle,
+} from '../../../components/kit';
 import { useErrorText } from '../../../i18n/errorText';
 import { fieldName, rowName } from './wording';
 
@@ -30,9 +38,7 @@ export function RowList({ rows, total, describe, ...section }) {
         )}
       </ListGroup>
       {shown >= rows.length && total > rows.length && (
-        <Text variant="small" color="muted" align="center">
-          {t('rows.andMore', { count: total - rows.length })}
-        </Text>
+        <Footnote align="center">{t('rows.andMore', { count: total - rows.length })}</Footnote>
       )}
     </Section>
   );

@@ -5,6 +5,7 @@ import {
   Column,
   Columns,
   EmptyState,
+  Footnote,
   ListGroup,
   ListRow,
   makeStyles,
@@ -25,9 +26,7 @@ function Namings() {
       {NAMINGS.map((naming) => (
         <Stack key={naming} gap="none">
           <Text variant="strong">{t(`${naming}.example`)}</Text>
-          <Text variant="small" color="muted">
-            {t(`${naming}.meaning`)}
-          </Text>
+          <Footnote>{t(`${naming}.meaning`)}</Footnote>
         </Stack>
       ))}
     </Card>

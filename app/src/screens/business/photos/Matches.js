@@ -2,7 +2,7 @@ import { MAX_PRODUCT_PICTURES } from '@lukluk/domain/catalog/inventory/inputs';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { UndoButton } from '../../../components/changes/UndoButton';
-import { Chip, ChipRow, Notice, Row, Text } from '../../../components/kit';
+import { Chip, ChipRow, Footnote, Notice, Row } from '../../../components/kit';
 import { PhotoList } from './PhotoList';
 
 const STANDINGS = ['ready', 'failed', 'unplaced', 'noRoom', 'added'];
@@ -48,9 +48,7 @@ export function Matches({ businessId, batch, notices }) {
           />
         ))}
       </ChipRow>
-      <Text variant="small" color="muted">
-        {t(`about.${shown}`, { max: MAX_PRODUCT_PICTURES })}
-      </Text>
+      <Footnote>{t(`about.${shown}`, { max: MAX_PRODUCT_PICTURES })}</Footnote>
     </>
   );
   return (

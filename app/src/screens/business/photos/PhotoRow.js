@@ -5,6 +5,7 @@ import { useNameOf } from '../../../components/catalog/hooks';
 import {
   Button,
   Card,
+  Footnote,
   Icon,
   IconButton,
   makeStyles,
@@ -107,9 +108,9 @@ export function PhotoRow(props) {
         <Picture url={photo.file.uri} style={[styles.picture, choices && styles.large]} />
         <Stack grow gap={isBeside ? 'lg' : 'xxs'} style={isBeside && styles.sideBySide}>
           {path ? (
-            <Text variant="small" color="muted" numberOfLines={2} style={isBeside && styles.path}>
+            <Footnote numberOfLines={2} style={isBeside && styles.path}>
               {path}
-            </Text>
+            </Footnote>
           ) : null}
           {isBeside && <Icon name="arrow-forward" size={16} color="muted" />}
           <Stack gap="none" grow={isBeside}>

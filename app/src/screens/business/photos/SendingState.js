@@ -1,6 +1,6 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { useTranslation } from 'react-i18next';
-import { ProgressBar, Stack, Text } from '../../../components/kit';
+import { Footnote, ProgressBar, Stack, Text } from '../../../components/kit';
 import { useOnline } from '../../../services/connection';
 
 /** How far a batch has got, while it is being sent. A device that slept would stop it. */
@@ -14,9 +14,7 @@ export function SendingState({ batch: { standings } }) {
     <Stack gap="xs" grow>
       <Text variant="label">{progress}</Text>
       <ProgressBar label={progress} value={done} max={total} />
-      <Text variant="small" color="muted" role="status">
-        {t(useOnline() ? 'sending.keepOpen' : 'sending.offline')}
-      </Text>
+      <Footnote role="status">{t(useOnline() ? 'sending.keepOpen' : 'sending.offline')}</Footnote>
     </Stack>
   );
 }

@@ -9,6 +9,7 @@ import {
   Card,
   EmptyState,
   ErrorNotice,
+  Footnote,
   hasContent,
   IconButton,
   IconTile,
@@ -36,9 +37,7 @@ function Subject({ product }) {
   return (
     <Card gap="sm" aria-live="polite" style={styles.subject}>
       <IconTile name="camera-outline" size={56} />
-      <Text variant="small" color="muted" align="center">
-        {path.map(nameOf).join(' › ')}
-      </Text>
+      <Footnote align="center">{path.map(nameOf).join(' › ')}</Footnote>
       <Text variant="title" level={2} align="center">
         {nameOf(product)}
       </Text>

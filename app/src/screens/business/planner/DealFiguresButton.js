@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTitleOf } from '../../../components/deals/hooks';
 import { Figures } from '../../../components/figures/Figures';
-import { Icon, makeStyles, Row, Sheet, Text, Touchable } from '../../../components/kit';
+import { Footnote, Icon, makeStyles, Row, Sheet, Text, Touchable } from '../../../components/kit';
 import { useDealFigures } from '../../../services/figures';
 import { TOUCH_SIZE } from '../../../theme/tokens';
 
@@ -23,9 +23,7 @@ export function DealFiguresButton({ deal }) {
         <Row wrap grow gap="xxs" justify="space-between">
           <Text variant="label">{t('title')}</Text>
           {deal.productCount > 0 && (
-            <Text variant="small" color="muted">
-              {t('planner:requests', { count: deal.requestCount })}
-            </Text>
+            <Footnote>{t('planner:requests', { count: deal.requestCount })}</Footnote>
           )}
         </Row>
         <Icon name="chevron-forward" size={16} color="muted" />

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import {
   Card,
   ErrorNotice,
+  Footnote,
   IconButton,
   makeStyles,
   Row,
@@ -69,11 +70,11 @@ export function Timeline({ businessId, timezone, now }) {
       </View>
       {!data && <ErrorNotice error={error} onRetry={refetch} />}
       {(data?.total === 0 || data?.total > bars.length) && (
-        <Text variant="small" color="muted" align="center">
+        <Footnote align="center">
           {bars.length === 0
             ? t('timeline.empty')
             : t('timeline.more', { count: data.total - bars.length })}
-        </Text>
+        </Footnote>
       )}
     </Card>
   );

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, hasContent, QueryPlaceholder, Screen } from '../../../components/kit';
+import { Button, EmptyState, hasContent, PlaceholderScreen } from '../../../components/kit';
 import { useBusiness } from '../../../services/businesses';
 import { useCreateProduct, useOwnProduct, useUpdateProduct } from '../../../services/inventory';
 import { ProductForm } from './ProductForm';
@@ -24,9 +24,7 @@ function ExistingProduct({ business, productId }) {
     </EmptyState>
   );
   return (
-    <Screen title={t('editor.title')} width="wide">
-      <QueryPlaceholder query={product} notFound={gone} />
-    </Screen>
+    <PlaceholderScreen query={product} notFound={gone} title={t('editor.title')} width="wide" />
   );
 }
 

@@ -2,7 +2,7 @@ import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 import { AmountField, NumberField, TextField, useFormField } from '../../../components/form';
 import { usePriceHint } from '../../../components/inventory/usePriceHint';
-import { Checkbox, Row, Stack, Text } from '../../../components/kit';
+import { Checkbox, Footnote, Row, Stack } from '../../../components/kit';
 
 /** A number that must be typed, unless the box under it is ticked: it is then null. */
 function NumberOrNone({ field: NumberBox, name, hint }) {
@@ -18,9 +18,7 @@ function NumberOrNone({ field: NumberBox, name, hint }) {
         value={value === null}
         onChange={(isNone) => onChange(isNone ? null : (initialValues[name] ?? ''))}
       />
-      <Text variant="small" color="muted">
-        {value === null ? t(`editor.noneHint.${name}`) : hint}
-      </Text>
+      <Footnote>{value === null ? t(`editor.noneHint.${name}`) : hint}</Footnote>
     </Stack>
   );
 }

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import {
   Badge,
   Card,
+  Footnote,
   IconButton,
   IconTile,
   Row,
@@ -32,9 +33,7 @@ function Controls({ member, name, myRole, isMe }) {
         onChange={(role) => change({ role })}
       />
       <Row gap="xs">
-        <Text aria-hidden variant="small" color="muted">
-          {t('staff.access')}
-        </Text>
+        <Footnote aria-hidden>{t('staff.access')}</Footnote>
         <Toggle
           hideLabel
           label={t('staff.enabledFor', { name })}
@@ -78,15 +77,11 @@ export function MemberCard({ member, business, isMe, isEditable }) {
             {isInvited && <Badge tone="warning" label={t('staff.invited')} />}
             {!enabled && <Badge tone="danger" label={t('staff.disabled')} />}
           </Row>
-          {name !== inviteEmail && (
-            <Text variant="small" color="muted">
-              {inviteEmail}
-            </Text>
-          )}
+          {name !== inviteEmail && <Footnote>{inviteEmail}</Footnote>}
           {expiresAt && (
-            <Text variant="small" color="muted">
+            <Footnote>
               {t('accounts:invitationExpires', { day: timeText(expiresAt, 'date') })}
-            </Text>
+            </Footnote>
           )}
         </Stack>
       </Row>

@@ -7,6 +7,7 @@ import {
   Card,
   confirm,
   ErrorNotice,
+  Footnote,
   OfflineReason,
   Row,
   Stack,
@@ -48,9 +49,7 @@ export function InvitationCard({ invitation }) {
           />
         </Stack>
       </Row>
-      <Text variant="small" color="muted">
-        {t(`roleHints.${role}`)}
-      </Text>
+      <Footnote>{t(`roleHints.${role}`)}</Footnote>
       <ErrorNotice error={accept.error ?? decline.error} />
       <Row>
         <Button

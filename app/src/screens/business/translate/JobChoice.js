@@ -1,6 +1,6 @@
 import { DIRECTIONS, SCOPES } from '@lukluk/domain/translation/jobs';
 import { useTranslation } from 'react-i18next';
-import { Card, Segmented, Text } from '../../../components/kit';
+import { Card, Footnote, Segmented } from '../../../components/kit';
 
 /** It is short, so that a phone shows the first samples under it. */
 export function JobChoice({ choice, onChange }) {
@@ -19,9 +19,7 @@ export function JobChoice({ choice, onChange }) {
         value={choice.scope}
         onChange={(scope) => onChange({ ...choice, scope })}
       />
-      <Text variant="small" color="muted">
-        {t(`scopes.${choice.scope}.hint`)}
-      </Text>
+      <Footnote>{t(`scopes.${choice.scope}.hint`)}</Footnote>
     </Card>
   );
 }

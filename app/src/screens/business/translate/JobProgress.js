@@ -6,6 +6,7 @@ import {
   Button,
   Card,
   ErrorNotice,
+  Footnote,
   Notice,
   ProgressBar,
   Row,
@@ -27,9 +28,7 @@ function UnderWay({ job }) {
   return (
     <>
       {count > 0 && <Notice tone="warning" message={t('failed', { count })} />}
-      <Text variant="small" color="muted">
-        {t('runsByItself')}
-      </Text>
+      <Footnote>{t('runsByItself')}</Footnote>
       <ErrorNotice error={cancel.error} />
       <Button
         needsNetwork

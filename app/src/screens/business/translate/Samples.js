@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import {
+  Footnote,
   ListGroup,
   makeStyles,
   Notice,
@@ -14,9 +15,7 @@ function Sample({ source, translation }) {
   const styles = useStyles();
   return (
     <Stack gap="xxs" style={styles.sample}>
-      <Text variant="small" color="muted">
-        {source}
-      </Text>
+      <Footnote>{source}</Footnote>
       <Text variant="strong" color={translation ? 'ink' : 'warning'}>
         {translation ?? t('samples.refused')}
       </Text>
@@ -38,9 +37,7 @@ export function Samples({ samples }) {
           </ListGroup>
         )}
       </QueryState>
-      <Text variant="small" color="muted">
-        {t('howItWorks')}
-      </Text>
+      <Footnote>{t('howItWorks')}</Footnote>
     </Section>
   );
 }

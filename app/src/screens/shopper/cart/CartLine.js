@@ -13,6 +13,7 @@ import { FullPrice } from '../../../components/catalog/Price';
 import { ProductPicture } from '../../../components/catalog/ProductPicture';
 import { StockBadge } from '../../../components/catalog/StockBadge';
 import {
+  Footnote,
   IconButton,
   makeStyles,
   Notice,
@@ -57,11 +58,7 @@ const ProductLink = memo(function ProductLink({ product }) {
         </Text>
         <FullPrice product={product} price={price} variant="label" />
         {(price.dealPriceVt !== null || !price.multiBuy) && <DealTag price={price} />}
-        {price.whileStocksLast && (
-          <Text variant="small" color="muted">
-            {t('whileStocksLast')}
-          </Text>
-        )}
+        {price.whileStocksLast && <Footnote>{t('whileStocksLast')}</Footnote>}
         {product.stock === null && <StockBadge stock={null} />}
       </Stack>
     </Touchable>
@@ -107,11 +104,7 @@ export const CartLine = memo(function CartLine({ line, isLocked, error, onError 
             <Text variant="subheading">
               {error ? '–' : formatVatu(lineAmount(lineAt(product, qty, serverNow())))}
             </Text>
-            {addsVat(product.shop) && (
-              <Text variant="small" color="muted">
-                {t('cart.beforeVat')}
-              </Text>
-            )}
+            {addsVat(product.shop) && <Footnote>{t('cart.beforeVat')}</Footnote>}
           </Stack>
         )}
       </Row>

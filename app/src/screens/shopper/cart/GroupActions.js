@@ -1,7 +1,14 @@
 import { MAX_REQUEST_LINES } from '@lukluk/domain/quotes/limits';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ErrorNotice, Notice, OfflineReason, Stack, Text } from '../../../components/kit';
+import {
+  Button,
+  ErrorNotice,
+  Footnote,
+  Notice,
+  OfflineReason,
+  Stack,
+} from '../../../components/kit';
 import { Unconfirmed } from '../../../components/quotes/Unconfirmed';
 
 // The other blocks are named beside their fields, which may be out of sight.
@@ -42,9 +49,7 @@ export const GroupActions = memo(function GroupActions({
           disabled={block === 'bad_quantity'}
         />
       )}
-      <Text variant="small" color="muted" align="center">
-        {t('cart.noCommitment')}
-      </Text>
+      <Footnote align="center">{t('cart.noCommitment')}</Footnote>
     </Stack>
   );
 });

@@ -3,7 +3,7 @@ import { sumOf } from '@lukluk/domain/money/amounts';
 import { formatVatu } from '@lukluk/domain/money/format';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, Row, Text } from '../../../components/kit';
+import { Button, Footnote, Row, Text } from '../../../components/kit';
 
 /** The footer of a cart with several shops. Other props go to its button. */
 export function SendAll({ groups, now, ...props }) {
@@ -14,15 +14,9 @@ export function SendAll({ groups, now, ...props }) {
   return (
     <Row gap="lg" justify="space-between">
       <View accessible>
-        <Text variant="small" color="muted">
-          {t('cart.allShops')}
-        </Text>
+        <Footnote>{t('cart.allShops')}</Footnote>
         <Text variant="price">{formatVatu(totalVt)}</Text>
-        {unpricedCount > 0 && (
-          <Text variant="small" color="muted">
-            {t('cart.leftOut', { count: unpricedCount })}
-          </Text>
-        )}
+        {unpricedCount > 0 && <Footnote>{t('cart.leftOut', { count: unpricedCount })}</Footnote>}
       </View>
       <Button
         needsNetwork

@@ -1,7 +1,7 @@
 import { useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PdfButton } from '../../../components/documents/PdfButton';
-import { hasContent, IconButton, QueryPlaceholder, Screen } from '../../../components/kit';
+import { hasContent, IconButton, PlaceholderScreen, Screen } from '../../../components/kit';
 import { useComparison } from '../../../services/comparisons';
 import { useRefreshOnFocus } from '../../../services/queries';
 import { useReadReceipts } from '../../../services/quotes';
@@ -65,9 +65,5 @@ export function ComparisonScreen({ route }) {
   const query = useComparison(route.params.comparisonId);
   useRefreshOnFocus(query);
   if (hasContent(query)) return <Comparison query={query} />;
-  return (
-    <Screen title={t('title')}>
-      <QueryPlaceholder query={query} />
-    </Screen>
-  );
+  return <PlaceholderScreen query={query} title={t('title')} />;
 }

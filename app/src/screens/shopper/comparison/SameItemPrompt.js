@@ -6,13 +6,13 @@ import {
   Button,
   Card,
   ErrorNotice,
+  Footnote,
   OfflineReason,
   Row,
   Stack,
   Text,
 } from '../../../components/kit';
 import { useShownComparison } from './ComparisonContext';
-import { Footnote } from './lineParts';
 import { ItemName, useShopsAskedFor } from './rowParts';
 import { useRowEditor } from './sheets/rowEditing';
 

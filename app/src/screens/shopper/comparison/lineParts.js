@@ -3,9 +3,7 @@ import { qtyAndName } from '@lukluk/domain/comparisons/view/cellView';
 import { formatVatu } from '@lukluk/domain/money/format';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Text } from '../../../components/kit';
-
-export const Footnote = (props) => <Text variant="small" color="muted" {...props} />;
+import { Footnote, Text } from '../../../components/kit';
 
 export const Remarks = ({ remarks }) =>
   remarks.map((remark) => <Footnote key={remark}>{remark}</Footnote>);

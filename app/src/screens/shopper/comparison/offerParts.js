@@ -3,9 +3,8 @@ import { dotted } from '@lukluk/domain/catalog/wording';
 import { formatVatu } from '@lukluk/domain/money/format';
 import { useTranslation } from 'react-i18next';
 import { ShopLogo } from '../../../components/catalog/ShopLogo';
-import { Icon, makeStyles, Notice, Row, Stack, Text } from '../../../components/kit';
+import { Footnote, Icon, makeStyles, Notice, Row, Stack, Text } from '../../../components/kit';
 import { useShownComparison } from './ComparisonContext';
-import { Footnote } from './lineParts';
 
 export function OfferHeadline({ offer: { shop, heading, totalVt }, hasChevron }) {
   return (

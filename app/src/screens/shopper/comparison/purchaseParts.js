@@ -9,6 +9,7 @@ import { ShopLogo } from '../../../components/catalog/ShopLogo';
 import {
   Badge,
   Card,
+  Footnote,
   Icon,
   makeStyles,
   Notice,
@@ -20,7 +21,7 @@ import {
 } from '../../../components/kit';
 import { TOUCH_SIZE } from '../../../theme/tokens';
 import { Marks } from './badges';
-import { Footnote, Remarks } from './lineParts';
+import { Remarks } from './lineParts';
 import { useBatches } from './rowParts';
 import { Sentences } from './Verdict';
 

@@ -2,7 +2,16 @@ import { dotted } from '@lukluk/domain/catalog/wording';
 import { descriptionIn } from '@lukluk/domain/deals/wording';
 import { ShopLogo } from '../../../components/catalog/ShopLogo';
 import { DealBanner, linkToDeal } from '../../../components/deals/DealBanner';
-import { Card, Icon, makeStyles, Row, Stack, Text, Touchable } from '../../../components/kit';
+import {
+  Card,
+  Footnote,
+  Icon,
+  makeStyles,
+  Row,
+  Stack,
+  Text,
+  Touchable,
+} from '../../../components/kit';
 import { useLanguage } from '../../../stores/preferences';
 import { BestProducts } from './BestProducts';
 
@@ -22,11 +31,7 @@ export function DealCard({ deal, width }) {
             <Text variant="strong" numberOfLines={1}>
               {shop.name}
             </Text>
-            {about ? (
-              <Text variant="small" color="muted" numberOfLines={1}>
-                {about}
-              </Text>
-            ) : null}
+            {about ? <Footnote numberOfLines={1}>{about}</Footnote> : null}
           </Stack>
           <Icon name="chevron-forward" size={18} color="muted" />
         </Row>

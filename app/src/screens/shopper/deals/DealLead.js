@@ -13,6 +13,7 @@ import { usePeriodOf, useTitleOf } from '../../../components/deals/hooks';
 import {
   Button,
   Card,
+  Footnote,
   Icon,
   IconButton,
   makeStyles,
@@ -54,9 +55,7 @@ function SmallPrint({ deal, shop }) {
           {description}
         </Text>
       ) : null}
-      <Text variant="small" color="muted">
-        {dotted(periodOf(deal), shop.vatRegistered && t('shop.withVat'))}
-      </Text>
+      <Footnote>{dotted(periodOf(deal), shop.vatRegistered && t('shop.withVat'))}</Footnote>
     </Stack>
   );
   if (!isLong) return words;

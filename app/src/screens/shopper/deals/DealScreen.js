@@ -12,7 +12,7 @@ import {
   EmptyState,
   hasContent,
   makeStyles,
-  QueryPlaceholder,
+  PlaceholderScreen,
   Row,
   Screen,
   Section,
@@ -95,13 +95,7 @@ export function DealScreen({ route }) {
 
   const isLive = deal?.phase !== 'scheduled' && !hasEnded;
   const awaited = (isLive ? [query, shopQuery] : [query]).find((each) => !hasContent(each));
-  if (awaited) {
-    return (
-      <Screen>
-        <QueryPlaceholder query={awaited} />
-      </Screen>
-    );
-  }
+  if (awaited) return <PlaceholderScreen query={awaited} />;
   const shop = shopQuery.data ?? deal.shop;
   const title = titleOf(deal);
   const bar = (

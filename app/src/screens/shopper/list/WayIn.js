@@ -10,7 +10,7 @@ import { MAX_ITEM_NAME_LENGTH } from '@lukluk/domain/quotes/limits';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, hasContent, QueryPlaceholder, Screen } from '../../../components/kit';
+import { Button, EmptyState, hasContent, PlaceholderScreen, Screen } from '../../../components/kit';
 import { useComparison } from '../../../services/comparisons';
 import { useSentAs } from '../../../services/lists';
 import { useRequest } from '../../../services/quotes';
@@ -21,11 +21,7 @@ import { useSignedIn } from '../../../stores/session';
 
 function Meanwhile({ query = {} }) {
   const { t } = useTranslation('lists');
-  return (
-    <Screen title={t('untitled')}>
-      <QueryPlaceholder query={query} />
-    </Screen>
-  );
+  return <PlaceholderScreen query={query} title={t('untitled')} />;
 }
 
 const sourceOf = ({ sentAs, tickedIds, details, items }) =>

@@ -11,6 +11,7 @@ import { inRowsOf } from '../../../components/catalog/TileRow';
 import {
   Badge,
   Card,
+  Footnote,
   makeStyles,
   Row,
   Section,
@@ -35,9 +36,7 @@ function Offer({ product, pack, width }) {
         {photoOf(product) && <ProductPicture product={product} style={styles.picture} />}
         <Stack gap="xxs" grow>
           <Text variant="strong">{product.shop.name}</Text>
-          <Text variant="small" color="muted">
-            {nameOf(product)}
-          </Text>
+          <Footnote>{nameOf(product)}</Footnote>
           <Differences match={product} />
           <FullPrice product={product} price={price} />
           <Row wrap>

@@ -12,7 +12,7 @@ import {
   Button,
   hasContent,
   makeStyles,
-  QueryPlaceholder,
+  PlaceholderScreen,
   RefreshFailure,
   Screen,
   ShopTheme,
@@ -110,11 +110,7 @@ export function ProductScreen({ route }) {
   const { productId, variant = '' } = route.params;
   const query = useProduct(isId(variant) ? variant : productId);
   if (hasContent(query)) return <ProductDetail query={query} />;
-  return (
-    <Screen>
-      <QueryPlaceholder query={query} />
-    </Screen>
-  );
+  return <PlaceholderScreen query={query} />;
 }
 
 const useStyles = makeStyles(({ space }) => ({

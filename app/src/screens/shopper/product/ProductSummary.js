@@ -6,7 +6,7 @@ import { DealTag } from '../../../components/catalog/DealTag';
 import { useNameOf, usePrice } from '../../../components/catalog/hooks';
 import { FullPrice } from '../../../components/catalog/Price';
 import { StockBadge } from '../../../components/catalog/StockBadge';
-import { Icon, makeStyles, Row, Stack, Text, Touchable } from '../../../components/kit';
+import { Footnote, Icon, makeStyles, Row, Stack, Text, Touchable } from '../../../components/kit';
 import { useLanguage } from '../../../stores/preferences';
 import { TOUCH_SIZE } from '../../../theme/tokens';
 
@@ -56,9 +56,7 @@ export function ProductSummary({ product, children }) {
         <DealTag price={price} />
         <StockBadge stock={product.stock} price={price} />
         {product.sku ? (
-          <Text variant="small" color="muted" selectable>
-            {t('product.sku', { sku: product.sku })}
-          </Text>
+          <Footnote selectable>{t('product.sku', { sku: product.sku })}</Footnote>
         ) : null}
       </Row>
       {children}

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useNameOf } from '../../../components/catalog/hooks';
 import {
   ErrorNotice,
+  Footnote,
   Icon,
   makeStyles,
   Row,
@@ -88,11 +89,7 @@ function Picker({ name, values, count = values.length, onChoose }) {
         <Text variant="strong" grow>
           {label}
         </Text>
-        {soldOut > 0 && (
-          <Text variant="small" color="muted">
-            {t('product.soldOutValues', { count: soldOut })}
-          </Text>
-        )}
+        {soldOut > 0 && <Footnote>{t('product.soldOutValues', { count: soldOut })}</Footnote>}
       </Row>
       <Row wrap>
         {values.map((choice) => (
@@ -129,11 +126,7 @@ export function VariantPickers({ product, group, onChoose }) {
         <Picker key={picker.name} {...picker} onChoose={onChoose} />
       ))}
       {group.isLoadingError && <ErrorNotice error={group.error} onRetry={group.refetch} />}
-      {group.isPaused && !group.data && (
-        <Text variant="small" color="muted">
-          {t('product.choicesOffline')}
-        </Text>
-      )}
+      {group.isPaused && !group.data && <Footnote>{t('product.choicesOffline')}</Footnote>}
     </Stack>
   );
 }

@@ -6,14 +6,14 @@ import { useNameOf } from '../../../components/catalog/hooks';
 import { ProductPicture } from '../../../components/catalog/ProductPicture';
 import { Form, NumberField, SubmitButton, TextField, useForm } from '../../../components/form';
 import {
+  Footnote,
   hasContent,
   ListGroup,
   ListRow,
   makeStyles,
-  QueryPlaceholder,
+  PlaceholderScreen,
   Screen,
   ShopTheme,
-  Text,
   toast,
 } from '../../../components/kit';
 import { useSender } from '../../../components/quotes/useSender';
@@ -67,9 +67,7 @@ function Question({ product }) {
         />
         <NumberField name="qty" label={t('question.qty')} />
       </Form>
-      <Text variant="small" color="muted">
-        {t('question.how', { shop })}
-      </Text>
+      <Footnote>{t('question.how', { shop })}</Footnote>
       {contactSheet}
     </Screen>
   );
@@ -79,11 +77,7 @@ export function AskAboutProductScreen({ route }) {
   const { t } = useTranslation('quotes');
   const query = useProduct(route.params.productId);
   if (!hasContent(query)) {
-    return (
-      <Screen title={t('question.title')} width="narrow">
-        <QueryPlaceholder query={query} />
-      </Screen>
-    );
+    return <PlaceholderScreen query={query} title={t('question.title')} width="narrow" />;
   }
   return (
     <ShopTheme shop={query.data.shop}>

@@ -5,7 +5,7 @@ import { BrandStatusBar } from '../../../components/catalog/BrandBand';
 import { Catalog } from '../../../components/catalog/Catalog';
 import { useAddressFilters } from '../../../components/catalog/useAddressFilters';
 import { DealStrip } from '../../../components/deals/DealStrip';
-import { hasContent, QueryPlaceholder, Screen, ShopTheme } from '../../../components/kit';
+import { hasContent, PlaceholderScreen, Screen, ShopTheme } from '../../../components/kit';
 import { useCountedSearch, useCountedVisit } from '../../../services/activity';
 import {
   usePicks,
@@ -41,13 +41,7 @@ const LiveCatalog = memo(function LiveCatalog({ shop, filters, onFilter }) {
 export function ShopScreen({ route }) {
   const query = useShop(route.params.slug);
   const [filters, onFilter] = useAddressFilters(readCatalogFilters);
-  if (!hasContent(query)) {
-    return (
-      <Screen>
-        <QueryPlaceholder query={query} />
-      </Screen>
-    );
-  }
+  if (!hasContent(query)) return <PlaceholderScreen query={query} />;
   return (
     <ShopTheme shop={query.data}>
       <Screen title={query.data.name} header={<BrandStatusBar />} width="wide" scroll={false}>

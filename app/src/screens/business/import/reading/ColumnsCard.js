@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import {
   Button,
   Card,
+  Footnote,
   Icon,
   Notice,
   OfflineReason,
@@ -101,9 +102,9 @@ function ColumnsCard({ title, hint, sheet, disabled, onChoose }) {
             </Row>
           ))}
         {unread.length > 0 && (
-          <Text variant="small" color="muted">
+          <Footnote>
             {t('columns.notRead', { headings: dotted(...unread.map((column) => column.title)) })}
-          </Text>
+          </Footnote>
         )}
       </Section>
       {sheet.question && <Notice tone="warning" message={errorText(sheet.question)} />}

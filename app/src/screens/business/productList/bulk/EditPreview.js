@@ -2,7 +2,7 @@ import { UNDO_DAYS } from '@lukluk/domain/changes/kinds';
 import { formatNumber, formatVatu } from '@lukluk/domain/money/format';
 import { useTranslation } from 'react-i18next';
 import { useNameOf } from '../../../../components/catalog/hooks';
-import { makeStyles, Notice, Row, Stack, Text } from '../../../../components/kit';
+import { Footnote, makeStyles, Notice, Row, Stack, Text } from '../../../../components/kit';
 
 function Sample({ sample: { fromVt, toVt, ...names } }) {
   return (
@@ -11,9 +11,9 @@ function Sample({ sample: { fromVt, toVt, ...names } }) {
         {useNameOf()(names)}
       </Text>
       {fromVt !== toVt && (
-        <Text variant="small" color="muted">
+        <Footnote>
           {formatNumber(fromVt)} → <Text variant="label">{formatVatu(toVt)}</Text>
-        </Text>
+        </Footnote>
       )}
     </Row>
   );
@@ -38,16 +38,14 @@ export function EditPreview({ kind, preview, isOutdated }) {
           <Sample key={sample.id} sample={sample} />
         ))}
         {count > samples.length && (
-          <Text variant="small" color="muted">
-            {t('preview.more', { count: count - samples.length })}
-          </Text>
+          <Footnote>{t('preview.more', { count: count - samples.length })}</Footnote>
         )}
       </Stack>
       {shoppersNote ? <Notice icon="eye-outline" message={shoppersNote} /> : null}
       {leftOutNote ? <Notice tone="neutral" message={leftOutNote} /> : null}
-      <Text variant="small" color="muted">
+      <Footnote>
         {t(kind === 'delete' ? 'preview.deleting' : 'preview.undoable', { days: UNDO_DAYS })}
-      </Text>
+      </Footnote>
     </Stack>
   );
 }

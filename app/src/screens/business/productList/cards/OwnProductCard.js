@@ -5,6 +5,7 @@ import { useNameOf } from '../../../../components/catalog/hooks';
 import {
   Badge,
   Card,
+  Footnote,
   makeStyles,
   Row,
   Stack,
@@ -53,11 +54,7 @@ export const OwnProductCard = memo(function OwnProductCard({
           <Text variant="label" numberOfLines={4}>
             {shownName(kind, name, product)}
           </Text>
-          {facts ? (
-            <Text variant="small" color="muted" numberOfLines={2}>
-              {facts}
-            </Text>
-          ) : null}
+          {facts ? <Footnote numberOfLines={2}>{facts}</Footnote> : null}
           <Row wrap style={styles.priceLine}>
             <Text variant="strong">{price ? t('inVatu', { price }) : t('blank.priceVt')}</Text>
             {isGroup && (

@@ -4,7 +4,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useNameOf } from '../../../../components/catalog/hooks';
-import { Badge, Checkbox, makeStyles, Text, Touchable } from '../../../../components/kit';
+import { Badge, Checkbox, Footnote, makeStyles, Text, Touchable } from '../../../../components/kit';
 import { TOUCH_SIZE } from '../../../../theme/tokens';
 import { toProductEditor } from '../CatalogLinks';
 import { Marks, priceRange, shownName, Thumbnail, VisibleSwitch } from '../rowParts';
@@ -13,9 +13,7 @@ import { NumberCell } from './NumberCell';
 
 const Detail = ({ column, children }) => (
   <Cell column={column}>
-    <Text variant="small" color="muted" numberOfLines={2}>
-      {children}
-    </Text>
+    <Footnote numberOfLines={2}>{children}</Footnote>
   </Cell>
 );
 

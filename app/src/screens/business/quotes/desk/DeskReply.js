@@ -2,7 +2,7 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DraftOffer, SubmitButton } from '../../../../components/form';
-import { Button, Card, Divider, Notice, Row, Stack, Text } from '../../../../components/kit';
+import { Button, Card, Divider, Footnote, Notice, Row, Stack } from '../../../../components/kit';
 import { IS_TOUCH } from '../../../../platform/pointer';
 import { onCtrlEnter } from '../../../../platform/shortcuts';
 import { useOnline } from '../../../../services/connection';
@@ -41,9 +41,7 @@ export function DeskReply({ request, header, beside, takesFocus, openNext }) {
   const footer = (
     <Row gap="md" align="flex-end">
       <Row gap="lg" grow style={styles.total}>
-        <Text variant="small" color="muted" grow>
-          {!IS_TOUCH && t('table.keys')}
-        </Text>
+        <Footnote grow>{!IS_TOUCH && t('table.keys')}</Footnote>
         <RunningTotal soFar={soFar} vatSetup={shop} />
       </Row>
       {movesOn && (

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import {
   Badge,
   Checkbox,
+  Footnote,
   IconButton,
   makeStyles,
   Row,
@@ -27,11 +28,7 @@ const Column = ({ name, style, ...props }) => (
 
 function Stock({ line: { stock, isShort } }) {
   if (isShort) return <Badge tone="warning" label={formatNumber(stock)} />;
-  return (
-    <Text variant="small" color="muted">
-      {stock === null ? '–' : formatNumber(stock)}
-    </Text>
-  );
+  return <Footnote>{stock === null ? '–' : formatNumber(stock)}</Footnote>;
 }
 
 /** What only some lines have, under their figures. */

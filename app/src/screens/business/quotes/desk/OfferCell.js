@@ -2,7 +2,16 @@ import { dotted } from '@lukluk/domain/catalog/wording';
 import { differencesText } from '@lukluk/domain/matching/wording';
 import { formatVatu } from '@lukluk/domain/money/format';
 import { useTranslation } from 'react-i18next';
-import { Badge, Icon, makeStyles, Row, Stack, Text, Touchable } from '../../../../components/kit';
+import {
+  Badge,
+  Footnote,
+  Icon,
+  makeStyles,
+  Row,
+  Stack,
+  Text,
+  Touchable,
+} from '../../../../components/kit';
 import { useLineName } from '../../../../components/quotes/hooks';
 import { targetSize } from '../../../../platform/pointer';
 import { useLanguage } from '../../../../stores/preferences';
@@ -97,22 +106,16 @@ export function OfferCell({ row, line, onSearch }) {
         {line.badge && <Badge {...line.badge} />}
         {isInstead(values) ? (
           <>
-            <Text variant="small" color="muted">
-              {t('table.covers')}
-            </Text>
+            <Footnote>{t('table.covers')}</Footnote>
             <FigureCell
               {...line.numberInput('covers')}
               isInvalid={line.errors.covers}
               style={styles.covers}
             />
-            <Text variant="small" color="muted">
-              {t('table.ofAsked', { qty: requested.qty })}
-            </Text>
+            <Footnote>{t('table.ofAsked', { qty: requested.qty })}</Footnote>
           </>
         ) : (
-          <Text variant="small" color="muted" grow>
-            {line.facts}
-          </Text>
+          <Footnote grow>{line.facts}</Footnote>
         )}
       </Row>
     </>

@@ -2,7 +2,7 @@ import { dotted } from '@lukluk/domain/catalog/wording';
 import { currentDocument, orderStage } from '@lukluk/domain/quotes/orders';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Badge, Row, Stack, Text } from '../../../../components/kit';
+import { Badge, Footnote, Row, Stack, Text } from '../../../../components/kit';
 import { HeadlineTotal } from '../../../../components/quotes/HeadlineTotal';
 import { useItemNames, useShopTimeText } from '../../../../components/quotes/hooks';
 import { StateBadge } from '../../../../components/quotes/StateBadge';
@@ -32,23 +32,17 @@ export function InboxEntry({ request, namesItems }) {
         {since ? (
           <Waited since={since} />
         ) : (
-          <Text variant="small" color="muted">
-            {timeText(request.createdAt, 'day')}
-          </Text>
+          <Footnote>{timeText(request.createdAt, 'day')}</Footnote>
         )}
       </Row>
-      <Text variant="small" color="muted">
+      <Footnote>
         {dotted(
           namesItems && reference,
           t('inbox.items', { count: lines.length }) + (byName ? t('inbox.byName', { byName }) : ''),
           t(deliveryMethod === 'collection' ? 'inbox.collection' : 'inbox.delivery'),
         )}
-      </Text>
-      {namesItems && (
-        <Text variant="small" color="muted" numberOfLines={1}>
-          {namesOf(lines)}
-        </Text>
-      )}
+      </Footnote>
+      {namesItems && <Footnote numberOfLines={1}>{namesOf(lines)}</Footnote>}
       <Row wrap gap="xs" style={styles.standing}>
         <StateBadge request={request} side="shop" />
         {unreadMessages > 0 && (

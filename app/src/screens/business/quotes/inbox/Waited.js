@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Badge, Text } from '../../../../components/kit';
+import { Badge, Footnote } from '../../../../components/kit';
 import { useDeviceMinute } from '../../../../services/deviceClock';
 import { serverNow } from '../../../../stores/serverClock';
 
@@ -14,9 +14,5 @@ export function Waited({ since }) {
   const [unit, unitMs] = Object.entries(UNITS_MS).find(([, length]) => waitedMs >= length);
   const text = t(`wait.${unit}`, { count: Math.floor(waitedMs / unitMs) });
   if (unit === 'days') return <Badge tone="warning" icon="time-outline" label={text} />;
-  return (
-    <Text variant="small" color="muted">
-      {text}
-    </Text>
-  );
+  return <Footnote>{text}</Footnote>;
 }

@@ -1,7 +1,7 @@
 import { MAX_ITEM_NAME_LENGTH } from '@lukluk/domain/quotes/limits';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ErrorNotice, Input, Stack, Text, useAfterPause } from '../../../../components/kit';
+import { ErrorNotice, Footnote, Input, Stack, useAfterPause } from '../../../../components/kit';
 import { onUpOrDown } from '../../../../platform/shortcuts';
 import { useOnline } from '../../../../services/connection';
 import { useProductsToOffer } from '../../../../services/inbox';
@@ -80,9 +80,9 @@ export function ItemSearch({ businessId, like, onChoose, input: Box = Input, ...
           ))}
           <ErrorNotice error={query.error} onRetry={query.refetch} />
           {query.isPending && (
-            <Text variant="small" color="muted" align="center">
+            <Footnote align="center">
               {t(isOnline ? 'search.searching' : 'search.offline')}
-            </Text>
+            </Footnote>
           )}
         </Stack>
       )}

@@ -3,7 +3,7 @@ import { dotted } from '@lukluk/domain/catalog/wording';
 import { onOneLine } from '@lukluk/domain/documents/paper';
 import { neededByText } from '@lukluk/domain/quotes/wording';
 import { useTranslation } from 'react-i18next';
-import { IconButton, Text } from '../../../../components/kit';
+import { Footnote, IconButton } from '../../../../components/kit';
 import { callPhone } from '../../../../platform/otherApps';
 
 /** Who asks, where it goes and by when. */
@@ -11,7 +11,7 @@ export function Brief({ request, ...props }) {
   const { t, i18n } = useTranslation('desk');
   const { contacts, organisation, orderNumber, deliveryMethod, deliveryAddress } = request;
   return (
-    <Text selectable variant="small" color="muted" {...props}>
+    <Footnote selectable {...props}>
       {dotted(
         organisation,
         orderNumber,
@@ -20,7 +20,7 @@ export function Brief({ request, ...props }) {
         onOneLine(deliveryAddress),
         neededByText(i18n.language, request),
       )}
-    </Text>
+    </Footnote>
   );
 }
 

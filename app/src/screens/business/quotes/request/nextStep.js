@@ -1,7 +1,7 @@
 import { can } from '@lukluk/domain/businesses/roles';
 import { isMarkable } from '@lukluk/domain/quotes/orders';
 import { useTranslation } from 'react-i18next';
-import { Text } from '../../../../components/kit';
+import { Footnote } from '../../../../components/kit';
 import { useRequestStatus } from '../../../../components/quotes/hooks';
 import { useBusiness } from '../../../../services/businesses';
 import { useInbox } from '../../../../services/inbox';
@@ -25,8 +25,8 @@ export function useNextNew({ businessId, id }) {
 export function ManagersOnly({ request }) {
   const { t } = useTranslation('desk');
   return (
-    <Text variant="small" color="muted" align="center">
+    <Footnote align="center">
       {t(request.order ? 'order.managersOnly' : 'request.managersOnly')}
-    </Text>
+    </Footnote>
   );
 }

@@ -1,10 +1,19 @@
 import { canAccept } from '@lukluk/domain/comparisons/offers';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Icon, makeStyles, Row, Section, Stack, Text } from '../../../../components/kit';
+import {
+  Card,
+  Footnote,
+  Icon,
+  makeStyles,
+  Row,
+  Section,
+  Stack,
+  Text,
+} from '../../../../components/kit';
 import { Marks } from '../badges';
 import { useShownComparison } from '../ComparisonContext';
-import { Amount, Footnote, OwnName, Remarks, UnitPrice } from '../lineParts';
+import { Amount, OwnName, Remarks, UnitPrice } from '../lineParts';
 import { ItemName, useShopsAskedFor } from '../rowParts';
 
 function ShopPrice({ offer, cell, underAmount, style, children }) {

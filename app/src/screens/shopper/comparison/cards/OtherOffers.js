@@ -1,7 +1,7 @@
 import { STANDINGS } from '@lukluk/domain/comparisons/offers';
 import { formatVatu } from '@lukluk/domain/money/format';
 import { useTranslation } from 'react-i18next';
-import { Card, makeStyles, Row, Stack, Text } from '../../../../components/kit';
+import { Card, Footnote, makeStyles, Row, Stack, Text } from '../../../../components/kit';
 import { OfferButton } from '../actions';
 import { OfferBadges, Validity } from '../badges';
 import { useShownComparison } from '../ComparisonContext';
@@ -31,20 +31,14 @@ function OfferCard({ offer }) {
         <>
           <Row wrap justify="space-between">
             <OfferBadges offer={offer} />
-            <Text variant="small" color="muted">
-              {againstBest}
-            </Text>
+            <Footnote>{againstBest}</Footnote>
           </Row>
           <OfferTerms offer={offer} numberOfLines={2}>
             <Validity offer={offer} wording="brief" />
           </OfferTerms>
         </>
       )}
-      {!againstBest && totalVt !== null && (
-        <Text variant="small" color="muted">
-          {t('offer.was', offer)}
-        </Text>
-      )}
+      {!againstBest && totalVt !== null && <Footnote>{t('offer.was', offer)}</Footnote>}
     </Card>
   );
 }

@@ -3,6 +3,7 @@ import { canAccept } from '@lukluk/domain/comparisons/offers';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  Footnote,
   Icon,
   makeStyles,
   RadioMark,
@@ -13,7 +14,7 @@ import {
 } from '../../../../components/kit';
 import { Marks } from '../badges';
 import { useShownComparison } from '../ComparisonContext';
-import { Amount, Footnote, OwnName, Remarks, UnitPrice } from '../lineParts';
+import { Amount, OwnName, Remarks, UnitPrice } from '../lineParts';
 import { ItemName } from '../rowParts';
 import { GridRow } from './grid';
 

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import {
   Content,
+  Footnote,
   makeStyles,
   OfflineReason,
   RefreshFailure,
@@ -13,7 +14,6 @@ import {
 } from '../../../../components/kit';
 import { Choice } from '../Choice';
 import { useShownComparison } from '../ComparisonContext';
-import { Footnote } from '../lineParts';
 import { useMix } from '../mix/MixContext';
 import { MixHeadline, MixNotes, UndoMoves } from '../mix/mixParts';
 import { WaySwitch } from '../mix/WaySwitch';

@@ -1,10 +1,10 @@
 import { canAccept } from '@lukluk/domain/comparisons/offers';
 import { useTranslation } from 'react-i18next';
-import { makeStyles, Row, Text } from '../../../../components/kit';
+import { Footnote, makeStyles, Row, Text } from '../../../../components/kit';
 import { OfferButton } from '../actions';
 import { Marks, Validity } from '../badges';
 import { useShownComparison } from '../ComparisonContext';
-import { Amount, Footnote } from '../lineParts';
+import { Amount } from '../lineParts';
 import { useMix } from '../mix/MixContext';
 import { OfferRemarks } from '../offerParts';
 import { GridRow, useIsRoomy } from './grid';

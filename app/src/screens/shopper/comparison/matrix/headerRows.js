@@ -2,10 +2,17 @@ import { canAccept } from '@lukluk/domain/comparisons/offers';
 import { formatVatu } from '@lukluk/domain/money/format';
 import { useTranslation } from 'react-i18next';
 import { ShopLogo } from '../../../../components/catalog/ShopLogo';
-import { Badge, makeStyles, Row, Stack, Text, Touchable } from '../../../../components/kit';
+import {
+  Badge,
+  Footnote,
+  makeStyles,
+  Row,
+  Stack,
+  Text,
+  Touchable,
+} from '../../../../components/kit';
 import { OfferBadges } from '../badges';
 import { useShownComparison } from '../ComparisonContext';
-import { Footnote } from '../lineParts';
 import { useMix } from '../mix/MixContext';
 import { GridRow, useIsRoomy } from './grid';
 

@@ -1,8 +1,15 @@
 import { formatVatu } from '@lukluk/domain/money/format';
 import { useTranslation } from 'react-i18next';
-import { Button, OfflineReason, Row, Stack, Text, useLayout } from '../../../../components/kit';
+import {
+  Button,
+  Footnote,
+  OfflineReason,
+  Row,
+  Stack,
+  Text,
+  useLayout,
+} from '../../../../components/kit';
 import { useShownComparison } from '../ComparisonContext';
-import { Footnote } from '../lineParts';
 import { Missing, PurchaseHeadline } from '../purchaseParts';
 import { useMix } from './MixContext';
 

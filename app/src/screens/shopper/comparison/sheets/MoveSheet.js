@@ -5,6 +5,7 @@ import {
   Button,
   Card,
   ErrorNotice,
+  Footnote,
   RadioMark,
   Row,
   Sheet,
@@ -13,7 +14,7 @@ import {
 } from '../../../../components/kit';
 import { Marks } from '../badges';
 import { useShownComparison } from '../ComparisonContext';
-import { Amount, Footnote, OwnName, Remarks } from '../lineParts';
+import { Amount, OwnName, Remarks } from '../lineParts';
 import { useMix } from '../mix/MixContext';
 import { RefuseButton, useRowEditor } from './rowEditing';
 

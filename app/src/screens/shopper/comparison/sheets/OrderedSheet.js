@@ -3,9 +3,16 @@ import { sumOf } from '@lukluk/domain/money/amounts';
 import { formatVatu } from '@lukluk/domain/money/format';
 import { useTranslation } from 'react-i18next';
 import { ShopLogo } from '../../../../components/catalog/ShopLogo';
-import { Button, ListGroup, ListRow, Notice, Section, Sheet } from '../../../../components/kit';
+import {
+  Button,
+  Footnote,
+  ListGroup,
+  ListRow,
+  Notice,
+  Section,
+  Sheet,
+} from '../../../../components/kit';
 import { NextSteps } from '../../../../components/quotes/NextSteps';
-import { Footnote } from '../lineParts';
 
 function Orders({ requests, onOpen }) {
   const { t } = useTranslation('comparisons');

@@ -6,6 +6,7 @@ import {
   Card,
   Checkbox,
   ErrorNotice,
+  Footnote,
   OfflineReason,
   Row,
   Sheet,
@@ -14,7 +15,7 @@ import {
 } from '../../../../components/kit';
 import { Marks } from '../badges';
 import { useShownComparison } from '../ComparisonContext';
-import { Footnote, Remarks } from '../lineParts';
+import { Remarks } from '../lineParts';
 import { RefuseButton, useRowEditor } from './rowEditing';
 
 function LineCard({ row, cell, editor }) {

@@ -9,12 +9,12 @@ import {
   Columns,
   ErrorNotice,
   FooterActions,
+  Footnote,
   Notice,
   OfflineReason,
   QueryPlaceholder,
   Screen,
   Section,
-  Text,
   useLayout,
   useScrollToTop,
 } from '../../../../components/kit';
@@ -88,9 +88,7 @@ export function SendStep({ list, shops, sending, onChange, onBack }) {
           onChange={onChange}
         />
       ))}
-      <Text variant="small" color="muted" align="center">
-        {t('send.private')}
-      </Text>
+      <Footnote align="center">{t('send.private')}</Footnote>
     </Section>,
   );
   const isShown = shops.areKnown || sending.isPending;
