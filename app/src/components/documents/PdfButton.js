@@ -48,11 +48,7 @@ export function PdfButton({ requestId, comparisonId, moves = [], iconOnly, ...pr
       {iconOnly ? (
         <IconButton label={t('title')} {...opener} />
       ) : (
-        <Button
-          variant="secondary"
-          label={t(isShopsScreen ? 'button' : 'buttonWithLink')}
-          {...opener}
-        />
+        <Button variant="secondary" label={t(isShopsScreen ? 'button' : 'title')} {...opener} />
       )}
       {isOpen && (
         <Sheet title={t('title')} onClose={close}>
