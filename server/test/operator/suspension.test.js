@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { createOperator } from '../../../test/support/factories.js';
+import { createOperator, createShop, createUser } from '../../../test/support/factories.js';
 import { mailTo } from '../../../test/support/mail.js';
-import { decideOn, pathOfRequest } from '../../../test/support/quotes.js';
+import { decideOn, pathOfRequest, requestQuote } from '../../../test/support/quotes.js';
 import { compareRoofAndSlab, createSlabShops } from '../../../test/support/roofAndSlab.js';
 import { startTestServer } from '../../../test/support/testServer.js';
+import { refuseBlockedRequests } from '../../src/features/quotes/blocking/blockSender.js';
 
 const server = await startTestServer();
 after(() => server.stop());
@@ -70,4 +71,31 @@ test('an order that it already has stays on record, and takes no mark', async ()
   await assert.rejects(shop.owner.post(`${pathOfRequest(request)}/ready`), REFUSED);
   const { chosenRequestId, bestRequestIds } = await shopper.get(path);
   assert.deepEqual([chosenRequestId, bestRequestIds], [request.id, [request.id]]);
+});
+
+test('deleting the shop brings back no payment details, and its shoppers are still warned', async () => {
+  const { shop, shopper, request, suspend } = await bestOffer();
+  await shop.owner.patch(shop.path, { paymentDetails: 'NBV 0012345' });
+  await decideOn(shopper, await shop.reply(request, { discountPercent: 5 }), 'accept');
+  await suspend(true);
+  await shop.owner.delete(shop.path);
+
+  const { quotation, shopSuspended } = await shopper.get(pathOfRequest(request));
+  assert.deepEqual([quotation.paymentDetails, shopSuspended], ['', true]);
+});
+
+test('a sender whom it blocks is refused once it is let back, and holds up no other shop’s', async () => {
+  const [shop, shopper] = [await createShop(server), await createUser(server)];
+  const suspend = (suspended) => operator.patch(`/operator/shops/${shop.id}`, { suspended });
+  const path = pathOfRequest(await requestQuote(shopper, shop, [{ name: 'Sand', qty: 1 }]));
+  async function stateAfterChore() {
+    await refuseBlockedRequests(server.services, server.clock.now());
+    return (await shopper.get(path)).state;
+  }
+
+  await suspend(true);
+  await shop.owner.post(`${path}/block`);
+  assert.equal(await stateAfterChore(), 'submitted');
+  await suspend(false);
+  assert.equal(await stateAfterChore(), 'quoted');
 });

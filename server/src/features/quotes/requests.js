@@ -26,6 +26,10 @@ const CONTACTS_JSON = sql`json_build_object(
 const COMPARED_REVISION = sql`(
   select compared_with from quotations where (request_id, revision) = (r.id, r.revision))`;
 
+// A request loses its `business_id` with its shop, but deleting a shop must not lift a suspension.
+const IS_SHOP_SUSPENDED = sql`exists (
+  select from businesses where id = coalesce(r.business_id, (r.shop ->> 'id')::bigint) and suspended)`;
+
 function toRequest(row, now) {
   const state = stateAt(row, now);
   // A suspended shop may be a fake one, so no screen or PDF says where to pay it.
@@ -46,7 +50,7 @@ export async function selectRequests(db, chosen, now, options) {
   const rows = await db.rows(
     sql`
     select r.*, ${linesJson(now)} as lines, ${CONTACTS_JSON} as contacts,
-      exists (select from businesses where id = r.business_id and suspended) as shop_suspended,
+      ${IS_SHOP_SUSPENDED} as shop_suspended,
       ${quotationJson(sql`r.id`, sql`r.revision`)} as quotation,
       ${quotationJson(sql`r.id`, COMPARED_REVISION)} as previous_quotation,
       (select count(*)::int from ${unreadBy('shopper')}) as unread_messages,

@@ -8,12 +8,16 @@ import { storeBlock } from './blockedSenders.js';
 // The rest of a flood is refused in the background, so that the shop does not wait for it.
 const REFUSED_AT_ONCE = 10;
 
-/** Refuses the newest waiting request of a blocked sender, and says whether there was one. */
+/**
+ * Refuses the newest waiting request of a blocked sender, and says whether there was one. A suspended
+ * shop can refuse nothing, so its own wait until it is let back.
+ */
 async function refuseNext(tx, blockId, context) {
   const waiting = await tx.row(sql`
     select r.id, r.shop ->> 'name' as shop_name from blocked_senders block
     join quote_requests r on (r.business_id, r.shopper_id) = (block.business_id, block.user_id)
     where r.state = 'submitted' and block.id = coalesce(${blockId}, block.id)
+      and not exists (select from businesses where id = block.business_id and suspended)
     order by r.id desc limit 1 for no key update of r skip locked`);
   if (!waiting) return false;
   const author = { userId: null, name: waiting.shopName, side: 'shop' };
