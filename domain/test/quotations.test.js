@@ -120,3 +120,8 @@ describe('a corrected line', () => {
     );
   });
 });
+
+it('a line of a variant keeps the photo that it shares with its group, as the cart does', () => {
+  const imageUrl = '/media/tuna/full.webp';
+  assert.equal(itemOfProduct({ ...TUNA, group: { imageUrl } }).imageUrl, imageUrl);
+});

@@ -1,4 +1,5 @@
 // What a line says of its item. It is a copy, which later edits to the catalog leave alone.
+import { photoOf } from '../catalog/arrangement.js';
 import { nameIn } from '../text/languages.js';
 
 export const itemOfProduct = (product) => ({
@@ -8,7 +9,7 @@ export const itemOfProduct = (product) => ({
   nameFr: product.nameFr,
   sku: product.sku,
   unit: product.unit,
-  imageUrl: product.imageUrls[0] ?? null,
+  imageUrl: photoOf(product),
 });
 
 export const typedItem = (name) => ({

@@ -1,6 +1,7 @@
 // What a chat or a search engine shows of a page. Each reader takes the API's `call`, so it tells no
 // more than the API does, and is refused in the same way for what is not listed.
 import { pathOf } from '@lukluk/domain/api/endpoint';
+import { photoOf } from '@lukluk/domain/catalog/arrangement';
 import { getProduct, getShop } from '@lukluk/domain/catalog/endpoints';
 import { dotted, priceText } from '@lukluk/domain/catalog/wording';
 import { getDeal } from '@lukluk/domain/deals/endpoints';
@@ -40,7 +41,7 @@ export async function previewProduct({ call, params, language, now, publicUrl })
     title: nameIn(language, product),
     description: dotted(priceText(language, product.payableVt), shop.name, description),
     path: productPath(product),
-    pictureUrl: product.imageUrls[0] ?? product.group?.imageUrl ?? shop.logoUrl,
+    pictureUrl: photoOf(product) ?? shop.logoUrl,
     linkedData: productData(product, { language, now, publicUrl }),
   };
 }
