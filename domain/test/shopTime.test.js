@@ -16,6 +16,15 @@ it('names days and months on an iPhone, where a name alone is a literal part', (
   assert.equal(formatShopTime(sunday, 'dayAndTime', 'en'), '10 Jan, 08:30');
 });
 
+it('writes the first of a month as "1er" in French alone', () => {
+  const first = fromShopTime('2027-02-01', 'Pacific/Efate');
+
+  assert.equal(formatShopTime(first, 'date', 'fr'), '1er février 2027');
+  assert.equal(formatShopTime(first, 'weekdayAndDay', 'fr'), 'lun. 1er févr.');
+  assert.equal(formatShopTime(first.set({ day: 21 }), 'day', 'fr'), '21 févr.');
+  assert.equal(formatShopTime(first, 'date', 'en'), '1 February 2027');
+});
+
 it('asks once for the offset at an instant, and keeps zones and instants apart', (t) => {
   const { mock } = t.mock.method(Intl.DateTimeFormat.prototype, 'formatToParts');
   const sydneyGoesBack = Date.parse('2027-04-03T16:00:00Z');

@@ -52,16 +52,18 @@ export const isAwayFrom = (timezone, now, utcOffset = -now.getTimezoneOffset()) 
 const month = (time, length) => time.toLocaleString({ month: length });
 const weekday = (time, length) => time.toLocaleString({ weekday: length });
 const clock = (time) => time.toFormat('HH:mm');
-const day = (time) => `${time.day} ${month(time, 'short')}`;
+const dayOfMonth = ({ day, locale }) => (day === 1 && locale === 'fr' ? '1er' : String(day));
+const day = (time) => `${dayOfMonth(time)} ${month(time, 'short')}`;
 
 const FORMATS = {
   time: clock,
   weekday: (time) => weekday(time, 'long'),
+  dayOfMonth,
   day,
   weekdayAndDay: (time) => `${weekday(time, 'short')} ${day(time)}`,
   weekdayAndDate: (time) => `${weekday(time, 'short')} ${day(time)} ${time.year}`,
   dayAndTime: (time) => `${day(time)}, ${clock(time)}`,
-  date: (time) => `${time.day} ${month(time, 'long')} ${time.year}`,
+  date: (time) => `${dayOfMonth(time)} ${month(time, 'long')} ${time.year}`,
 };
 
 /** Writes a time from this file in one of FORMATS: "14 Jan", "dim. 10 janv.". */

@@ -34,7 +34,7 @@ function fullPeriodText(deal, place) {
   const last = withHour(fullDayText(end, language), deal.endsAt, place);
   if (isMidnight(start) && last === fullDayText(start, language)) return last;
   const firstDay = start.hasSame(end, 'month')
-    ? `${formatShopTime(start, 'weekday', language)} ${start.day}`
+    ? `${formatShopTime(start, 'weekday', language)} ${formatShopTime(start, 'dayOfMonth', language)}`
     : fullDayText(start, language);
   const first = withHour(firstDay, deal.startsAt, place);
   return t('period', { first, last });
