@@ -48,3 +48,6 @@ export async function productTable(shop, ...fields) {
     return fields.map((field) => ({ ...product, ...more })[field]);
   });
 }
+
+export const skippedIn = ({ skipped }) =>
+  skipped.map(({ reason, rows }) => [reason, ...rows.map(({ row }) => row)]);

@@ -28,7 +28,7 @@ export function useImport(businessId, { dryRun }) {
       setProgress(0);
       return api.call(importProducts, {
         params: { businessId },
-        query: { dryRun, ...toQuery(choices) },
+        query: { dryRun, skipTotals: true, ...toQuery(choices) },
         body: await fileForm(file),
         subject: [file.name, file.size],
         onProgress: setProgress,

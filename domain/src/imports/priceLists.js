@@ -53,4 +53,4 @@ export const ENCODINGS = ['utf-8', 'windows-1252', 'macroman', 'cp850', 'gb18030
 export const OPTIONAL_ROWS = ['hidden', 'above_headings', 'section', 'note'];
 
 /** The others hold no product. */
-export const SKIPPED_ROWS = [...OPTIONAL_ROWS, 'headings', 'parent', 'no_product'];
+export const SKIPPED_ROWS = [...OPTIONAL_ROWS, 'headings', 'parent', 'total', 'no_product'];

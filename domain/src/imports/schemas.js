@@ -48,6 +48,7 @@ export const importOptions = z.object({
   includeRows: listOf(z.array(z.enum(OPTIONAL_ROWS))).optional(),
   encoding: unlessBlank(z.enum(ENCODINGS).optional()),
   defaultStock: productFields.stock.default(null),
+  skipTotals: flag,
   hideMissing: flag,
   overwriteEdits: flag,
 });

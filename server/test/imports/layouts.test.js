@@ -2,15 +2,20 @@ import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
 import { after, describe, it } from 'node:test';
 import { addProduct, createShop } from '../../../test/support/factories.js';
-import { csv, faultsOf, importFile, productTable, xlsx } from '../../../test/support/priceLists.js';
+import {
+  csv,
+  faultsOf,
+  importFile,
+  productTable,
+  skippedIn,
+  xlsx,
+} from '../../../test/support/priceLists.js';
 import { startTestServer } from '../../../test/support/testServer.js';
 
 const server = await startTestServer();
 after(server.stop);
 
 const saved = (name) => readFile(new URL(`lists/${name}`, import.meta.url));
-const skippedIn = ({ skipped }) =>
-  skipped.map(({ reason, rows }) => [reason, ...rows.map(({ row }) => row)]);
 
 /** Imports a file into a new shop, with no choices, and holds its products and a second import. */
 async function assertGives(file, fields, products) {

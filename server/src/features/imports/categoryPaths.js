@@ -1,6 +1,7 @@
 // A price list names a category by its path: "Tools > Saws".
 import { inTreeOrder } from '@lukluk/domain/catalog/categoryTree';
 import { nameIn } from '@lukluk/domain/text/languages';
+import trim from 'lodash/trim.js';
 import { nameKey } from './planning/keys.js';
 
 export const namesInPath = (path) =>
@@ -11,8 +12,16 @@ export const namesInPath = (path) =>
 
 export const joinPath = (names) => names.filter(Boolean).join(' > ');
 
+const STRAY_MARKS = ' .,;:*_-–—。';
+
+/** A category's name but for case, spacing, full-width letters and stray marks at its ends. */
+export function categoryKey(name) {
+  const key = nameKey(name.normalize('NFKC'));
+  return trim(key, STRAY_MARKS) || key;
+}
+
 /** What two spellings of a path share. */
-export const pathKey = (path) => nameKey(joinPath(namesInPath(path)));
+export const pathKey = (path, keyOf = categoryKey) => joinPath(namesInPath(path).map(keyOf));
 
 /** Each category's `{ categoryEn, categoryFr }` paths, by its id. Null stands for none. */
 export function pathsById(categories) {

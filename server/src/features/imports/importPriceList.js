@@ -18,7 +18,7 @@ import { atOneMoment, knownFrom, readCatalog, readShop } from './storedCatalog.j
 
 const LARGE_IMPORT = 1000;
 
-function readRows(priceList, known, { shop, fileName, includeRows }) {
+function readRows(priceList, known, { shop, fileName, includeRows, skipTotals }) {
   for (const table of priceList.tables.filter(({ isSettled }) => !isSettled)) {
     table.fields = fieldsByLanguage(table, known);
     table.fields = fieldsByCodes(table, known);
@@ -28,7 +28,12 @@ function readRows(priceList, known, { shop, fileName, includeRows }) {
   const lists = priceList.tables.filter(({ leftOut }) => !leftOut || leftOut === 'switched_off');
   const workbook = { isAlone: lists.length === 1, otherNames: [shop.name, fileName] };
   const read = (tables.some(({ fault }) => fault) ? [] : tables).map((table) =>
-    readEntries(table, { known, includeRows, sheetPath: categoryOfSheet(table, workbook) }),
+    readEntries(table, {
+      known,
+      includeRows,
+      skipTotals,
+      sheetPath: categoryOfSheet(table, workbook),
+    }),
   );
   const all = (part) => read.flatMap((rows) => rows[part]);
   return { entries: all('entries'), unread: all('unread'), skipped: all('skipped') };

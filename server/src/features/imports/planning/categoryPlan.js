@@ -1,6 +1,6 @@
 import { MAX_CATEGORIES, MAX_CATEGORY_DEPTH } from '@lukluk/domain/catalog/categoryTree';
 import memoize from 'lodash/memoize.js';
-import { joinPath, namesInPath, pathKey } from '../categoryPaths.js';
+import { categoryKey, joinPath, namesInPath, pathKey } from '../categoryPaths.js';
 import { rowFault } from '../refusals.js';
 import { mainName, nameKey } from './keys.js';
 import { movesShownBy, renamingsShownBy } from './unrecordedMoves.js';
@@ -18,6 +18,9 @@ function levelsOf({ categoryEn, categoryFr }) {
   }));
 }
 
+/** The closer key comes first, for a shop that has both "Misc" and "Misc.". */
+const keysOf = (name) => (name ? [`as ${nameKey(name)}`, `like ${categoryKey(name)}`] : []);
+
 /**
  * Finds the categories that entries name, in either language, and wherever the owner has put them
  * since. Those that the shop lacks gather in `added`, each with its `parent`, and no id yet.
@@ -29,11 +32,12 @@ export function planCategories({ categories: stored, formerPaths }, entries, isO
 
   function enter(parent, category, name) {
     const siblings = childrenByName.get(parent);
-    if (name && !siblings.has(nameKey(name))) siblings.set(nameKey(name), category);
+    for (const key of keysOf(name)) if (!siblings.has(key)) siblings.set(key, category);
   }
 
   function findChild(parent, level) {
-    const named = (name) => name && childrenByName.get(parent).get(nameKey(name));
+    const siblings = childrenByName.get(parent);
+    const named = (name) => siblings.get(keysOf(name).find((key) => siblings.has(key)));
     const inFrench = named(level.nameFr);
     return named(mainName(level)) ?? (inFrench?.nameEn ? undefined : inFrench);
   }

@@ -31,7 +31,8 @@ function isAsStored(product, entry, field, given) {
     return storedTexts(product, entry, field).map(withPlainBreaks).includes(given);
   }
   if (!stored) return false;
-  if (field.startsWith('category')) return pathKey(given) === pathKey(stored);
+  // A shop may have both "Misc" and "Misc.", so a looser likeness is for its categories to judge.
+  if (field.startsWith('category')) return pathKey(given, nameKey) === pathKey(stored, nameKey);
   return field === 'sku' || given === withPlainBreaks(stored);
 }
 

@@ -2,14 +2,13 @@
 import isEmpty from 'lodash/isEmpty.js';
 import omit from 'lodash/omit.js';
 import pickBy from 'lodash/pickBy.js';
-import { namesInPath } from '../categoryPaths.js';
 import { fieldIn } from '../reading/languages.js';
 import { excerpt, rowFault } from '../refusals.js';
+import { isTotal } from '../totalRows.js';
 import { changedValues, valuesFor } from './changes.js';
-import { mainName, nameKey } from './keys.js';
+import { mainName } from './keys.js';
 
 const CATEGORY_FIELDS = ['categoryEn', 'categoryFr'];
-const TOTAL = /^(grand |sub[ -]?|sous[ -])?totals?( général| for)?\s*:?$/i;
 // What Excel saves of a barcode that it took for a number: 9.31007E+12.
 const ROUNDED_NUMBER = /^\d([.,]\d+)?E\+\d\d$/i;
 
@@ -17,13 +16,6 @@ const namesCategory = (values) => CATEGORY_FIELDS.some((field) => values[field])
 
 const sectionAsCategory = ({ section, values, source }) =>
   section && !namesCategory(values) ? { [fieldIn(source.language, 'category')]: section } : {};
-
-/** "Total", or "Total roofing" in that section. */
-function isTotal({ values, section }) {
-  const [label, other] = [values.sku, mainName(values)].filter(Boolean).map(nameKey);
-  const sectionName = nameKey(namesInPath(section).at(-1) ?? '');
-  return label && !other && TOTAL.test(label.replace(sectionName, '').trim());
-}
 
 export function planCreation(entry, { categories }) {
   const values = Object.assign(valuesFor(undefined, entry), sectionAsCategory(entry));

@@ -3,13 +3,13 @@
 import countBy from 'lodash/countBy.js';
 import findKey from 'lodash/findKey.js';
 import groupBy from 'lodash/groupBy.js';
-import { joinPath, namesInPath, pathKey } from '../categoryPaths.js';
-import { mainName, nameKey } from './keys.js';
+import { categoryKey, joinPath, namesInPath, pathKey } from '../categoryPaths.js';
+import { mainName } from './keys.js';
 
 const pathFieldOf = ({ categoryEn }) => (categoryEn ? 'categoryEn' : 'categoryFr');
 
 const isCalled = ({ nameEn, nameFr }, name) =>
-  [nameEn, nameFr].some((own) => own && nameKey(own) === nameKey(name));
+  [nameEn, nameFr].some((own) => own && categoryKey(own) === categoryKey(name));
 
 /** The products are in a category of the path's name, which is further down or hidden. */
 export function movesShownBy(entries, byId) {
@@ -49,7 +49,7 @@ export function renamingsShownBy(entries, byId, isOwnersEdit) {
     entries.filter(({ values, matches }) => matches.length === 1 && values[pathFieldOf(values)]),
     ({ values }) => values[pathFieldOf(values)],
   );
-  const namesInFile = new Set(Object.keys(byPath).flatMap(namesInPath).map(nameKey));
+  const namesInFile = new Set(Object.keys(byPath).flatMap(namesInPath).map(categoryKey));
   const renamings = new Map();
   for (const [path, listed] of Object.entries(byPath)) {
     const names = namesInPath(path);
@@ -59,7 +59,7 @@ export function renamingsShownBy(entries, byId, isOwnersEdit) {
       home = byId.get(home.parentId);
       names.pop();
     }
-    if (home?.id && !namesInFile.has(nameKey(mainName(home)))) {
+    if (home?.id && !namesInFile.has(categoryKey(mainName(home)))) {
       renamings.set(pathKey(joinPath(names)), home);
     }
   }

@@ -2,7 +2,9 @@
 import mapValues from 'lodash/mapValues.js';
 import { joinPath } from '../categoryPaths.js';
 import { plainText } from '../formulas.js';
+import { mainName } from '../planning/keys.js';
 import { excerpt, rowFault } from '../refusals.js';
+import { isTotal } from '../totalRows.js';
 import { cellReaders } from './cells.js';
 import { headingOf } from './headings.js';
 import { columnsInAnyLanguage, fieldIn, kindOfField, languageOf } from './languages.js';
@@ -129,6 +131,9 @@ function readingOf(table, textsOf) {
   };
 }
 
+const isOnlyATotal = (entry, known) =>
+  isTotal(entry) && !known.isProduct(entry.values.sku ?? mainName(entry.values));
+
 function whySkipped(row, sections) {
   if (row.isHeadings) return 'headings';
   if (row.isHidden) return 'hidden';
@@ -139,7 +144,7 @@ function whySkipped(row, sections) {
  * A table's `entries`, and its `skipped` rows, each with its `reason`. The entries of hidden rows
  * are `unread`: they only show that the file still has their products.
  */
-export function readEntries(table, { known, sheetPath, includeRows = [] }) {
+export function readEntries(table, { known, sheetPath, skipTotals, includeRows = [] }) {
   const textsOf = textsReader(table);
   const reading = readingOf(table, textsOf);
   const sections = findSections(table, known);
@@ -160,6 +165,7 @@ export function readEntries(table, { known, sheetPath, includeRows = [] }) {
     const reason = [
       whySkipped(row, sections),
       role?.parentOf && 'parent',
+      skipTotals && isOnlyATotal(entry, known) && 'total',
       !row.isShifted && !hasProduct(texts) && 'no_product',
     ].find((one) => one && !includeRows.includes(one));
     if (reason === 'hidden') unread.push(entry);
