@@ -1,5 +1,5 @@
 import { needsAddress, offeredDelivery } from '../businesses/delivery.js';
-import { lineAt, priceAt } from '../deals/prices.js';
+import { dealEndsOf, lineAt, priceAt } from '../deals/prices.js';
 import { bundleSaving, documentTotals } from '../money/pricing.js';
 import { MAX_REQUEST_LINES } from '../quotes/limits.js';
 import { lineToSend, recheckLine } from '../quotes/lines.js';
@@ -79,5 +79,4 @@ export function reviewGroup(group, now, mistyped = {}) {
 }
 
 /** The instants at which a group's prices change by themselves. */
-export const dealEnds = (group) =>
-  group.lines.flatMap(({ product }) => product.deals.map(({ endsAt }) => endsAt));
+export const dealEnds = (group) => group.lines.flatMap(({ product }) => dealEndsOf(product));

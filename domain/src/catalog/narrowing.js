@@ -3,13 +3,11 @@ import { priceAt } from '../deals/prices.js';
 import { FILLERS, SMALL_WORDS } from '../names/smallWords.js';
 import { stemOf } from '../names/stems.js';
 import { fold, wordsOf } from '../text/fold.js';
-import { nameIn } from '../text/languages.js';
+import { nameIn, namesOf } from '../text/languages.js';
 import { compareKeys, sortKeyOf } from '../text/sortKey.js';
 import { pathTo } from './categoryTree.js';
 
 const PRICE_DIRECTIONS = { price: 1, '-price': -1 };
-
-const namesOf = ({ nameEn, nameFr }) => [nameEn, nameFr].filter(Boolean);
 
 /** `wanted` is an id or, in a search of all shops, a name. */
 const isInCategory = (path, wanted) =>

@@ -1,6 +1,7 @@
 // Which lines of a comparison's requests share a row. A row holds at most one line of each request.
 import { withPackInName } from '../names/unitPacks.js';
 import { fold } from '../text/fold.js';
+import { namesOf } from '../text/languages.js';
 
 /** Orders ids, which are decimal text, from the oldest. */
 export const byAge = (a, b) => a.length - b.length || Number(a > b) - Number(a < b);
@@ -46,8 +47,6 @@ const plainName = (name) =>
     .toLowerCase()
     .replace(/\s+/g, ' ')
     .replace(/(?<!\d) | (?!\d)/g, '');
-
-const namesOf = ({ nameEn, nameFr }) => [nameEn, nameFr].filter(Boolean);
 
 function placeByName(rows, lines, requestIdOf) {
   const rowOfLine = new Map(rows.flatMap((row) => row.lineIds.map((lineId) => [lineId, row])));

@@ -3,8 +3,9 @@ import { documentTotals } from '../money/pricing.js';
 import { withVat } from '../money/vat.js';
 import { availableLineIds, partOf } from '../quotes/orders.js';
 import { cannotSupply } from '../quotes/states.js';
+import { daysUntil } from '../time/days.js';
+import { fromShopTime } from '../time/shopTime.js';
 import { byAge } from './arrangement.js';
-import { daysUntil } from './days.js';
 import { cellOf, costOfGoods } from './pricedRows.js';
 
 /** Offers are listed in this order. */
@@ -94,4 +95,5 @@ export const inOfferOrder = (a, b) =>
   byAge(a.requestId, b.requestId);
 
 /** The days after today on which an offer can be accepted. */
-export const daysLeft = ({ quotation, shop }, now) => daysUntil(quotation.validUntil, shop, now);
+export const daysLeft = ({ quotation, shop }, now) =>
+  daysUntil(fromShopTime(quotation.validUntil, shop.timezone), now);

@@ -1,6 +1,7 @@
 import { lineAmount, totalsOfGoods } from '../money/pricing.js';
 import { withPackInName } from '../names/unitPacks.js';
-import { daysUntil } from './days.js';
+import { daysUntil } from '../time/days.js';
+import { fromShopTime } from '../time/shopTime.js';
 
 /**
  * @typedef {object} Cell What one offer makes of one row.
@@ -84,7 +85,9 @@ export function priceRows({ rows, requests, neededBy }, openIds, now) {
   const columns = requests.map((request) => ({
     request,
     // A wait runs from the day of ordering. What is ready now is never late.
-    daysToSpare: neededBy ? Math.max(0, daysUntil(neededBy, request.shop, now)) : Infinity,
+    daysToSpare: neededBy
+      ? Math.max(0, daysUntil(fromShopTime(neededBy, request.shop.timezone), now))
+      : Infinity,
   }));
   const entriesById = new Map();
   for (const { request, daysToSpare } of columns) {

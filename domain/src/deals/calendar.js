@@ -7,12 +7,6 @@ export const isMidnight = (shopTime) => +shopTime === +shopTime.startOf('day');
 export const lastDayOf = ({ endsAt }, timezone) =>
   inShopTime(new Date(endsAt) - 1, timezone).startOf('day');
 
-/** How many of the shop's midnights lie between `now` and a time of the shop's. */
-export const daysUntil = (shopTime, now) =>
-  Math.round(
-    shopTime.startOf('day').diff(inShopTime(now, shopTime.zone).startOf('day'), 'days').days,
-  );
-
 /** "03:07:09". A second that has begun counts, so that 00:00:00 is the end itself. */
 export function countdownTo(endsAt, now) {
   const seconds = Math.max(0, Math.ceil((new Date(endsAt) - now) / 1000));

@@ -2,8 +2,9 @@ import { dotted } from '../catalog/wording.js';
 import { formatVatu } from '../money/format.js';
 import { stringsIn } from '../text/i18n.js';
 import { inLanguage } from '../text/languages.js';
+import { daysUntil } from '../time/days.js';
 import { formatShopTime, inShopTime } from '../time/shopTime.js';
-import { countdownTo, daysUntil, isMidnight, lastDayOf } from './calendar.js';
+import { countdownTo, isMidnight, lastDayOf } from './calendar.js';
 
 // Further away than these, a weekday or a date without its year could mean two days.
 const DAYS_NAMED_BY_WEEKDAY = 6;

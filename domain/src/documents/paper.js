@@ -1,6 +1,8 @@
 // A paper is all that a document says, in its reader's language. The server draws it as a PDF, or
 // as the page of a shared link.
 import compact from 'lodash/compact.js';
+import { formatPhone } from '../accounts/contact.js';
+import { dotted } from '../catalog/wording.js';
 
 /**
  * @typedef {{ language: string, parts: Part[] }} Paper
@@ -52,3 +54,7 @@ export function factsBlock(...entries) {
 }
 
 export const onOneLine = (address) => address.replace(/,?\s*\n\s*/g, ', ');
+
+/** Where to find a shop, as everything printed says it. */
+export const contactLine = ({ address, town, phone }) =>
+  dotted(onOneLine(address), town, formatPhone(phone));

@@ -4,12 +4,22 @@ import { dotted } from '../catalog/wording.js';
 import { formatNumber, formatVatu } from '../money/format.js';
 import { lineAmount } from '../money/pricing.js';
 import { answeredLines, offeredExtras } from '../quotes/lines.js';
-import { availableLineIds, currentDocument } from '../quotes/orders.js';
+import { availableLineIds, currentDocument, isTakenInPart } from '../quotes/orders.js';
 import { isHalted, isRefused } from '../quotes/states.js';
 import { lineRemarks, nameWithUnit, neededByText, priceBreakdown } from '../quotes/wording.js';
 import { stringsIn } from '../text/i18n.js';
 import { dateText, dayAt } from '../time/shopTime.js';
-import { cell, factsBlock, muted, NOTHING, onOneLine, strong, success, warning } from './paper.js';
+import {
+  cell,
+  contactLine,
+  factsBlock,
+  muted,
+  NOTHING,
+  onOneLine,
+  strong,
+  success,
+  warning,
+} from './paper.js';
 
 const COLUMNS = [
   { percent: 42, heading: 'pdfs:quotation.item' },
@@ -18,9 +28,6 @@ const COLUMNS = [
   { percent: 15, heading: 'pdfs:quotation.unitPrice', isFigure: true },
   { percent: 18, heading: 'pdfs:quotation.amount', isFigure: true },
 ];
-
-const isTakenInPart = ({ order, quotation }) =>
-  order !== null && order.lineIds.length < availableLineIds(quotation).length;
 
 /** What was asked for, with its price where the shop has set another for the same thing. */
 function askedCell(t, line, requested) {
@@ -156,7 +163,7 @@ export function quotationPart(language, request) {
   return {
     shop,
     contact: compact([
-      dotted(onOneLine(shop.address), shop.town, formatPhone(shop.phone)),
+      contactLine(shop),
       taxNumber && t('pdfs:quotation.taxNumber', { number: taxNumber }),
     ]).join('\n'),
     title,

@@ -1,5 +1,5 @@
 // From a wanted list and a shop's matches to the request that the shop will get.
-import { DELIVERY_METHODS, offeredDelivery } from '../businesses/delivery.js';
+import { DELIVERY_METHODS, deliveryBy } from '../businesses/delivery.js';
 import { isCloseFit } from '../matching/fits.js';
 import { bestBundleSaving, documentTotals } from '../money/pricing.js';
 import { packsNeeded } from '../names/comparePacks.js';
@@ -39,13 +39,11 @@ export function planLine(item, matches, pick) {
   };
 }
 
-const optionAt = (shop, method) => offeredDelivery(shop).find((option) => option.method === method);
-
 /** Each method that any of the shops offers, as `{ method, shopCount }`. */
 export const methodsAmong = (shops) =>
   DELIVERY_METHODS.map((method) => ({
     method,
-    shopCount: shops.filter((shop) => optionAt(shop, method)).length,
+    shopCount: shops.filter((shop) => deliveryBy(shop, method)).length,
   })).filter(({ shopCount }) => shopCount > 0);
 
 /** The list's method while any of the shops offers it. An only method needs no choosing. */
@@ -68,8 +66,8 @@ export function planAsks(list, stockists) {
     stockists.map(({ shop }) => shop),
   );
   return stockists.map(({ shop, lines }) => {
-    const lacksMethod = Boolean(method) && !optionAt(shop, method);
-    const delivery = optionAt(shop, lacksMethod ? list.otherMethods[shop.id] : method);
+    const lacksMethod = Boolean(method) && !deliveryBy(shop, method);
+    const delivery = deliveryBy(shop, lacksMethod ? list.otherMethods[shop.id] : method);
     const document = {
       lines: lines.map((line) => lineToAsk(line, 'en')),
       deliveryFeeVt: delivery?.feeVt,

@@ -1,7 +1,7 @@
 import { z } from 'zod/v3';
 import { endpoint } from '../api/endpoint.js';
 import { pageOf } from '../api/paging.js';
-import { productShape, shopShape, shopSummaryShape } from '../catalog/shapes.js';
+import { bundleShape, productShape, shopShape, shopSummaryShape } from '../catalog/shapes.js';
 import { MAX_OFFERS } from '../comparisons/limits.js';
 import { differenceShape } from '../names/shapes.js';
 import { MAX_ITEM_NAME_LENGTH, MAX_REQUEST_LINES } from '../quotes/limits.js';
@@ -20,7 +20,7 @@ const matchShape = verdictShape.extend({
   unit: z.string().nullable(),
   unitPriceVt: z.number().nullable(),
   // Its multi-buys, without which a request's total could not be foretold.
-  bundles: z.array(z.object({ qty: z.number(), priceVt: z.number() })),
+  bundles: z.array(bundleShape),
 });
 
 const stockistShape = z.object({

@@ -18,6 +18,9 @@ export function orderStage({ order, readyAt, handedOverAt, predatesMarks }) {
 export const availableLineIds = ({ lines }) =>
   lines.filter(({ available }) => available).map(({ id }) => id);
 
+export const isTakenInPart = ({ order, quotation }) =>
+  order !== null && order.lineIds.length < availableLineIds(quotation).length;
+
 /** The quotation with only some of its lines. It keeps its discount and its whole delivery fee. */
 export function partOf({ lines, discountPercent, deliveryFeeVt }, lineIds) {
   const taken = new Set(lineIds);

@@ -1,5 +1,5 @@
 import { badRequest, conflict, invalidField } from '../api/problem.js';
-import { needsAddress, offeredDelivery } from '../businesses/delivery.js';
+import { deliveryBy, needsAddress, offeredDelivery } from '../businesses/delivery.js';
 import { lineAt } from '../deals/prices.js';
 import { itemOfProduct, typedItem } from './items.js';
 import { recheckLine } from './lines.js';
@@ -20,7 +20,7 @@ function requireContact(shopper) {
 }
 
 function requireDelivery(shop, method) {
-  const delivery = offeredDelivery(shop).find((option) => option.method === method);
+  const delivery = deliveryBy(shop, method);
   if (!delivery) throw conflict('delivery_not_offered', 'The shop does not offer that delivery.');
   return delivery;
 }

@@ -1,13 +1,11 @@
 // How long requests wait for a shop's first word.
 import { stringsIn } from '../text/i18n.js';
+import { daysBefore } from '../time/days.js';
 
 export const REMIND_AFTER_DAYS = 1;
 export const OVERDUE_AFTER_DAYS = 5;
 
-const DAY_MS = 24 * 3600 * 1000;
 const MOST_HOURS_TOLD = 8;
-
-export const daysBefore = (now, days) => new Date(now - days * DAY_MS);
 
 export const isOverdue = ({ state, createdAt }, now) =>
   state === 'submitted' && new Date(createdAt) <= daysBefore(now, OVERDUE_AFTER_DAYS);

@@ -1,4 +1,5 @@
 // `hours` holds `{ weekday, opens, closes, closed }`, where weekday 0 is Sunday.
+import { daysUntil } from './days.js';
 import { inShopTime } from './shopTime.js';
 
 const WEEK_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
@@ -57,7 +58,7 @@ export function openingStatus({ hours, timezone }, now) {
   return {
     state: hours.length === 0 ? 'unset' : state,
     changesAt,
-    daysAhead: changesAt?.startOf('day').diff(time.startOf('day'), 'days').days ?? null,
+    daysAhead: changesAt && daysUntil(changesAt, now),
     weekday: weekdayOf(time),
     todayPeriods: periodsOn(hours, weekdayOf(time)),
   };

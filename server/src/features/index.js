@@ -1,6 +1,6 @@
 // All that the features hand to the plumbing, which imports none of them.
 import { deleteExpiredReplies } from '../plumbing/db/once.js';
-import { deleteExpiredCounts } from '../plumbing/http/rateLimits.js';
+import { deleteExpiredRateLimits } from '../plumbing/http/rateLimits.js';
 import { housekeepingLane } from '../plumbing/jobs/housekeeping.js';
 import { mailLane } from '../plumbing/mail/mailQueue.js';
 import { deleteOldNotices } from '../plumbing/notices.js';
@@ -101,7 +101,7 @@ export const jobLanes = (services) => [
       deleteExpiredSessions,
       deleteExpiredCodes,
       deleteExpiredReplies,
-      deleteExpiredCounts,
+      deleteExpiredRateLimits,
       deleteExpiredDownloads,
       deleteExpiredChanges,
       deleteExpiredInvitations,

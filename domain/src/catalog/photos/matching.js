@@ -1,5 +1,6 @@
 // Finds the product that a photo's file is named after. A doubt gives candidates, never a guess.
 import { fold } from '../../text/fold.js';
+import { namesOf } from '../../text/languages.js';
 import { MAX_PRODUCT_PICTURES } from '../inventory/inputs.js';
 import { readFileName } from './fileNames.js';
 
@@ -84,7 +85,7 @@ export function photoMatcher(files) {
   function consider(product) {
     const keep = (index, key) => key && index.get(key)?.push(product);
     keep(bySku, product.sku && keyOf(fold(product.sku)));
-    for (const name of [product.nameEn, product.nameFr].filter(Boolean)) {
+    for (const name of namesOf(product)) {
       let key = '';
       for (const word of wordsIn(fold(name))) {
         if (byStartOfName.get(key)?.length < MOST_CANDIDATES) keep(byStartOfName, key);

@@ -1,4 +1,5 @@
 // Carts and documents know nothing of groups, so a variant's own name must say which one it is.
+import escapeRegExp from 'lodash/escapeRegExp.js';
 import { fold } from '../../text/fold.js';
 import { MAX_NAME_LENGTH } from '../inventory/inputs.js';
 
@@ -12,7 +13,7 @@ export function variantName(groupName, optionValues) {
 
 /** `name` with one whole phrase of it changed. It stays as it is unless it has that phrase once. */
 function reworded(name, before, after) {
-  const phrase = before.replace(/[$()*+.?[\\\]^{|}]/g, '\\$&');
+  const phrase = escapeRegExp(before);
   const parts = name.split(new RegExp(`(?<=^|[\\s,(])${phrase}(?=$|[\\s,)])`, 'i'));
   return parts.length === 2 ? parts.join(after) : name;
 }

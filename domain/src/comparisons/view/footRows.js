@@ -9,7 +9,7 @@ import { cellWriter, qtyAndName } from './cellView.js';
 const MOST_GOODS_NAMED = 2;
 const BLANK = { amountVt: null, text: '', marks: [] };
 
-export const amountOf = (lines) => sumOf(lines.map(({ amountVt }) => amountVt));
+export const sumOfLines = (lines) => sumOf(lines.map(({ amountVt }) => amountVt));
 
 function sameGoodsHint(language, { sameGoods: { items }, rows }) {
   const t = stringsIn(language, 'comparisons');
@@ -34,7 +34,7 @@ export function footRows(language, comparison, rowViews) {
       ...rowViews.map(({ cells }) => cells[column]).filter(({ isCounted }) => isCounted),
       ...extras.filter(({ id }) => offer.lineIds.includes(id)),
     ];
-    return { ...offer, extras, roundingVt: offer.totalVt - offer.deliveryVt - amountOf(counted) };
+    return { ...offer, extras, roundingVt: offer.totalVt - offer.deliveryVt - sumOfLines(counted) };
   });
   const row = (kind, cellOf, hint = '') => ({
     kind,
@@ -47,7 +47,7 @@ export function footRows(language, comparison, rowViews) {
     if (extras.length === 0) return BLANK;
     const text = extras.map(qtyAndName).join(', ');
     if (quotation.allowsPart) return { text, marks: [mark('notCounted')] };
-    return { text, amountVt: amountOf(extras) };
+    return { text, amountVt: sumOfLines(extras) };
   }
   const sameGoodsCell = ({ requestId, sameGoodsVt }) => ({
     amountVt: sameGoodsVt,

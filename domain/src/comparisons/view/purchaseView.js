@@ -4,7 +4,7 @@ import { nameIn } from '../../text/languages.js';
 import { cellOf } from '../pricedRows.js';
 import { missingFrom } from '../purchases.js';
 import { cellWriter } from './cellView.js';
-import { amountOf } from './footRows.js';
+import { sumOfLines } from './footRows.js';
 import { passedOverNote, purchaseSummary, purchaseTitle } from './reasons.js';
 
 /** One shop's order. Its `lines` and `charges` add up to its total. An extra has no `rowId`. */
@@ -23,7 +23,7 @@ function orderView(language, { offers, rows }, { requestId, lineIds, totalVt }) 
   }
   const lines = [...rows.flatMap(linesFor), ...extraViews(offer).filter(({ id }) => taken.has(id))];
 
-  const roundingVt = totalVt - deliveryVt - amountOf(lines);
+  const roundingVt = totalVt - deliveryVt - sumOfLines(lines);
   const handover = needsAddress(deliveryMethod) ? 'charges.delivery' : 'charges.collection';
   const charges = [
     { kind: 'delivery', label: t(handover), amountVt: deliveryVt },

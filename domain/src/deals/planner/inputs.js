@@ -18,7 +18,7 @@ import { REPEAT_UNITS } from './repeats.js';
 import { hasOffers, isSale, MAX_PERCENT_OFF } from './terms.js';
 
 export const MAX_DEAL_PRODUCTS = 5000;
-export const MAX_BUNDLE_QTY = 1000;
+const MAX_BUNDLE_QTY = 1000;
 const MAX_TIMES = 52;
 const MAX_TITLE_LENGTH = 120;
 const MAX_DESCRIPTION_LENGTH = 2000;

@@ -14,7 +14,7 @@ export const ownDealShape = dealContentShape.extend({
 });
 
 /** `overlaps` are the other deals that have some of the same products at the same time. */
-export const dealWarningsShape = z.object({
+const dealWarningsShape = z.object({
   hiddenProducts: z.number(),
   soldOutProducts: z.number(),
   notLoweredProducts: z.number(),

@@ -31,13 +31,13 @@ const HEADINGS = Object.entries({
   price: /^pri(?:ce|x)\b/,
 });
 
-export const headingOf = (cell) =>
+export const kindOfHeading = (cell) =>
   HEADINGS.find(([, pattern]) => pattern.test(fold(cell.slice(0, LONGEST_CELL).trim())))?.[0];
 
 /** The columns of each kind, if these cells are headings. */
 function columnsOf({ cells }) {
   if (cells.some(readOffer)) return null;
-  const kinds = cells.map(headingOf);
+  const kinds = cells.map(kindOfHeading);
   const all = (wanted) => kinds.flatMap((kind, at) => (kind === wanted ? at : []));
   const [labels, offers] = [all('label'), kinds.includes('offer') ? all('offer') : all('price')];
   return labels.length > 0 && offers.length > 0
@@ -110,6 +110,6 @@ export function readLines(rows) {
         : [...readByLastCell(bare), ...readAsText(bare)],
     };
   });
-  const hasTitle = lines[0]?.readings.length === 0 && headingOf(lines[0].text) === 'offer';
+  const hasTitle = lines[0]?.readings.length === 0 && kindOfHeading(lines[0].text) === 'offer';
   return hasTitle ? lines.slice(1) : lines;
 }

@@ -1,6 +1,7 @@
 // Settles each line of a list of specials against the shop's products.
 import { priceReader } from '../../imports/numbers.js';
 import { fold, wordsOf } from '../../text/fold.js';
+import { namesOf } from '../../text/languages.js';
 import { isSteepCut, savesOn } from '../planner/terms.js';
 import { priceOffer, readOffer } from './offers.js';
 
@@ -20,7 +21,7 @@ function indexProducts(products) {
   const [bySku, byName] = [new Map(), new Map()];
   for (const product of products) {
     if (product.sku) bySku.set(fold(product.sku), [product]);
-    for (const key of new Set([product.nameEn, product.nameFr].filter(Boolean).map(nameKey))) {
+    for (const key of new Set(namesOf(product).map(nameKey))) {
       if (byName.has(key)) byName.get(key).push(product);
       else if (key) byName.set(key, [product]);
     }

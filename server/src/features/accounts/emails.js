@@ -1,5 +1,6 @@
 import { conflict } from '@lukluk/domain/api/problem';
 import sql from 'sql-template-tag';
+import { lockByName } from '../../plumbing/db/locks.js';
 import { sendNotice } from '../../plumbing/notices.js';
 import { readdressMemberships } from '../members/members.js';
 import { contactAddress } from '../operator/operators.js';
@@ -8,11 +9,9 @@ import { claimTo, redeemCode } from './codes.js';
 import { EMAIL_CODES_PER_USER } from './limits.js';
 import { lockUser, updateUser } from './users.js';
 
-const lockAddress = (tx, email) => tx.rows(sql`select pg_advisory_xact_lock(hashtext(${email}))`);
-
 /** Makes an account for an address that was just proved, unless it has one already. */
 export async function signUpByEmail(tx, email, { language }) {
-  await lockAddress(tx, email);
+  await lockByName(tx, email);
   await tx.rows(sql`
     insert into users (email, language) values (${email}, ${language}) on conflict do nothing`);
 }
@@ -28,7 +27,7 @@ export async function confirmEmail(services, call) {
   const { email, code } = call.body;
   await redeemCode(services, claimTo(email, call), code);
   return services.db.transaction(async (tx) => {
-    await lockAddress(tx, email);
+    await lockByName(tx, email);
     const user = await lockUser(tx, call.user.id);
     if (user.email === email) return user;
     if (await tx.row(sql`select from users where email = ${email}`)) {

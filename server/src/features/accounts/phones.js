@@ -1,8 +1,10 @@
 // Which account a number signs in to. Numbers change hands, and an account may have nothing else.
 import { NUMBER_LAPSES_DAYS } from '@lukluk/domain/accounts/schemas';
 import { conflict } from '@lukluk/domain/api/problem';
+import { daysBefore } from '@lukluk/domain/time/days';
 import sql from 'sql-template-tag';
 import { insertion } from '../../plumbing/db/fragments.js';
+import { lockByName } from '../../plumbing/db/locks.js';
 import { redeemTextedCode, textCode } from './codeMessages.js';
 import { claimTo, wrongCode } from './codes.js';
 import { TEXTS_PER_USER } from './limits.js';
@@ -15,8 +17,8 @@ const releaseNumber = (tx, phone, condition = sql`true`) =>
 
 /** Locks a number, and gives the account that it opens. One that is long unused loses it here. */
 async function lockNumber(tx, phone, now) {
-  await tx.rows(sql`select pg_advisory_xact_lock(hashtext(${phone}))`);
-  const longAgo = sql`${now}::timestamptz - make_interval(days => ${NUMBER_LAPSES_DAYS})`;
+  await lockByName(tx, phone);
+  const longAgo = daysBefore(now, NUMBER_LAPSES_DAYS);
   await releaseNumber(tx, phone, sql`last_used_at <= ${longAgo}`);
   return tx.row(sql`select id, email from users where ${ownsPhone(phone)}`);
 }

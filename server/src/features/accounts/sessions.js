@@ -1,10 +1,10 @@
 import { hash, randomBytes } from 'node:crypto';
 import { Problem, signInRequired } from '@lukluk/domain/api/problem';
+import { daysAfter, daysBefore } from '@lukluk/domain/time/days';
 import sql from 'sql-template-tag';
 import { USER_COLUMNS } from './users.js';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
-const SESSION_MS = 90 * DAY_MS;
+const SESSION_DAYS = 90;
 
 export const sessionKey = (token) => hash('sha256', token, 'buffer');
 
@@ -13,7 +13,7 @@ const noteUse = (db, userId, now) =>
 
 export async function createSession(db, userId, now) {
   const token = randomBytes(32).toString('base64url');
-  const expiresAt = new Date(now.getTime() + SESSION_MS);
+  const expiresAt = daysAfter(now, SESSION_DAYS);
   const session = await db.row(sql`
     insert into sessions select ${sessionKey(token)}, id, ${expiresAt}
     from users where id = ${userId} and not suspended returning user_id`);
@@ -35,7 +35,7 @@ export async function findSessionUser(db, token, now) {
   const erased = sql`select from erased_sessions where token_hash = ${key}`;
   if (!user && (await db.row(erased))) throw signInRequired({ accountDeleted: true });
   // Once a day, so that reading writes next to nothing.
-  if (user && now - new Date(user.lastUsedAt) > DAY_MS) await noteUse(db, user.id, now);
+  if (user && new Date(user.lastUsedAt) < daysBefore(now, 1)) await noteUse(db, user.id, now);
   return user;
 }
 

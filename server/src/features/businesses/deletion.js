@@ -1,6 +1,7 @@
 // A deleted shop keeps its catalog for a while, but not its members or requests. With no owner it
 // is not listed, and with no member nobody can open it, so no other query needs to know of it.
 import { RESTORE_SHOP_DAYS } from '@lukluk/domain/operator/limits';
+import { daysBefore } from '@lukluk/domain/time/days';
 import sql from 'sql-template-tag';
 import { keepAnOwner } from '../members/owners.js';
 import { contactAddress } from '../operator/operators.js';
@@ -36,7 +37,7 @@ export const deleteBusiness = ({ db, settings }, { user, membership, now }) =>
 
 /** Of a shop `b`. */
 export const isPastRestoring = (now) =>
-  sql`(b.deleted_at <= ${now}::timestamptz - make_interval(days => ${RESTORE_SHOP_DAYS})) is true`;
+  sql`(b.deleted_at <= ${daysBefore(now, RESTORE_SHOP_DAYS)}) is true`;
 
 /** Gives a deleted shop back those of its members who still have an account. */
 export const recallMembers = (tx, businessId) =>

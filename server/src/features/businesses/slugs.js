@@ -1,5 +1,6 @@
 import deburr from 'lodash/deburr.js';
 import sql from 'sql-template-tag';
+import { lockByName } from '../../plumbing/db/locks.js';
 
 const LONGEST_STEM = 60;
 
@@ -13,7 +14,7 @@ function slugOf(name) {
 /** A slug that no shop has or had. It stays free until the transaction ends. */
 export async function reserveSlug(tx, name) {
   // One lock for all names, since the second "Reef" and the first "Reef 2" want the same slug.
-  await tx.rows(sql`select pg_advisory_xact_lock(hashtext('shop slugs'))`);
+  await lockByName(tx, 'shop slugs');
   const stem = slugOf(name);
   const rows = await tx.rows(sql`
     select slug from (select slug from businesses union all select slug from retired_slugs) used

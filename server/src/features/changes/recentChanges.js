@@ -1,9 +1,9 @@
 import { UNDO_DAYS } from '@lukluk/domain/changes/kinds';
+import { daysBefore } from '@lukluk/domain/time/days';
 import sql from 'sql-template-tag';
 import { newestFirst, toPageById } from '../../plumbing/db/paging.js';
 
-export const isRecent = (now) =>
-  sql`made_at > ${now}::timestamptz - make_interval(days => ${UNDO_DAYS})`;
+export const isRecent = (now) => sql`made_at > ${daysBefore(now, UNDO_DAYS)}`;
 
 const SELECT_CHANGES = sql`
   select c.id, kind, details, maker.name as made_by, made_at, product_count, new_product_count,

@@ -1,6 +1,7 @@
 // A feature says which of its writes are one change. Triggers then note what those writes did.
 import sql from 'sql-template-tag';
 import { insertion, jsonb } from '../../plumbing/db/fragments.js';
+import { lockByName } from '../../plumbing/db/locks.js';
 import { holdBusiness } from '../businesses/access.js';
 import { isRecent, readChange } from './recentChanges.js';
 
@@ -23,7 +24,7 @@ export async function startChange(tx, { businessId, userId, kind, details = {}, 
 /** The id of the user's change with these details, which is started unless one still stands. */
 export async function resumeChange(tx, change) {
   const { businessId, userId, kind, details, now } = change;
-  await tx.rows(sql`select pg_advisory_xact_lock(hashtextextended('changes', ${businessId}))`);
+  await lockByName(tx, 'changes', businessId);
   const standing = await tx.row(sql`
     select id from catalog_changes
     where business_id = ${businessId} and made_by = ${userId} and kind = ${kind}

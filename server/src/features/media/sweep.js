@@ -1,4 +1,5 @@
 import { UNUSED_PICTURE_DAYS } from '@lukluk/domain/operator/limits';
+import { daysBefore } from '@lukluk/domain/time/days';
 import difference from 'lodash/difference.js';
 import sql from 'sql-template-tag';
 import { listStoredPictures, measurePicture, removePicture } from './pictureStore.js';
@@ -41,7 +42,7 @@ export async function sweepPictures({ db, settings: { mediaDir } }, now) {
   await registerStrays(db, mediaDir);
   await noteUses(db, now);
   const isOverdue = sql`
-    unused_since <= ${now}::timestamptz - make_interval(days => ${UNUSED_PICTURE_DAYS})`;
+    unused_since <= ${daysBefore(now, UNUSED_PICTURE_DAYS)}`;
   for (const name of namesOf(await db.rows(sql`select name from pictures where ${isOverdue}`))) {
     await db.transaction(async (tx) => {
       const picture = await tx.row(

@@ -1,6 +1,7 @@
 import { conflict, notFound } from '@lukluk/domain/api/problem';
 import { INVITATION_DAYS } from '@lukluk/domain/members/schemas';
 import { visibleLine } from '@lukluk/domain/text/visibleLine';
+import { daysAfter } from '@lukluk/domain/time/days';
 import sql from 'sql-template-tag';
 import { insertion } from '../../plumbing/db/fragments.js';
 import { oldestFirst, toPageById } from '../../plumbing/db/paging.js';
@@ -38,7 +39,7 @@ export async function invite({ tx, user, membership, body, now }, publicUrl) {
   await tx.rows(
     sql`delete from memberships m where business_id = ${businessId} and not ${isUnexpired(now)}`,
   );
-  const expiresAt = sql`${now}::timestamptz + make_interval(days => ${INVITATION_DAYS})`;
+  const expiresAt = daysAfter(now, INVITATION_DAYS);
   const invitation = await tx.row(sql`
     insert into memberships ${insertion({ ...body, businessId, senderIds: [user.id], expiresAt })}
     on conflict do nothing returning id as membership_id, business_id`);

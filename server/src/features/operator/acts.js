@@ -1,4 +1,5 @@
 import { OPERATOR_RECORD_DAYS } from '@lukluk/domain/operator/limits';
+import { daysBefore } from '@lukluk/domain/time/days';
 import sql from 'sql-template-tag';
 import { insertion } from '../../plumbing/db/fragments.js';
 import { holdsText } from '../../plumbing/db/holdsText.js';
@@ -47,7 +48,7 @@ export async function listActs(db, { q, ...page }) {
 }
 
 export async function deleteOldRecords(db, now) {
-  const longAgo = sql`${now}::timestamptz - make_interval(days => ${OPERATOR_RECORD_DAYS})`;
+  const longAgo = daysBefore(now, OPERATOR_RECORD_DAYS);
   await db.rows(sql`delete from operator_acts where created_at < ${longAgo}`);
   await db.rows(sql`delete from reports where closed_at < ${longAgo}`);
 }

@@ -1,6 +1,7 @@
 import { formatPhone } from '@lukluk/domain/accounts/contact';
 import { normalizePhone } from '@lukluk/domain/accounts/phone';
 import { conflict, notFound } from '@lukluk/domain/api/problem';
+import { daysBefore } from '@lukluk/domain/time/days';
 import sql from 'sql-template-tag';
 import { holdsText } from '../../plumbing/db/holdsText.js';
 import { newestFirst, toPageById } from '../../plumbing/db/paging.js';
@@ -53,7 +54,7 @@ export async function restoreAccount(acting, { userId, phone: typed }) {
   requireTextable(settings, phone);
   const alreadyBack = await tx.row(sql`
     ${SELECT_USERS} where u.id = ${userId} and ${ownsPhone(phone)}
-      and last_used_at > ${now}::timestamptz - interval '1 day'`);
+      and last_used_at > ${daysBefore(now, 1)}`);
   if (alreadyBack) return alreadyBack;
   const user = await giveAccountBack(tx, { userId, phone }, now);
   if (!user) throw notFound('user');

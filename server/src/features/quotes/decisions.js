@@ -1,7 +1,7 @@
 // What a shopper does with a request.
 import { notFound } from '@lukluk/domain/api/problem';
 import { afterDecision } from '@lukluk/domain/quotes/decisions';
-import { availableLineIds } from '@lukluk/domain/quotes/orders';
+import { isTakenInPart } from '@lukluk/domain/quotes/orders';
 import { closingAction, isRefused } from '@lukluk/domain/quotes/states';
 import isMatch from 'lodash/isMatch.js';
 import { tell } from './notices.js';
@@ -31,10 +31,7 @@ export async function storeDecision(tx, request, decision, now) {
   return decided;
 }
 
-function noticeOf({ state, order, quotation }) {
-  const isPart = order && order.lineIds.length < availableLineIds(quotation).length;
-  return isPart ? 'acceptedPart' : state;
-}
+const noticeOf = (request) => (isTakenInPart(request) ? 'acceptedPart' : request.state);
 
 /** The same, and tells the shop, unless it refused the request and so waits for no answer. */
 export async function decide(tx, request, decision, context) {

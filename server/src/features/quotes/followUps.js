@@ -1,5 +1,6 @@
 // A request with no word from its shop: the shop is reminded once, and later the shopper is told.
-import { daysBefore, OVERDUE_AFTER_DAYS, REMIND_AFTER_DAYS } from '@lukluk/domain/quotes/waiting';
+import { OVERDUE_AFTER_DAYS, REMIND_AFTER_DAYS } from '@lukluk/domain/quotes/waiting';
+import { daysBefore } from '@lukluk/domain/time/days';
 import sql from 'sql-template-tag';
 import { tell } from './notices.js';
 import { FIRST_REPLY_AT } from './replyTimes.js';

@@ -1,6 +1,8 @@
 // A shop's usual reply time is kept in a column, so that no page has to work it out.
-import { daysBefore, OVERDUE_AFTER_DAYS } from '@lukluk/domain/quotes/waiting';
+import { OVERDUE_AFTER_DAYS } from '@lukluk/domain/quotes/waiting';
+import { daysBefore } from '@lukluk/domain/time/days';
 import sql from 'sql-template-tag';
+import { IS_FROM_SHOPPER } from '../figures/requests.js';
 
 const RECENT_DAYS = 90;
 const LATEST_REQUESTS = 30;
@@ -20,7 +22,7 @@ const latestWaits = (now) => sql`
   where r.business_id = b.id and r.created_at > ${daysBefore(now, RECENT_DAYS)}
     and (replied_at is not null
       or coalesce(r.closed_at, ${now}) - r.created_at >= make_interval(days => ${OVERDUE_AFTER_DAYS}))
-    and not exists (select from memberships where (business_id, user_id) = (b.id, r.shopper_id))
+    and ${IS_FROM_SHOPPER}
     and not exists (select from blocked_senders where (business_id, user_id) = (b.id, r.shopper_id))
   order by r.id desc limit ${LATEST_REQUESTS}`;
 

@@ -1,8 +1,6 @@
 // It runs in the worker pool.
-import { formatPhone } from '@lukluk/domain/accounts/contact';
 import { paletteFor } from '@lukluk/domain/branding/palette';
-import { dotted } from '@lukluk/domain/catalog/wording';
-import { onOneLine } from '@lukluk/domain/documents/paper';
+import { contactLine, onOneLine } from '@lukluk/domain/documents/paper';
 import { withoutScheme } from '@lukluk/domain/sharing/links';
 import clamp from 'lodash/clamp.js';
 import { stringsIn } from '../../plumbing/strings.js';
@@ -36,7 +34,7 @@ function framedCode(qrCode, lineColor) {
 /** One page for the shop's door or counter. `qrCode` and `logo` are data: URLs. */
 export function posterPdf({ shop, link, qrCode, logo }) {
   const { brand, onBrand, brandText, muted } = paletteFor(shop);
-  const contact = dotted(onOneLine(shop.address), shop.town, formatPhone(shop.phone));
+  const contact = contactLine(shop);
   const band = [
     centred(logoTile(shop, logo, LOGO_SIZE), { marginBottom: 10 }),
     fitted(shop.name, [15, 36], { bold: true }),

@@ -2,10 +2,12 @@
 // after a crash there are both or neither.
 import { hash } from 'node:crypto';
 import { keyReused } from '@lukluk/domain/api/idempotency';
+import { daysAfter } from '@lukluk/domain/time/days';
 import sql from 'sql-template-tag';
+import { lockByName } from './locks.js';
 
 // A reply may hold names and addresses, so it is not kept for ever.
-const REPLY_LIFETIME_MS = 30 * 24 * 3600 * 1000;
+const REPLY_DAYS = 30;
 
 /**
  * @typedef {object} Attempt one try at creating something
@@ -21,7 +23,7 @@ async function once(tx, { userId, key, path, input }, create, expiresAt) {
   const fingerprint = hash('sha256', JSON.stringify(input));
 
   // Two tries with one key take turns here, so the second finds what the first created.
-  await tx.rows(sql`select pg_advisory_xact_lock(hashtextextended(${`key ${key}`}, ${userId}))`);
+  await lockByName(tx, `key ${key}`, userId);
   const first = await tx.row(
     sql`select * from idempotency_keys where user_id = ${userId} and key = ${key}`,
   );
@@ -40,7 +42,7 @@ async function once(tx, { userId, key, path, input }, create, expiresAt) {
 
 /** The reply that `create()` gives, or the one that it gave to an earlier try. */
 export async function replyOnce(tx, attempt, create) {
-  const expiresAt = new Date(attempt.now.getTime() + REPLY_LIFETIME_MS);
+  const expiresAt = daysAfter(attempt.now, REPLY_DAYS);
   const result = await once(tx, attempt, async () => ({ firstReply: await create() }), expiresAt);
   return result.firstReply;
 }

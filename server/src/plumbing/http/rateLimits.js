@@ -58,5 +58,5 @@ export function createRateLimits({ pool }) {
 }
 
 // The limiter goes by the system's clock, whichever clock the server was given.
-export const deleteExpiredCounts = (db) =>
+export const deleteExpiredRateLimits = (db) =>
   db.rows(sql`delete from rate_limits where expire < ${Date.now()}`);

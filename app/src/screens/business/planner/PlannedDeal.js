@@ -1,6 +1,7 @@
 import { dotted } from '@lukluk/domain/catalog/wording';
-import { daysUntil, lastDayOf } from '@lukluk/domain/deals/calendar';
+import { lastDayOf } from '@lukluk/domain/deals/calendar';
 import { isSale } from '@lukluk/domain/deals/planner/terms';
+import { daysUntil } from '@lukluk/domain/time/days';
 import { formatShopTime, inShopTime } from '@lukluk/domain/time/shopTime';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

@@ -2,6 +2,7 @@ import { conflict, invalidFields, notFound } from '@lukluk/domain/api/problem';
 import { childrenOf, MAX_CATEGORIES, takenNames } from '@lukluk/domain/catalog/categoryTree';
 import sql from 'sql-template-tag';
 import { insertion } from '../../../plumbing/db/fragments.js';
+import { lockByName } from '../../../plumbing/db/locks.js';
 import { versionedChanges } from '../../../plumbing/db/versions.js';
 import { readCountedCategories } from '../categories.js';
 import { explainRefusal, fieldConflict, UNKNOWN_CATEGORY } from './refusals.js';
@@ -9,8 +10,7 @@ import { explainRefusal, fieldConflict, UNKNOWN_CATEGORY } from './refusals.js';
 const ALL = sql`true`;
 
 /** Changes to one shop's tree take turns, until the end of the transaction. */
-export const lockCategories = (tx, businessId) =>
-  tx.rows(sql`select pg_advisory_xact_lock(hashtextextended('categories', ${businessId}))`);
+export const lockCategories = (tx, businessId) => lockByName(tx, 'categories', businessId);
 
 const changeTree = (db, businessId, change) =>
   db

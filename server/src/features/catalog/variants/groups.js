@@ -6,6 +6,7 @@ import isEmpty from 'lodash/isEmpty.js';
 import keyBy from 'lodash/keyBy.js';
 import sql from 'sql-template-tag';
 import { jsonb } from '../../../plumbing/db/fragments.js';
+import { lockByName } from '../../../plumbing/db/locks.js';
 import { machineFieldsOf, NAMES } from '../../translation/marks.js';
 import { explainRefusal } from '../inventory/refusals.js';
 
@@ -19,8 +20,7 @@ import { explainRefusal } from '../inventory/refusals.js';
  */
 
 /** Changes to one shop's groups take turns, until the end of the transaction. */
-export const lockGroups = (tx, businessId) =>
-  tx.rows(sql`select pg_advisory_xact_lock(hashtextextended('groups', ${businessId}))`);
+export const lockGroups = (tx, businessId) => lockByName(tx, 'groups', businessId);
 
 /** By id, the products that the groups name, each with the group that it is in until now. */
 async function lockVariants(tx, businessId, groups) {

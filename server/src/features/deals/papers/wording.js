@@ -1,11 +1,10 @@
 // All that a deal's flyer, picture and tickets say, worded once for the three.
-import { formatPhone } from '@lukluk/domain/accounts/contact';
 import { unitText } from '@lukluk/domain/catalog/sellingUnits';
-import { dealTagText, dotted, priceText } from '@lukluk/domain/catalog/wording';
+import { dealTagText, priceText } from '@lukluk/domain/catalog/wording';
 import { isMidnight, lastDayOf } from '@lukluk/domain/deals/calendar';
 import { priceAt } from '@lukluk/domain/deals/prices';
 import { descriptionIn, multiBuyText, titleIn } from '@lukluk/domain/deals/wording';
-import { onOneLine } from '@lukluk/domain/documents/paper';
+import { contactLine } from '@lukluk/domain/documents/paper';
 import { formatVatu } from '@lukluk/domain/money/format';
 import { nameIn } from '@lukluk/domain/text/languages';
 import { bindUnits } from '@lukluk/domain/text/units';
@@ -120,7 +119,7 @@ export function wordDeal(subject) {
     sale: saleOf(subject),
     specials: specialsOf(subject),
     productCount: deal.productCount,
-    contact: dotted(onOneLine(shop.address), shop.town, formatPhone(shop.phone)),
+    contact: contactLine(shop),
     vatNote: shop.vatRegistered && deal.productCount > 0 ? t('withVat') : '',
   };
 }

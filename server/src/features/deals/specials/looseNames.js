@@ -7,7 +7,7 @@ import { matchInOwnShop } from '../../matching/matchItems.js';
 // With more unknown names than this, the list is another shop's.
 const MOST_LOOKED_UP = 200;
 
-const nameIn = ({ readings: [{ labels }] }) =>
+const wordiestLabel = ({ readings: [{ labels }] }) =>
   maxBy(labels, (label) => label.match(/\p{L}/gu)?.length ?? 0);
 
 /** Settles, by the matching of names, the lines that name no product exactly. Gives all outcomes. */
@@ -15,7 +15,7 @@ export async function settleLooseNames(services, businessId, { lines, outcomes }
   const loose = lines
     .filter((_, at) => outcomes[at].reason === 'no_product')
     .slice(0, MOST_LOOKED_UP);
-  const items = loose.map((line) => ({ nameEn: nameIn(line) }));
+  const items = loose.map((line) => ({ nameEn: wordiestLabel(line) }));
   const matches = await matchInOwnShop(
     await services.searchIndex.current(businessId),
     items,

@@ -24,7 +24,7 @@ export function specialsRoutes(services) {
   async function readSpecials(call, source) {
     const { businessId } = call.params;
     const list = await services.workers.inTurn(LIST_WORK, call, (run) =>
-      run('readList', { businessId, ...source }),
+      run('readSpecialsList', { businessId, ...source }),
     );
     return sortOutcomes(list.lines, await settleLooseNames(services, businessId, list, call.now));
   }

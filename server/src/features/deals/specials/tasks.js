@@ -1,7 +1,7 @@
 // Runs in the worker pool: a workbook or a large catalog takes a while to read.
 import { tooLarge } from '@lukluk/domain/api/problem';
 import { MAX_DEAL_PRODUCTS } from '@lukluk/domain/deals/planner/inputs';
-import { headingOf, readLines } from '@lukluk/domain/deals/specials/readLines';
+import { kindOfHeading, readLines } from '@lukluk/domain/deals/specials/readLines';
 import { settleLines } from '@lukluk/domain/deals/specials/settleLines';
 import sql from 'sql-template-tag';
 import { readSheets } from '../../../plumbing/tables/readSheets.js';
@@ -9,8 +9,8 @@ import { withDatabase } from '../../../plumbing/workers/withDatabase.js';
 
 const isShown = ({ isHidden }) => !isHidden;
 
-export const readList = withDatabase(async (db, { businessId, bytes, encoding }) => {
-  const { sheets } = await readSheets(bytes, { encoding, isHeading: headingOf });
+export const readSpecialsList = withDatabase(async (db, { businessId, bytes, encoding }) => {
+  const { sheets } = await readSheets(bytes, { encoding, isHeading: kindOfHeading });
   const tables = sheets.filter(isShown).map(({ rows }) => rows.filter(isShown));
   const lines = tables.flatMap(readLines);
   if (lines.length > MAX_DEAL_PRODUCTS) {

@@ -1,13 +1,13 @@
 import { optionsKey } from '@lukluk/domain/catalog/variants/inputs';
 import { stemOf } from '@lukluk/domain/names/stems';
 import { wordsOf } from '@lukluk/domain/text/fold';
+import { namesOf } from '@lukluk/domain/text/languages';
 import memoize from 'lodash/memoize.js';
 import once from 'lodash/once.js';
 import { mayBeFalseFriend } from '../reading/languages.js';
 import { mainName, nameKey, numberKey, skuKey } from './keys.js';
 
-const namesOf = (named) => [named?.nameEn, named?.nameFr].filter(Boolean);
-const nameKeysOf = (named) => namesOf(named).map(nameKey);
+const nameKeysOf = (named) => namesOf(named ?? {}).map(nameKey);
 
 /** Returns a function that finds the items with any of some keys. */
 function indexBy(items, keysOf) {
@@ -77,7 +77,7 @@ function indexByName(products, entries) {
 }
 
 const wordsInNames = (named) =>
-  namesOf(named)
+  namesOf(named ?? {})
     .flatMap(wordsOf)
     .filter((word) => /^\D{3}/.test(word))
     .map((word) => stemOf(word));

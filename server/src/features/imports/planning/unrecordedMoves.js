@@ -1,5 +1,6 @@
 // 1.0.0 kept no record of where a category was. A file's own products show it: each function here
 // gives the categories that some of the file's paths have become, by path.
+import { namesOf } from '@lukluk/domain/text/languages';
 import countBy from 'lodash/countBy.js';
 import findKey from 'lodash/findKey.js';
 import groupBy from 'lodash/groupBy.js';
@@ -8,8 +9,8 @@ import { mainName } from './keys.js';
 
 const pathFieldOf = ({ categoryEn }) => (categoryEn ? 'categoryEn' : 'categoryFr');
 
-const isCalled = ({ nameEn, nameFr }, name) =>
-  [nameEn, nameFr].some((own) => own && categoryKey(own) === categoryKey(name));
+const isCalled = (category, name) =>
+  namesOf(category).some((own) => categoryKey(own) === categoryKey(name));
 
 /** The products are in a category of the path's name, which is further down or hidden. */
 export function movesShownBy(entries, byId) {
