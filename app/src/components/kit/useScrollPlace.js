@@ -57,9 +57,11 @@ export function useScrollPlace(ref) {
   useEffect(
     () => () => {
       const { routes, index } = navigation.getState();
-      if (navigation.isFocused() && stepKeyOf(routes[index]) === step) offsets.delete(step);
+      const isStillShown =
+        navigation.isFocused() && stepKeyOf(routes[index]) === placedStep.current;
+      if (isStillShown) offsets.delete(placedStep.current);
     },
-    [navigation, step],
+    [navigation],
   );
 
   return {
