@@ -5,7 +5,7 @@ import { dotted, priceText, stockBadge, stockNote } from '@lukluk/domain/catalog
 import { priceAt } from '@lukluk/domain/deals/prices';
 import { multiBuyText } from '@lukluk/domain/deals/wording';
 import { sumOf } from '@lukluk/domain/money/amounts';
-import { bindUnits } from '@lukluk/domain/text/units';
+import { keepTogether } from '@lukluk/domain/text/units';
 import { space, type } from '../../theme/tokens';
 import { PRODUCT_CARD, PRODUCT_LINE, PRODUCT_ROW } from './measures';
 
@@ -41,7 +41,7 @@ function linesOf(text, style, room) {
   if (!text) return 0;
   let lines = 0;
   let left = -Infinity;
-  for (const word of bindUnits(text).split(' ')) {
+  for (const word of keepTogether(text).split(' ')) {
     left -= widthOf(` ${word}`, style);
     if (left >= 0) continue;
     const taken = Math.ceil(widthOf(word, style) / room);

@@ -47,11 +47,11 @@ function Tagged({ children, lines }) {
   );
 }
 
-function Title({ deal, size, lines = 2 }) {
+function Title({ deal, size }) {
   const titleOf = useTitleOf();
   const lettering = { fontSize: size, lineHeight: size + 4 };
   return (
-    <Text variant="price" color="onDeal" numberOfLines={lines} style={lettering}>
+    <Text variant="price" color="onDeal" numberOfLines={3} style={lettering}>
       {titleOf(deal)}
     </Text>
   );
@@ -84,7 +84,7 @@ export function SlimDealBanner({ deal, width, ...banner }) {
   return (
     <Banner deal={deal} width={width} art={art} height={SLIM_BANNER.height} {...banner}>
       <Stack gap="xs" grow style={styles.slimWords}>
-        <Title deal={deal} size={titleSize} lines={3} />
+        <Title deal={deal} size={titleSize} />
         <Tagged lines={2}>{dotted(count > 0 ? t('products', { count }) : t('offer'), ends)}</Tagged>
       </Stack>
     </Banner>

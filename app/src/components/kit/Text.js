@@ -1,4 +1,4 @@
-import { bindUnits } from '@lukluk/domain/text/units';
+import { keepTogether } from '@lukluk/domain/text/units';
 import { Children } from 'react';
 import { Text as NativeText } from 'react-native';
 import { makeStyles } from '../../context/ThemeContext';
@@ -7,7 +7,7 @@ import { LARGEST_FONT_SCALE } from '../../theme/tokens';
 
 const HEADING_LEVELS = { title: 1, heading: 2 };
 
-const typeset = (child) => (typeof child === 'string' ? bindUnits(child) : child);
+const typeset = (child) => (typeof child === 'string' ? keepTogether(child) : child);
 
 /** `variant` names a type style and `color` a colour of the palette. `level` makes it a heading. */
 export function Text({
