@@ -9,7 +9,16 @@ import { useNameOf } from '../../../components/catalog/hooks';
 import { DealArt } from '../../../components/deals/DealArt';
 import { usePeriodOf, useTitleOf } from '../../../components/deals/hooks';
 import { useOwnTree } from '../../../components/inventory/hooks';
-import { Badge, Card, makeStyles, Row, Stack, Text, Touchable } from '../../../components/kit';
+import {
+  Badge,
+  Card,
+  Footnote,
+  makeStyles,
+  Row,
+  Stack,
+  Text,
+  Touchable,
+} from '../../../components/kit';
 import { DealActions, toEditor } from './DealActions';
 import { DealFiguresButton } from './DealFiguresButton';
 import { DealWarnings } from './DealWarnings';
@@ -71,12 +80,10 @@ export function PlannedDeal({ deal, timezone, now, width, canManage }) {
               </Text>
               <TimeBadge deal={deal} timezone={timezone} now={now} />
             </Row>
-            <Text variant="small" color="muted">
+            <Footnote>
               <Terms deal={deal} />
-            </Text>
-            <Text variant="small" color="muted">
-              {periodOf(deal)}
-            </Text>
+            </Footnote>
+            <Footnote>{periodOf(deal)}</Footnote>
           </Stack>
         </Summary>
         {deal.phase !== 'scheduled' && <DealFiguresButton deal={deal} />}

@@ -8,6 +8,7 @@ import {
   Badge,
   Button,
   Checkbox,
+  Footnote,
   IconButton,
   Input,
   makeStyles,
@@ -41,9 +42,7 @@ function Heading({ row: { values, requested }, line }) {
     <Stack gap="xxs" grow>
       <Text variant="strong">{line.offeredName}</Text>
       {[asked, dotted(line.facts, !line.isShort && stock)].filter(Boolean).map((text, at) => (
-        <Text key={at} variant="small" color="muted">
-          {text}
-        </Text>
+        <Footnote key={at}>{text}</Footnote>
       ))}
       <LineDetails line={readDetails(values)} badges={badges} />
     </Stack>
