@@ -35,6 +35,13 @@ describe('a category that is spelt with a stray mark or in full-width letters', 
     assert.deepEqual([report.created, report.updated, report.newCategories], [1, 0, 0]);
   });
 
+  it('is found without its accents, but not under other ones', async () => {
+    const shop = await createShop(server);
+    for (const nameEn of ['Épicerie', 'Pâtes']) await addCategory(shop, { nameEn });
+    await importFile(shop, listed('EPICERIE.', 'Pâtés'));
+    assert.deepEqual((await productTable(shop, 'category')).flat(), ['Épicerie', 'Pâtés']);
+  });
+
   it('stays apart where the shop has both, and where the mark says something', async () => {
     const shop = await createShop(server);
     for (const nameEn of ['Misc', 'Misc.']) await addCategory(shop, { nameEn });

@@ -1,4 +1,5 @@
 import { MAX_CATEGORIES, MAX_CATEGORY_DEPTH } from '@lukluk/domain/catalog/categoryTree';
+import { fold } from '@lukluk/domain/text/fold';
 import memoize from 'lodash/memoize.js';
 import { categoryKey, joinPath, namesInPath, pathKey } from '../categoryPaths.js';
 import { rowFault } from '../refusals.js';
@@ -21,6 +22,9 @@ function levelsOf({ categoryEn, categoryFr }) {
 /** The closer key comes first, for a shop that has both "Misc" and "Misc.". */
 const keysOf = (name) => (name ? [`as ${nameKey(name)}`, `like ${categoryKey(name)}`] : []);
 
+/** A till's "EPICERIE" finds "Épicerie", but "Pâtés" does not find "Pâtes". */
+const keysThatFind = (name) => (name ? [...keysOf(name), `like ${categoryKey(fold(name))}`] : []);
+
 /**
  * Finds the categories that entries name, in either language, and wherever the owner has put them
  * since. Those that the shop lacks gather in `added`, each with its `parent`, and no id yet.
@@ -32,7 +36,7 @@ export function planCategories({ categories: stored, formerPaths }, entries, isO
 
   function enter(parent, category, name) {
     const siblings = childrenByName.get(parent);
-    for (const key of keysOf(name)) if (!siblings.has(key)) siblings.set(key, category);
+    for (const key of keysThatFind(name)) if (!siblings.has(key)) siblings.set(key, category);
   }
 
   function findChild(parent, level) {
