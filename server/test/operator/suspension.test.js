@@ -5,6 +5,7 @@ import { mailTo } from '../../../test/support/mail.js';
 import { decideOn, pathOfRequest, requestQuote } from '../../../test/support/quotes.js';
 import { compareRoofAndSlab, createSlabShops } from '../../../test/support/roofAndSlab.js';
 import { startTestServer } from '../../../test/support/testServer.js';
+import { eraseDeletedShops } from '../../src/features/businesses/deletion.js';
 import { refuseBlockedRequests } from '../../src/features/quotes/blocking/blockSender.js';
 
 const server = await startTestServer();
@@ -78,10 +79,15 @@ test('deleting the shop brings back no payment details, and its shoppers are sti
   await shop.owner.patch(shop.path, { paymentDetails: 'NBV 0012345' });
   await decideOn(shopper, await shop.reply(request, { discountPercent: 5 }), 'accept');
   await suspend(true);
-  await shop.owner.delete(shop.path);
+  async function assertWarned() {
+    const { quotation, shopSuspended } = await shopper.get(pathOfRequest(request));
+    assert.deepEqual([quotation.paymentDetails, shopSuspended], ['', true]);
+  }
 
-  const { quotation, shopSuspended } = await shopper.get(pathOfRequest(request));
-  assert.deepEqual([quotation.paymentDetails, shopSuspended], ['', true]);
+  await shop.owner.delete(shop.path);
+  await assertWarned();
+  await eraseDeletedShops(server.db, new Date('2098-01-01T00:00:00Z'));
+  await assertWarned();
 });
 
 test('a sender whom it blocks is refused once it is let back, and holds up no other shop’s', async () => {

@@ -57,8 +57,11 @@ export async function reopenBusiness(tx, businessId) {
   );
 }
 
-/** Their posters and links are still about, so their slugs are retired. */
+/** Their slugs are retired, since their posters are still about. Their requests keep a suspension. */
 export const eraseDeletedShops = (db, now) =>
   db.rows(sql`
-    with erased as (delete from businesses b where ${isPastRestoring(now)} returning slug)
+    with erased as (delete from businesses b where ${isPastRestoring(now)} returning *),
+    marked as (
+      update quote_requests set shop = shop || '{"suspended": true}' where id in (
+        select request_id from former_requests join erased on erased.id = business_id where suspended))
     insert into retired_slugs table erased on conflict do nothing`);

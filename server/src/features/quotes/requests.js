@@ -27,7 +27,7 @@ const COMPARED_REVISION = sql`(
   select compared_with from quotations where (request_id, revision) = (r.id, r.revision))`;
 
 // A request loses its `business_id` with its shop, but deleting a shop must not lift a suspension.
-const IS_SHOP_SUSPENDED = sql`exists (
+const IS_SHOP_SUSPENDED = sql`r.shop ? 'suspended' or exists (
   select from businesses where id = coalesce(r.business_id, (r.shop ->> 'id')::bigint) and suspended)`;
 
 function toRequest(row, now) {
