@@ -64,4 +64,4 @@ export const eraseDeletedShops = (db, now) =>
     marked as (
       update quote_requests set shop = shop || '{"suspended": true}' where id in (
         select request_id from former_requests join erased on erased.id = business_id where suspended))
-    insert into retired_slugs table erased on conflict do nothing`);
+    insert into retired_slugs select slug from erased on conflict do nothing`);
