@@ -1,7 +1,7 @@
 // Reads a list as people write one: a message in English, French or Bislama, or spreadsheet rows.
 import { MAX_ITEM_NAME_LENGTH } from '../quotes/limits.js';
 import { readCount, tidyName } from './reading/counts.js';
-import { plainText, readLine, splitNumbered, withoutNumbering } from './reading/lines.js';
+import { readLine, splitNumbered, withoutNumbering, withPlainCharacters } from './reading/lines.js';
 import { readMessage } from './reading/message.js';
 import { readTable, withWholeRows } from './reading/table.js';
 
@@ -17,7 +17,7 @@ export const MAX_LIST_TEXT_LENGTH = 100_000;
  *   and parts of lines, that were taken for no item
  */
 export function readList(text) {
-  const rows = withWholeRows(plainText(text))
+  const rows = withWholeRows(withPlainCharacters(text))
     .split('\n')
     .flatMap(splitNumbered)
     .filter((row) => /[\p{L}\d]/u.test(row));
@@ -36,7 +36,7 @@ export function readList(text) {
 
 /** The item in a line that is known to be one, since it was typed or put back. */
 export function readItem(written) {
-  const { text, written: line } = readLine(plainText(written.slice(0, MAX_ITEM_NAME_LENGTH)));
+  const { text, written: line } = readLine(withPlainCharacters(written.slice(0, MAX_ITEM_NAME_LENGTH)));
   const counted = readCount(text);
   return counted?.qty > 0 ? counted : { qty: 1, name: tidyName(text) || line };
 }

@@ -94,7 +94,7 @@ function relationOf(best) {
  * `differences`, of which a sure fit has none, and the `relation` that the words bear out: `related`,
  * `otherThing`, or `unclear` where too few agree.
  */
-export function verdictOn(wantedNames, offeredNames) {
+export function judgeNames(wantedNames, offeredNames) {
   const pairs = wantedNames.flatMap((wanted) => offeredNames.map((offered) => [wanted, offered]));
   // Where both have two names, those in different languages can only raise objections.
   const crossed = pairs.length === 4 ? pairs.splice(1, 2) : [];
@@ -125,6 +125,6 @@ export function verdictOn(wantedNames, offeredNames) {
 /** The verdict on related things, and otherwise undefined. */
 export function compareNames(wantedNames, offeredNames) {
   if (wantedNames.length === 0 || offeredNames.length === 0) return undefined;
-  const { relation, ...verdict } = verdictOn(wantedNames, offeredNames);
+  const { relation, ...verdict } = judgeNames(wantedNames, offeredNames);
   return relation === 'related' ? verdict : undefined;
 }

@@ -3,7 +3,7 @@ import { remembering } from './remember.js';
 import { FILLERS, LINKS, mayBeLeftOut, PIECE_WORDS, SMALL_WORDS } from './smallWords.js';
 import { stemOf } from './stems.js';
 import { BREAK } from './tokens.js';
-import { LANGUAGES, phraseFrom, phraseOf } from './tradeWords.js';
+import { phraseFrom, phraseOf, TRADE_LANGUAGES } from './tradeWords.js';
 
 /**
  * @typedef {object} Word
@@ -98,13 +98,13 @@ function languageOf(words, spans, likeliest) {
     const isSmall = role === 'small' && end === start + 1;
     votes[(isSmall ? SMALL_WORDS.get(text) : onlyLanguageOf(phrase)) ?? 'any']++;
   }
-  return LANGUAGES.reduce((best, language) => (votes[language] > votes[best] ? language : best));
+  return TRADE_LANGUAGES.reduce((best, language) => (votes[language] > votes[best] ? language : best));
 }
 
 /** A term for words, in the name's language if they mean something there: "raisin", "lime". */
 export function termOf(words, phrase, { language, clause, link }) {
   const known = phrase?.meaningsIn;
-  const own = !known || known[language] ? language : LANGUAGES.find((other) => known[other]);
+  const own = !known || known[language] ? language : TRADE_LANGUAGES.find((other) => known[other]);
   const meanings = known?.[own] ?? NO_MEANINGS;
   return {
     key: phrase?.key ?? words[0].stem,

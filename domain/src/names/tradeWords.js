@@ -29,7 +29,7 @@ import stationery from './words/stationery.json' with { type: 'json' };
  * @property {Map<string, Phrase> | null} longer The phrases that go on from it, by their next stem.
  */
 
-export const LANGUAGES = ['en', 'fr', 'bi'];
+export const TRADE_LANGUAGES = ['en', 'fr', 'bi'];
 
 const FILES = { hardware, grocery, household, farm, marine, clothing, stationery, qualities };
 
@@ -66,7 +66,7 @@ function addOnce(list, item) {
 
 function addEntry(root, entry, trade) {
   const meaning = { kind: entry.kind ?? 'thing', trade, phrases: [], kinds: [], close: [] };
-  for (const language of LANGUAGES) {
+  for (const language of TRADE_LANGUAGES) {
     // A name's "2 stroke" is read as a measure, and never reaches the tree.
     for (const text of entry[language]?.filter((phrase) => !hasDigit(phrase)) ?? []) {
       const phrase = addPhrase(root, tokensOf(text));

@@ -21,7 +21,7 @@ const NUMBERING = /^(?:#\d{1,3}[.:)]? |\d{1,3} ?(?:\.?\)|\.-|\.(?!\d)|\/ ) ?)/;
 const DOUBTFUL_NUMBERING =
   /^(?:\((\d{1,3})\) ?|(\d{1,3})(?: ?[:,–—-] ?(?!\d+\/)| (?=\d+ ?\p{L})))/u;
 
-export const plainText = (text) =>
+export const withPlainCharacters = (text) =>
   text
     .normalize()
     .replace(/\r\n?|[\v\u2028\u2029]/g, '\n')

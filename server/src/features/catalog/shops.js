@@ -38,7 +38,7 @@ export async function requireListedShop(db, idOrSlug, now) {
   return shop;
 }
 
-export async function readShops(db, { q, ids, town, cursor, limit }, now) {
+export async function readShopsPage(db, { q, ids, town, cursor, limit }, now) {
   const after = readCursor(cursor, position);
   const shops = await db.rows(
     sql`

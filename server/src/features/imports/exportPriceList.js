@@ -5,7 +5,7 @@ import Papa from 'papaparse';
 import { stringsIn } from '../../plumbing/strings.js';
 import { defuseFormulas } from './formulas.js';
 import { headingOf } from './reading/headings.js';
-import { atOneMoment, readCatalog, readShop } from './storedCatalog.js';
+import { atOneMoment, readCatalog, readShopSettings } from './storedCatalog.js';
 
 // As one string, a large catalog would take many times its size in memory.
 const ROWS_AT_A_TIME = 1000;
@@ -25,7 +25,7 @@ function withVariantColumns(product) {
 
 /** All of a shop's products as `{ name, csv }`: the bytes of a file that imports back unchanged. */
 export async function exportPriceList(db, { businessId, language, now }) {
-  const { slug, timezone } = await readShop(db, businessId);
+  const { slug, timezone } = await readShopSettings(db, businessId);
   const { products } = await atOneMoment(db, (tx) => readCatalog(tx, businessId));
   const t = stringsIn(language, 'exports');
   const [yes, no] = [t('yes'), t('no')];

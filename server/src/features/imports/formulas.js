@@ -9,5 +9,5 @@ const QUOTED_TEXT = /^="([^"]*)"$/;
 export const defuseFormulas = (text) => text.replace(FORMULA, "'");
 
 /** The text that a cell stands for. It undoes `defuseFormulas` exactly. */
-export const plainText = (cell) =>
+export const textOfCell = (cell) =>
   /['=]/.test(cell) ? cell.replace(QUOTED_TEXT, '$1').replace(DEFUSED_FORMULA, '') : cell;

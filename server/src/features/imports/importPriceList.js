@@ -14,7 +14,7 @@ import { fieldsByLanguage } from './reading/languages.js';
 import { readPriceList, tablesRead } from './reading/priceList.js';
 import { categoryOfSheet } from './reading/sections.js';
 import { describeFile, describePlan, describeSkipped } from './report.js';
-import { atOneMoment, knownFrom, readCatalog, readShop } from './storedCatalog.js';
+import { atOneMoment, knownFrom, readCatalog, readShopSettings } from './storedCatalog.js';
 
 const LARGE_IMPORT = 1000;
 
@@ -66,7 +66,7 @@ async function save(tx, priceList, options) {
 
 /** Imports all valid rows of a file in one transaction, or with `dryRun` only reports on them. */
 export async function importPriceList(db, { bytes, attempt, ...given }) {
-  const shop = await readShop(db, given.businessId);
+  const shop = await readShopSettings(db, given.businessId);
   const earlierChoices = await readEarlierChoices(db, given.businessId);
   const priceList = await readPriceList(bytes, given, { shop, earlierChoices });
   const options = { ...given, shop };

@@ -7,7 +7,7 @@ import { machineFieldsOf, PRODUCT_TEXTS } from '../translation/marks.js';
 import { pathsById } from './categoryPaths.js';
 import { nameKey, describeOptions } from './planning/keys.js';
 
-export async function readShop(db, businessId) {
+export async function readShopSettings(db, businessId) {
   const shop = await db.row(sql`
     select name, slug, timezone, vat_registered, prices_include_vat
     from businesses where id = ${businessId}`);

@@ -1,6 +1,6 @@
 // Ranks the candidates for one item, and leaves out those that are not worth showing.
 import { isOtherThing } from '@lukluk/domain/matching/fits';
-import { readNames, verdictOn } from '@lukluk/domain/names/compareNames';
+import { judgeNames, readNames } from '@lukluk/domain/names/compareNames';
 import { meanTheSame } from '@lukluk/domain/names/meanings';
 import { remembering } from '@lukluk/domain/names/remember';
 import { sideBySide } from '@lukluk/domain/names/unitPacks';
@@ -67,7 +67,7 @@ export function judge(item, products) {
   const lettering = compareLettering(item, products);
   const matches = products.flatMap((product, at) => {
     const [wanted, offered] = sideBySide(item, product).map(namesOf);
-    const verdict = verdictOn(wanted, offered);
+    const verdict = judgeNames(wanted, offered);
     const { fit, differences, relation } = verdict;
     const signs = signsBetween(features, featuresOf(offered), verdict);
     const likeness =

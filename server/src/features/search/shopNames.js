@@ -1,5 +1,5 @@
 import intersection from 'lodash/intersection.js';
-import { readShops } from '../catalog/shops.js';
+import { readShopsPage } from '../catalog/shops.js';
 import { readClues } from './engine/clues.js';
 import { addGuesses } from './engine/guesses.js';
 
@@ -13,10 +13,10 @@ function shopIdsLike({ vocabulary, shelves }, text) {
   return intersection(...clues.map(({ readings }) => readings.flatMap(shopIdsOf)));
 }
 
-/** The page of `readShops`. If no name holds `q` as it was typed, mistakes in it are forgiven. */
+/** The page of `readShopsPage`. If no name holds `q` as it was typed, mistakes in it are forgiven. */
 export async function searchShops({ db, searchIndex }, query, now) {
-  const asTyped = await readShops(db, query, now);
+  const asTyped = await readShopsPage(db, query, now);
   if (!query.q || asTyped.items.length > 0) return asTyped;
   const ids = shopIdsLike(await searchIndex.currentShelves(), query.q);
-  return readShops(db, { ...query, q: '', ids }, now);
+  return readShopsPage(db, { ...query, q: '', ids }, now);
 }

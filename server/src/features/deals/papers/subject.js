@@ -23,7 +23,7 @@ import { readBestProducts } from '../bestProducts.js';
 const ANNOUNCED = ['id', 'title', 'titleFr', 'startsAt'];
 const PRINTED = ['nameEn', 'nameFr', 'sku', 'unit', 'categoryId', 'priceVt', 'deals'];
 
-const readShop = (db, { businessId }) =>
+const readLetterhead = (db, { businessId }) =>
   db.row(sql`
     select slug, name, tagline, address, town, phone, logo_url, theme_color, timezone,
       vat_registered, vat_rate, prices_include_vat
@@ -32,7 +32,7 @@ const readShop = (db, { businessId }) =>
 /** The Subject of a deal that shoppers may know only the title and start of. */
 export const readAnnouncement = async ({ db, settings }, deal, { language }) => ({
   deal: pick(deal, ANNOUNCED),
-  shop: await readShop(db, deal),
+  shop: await readLetterhead(db, deal),
   products: [],
   categories: [],
   language,

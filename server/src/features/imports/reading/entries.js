@@ -1,7 +1,7 @@
 // Reads a table's rows. A blank cell gives no value, which is why it never erases one.
 import mapValues from 'lodash/mapValues.js';
 import { joinPath } from '../categoryPaths.js';
-import { plainText } from '../formulas.js';
+import { textOfCell } from '../formulas.js';
 import { mainName } from '../planning/keys.js';
 import { excerpt, rowFault } from '../refusals.js';
 import { isTotal } from '../totalRows.js';
@@ -53,7 +53,7 @@ function textsReader(table) {
   return ({ cells }) => {
     const texts = {};
     for (const { field, column } of used) {
-      if (cells[column]) texts[field] = plainText(cells[column]).trim();
+      if (cells[column]) texts[field] = textOfCell(cells[column]).trim();
     }
     if (!program.mend || !hasProduct(texts)) return { texts };
 

@@ -5,7 +5,7 @@ import uniq from 'lodash/uniq.js';
 import pLimit from 'p-limit';
 import { createCatalogIndex } from './catalogIndex.js';
 import { followsOn, lookAtEverything, lookSince } from './changeLog.js';
-import { readProducts, readShop } from './rows.js';
+import { readProducts, readShopEntry } from './rows.js';
 
 // Other requests are answered between two batches.
 const PRODUCTS_AT_ONCE = 400;
@@ -58,7 +58,7 @@ export function followCatalogs(db) {
 
   async function load({ shopId, productIds }, into) {
     const rows = await inTurn(() =>
-      productIds ? readProducts(db, productIds) : readShop(db, shopId),
+      productIds ? readProducts(db, productIds) : readShopEntry(db, shopId),
     );
     await letOthersRun();
     if (productIds) into.setProducts(productIds, rows);

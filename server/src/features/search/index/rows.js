@@ -27,7 +27,7 @@ const readDeals = (db, shopId) =>
     from deals where business_id = ${shopId}`);
 
 /** Its deals are the past and future ones too. */
-export const readShop = async (db, shopId) => ({
+export const readShopEntry = async (db, shopId) => ({
   summary: await readSummary(db, shopId),
   shelves: await readShelves(db, shopId),
   deals: await readDeals(db, shopId),

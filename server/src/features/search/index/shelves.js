@@ -91,7 +91,7 @@ export function createShelves(vocabulary) {
     inCategoriesWith: (phrase) => withAll(byCategoryStem, phrase),
     shopIdsWith: (phrase) => withAll(byShopStem, phrase).map(({ id }) => id),
 
-    /** Takes what `readShop` gives. A deleted shop's summary stays until its products have gone. */
+    /** Takes what `readShopEntry` gives. A deleted shop's summary stays until its products have gone. */
     setShop(shopId, { summary = shopWith(shopId).summary, shelves: rows, deals }) {
       const sales = deals.filter(({ isSale }) => isSale).map((sale) => withPrices(sale, summary));
       const shop = shopWith(shopId);
