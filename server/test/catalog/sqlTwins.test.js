@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { skuKey } from '@lukluk/domain/catalog/skuKey';
 import { priceUnderDeal } from '@lukluk/domain/deals/prices';
 import { MAX_AMOUNT_VT } from '@lukluk/domain/money/amounts';
 import { withVat } from '@lukluk/domain/money/vat';
@@ -9,7 +10,6 @@ import { isStorable } from '@lukluk/domain/validation/fields';
 import fc from 'fast-check';
 import sql from 'sql-template-tag';
 import { startTestServer } from '../../../test/support/testServer.js';
-import { skuKey } from '../../src/features/imports/planning/keys.js';
 
 const server = await startTestServer();
 after(() => server.stop());

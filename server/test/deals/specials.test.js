@@ -124,3 +124,10 @@ test('says why a row was left out, and offers the products that it may mean', as
 
 test('refuses more rows than a deal can take', () =>
   assert.rejects(paste('RICE-5\t790\n'.repeat(5001)), { code: 'too_many_specials' }));
+
+test('tells apart two SKUs that differ only by an accent, in any case', async () => {
+  await addProduct(shop, { sku: 'PATE-1', nameEn: 'Pasta', priceVt: 300 });
+  await addProduct(shop, { sku: 'PATÉ-1', nameEn: 'Liver spread', priceVt: 600 });
+  const { specials } = await paste('pate-1\t250', 'paté-1\t500');
+  assert.deepEqual(specials.map(briefly), ['PATE-1: 1 for 250', 'PATÉ-1: 1 for 500']);
+});

@@ -1,6 +1,7 @@
 // Settles each line of a list of specials against the shop's products.
+import { skuKey } from '../../catalog/skuKey.js';
 import { priceReader } from '../../imports/numbers.js';
-import { fold, wordsOf } from '../../text/fold.js';
+import { wordsOf } from '../../text/fold.js';
 import { namesOf } from '../../text/languages.js';
 import { isSteepCut, savesOn } from '../planner/terms.js';
 import { priceOffer, readOffer } from './offers.js';
@@ -20,13 +21,13 @@ const nameKey = (name) => wordsOf(name).join(' ');
 function indexProducts(products) {
   const [bySku, byName] = [new Map(), new Map()];
   for (const product of products) {
-    if (product.sku) bySku.set(fold(product.sku), [product]);
+    if (product.sku) bySku.set(skuKey(product.sku), [product]);
     for (const key of new Set(namesOf(product).map(nameKey))) {
       if (byName.has(key)) byName.get(key).push(product);
       else if (key) byName.set(key, [product]);
     }
   }
-  return (label) => bySku.get(fold(label)) ?? byName.get(nameKey(label)) ?? [];
+  return (label) => bySku.get(skuKey(label)) ?? byName.get(nameKey(label)) ?? [];
 }
 
 /** The products that all of the known labels name or, where they disagree, that any does. */
@@ -81,7 +82,7 @@ export function settleAmong(products, line, { readPrice, isSure }) {
 
 /**
  * @param {import('./readLines.js').Line[]} lines
- * @returns {Outcome[]} by exact SKUs and names, whatever their case, accents and spacing
+ * @returns {Outcome[]} by SKUs whatever their case, and names whatever their accents and spacing too
  */
 export function settleLines(lines, products) {
   const productsCalled = indexProducts(products);

@@ -1,3 +1,4 @@
+import { skuKey } from '@lukluk/domain/catalog/skuKey';
 import { optionsKey } from '@lukluk/domain/catalog/variants/inputs';
 import { stemOf } from '@lukluk/domain/names/stems';
 import { wordsOf } from '@lukluk/domain/text/fold';
@@ -5,7 +6,7 @@ import { namesOf } from '@lukluk/domain/text/languages';
 import memoize from 'lodash/memoize.js';
 import once from 'lodash/once.js';
 import { mayBeFalseFriend } from '../reading/languages.js';
-import { mainName, nameKey, numberKey, skuKey } from './keys.js';
+import { mainName, nameKey, numberKey } from './keys.js';
 
 const nameKeysOf = (named) => namesOf(named ?? {}).map(nameKey);
 

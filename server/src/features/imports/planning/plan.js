@@ -1,10 +1,11 @@
+import { skuKey } from '@lukluk/domain/catalog/skuKey';
 import { groupedBy } from '@lukluk/domain/collections/groupedBy';
 import groupBy from 'lodash/groupBy.js';
 import isEmpty from 'lodash/isEmpty.js';
 import { rowFault } from '../refusals.js';
 import { planCategories } from './categoryPlan.js';
 import { planGroups } from './groupPlan.js';
-import { mainName, nameKey, skuKey } from './keys.js';
+import { mainName, nameKey } from './keys.js';
 import { isEditedSince, noteOf, noteOfMissing } from './lastImported.js';
 import { matchEntries } from './matching.js';
 import { planCreation, planUpdate } from './productPlan.js';
