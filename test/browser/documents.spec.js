@@ -44,7 +44,8 @@ test('a guest reads a shared quotation until its link is withdrawn', async ({
   await quote();
   const page = await pageFor(shopper, { permissions: ['clipboard-read', 'clipboard-write'] });
   await page.goto(`/quotes/${request.id}`);
-  for (const name of ['Save or share', 'Make a link', 'Copy']) await button(page, name).click();
+  for (const name of ['Save or share', 'Make a link', 'Copy link'])
+    await button(page, name).click();
   await expect(page.getByText('Link copied')).toBeVisible();
 
   await guest.goto(await page.evaluate(() => navigator.clipboard.readText()));

@@ -3,6 +3,7 @@ import { formatPhone } from '../accounts/contact.js';
 import { dotted } from '../catalog/wording.js';
 import { formatNumber, formatVatu } from '../money/format.js';
 import { lineAmount } from '../money/pricing.js';
+import { vatModeOf } from '../money/vat.js';
 import { answeredLines, offeredExtras } from '../quotes/lines.js';
 import { availableLineIds, currentDocument, isTakenInPart } from '../quotes/orders.js';
 import { isHalted, isRefused } from '../quotes/states.js';
@@ -148,7 +149,7 @@ function standingOf(t, request) {
 function conditionsOf(t, { shop, quotation }) {
   const hasParts = availableLineIds(quotation).length > 1;
   return compact([
-    shop.vatRegistered && t(`pdfs:quotation.${shop.pricesIncludeVat ? 'withVat' : 'beforeVat'}`),
+    shop.vatRegistered && t(`pdfs:quotation.${vatModeOf(shop)}`),
     hasParts && t(`pdfs:quotation.${quotation.allowsPart ? 'allowsPart' : 'wholeOnly'}`),
   ]).join(' ');
 }

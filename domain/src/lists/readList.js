@@ -36,7 +36,9 @@ export function readList(text) {
 
 /** The item in a line that is known to be one, since it was typed or put back. */
 export function readItem(written) {
-  const { text, written: line } = readLine(withPlainCharacters(written.slice(0, MAX_ITEM_NAME_LENGTH)));
+  const { text, written: line } = readLine(
+    withPlainCharacters(written.slice(0, MAX_ITEM_NAME_LENGTH)),
+  );
   const counted = readCount(text);
   return counted?.qty > 0 ? counted : { qty: 1, name: tidyName(text) || line };
 }

@@ -11,6 +11,12 @@ export function applyVat(subtotalVt, { vatRegistered, vatRate, pricesIncludeVat 
   return { subtotalVt, vatVt, totalVt: pricesIncludeVat ? subtotalVt : subtotalVt + vatVt };
 }
 
+/** How a shop's prices are written, as the strings name it. Undefined where it charges no VAT. */
+export function vatModeOf({ vatRegistered, pricesIncludeVat }) {
+  if (!vatRegistered) return undefined;
+  return pricesIncludeVat ? 'withVat' : 'beforeVat';
+}
+
 /** Whether shoppers pay more than the prices that the shop enters. */
 export const addsVat = ({ vatRegistered, pricesIncludeVat }) => vatRegistered && !pricesIncludeVat;
 

@@ -98,7 +98,9 @@ function languageOf(words, spans, likeliest) {
     const isSmall = role === 'small' && end === start + 1;
     votes[(isSmall ? SMALL_WORDS.get(text) : onlyLanguageOf(phrase)) ?? 'any']++;
   }
-  return TRADE_LANGUAGES.reduce((best, language) => (votes[language] > votes[best] ? language : best));
+  return TRADE_LANGUAGES.reduce((best, language) =>
+    votes[language] > votes[best] ? language : best,
+  );
 }
 
 /** A term for words, in the name's language if they mean something there: "raisin", "lime". */

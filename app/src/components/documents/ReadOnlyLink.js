@@ -1,28 +1,13 @@
 import { withoutScheme } from '@lukluk/domain/sharing/links';
-import { setStringAsync } from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../api/ApiContext';
 import { useReadOnlyLink } from '../../services/documents';
-import {
-  Button,
-  Card,
-  confirm,
-  ErrorNotice,
-  Row,
-  Section,
-  Text,
-  toast,
-  useShareLink,
-} from '../kit';
+import { Button, Card, confirm, ErrorNotice, Section, Text, toast } from '../kit';
+import { LinkButtons } from './LinkButtons';
 
 function LiveLink({ path, title, withdraw }) {
   const { t } = useTranslation('documents');
   const url = useApi().urlOf(path);
-  const shareLink = useShareLink();
-
-  async function copy() {
-    if (await setStringAsync(url)) toast(t('linkCopied'));
-  }
 
   async function askToWithdraw() {
     const isSure = await confirm({
@@ -39,22 +24,7 @@ function LiveLink({ path, title, withdraw }) {
       <Card>
         <Text selectable>{withoutScheme(url)}</Text>
       </Card>
-      <Row wrap>
-        <Button
-          grow
-          variant="soft"
-          icon="share-social-outline"
-          label={t('actions.share')}
-          onPress={() => shareLink({ title, path })}
-        />
-        <Button
-          grow
-          variant="secondary"
-          icon="link-outline"
-          label={t('link.copy')}
-          onPress={copy}
-        />
-      </Row>
+      <LinkButtons variant="soft" title={title} path={path} />
       <Button
         needsNetwork
         variant="danger"

@@ -1,3 +1,4 @@
+import { vatModeOf } from '@lukluk/domain/money/vat';
 import { ORDER_MARKS, orderStage } from '@lukluk/domain/quotes/orders';
 import { allows, isHalted, isRefused, stateAt } from '@lukluk/domain/quotes/states';
 import { nameWithUnit } from '@lukluk/domain/quotes/wording';
@@ -48,8 +49,7 @@ export function useItemNames() {
 }
 
 /** Says whether a document's prices hold their VAT. For a shop that charges none it is null. */
-export function useVatModeText({ vatRegistered, pricesIncludeVat }) {
+export function useVatModeText(vatSetup) {
   const { t } = useTranslation('quotes');
-  if (!vatRegistered) return null;
-  return t(pricesIncludeVat ? 'items.withVat' : 'items.beforeVat');
+  return vatSetup.vatRegistered ? t(`items.${vatModeOf(vatSetup)}`) : null;
 }

@@ -26,7 +26,8 @@ const CONTACTS_JSON = sql`json_build_object(
 const COMPARED_REVISION = sql`(
   select compared_with from quotations where (request_id, revision) = (r.id, r.revision))`;
 
-// A request loses its `business_id` with its shop, but deleting a shop must not lift a suspension.
+// Deleting a shop must not lift a suspension. A deleted one is found by the request's copy of its id,
+// and an erased one has left a mark in that copy.
 const IS_SHOP_SUSPENDED = sql`r.shop ? 'suspended' or exists (
   select from businesses where id = coalesce(r.business_id, (r.shop ->> 'id')::bigint) and suspended)`;
 

@@ -1,4 +1,4 @@
-import { addsVat } from '@lukluk/domain/money/vat';
+import { vatModeOf } from '@lukluk/domain/money/vat';
 import { useTranslation } from 'react-i18next';
 import {
   Card,
@@ -101,7 +101,7 @@ export function NotesCard({ report, business }) {
     .map(([note, look]) => ({ ...look, text: t(`notes.${note}`, { count: counts[note] }) }));
   if (!hasPrices) notes.push({ icon: 'alert-circle', color: 'warning', text: t('notes.noPrices') });
   else if (business.vatRegistered && report.created + report.updated > 0) {
-    notes.push({ text: t(addsVat(business) ? 'preview.beforeVat' : 'preview.withVat') });
+    notes.push({ text: t(`preview.${vatModeOf(business)}`) });
   }
   if (notes.length === 0) return null;
   return (

@@ -1,14 +1,10 @@
 import { OWN_COLUMNS } from '@lukluk/domain/catalog/inventory/endpoints';
+import { vatModeOf } from '@lukluk/domain/money/vat';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Checkbox, Icon, makeStyles, Text, Touchable } from '../../../../components/kit';
 import { TOUCH_SIZE } from '../../../../theme/tokens';
 import { Cell, HEAD_HEIGHT } from './columns';
-
-function priceHeading({ vatRegistered, pricesIncludeVat }) {
-  if (!vatRegistered) return 'price';
-  return pricesIncludeVat ? 'priceWithVat' : 'priceBeforeVat';
-}
 
 function Heading({ column, label, sort, onSort }) {
   const styles = useStyles();
@@ -47,7 +43,7 @@ export function TableHead({ business, selection, showsCategory, ...sorting }) {
         <Heading
           key={column}
           column={column}
-          label={t(`columns.${column === 'price' ? priceHeading(business) : column}`)}
+          label={t(`columns.${column}`, { context: vatModeOf(business) })}
           {...sorting}
         />
       ))}

@@ -1,3 +1,4 @@
+import { vatModeOf } from '@lukluk/domain/money/vat';
 import { memo, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,17 +13,12 @@ import { Cell } from './Cell';
 import { columns, HEAD_HEIGHT } from './columns';
 import { LineRow } from './LineRow';
 
-function priceHeading({ vatRegistered, pricesIncludeVat }) {
-  if (!vatRegistered) return 'price';
-  return pricesIncludeVat ? 'priceWithVat' : 'priceBeforeVat';
-}
-
-function Heading({ column, name = column }) {
+function Heading({ column, context }) {
   const { t } = useTranslation('desk');
   return (
     <View role="columnheader" style={columns[column]}>
       <Text variant="caption" color="muted">
-        {t(`table.${name}`)}
+        {t(`table.${column}`, { context })}
       </Text>
     </View>
   );
@@ -45,7 +41,7 @@ const Headings = memo(function Headings({ shop }) {
       <Heading column="offered" />
       <Heading column="stock" />
       <Heading column="qty" />
-      <Heading column="unitPriceVt" name={priceHeading(shop)} />
+      <Heading column="unitPriceVt" context={vatModeOf(shop)} />
       <Heading column="readyInDays" />
       <Heading column="amount" />
       {spoken('more')}
