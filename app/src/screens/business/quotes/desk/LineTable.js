@@ -13,12 +13,12 @@ import { Cell } from './Cell';
 import { columns, HEAD_HEIGHT } from './columns';
 import { LineRow } from './LineRow';
 
-function Heading({ column, context }) {
+function Heading({ column, name = column, context }) {
   const { t } = useTranslation('desk');
   return (
     <View role="columnheader" style={columns[column]}>
       <Text variant="caption" color="muted">
-        {t(`table.${column}`, { context })}
+        {t(`table.${name}`, { context })}
       </Text>
     </View>
   );
@@ -41,7 +41,7 @@ const Headings = memo(function Headings({ shop }) {
       <Heading column="offered" />
       <Heading column="stock" />
       <Heading column="qty" />
-      <Heading column="unitPriceVt" context={vatModeOf(shop)} />
+      <Heading column="unitPriceVt" name="price" context={vatModeOf(shop)} />
       <Heading column="readyInDays" />
       <Heading column="amount" />
       {spoken('more')}
