@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
-import { dealTagText, hoursLine, initialsOf, nextChangeText } from '../src/catalog/wording.js';
+import { dealTagText, hoursLines, initialsOf, nextChangeText } from '../src/catalog/wording.js';
 import { priceAt } from '../src/deals/prices.js';
 import { openingStatus } from '../src/time/openingHours.js';
 
@@ -19,9 +19,10 @@ it('says when a shop next closes or opens', () => {
   assert.equal(nextChangeText('fr', statusAt('09T12:00')), 'Ouvre lundi à 07:30');
 });
 
-it("gives a header today's hours or, on a day with none, the next change", () => {
-  const lineAt = (...when) => hoursLine('en', statusAt(...when));
+it("gives a header today's hours, and the next change where they do not show it", () => {
+  const lineAt = (...when) => hoursLines('en', statusAt(...when)).join(' / ');
   assert.equal(lineAt('11T12:00'), 'Today 07:30–11:30, 13:30–17:00');
+  assert.equal(lineAt('11T17:30'), 'Opens Monday 07:30 / Today 07:30–11:30, 13:30–17:00');
   assert.equal(lineAt('10T12:00'), 'Opens tomorrow 07:30');
   assert.equal(lineAt('11T12:00', [monday('00:00', '00:00')]), 'Today 24 hours');
   assert.equal(lineAt('12T01:00', [monday('18:00', '02:00')]), 'Until 02:00');

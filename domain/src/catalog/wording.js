@@ -35,12 +35,14 @@ export function nextChangeText(language, { state, changesAt, daysAhead }) {
   return t('hours.opensOn', { weekday: formatShopTime(changesAt, 'weekday', language), time });
 }
 
-/** What stands beside a header's badge: today's hours or, on a day with none, the next change. */
-export function hoursLine(language, status) {
+/** What stands beside a header's badge: today's hours, and the next change where they do not show it. */
+export function hoursLines(language, status) {
   const t = stringsIn(language, 'storefront');
   const periods = periodsText(language, status.todayPeriods);
-  if (periods) return t('hours.today', { periods });
-  return nextChangeText(language, status) || t('shop.about');
+  const nextChange = nextChangeText(language, status);
+  if (!periods) return [nextChange || t('shop.about')];
+  const today = t('hours.today', { periods });
+  return status.state === 'closed' && status.daysAhead > 0 ? [nextChange, today] : [today];
 }
 
 /** "1 250 VT", or "Price on request". */

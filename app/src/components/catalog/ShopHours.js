@@ -1,4 +1,4 @@
-import { hoursLine } from '@lukluk/domain/catalog/wording';
+import { hoursLines } from '@lukluk/domain/catalog/wording';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -25,7 +25,7 @@ export function ShopHours({ shop }) {
       >
         <OpenBadge status={status} />
         <Text variant="small" color="onBrand" style={styles.line}>
-          {hoursLine(language, status)}
+          {hoursLines(language, status).join('\n')}
         </Text>
         <Icon name="chevron-down" size={14} color="onBrand" />
       </Touchable>
