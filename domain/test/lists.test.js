@@ -80,17 +80,19 @@ it('names the same thing in another pack before another thing that more shops ha
   assert.equal(availabilityOf(item, foundFor(findings, item), findings.shops).nearest, smaller);
 });
 
-it('ticks the shops of one town for a pasted list, before one on another island', () => {
+it('lists and ticks first the shops of the chosen town, or else of the best shop’s', () => {
   const list = listOf('2 rice');
   const stockists = ['Port Vila', 'Luganville', 'Port Vila', 'Port Vila'].map((town, at) => ({
     shop: { ...shop(`${at + 1}`), town },
     matches: [[match('1', 'Rice', 'sure')]],
   }));
-  const ticked = tickedAmong(stockistsOf(findingsOf(list, stockists), list.items), list, NOBODY);
-  assert.deepEqual(
-    ticked.map((each) => each.shop.id),
-    ['1', '3', '4'],
-  );
+  function shownFor(town) {
+    const shown = stockistsOf(findingsOf(list, stockists), list.items, town);
+    const ticked = tickedAmong(shown, list, NOBODY);
+    return shown.map((each) => each.shop.id + (ticked.includes(each) ? ' ticked' : ''));
+  }
+  assert.deepEqual(shownFor(''), ['1 ticked', '3 ticked', '4 ticked', '2']);
+  assert.deepEqual(shownFor('Luganville'), ['2 ticked', '1 ticked', '3 ticked', '4']);
 });
 
 describe('what a shop is asked', () => {

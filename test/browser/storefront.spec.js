@@ -29,7 +29,9 @@ test('acceptance check 4: at 17:30, a shop open 08:00–17:00 reads Closed', asy
   await page.clock.setFixedTime('2027-01-11T17:30:00+11:00');
   await open(page, `/shops/${shop.slug}`);
 
-  await page.getByRole('button', { name: /Closed.*Opens tomorrow 08:00.*Today 08:00–17:00/ }).click();
+  await page
+    .getByRole('button', { name: /Closed.*Opens tomorrow 08:00.*Today 08:00–17:00/ })
+    .click();
   await expect(page.getByRole('dialog')).toContainText(
     /Opens tomorrow 08:00.*Monday\s*08:00–17:00/,
   );

@@ -63,8 +63,23 @@ export const takesRequests = (shop) => offeredDelivery(shop).length > 0;
 
 const promiseOf = ({ listedCount, similarCount }) => listedCount + similarCount / 4;
 
-/** The shops that can be asked, the most promising first, each with a planned line for every item. */
-export function stockistsOf(findings, items) {
+/** Those with at least half as much as the best. */
+function worthAsking(stockists) {
+  const least = Math.max(...stockists.map(promiseOf)) / 2;
+  return stockists.filter((stockist) => least > 0 && promiseOf(stockist) >= least);
+}
+
+/** The most promising first, but after those worth asking in `town`, or else in the best's town. */
+function nearestFirst(stockists, town) {
+  const ranked = [...stockists].sort((a, b) => promiseOf(b) - promiseOf(a));
+  const near = worthAsking(ranked).filter(
+    ({ shop }) => shop.town === (town || ranked[0].shop.town),
+  );
+  return [...new Set([...near, ...ranked])];
+}
+
+/** The shops that can be asked, in the order to ask them, each with a planned line for every item. */
+export function stockistsOf(findings, items, town) {
   const found = items.map((item) => foundFor(findings, item));
   function toStockist(shop) {
     const lines = items.map((item, at) =>
@@ -76,22 +91,12 @@ export function stockistsOf(findings, items) {
     const similarCount = lines.filter(({ matches }) => matches.length > 0).length - listedCount;
     return { shop, lines, listedCount, similarCount };
   }
-  return Object.values(findings.shops)
-    .filter(takesRequests)
-    .map(toStockist)
-    .sort((a, b) => promiseOf(b) - promiseOf(a));
+  return nearestFirst(Object.values(findings.shops).filter(takesRequests).map(toStockist), town);
 }
 
-/** Of the shops with at least half as much as the best, those of the list's town, or else the best's, come first. */
-function suggestedIds(stockists, { town, firstIds, exceptIds }, asked) {
+function suggestedIds(stockists, { firstIds, exceptIds }, asked) {
   const passedOver = [...firstIds, ...exceptIds, ...asked.requests.map(({ shop }) => shop.id)];
-  const isNear = ({ shop }) => shop.town === (town || stockists[0].shop.town);
-  const others = stockists
-    .filter(
-      (stockist) => promiseOf(stockist) > 0 && promiseOf(stockist) >= promiseOf(stockists[0]) / 2,
-    )
-    .filter(({ shop }) => !passedOver.includes(shop.id))
-    .sort((a, b) => isNear(b) - isNear(a));
+  const others = worthAsking(stockists).filter(({ shop }) => !passedOver.includes(shop.id));
   return [...firstIds, ...others.slice(0, SHOPS_SUGGESTED).map(({ shop }) => shop.id)];
 }
 

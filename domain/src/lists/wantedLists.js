@@ -47,14 +47,14 @@ const NO_DETAILS = {
 };
 
 /** @returns {WantedList} */
-export const emptyList = () => ({
+export const emptyList = (town = '') => ({
   name: '',
   items: [],
   skipped: [],
   details: NO_DETAILS,
   otherMethods: {},
   tickedIds: null,
-  suggests: { town: '', firstIds: [], exceptIds: [] },
+  suggests: { town, firstIds: [], exceptIds: [] },
   sentAs: null,
 });
 

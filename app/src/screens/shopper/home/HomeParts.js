@@ -55,8 +55,8 @@ export function SearchLink({ style }) {
   );
 }
 
-/** The way into a new list, and to those that are kept on the device. */
-export function ListLink() {
+/** The way into a new list for a `town`, and to those that are kept on the device. */
+export function ListLink({ town }) {
   const { t } = useTranslation('storefront');
   return (
     <ListGroup>
@@ -64,7 +64,7 @@ export function ListLink() {
         icon="clipboard-outline"
         title={t('home.list')}
         subtitle={t('home.listHint')}
-        to={{ screen: 'List' }}
+        to={{ screen: 'List', params: { town } }}
       />
     </ListGroup>
   );

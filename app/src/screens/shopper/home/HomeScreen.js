@@ -46,7 +46,7 @@ export function HomeScreen({ navigation: { setParams }, route }) {
   const header = (
     <>
       {isWide ? <Welcome /> : <SearchLink />}
-      <ListLink />
+      <ListLink town={town} />
       <DealStrip town={town} width={contentWidth} isExpected={hasDeals} />
       <Row>
         <Text variant="heading" grow>

@@ -1,5 +1,5 @@
 import { emptyList } from '@lukluk/domain/lists/wantedLists';
-import { useCallback } from 'react';
+import { useCallback, useMemo } from 'react';
 import { useStep } from '../../../components/kit';
 import { awaitsConfirmation } from '../../../components/quotes/Unconfirmed';
 import { useAskShops } from '../../../services/lists';
@@ -10,12 +10,11 @@ import { UnconfirmedStep } from './sending/UnconfirmedStep';
 import { useShopsForList } from './useShopsForList';
 import { isWayIn, WayIn } from './WayIn';
 
-const EMPTY_LIST = emptyList();
-
 /** Two steps: the items and shops, then the delivery. Each change is kept on the device at once. */
-function List({ listId, navigation }) {
+function List({ listId, town, navigation }) {
   const kept = useList(listId);
-  const list = kept ?? EMPTY_LIST;
+  const empty = useMemo(() => emptyList(town), [town]);
+  const list = kept ?? empty;
   const keptId = kept?.id;
   const [step, goTo, backToList] = useStep('step');
   const shops = useShopsForList(list);
@@ -24,10 +23,8 @@ function List({ listId, navigation }) {
   // A list is kept from its first line on.
   const change = useCallback(
     (edit) =>
-      keptId
-        ? changeList(keptId, edit)
-        : navigation.setParams({ id: startList(edit(EMPTY_LIST)).id }),
-    [keptId, navigation],
+      keptId ? changeList(keptId, edit) : navigation.setParams({ id: startList(edit(empty)).id }),
+    [keptId, empty, navigation],
   );
 
   function goOn() {
@@ -49,6 +46,6 @@ export function ListScreen({ route: { params = {} }, navigation }) {
   return isWayIn(params) ? (
     <WayIn {...params} />
   ) : (
-    <List listId={params.id} navigation={navigation} />
+    <List listId={params.id} town={params.town} navigation={navigation} />
   );
 }

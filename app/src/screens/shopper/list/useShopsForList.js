@@ -15,7 +15,10 @@ export function useShopsForList(list) {
   const { findings, lookUp, areComplete, refresh } = useFindings(items, shopIds);
   const sent = useSentAs(sentAs);
   const asked = askedSoFar(sent.data ?? {}, serverNow());
-  const stockists = useMemo(() => stockistsOf(findings, items), [findings, items]);
+  const stockists = useMemo(
+    () => stockistsOf(findings, items, suggests.town),
+    [findings, items, suggests.town],
+  );
   const pending = [sentAs && !sent.data && sent, !areComplete && lookUp].find(Boolean);
   return {
     findings,
