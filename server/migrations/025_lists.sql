@@ -57,7 +57,6 @@ cross join lateral (select sort_key_of(p.name_en), sort_key_of(p.name_fr) offset
 
 create table product_index as table fresh_product_index;
 alter table product_index add primary key (product_id);
-create index on product_index (business_id, category_id);
 create index product_index_featured on product_index (business_id) where featured;
 
 -- What each deal, past or future too, makes of each product that it names. Queries apply the clock.

@@ -52,6 +52,8 @@ const ids = (
     from jsonb_populate_recordset(null::products, ${jsonb(rows)}) returning id`)
 ).map(({ id }) => id);
 
+await db.rows(sql`update products set sku = 'A' || id * 37 % 131 where id % 3 > 0`);
+
 const families = Object.values(groupBy(ids, (id) => rows[ids.indexOf(id)].group)).slice(0, 24);
 await shop.owner.post(`${shop.path}/product-groups/batch`, {
   groups: families
@@ -225,6 +227,7 @@ test("the owner's list gives each row once by any column, and counts the product
   const categoryNames = { [top.id]: 'b', [inner.id]: 'b f', [hidden.id]: 'a' };
   const cells = {
     name: () => '',
+    sku: (products) => min(products.map(({ sku }) => sku && Number(sku.slice(1)))),
     price: (products) => min(products.map(({ priceVt }) => priceVt)),
     stock: (products) =>
       products.some(({ stock }) => stock !== null) ? sum(products.map(({ stock }) => stock)) : null,
@@ -234,34 +237,54 @@ test("the owner's list gives each row once by any column, and counts the product
   const seldom = mostly(false, true);
   const sort = fc.constantFrom(...Object.keys(cells).flatMap((column) => [column, `-${column}`]));
 
-  await holdsFor(
-    { ...filters, sort, hidden: seldom, outOfStock: seldom, noPhoto: seldom, featured: seldom },
-    async (query) => {
-      const passing = all.filter(
-        (product) =>
-          passes(query)(product) &&
-          !(query.hidden && product.listed) &&
-          !(query.outOfStock && product.stock !== 0) &&
-          !(query.noPhoto && hasPhoto(product)),
+  async function assertOwnList(query) {
+    const passing = all.filter(
+      (product) =>
+        passes(query)(product) &&
+        !(query.hidden && product.listed) &&
+        !(query.outOfStock && product.stock !== 0) &&
+        !(query.noPhoto && hasPhoto(product)),
+    );
+    const column = query.sort.replace('-', '');
+    const tiesByName = ['name', 'category', 'visible'].includes(column);
+    const tieKeyOf = (product) => tiesByName && nameKey(query, product);
+    const items = await readAll(shop.owner, `${shop.path}/products`, query);
+    assert.deepEqual(
+      items.map((item) => Number(cardOf(query, item).id)),
+      cardsInOrder(query, passing, cells[column], tieKeyOf).map(([id]) => id),
+    );
+    assert.deepEqual(
+      items.flatMap(({ id, variants }) => variants?.ids ?? id).sort(),
+      passing.map(({ id }) => id).sort(),
+    );
+    assert.deepEqual(
+      await shop.owner.get(`${shop.path}/product-count?${new URLSearchParams(query)}`),
+      { count: passing.length },
+    );
+  }
+
+  const flags = { hidden: seldom, outOfStock: seldom, noPhoto: seldom, featured: seldom };
+  await holdsFor({ ...filters, sort, ...flags }, assertOwnList);
+  // What fills more than ten pages is sifted from an index, and not sorted.
+  const manyPages = { ...filters, sort, category: fc.constant(''), limit: fc.constant(2) };
+  for (const flag of Object.keys(flags))
+    await holdsFor({ ...manyPages, [flag]: fc.constant(true) }, assertOwnList, 6);
+});
+
+test("the owner's list goes on from its cursor when few products are left to pass", async () => {
+  const other = await createShop(server);
+  await db.rows(sql`
+    insert into products (business_id, name_en, sku, price_vt)
+    select ${other.id}, 'Nail ' || size, 'N' || size, size from generate_series(1, 12) size`);
+  for (const sort of ['name', 'price', 'sku']) {
+    const sellOutUpTo = (price) =>
+      db.rows(
+        sql`update products set stock = (price_vt > ${price})::int where business_id = ${other.id}`,
       );
-      const cellOf = cells[query.sort.replace('-', '')];
-      const items = await readAll(shop.owner, `${shop.path}/products`, query);
-      assert.deepEqual(
-        items.map((item) => Number(cardOf(query, item).id)),
-        cardsInOrder(query, passing, cellOf, (product) => nameKey(query, product)).map(
-          ([id]) => id,
-        ),
-      );
-      assert.deepEqual(
-        items.flatMap(({ id, variants }) => variants?.ids ?? id).sort(),
-        passing.map(({ id }) => id).sort(),
-      );
-      assert.deepEqual(
-        await shop.owner.get(`${shop.path}/product-count?${new URLSearchParams(query)}`),
-        {
-          count: passing.length,
-        },
-      );
-    },
-  );
+    const path = `${other.path}/products?outOfStock=true&limit=1&sort=${sort}`;
+    await sellOutUpTo(12);
+    const { nextCursor } = await other.owner.get(path);
+    await sellOutUpTo(3);
+    assert.equal((await other.owner.get(`${path}&cursor=${nextCursor}`)).items[0].sku, 'N2');
+  }
 });

@@ -2,33 +2,63 @@
 import sql from 'sql-template-tag';
 import { findMatches } from '../../search/engine/findMatches.js';
 import { productIsInCategory, productIsSwitchedOn } from '../listing.js';
-import { bigint, every } from '../lists/fragments.js';
+import { AS_WRITTEN, bigint, every } from '../lists/fragments.js';
+
+const FEW_PAGES = 10;
 
 const idArray = (ids) => sql`${`{${ids}}`}::bigint[]`;
 
-/** The filters that no list has an index for, as conditions on a row `i` of product_index. */
+/** A shelf is the products that share a category and a `visible` switch. This is a row `i`'s. */
+export const SHELF = sql`(coalesce(i.category_id, 0), i.visible)`;
+
+/** Selects the shelves that `category` and `hidden` leave, and how many `products` each has. */
+export const selectShelves = (shopId, { category, hidden }) => sql`
+  select coalesce(category_id, 0) as category_id, visible, sum(products) as products
+  from product_counts counted
+  where ${every([
+    sql`business_id = ${bigint(shopId)} and deal_id is null`,
+    category && productIsInCategory('counted', category),
+    hidden && sql`not ${productIsSwitchedOn('counted')}`,
+  ])}
+  group by 1, 2`;
+
+const isOnShelves = (shopId, filters) =>
+  sql`${SHELF} in (select category_id, visible from (${selectShelves(shopId, filters)}) shelf)`;
+
+/** A variant shares the photos of the others. */
+const hasNoPhoto = (shopId) => sql`exists (
+  select from products bare
+  where id = i.product_id and business_id = ${bigint(shopId)} and image_urls = '{}'
+    and (group_id is null or not exists (
+      select from products where group_id = bare.group_id and image_urls <> '{}' ${AS_WRITTEN})))`;
+
+/** The filters that shoppers lack, as conditions on a row `i` of product_index or card_index. */
 export const checksOf = (shopId, { hidden, outOfStock, noPhoto }) => [
   outOfStock && sql`not i.in_stock`,
-  hidden && sql`not ${productIsSwitchedOn('i')}`,
-  // A variant shares the photos of the others.
-  noPhoto &&
-    sql`i.product_id not in (
-      with pictured as (
-        select id, group_id from products
-        where business_id = ${bigint(shopId)} and image_urls <> '{}')
-      select id from pictured
-      union all select id from products where group_id in (select group_id from pictured))`,
+  hidden && isOnShelves(shopId, { hidden }),
+  noPhoto && hasNoPhoto(shopId),
 ];
 
 /** All of `ownProductFilters` but the text. */
-export const passesFilters = (shopId, filters) =>
+export const passesFilters = (shopId, { ids, category, featured, ...others }) =>
   every([
     sql`i.business_id = ${shopId}`,
-    filters.ids && sql`i.product_id = any (${idArray(filters.ids)})`,
-    filters.category && productIsInCategory('i', filters.category),
-    filters.featured && sql`i.featured`,
-    ...checksOf(shopId, filters),
+    ids && sql`i.product_id = any (${idArray(ids)})`,
+    category && isOnShelves(shopId, { category }),
+    featured && sql`i.featured`,
+    ...checksOf(shopId, others),
   ]);
+
+/** The ids of those that pass, if they are so few that a list would go far to fill a page. */
+export async function findFewIds(db, shopId, query) {
+  const few = FEW_PAGES * query.limit;
+  const { ids } = await db.row(sql`
+    select to_json(array(
+      select product_id::text from product_index i
+      where ${passesFilters(shopId, query)} limit ${few + 1}
+    )) as ids`);
+  return ids.length > few ? undefined : ids;
+}
 
 async function readPassingIds(db, shopId, filters, matchingIds) {
   if (matchingIds?.length === 0) return [];
@@ -60,4 +90,16 @@ export async function findOwnProductIds({ db, searchIndex }, shopId, filters) {
     ? await findMatchingIds(searchIndex, filters.q, { shopId, isStrict: true }, 'full')
     : undefined;
   return readPassingIds(db, shopId, filters, matching);
+}
+
+/** How many that is. */
+export async function countOwnProducts(services, shopId, filters) {
+  const { q, ids, featured, outOfStock, noPhoto } = filters;
+  if (q) return (await findOwnProductIds(services, shopId, filters)).length;
+  const { count } = await services.db.row(
+    ids || featured || outOfStock || noPhoto
+      ? sql`select count(*)::int from product_index i where ${passesFilters(shopId, filters)}`
+      : sql`select coalesce(sum(products), 0) as count from (${selectShelves(shopId, filters)}) shelf`,
+  );
+  return count;
 }

@@ -2,29 +2,42 @@ import keyBy from 'lodash/keyBy.js';
 import sql from 'sql-template-tag';
 import { readResultPage } from '../../search/resultPage.js';
 import { moment } from '../lists/fragments.js';
-import { byName } from '../lists/orders.js';
+import { byName, byPrice } from '../lists/orders.js';
 import { readProductPage } from '../lists/page.js';
 import { andVariantOnDeal, liveDealsColumn } from '../products.js';
-import { readByColumn } from './columnOrders.js';
-import { checksOf, findShownIds, passesFilters } from './productFilters.js';
+import { readByColumn } from './columnPage.js';
+import { checksOf, findFewIds, findShownIds, passesFilters } from './productFilters.js';
 import { ownProductColumns } from './products.js';
 
 const columnsOf = (grouped, now) =>
   sql`${ownProductColumns}, ${liveDealsColumn(moment(now))} ${andVariantOnDeal(grouped, moment(now))}`;
 
-function readSorted(db, shopId, { sort = 'name', ...query }, now) {
-  const { ids, category, featured, grouped, language, cursor, limit } = query;
-  const columns = columnsOf(grouped, now);
-  if (ids || !sort.endsWith('name')) return readByColumn(db, shopId, { ...query, sort }, columns);
+// Owners' lists go by the prices that they entered.
+const BEFORE_ANY_DEAL = '-infinity';
+
+/** The shoppers' order that serves, if any. It has groups in order too. */
+function cardOrderOf({ sort, language, ids, outOfStock }) {
+  if (ids) return undefined;
+  if (sort.endsWith('name')) return { ...byName(language), descending: sort === '-name' };
+  // By price it lacks a sold-out variant that has a cheaper one in stock.
+  return sort.endsWith('price') && !outOfStock ? byPrice(sort) : undefined;
+}
+
+async function readSorted(db, shopId, query, now) {
+  const { category, featured, grouped, cursor, limit } = query;
+  const [columns, order] = [columnsOf(grouped, now), cardOrderOf(query)];
+  if (!order) return readByColumn(db, shopId, query, columns);
+  const checks = checksOf(shopId, query);
   return readProductPage(db, {
     columns,
-    order: { ...byName(language), descending: sort === '-name' },
+    order,
     shopId,
     categoryId: category,
     featured,
     grouped,
-    checks: checksOf(shopId, query),
-    now,
+    checks,
+    onlyProductIds: checks.some(Boolean) ? await findFewIds(db, shopId, query) : undefined,
+    now: BEFORE_ANY_DEAL,
     cursor,
     limit,
   });
@@ -72,7 +85,7 @@ export async function readOwnProducts(services, shopId, asked, now) {
   const query = { ...asked, ids };
   const page = await (query.q && !query.sort
     ? readByRelevance(services, shopId, query, now)
-    : readSorted(db, shopId, query, now));
+    : readSorted(db, shopId, { ...query, sort: query.sort ?? 'name' }, now));
 
   const totals = query.grouped ? await readVariantTotals(db, shopId, query, page.items) : {};
   const items = page.items.map((item) => {

@@ -8,7 +8,7 @@ import {
   readOwnCategories,
   updateCategory,
 } from './categories.js';
-import { findOwnProductIds } from './productFilters.js';
+import { countOwnProducts, findOwnProductIds } from './productFilters.js';
 import { readOwnProducts } from './productList.js';
 import { createProduct, deleteProduct, readOwnProduct, updateProduct } from './products.js';
 
@@ -17,8 +17,10 @@ export const inventoryRoutes = ({ db, searchIndex }) => [
     readOwnProducts({ db, searchIndex }, params.businessId, query, now),
   ),
   route(endpoints.countOwnProducts, async ({ params, query }) => {
-    const ids = await findOwnProductIds({ db, searchIndex }, params.businessId, query);
-    return { count: ids.length, ids: query.withIds ? ids : undefined };
+    const asked = [{ db, searchIndex }, params.businessId, query];
+    if (!query.withIds) return { count: await countOwnProducts(...asked) };
+    const ids = await findOwnProductIds(...asked);
+    return { count: ids.length, ids };
   }),
   route(endpoints.getOwnProduct, ({ params }) => readOwnProduct(db, params)),
   route(endpoints.createProduct, ({ tx, params, body, now }) =>

@@ -10,6 +10,7 @@ import { WITH_PRODUCT } from './fragments.js';
  * @property {string} shopId
  * @property {string} [categoryId]
  * @property {string[]} [onlyInCategoryIds] where it is known that `checks` pass in no others
+ * @property {string[]} [onlyProductIds] likewise
  * @property {string} [deal] the id of a live deal, or 'any'
  * @property {boolean} [featured] only the shop's picks
  * @property {boolean} [grouped] one product for each group

@@ -17,14 +17,17 @@ const selectBranch = ({ categoryId, shopId }) =>
 
 /** @returns {Runs} */
 export function runsOf(list) {
-  const { categoryId, onlyInCategoryIds, deal, featured, grouped, order } = list;
+  const { categoryId, onlyInCategoryIds, onlyProductIds, deal, featured, grouped, order } = list;
   const ofShop = sql`business_id = ${bigint(list.shopId)}`;
-  // A shop has few picks, so each is a run by itself.
-  if (featured) {
+  // Where products are few, as a shop's picks are, each is a run by itself.
+  if (featured || onlyProductIds) {
     const cardId = raw(grouped ? 'card_id' : 'product_id');
+    const isOne = featured
+      ? sql`${ofShop} and featured`
+      : sql`product_id in (select unnest(${opaque(onlyProductIds, 'bigint[]')}))`;
     return {
       column: 'card_id',
-      ids: sql`select distinct ${cardId} as id from product_index where ${ofShop} and featured`,
+      ids: sql`select distinct ${cardId} as id from product_index where ${isOne}`,
     };
   }
   if (categoryId) return { column: 'category_id', ids: selectBranch(list) };

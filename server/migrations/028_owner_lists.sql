@@ -1,0 +1,20 @@
+-- What the owner's list is sorted and filtered by, beyond what shoppers' lists are.
+
+-- Puts SKUs and counts in order: a last number goes by its value. sort_key_of takes ten times as long.
+create function code_key(code text) returns text language sql immutable parallel safe
+return lower(rtrim(code, '0123456789') collate "C")
+  || lpad(substr(code, length(rtrim(code, '0123456789')) + 1), 20, '0');
+
+create index on products (business_id, (sku is null), coalesce(code_key(sku), '') collate "C", id);
+create index on products
+  (business_id, (stock is null), coalesce(code_key(stock::text), '') collate "C", id);
+create index on product_index
+  (business_id, coalesce(category_id, 0), visible, sort_name_en, product_id);
+create index on product_index
+  (business_id, coalesce(category_id, 0), visible, sort_name_fr, product_id);
+
+create index on products (business_id) where group_id is not null;
+create index on products (business_id) where image_urls = '{}';
+create index on product_index (business_id) where not in_stock;
+
+analyze products, product_index;
