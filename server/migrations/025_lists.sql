@@ -59,22 +59,34 @@ create table product_index as table fresh_product_index;
 alter table product_index add primary key (product_id);
 create index product_index_featured on product_index (business_id) where featured;
 
+-- How well a product shows a deal that asks `offer` for it: the lower, the better. It is in stock, costs
+-- less, has a photo, saves the most, is a pick, and is dear.
+create function merit_of(price integer, offer float, stock integer, featured boolean, has_photo boolean)
+returns float[] language sql immutable parallel safe
+return array[
+  (stock is not distinct from 0)::int, (offer < price is not true)::int, (not has_photo)::int,
+  least(price, offer) / nullif(price, 0), (not featured)::int, -price
+];
+
 -- What each deal, past or future too, makes of each product that it names. Queries apply the clock.
 create view fresh_deal_prices as
 select link.product_id, link.deal_id, d.business_id, d.starts_at, d.ends_at,
   payable_vt(p.price_vt, d.percent_off, link.set_price_vt, b) as payable_vt,
   d.percent_off, link.set_price_vt, link.bundle_qty, link.bundle_price_vt, link.while_stocks_last,
-  d.has_discount
+  d.has_discount, merit_of(p.price_vt, offer_vt, p.stock, p.featured, p.image_urls <> '{}') as merit,
+  offer_vt
 from deal_products link
 join deals d on d.id = link.deal_id
 join products p on p.id = link.product_id
 join businesses b on b.id = d.business_id
+cross join least(link.set_price_vt, link.bundle_price_vt::float / link.bundle_qty) offer_vt
 where p.price_vt is not null or not d.has_discount;
 
 create table deal_prices as table fresh_deal_prices;
 alter table deal_prices
   add primary key (product_id, deal_id),
   add foreign key (deal_id, product_id) references deal_products on delete cascade;
+create index on deal_prices (deal_id, merit, product_id);
 
 -- A plain list is of singles and variants, and a grouped one of singles and groups.
 create type card_kind as enum ('single', 'variant', 'group');
@@ -147,7 +159,7 @@ create index on card_index (category_id, kind, sort_name_fr, card_id) where deal
 create index on card_index (business_id, kind, payable_vt, card_id) where deal_id is not null;
 create index on card_index (category_id, kind, payable_vt, card_id) where deal_id is not null;
 
--- A product's `group` as the API sends it, so that a page of cards need not read every variant.
+-- A product's `group` as lists need it, so that a page of cards need not read every variant.
 create table group_summaries (
   group_id bigint primary key references product_groups on delete cascade,
   summary json not null
@@ -162,7 +174,7 @@ select g.id as group_id,
       from unnest(g.option_names) with ordinality named (name, place)
     ),
     'variantCount', variant_count, 'inStock', in_stock, 'pricesVary', prices_vary,
-    'imageUrl', image_url
+    'imageUrl', image_url, 'lowestUnpickedVt', lowest_unpicked_vt
   ) as summary
 from product_groups g, lateral (
   select count(*) as variant_count,
@@ -173,6 +185,7 @@ from product_groups g, lateral (
     ] as value_counts,
     coalesce(bool_or(stock is distinct from 0), false) as in_stock,
     coalesce(min(price_vt) < max(price_vt) or count(price_vt) < count(*), false) as prices_vary,
+    min(price_vt) filter (where not featured) as lowest_unpicked_vt,
     (array_agg(image_urls[1] order by id) filter (where image_urls <> '{}'))[1] as image_url
   from products p
   where group_id = g.id and visible

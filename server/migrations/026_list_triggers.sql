@@ -42,7 +42,7 @@ begin
     insert into deal_prices (table fresh except table stored)
     on conflict (product_id, deal_id) do update
     set (product_id, deal_id, business_id, starts_at, ends_at, payable_vt, percent_off, set_price_vt,
-      bundle_qty, bundle_price_vt, while_stocks_last, has_discount) = row(excluded.*);
+      bundle_qty, bundle_price_vt, while_stocks_last, has_discount, merit, offer_vt) = row(excluded.*);
   end if;
   perform refresh_cards(ids);
 end $$;

@@ -184,6 +184,18 @@ test("a large sale leads with the shop's picks, and offers its stocked categorie
   );
 });
 
+test('a large deal leads with its greatest saving, while that is in stock', async () => {
+  await addHammers(db, shop, 600);
+  const hammers = await db.rows(sql`select id from products where business_id = ${shop.id}`);
+  const last = await addProduct(shop, { priceVt: 1000 });
+  const prices = { ...Object.fromEntries(hammers.map(({ id }) => [id, 900])), [last.id]: 100 };
+  const { id } = await addDeal(shop, { prices });
+  const bestId = async () => (await guest.get(`/deals/${id}?best=1`)).bestProducts[0].id;
+  assert.equal(await bestId(), last.id);
+  await shop.owner.patch(`${shop.path}/products/${last.id}`, { stock: 0 });
+  assert.notEqual(await bestId(), last.id);
+});
+
 test("the picture is a square in the shop's colour", async () => {
   const deal = await addDeal(shop, { ...WEEK, prices: { [rice.id]: 800 } });
   const picture = sharp(await fetchPicture(shop.owner, own(deal, 'picture')));

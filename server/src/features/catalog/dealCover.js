@@ -1,7 +1,7 @@
 // Which products a deal covers. Each function takes the alias that the caller's query gives its table.
 import sql, { raw } from 'sql-template-tag';
 import { dealIsLive, productIsListed } from './listing.js';
-import { AS_WRITTEN, checkedInTurn } from './lists/fragments.js';
+import { AS_WRITTEN, checkedInTurn, READ_IN_PART } from './lists/fragments.js';
 
 /** Follows `from`: each `sale` that is live at `now` and covers a row of products. */
 export const liveSalesOver = (product, now) => sql`
@@ -11,28 +11,31 @@ export const liveSalesOver = (product, now) => sql`
     and (sale.whole_shop
       or sale.category_ids && (select path from categories where id = ${raw(product)}.category_id))`;
 
-/** Whether the row `covered` is a listed product in the reach of a sale, whatever its price. */
-const isListedInSale = (deal) => sql`
-  ${deal}.is_sale and covered.business_id = ${deal}.business_id and ${checkedInTurn([
-    sql`(${deal}.whole_shop
-      or covered.category_id in (select id from categories where path && ${deal}.category_ids))`,
-    productIsListed('covered'),
-  ])}`;
+/** Follows `from`: the listed rows `covered` of a table that a sale reaches, whatever their price. */
+const listedInSale = (table, deal) => sql`
+  (
+    select * from ${raw(table)} where business_id = ${deal}.business_id and ${deal}.whole_shop
+    union all
+    select * from ${raw(table)}
+    where business_id = ${deal}.business_id and ${deal}.is_sale and not ${deal}.whole_shop
+      and category_id = any (array(select id from categories where path && ${deal}.category_ids))
+  ) covered
+  where ${checkedInTurn([productIsListed('covered')])}`;
 
 /**
- * Selects a deal's listed products. A discount passes over a price on request. `offer_vt` is what
- * a set price or multi-buy asks for each.
+ * Selects a deal's listed products, with those that it names in order of merit. A discount passes
+ * over a price on request. `offer_vt` is what a set price or multi-buy asks for each.
  */
 export function listedProductsOf(alias) {
   const deal = raw(alias);
   return sql`
-    select covered.*, least(set_price_vt, bundle_price_vt::float / bundle_qty) as offer_vt
-    from deal_products link,
-      lateral (select * from products where id = link.product_id ${AS_WRITTEN}) covered
-    where link.deal_id = ${deal}.id and ${checkedInTurn([productIsListed('covered')])}
-      and (covered.price_vt is not null or not ${deal}.has_discount)
+    select covered.*, offer_vt
+    from (
+      select * from deal_prices where deal_id = ${deal}.id order by merit, product_id ${READ_IN_PART}
+    ) link, lateral (select * from products where id = link.product_id ${AS_WRITTEN}) covered
+    where ${checkedInTurn([productIsListed('covered')])}
     union all
-    select *, null from products covered where ${isListedInSale(deal)} and price_vt is not null`;
+    select *, null from ${listedInSale('products', deal)} and price_vt is not null`;
 }
 
 /** Selects how many `products` `listedProductsOf` has, as rows to be summed, each with its `category_id`. */
@@ -43,8 +46,8 @@ export function listedCountsOf(alias) {
     where business_id = ${deal}.business_id and deal_id = ${deal}.id
       and ${checkedInTurn([productIsListed('covered')])}
     union all
-    select category_id, products from product_counts covered
-    where ${isListedInSale(deal)} and deal_id is null and priced`;
+    select category_id, products from ${listedInSale('product_counts', deal)}
+      and deal_id is null and priced`;
 }
 
 export const listedProductCount = (deal) =>

@@ -4,16 +4,16 @@ import sql from 'sql-template-tag';
 import { listedProductsOf } from '../catalog/dealCover.js';
 import { findListedProducts } from '../catalog/products.js';
 
-// A sale may cover 100,000 products, all at one percentage, so only this many are weighed.
-const MOST_WEIGHED = 500;
+// More are weighed than are shown, so that the variants of one group do not take every place.
+const WEIGHED_FOR_EACH = 30;
+const MOST_SPARES = 500;
 
-// `share_paid` only puts them in order. What they cost is for `priceAt` to say.
+const HAS_PHOTO = sql`
+  image_urls <> '{}' or (
+    select summary ->> 'imageUrl' from group_summaries where group_id = p.group_id) is not null`;
+
 const SELECT_MERITS = sql`
-  select id, group_id, featured, price_vt, stock is not distinct from 0 as sold_out,
-    least(price_vt, offer_vt) / nullif(price_vt, 0) as share_paid,
-    image_urls <> '{}' or exists (
-      select from group_summaries where group_id = p.group_id and summary ->> 'imageUrl' is not null
-    ) as has_photo
+  select id, group_id, merit_of(price_vt, offer_vt, stock, featured, ${HAS_PHOTO}) as merit
   from (${listedProductsOf('d')}) p`;
 
 /** Selects the merits of a deal's first `count` products, and of a sale's picks and photos too. */
@@ -27,12 +27,11 @@ function weigh(count) {
     union ${among(sql`select id from products where image_urls <> '{}'`)}`;
 }
 
-/** Those in stock first, and one of each group before its other variants. Then photos and savings. */
+/** By merit, but among those in stock that cost less, one of each group precedes its other variants. */
 const bestIdsOf = (most) => sql`
-  select id from (${weigh(Math.max(most, MOST_WEIGHED))}) weighed
-  order by sold_out, share_paid < 1 is not true,
-    row_number() over (partition by coalesce(group_id, -id) order by sold_out, share_paid, id) > 1,
-    has_photo desc, share_paid, featured desc, price_vt desc nulls last, id
+  select id from (${weigh(Math.min(WEIGHED_FOR_EACH * most, most + MOST_SPARES))}) weighed
+  order by merit[:2],
+    row_number() over (partition by coalesce(group_id, id) order by merit[:4], id) > 1, merit, id
   limit ${most}`;
 
 /** For each of `deals`, its `most` best listed products, priced as of `at`. */
