@@ -99,9 +99,9 @@ const CATALOGS = [
 
 /** The ways of listing that a spy on the database has seen. */
 function waysSeenBy({ mock }) {
-  const wayOf = ({ arguments: [{ text = '' }] }) =>
-    text.includes('page (product_id)') ? 'memory' : (/(\w+) = run\.id/.exec(text)?.[1] ?? []);
-  return [...new Set(mock.calls.flatMap(wayOf))];
+  const wayOf = ({ arguments: [{ text = '' }] }) => /(\w+) = run\.id/.exec(text)?.[1] ?? [];
+  const ways = new Set(mock.calls.flatMap(wayOf));
+  return ways.size > 0 ? [...ways] : ['memory'];
 }
 
 for (const [{ id }, query, isWanted, ...ways] of CATALOGS) {

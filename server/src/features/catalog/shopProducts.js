@@ -1,5 +1,7 @@
-import sql, { empty } from 'sql-template-tag';
-import { readPageByPrice } from '../search/resultPage.js';
+import sql from 'sql-template-tag';
+import { shelvesUnder } from '../search/categoryFilter.js';
+import { productsAt } from '../search/productsAt.js';
+import { pickPageByPrice } from '../search/resultPage.js';
 import { productIsSwitchedOn, shopIdIsListed } from './listing.js';
 import { bigint, moment } from './lists/fragments.js';
 import { byName, byPrice } from './lists/orders.js';
@@ -7,57 +9,46 @@ import { readProductPage } from './lists/page.js';
 import { readLiveSales, siftingFor } from './lists/sales.js';
 import { andVariantOnDeal, productColumns, toListItem } from './products.js';
 
-// A pick with a cheaper variant is shown as itself, since its price is not its group's "from".
-const AND_IS_UNDERCUT = sql`, exists (
-  select from products other
-  where other.group_id = p.group_id and not other.featured and ${productIsSwitchedOn('other')}
-    and other.price_vt is not null and (other.price_vt < p.price_vt) is not false
-) as is_undercut`;
-
-function readFromTables(db, list, { sort, language, inStock }, sales) {
+async function readFromTables(db, list, sales) {
+  const { shopId, sort, language, inStock, grouped, now } = list;
   const sifting = siftingFor(sales, list);
-  return readProductPage(db, {
+  const { items, nextCursor } = await readProductPage(db, {
     ...list,
+    columns: sql`${productColumns(moment(now), bigint(shopId))} ${andVariantOnDeal(grouped, moment(now))}`,
     order: sort === 'name' ? byName(language) : byPrice(sort),
     deal: sifting ? undefined : list.deal,
     onlyInCategoryIds: sifting?.categoryIds,
-    shopCheck: shopIdIsListed(bigint(list.shopId)),
+    shopCheck: shopIdIsListed(bigint(shopId)),
     checks: [inStock && sql`i.in_stock`, sifting?.check, productIsSwitchedOn('i')],
   });
+  return { items: items.map((row) => toListItem(row, now, grouped)), nextCursor };
 }
 
-async function readFromMemory({ db, searchIndex }, list, { sort, inStock }) {
-  const { shopId, categoryId, featured } = list;
-  const index = await searchIndex.current(shopId);
-  const { products } = index;
-  const isWanted = ({ categories }) =>
-    !categoryId || categories.some(({ id }) => id === categoryId);
-  return readPageByPrice(db, index, {
+function pickFromMemory(index, list) {
+  const { shopId, categoryId, now } = list;
+  const { items, nextCursor } = pickPageByPrice(index, {
     ...list,
-    sort,
     sight: { shopId },
-    shelves: new Set(index.shelves.ofShop(shopId).filter(isWanted)),
-    passes: (slot) =>
-      (!inStock || products.inStock[slot]) && (!featured || products.featured[slot]),
+    shelves: categoryId && shelvesUnder(index, shopId, categoryId),
   });
+  return { items: items.map(productsAt(now, index).listItemOf), nextCursor };
 }
+
+/** A pick with a cheaper variant is shown as itself, since its price is not its group's "from". */
+const asPick = (item) =>
+  (item.group?.lowestUnpickedVt ?? Infinity) < (item.priceVt ?? Infinity)
+    ? { ...item, standsForGroup: undefined, variantOnDeal: undefined }
+    : item;
 
 /** A page of a shop's catalog as of `now`. `query` is what `catalogQuery` gives. */
-export async function readShopProducts(services, shopId, query, now) {
-  const { category: categoryId, deal, featured, grouped, sort, cursor, limit } = query;
-  const columns = sql`
-    ${productColumns(moment(now), bigint(shopId))} ${andVariantOnDeal(grouped, moment(now))}
-    ${featured ? AND_IS_UNDERCUT : empty}`;
-  const list = { columns, shopId, categoryId, deal, featured, grouped, now, cursor, limit };
-  const isByPrice = sort !== 'name';
-  const sales = isByPrice || deal ? await readLiveSales(services.db, shopId, now) : [];
+export async function readShopProducts({ db, searchIndex }, shopId, query, now) {
+  const list = { ...query, shopId, categoryId: query.category, now };
+  const isByPrice = list.sort !== 'name';
+  const sales = isByPrice || list.deal ? await readLiveSales(db, shopId, now) : [];
   // No table holds a sale's prices, so none has them in order.
-  const { items, nextCursor } =
+  const page =
     isByPrice && sales.length > 0
-      ? await readFromMemory(services, list, query)
-      : await readFromTables(services.db, list, query, sales);
-  return {
-    items: items.map((row) => toListItem(row, now, grouped && !row.isUndercut)),
-    nextCursor,
-  };
+      ? await searchIndex.readCurrent(shopId, (index) => pickFromMemory(index, list))
+      : await readFromTables(db, list, sales);
+  return list.featured ? { ...page, items: page.items.map(asPick) } : page;
 }

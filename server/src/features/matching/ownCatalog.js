@@ -38,7 +38,6 @@ export async function findProductsToOffer({ searchIndex }, shopId, text, now) {
   const { items } = pickResultPage(index, {
     text,
     sight: { shopId, withUnlisted: true },
-    passes: () => true,
     sort: 'relevance',
     nearFollowsFull: true,
     limit: MOST_FOUND,

@@ -7,7 +7,7 @@ const under = (shelves, isWanted) =>
   new Set(shelves.filter(({ categories }) => categories.some(isWanted)));
 
 /** The shelves of one of a shop's categories, and of those below it. */
-const shelvesUnder = (index, shopId, categoryId) =>
+export const shelvesUnder = (index, shopId, categoryId) =>
   under(index.shelves.ofShop(shopId), ({ id }) => id === categoryId);
 
 /** A name stands for its translations too: the trade's, and those that any shop has paired it with. */

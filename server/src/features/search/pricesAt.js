@@ -23,11 +23,12 @@ export function pricesAt(now, { products, shelves: { shops } }) {
   const liveById = new Map();
   /** An offer may be read a moment before its deal is. */
   function liveDealOf(slot, { dealId }) {
-    if (!liveById.has(dealId)) {
+    let live = liveById.get(dealId);
+    if (live === undefined) {
       const deal = shops.get(shelf[slot].shopId).deals.get(dealId);
-      liveById.set(dealId, deal && isLive(deal) ? deal : undefined);
+      liveById.set(dealId, (live = deal && isLive(deal) ? deal : null));
     }
-    return liveById.get(dealId);
+    return live;
   }
   const liveOffers = (slot) => offers[slot]?.filter((offer) => liveDealOf(slot, offer)) ?? NONE;
 
@@ -45,7 +46,9 @@ export function pricesAt(now, { products, shelves: { shops } }) {
   return {
     payableVt(slot) {
       let price = salesOver(slot).best?.payableOf(priceVt[slot]) ?? regularPayableVt[slot];
-      for (const { payableVt } of liveOffers(slot)) price = Math.min(price, payableVt);
+      if (!offers[slot]) return price;
+      for (const offer of offers[slot])
+        if (offer.payableVt < price && liveDealOf(slot, offer)) price = offer.payableVt;
       return price;
     },
 
@@ -57,10 +60,5 @@ export function pricesAt(now, { products, shelves: { shops } }) {
     ownDeals: (slot) => liveOffers(slot).map((offer) => asShown(liveDealOf(slot, offer), offer)),
 
     sales: (slot) => salesOver(slot).live.map((sale) => asShown(sale)),
-
-    /** The most that any shop's sale takes off, in percent. */
-    deepestSale: () =>
-      maxBy([...shops.values()].flatMap(({ sales }) => sales).filter(isLive), 'percentOff')
-        ?.percentOff ?? 0,
   };
 }

@@ -12,7 +12,7 @@ function pageOf(index, shopId, query, now) {
     sight: { shopId },
     shelves: category ? shelvesOfCategory(index, category, shopId) : undefined,
     deal,
-    passes: (slot) => !inStock || index.products.inStock[slot],
+    inStock,
     sort,
     grouped,
     nearFollowsFull: sort === 'relevance',

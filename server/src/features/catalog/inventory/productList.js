@@ -1,10 +1,10 @@
 import keyBy from 'lodash/keyBy.js';
 import sql from 'sql-template-tag';
-import { readResultPage } from '../../search/resultPage.js';
+import { pickResultPage } from '../../search/resultPage.js';
 import { moment } from '../lists/fragments.js';
 import { byName, byPrice } from '../lists/orders.js';
 import { readProductPage } from '../lists/page.js';
-import { andVariantOnDeal, liveDealsColumn } from '../products.js';
+import { andVariantOnDeal, liveDealsColumn, readProductRows } from '../products.js';
 import { readByColumn } from './columnPage.js';
 import { checksOf, findFewIds, findShownIds, passesFilters } from './productFilters.js';
 import { ownProductColumns } from './products.js';
@@ -46,18 +46,19 @@ async function readSorted(db, shopId, query, now) {
 async function readByRelevance({ db, searchIndex }, shopId, query, now) {
   const { q, ids, grouped, cursor, limit } = query;
   const index = await searchIndex.current(shopId);
-  const passing = new Set(ids.map(Number));
-  return readResultPage(db, index, {
+  const page = pickResultPage(index, {
     text: q,
     sight: { shopId, withUnlisted: true },
-    passes: (slot) => passing.has(index.products.id[slot]),
+    ids: new Set(ids.map(Number)),
     sort: 'relevance',
     grouped,
-    columns: columnsOf(grouped, now),
     now,
     cursor,
     limit,
   });
+  // The index lacks what only owners see. A product that was deleted a moment ago is left out.
+  const shownIds = page.items.map(({ slot }) => index.products.id[slot]);
+  return { ...page, items: await readProductRows(db, shownIds, columnsOf(grouped, now)) };
 }
 
 /** By group id, the `variants` of each row that stands for several products. */

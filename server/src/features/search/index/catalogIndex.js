@@ -3,7 +3,6 @@ import { keysOf } from '@lukluk/domain/names/compareMeasures';
 import { readNames } from '@lukluk/domain/names/compareNames';
 import { isNamedAfterAnother } from '@lukluk/domain/names/goods';
 import { remembering } from '@lukluk/domain/names/remember';
-import minBy from 'lodash/minBy.js';
 import pull from 'lodash/pull.js';
 import { SHOWN_FIELDS } from '../../catalog/products.js';
 import { createPostings, PLACE } from './postings.js';
@@ -49,15 +48,7 @@ const KEPT_AS_READ = [
   'offers',
   'wordingHash',
 ];
-const WORKED_OUT = [
-  'id',
-  'shelf',
-  'group',
-  'nameLength',
-  'isNamesake',
-  'lowestOfferedVt',
-  'shuffle',
-];
+const WORKED_OUT = ['id', 'shelf', 'group', 'nameLength', 'isNamesake'];
 
 export function createCatalogIndex() {
   const vocabulary = createVocabulary();
@@ -105,6 +96,7 @@ export function createCatalogIndex() {
     const slot = slotsById.get(id);
     if (!slotsById.delete(id)) return;
     products.shelf[slot].slots.delete(slot);
+    products.shelf[slot].runs.clear();
     products.shelf[slot] = null;
     pull(products.group[slot]?.slots, slot);
   }
@@ -126,10 +118,8 @@ export function createCatalogIndex() {
     slotsById.set(id, slot);
     products.shelf[slot] = shelves.shelfFor(row);
     products.shelf[slot].slots.add(slot);
+    products.shelf[slot].runs.clear();
     products.group[slot] = row.groupId && joinGroup(slot, row);
-    products.shuffle[slot] = shuffled(Number(row.groupId ?? id));
-    products.lowestOfferedVt[slot] =
-      minBy(row.offers, 'payableVt')?.payableVt ?? row.regularPayableVt;
     for (const field of KEPT_AS_READ) products[field][slot] = row[field];
   }
 

@@ -5,6 +5,7 @@ import { withVat } from '@lukluk/domain/money/vat';
 import { stemOf } from '@lukluk/domain/names/stems';
 import { fold, wordsOf } from '@lukluk/domain/text/fold';
 import keyBy from 'lodash/keyBy.js';
+import sortBy from 'lodash/sortBy.js';
 import { keyIn, piecesOf, spellingsOf } from './spellings.js';
 
 /**
@@ -16,6 +17,7 @@ import { keyIn, piecesOf, spellingsOf } from './spellings.js';
  * @property {string[]} stems of those categories' names
  * @property {object[]} sales those that cover it, each with `payableOf(priceVt)`
  * @property {Set<number>} slots
+ * @property {Map<string, object>} runs those in the orders lately asked for. Any change clears it.
  */
 
 /** What the spellings of one category's name share. */
@@ -55,7 +57,7 @@ export function createShelves(vocabulary) {
         id,
         summary: null,
         deals: new Map(),
-        sales: [],
+        dealsChangeAt: [],
         stems: [],
         shelves: new Map(),
       });
@@ -76,6 +78,7 @@ export function createShelves(vocabulary) {
         stems: [],
         sales: [],
         slots: new Set(),
+        runs: new Map(),
       });
     return shelves.get(key);
   }
@@ -83,7 +86,7 @@ export function createShelves(vocabulary) {
   const ofShop = (shopId) => [...(shops.get(shopId)?.shelves.values() ?? [])];
 
   return {
-    /** By id, each shop's `summary`, its `deals` by id, and those of them that are `sales`. */
+    /** By id, each shop's `summary`, its `deals` by id, and in order the moments that they change at. */
     shops,
     shelfFor,
     ofShop,
@@ -95,7 +98,12 @@ export function createShelves(vocabulary) {
     setShop(shopId, { summary = shopWith(shopId).summary, shelves: rows, deals }) {
       const sales = deals.filter(({ isSale }) => isSale).map((sale) => withPrices(sale, summary));
       const shop = shopWith(shopId);
-      Object.assign(shop, { summary, sales, deals: new Map(deals.map((deal) => [deal.id, deal])) });
+      const moments = deals.flatMap(({ startsAt, endsAt }) => [startsAt, endsAt]).map(Date.parse);
+      Object.assign(shop, {
+        summary,
+        dealsChangeAt: sortBy(moments),
+        deals: new Map(deals.map((deal) => [deal.id, deal])),
+      });
       refile(byShopStem, shop, stemsIn([summary?.name]));
       const categories = keyBy(
         rows.map(({ categoryId: id, nameEn, nameFr }) => {
@@ -106,7 +114,7 @@ export function createShelves(vocabulary) {
         'id',
       );
       // The shelves of a deleted category have no row, and must not keep its names.
-      for (const shelf of ofShop(shopId)) shelf.categories = [];
+      for (const shelf of ofShop(shopId)) Object.assign(shelf, { categories: [], runs: new Map() });
       for (const row of rows) {
         const shelf = shelfFor(row);
         shelf.listed = row.listed;
