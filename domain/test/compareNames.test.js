@@ -36,6 +36,11 @@ test('no near miss is sure', () => {
   assert.deepEqual(pairsIn('near-misses').filter(isSure), []);
 });
 
+test('what differs is said in the language of the wanted name', () => {
+  const { differences } = compare('gloves', 'Rubber work gloves // Gants de travail en caoutchouc');
+  assert.deepEqual(differences, [{ kind: 'word', wanted: null, offered: 'Rubber work' }]);
+});
+
 test('a verdict says what differs, in the words of each name', () => {
   const examples = [
     ['White paint 4 L', 'Green paint 4 L', 'likely', 'word', 'White', 'Green'],

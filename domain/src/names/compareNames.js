@@ -58,6 +58,14 @@ function objectionsOf(pair, wantedNames, offeredNames) {
   );
 }
 
+const kindsOf = ({ differences }) => differences.map(({ kind }) => kind).join();
+
+/** The pair that says the same as the best in the language of the wanted name, if there is one. */
+const inOwnLanguage = (best, others) =>
+  isOneLanguage(best)
+    ? best
+    : (others.find((pair) => isOneLanguage(pair) && kindsOf(pair) === kindsOf(best)) ?? best);
+
 function fitOf(best, sizes, differences) {
   if (differences.length === 0 && best.wording >= LEAST_RELATED) return 'sure';
   const has = (list, kind) => list.some((difference) => difference.kind === kind);
@@ -105,7 +113,7 @@ export function judgeNames(wantedNames, offeredNames) {
 
   const wordDifferences =
     best.differences.length > 0
-      ? best.differences
+      ? inOwnLanguage(best, others).differences
       : [...others, ...crossed.map(compare)]
           .flatMap((pair) => objectionsOf(pair, wantedNames, offeredNames))
           .slice(0, 1);
