@@ -41,7 +41,7 @@ export const CatalogLead = memo(function CatalogLead({
 }) {
   const { t } = useTranslation('storefront');
   const nameOf = useNameOf();
-  const { filters, onFilter } = list;
+  const { shop, filters, onFilter } = list;
   const category = categories.find(({ id }) => id === filters.category);
   const title = category ? nameOf(category) : t(titleKeyOf(filters));
   const level = categoryLevel(categories, filters.category);
@@ -64,6 +64,7 @@ export const CatalogLead = memo(function CatalogLead({
             level={level}
             categoryId={filters.category}
             width={width}
+            isCrowded={Boolean(shop.coverUrl) && shop.activeDeals > 0}
             onChoose={choose}
           />
         )}

@@ -94,7 +94,7 @@ export const ShopHeader = memo(function ShopHeader({ shop, hasBack }) {
 
 const useStyles = makeStyles(({ colors, space }) => ({
   narrow: { paddingTop: 6, paddingBottom: 9, paddingHorizontal: space.lg },
-  lone: { marginRight: -space.md },
+  lone: { marginLeft: -space.sm, marginRight: -space.lg },
   back: { marginLeft: -space.lg, marginRight: -space.xs },
   tight: { gap: 10 },
   links: { justifyContent: 'space-evenly', backgroundColor: colors.brandVeil },

@@ -101,16 +101,17 @@ function WideRow({ width, isPill, ...tiles }) {
 
 /**
  * A `level` of a shop's categories, from `categoryLevel`. Once one is chosen, they shrink to pills
- * and leave the room to its products. The chosen one leads back up.
+ * and leave the room to its products, as they do on a phone whose first screen `isCrowded`. The
+ * chosen one leads back up.
  */
-export function CategoryTiles({ width, ...tiles }) {
+export function CategoryTiles({ width, isCrowded, ...tiles }) {
   const { isWide } = useLayout();
   const { level, categoryId } = tiles;
   if (level.choices.length === 0) return null;
   return isWide ? (
     <WideRow {...tiles} isPill={Boolean(categoryId)} width={width} />
   ) : (
-    <Strip key={level.trail.at(-1)?.id} {...tiles} isPill={Boolean(categoryId)} />
+    <Strip key={level.trail.at(-1)?.id} {...tiles} isPill={Boolean(categoryId) || isCrowded} />
   );
 }
 
