@@ -137,6 +137,30 @@ test('a long reply has twelve lines in view, takes extras and remembers “whole
   await expect(field(desk, 'Unit price: Threading')).toHaveValue('300');
 });
 
+test('the oldest request leads to the next oldest, which warns of no stock and a late line', async ({
+  server,
+  pageFor,
+}) => {
+  server.clock.runFrom('2027-01-09T00:00:00Z');
+  const shop = await createShop(server);
+  const hammers = [lineFor(await addProduct(shop))];
+  await addProduct(shop, { nameEn: 'Ladder', stock: 0 });
+  const shopper = await createUser(server);
+  const oldest = await requestQuote(shopper, shop, hammers);
+  await requestQuote(shopper, shop, [{ name: 'ladder', qty: 1 }], { neededBy: '2027-01-15' });
+  await requestQuote(shopper, shop, [{ name: 'Nails', qty: 1 }]);
+
+  const desk = await pageFor(shop.owner, COMPUTER);
+  await desk.goto(`/business/${shop.id}/quotes/${oldest.id}`);
+  await expect(desk.getByRole('columnheader', { name: 'Price ex VAT' })).toBeVisible();
+  await button(desk, 'Send, and open the next').click();
+  await button(desk, 'Take Ladder · Out of stock').click();
+  await field(desk, 'Days until ready: ladder').fill('7');
+  await expect(desk.getByText('Later than they need it')).toBeVisible();
+  await field(desk, 'Days until ready: ladder').fill('6');
+  await expect(desk.getByText('Later than they need it')).toBeHidden();
+});
+
 test('on a tablet the table fits a thumb, and shows units and grouped prices', async ({
   server,
   pageFor,

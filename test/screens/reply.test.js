@@ -61,15 +61,22 @@ describe('a reply on a phone', () => {
     });
   });
 
-  it('takes all the sure matches in one press', async () => {
+  it('takes all the sure matches in one press, but not one that is sold out', async () => {
     const { api, request } = await apiAskedFor(
       { name: 'claw hammer', qty: 1 },
       { name: 'ladder', qty: 1 },
+      { name: 'Claw hammer', qty: 2 },
     );
     const { press, send } = await openReply(api);
     await press('Take 2 sure matches');
+    await press('Send quotation');
+    await press('Mark it not available');
     await send();
-    expect(request.quotation.lines).toMatchObject([{ productId: '1' }, { productId: '2' }]);
+    expect(request.quotation.lines).toMatchObject([
+      { productId: '1' },
+      { available: false },
+      { productId: '1' },
+    ]);
   });
 
   it('marks what has no price as not available in one press, and goes on to the next', async () => {
@@ -77,7 +84,7 @@ describe('a reply on a phone', () => {
       HAMMERS,
       { name: 'Chalk', qty: 1 },
       { name: 'Sand', qty: 1 },
-      { name: 'ladder', qty: 1 },
+      { name: 'claw hammer', qty: 1 },
     );
     const body = {
       businessId: '1',

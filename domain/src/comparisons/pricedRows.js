@@ -1,7 +1,6 @@
 import { lineAmount, totalsOfGoods } from '../money/pricing.js';
 import { withPackInName } from '../names/unitPacks.js';
-import { daysUntil } from '../time/days.js';
-import { fromShopTime } from '../time/shopTime.js';
+import { daysToSpareFor } from '../quotes/waiting.js';
 
 /**
  * @typedef {object} Cell What one offer makes of one row.
@@ -84,10 +83,7 @@ function markLowest(cells) {
 export function priceRows({ rows, requests, neededBy }, openIds, now) {
   const columns = requests.map((request) => ({
     request,
-    // A wait runs from the day of ordering. What is ready now is never late.
-    daysToSpare: neededBy
-      ? Math.max(0, daysUntil(fromShopTime(neededBy, request.shop.timezone), now))
-      : Infinity,
+    daysToSpare: daysToSpareFor({ neededBy, shop: request.shop }, now),
   }));
   const entriesById = new Map();
   for (const { request, daysToSpare } of columns) {

@@ -32,14 +32,14 @@ function Stock({ line: { stock, isShort } }) {
 }
 
 /** What only some lines have, under their figures. */
-function Remarks({ line: { endedDeal, errors, titleOf }, values }) {
+function Remarks({ line: { isLate, endedDeal, errors, titleOf }, values }) {
   const { t, i18n } = useTranslation('desk');
   const styles = useStyles();
   const faults = Object.entries(errors);
   const remarks = detailRemarks(i18n.language, readDetails(values)).filter(
     ({ name }) => !(name in columns),
   );
-  if (remarks.length === 0 && !endedDeal && faults.length === 0) return null;
+  if (remarks.length === 0 && !isLate && !endedDeal && faults.length === 0) return null;
   return (
     <View role="cell" style={styles.remarks}>
       {remarks.map(({ name, text }) => (
@@ -47,6 +47,11 @@ function Remarks({ line: { endedDeal, errors, titleOf }, values }) {
           {text}
         </Text>
       ))}
+      {isLate && (
+        <Text variant="small" color="warning" align="right">
+          {t('line.late')}
+        </Text>
+      )}
       {endedDeal && (
         <Row wrap>
           <Text variant="small" color="dealText">

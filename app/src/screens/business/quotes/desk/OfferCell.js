@@ -26,9 +26,12 @@ function BestMatch({ row: { index, matches, actions, inputs } }) {
   const name = useLineName()(offer);
   // What the product's name only adds is there to read in it.
   const unmet = matches[0].differences.filter(({ wanted }) => wanted);
-  const differences = differencesText(useLanguage(), unmet);
+  const warning = dotted(
+    differencesText(useLanguage(), unmet),
+    matches[0].stock === 0 && t('storefront:stock.out'),
+  );
   const price = offer.unitPriceVt === null ? t('search.noPrice') : formatVatu(offer.unitPriceVt);
-  const details = differences || price;
+  const details = warning || price;
   function take() {
     actions.offer(index, offer);
     inputs.focusSoon(index, 'unitPriceVt');
@@ -45,7 +48,7 @@ function BestMatch({ row: { index, matches, actions, inputs } }) {
         <Text variant="label" color="brandText">
           {name}
         </Text>
-        <Text variant="small" color={differences ? 'warning' : 'muted'}>
+        <Text variant="small" color={warning ? 'warning' : 'muted'}>
           {details}
         </Text>
       </Stack>

@@ -37,6 +37,7 @@ function Heading({ row: { values, requested }, line }) {
     line.badge,
     line.isUnmatched && { label: t('line.byName') },
     line.isShort && { tone: 'warning', label: stock },
+    line.isLate && { tone: 'danger', label: t('line.late') },
   ].filter(Boolean);
   return (
     <Stack gap="xxs" grow>

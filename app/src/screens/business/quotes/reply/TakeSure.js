@@ -5,14 +5,16 @@ import { useOwnMatches } from '../../../../services/inbox';
 import { isUnpriced, offerOnLine } from './lineValues';
 import { offerOfProduct } from './offers';
 
-/** The `count` of unanswered lines, asked for by name, that have a sure match. `take` answers them. */
+const needsNoLook = (match) => match?.fit === 'sure' && match.stock !== 0;
+
+/** The `count` of unanswered lines, asked for by name, with a sure match that is not sold out. */
 export function useSureMatches(request, { values: { lines }, setFieldValue }) {
   const matched = useOwnMatches(request).data;
   const best = useMemo(
     () => new Map(matched?.map(({ lineId, matches }) => [lineId, matches[0]])),
     [matched],
   );
-  const isSure = (line) => best.get(line.id)?.fit === 'sure' && !line.item && isUnpriced(line);
+  const isSure = (line) => needsNoLook(best.get(line.id)) && !line.item && isUnpriced(line);
   const answer = (line, index) =>
     isSure(line)
       ? offerOnLine(line, request.lines[index], offerOfProduct(best.get(line.id)))

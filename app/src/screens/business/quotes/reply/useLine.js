@@ -8,8 +8,11 @@ import { useLineName } from '../../../../components/quotes/hooks';
 import { useErrorText } from '../../../../i18n/errorText';
 import { isInstead, readLine } from './lineValues';
 
+const fallsShort = (stock, { qty }) => stock !== null && stock < (quantity.safeParse(qty).data ?? 1);
+
 /** What a row of the table and a phone's card both make of a ReplyRow. */
-export function useLine({ index, values, requested, product, faults, actions, inputs }) {
+export function useLine(row) {
+  const { index, values, requested, product, daysToSpare, faults, actions, inputs } = row;
   const { t } = useTranslation('desk');
   const errorText = useErrorText('quotes');
   const nameOf = useLineName();
@@ -37,7 +40,8 @@ export function useLine({ index, values, requested, product, faults, actions, in
       savingVt && t('quotes:remarks.saving', { saving: savingVt }),
     ),
     stock,
-    isShort: stock !== null && stock < (quantity.safeParse(values.qty).data ?? 1),
+    isShort: fallsShort(stock, values),
+    isLate: available && Number(values.readyInDays) > daysToSpare,
     amountVt: figures && lineAmount(figures),
     endedDeal: available &&
       !values.item &&

@@ -1,5 +1,6 @@
 import { dotted } from '@lukluk/domain/catalog/wording';
 import { MAX_EXTRAS } from '@lukluk/domain/quotes/limits';
+import { daysToSpareFor } from '@lukluk/domain/quotes/waiting';
 import { detailRemarks } from '@lukluk/domain/quotes/wording';
 import keyBy from 'lodash/keyBy';
 import { useMemo } from 'react';
@@ -8,6 +9,7 @@ import { useNameOf } from '../../../../components/catalog/hooks';
 import { useFieldTraits } from '../../../../components/form';
 import { sumText } from '../../../../components/quotes/RequestLine';
 import { useOwnMatches, useReplyFacts } from '../../../../services/inbox';
+import { serverNow } from '../../../../stores/serverClock';
 import { editLine, extraLine, offerOnLine, readDetails, readLine } from './lineValues';
 import { allLines } from './replyValues';
 import { useLineFaults, useLineInputs } from './useLineInputs';
@@ -19,6 +21,7 @@ import { useLineFaults, useLineInputs } from './useLineInputs';
  * @property {object} [requested] an extra has none
  * @property {object} [product] today's stock and price of what is offered
  * @property {object[]} [matches] for a line asked for by name
+ * @property {number} daysToSpare before the shopper needs it
  * @property {object} [faults] by field
  * @property {object} actions
  * @property {object} inputs
@@ -82,6 +85,7 @@ export function useReplyLines(request, form) {
   }, [matched, facts]);
   const matchedLines = useMemo(() => keyBy(matched, 'lineId'), [matched]);
   const faults = useLineFaults(form);
+  const daysToSpare = daysToSpareFor(request, serverNow());
   const rows = allLines(form.values).map((values, index) => {
     const requested = request.lines[index];
     return {
@@ -90,6 +94,7 @@ export function useReplyLines(request, form) {
       requested,
       product: products[(values.item ?? requested).productId] ?? values.product,
       matches: matchedLines[values.id]?.matches,
+      daysToSpare,
       faults: faults[index],
       actions,
       inputs,

@@ -15,11 +15,11 @@ export function useNextStep(request) {
   return isOpen ? 'reply' : 'mark';
 }
 
-/** The new request below this one in the inbox or, from the last, the one at the top. */
+/** The new request below this one in the inbox or else the one above it, which has waited longest. */
 export function useNextNew({ businessId, id }) {
   const { data = [] } = useInbox(businessId, { state: 'submitted' });
   const others = data.filter((other) => other.id !== id && other.state === 'submitted');
-  return others.find((other) => Number(other.id) < Number(id)) ?? others[0];
+  return others.find((other) => Number(other.id) < Number(id)) ?? others.at(-1);
 }
 
 export function ManagersOnly({ request }) {
