@@ -1,6 +1,6 @@
 // Lines of one row may be packs of different sizes, whose quantities cannot be compared as they are.
 import { compareMeasures } from '../names/compareMeasures.js';
-import { compareNames, readNames } from '../names/compareNames.js';
+import { judgeNames, readNames } from '../names/compareNames.js';
 import { packRatio, packsNeeded } from '../names/comparePacks.js';
 import { readMeasures } from '../names/readMeasures.js';
 import { onceForEach } from '../names/remember.js';
@@ -35,7 +35,7 @@ export const pairEdit = (row, other) => ({ type: 'pair', lineId: row.id, otherLi
  */
 export function pairingOf(row, other) {
   const [kept, joining] = keptFirst(row, other);
-  const isOtherSize = compareNames(readNames(kept), readNames(joining))?.fit === 'other_size';
+  const isOtherSize = judgeNames(readNames(kept), readNames(joining)).fit === 'other_size';
   const packEdits = (qty) =>
     joining.lineIds.map((lineId) => ({ type: 'setPacksNeeded', lineId, qty }));
   return {
