@@ -35,14 +35,14 @@ export function nextChangeText(language, { state, changesAt, daysAhead }) {
   return t('hours.opensOn', { weekday: formatShopTime(changesAt, 'weekday', language), time });
 }
 
-/** What stands beside a header's badge: today's hours, and the next change where they do not show it. */
+/** What stands beside a header's badge: today's hours, after the next opening of a closed shop. */
 export function hoursLines(language, status) {
   const t = stringsIn(language, 'storefront');
   const periods = periodsText(language, status.todayPeriods);
   const nextChange = nextChangeText(language, status);
   if (!periods) return [nextChange || t('shop.about')];
   const today = t('hours.today', { periods });
-  return status.state === 'closed' && status.daysAhead > 0 ? [nextChange, today] : [today];
+  return status.state === 'closed' ? [nextChange, today] : [today];
 }
 
 /** "1 250 VT", or "Price on request". */

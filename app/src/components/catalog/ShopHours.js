@@ -1,20 +1,33 @@
-import { hoursLines } from '@lukluk/domain/catalog/wording';
+import { dotted, hoursLines } from '@lukluk/domain/catalog/wording';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useLanguage } from '../../stores/preferences';
 import { TOUCH_SIZE } from '../../theme/tokens';
-import { Icon, Sheet, Text, Touchable } from '../kit';
+import { Icon, Sheet, Text, Touchable, useLayout } from '../kit';
 import { useOpeningStatus } from './hooks';
 import { OpenBadge } from './OpenBadge';
 import { ShopDetails } from './ShopDetails';
+
+const Line = ({ badge, text, isLast }) => (
+  <View style={styles.line}>
+    {badge}
+    <Text variant="small" color="onBrand" style={styles.text}>
+      {text}
+    </Text>
+    {isLast && <Icon name="chevron-down" size={14} color="onBrand" />}
+  </View>
+);
 
 /** A header's live status and today's hours. It opens the week's hours and the shop's details. */
 export function ShopHours({ shop }) {
   const { t } = useTranslation('storefront');
   const status = useOpeningStatus(shop);
   const language = useLanguage();
+  const { isWide } = useLayout();
   const [isOpen, setOpen] = useState(false);
+  const lines = hoursLines(language, status);
+  const [first, second] = isWide ? [dotted(...lines)] : lines;
   return (
     <>
       <Touchable
@@ -23,11 +36,8 @@ export function ShopHours({ shop }) {
         onPress={() => setOpen(true)}
         style={styles.hours}
       >
-        <OpenBadge status={status} />
-        <Text variant="small" color="onBrand" style={styles.line}>
-          {hoursLines(language, status).join('\n')}
-        </Text>
-        <Icon name="chevron-down" size={14} color="onBrand" />
+        <Line badge={<OpenBadge status={status} />} text={first} isLast={!second} />
+        {second && <Line text={second} isLast />}
       </Touchable>
       <Sheet visible={isOpen} title={shop.name} onClose={() => setOpen(false)}>
         <ShopDetails shop={shop} status={status} />
@@ -45,9 +55,8 @@ const styles = StyleSheet.create({
     marginBottom: -11,
     paddingVertical: 10,
     alignSelf: 'flex-start',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 5,
+    justifyContent: 'center',
   },
-  line: { flexShrink: 1 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 5 },
+  text: { flexShrink: 1 },
 });
