@@ -20,8 +20,8 @@ function Panel({ title, onClose, footer, scroll = true, children }) {
       <View
         style={[styles.panel, isWide ? styles.dialog : [styles.sheet, { paddingBottom: bottom }]]}
       >
-        <Row style={styles.header}>
-          <Text variant="heading" grow>
+        <Row align="flex-start" style={styles.header}>
+          <Text variant="heading" grow style={styles.title}>
             {title}
           </Text>
           <IconButton icon="close" label={t('actions.close')} onPress={onClose} />
@@ -69,13 +69,15 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
     borderTopLeftRadius: radius.xl,
     borderTopRightRadius: radius.xl,
   },
-  dialog: { borderRadius: radius.lg },
+  dialog: { borderRadius: radius.lg, borderWidth: 1, borderColor: colors.line },
   header: {
     paddingTop: space.md,
     paddingBottom: space.xs,
     paddingLeft: space.lg,
     paddingRight: space.sm,
   },
+  // Its first line is level with the Close button.
+  title: { paddingVertical: 10 },
   body: { gap: space.lg, padding: space.lg, paddingTop: space.xs },
   shrinking: { flexShrink: 1 },
   footer: { padding: space.lg, paddingTop: space.xs },

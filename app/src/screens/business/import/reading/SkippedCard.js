@@ -1,7 +1,7 @@
 import { OPTIONAL_ROWS, SKIPPED_ROWS } from '@lukluk/domain/imports/priceLists';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Section, Sheet, Text, Toggle } from '../../../../components/kit';
+import { Button, Card, Footnote, Section, Sheet, Stack, Text, Toggle } from '../../../../components/kit';
 import { toggled } from '../../../../utils/lists';
 import { RowList } from '../ReportRows';
 import { firstFew, rowName } from '../wording';
@@ -47,9 +47,10 @@ export function SkippedCard({
               onChange={() => onChoose({ includeRows: toggled(includeRows, kind.reason) })}
             />
           ) : (
-            <Text key={kind.reason} variant="label">
-              {titleOf(kind)}
-            </Text>
+            <Stack key={kind.reason} gap="xxs">
+<Text variant="label">{titleOf(kind)}</Text>
+<Footnote>{hintOf(kind)}</Footnote>
+</Stack>
           ),
         )}
       </Section>

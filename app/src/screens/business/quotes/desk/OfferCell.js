@@ -108,7 +108,7 @@ export function OfferCell({ row, line, onSearch }) {
       <Row wrap gap="xs">
         {line.badge && <Badge {...line.badge} />}
         {isInstead(values) ? (
-          <>
+          <Row gap="xs">
             <Footnote>{t('table.covers')}</Footnote>
             <FigureCell
               {...line.numberInput('covers')}
@@ -116,7 +116,7 @@ export function OfferCell({ row, line, onSearch }) {
               style={styles.covers}
             />
             <Footnote>{t('table.ofAsked', { qty: requested.qty })}</Footnote>
-          </>
+          </Row>
         ) : (
           <Footnote grow>{line.facts}</Footnote>
         )}
