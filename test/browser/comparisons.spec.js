@@ -165,8 +165,10 @@ test('ticked requests are compared, paired, trimmed and renamed', async ({ serve
 
   await button(page, 'More actions').click();
   await button(page, 'Rename').click();
-  await page.getByRole('textbox', { name: 'Name' }).fill('Church roof');
-  await button(sheet(page), 'Save').click();
+  const name = page.getByRole('textbox', { name: 'Name' });
+  await expect(name).toBeFocused();
+  await name.fill('Church roof');
+  await name.press('Enter');
   await button(page, 'Back').click();
   await expect(link(page, /Church roof.*2 of 2 shops replied/)).toBeVisible();
   await expectAccessible(page);

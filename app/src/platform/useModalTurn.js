@@ -1,2 +1,2 @@
-/** Only iOS makes one modal wait for another: see useModalTurn.ios.js. */
+/** Android makes no modal wait for another, as iOS and the web do. */
 export const useModalTurn = () => true;

@@ -33,7 +33,8 @@ function List({ listId, town, navigation }) {
     goTo('send');
   }
 
-  if (awaitsConfirmation(sending)) return <UnconfirmedStep list={list} shops={shops} sending={sending} />;
+  if (awaitsConfirmation(sending))
+    return <UnconfirmedStep list={list} shops={shops} sending={sending} />;
   const hasShopsToAsk = shops.ticked.length > 0 || !shops.areKnown || sending.isPending;
   return step === 'send' && list.items.length > 0 && hasShopsToAsk ? (
     <SendStep list={list} shops={shops} sending={sending} onChange={change} onBack={backToList} />

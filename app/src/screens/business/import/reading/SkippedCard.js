@@ -1,7 +1,16 @@
 import { OPTIONAL_ROWS, SKIPPED_ROWS } from '@lukluk/domain/imports/priceLists';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Footnote, Section, Sheet, Stack, Text, Toggle } from '../../../../components/kit';
+import {
+  Button,
+  Card,
+  Footnote,
+  Section,
+  Sheet,
+  Stack,
+  Text,
+  Toggle,
+} from '../../../../components/kit';
 import { toggled } from '../../../../utils/lists';
 import { RowList } from '../ReportRows';
 import { firstFew, rowName } from '../wording';
@@ -48,9 +57,9 @@ export function SkippedCard({
             />
           ) : (
             <Stack key={kind.reason} gap="xxs">
-<Text variant="label">{titleOf(kind)}</Text>
-<Footnote>{hintOf(kind)}</Footnote>
-</Stack>
+              <Text variant="label">{titleOf(kind)}</Text>
+              <Footnote>{hintOf(kind)}</Footnote>
+            </Stack>
           ),
         )}
       </Section>

@@ -8,7 +8,8 @@ import { useLineName } from '../../../../components/quotes/hooks';
 import { useErrorText } from '../../../../i18n/errorText';
 import { isInstead, readLine } from './lineValues';
 
-const fallsShort = (stock, { qty }) => stock !== null && stock < (quantity.safeParse(qty).data ?? 1);
+const fallsShort = (stock, { qty }) =>
+  stock !== null && stock < (quantity.safeParse(qty).data ?? 1);
 
 /** What a row of the table and a phone's card both make of a ReplyRow. */
 export function useLine(row) {

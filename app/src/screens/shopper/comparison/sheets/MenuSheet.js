@@ -86,7 +86,13 @@ export function RenameSheet({ onClose }) {
   return (
     <Sheet title={t('menu.rename')} footer={<SubmitButton form={form} />} onClose={onClose}>
       <Form form={form}>
-        <TextField name="name" label={t('name')} placeholder={t('namePlaceholder')} autoFocus onSubmitEditing={form.submitForm} />
+        <TextField
+          name="name"
+          label={t('name')}
+          placeholder={t('namePlaceholder')}
+          autoFocus
+          onSubmitEditing={form.submitForm}
+        />
       </Form>
     </Sheet>
   );

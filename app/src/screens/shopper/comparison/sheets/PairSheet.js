@@ -42,7 +42,12 @@ function PackCountSheet({ pairing: { kept, joining, edits }, onClose }) {
     <Sheet title={t('row.otherSize')} footer={<SubmitButton form={form} />} onClose={onClose}>
       <Text>{t('row.howMany', facts)}</Text>
       <Form form={form}>
-        <NumberField name="qty" label={t('row.quantity')} autoFocus onSubmitEditing={form.submitForm} />
+        <NumberField
+          name="qty"
+          label={t('row.quantity')}
+          autoFocus
+          onSubmitEditing={form.submitForm}
+        />
       </Form>
     </Sheet>
   );

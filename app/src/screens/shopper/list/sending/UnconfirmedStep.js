@@ -11,7 +11,11 @@ export function UnconfirmedStep({ list, shops: { findings }, sending }) {
   const { asks } = sending.unconfirmed.request;
   const known = asks.flatMap(({ request }) => findings.shops[request.businessId] ?? []);
   return (
-    <Screen title={list.name || t('untitled')} subtitle={t('quotes:items.count', { count: list.items.length })} width="narrow">
+    <Screen
+      title={list.name || t('untitled')}
+      subtitle={t('quotes:items.count', { count: list.items.length })}
+      width="narrow"
+    >
       {known.length > 0 && (
         <ListGroup>
           {known.map((shop) => (
