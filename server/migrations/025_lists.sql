@@ -43,14 +43,13 @@ return case when price is null then 2147483647 else round(
       then 1 + shop.vat_rate * 0.01 else 1 end
 ) end;
 
+-- It holds no price, so that new prices leave its indexes alone.
 create view fresh_product_index as
 select p.id as product_id, p.business_id, p.category_id, coalesce(p.group_id, p.id) as card_id,
-  payable_vt(p.price_vt, null, null, b) as regular_payable_vt,
   p.visible, p.stock is distinct from 0 as in_stock, p.featured,
   coalesce(keys.english, keys.french) collate "C" as sort_name_en,
   coalesce(keys.french, keys.english) collate "C" as sort_name_fr
 from products p
-join businesses b on b.id = p.business_id
 -- The offset has each key worked out once.
 cross join lateral (select sort_key_of(p.name_en), sort_key_of(p.name_fr) offset 0)
   keys (english, french);
@@ -113,9 +112,16 @@ create table card_index (
 );
 
 create view product_prices as
-select * from product_index i, lateral (
+select i.*, deal_id, starts_at, ends_at, regular_payable_vt,
+  coalesce(price.payable_vt, regular_payable_vt) as payable_vt
+from product_index i
+join businesses b on b.id = i.business_id
+cross join lateral (
+  select payable_vt(price_vt, null, null, b) from products where id = i.product_id offset 0
+) regular (regular_payable_vt)
+cross join lateral (
   select deal_id, starts_at, ends_at, payable_vt from deal_prices where product_id = i.product_id
-  union all select null, '-infinity', 'infinity', i.regular_payable_vt
+  union all select null, '-infinity', 'infinity', null
 ) price;
 
 create function fresh_cards(ids bigint[]) returns setof card_index language sql stable as $$

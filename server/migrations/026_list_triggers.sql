@@ -58,14 +58,16 @@ begin
   from fresh_product_index fresh
   where fresh.product_id = i.product_id and fresh.product_id = any (renamed_ids);
 
-  with fresh as materialized (
-    select product_id, category_id, card_id, regular_payable_vt, visible, in_stock, featured
+  with fresh as (
+    select product_id, category_id, card_id, visible, in_stock, featured
     from fresh_product_index where product_id = any (ids)
+    except
+    select product_id, category_id, card_id, visible, in_stock, featured
+    from product_index where product_id = any (ids)
   )
   update product_index i
-  set (product_id, category_id, card_id, regular_payable_vt, visible, in_stock, featured)
-    = row(fresh.*)
-  from fresh where fresh.product_id = i.product_id;
+  set (product_id, category_id, card_id, visible, in_stock, featured) = row(fresh.*)
+  from fresh where fresh.product_id = i.product_id and i.product_id = any (ids);
 
   perform reprice_products(ids);
 end $$;

@@ -85,9 +85,9 @@ export function pickFirstEntries(index, search, matches, { size, after }) {
   const first = new Shortlist(size, after);
 
   function consider(slot, key) {
-    if (key > first.lastKey || !passes(slot)) return;
+    if (key > first.lastKey) return;
     const tieBreak = rules.tieBreakOf(slot);
-    if (!first.hasRoomFor(key, tieBreak)) return;
+    if (!first.hasRoomFor(key, tieBreak) || !passes(slot)) return;
     const { slot: leader, standsForGroup } = leaderOf(slot);
     if (leader === slot) first.add({ key, tieBreak, slot, match: matches.match, standsForGroup });
   }

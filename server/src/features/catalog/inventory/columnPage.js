@@ -41,7 +41,7 @@ function selectFromIndex({ shopId, query, order, way, after }) {
 const selectAddedUp = ({ shopId, query, order, way, after }, condition) => sql`
   select * from (
     select coalesce(${order.groupRank}, ${way.last}) as place, ${order.groupKey} as key, row_id,
-      (min(array[i.regular_payable_vt, p.id]))[2]
+      (min(array[p.price_vt, p.id]))[2]
     from product_index i join products p on p.id = i.product_id join runs run on ${order.isInRun},
       lateral (select ${raw(query.grouped ? 'i.card_id' : 'p.id')} as row_id) r
     where ${condition} and ${passesFilters(shopId, query)} group by row_id ${AS_WRITTEN}

@@ -40,7 +40,7 @@ export const readProducts = (db, ids) =>
       p.visible, ${productIsListed('p')} as listed,
       hashtextextended(row(p.name_en, p.name_fr, p.desc_en, p.desc_fr, p.sku)::text, 0)::float8
         as wording_hash,
-      i.in_stock, i.regular_payable_vt,
+      i.in_stock, payable_vt(p.price_vt, null, null, b) as regular_payable_vt,
       to_json(p.image_urls)::text as image_urls_json, to_json(p.option_values) as option_values,
       p.group_id, (select summary from group_summaries where group_id = p.group_id) as group_summary,
       (
@@ -52,4 +52,5 @@ export const readProducts = (db, ids) =>
         from deal_prices where product_id = p.id
       ) as offers
     from products p join product_index i on i.product_id = p.id
+    join businesses b on b.id = p.business_id
     where p.id = any (${ids}) and i.product_id = any (${ids})`);
