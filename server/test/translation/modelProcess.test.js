@@ -7,7 +7,7 @@ import { join } from 'node:path';
 import { after, describe, it } from 'node:test';
 import { OPUS_MODELS, WEIGHT_FILES } from '@lukluk/server/features/translation/engine/models';
 import { createModelTranslator } from '@lukluk/server/features/translation/engine/modelTranslator';
-import { writeTinyModel } from './tinyModel.js';
+import { writeTinyModel } from '../../../test/support/tinyModel.js';
 
 describe('the model’s process', async () => {
   const modelsDir = await mkdtemp(join(tmpdir(), 'lukluk-models-'));
