@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { FlatList } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { Content, makeStyles } from '../../../components/kit';
 import { PhotoRow } from './PhotoRow';
 import { PlaceSheet } from './PlaceSheet';
@@ -11,14 +12,19 @@ export function PhotoList({ businessId, photos, header, onPlace, onRemove }) {
   const sought = photos.find(
     ({ id, isSending, isAdded }) => id === soughtId && !isSending && !isAdded,
   );
-  const onFind = ({ id }) => setSoughtId(id);
+  // They never change, so an upload draws only its own row again.
+  const actions = {
+    onFind: useLatestCallback(({ id }) => setSoughtId(id)),
+    onPlace: useLatestCallback(onPlace),
+    onRemove: useLatestCallback(onRemove),
+  };
   return (
     <>
       <FlatList
         data={photos}
         renderItem={({ item }) => (
           <Content style={styles.row}>
-            <PhotoRow photo={item} {...{ businessId, onPlace, onFind, onRemove }} />
+            <PhotoRow photo={item} businessId={businessId} {...actions} />
           </Content>
         )}
         ListHeaderComponent={<Content style={styles.header}>{header}</Content>}

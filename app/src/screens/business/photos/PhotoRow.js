@@ -1,4 +1,5 @@
 import { dotted } from '@lukluk/domain/catalog/wording';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { useNameOf } from '../../../components/catalog/hooks';
@@ -92,7 +93,7 @@ function Controls({ businessId, photo, label, onPlace, onFind, onRemove }) {
 }
 
 /** A photo, and the product that it goes to or the ways to choose one. */
-export function PhotoRow(props) {
+export const PhotoRow = memo(function PhotoRow(props) {
   const { photo } = props;
   const styles = useStyles();
   const { isWide } = useLayout();
@@ -125,7 +126,7 @@ export function PhotoRow(props) {
       {!isWide && choices}
     </Card>
   );
-}
+});
 
 const useStyles = makeStyles(({ radius, space }) => ({
   card: { padding: space.sm, borderRadius: radius.md },
