@@ -33,6 +33,7 @@ export { Footnote, Text } from './Text';
 export { toast, useErrorToast } from './toast';
 export { Touchable } from './Touchable';
 export { useAfterPause } from './useAfterPause';
+export { useGradually } from './useGradually';
 export { useRefresh } from './useRefresh';
 export { useScrollToTop } from './useScrollPlace';
 export { useShareLink } from './useShareLink';

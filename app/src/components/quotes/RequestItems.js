@@ -5,7 +5,7 @@ import { availableLineIds, currentDocument, partOf } from '@lukluk/domain/quotes
 import { isRefused } from '@lukluk/domain/quotes/states';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, Footnote, makeStyles, Section, Stack, Text } from '../kit';
+import { Card, Footnote, makeStyles, Section, Stack, Text, useGradually } from '../kit';
 import { useVatModeText } from './hooks';
 import { RequestLine } from './RequestLine';
 import { RequestedTotals, Totals } from './Totals';
@@ -40,12 +40,13 @@ function Reckoning({ request, document, isWhole }) {
 
 function Lines({ title, hint, lines, takenIds, onToggle, showsSku, children }) {
   const styles = useStyles();
+  const drawn = useGradually(lines);
   const taken = takenIds && new Set(takenIds);
   return (
     <Section title={title} hint={hint}>
       <Card flush>
         <View role="list" aria-label={title} style={!children && styles.overEdge}>
-          {lines.map(({ id, asked, offered }) => (
+          {drawn.map(({ id, asked, offered }) => (
             <RequestLine
               key={id}
               asked={asked}

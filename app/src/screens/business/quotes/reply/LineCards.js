@@ -1,6 +1,6 @@
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Section, Sheet } from '../../../../components/kit';
+import { Button, Card, Section, Sheet, useGradually } from '../../../../components/kit';
 import { useVatModeText } from '../../../../components/quotes/hooks';
 import { plainColumn } from '../../../../platform/longRows';
 import { ItemSearch } from './ItemSearch';
@@ -35,13 +35,14 @@ export function LineCards({ request, form }) {
   const { t } = useTranslation('desk');
   const { businessId, shop } = request;
   const { rows, actions, canAdd } = useReplyLines(request, form);
+  const drawn = useGradually(rows);
   const sure = useSureMatches(request, form);
   const [opened, setOpened] = useState(null);
   return (
     <Section title={t('table.title')} hint={useVatModeText(shop)}>
       {sure.count > 1 && <TakeSure sure={sure} />}
       <Card flush role="list" aria-label={t('table.title')} style={plainColumn}>
-        {rows.map((row) => (
+        {drawn.map((row) => (
           <LineCard key={row.index} {...row} onOpen={setOpened} />
         ))}
       </Card>
