@@ -10,6 +10,7 @@ import {
   createShop,
   createUser,
 } from '../../../test/support/factories.js';
+import { namesAt } from '../../../test/support/lists.js';
 import { mailTo } from '../../../test/support/mail.js';
 import { lineFor, requestQuote } from '../../../test/support/quotes.js';
 import { startTestServer } from '../../../test/support/testServer.js';
@@ -218,4 +219,12 @@ test('a new owner joins the others, or replaces them and their invitations', asy
   );
   assert.equal((await heir.get(shop.path)).ownerId, heir.user.id);
   assert.match(await mailTo(server, shop.owner), /has changed hands/);
+});
+
+test('signs in a search stand for themselves', async () => {
+  for (const name of ['Kava 50% a_b', 'Kava 500 axb', 'Kava a\\b'])
+    await createUser(server, { name });
+  const found = (q) => namesAt(operator, `/operator/users?${new URLSearchParams({ q })}`);
+  for (const q of ['kava 50%', 'kava a_b']) assert.deepEqual(await found(q), ['Kava 50% a_b']);
+  assert.deepEqual(await found('kava a\\'), ['Kava a\\b']);
 });

@@ -43,7 +43,7 @@ export async function logAndTell(acting, kind, about) {
 export async function listActs(db, { q, ...page }) {
   const acts = await db.rows(sql`
     select * from operator_acts
-    where ${holdsText(sql`shop_name, subject, reason, operator_email`, q)} ${newestFirst('id', page)}`);
+    where ${holdsText(['shop_name', 'subject', 'reason', 'operator_email'], q)} ${newestFirst('id', page)}`);
   return toPageById(acts, page);
 }
 

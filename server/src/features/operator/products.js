@@ -15,7 +15,7 @@ export const PRODUCT_COLUMNS = sql`
 export async function findProducts(db, shopId, { q, state, ...page }) {
   const products = await db.rows(sql`
     select ${PRODUCT_COLUMNS} from products p
-    where business_id = ${shopId} and ${holdsText(sql`name_en, name_fr, sku`, q)}
+    where business_id = ${shopId} and ${holdsText(['name_en', 'name_fr', 'sku'], q)}
     ${state ? sql`and hidden_by_operator` : empty} ${newestFirst('p.id', page)}`);
   return toPageById(products, page);
 }

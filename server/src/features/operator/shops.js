@@ -38,7 +38,7 @@ const SELECT_SHOPS = sql`
 export async function findShops(db, { q, state, ...page }, now) {
   const shops = await db.rows(sql`
     ${SELECT_SHOPS} where not ${isPastRestoring(now)}
-      and ${holdsText(sql`b.name, b.slug, b.town, b.phone`, q)}
+      and ${holdsText(['b.name', 'b.slug', 'b.town', 'b.phone'], q)}
     ${state ? sql`and ${STATES[state]}` : empty} ${newestFirst('b.id', page)}`);
   return toPageById(shops, page);
 }

@@ -23,7 +23,7 @@ const SELECT_USERS = sql`
 
 export async function findUsers(db, { q, ...page }) {
   const users = await db.rows(sql`
-    ${SELECT_USERS} where ${holdsText(sql`u.name, u.email, u.phone`, q)}
+    ${SELECT_USERS} where ${holdsText(['u.name', 'u.email', 'u.phone'], q)}
     ${newestFirst('u.id', page)}`);
   return toPageById(users, page);
 }

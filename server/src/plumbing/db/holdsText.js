@@ -1,7 +1,12 @@
 import { fold } from '@lukluk/domain/text/fold';
-import sql from 'sql-template-tag';
+import sql, { join, raw } from 'sql-template-tag';
+
+const anywhere = (word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`;
 
 /** Whether each word of `text` is somewhere in `columns`, spaces aside: "5kg" is in "Rice 5 kg". */
-export const holdsText = (columns, text = '') => sql`not exists (
-  select from unnest(${fold(text).match(/\S+/g) ?? []}::text[]) word
-  where strpos(replace(fold_text(concat_ws('|', ${columns})), ' ', ''), word) = 0)`;
+export function holdsText(columns, text = '') {
+  const words = fold(text).match(/\S+/g) ?? [];
+  // One by one, since only a text with accents is slow to fold.
+  const folded = join(columns.map((column) => sql`fold_text(${raw(column)})`));
+  return sql`replace(concat_ws('|', ${folded}), ' ', '') like all (${words.map(anywhere)}::text[])`;
+}

@@ -92,6 +92,6 @@ export const findAmong = (db, businessId, { productIds, q }) =>
     select array(
       select id from products
       where business_id = ${businessId} and id = any(${productIds})
-        and ${holdsText(sql`name_en, name_fr, sku`, q)}
+        and ${holdsText(['name_en', 'name_fr', 'sku'], q)}
       order by id
     ) as product_ids`);
