@@ -26,7 +26,7 @@ function selectFromIndex({ shopId, query, order, way, after }) {
     passesFilters(shopId, query),
   ]);
   return sql`
-    select place, firsts.* from runs run, coalesce(rank, ${last}) place, lateral (
+    select place, firsts.* from runs run, coalesce(rank collate "C", ${last}) place, lateral (
       select key, id, id from (
         select i.*, ${order.key} as key, ${order.id} as id from ${order.products}
         where ${order.isInRun} and (${order.key}, ${order.id}) ${beyond} (${start})
@@ -40,11 +40,12 @@ function selectFromIndex({ shopId, query, order, way, after }) {
 /** Every row of the products `p` that meet a condition. A group's shows its cheapest variant. */
 const selectAddedUp = ({ shopId, query, order, way, after }, condition) => sql`
   select * from (
-    select coalesce(${order.groupRank}, ${way.last}) as place, ${order.groupKey} as key, row_id,
+    select coalesce(${order.groupRank}, ${way.last}) collate "C" as place, ${order.groupKey} as key, row_id,
       (min(array[p.price_vt, p.id]))[2]
-    from product_index i join products p on p.id = i.product_id join runs run on ${order.isInRun},
+    from product_index i join products p on p.id = i.product_id,
       lateral (select ${raw(query.grouped ? 'i.card_id' : 'p.id')} as row_id) r
-    where ${condition} and ${passesFilters(shopId, query)} group by row_id ${AS_WRITTEN}
+    where p.business_id = ${shopId} and ${condition} and ${passesFilters(shopId, query)}
+    group by row_id ${AS_WRITTEN}
   ) added_up
   where (place, key, row_id) ${way.beyond} (${after.place}, ${after.key}, ${after.id})`;
 
@@ -56,12 +57,11 @@ export async function readByColumn(db, shopId, asked, columns) {
   const order = COLUMN_ORDERS[sort.replace('-', '')](shopId, query);
   const [, place = way.first, key = way.first, id = 0] = readCursor(cursor, positionIn(sort)) ?? [];
   const list = { shopId, query, order, way, after: { place, key, id } };
-  const isVariant = sql`p.business_id = ${shopId} and p.group_id is not null`;
-  // A group's cells depend on which of its variants pass, so no index can hold them.
-  const parts =
-    query.ids || order.lacksIndex
-      ? [selectAddedUp(list, sql`true`)]
-      : [selectFromIndex(list), grouped && selectAddedUp(list, isVariant)];
+  // No index holds groups, whose cells depend on the variants that pass. Nor prices, since the
+  // shoppers' order serves most lists by price.
+  const parts = query.ids || sort.endsWith('price')
+    ? [selectAddedUp(list, sql`true`)]
+      : [selectFromIndex(list), grouped && selectAddedUp(list, sql`p.group_id is not null`)];
   const { direction } = way;
   const inOrder = sql`order by place ${direction}, sort_key ${direction}, row_id ${direction}`;
   const rows = await db.rows(sql`
