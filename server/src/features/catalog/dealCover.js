@@ -14,9 +14,12 @@ export const liveSalesOver = (product, now) => sql`
 /** Follows `from`: the listed rows `covered` of a table that a sale reaches, whatever their price. */
 const listedInSale = (table, deal) => sql`
   (
-    select * from ${raw(table)} where business_id = ${deal}.business_id and ${deal}.whole_shop
+    (
+      select * from ${table} reached where business_id = ${deal}.business_id and ${deal}.whole_shop
+      order by category_id ${READ_IN_PART}
+    )
     union all
-    select * from ${raw(table)}
+    select * from ${table} reached
     where business_id = ${deal}.business_id and ${deal}.is_sale and not ${deal}.whole_shop
       and category_id = any (array(select id from categories where path && ${deal}.category_ids))
   ) covered
@@ -24,9 +27,10 @@ const listedInSale = (table, deal) => sql`
 
 /**
  * Selects a deal's listed products, with those that it names in order of merit. A discount passes
- * over a price on request. `offer_vt` is what a set price or multi-buy asks for each.
+ * over a price on request. `offer_vt` is what a set price or multi-buy asks for each. A sale's
+ * are looked for `among` some rows of products.
  */
-export function listedProductsOf(alias) {
+export function listedProductsOf(alias, among = sql`products`) {
   const deal = raw(alias);
   return sql`
     select covered.*, offer_vt
@@ -35,19 +39,19 @@ export function listedProductsOf(alias) {
     ) link, lateral (select * from products where id = link.product_id ${AS_WRITTEN}) covered
     where ${checkedInTurn([productIsListed('covered')])}
     union all
-    select *, null from ${listedInSale('products', deal)} and price_vt is not null`;
+    select *, null from ${listedInSale(among, deal)} and price_vt is not null`;
 }
 
 /** Selects how many `products` `listedProductsOf` has, as rows to be summed, each with its `category_id`. */
 export function listedCountsOf(alias) {
   const deal = raw(alias);
+  const priced = sql`(select * from product_counts where deal_id is null and priced)`;
   return sql`
     select category_id, products from product_counts covered
     where business_id = ${deal}.business_id and deal_id = ${deal}.id
       and ${checkedInTurn([productIsListed('covered')])}
     union all
-    select category_id, products from ${listedInSale('product_counts', deal)}
-      and deal_id is null and priced`;
+    select category_id, products from ${listedInSale(priced, deal)}`;
 }
 
 export const listedProductCount = (deal) =>

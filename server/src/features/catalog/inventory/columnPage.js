@@ -59,8 +59,9 @@ export async function readByColumn(db, shopId, asked, columns) {
   const list = { shopId, query, order, way, after: { place, key, id } };
   // No index holds groups, whose cells depend on the variants that pass. Nor prices, since the
   // shoppers' order serves most lists by price.
-  const parts = query.ids || sort.endsWith('price')
-    ? [selectAddedUp(list, sql`true`)]
+  const parts =
+    query.ids || sort.endsWith('price')
+      ? [selectAddedUp(list, sql`true`)]
       : [selectFromIndex(list), grouped && selectAddedUp(list, sql`p.group_id is not null`)];
   const { direction } = way;
   const inOrder = sql`order by place ${direction}, sort_key ${direction}, row_id ${direction}`;
