@@ -7,7 +7,7 @@ from card_index where kind <> 'group' group by 1, 2, 3, 4, 5;
 
 -- Sum these: writers that overlap each leave a row, so that neither waits for the other.
 create table product_counts as table fresh_product_counts;
-create index on product_counts (business_id, deal_id);
+create index on product_counts (business_id, deal_id, category_id);
 analyze product_counts;
 
 create function count_products() returns trigger language plpgsql as $$

@@ -11,7 +11,10 @@ export const liveSalesOver = (product, now) => sql`
     and (sale.whole_shop
       or sale.category_ids && (select path from categories where id = ${raw(product)}.category_id))`;
 
-/** Follows `from`: the listed rows `covered` of a table that a sale reaches, whatever their price. */
+/**
+ * Follows `from`: the listed rows `covered` of a table that a sale reaches, whatever their price.
+ * They come in an index's order, so that a reader who wants only the first can stop there.
+ */
 const listedInSale = (table, deal) => sql`
   (
     (
@@ -19,9 +22,11 @@ const listedInSale = (table, deal) => sql`
       order by category_id ${READ_IN_PART}
     )
     union all
-    select * from ${table} reached
-    where business_id = ${deal}.business_id and ${deal}.is_sale and not ${deal}.whole_shop
-      and category_id = any (array(select id from categories where path && ${deal}.category_ids))
+    select reached.* from categories c, lateral (
+      select * from ${table} reached where business_id = c.business_id and category_id = c.id
+      order by visible desc ${READ_IN_PART}
+    ) reached
+    where ${deal}.is_sale and not ${deal}.whole_shop and c.path && ${deal}.category_ids
   ) covered
   where ${checkedInTurn([productIsListed('covered')])}`;
 
