@@ -195,6 +195,26 @@ for (const [sale, { startsAt }] of Object.entries({ categories: IN_2050, 'the sh
   });
 }
 
+test('so does a list whose pages come in turn from the tables and from memory', async (t) => {
+  t.after(() => goTo(new Date()));
+  // It changes no listed price, only where the list is read from.
+  const period = { startsAt: '2060-01-01T00:00:00Z', endsAt: '2061-01-01T00:00:00Z' };
+  await addDeal(shop, { categoryIds: [hidden.id], percentOff: 50, ...period });
+  await holdsFor(
+    { ...shoppersFilters, sort: byPrice },
+    async (query) => {
+      let isOn = false;
+      function get(path) {
+        isOn = !isOn;
+        clock.stopAt(isOn ? period.startsAt : period.endsAt);
+        return guest.get(path);
+      }
+      assertShown(await readAll({ get }, `/shops/${shop.id}/products`, query), query);
+    },
+    20,
+  );
+});
+
 test('so does the device, offline', () =>
   holdsFor({ ...shoppersFilters, featured: mostly(false, true), sort: byPrice }, async (query) =>
     assertShown(

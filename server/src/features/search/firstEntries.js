@@ -45,7 +45,10 @@ function rulesOf(index, search, matches) {
   };
 }
 
-/** In order, the `slots` that a shelf by itself would show, and their `keys`. */
+/**
+ * A run is the `slots` that a shelf by itself would show, in order, and their `keys`. A group with
+ * variants on several shelves is in the run of each, so its leader is chosen again among them.
+ */
 function runOf({ slots }, { passes, keyOf, leadersAmong }) {
   const leaderOf = leadersAmong((slot) => slots.has(slot) && passes(slot));
   const shown = [...slots].filter((slot) => passes(slot) && leaderOf(slot).slot === slot);
@@ -59,8 +62,8 @@ function runsOf(index, { sight, sort, grouped, inStock, featured, deal, now }, r
   for (const shop of index.shelves.shops.values()) {
     const lacksDeal = deal && deal !== 'any' && !shop.deals.has(deal);
     if (lacksDeal || (sight.shopId && sight.shopId !== shop.id)) continue;
-    const period = sortedLastIndex(shop.dealsChangeAt, +now);
-    const name = [sort, !!grouped, !!inStock, !!featured, deal, period].join();
+    const dealChangesSoFar = sortedLastIndex(shop.dealsChangeAt, +now);
+    const name = [sort, !!grouped, !!inStock, !!featured, deal, dealChangesSoFar].join();
     for (const shelf of shop.shelves.values()) {
       if (shelf.slots.size === 0 || !rules.looksOn(shelf)) continue;
       if (!shelf.runs.has(name)) {

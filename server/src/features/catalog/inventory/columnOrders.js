@@ -42,7 +42,7 @@ const byShelf = (rankIn, groupRank) => (shopId, query) => {
   };
 };
 
-const codeKey = (cell) => sql`code_key(${cell}::text)`;
+const paddedKey = (cell) => sql`padded_key(${cell}::text)`;
 const orBlank = (key) => sql`coalesce(${key}, '') collate "C"`;
 
 /** Each product has a cell of its own. */
@@ -54,7 +54,7 @@ const byCell = (cell, groupKey) => (shopId, query) => ({
     sql`p.business_id = ${shopId} and (${cell} is null) = run.is_blank`,
     query.grouped && sql`p.group_id is null`,
   ]),
-  key: orBlank(codeKey(cell)),
+  key: orBlank(paddedKey(cell)),
   id: sql`p.id`,
   groupKey: orBlank(groupKey),
   groupRank: sql`case when count(${cell}) > 0 then 'filled' end`,
@@ -65,7 +65,7 @@ export const COLUMN_ORDERS = {
   name: byShelf(() => sql`null::text`, sql`null`),
   category: byShelf(rankOfCategory, FIRST_CATEGORY_RANK),
   visible: byShelf(() => sql`visible::text`, sql`bool_or(p.visible)::text`),
-  sku: byCell(sql`p.sku`, sql`min(${codeKey(sql`p.sku`)} collate "C")`),
-  price: byCell(sql`p.price_vt`, codeKey(sql`min(p.price_vt)`)),
-  stock: byCell(sql`p.stock`, codeKey(sql`sum(p.stock)`)),
+  sku: byCell(sql`p.sku`, sql`min(${paddedKey(sql`p.sku`)} collate "C")`),
+  price: byCell(sql`p.price_vt`, paddedKey(sql`min(p.price_vt)`)),
+  stock: byCell(sql`p.stock`, paddedKey(sql`sum(p.stock)`)),
 };

@@ -7,6 +7,7 @@ import { AS_WRITTEN, checkedInTurn, READ_IN_PART, WITH_PRODUCT } from '../lists/
 import { COLUMN_ORDERS } from './columnOrders.js';
 import { findFewIds, passesFilters } from './productFilters.js';
 
+// A row's `place` is its run's rank. Blanks have none, and take the `last` of the way they are read.
 const [LOWEST, HIGHEST] = ['', '\u{10ffff}'];
 const UP = { direction: sql`asc`, beyond: sql`>`, first: LOWEST, last: HIGHEST };
 const DOWN = { direction: sql`desc`, beyond: sql`<`, first: HIGHEST, last: LOWEST };

@@ -9,7 +9,7 @@ import { readByColumn } from './columnPage.js';
 import { checksOf, findFewIds, findShownIds, passesFilters } from './productFilters.js';
 import { ownProductColumns } from './products.js';
 
-const columnsOf = (grouped, now) =>
+const listItemColumns = (grouped, now) =>
   sql`${ownProductColumns}, ${liveDealsColumn(moment(now))} ${andVariantOnDeal(grouped, moment(now))}`;
 
 // Owners' lists go by the prices that they entered.
@@ -25,7 +25,7 @@ function cardOrderOf({ sort, language, ids, outOfStock }) {
 
 async function readSorted(db, shopId, query, now) {
   const { category, featured, grouped, cursor, limit } = query;
-  const [columns, order] = [columnsOf(grouped, now), cardOrderOf(query)];
+  const [columns, order] = [listItemColumns(grouped, now), cardOrderOf(query)];
   if (!order) return readByColumn(db, shopId, query, columns);
   const checks = checksOf(shopId, query);
   return readProductPage(db, {
@@ -58,7 +58,7 @@ async function readByRelevance({ db, searchIndex }, shopId, query, now) {
   });
   // The index lacks what only owners see. A product that was deleted a moment ago is left out.
   const shownIds = page.items.map(({ slot }) => index.products.id[slot]);
-  return { ...page, items: await readProductRows(db, shownIds, columnsOf(grouped, now)) };
+  return { ...page, items: await readProductRows(db, shownIds, listItemColumns(grouped, now)) };
 }
 
 /** By group id, the `variants` of each row that stands for several products. */

@@ -17,9 +17,10 @@ export const inventoryRoutes = ({ db, searchIndex }) => [
     readOwnProducts({ db, searchIndex }, params.businessId, query, now),
   ),
   route(endpoints.countOwnProducts, async ({ params, query }) => {
-    const asked = [{ db, searchIndex }, params.businessId, query];
-    if (!query.withIds) return { count: await countOwnProducts(...asked) };
-    const ids = await findOwnProductIds(...asked);
+    const services = { db, searchIndex };
+    if (!query.withIds)
+      return { count: await countOwnProducts(services, params.businessId, query) };
+    const ids = await findOwnProductIds(services, params.businessId, query);
     return { count: ids.length, ids };
   }),
   route(endpoints.getOwnProduct, ({ params }) => readOwnProduct(db, params)),

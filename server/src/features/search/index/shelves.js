@@ -17,7 +17,8 @@ import { keyIn, piecesOf, spellingsOf } from './spellings.js';
  * @property {string[]} stems of those categories' names
  * @property {object[]} sales those that cover it, each with `payableOf(priceVt)`
  * @property {Set<number>} slots
- * @property {Map<string, object>} runs those in the orders lately asked for. Any change clears it.
+ * @property {Map<string, object>} runs its products in the orders lately asked for, as
+ *   firstEntries.js sorted them. Any change to them or to their shop clears it.
  */
 
 /** What the spellings of one category's name share. */
