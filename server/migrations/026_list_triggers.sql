@@ -16,8 +16,16 @@ declare
     select id from product_groups where id = any (ids || card_ids) order by id for no key update
   );
 begin
-  delete from card_index where card_id = any (ids || group_ids);
-  insert into card_index select * from fresh_cards(ids || group_ids);
+  -- A row goes into many indexes, so one that is both stored and fresh is left alone.
+  with differing as (
+    select card, max(stored_at) as stored_at from (
+      select stored, ctid from card_index stored where card_id = any (ids || group_ids)
+      union all select fresh, null from fresh_cards(ids || group_ids) fresh
+    ) either (card, stored_at) group by card having count(*) = 1
+  ), outdated as (
+    delete from card_index where ctid = any (array(select stored_at from differing))
+  )
+  insert into card_index select (card).* from differing where stored_at is null order by card_id;
   if group_ids = '{}' then return; end if;
   insert into group_summaries select * from fresh_group_summaries where group_id = any (group_ids)
   on conflict (group_id) do update set summary = excluded.summary

@@ -146,3 +146,13 @@ test('a deal that swaps its products does not deadlock with an editor of them', 
   await swap;
   await assertTablesAreTrue();
 });
+
+test('a new deal does not rewrite the rows that its products already have', async () => {
+  const shop = await createShop(server);
+  const { id } = await addProduct(shop);
+  const countWriters = () =>
+    db.row(sql`select count(distinct xmin::text)::int from card_index where card_id = ${id}`);
+  for (const percentOff of [10, 20]) await addDeal(shop, { productIds: [id], percentOff });
+  assert.deepEqual(await countWriters(), { count: 3 });
+  await assertTablesAreTrue();
+});
