@@ -2,7 +2,7 @@
 import { notFound } from '@lukluk/domain/api/problem';
 import { fromShopTime, inShopTime, shopDate } from '@lukluk/domain/time/shopTime';
 import sql from 'sql-template-tag';
-import { IS_FROM_SHOPPER, REQUESTS_OF_DEAL } from './requests.js';
+import { IS_FROM_SHOPPER, selectRequestsOf } from './requests.js';
 
 const TOP = 5;
 const MOST_CHARTED_DAYS = 31;
@@ -68,8 +68,7 @@ export async function readDealFigures(db, { businessId, dealId }, now) {
     first: shopDate(deal.startsAt, deal.timezone),
     last: shopDate(Math.min(now, Date.parse(deal.endsAt) - 1), deal.timezone),
   };
-  const isOfDeal = sql`r.id in (
-    select counted.id from deals d, lateral (${REQUESTS_OF_DEAL}) counted where d.id = ${dealId})`;
+  const isOfDeal = sql`r.id in (select id from (${selectRequestsOf(businessId, [deal])}) counted)`;
   return readFigures(db, businessId, dates, {
     isVisit: sql`kind = 'deal_visit' and subject = ${deal.id}`,
     isCall: sql`kind = 'deal_call' and subject = ${deal.id}`,

@@ -2,7 +2,7 @@ import { MOST_BARS } from '@lukluk/domain/deals/planner/timeline';
 import sql, { empty, raw } from 'sql-template-tag';
 import { readCursor, toPage } from '../../../plumbing/db/paging.js';
 import { dealIsLive } from '../../catalog/listing.js';
-import { REQUESTS_OF_DEAL } from '../../figures/requests.js';
+import { countRequestsOf } from '../../figures/requests.js';
 import { datePosition } from '../liveDeals.js';
 import { reviewDeals } from './warnings.js';
 
@@ -13,15 +13,13 @@ const PHASES = {
   ended: { holds: (now) => sql`d.ends_at <= ${now}`, date: 'ends_at', order: 'desc' },
 };
 
-const requestCount = sql`(select count(*)::int from (${REQUESTS_OF_DEAL}) counted)`;
-
 export async function readPlannedDeals(db, businessId, { phase, cursor, limit }, now) {
   const { holds, date, order } = PHASES[phase];
   const after = readCursor(cursor, datePosition);
   const isPast = raw(`(d.${date}, d.id) ${order === 'asc' ? '>' : '<'}`);
   const inOrder = raw(`order by d.${date} ${order}, d.id ${order}`);
   const deals = await db.rows(sql`
-    select d.*, d.${raw(date)} as sorted_at, offers.*, ${requestCount} as request_count
+    select d.*, d.${raw(date)} as sorted_at, offers.*
     from (
       select * from deals d where d.business_id = ${businessId} and ${holds(now)}
       ${after ? sql`and ${isPast} (${after[0]}, ${after[1]})` : empty}
@@ -32,10 +30,10 @@ export async function readPlannedDeals(db, businessId, { phase, cursor, limit },
     ) offers
     ${inOrder}`);
   const { items, nextCursor } = toPage(deals, limit, (deal) => [deal.sortedAt, deal.id]);
-  const reviews = await reviewDeals(db, businessId, items, now);
+  const [reviews, requestCounts] = await Promise.all([reviewDeals(db, businessId, items, now), countRequestsOf(db, businessId, items)]);
   const onceEnded = phase === 'ended' && { warnings: null };
   return {
-    items: items.map((deal, at) => ({ ...deal, ...reviews[at], ...onceEnded })),
+    items: items.map((deal, at) => ({ ...deal, ...reviews[at], ...onceEnded, requestCount: requestCounts.get(deal.id) ?? 0 })),
     nextCursor,
   };
 }
