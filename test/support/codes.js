@@ -1,9 +1,9 @@
 import { apiClient } from '../../dev/apiClient.js';
 
-/** The code in the latest message that an outbox holds for an address or a number. */
+/** The code in the latest message that an outbox or an SMTP sink holds for an address or a number. */
 export const codeSentTo = (outbox, address) =>
   outbox.messages
-    .filter(({ to }) => to === address)
+    .filter(({ to }) => [to].flat().includes(address))
     .map(({ text }) => /\b(\d{6}|\d{10})\b/.exec(text)?.[0])
     .findLast(Boolean);
 
