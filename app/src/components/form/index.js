@@ -11,6 +11,7 @@ export {
 } from './fields';
 export { useFieldTraits } from './fieldTraits';
 export { DraftOffer, Form } from './Form';
+export { FormPart } from './FormPart';
 export { MomentInput } from './MomentInput';
 export { SubmitButton } from './SubmitButton';
 export { useEcho } from './useEcho';

@@ -1,7 +1,16 @@
 import { optionLabel } from '@lukluk/domain/catalog/variants/wording';
 import { dotted } from '@lukluk/domain/catalog/wording';
+import pickBy from 'lodash/pickBy';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NumberField, TextField, useFieldTraits, useFormField } from '../../../components/form';
+import useLatestCallback from 'use-latest-callback';
+import {
+  FormPart,
+  NumberField,
+  TextField,
+  useFieldTraits,
+  useFormField,
+} from '../../../components/form';
 import { isSameValue } from '../../../components/form/mergeEdits';
 import {
   Card,
@@ -12,6 +21,7 @@ import {
   Row,
   Stack,
   Text,
+  useGradually,
   useLayout,
 } from '../../../components/kit';
 import { useLanguage } from '../../../stores/preferences';
@@ -20,7 +30,15 @@ import { OWN_FIELDS } from './groupValues';
 
 const nameOf = ({ optionValues }) => optionValues.filter(Boolean).join(', ');
 
-function VariantRow({ row, at, optionNames, onRemove }) {
+const sliceOfRow =
+  (at) =>
+  ({ values, errors, touched }) => [
+    values.variants[at],
+    pickBy(errors, (fault, path) => path.startsWith(`variants.${at}.`)),
+    touched.variants?.[at],
+  ];
+
+const VariantRow = memo(function VariantRow({ row, at, optionNames, onRemove }) {
   const { t } = useTranslation('groups');
   const { isWide } = useLayout();
   const styles = useStyles();
@@ -48,7 +66,7 @@ function VariantRow({ row, at, optionNames, onRemove }) {
       color="muted"
       label={t('variants.remove', { name })}
       disabled={!onRemove}
-      onPress={onRemove}
+      onPress={() => onRemove(row)}
       style={!isWide && styles.underLabel}
     />
   );
@@ -71,7 +89,7 @@ function VariantRow({ row, at, optionNames, onRemove }) {
     </Stack>
   );
   return <Field error={error}>{lines}</Field>;
-}
+});
 
 /** The list is one field: were rows joined by their place, a price could go to another variant. */
 function useListTraits(form) {
@@ -102,9 +120,13 @@ export function VariantRows({ form, priceHint }) {
   const { value: rows, error, onChange } = useFormField('variants');
   const language = useLanguage();
   const { value: typedNames, error: optionsError } = useFormField('optionNames');
-  const optionNames = typedNames.map((name) => optionLabel(language, name));
+  const optionNames = useMemo(
+    () => typedNames.map((name) => optionLabel(language, name)),
+    [typedNames, language],
+  );
   const headings = [...optionNames, ...OWN_FIELDS.map((path) => t(`inventory:fields.${path}`))];
-  const removerOf = (row) => () => onChange(rows.filter((other) => other !== row));
+  const remove = useLatestCallback((row) => onChange(rows.filter((other) => other !== row)));
+  const drawn = useGradually(rows);
   useListTraits(form);
 
   return (
@@ -122,12 +144,13 @@ export function VariantRows({ form, priceHint }) {
         </Row>
       )}
       <Stack gap={isWide ? 'sm' : 'lg'}>
-        {rows.map((row, at) => (
-          <VariantRow
-            key={at}
-            {...{ row, at, optionNames }}
-            onRemove={rows.length > 1 ? removerOf(row) : undefined}
-          />
+        {drawn.map((row, at) => (
+          <FormPart key={at} form={form} sliceOf={sliceOfRow(at)}>
+            <VariantRow
+              {...{ row, at, optionNames }}
+              onRemove={rows.length > 1 ? remove : undefined}
+            />
+          </FormPart>
         ))}
       </Stack>
     </Card>

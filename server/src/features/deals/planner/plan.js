@@ -30,10 +30,18 @@ export async function readPlannedDeals(db, businessId, { phase, cursor, limit },
     ) offers
     ${inOrder}`);
   const { items, nextCursor } = toPage(deals, limit, (deal) => [deal.sortedAt, deal.id]);
-  const [reviews, requestCounts] = await Promise.all([reviewDeals(db, businessId, items, now), countRequestsOf(db, businessId, items)]);
+  const [reviews, requestCounts] = await Promise.all([
+    reviewDeals(db, businessId, items, now),
+    countRequestsOf(db, businessId, items),
+  ]);
   const onceEnded = phase === 'ended' && { warnings: null };
   return {
-    items: items.map((deal, at) => ({ ...deal, ...reviews[at], ...onceEnded, requestCount: requestCounts.get(deal.id) ?? 0 })),
+    items: items.map((deal, at) => ({
+      ...deal,
+      ...reviews[at],
+      ...onceEnded,
+      requestCount: requestCounts.get(deal.id) ?? 0,
+    })),
     nextCursor,
   };
 }
