@@ -93,6 +93,7 @@ it('lists and ticks first the shops of the chosen town, or else of the best shop
   }
   assert.deepEqual(shownFor(''), ['1 ticked', '3 ticked', '4 ticked', '2']);
   assert.deepEqual(shownFor('Luganville'), ['2 ticked', '1 ticked', '3 ticked', '4']);
+  assert.deepEqual(shownFor('LUGANVILLE'), shownFor('Luganville'));
 });
 
 describe('what a shop is asked', () => {

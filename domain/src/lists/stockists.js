@@ -3,6 +3,7 @@ import { offeredDelivery } from '../businesses/delivery.js';
 import { FITS, isCloseFit, isOfSize, isOtherThing } from '../matching/fits.js';
 import { withVat } from '../money/vat.js';
 import { onceForEach } from '../names/remember.js';
+import { fold } from '../text/fold.js';
 import { hasRoomFor } from './askedSoFar.js';
 import { planLine } from './askPlans.js';
 
@@ -69,11 +70,11 @@ function worthAsking(stockists) {
   return stockists.filter((stockist) => least > 0 && promiseOf(stockist) >= least);
 }
 
-/** The most promising first, but after those worth asking in `town`, or else in the best's town. */
+/** Those worth asking in `town`, by default the best shop's, and then the rest, each best first. */
 function nearestFirst(stockists, town) {
   const ranked = [...stockists].sort((a, b) => promiseOf(b) - promiseOf(a));
   const near = worthAsking(ranked).filter(
-    ({ shop }) => shop.town === (town || ranked[0].shop.town),
+    ({ shop }) => fold(shop.town) === fold(town || ranked[0].shop.town),
   );
   return [...new Set([...near, ...ranked])];
 }
