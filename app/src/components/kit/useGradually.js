@@ -6,10 +6,11 @@ const ROWS_AT_ONCE = 25;
 /**
  * The rows to draw of a long list that cannot be virtualised. The first show at once, and the others
  * follow in batches that give way to taps and keys. Once all are drawn, so is any that is added.
+ * `needsAll` draws the rest at once.
  */
-export function useGradually(rows) {
+export function useGradually(rows, { needsAll } = {}) {
   const [limit, setLimit] = useState(ROWS_AT_ONCE);
-  if (limit >= rows.length && limit < Infinity) setLimit(Infinity);
+  if ((needsAll || limit >= rows.length) && limit < Infinity) setLimit(Infinity);
   useEffect(() => {
     if (limit < Infinity) startTransition(() => setLimit(limit + ROWS_AT_ONCE));
   }, [limit]);

@@ -2,7 +2,7 @@ import { vatModeOf } from '@lukluk/domain/money/vat';
 import { memo, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, makeStyles, Stack, Text, useGradually } from '../../../../components/kit';
+import { Card, makeStyles, Stack, Text } from '../../../../components/kit';
 import { holdingStickyHead, plainColumn, stickyHead } from '../../../../platform/longRows';
 import { IS_TOUCH } from '../../../../platform/pointer';
 import { ItemSearch } from '../reply/ItemSearch';
@@ -75,8 +75,7 @@ const NewItem = memo(function NewItem({ businessId, index, actions, inputs }) {
 export function LineTable({ request, form, takesFocus }) {
   const { t } = useTranslation('desk');
   const { businessId, shop } = request;
-  const { rows, actions, inputs, canAdd } = useReplyLines(request, form);
-  const drawn = useGradually(rows);
+  const { rows, drawn, actions, inputs, canAdd } = useReplyLines(request, form);
   const sure = useSureMatches(request, form);
   // The line whose sheet is open, and the control that opened it.
   const [opened, setOpened] = useState(null);

@@ -1,6 +1,6 @@
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Section, Sheet, useGradually } from '../../../../components/kit';
+import { Button, Card, Section, Sheet } from '../../../../components/kit';
 import { useVatModeText } from '../../../../components/quotes/hooks';
 import { plainColumn } from '../../../../platform/longRows';
 import { ItemSearch } from './ItemSearch';
@@ -34,8 +34,7 @@ const AddItem = memo(function AddItem({ businessId, onAdd }) {
 export function LineCards({ request, form }) {
   const { t } = useTranslation('desk');
   const { businessId, shop } = request;
-  const { rows, actions, canAdd } = useReplyLines(request, form);
-  const drawn = useGradually(rows);
+  const { rows, drawn, actions, canAdd } = useReplyLines(request, form);
   const sure = useSureMatches(request, form);
   const [opened, setOpened] = useState(null);
   return (

@@ -7,6 +7,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNameOf } from '../../../../components/catalog/hooks';
 import { useFieldTraits } from '../../../../components/form';
+import { useGradually } from '../../../../components/kit';
 import { sumText } from '../../../../components/quotes/RequestLine';
 import { useOwnMatches, useReplyFacts } from '../../../../services/inbox';
 import { serverNow } from '../../../../stores/serverClock';
@@ -71,7 +72,7 @@ function useLineActions({ lines: requested }, { setValues }) {
   }, [requested, setValues]);
 }
 
-/** The lines of a reply, as `rows` for a table or for cards. */
+/** The lines of a reply, as `rows` for a table or for cards, and those of them to be `drawn` so far. */
 export function useReplyLines(request, form) {
   const facts = useReplyFacts(request).data;
   const matched = useOwnMatches(request).data;
@@ -101,5 +102,8 @@ export function useReplyLines(request, form) {
     };
   });
 
-  return { rows, actions, inputs, canAdd: form.values.extras.length < MAX_EXTRAS };
+  // The focus goes to the first fault, which may be on any line.
+  const drawn = useGradually(rows, { needsAll: Object.keys(faults).length > 0 });
+
+  return { rows, drawn, actions, inputs, canAdd: form.values.extras.length < MAX_EXTRAS };
 }
