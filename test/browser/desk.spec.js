@@ -1,4 +1,6 @@
+import { addHammers } from '../support/bulkProducts.js';
 import { addDeal, addProduct, createShop, createUser } from '../support/factories.js';
+import { readAllPages } from '../support/lists.js';
 import { mailsAbout } from '../support/mail.js';
 import { lineFor, pathOfRequest, requestQuote } from '../support/quotes.js';
 import { expect, expectAccessible, test } from './fixtures.js';
@@ -185,6 +187,58 @@ test('on a tablet the table fits a thumb, and shows units and grouped prices', a
   await expect(price).toHaveValue(/^12\s500$/);
   await price.fill((await price.inputValue()).slice(0, -1));
   await expect(main(tablet)).toContainText('Total to pay13 400 VT');
+});
+
+test('a reply goes on through every change of the window’s width', async ({ server, pageFor }) => {
+  const shop = await createShop(server, { vatRegistered: false });
+  const shopper = await createUser(server);
+  const older = await requestQuote(shopper, shop, [{ name: 'Anchor', qty: 1 }]);
+  await requestQuote(shopper, shop, [{ name: 'Nails', qty: 1 }]);
+  const tablet = await pageFor(shop.owner, COMPUTER);
+  const price = field(tablet, 'Unit price');
+  async function typeAndTurn(typed, width, address) {
+    await price.fill(typed);
+    await expect(main(tablet)).toContainText(`${typed} VT`);
+    await tablet.setViewportSize({ width, height: 800 });
+    await expect(tablet).toHaveURL(address);
+    await expect(price).toHaveValue(typed);
+  }
+
+  await tablet.goto(`/business/${shop.id}/quotes`);
+  await typeAndTurn('700', 1024, /open=/);
+  await button(tablet, 'Send, and open the next').click();
+  await expect(field(tablet, 'Unit price: Anchor')).toBeVisible();
+  await typeAndTurn('800', 768, /reply$/);
+  await typeAndTurn('900', 1280, /open=/);
+  await button(tablet, 'Send quotation').click();
+  await expect(button(tablet, 'Send correction')).toBeVisible();
+  expect((await shopper.get(pathOfRequest(older))).quotation.totalVt).toBe(900);
+});
+
+test('a long reply that is sent before it is all drawn goes to its fault, and loses no line', async ({
+  server,
+  pageFor,
+}) => {
+  const shop = await createShop(server, { vatRegistered: false });
+  const shopper = await createUser(server);
+  await addHammers(server.db, shop, 99);
+  const hammers = await readAllPages(server.guest, `/shops/${shop.id}/products?limit=100`);
+  const lines = [...hammers.map((hammer) => lineFor(hammer)), { name: 'Anchor', qty: 1 }];
+  const request = await requestQuote(shopper, shop, lines);
+  const desk = await pageFor(shop.owner, COMPUTER);
+  await desk.addInitScript(() => {
+    const keys = { key: 'Enter', ctrlKey: true, bubbles: true };
+    const send = ({ target }) => target.dispatchEvent(new KeyboardEvent('keydown', keys));
+    document.addEventListener('focusin', (event) => {
+      if (event.target.ariaLabel === 'Unit price: Hammer 1') queueMicrotask(() => send(event));
+    });
+  });
+  await desk.goto(`/business/${shop.id}/quotes/${request.id}`);
+
+  await keysTo(field(desk, 'Unit price: Anchor'), [], '500');
+  await desk.keyboard.press('Control+Enter');
+  await expect(button(desk, 'Send correction')).toBeVisible();
+  expect((await shopper.get(pathOfRequest(request))).quotation.totalVt).toBe(99500);
 });
 
 test('the inbox shows waits, finds a caller, and refuses in two presses', async ({

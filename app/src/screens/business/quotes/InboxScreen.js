@@ -9,15 +9,18 @@ import { EmptyInbox } from './inbox/EmptyInbox';
 import { InboxEntry } from './inbox/InboxEntry';
 import { InboxSearch, InboxViews } from './inbox/InboxFilters';
 import { useFilteredInbox } from './inbox/views';
+import { interruptedReply } from './reply/carryOver';
 
 /** A link from a computer, or a window made narrow, names the request that was open on the desk. */
 function useOwnScreenForOpen(businessId) {
   const navigation = useNavigation();
-  const [requestId, , leave] = useStep('open');
+  const [openId, , leave] = useStep('open');
   useFocusEffect(() => {
+    const requestId = interruptedReply() ?? openId;
     if (!requestId) return;
     leave();
     navigation.navigate('InboxRequest', { businessId, requestId });
+    if (interruptedReply()) navigation.navigate('Reply', { businessId, requestId });
   });
 }
 

@@ -1,3 +1,4 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -9,6 +10,7 @@ import {
   useStep,
 } from '../../../../components/kit';
 import { useKeepInboxCurrent } from '../../../../services/inbox';
+import { interruptedReply } from '../reply/carryOver';
 import { InboxPane } from './InboxPane';
 import { RequestPane } from './RequestPane';
 import { useHasRoomForBoth } from './useHasDesk';
@@ -31,6 +33,9 @@ export function Desk({ businessId, requests, onRefresh }) {
   const firstId = useFirstToShow(requests);
   const openId = chosenId ?? (hasRoomForBoth ? firstId : undefined);
   const isSplit = hasRoomForBoth && (openId !== undefined || requests.data?.length !== 0);
+  useFocusEffect(() => {
+    if (!openId && interruptedReply()) open(interruptedReply());
+  });
 
   return (
     <Screen title={t('inbox.title')} header={null} width="wide" scroll={false}>

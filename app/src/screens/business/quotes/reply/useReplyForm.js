@@ -5,6 +5,7 @@ import { useForm } from '../../../../components/form';
 import { toast } from '../../../../components/kit';
 import { useReplyFacts, useSendQuotation } from '../../../../services/inbox';
 import { serverNow } from '../../../../stores/serverClock';
+import { useCarryOver } from './carryOver';
 import { lineSchema } from './lineValues';
 import { startingValues, toInput } from './replyValues';
 
@@ -15,7 +16,7 @@ export function useReplyForm(request, onSent) {
   const { mutateAsync: sendQuotation } = useSendQuotation(request);
   const facts = useReplyFacts(request);
   const loadFacts = async () => facts.data ?? (await facts.refetch({ throwOnError: true })).data;
-  return useForm({
+  const form = useForm({
     schema,
     initialValues: useMemo(() => startingValues(request, serverNow()), [request]),
     toInput,
@@ -36,4 +37,6 @@ export function useReplyForm(request, onSent) {
       return { version: quotation.revision };
     },
   });
+  useCarryOver(request, form);
+  return form;
 }
