@@ -66,6 +66,14 @@ test('a front has deals, category tiles, picks and products, in that order', asy
   expect(await topOf(link(page, 'Mallet'))).toBe(await topOf(link(page, 'Club hammer')));
   await page.goBack();
   await expect(button(page, 'Paint')).toBeVisible();
+
+  // A cover above the deal leaves room only for pills.
+  const tile = await button(page, 'Paint').boundingBox();
+  await shop.owner.patch(shop.path, { coverUrl: imageUrls[0] });
+  await page.reload();
+  await expect
+    .poll(async () => (await button(page, 'Paint').boundingBox()).height)
+    .toBeLessThan(tile.height * 0.6);
 });
 
 test('a link shows its category among many, or says that it is hidden', async ({

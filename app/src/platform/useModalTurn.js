@@ -1,2 +1,2 @@
-/** Android makes no modal wait for another, as iOS and the web do. */
+/** On Android a modal need not wait for another. See the twins for iOS and the web. */
 export const useModalTurn = () => true;
