@@ -1,6 +1,6 @@
 import { fieldFaults } from '@lukluk/domain/validation/fieldFaults';
 import { wholeNumber } from '@lukluk/domain/validation/fields';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useDeferredValue, useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { makeStyles } from '../../context/ThemeContext';
@@ -46,6 +46,19 @@ export function Stepper({
     return () => report(null);
   }, [error]);
 
+  // A key shows at once. What depends on the number, such as a cart's totals, follows after it.
+  const passOn = () => typed && !typed.fault && onChange(typed.number);
+  const passOnLatest = useEffectEvent(passOn);
+  const drawn = useDeferredValue(typed);
+  // Any later, the next key could come first, and the number would pass for one from elsewhere.
+  useLayoutEffect(() => {
+    passOnLatest();
+  }, [drawn]);
+
+  function leave() {
+    if (typed?.number !== value) passOn();
+    if (!error) setTyped(null);
+  }
   function change(number) {
     setTyped(null);
     onChange(number);
@@ -56,7 +69,6 @@ export function Stepper({
       text.trim() || min - 1,
     );
     setTyped({ text, number, fault: refusal && fieldFaults(refusal).input });
-    if (!refusal) onChange(number);
   }
 
   const shown = typed?.text ?? String(value);
@@ -79,7 +91,7 @@ export function Stepper({
         selectTextOnFocus
         readOnly={disabled}
         onChangeText={type}
-        onBlur={() => error || setTyped(null)}
+        onBlur={leave}
         style={[styles.number, disabled && styles.disabled, { width }]}
       />
       {!typedOnly && (
