@@ -2,6 +2,7 @@ import { useFormikContext } from 'formik';
 import intersection from 'lodash/intersection';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import {
   Button,
   ErrorNotice,
@@ -16,6 +17,7 @@ import {
   Text,
   toast,
 } from '../../../components/kit';
+import { plainColumn } from '../../../platform/longRows';
 import { useFoundAmong } from '../../../services/planner';
 import { DealWarnings } from '../planner/DealWarnings';
 import { entryFor, PAGE_LENGTH, usePageOf } from './offeredProducts';
@@ -149,7 +151,7 @@ export function ChosenProducts({ width }) {
         <>
           {inColumns && <ColumnHeadings />}
           <QueryState query={query} skeleton={<SkeletonList count={1} />}>
-            {() => products.map(renderProduct)}
+            {() => <View style={plainColumn}>{products.map(renderProduct)}</View>}
           </QueryState>
         </>
       )}

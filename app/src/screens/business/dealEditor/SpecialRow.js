@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useNameOf } from '../../../components/catalog/hooks';
 import { Checkbox, Divider, IconButton, Row, Stack, Text } from '../../../components/kit';
+import { drawnOnlyInView } from '../../../platform/longRows';
 import { TOUCH_SIZE } from '../../../theme/tokens';
 import { toggled } from '../../../utils/lists';
 import { DealProduct } from './DealProduct';
@@ -101,7 +102,7 @@ export const SpecialRow = memo(function SpecialRow({ product, inColumns, setValu
     </>
   );
   return (
-    <Stack gap="sm">
+    <Stack gap="sm" style={styles.row}>
       <Divider />
       <Row gap="xs">
         <DealProduct {...shown} />
@@ -126,6 +127,8 @@ export const SpecialRow = memo(function SpecialRow({ product, inColumns, setValu
 
 const styles = StyleSheet.create({
   headings: { paddingRight: TOUCH_SIZE + 4 },
+  // It clips what it holds, so it leaves room at its sides for a focus ring.
+  row: { ...drawnOnlyInView(170), marginHorizontal: -4, paddingHorizontal: 4, paddingBottom: 8 },
   offer: { width: 256 },
   tick: { width: 84 },
   ticks: { flexDirection: 'row', gap: 12 },

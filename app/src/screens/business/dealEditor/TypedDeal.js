@@ -1,6 +1,6 @@
 import { dealOutline } from '@lukluk/domain/deals/planner/inputs';
 import { isSale } from '@lukluk/domain/deals/planner/terms';
-import { createContext, useContext, useMemo, useState } from 'react';
+import { createContext, useContext, useDeferredValue, useMemo, useState } from 'react';
 import { useAfterPause } from '../../../components/kit';
 import { useDealCheck } from '../../../services/planner';
 import { serverNow } from '../../../stores/serverClock';
@@ -33,11 +33,12 @@ export function TypedDeal({ business, stored, input, children }) {
   const seenAt = hasDates(input) && input.startsAt > openedAt ? input.startsAt : openedAt;
   const coversSomething = input.productIds.length > 0 || isSale(input);
   const outline = useSettledOutline(coversSomething ? { ...input, dealId: stored?.id } : null);
-  const { data } = useDealCheck(business.id, outline);
-  const check = coversSomething && outline ? data : undefined;
-  return (
-    <TypedDealContext value={{ business, stored, input, seenAt, check }}>
-      {children}
-    </TypedDealContext>
+  // A check comes between two keys, so it is drawn in the background, and only if it differs.
+  const reply = useDeferredValue(useDealCheck(business.id, outline).data);
+  const check = coversSomething && outline ? reply : undefined;
+  const typed = useMemo(
+    () => ({ business, stored, input, seenAt, check }),
+    [business, stored, input, seenAt, check],
   );
+  return <TypedDealContext value={typed}>{children}</TypedDealContext>;
 }
