@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { startTransition, useMemo, useState } from 'react';
 
 export const LEADING_PARTS = ['banner', 'pinned', 'header'];
 
@@ -37,7 +37,7 @@ export function useListRows(products, arrange) {
   const measurePart = (part) => (event) => {
     const { width, height } = event.nativeEvent.layout;
     // On the web, a screen that is out of view measures nothing.
-    if (width > 0) setPartHeights((known) => ({ ...known, [part]: height }));
+    if (width > 0) startTransition(() => setPartHeights((known) => ({ ...known, [part]: height })));
   };
   return {
     rows,

@@ -56,7 +56,10 @@ export function NextPageState({ query }) {
   if (query.isFetchNextPageError && !query.isFetching) {
     return <ErrorNotice error={query.error} onRetry={query.fetchNextPage} />;
   }
-  return <ActivityIndicator aria-label={t('loading')} color={colors.brandText} />;
+  // It is mostly far out of view, where turning would still cost work at each frame.
+  return (
+    <ActivityIndicator aria-label={t('loading')} animating={query.isFetching} color={colors.brandText} />
+  );
 }
 
 /** Lies unseen over a list that is drawn whole, and tells its query which part is on screen. */
