@@ -84,7 +84,13 @@ function fitToViewer() {
 const noteScroll = () => findDrawing()?.setAttribute('data-scrolled', true);
 
 /** The first use of Intl takes a cheap phone over 0.1 s, which it can spare while it waits. */
-const warmUpIntl = () => new Date().toLocaleString(undefined, { timeZone: 'UTC' });
+function warmUpIntl() {
+  const { lang } = document.documentElement;
+  new Date().toLocaleString(undefined, { timeZone: 'UTC' });
+  new Date().toLocaleString(lang, { month: 'short' });
+  new Intl.PluralRules(lang).select(1);
+  lang.localeCompare('é');
+}
 
 document.addEventListener('click', keepTap);
 document.addEventListener('scroll', noteScroll, { capture: true });

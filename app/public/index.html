@@ -16,6 +16,11 @@
         height: 100%;
         margin: 0;
       }
+      /* As react-native-web will set them: a change would style and lay out the drawing again. */
+      html {
+        -webkit-text-size-adjust: 100%;
+        -webkit-tap-highlight-color: rgba(0, 0, 0, 0);
+      }
       body {
         overflow: hidden;
       }

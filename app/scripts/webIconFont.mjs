@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import partition from 'lodash/partition.js';
+import groupBy from 'lodash/groupBy.js';
 import subsetFont from 'subset-font';
 import glyphs from '../assets/icons/glyphs.json' with { type: 'json' };
 
@@ -17,10 +17,16 @@ async function writeFace(folder, names) {
   return `@font-face{font-family:lukluk-icons;src:url(/${file});font-display:block;unicode-range:${range}}`;
 }
 
-/** Writes one font of the icons that the `firstScript` names and one of the rest. Gives their CSS. */
+/** Who needs an icon, going by how the first script names it. Its table of glyphs names them all. */
+function useOf(name, firstScript) {
+  const isNamed = (before, after) =>
+    new RegExp(`${before}["']${name}["']${after}`).test(firstScript);
+  if (isNamed('', '(?!:)') || isNamed('\\?', ':')) return 'any first screen';
+  return isNamed('', `:["']`) ? 'a category with no photo' : 'later screens';
+}
+
+/** Writes a font for each use, since a page fetches only those that it shows. Gives their CSS. */
 export async function writeIconFonts(folder, firstScript) {
-  // Its table of glyphs names them all, each before its number.
-  const isNamed = (name) => new RegExp(`["']${name}["'](?!:\\d)`).test(firstScript);
-  const faces = partition(Object.keys(glyphs), isNamed).map((names) => writeFace(folder, names));
-  return (await Promise.all(faces)).join('');
+  const uses = Object.values(groupBy(Object.keys(glyphs), (name) => useOf(name, firstScript)));
+  return (await Promise.all(uses.map((names) => writeFace(folder, names)))).join('');
 }

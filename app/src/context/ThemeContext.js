@@ -1,4 +1,4 @@
-import { createContext, useContext, useEffect } from 'react';
+import { createContext, useContext, useLayoutEffect } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { applyAppearance } from '../platform/appearance';
 import { ViewerContext } from '../platform/ViewerContext';
@@ -16,7 +16,7 @@ export function ThemeProvider({ children }) {
   const viewer = useContext(ViewerContext);
   const theme = themeFor(viewer?.scheme ?? (chosen === 'system' ? deviceScheme : chosen));
 
-  useEffect(() => applyAppearance(chosen, theme), [chosen, theme]);
+  useLayoutEffect(() => applyAppearance(chosen, theme), [chosen, theme]);
 
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }
@@ -27,11 +27,22 @@ export function ShopTheme({ shop, scheme, children }) {
   return <ThemeContext value={themeFor(scheme ?? outer.scheme, shop)}>{children}</ThemeContext>;
 }
 
+/** A browser must compile each style into rules, and a screen uses few of a part's variants. */
+function sheetOnDemand(styles) {
+  const sheet = {};
+  for (const [name, style] of Object.entries(styles)) {
+    let made;
+    const get = () => (made ??= StyleSheet.create({ style }).style);
+    Object.defineProperty(sheet, name, { get, enumerable: true });
+  }
+  return sheet;
+}
+
 /** Turns `(theme) => styles` into a hook. Each theme's sheet is made once. */
 export function makeStyles(describe) {
   const sheets = new WeakMap();
   const sheetOf = (theme) => {
-    if (!sheets.has(theme)) sheets.set(theme, StyleSheet.create(describe(theme)));
+    if (!sheets.has(theme)) sheets.set(theme, sheetOnDemand(describe(theme)));
     return sheets.get(theme);
   };
   return function useStyles() {

@@ -6,3 +6,5 @@ export function applyAppearance(chosenScheme, { colors }) {
   Appearance.setColorScheme(chosenScheme === 'system' ? 'unspecified' : chosenScheme);
   setBackgroundColorAsync(colors.ground);
 }
+
+export function applyLanguage() {}

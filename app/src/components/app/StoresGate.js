@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
-import { Platform } from 'react-native';
 import { i18n } from '../../i18n';
+import { applyLanguage } from '../../platform/appearance';
 import { describeViewer } from '../../platform/firstScreen';
 import { onStoredElsewhere } from '../../platform/otherWindows';
 import { hideSplash } from '../../platform/splash';
@@ -12,7 +12,7 @@ import { useStorageNotices } from './useStorageNotices';
 
 function followPreferences({ language, colorScheme }) {
   if (language !== i18n.language) i18n.changeLanguage(language);
-  if (Platform.OS === 'web') document.documentElement.lang = language;
+  applyLanguage(language);
   describeViewer({ language, colorScheme });
 }
 

@@ -4,15 +4,17 @@ import { useContext, useState } from 'react';
 import { AsOfContext } from '../../context/AsOfContext';
 import { useServerNow } from '../../services/clock';
 import { useLanguage } from '../../stores/preferences';
+import { serverNow } from '../../stores/serverClock';
 import { Badge } from '../kit';
 
 /** "Ends Sunday", and on the last day a countdown. */
 export function useEndsText(deal, timezone) {
   const language = useLanguage();
   const asOf = useContext(AsOfContext);
-  const [tick, setTick] = useState(undefined);
+  const tickAfter = (time) => (asOf ? undefined : nextTickOf(deal, timezone, time)?.getTime());
+  const [tick, setTick] = useState(() => tickAfter(serverNow()));
   const now = useServerNow([tick]);
-  const nextTick = asOf ? undefined : nextTickOf(deal, timezone, now)?.getTime();
+  const nextTick = tickAfter(now);
   if (nextTick !== tick) setTick(nextTick);
 
   return endsText(deal, { language, timezone, now: asOf ?? now });
