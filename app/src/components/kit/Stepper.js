@@ -47,7 +47,7 @@ export function Stepper({
   }, [error]);
 
   // A key shows at once. What depends on the number, such as a cart's totals, follows after it.
-  const passOn = () => typed && !typed.fault && onChange(typed.number);
+  const passOn = () => typed?.number !== undefined && onChange(typed.number);
   const passOnLatest = useEffectEvent(passOn);
   const drawn = useDeferredValue(typed);
   // Any later, the next key could come first, and the number would pass for one from elsewhere.
@@ -64,8 +64,8 @@ export function Stepper({
     onChange(number);
   }
   function type(text) {
-    // A blank is told the same as a zero.
-    const { data: number, error: refusal } = wholeNumber(min, max).safeParse(
+    // A blank is told the same as a zero. Under a fault, the last good number stands.
+    const { data: number = typed?.number, error: refusal } = wholeNumber(min, max).safeParse(
       text.trim() || min - 1,
     );
     setTyped({ text, number, fault: refusal && fieldFaults(refusal).input });
