@@ -199,3 +199,26 @@ test('a lost reply neither doubles a request nor loses it, across a restart', as
   await expect(groupOf(page, shop)).toBeHidden();
   expect(await requestsOf(shopper)).toMatchObject([{ requestedTotalVt: 1150 }]);
 });
+
+test('a typed quantity outlives a reload or Back that comes with its key', async ({
+  page,
+  server,
+}) => {
+  const quantity = page.getByRole('textbox', { name: 'Quantity of Claw hammer' });
+  async function typeAndGo(text, steps) {
+    await quantity.evaluate((input, delta) => {
+      input.addEventListener('input', () => history.go(delta), { once: true });
+    }, steps);
+    await Promise.all([page.waitForEvent('framenavigated'), quantity.fill(text)]);
+  }
+  await fillCart(page, await addProduct(await createShop(server)));
+  await typeAndGo('18', -1);
+  await page.goForward();
+  await expect(breakdown(page).last()).toContainText(/20\s700\sVT/);
+
+  // A slow phone may draw no frame before the page goes.
+  await page.evaluate(() => (window.requestAnimationFrame = () => {}));
+  await typeAndGo('35', 0);
+  await expect(breakdown(page).last()).toContainText(/40\s250\sVT/);
+  await expect(quantity).toHaveValue('35');
+});

@@ -1,10 +1,12 @@
 import { fieldFaults } from '@lukluk/domain/validation/fieldFaults';
 import { wholeNumber } from '@lukluk/domain/validation/fields';
-import { useDeferredValue, useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { makeStyles } from '../../context/ThemeContext';
 import { useErrorText } from '../../i18n/errorText';
+import { afterKeyShows } from '../../platform/afterKey';
 import { systemFont } from '../../theme/font';
 import { TOUCH_SIZE } from '../../theme/tokens';
 import { IconButton } from './IconButton';
@@ -46,19 +48,7 @@ export function Stepper({
     return () => report(null);
   }, [error]);
 
-  // A key shows at once. What depends on the number, such as a cart's totals, follows after it.
-  const passOn = () => typed?.number !== undefined && onChange(typed.number);
-  const passOnLatest = useEffectEvent(passOn);
-  const drawn = useDeferredValue(typed);
-  // Any later, the next key could come first, and the number would pass for one from elsewhere.
-  useLayoutEffect(() => {
-    passOnLatest();
-  }, [drawn]);
-
-  function leave() {
-    if (typed?.number !== value) passOn();
-    if (!error) setTyped(null);
-  }
+  const passOn = useLatestCallback(onChange);
   function change(number) {
     setTyped(null);
     onChange(number);
@@ -69,6 +59,8 @@ export function Stepper({
       text.trim() || min - 1,
     );
     setTyped({ text, number, fault: refusal && fieldFaults(refusal).input });
+    // Much may depend on the number, such as a cart's totals.
+    if (!refusal) afterKeyShows(() => passOn(number));
   }
 
   const shown = typed?.text ?? String(value);
@@ -91,7 +83,7 @@ export function Stepper({
         selectTextOnFocus
         readOnly={disabled}
         onChangeText={type}
-        onBlur={leave}
+        onBlur={() => error || setTyped(null)}
         style={[styles.number, disabled && styles.disabled, { width }]}
       />
       {!typedOnly && (
