@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 /**
@@ -6,10 +7,13 @@ import { useTranslation } from 'react-i18next';
  */
 export function useErrorText(namespace = 'common') {
   const { t, i18n } = useTranslation();
-  return (error) => {
-    const ns = [namespace, 'common', ...Object.keys(i18n.getDataByLanguage(i18n.language))];
-    const values = error.details ?? error;
-    const keys = [`errors.${error.code}`, 'errors.unknown'];
-    return t(keys, { ns, count: values.count, replace: values });
-  };
+  return useCallback(
+    (error) => {
+      const ns = [namespace, 'common', ...Object.keys(i18n.getDataByLanguage(i18n.language))];
+      const values = error.details ?? error;
+      const keys = [`errors.${error.code}`, 'errors.unknown'];
+      return t(keys, { ns, count: values.count, replace: values });
+    },
+    [t, i18n, namespace],
+  );
 }

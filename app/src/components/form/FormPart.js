@@ -8,7 +8,7 @@ import { useState } from 'react';
  */
 export function FormPart({ form, sliceOf, children }) {
   const [shown, setShown] = useState(form);
-  const stateOf = (some) => [sliceOf(some), some.submitCount, some.failure];
+  const stateOf = (some) => [sliceOf(some), some.submitCount, some.failure, some.errorText];
   if (!isEqual(stateOf(shown), stateOf(form))) setShown(form);
   return <FormikProvider value={shown}>{children}</FormikProvider>;
 }

@@ -126,7 +126,7 @@ export function VariantRows({ form, priceHint }) {
   );
   const headings = [...optionNames, ...OWN_FIELDS.map((path) => t(`inventory:fields.${path}`))];
   const remove = useLatestCallback((row) => onChange(rows.filter((other) => other !== row)));
-  const drawn = useGradually(rows);
+  const drawn = useGradually(rows, { needsAll: form.submitCount > 0 && !form.isValid });
   useListTraits(form);
 
   return (
