@@ -14,8 +14,8 @@ create index on product_index
 create index on product_index
   (business_id, coalesce(category_id, 0), visible, sort_name_fr, product_id);
 
-create index on products (business_id) where group_id is not null;
-create index on products (business_id) where image_urls = '{}';
-create index on product_index (business_id) where not in_stock;
+-- These have the id, since a planner that thinks one empty will also look up single products in it.
+create index on products (business_id, id) where image_urls = '{}';
+create index on product_index (business_id, product_id) where not in_stock;
 
 analyze products, product_index;

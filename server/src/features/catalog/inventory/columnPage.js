@@ -50,6 +50,9 @@ const selectAddedUp = ({ shopId, query, order, way, after }, condition) => sql`
   ) added_up
   where (place, key, row_id) ${way.beyond} (${after.place}, ${after.key}, ${after.id})`;
 
+const isVariantIn = (shopId) =>
+  sql`p.group_id = any (array(select id from product_groups where business_id = ${shopId}))`;
+
 /** Blank cells come last in both directions. */
 export async function readByColumn(db, shopId, asked, columns) {
   const { sort, grouped, cursor, limit } = asked;
@@ -63,7 +66,7 @@ export async function readByColumn(db, shopId, asked, columns) {
   const parts =
     query.ids || sort.endsWith('price')
       ? [selectAddedUp(list, sql`true`)]
-      : [selectFromIndex(list), grouped && selectAddedUp(list, sql`p.group_id is not null`)];
+      : [selectFromIndex(list), grouped && selectAddedUp(list, isVariantIn(shopId))];
   const { direction } = way;
   const inOrder = sql`order by place ${direction}, sort_key ${direction}, row_id ${direction}`;
   const rows = await db.rows(sql`
