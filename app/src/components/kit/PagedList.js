@@ -58,7 +58,11 @@ export function NextPageState({ query }) {
   }
   // It is mostly far out of view, where turning would still cost work at each frame.
   return (
-    <ActivityIndicator aria-label={t('loading')} animating={query.isFetching} color={colors.brandText} />
+    <ActivityIndicator
+      aria-label={t('loading')}
+      animating={query.isFetching}
+      color={colors.brandText}
+    />
   );
 }
 
